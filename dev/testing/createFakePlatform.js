@@ -1,0 +1,78 @@
+import {createFakeViews} from './createFakeViews';
+import {createMemoryPlatform} from './createMemoryPlatform';
+
+/**
+ * Every platform adapter, in memory, for Jest. The functions that stand for a user interface are
+ * `jest.fn`s, so a test can assert a call or replace a result. Takes the options of
+ * `createMemoryPlatform`, plus `permissions`, such as `{camera: 'denied'}`.
+ */
+export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
+  const memoryPlatform = createMemoryPlatform(memoryOptions);
+  const {createTemporaryFile} = memoryPlatform.controls;
+  const createImage = async () => ({uri: createTemporaryFile(), width: 1600, height: 1200});
+  const takePhoto = jest.fn(createImage);
+
+  const permissionStatuses = {...permissions};
+  const permissionRequestResults = {};
+  const getPermissionStatus = name => permissionStatuses[name] ?? 'undetermined';
+
+  return {
+    ...memoryPlatform,
+    ...createFakeViews({takePhoto, createTemporaryFile}),
+    images: {resizeImage: jest.fn(createImage)},
+    pickers: {
+      pickImages: jest.fn(async () => [{uri: createTemporaryFile()}]),
+      pickPdf: jest.fn(async () => ({
+        uri: createTemporaryFile(),
+        name: 'Brochure.pdf',
+        sizeBytes: 120_000,
+      })),
+    },
+    recorder: {
+      startRecording: createAsyncMock(),
+      stopRecording: jest.fn(async () => ({
+        uri: createTemporaryFile(),
+        mimeType: 'audio/mp4',
+        durationMs: 3000,
+      })),
+    },
+    player: {
+      startPlayback: createAsyncMock(),
+      pausePlayback: createAsyncMock(),
+      resumePlayback: createAsyncMock(),
+      seekPlayback: createAsyncMock(),
+      stopPlayback: createAsyncMock(),
+    },
+    share: {shareFile: createAsyncMock(), shareText: createAsyncMock(), openUrl: createAsyncMock()},
+    permissions: {
+      checkPermission: jest.fn(async name => getPermissionStatus(name)),
+      requestPermission: jest.fn(async name => {
+        if (getPermissionStatus(name) === 'undetermined') {
+          permissionStatuses[name] = permissionRequestResults[name] ?? 'granted';
+        }
+        return getPermissionStatus(name);
+      }),
+      openSettings: createAsyncMock(),
+    },
+    splash: {hideSplash: createAsyncMock()},
+    haptics: {playHaptic: jest.fn()},
+
+    controls: {
+      ...memoryPlatform.controls,
+      /** The mock behind `CameraView`'s `ref.current.takePhoto()`. */
+      takePhoto,
+      /** Changes a permission as the system settings do. */
+      setPermission(name, status) {
+        permissionStatuses[name] = status;
+      },
+      /** Sets the user's answer to the prompt of an undetermined permission (default 'granted'). */
+      setPermissionRequestResult(name, status) {
+        permissionRequestResults[name] = status;
+      },
+    },
+  };
+}
+
+function createAsyncMock() {
+  return jest.fn(async () => {});
+}

@@ -1,0 +1,45 @@
+import {useEffect, useEffectEvent, useImperativeHandle} from 'react';
+import {View} from 'react-native';
+
+function useMountEffect(callback) {
+  const handleMount = useEffectEvent(callback);
+  useEffect(() => {
+    handleMount();
+  }, []);
+}
+
+/**
+ * The adapters that are components. Each renders a view with a test id and the props that it got,
+ * so a test can call a handler: `fireEvent(screen.getByTestId('date-picker'), 'confirm', value)`.
+ */
+export function createFakeViews({takePhoto, createTemporaryFile}) {
+  function CameraView({ref, ...props}) {
+    useImperativeHandle(ref, () => ({takePhoto}));
+    useMountEffect(() => props.onReady?.({hasTorch: true}));
+    return <View testID="camera-view" {...props} />;
+  }
+
+  function DatePicker(props) {
+    return props.isOpen ? <View testID="date-picker" {...props} /> : null;
+  }
+
+  function DrawingPad({ref, ...props}) {
+    useImperativeHandle(ref, () => ({
+      clear() {},
+      exportPng: async () => ({uri: createTemporaryFile()}),
+    }));
+    return <View testID="drawing-pad" {...props} />;
+  }
+
+  function PdfViewer(props) {
+    useMountEffect(() => props.onLoad?.({pageCount: 1}));
+    return <View testID="pdf-viewer" {...props} />;
+  }
+
+  function WebViewer(props) {
+    useMountEffect(() => props.onLoad?.());
+    return <View testID="web-viewer" {...props} />;
+  }
+
+  return {CameraView, DatePicker, DrawingPad, PdfViewer, WebViewer};
+}
