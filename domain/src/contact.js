@@ -1,0 +1,135 @@
+import {LIMITS} from './limits.js';
+import {exceedsLength, normalizeLine} from './text.js';
+
+export const CONTACT_FIELDS = Object.freeze([
+  'firstName',
+  'lastName',
+  'title',
+  'company',
+  'email',
+  'phone',
+  'mobile',
+  'website',
+  'street',
+  'city',
+  'postcode',
+  'country',
+]);
+
+const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00c0-\u1fff\u3040-\ud7ff-]{1,63}$/i;
+const EMAIL_LOCAL_SEGMENT = /^[a-z0-9\u00c0-\u1fff!#$%&'*+/=?^_`{|}~-]+$/i;
+const PHONE = /^\+?[\d -]+$/;
+const PHONE_MIN_DIGITS = 3;
+const URL_SCHEME = /^[a-z][a-z0-9+-]*:(?!\d)/i;
+const WEB_URL = /^https?:\/\/([^/?#:\s]+)(:\d{1,5})?([/?#]\S*)?$/i;
+
+function isValidDomain(domain) {
+  const labels = domain.split('.');
+  const topLevelLabel = labels[labels.length - 1];
+  return (
+    labels.length >= 2 &&
+    labels.every(label => DOMAIN_LABEL.test(label) && !label.endsWith('-')) &&
+    topLevelLabel.length >= 2 &&
+    !/^\d+$/.test(topLevelLabel)
+  );
+}
+
+/** Keeps the letter case. Accepts the pasted forms `mailto:address` and `Name <address>`. */
+export function normalizeEmail(value) {
+  const line = normalizeLine(value);
+  const address = /^[^<>]*<([^<>]+)>$/.exec(line)?.[1] ?? line;
+  return address.replace(/^mailto:/i, '').trim();
+}
+
+/** Returns the form in which two email addresses are compared. */
+export function getEmailKey(value) {
+  return normalizeEmail(value).toLowerCase();
+}
+
+export function isValidEmail(value) {
+  const parts = value.split('@');
+  return (
+    value.length <= LIMITS.contactFieldLength &&
+    parts.length === 2 &&
+    parts[0].split('.').every(segment => EMAIL_LOCAL_SEGMENT.test(segment)) &&
+    isValidDomain(parts[1])
+  );
+}
+
+/** Turns brackets, slashes and dots into spaces, and drops the `(0)` after a country code. */
+export function normalizePhone(value) {
+  return normalizeLine(value)
+    .replace(/^tel: ?/i, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/^(\(?(?:\+ ?|00)\d{1,3}\)?)[ .-]?\( ?0 ?\)/, '$1 ')
+    .replace(/^\(0\) ?/, '0')
+    .replace(/[()[\]/.·• ]+/g, ' ')
+    .trim()
+    .replace(/^\+ /, '+');
+}
+
+export function isValidPhone(value) {
+  return PHONE.test(value) && value.replace(/\D/g, '').length >= PHONE_MIN_DIGITS;
+}
+
+/** Returns the digits and leading `+` of a valid phone number, for a `tel:` link. */
+export function getDialNumber(phone) {
+  return phone.replace(/[^\d+]/g, '');
+}
+
+/** Adds `https://` when `value` has no scheme. */
+export function normalizeUrl(value) {
+  const line = normalizeLine(value);
+  if (line === '') {
+    return line;
+  }
+  return URL_SCHEME.test(line)
+    ? line.replace(URL_SCHEME, scheme => scheme.toLowerCase())
+    : `https://${line}`;
+}
+
+/** Accepts `http` and `https` addresses with a domain name and without credentials. */
+export function isValidUrl(value) {
+  const match = value.length <= LIMITS.urlLength && WEB_URL.exec(value);
+  return Boolean(match) && isValidDomain(match[1]);
+}
+
+const PHONE_FORMAT = {normalize: normalizePhone, isValid: isValidPhone, code: 'INVALID_PHONE'};
+const FIELD_FORMATS = {
+  email: {normalize: normalizeEmail, isValid: isValidEmail, code: 'INVALID_EMAIL'},
+  phone: PHONE_FORMAT,
+  mobile: PHONE_FORMAT,
+  website: {normalize: normalizeUrl, isValid: isValidUrl, code: 'INVALID_URL'},
+};
+
+export function normalizeContactField(field, value) {
+  const normalize = FIELD_FORMATS[field]?.normalize ?? normalizeLine;
+  return normalize(value);
+}
+
+/**
+ * Validates `value` as typed. An empty value is valid.
+ * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_URL' | null}
+ */
+export function getContactFieldError(field, value) {
+  const normalizedValue = normalizeContactField(field, value);
+  if (exceedsLength(normalizedValue, LIMITS.contactFieldLength)) {
+    return 'TOO_LONG';
+  }
+  const format = FIELD_FORMATS[field];
+  return format && normalizedValue !== '' && !format.isValid(normalizedValue) ? format.code : null;
+}
+
+/** A lead needs a last name or a company. */
+export function hasIdentity({lastName, company}) {
+  return normalizeLine(lastName) !== '' || normalizeLine(company) !== '';
+}
+
+export function getFullName({firstName, lastName}) {
+  return `${firstName} ${lastName}`.trim();
+}
+
+/** Returns the name, or the company when there is none. A scan can have neither. */
+export function getDisplayName(contact) {
+  return getFullName(contact) || contact.company;
+}

@@ -1,0 +1,15 @@
+/** A refusal of one operation. `code` is stable and reaches the user as a translated sentence. */
+export class OperationError extends Error {
+  constructor(code, message, field) {
+    super(message);
+    this.name = 'OperationError';
+    this.code = code;
+    this.field = field;
+  }
+}
+
+export function assertPermitted(isPermitted, operation) {
+  if (!isPermitted) {
+    throw new OperationError('FORBIDDEN', `The member may not apply ${operation.op} to this lead`);
+  }
+}

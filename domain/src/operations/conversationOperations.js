@@ -1,0 +1,110 @@
+import {getAnswerField, getRatingField} from '../leadFields.js';
+import {canDeleteAttachment, canDeleteNote} from '../permissions.js';
+import {normalizeLine, normalizeParagraphs} from '../text.js';
+import {writeFieldWithConflictCheck} from './conflicts.js';
+import {assertPermitted, OperationError} from './OperationError.js';
+
+function findRecord(records, id) {
+  return records.find(record => record.id === id);
+}
+
+export function setAnswer(lead, operation, context) {
+  const {questionId, questionText, questionType, value} = operation.payload;
+  const {memberId: answeredBy, actionTime: at} = context;
+  const answer =
+    value === null ? null : {questionId, questionText, questionType, value, answeredBy, at};
+  return writeFieldWithConflictCheck(lead, getAnswerField(questionId), answer, operation, context);
+}
+
+export function setRating(lead, operation, context) {
+  const {criterionId, criterionName, stars} = operation.payload;
+  const rating = stars === null ? null : {criterionId, criterionName, stars};
+  return writeFieldWithConflictCheck(lead, getRatingField(criterionId), rating, operation, context);
+}
+
+export function addNote(lead, {payload}, context) {
+  if (findRecord(lead.notes, payload.noteId)) {
+    return lead;
+  }
+  const note = {
+    id: payload.noteId,
+    kind: 'text',
+    text: normalizeParagraphs(payload.text),
+    authorId: context.memberId,
+    createdAt: context.actionTime,
+  };
+  return {...lead, notes: [...lead.notes, note]};
+}
+
+export function deleteNote(lead, operation, context) {
+  const note = findRecord(lead.notes, operation.payload.noteId);
+  if (!note) {
+    return lead;
+  }
+  assertPermitted(canDeleteNote(note, context), operation);
+  return {...lead, notes: lead.notes.filter(otherNote => otherNote !== note)};
+}
+
+function createAttachment(payload, context) {
+  const {attachmentId: id, kind} = payload;
+  const attachment = {id, kind, createdBy: context.memberId, createdAt: context.actionTime};
+  if (kind === 'voice') {
+    return {...attachment, durationSec: payload.durationSec, levels: payload.levels};
+  }
+  if (kind === 'signature') {
+    const {signerName, consentTextSnapshot} = payload;
+    return {...attachment, signedAt: context.actionTime, signerName, consentTextSnapshot};
+  }
+  return attachment;
+}
+
+export function addAttachment(lead, {payload}, context) {
+  const attachment = createAttachment(payload, context);
+  const existingAttachment = findRecord(lead.attachments, attachment.id);
+  if (!existingAttachment) {
+    return {...lead, attachments: [...lead.attachments, attachment]};
+  }
+  const isEdit = ['kind', 'signerName', 'consentTextSnapshot'].some(
+    property => existingAttachment[property] !== attachment[property],
+  );
+  if (isEdit) {
+    throw new OperationError('ATTACHMENT_IMMUTABLE', `Attachment ${attachment.id} cannot change`);
+  }
+  return lead;
+}
+
+export function deleteAttachment(lead, operation, context) {
+  const attachment = findRecord(lead.attachments, operation.payload.attachmentId);
+  if (!attachment) {
+    return lead;
+  }
+  assertPermitted(canDeleteAttachment(lead, attachment, context), operation);
+  return {
+    ...lead,
+    attachments: lead.attachments.filter(otherAttachment => otherAttachment !== attachment),
+    uploadedMediaIds: lead.uploadedMediaIds.filter(mediaId => mediaId !== attachment.id),
+  };
+}
+
+/** The record holds the text as previewed, so the mail does not depend on its template. */
+export function queueMail(lead, {payload}, context) {
+  if (findRecord(lead.sentMails, payload.mailId)) {
+    return lead;
+  }
+  const mail = {
+    id: payload.mailId,
+    templateId: payload.templateId,
+    templateName: payload.templateName,
+    materialIds: [...new Set(payload.materialIds)],
+    toEmail: payload.toEmail,
+    subject: normalizeLine(payload.subject),
+    body: normalizeParagraphs(payload.body),
+    status: lead.deleted ? 'failed' : 'queued',
+    error: lead.deleted ? 'LEAD_DELETED' : null,
+    providerId: null,
+    sentAt: null,
+    sentBy: context.memberId,
+    createdAt: context.actionTime,
+  };
+  return {...lead, sentMails: [...lead.sentMails, mail]};
+}

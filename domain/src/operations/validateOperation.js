@@ -1,0 +1,140 @@
+import {CONTACT_FIELDS, getContactFieldError, isValidEmail} from '../contact.js';
+import {isDate, isIntegerBetween, isTimestamp, isUuid} from '../formats.js';
+import {ATTACHMENT_KINDS} from '../lead.js';
+import {LIMITS} from '../limits.js';
+import {isValidAnswerValue, QUESTION_TYPES} from '../questions.js';
+import {MAX_STARS} from '../score.js';
+import {exceedsLength} from '../text.js';
+import {OperationError} from './OperationError.js';
+
+// A rule takes a value and the object that holds it, and returns an error code or null.
+const INVALID = 'VALIDATION_FAILED';
+const createRule = predicate => (value, parent) => (predicate(value, parent) ? null : INVALID);
+const allowNull = rule => (value, parent) => (value === null ? null : rule(value, parent));
+const allowAbsent = rule => (value, parent) => (value === undefined ? null : rule(value, parent));
+const createEnumRule = values => createRule(value => values.includes(value));
+const createListRule = (maxLength, isValidItem) =>
+  createRule(list => Array.isArray(list) && list.length <= maxLength && list.every(isValidItem));
+const createTextRule = maxLength => value => {
+  if (typeof value !== 'string') {
+    return INVALID;
+  }
+  return exceedsLength(value, maxLength) ? 'TOO_LONG' : null;
+};
+const createRequiredTextRule = maxLength => value =>
+  createTextRule(maxLength)(value) ?? (value.trim() === '' ? 'REQUIRED' : null);
+const createContactRule = field => value =>
+  typeof value === 'string' ? getContactFieldError(field, value) : INVALID;
+
+const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
+const ID = createRule(isUuid);
+const BOOLEAN = createRule(value => typeof value === 'boolean');
+const OBJECT = createRule(isObject);
+// Merged placeholders can make a mail longer than its template.
+const MERGED_TEXT_FACTOR = 5;
+
+const ENVELOPE_RULES = {
+  id: ID,
+  leadId: ID,
+  version: createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER)),
+  createdAt: createRule(isTimestamp),
+  payload: OBJECT,
+};
+
+const FIELD_RULES = new Map([
+  ...CONTACT_FIELDS.map(field => [field, createContactRule(field)]),
+  ['isReviewed', BOOLEAN],
+  ['favorite', BOOLEAN],
+  ['nextStep', createTextRule(LIMITS.nextStepLength)],
+  ['assigneeId', allowNull(ID)],
+  ['dueDate', allowNull(createRule(isDate))],
+  ['isFollowUpDone', BOOLEAN],
+]);
+
+const ATTACHMENT_RULES = {
+  voice: {
+    durationSec: createRule(value => isIntegerBetween(value, 0, LIMITS.voiceMemoSeconds)),
+    levels: createListRule(LIMITS.voiceLevelCount, level => isIntegerBetween(level, 0, 100)),
+  },
+  signature: {
+    consentTextSnapshot: createRequiredTextRule(LIMITS.consentTextLength),
+    signerName: createTextRule(2 * LIMITS.contactFieldLength + 1),
+  },
+};
+
+const PAYLOAD_RULES = new Map(
+  Object.entries({
+    'lead.create': {eventId: ID, fields: OBJECT, cardImageId: allowAbsent(allowNull(ID))},
+    'lead.update': {fields: OBJECT},
+    'lead.discard': {},
+    'lead.delete': {},
+    'lead.restore': {},
+    'cardImage.set': {cardImageId: ID},
+    'recognition.retry': {},
+    'answer.set': {
+      questionId: ID,
+      questionText: createRequiredTextRule(LIMITS.questionLength),
+      questionType: createEnumRule(QUESTION_TYPES),
+      value: allowNull(
+        createRule((value, payload) => isValidAnswerValue(payload.questionType, value)),
+      ),
+    },
+    'rating.set': {
+      criterionId: ID,
+      criterionName: createRequiredTextRule(LIMITS.nameLength),
+      stars: allowNull(createRule(value => isIntegerBetween(value, 1, MAX_STARS))),
+    },
+    'note.add': {noteId: ID, text: createRequiredTextRule(LIMITS.noteLength)},
+    'note.delete': {noteId: createRequiredTextRule(LIMITS.nameLength)},
+    'attachment.add': {attachmentId: ID, kind: createEnumRule(ATTACHMENT_KINDS)},
+    'attachment.delete': {attachmentId: ID},
+    'conflict.resolve': {
+      noteId: createRequiredTextRule(LIMITS.nameLength),
+      resolution: createEnumRule(['keep', 'restore']),
+    },
+    'duplicate.dismiss': {otherLeadId: ID},
+    'mail.send': {
+      mailId: ID,
+      templateId: ID,
+      templateName: createTextRule(LIMITS.nameLength),
+      materialIds: createListRule(LIMITS.materialsPerMail, isUuid),
+      toEmail: value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL'),
+      subject: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailSubjectLength),
+      body: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailBodyLength),
+    },
+  }),
+);
+
+export const OPERATION_NAMES = Object.freeze([...PAYLOAD_RULES.keys()]);
+
+function throwIfInvalid(code, field) {
+  if (code) {
+    throw new OperationError(code, `The value of "${field}" is invalid (${code})`, field);
+  }
+}
+
+function checkRules(rules, values) {
+  for (const [field, rule] of Object.entries(rules)) {
+    throwIfInvalid(rule(values[field], values), field);
+  }
+}
+
+/**
+ * Checks the shape and values of an operation without looking at its lead.
+ * @throws {OperationError} naming the first invalid field
+ */
+export function validateOperation(operation) {
+  checkRules(ENVELOPE_RULES, operation);
+  const {op, payload} = operation;
+  throwIfInvalid(PAYLOAD_RULES.has(op) ? null : 'UNKNOWN_OPERATION', 'op');
+  checkRules(PAYLOAD_RULES.get(op), payload);
+
+  if (op === 'attachment.add') {
+    checkRules(ATTACHMENT_RULES[payload.kind] ?? {}, payload);
+  }
+  if (op === 'lead.create' || op === 'lead.update') {
+    for (const [field, value] of Object.entries(payload.fields)) {
+      throwIfInvalid(FIELD_RULES.has(field) ? FIELD_RULES.get(field)(value) : INVALID, field);
+    }
+  }
+}

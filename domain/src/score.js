@@ -1,0 +1,13 @@
+export const MAX_STARS = 5;
+
+/** Returns 0 to 100 from the current weights. Ratings of deleted criteria do not count. */
+export function calculateScore(ratings, criteria) {
+  let weightedStars = 0;
+  let totalWeight = 0;
+  for (const rating of ratings) {
+    const weight = criteria.find(criterion => criterion.id === rating.criterionId)?.weight ?? 0;
+    weightedStars += rating.stars * weight;
+    totalWeight += weight;
+  }
+  return totalWeight === 0 ? 0 : Math.round((weightedStars * 100) / (MAX_STARS * totalWeight));
+}
