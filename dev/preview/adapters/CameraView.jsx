@@ -1,0 +1,81 @@
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {createPortal} from 'react-dom';
+import {Image, StyleSheet, View} from 'react-native';
+import {fillCanvas, readBitmap, renderImage} from './blobs';
+import {getCameraImageUri, SAMPLE_NAMES, setCameraImage, useCameraImage} from './cameraImage';
+import {pickers} from './pickers';
+
+// The image lies just inside the scan screen's centered card frame.
+const CARD_WIDTH_FRACTION = 0.84;
+const CARD_ASPECT_RATIO = 85 / 55;
+const BACKGROUND_COLOR = '#4a4540';
+const MAX_PHOTO_DIMENSION = 4032;
+
+/** Renders what the view shows, at the size where the image keeps its own resolution. */
+async function renderPhoto(view) {
+  const {clientWidth, clientHeight} = view;
+  const bitmap = await readBitmap(getCameraImageUri());
+  const cardWidth = Math.max(bitmap.width, bitmap.height * CARD_ASPECT_RATIO);
+  const width = cardWidth / CARD_WIDTH_FRACTION;
+  const height = (width * clientHeight) / clientWidth;
+  const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(width, height));
+
+  return renderImage({width: width * scale, height: height * scale, format: 'jpeg'}, context => {
+    fillCanvas(context, BACKGROUND_COLOR);
+    context.scale(scale, scale);
+    context.drawImage(bitmap, (width - bitmap.width) / 2, (height - bitmap.height) / 2);
+  });
+}
+
+async function chooseImageFile() {
+  const [image] = await pickers.pickImages({limit: 1});
+  if (image) {
+    setCameraImage(image.uri);
+  }
+}
+
+function CameraControls({cameraImage}) {
+  return createPortal(
+    <div className="camera-controls">
+      <select
+        aria-label="Sample image"
+        value={SAMPLE_NAMES.includes(cameraImage) ? cameraImage : ''}
+        onChange={event => setCameraImage(event.target.value)}>
+        <option value="" hidden />
+        {SAMPLE_NAMES.map(name => (
+          <option key={name}>{name}</option>
+        ))}
+      </select>
+      <button onClick={chooseImageFile}>File…</button>
+    </div>,
+    document.body,
+  );
+}
+
+export default function CameraView({ref, isActive, isTorchOn, onReady, style}) {
+  const viewRef = useRef(null);
+  const cameraImage = useCameraImage();
+  const notifyReady = useEffectEvent(() => onReady?.({hasTorch: true}));
+
+  useImperativeHandle(ref, () => ({takePhoto: () => renderPhoto(viewRef.current)}));
+
+  useEffect(() => {
+    if (isActive) {
+      notifyReady();
+    }
+  }, [isActive]);
+
+  return (
+    <View ref={viewRef} style={[styles.view, isTorchOn && styles.lit, style, styles.background]}>
+      <Image source={{uri: getCameraImageUri()}} resizeMode="contain" style={styles.card} />
+      {isActive && <CameraControls cameraImage={cameraImage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  background: {backgroundColor: BACKGROUND_COLOR},
+  lit: {filter: 'brightness(1.2)'},
+  card: {width: `${CARD_WIDTH_FRACTION * 100}%`, aspectRatio: CARD_ASPECT_RATIO},
+});

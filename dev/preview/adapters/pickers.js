@@ -1,0 +1,20 @@
+function chooseFiles({accept, multiple}) {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {type: 'file', accept, multiple});
+    input.addEventListener('change', () => resolve([...input.files]));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}
+
+export const pickers = {
+  async pickImages({limit}) {
+    const chosenFiles = await chooseFiles({accept: 'image/*', multiple: limit > 1});
+    return chosenFiles.slice(0, limit).map(file => ({uri: URL.createObjectURL(file)}));
+  },
+
+  async pickPdf() {
+    const [file] = await chooseFiles({accept: 'application/pdf', multiple: false});
+    return file ? {uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size} : null;
+  },
+};

@@ -1,0 +1,10 @@
+import {showSystemNotice} from './showSystemNotice';
+
+export const share = {
+  async shareFile({uri, fileName}) {
+    Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
+  },
+  shareText: async text => showSystemNotice(`The phone shares: ${text}`),
+  // The numbers and addresses on the sample cards may exist, so the preview contacts nobody.
+  openUrl: async url => showSystemNotice(`The phone opens: ${url}`),
+};

@@ -1,0 +1,44 @@
+import {version} from '../../package.json';
+import CameraView from './adapters/CameraView';
+import {cipher} from './adapters/cipher';
+import DatePicker from './adapters/DatePicker';
+import DrawingPad from './adapters/DrawingPad';
+import {files} from './adapters/files';
+import {images} from './adapters/images';
+import PdfViewer from './adapters/PdfViewer';
+import {pickers} from './adapters/pickers';
+import {player} from './adapters/player';
+import {recorder} from './adapters/recorder';
+import {share} from './adapters/share';
+import {keychain, openStorage} from './adapters/storage';
+import {connectivity, lifecycle, locale, permissions} from './adapters/system';
+import WebViewer from './adapters/WebViewer';
+
+/** The browser counterpart of `createNativePlatform` in src/platform. */
+export function createBrowserPlatform({apiUrl}) {
+  return {
+    apiUrl,
+    appVersion: version,
+    keychain,
+    openStorage,
+    cipher,
+    files,
+    images,
+    pickers,
+    recorder,
+    player,
+    share,
+    permissions,
+    connectivity,
+    lifecycle,
+    locale,
+    CameraView,
+    DatePicker,
+    DrawingPad,
+    PdfViewer,
+    WebViewer,
+    // A browser has neither a launch screen nor a haptic engine.
+    splash: {async hideSplash() {}},
+    haptics: {playHaptic() {}},
+  };
+}
