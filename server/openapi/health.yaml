@@ -1,0 +1,18 @@
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that the API and its database answer
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The API is ready.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: {type: string, enum: [ok]}
+        default: {$ref: './common.yaml#/components/responses/Error'}

@@ -1,0 +1,9 @@
+import {Sequelize} from 'sequelize';
+import {config} from './index.js';
+
+export const sequelize = new Sequelize(config.databaseUrl, {
+  logging: false,
+  pool: {max: config.databasePoolSize, acquire: 20_000},
+  dialectOptions: {keepAlive: true, connectionTimeoutMillis: 10_000},
+  define: {underscored: true, timestamps: false},
+});

@@ -1,0 +1,3 @@
+import {parseConfig} from './parseConfig.js';
+
+export const config = parseConfig(process.env);

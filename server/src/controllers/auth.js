@@ -1,0 +1,46 @@
+import * as login from '../services/login.js';
+import * as passwordReset from '../services/passwordReset.js';
+import * as registration from '../services/registration.js';
+import * as sessions from '../services/sessions.js';
+import {assertField, parseAccountEmail, parseLine, parseNewPassword} from '../validation/fields.js';
+
+export async function register({body, ip}, res) {
+  const account = {
+    email: parseAccountEmail('email', body.email),
+    password: parseNewPassword('password', body.password),
+    displayName: parseLine('displayName', body.displayName),
+  };
+  if (body.inviteCode) {
+    assertField(!body.companyName, 'companyName', 'must be omitted when inviteCode is given');
+    res.json(await registration.joinTeam({...account, inviteCode: body.inviteCode, ipAddress: ip}));
+  } else {
+    const companyName = parseLine('companyName', body.companyName ?? '');
+    res.json(await registration.registerTeam({...account, companyName, language: body.language}));
+  }
+}
+
+export async function logIn({body, ip}, res) {
+  const email = parseAccountEmail('email', body.email);
+  res.json(await login.logIn({email, password: body.password, ipAddress: ip}));
+}
+
+export async function refreshSession({body}, res) {
+  res.json(await sessions.refreshSession(body.refreshToken));
+}
+
+export async function logOut({body}, res) {
+  await sessions.endSession(body.refreshToken);
+  res.status(204).end();
+}
+
+export async function requestPasswordReset({body}, res) {
+  const email = parseAccountEmail('email', body.email);
+  await passwordReset.requestPasswordReset({email, language: body.language});
+  res.status(204).end();
+}
+
+export async function confirmPasswordReset({body}, res) {
+  const email = parseAccountEmail('email', body.email);
+  const password = parseNewPassword('password', body.password);
+  res.json(await passwordReset.confirmPasswordReset({email, code: body.code, password}));
+}

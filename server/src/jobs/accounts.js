@@ -1,0 +1,13 @@
+import {Op} from 'sequelize';
+import {PasswordReset, Session} from '../models/index.js';
+import {sendPasswordResetCode} from '../services/passwordReset.js';
+
+async function deleteExpiredCredentials() {
+  const where = {expiresAt: {[Op.lt]: new Date()}};
+  await Session.destroy({where});
+  await PasswordReset.destroy({where});
+}
+
+export const concurrency = 2;
+export const taskList = {sendPasswordResetCode, deleteExpiredCredentials};
+export const cronItems = [{task: 'deleteExpiredCredentials', match: '17 * * * *'}];

@@ -1,0 +1,3 @@
+export const concurrency = 1;
+export const taskList = {};
+export const cronItems = [];

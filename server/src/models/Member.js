@@ -1,0 +1,18 @@
+import {DataTypes} from 'sequelize';
+import {sequelize} from '../config/database.js';
+
+export const Member = sequelize.define(
+  'Member',
+  {
+    id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+    teamId: DataTypes.UUID,
+    email: DataTypes.TEXT,
+    displayName: DataTypes.TEXT,
+    passwordHash: DataTypes.TEXT,
+    role: DataTypes.TEXT,
+    // False after an admin removed the member. Deleting an account deletes the row.
+    active: {type: DataTypes.BOOLEAN, defaultValue: true},
+    joinedAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
+  },
+  {tableName: 'members'},
+);

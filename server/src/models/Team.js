@@ -1,0 +1,23 @@
+import {DataTypes} from 'sequelize';
+import {sequelize} from '../config/database.js';
+
+export const Team = sequelize.define(
+  'Team',
+  {
+    id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+    name: DataTypes.TEXT,
+    language: DataTypes.TEXT,
+    inviteCode: DataTypes.TEXT,
+    wrappedDataKey: DataTypes.BLOB,
+    // Changes with the team snapshot. It is random, so that no value repeats after a backup restore.
+    revision: {type: DataTypes.UUID, defaultValue: DataTypes.UUIDV4},
+    logoId: DataTypes.UUID,
+    startImageId: DataTypes.UUID,
+    primaryColor: DataTypes.TEXT,
+    consentText: DataTypes.TEXT,
+    mailFooter: {type: DataTypes.TEXT, defaultValue: ''},
+    privacyUrl: {type: DataTypes.TEXT, defaultValue: ''},
+    createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
+  },
+  {tableName: 'teams'},
+);

@@ -1,0 +1,61 @@
+import {Server} from 'socket.io';
+import {logger} from '../config/logger.js';
+import {HttpError} from '../errors/HttpError.js';
+import {NOTIFICATION_CHANNEL} from '../services/notifications.js';
+import {authenticateAccessToken} from '../services/sessions.js';
+import {listenToChannel} from './listenToChannel.js';
+
+// Devices send nothing but their access token.
+const MAX_MESSAGE_BYTES = 4096;
+
+/** A refused device receives `connect_error` with the API's error code as `data.code`. */
+async function authenticateSocket(socket, next) {
+  try {
+    socket.data.member = await authenticateAccessToken(socket.handshake.auth.accessToken);
+    next();
+  } catch (error) {
+    const isRefusal = error instanceof HttpError;
+    if (!isRefusal) {
+      logger.error({err: error}, 'Socket authentication failed');
+    }
+    const code = isRefusal ? error.code : 'INTERNAL_ERROR';
+    next(Object.assign(new Error(code), {data: {code}}));
+  }
+}
+
+/** Resolves to a function that closes the sockets, then `httpServer`. */
+export async function attachSocketServer(httpServer) {
+  const io = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+  });
+  io.use(authenticateSocket);
+  io.on('connection', socket => {
+    const {id, teamId, sessionId} = socket.data.member;
+    socket.join([teamId, id, sessionId]);
+  });
+
+  function handleMessage({type, room, except = [], event, payload}) {
+    if (type === 'emit') {
+      io.to(room).emit(event, payload);
+    } else {
+      io.in(room).except(except).disconnectSockets(true);
+    }
+  }
+
+  // A lost message may have been a revocation. Closing the transport makes each device
+  // reconnect by itself and authenticate again.
+  function closeTransports() {
+    io.sockets.sockets.forEach(socket => socket.conn.close());
+  }
+
+  const stopListening = await listenToChannel(NOTIFICATION_CHANNEL, {
+    onMessage: handleMessage,
+    onReconnect: closeTransports,
+  });
+  return async function closeSocketServer() {
+    await stopListening();
+    await io.close();
+  };
+}

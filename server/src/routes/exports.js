@@ -1,0 +1,4 @@
+import {Router} from 'express';
+
+export const publicExportsRouter = Router();
+export const exportsRouter = Router();

@@ -1,0 +1,28 @@
+import {LIMITS} from '@fairjot/domain';
+import {json, Router} from 'express';
+import {authenticate} from '../middleware/authenticate.js';
+import {createContractValidator} from '../middleware/createContractValidator.js';
+import {authRouter} from './auth.js';
+import {exportsRouter, publicExportsRouter} from './exports.js';
+import {healthRouter} from './health.js';
+import {leadsRouter} from './leads.js';
+import {mailRouter, publicMailRouter} from './mail.js';
+import {mediaRouter, mediaUploadRouter, publicMediaRouter} from './media.js';
+import {syncRouter} from './sync.js';
+
+const MAX_AUTH_BODY_SIZE = '16kb';
+
+export function createApiRouter({validateResponses}) {
+  const validateContract = createContractValidator({validateResponses});
+  const router = Router();
+
+  router.use(healthRouter, publicMediaRouter, publicExportsRouter, publicMailRouter);
+  router.all('/auth/*operation', json({limit: MAX_AUTH_BODY_SIZE}), validateContract, authRouter);
+
+  // Every route below requires a session, which is checked before the body is read.
+  router.use(authenticate);
+  router.use(mediaUploadRouter);
+  router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
+  router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter, mailRouter);
+  return router;
+}

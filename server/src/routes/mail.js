@@ -1,0 +1,4 @@
+import {Router} from 'express';
+
+export const publicMailRouter = Router();
+export const mailRouter = Router();

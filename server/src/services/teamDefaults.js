@@ -1,0 +1,74 @@
+// The editable content that a new team starts with. `dependsOn` is an earlier question's index.
+const ENGLISH_DEFAULTS = {
+  createConsentText: teamName =>
+    `I agree that ${teamName} may store my contact details and the notes from our conversation, and may contact me about its products and services by email or phone. I can withdraw this consent at any time with effect for the future.`,
+  criteria: [
+    {name: 'Need', weight: 3},
+    {name: 'Budget', weight: 2},
+    {name: 'Decision power', weight: 2},
+  ],
+  template: {
+    name: 'Thank you',
+    subject: 'Thank you for visiting our stand',
+    body: 'Hello {{firstName}} {{lastName}},\n\nThank you for visiting our stand. As promised, here is the information we talked about. If you have any questions, just reply to this email.\n\nKind regards,\n{{senderName}}',
+  },
+  questions: [
+    {
+      text: 'Who is the visitor?',
+      type: 'single',
+      options: ['Prospect', 'Customer', 'Partner', 'Supplier', 'Press', 'Other'],
+      required: true,
+    },
+    {
+      text: 'What are they interested in?',
+      type: 'multi',
+      options: ['Products', 'Services', 'Prices', 'A demo', 'A partnership'],
+    },
+    {text: 'Is there a specific project?', type: 'yesno'},
+    {
+      text: 'When will they decide?',
+      type: 'single',
+      options: ['Within 3 months', 'In 3 to 12 months', 'Later'],
+      dependsOn: 2,
+    },
+    {text: 'What matters most to them?', type: 'text'},
+  ],
+};
+
+const GERMAN_DEFAULTS = {
+  createConsentText: teamName =>
+    `Ich willige ein, dass ${teamName} meine Kontaktdaten und die Notizen zu unserem Gespräch speichert und mich per E-Mail oder Telefon über Produkte und Leistungen informiert. Diese Einwilligung kann ich jederzeit mit Wirkung für die Zukunft widerrufen.`,
+  criteria: [
+    {name: 'Bedarf', weight: 3},
+    {name: 'Budget', weight: 2},
+    {name: 'Entscheidungsbefugnis', weight: 2},
+  ],
+  template: {
+    name: 'Dankeschön',
+    subject: 'Vielen Dank für Ihren Besuch an unserem Stand',
+    body: 'Guten Tag {{firstName}} {{lastName}},\n\nvielen Dank für Ihren Besuch an unserem Stand. Wie besprochen erhalten Sie hier unsere Informationen. Bei Fragen antworten Sie einfach auf diese E-Mail.\n\nMit freundlichen Grüßen\n{{senderName}}',
+  },
+  questions: [
+    {
+      text: 'Wer ist der Kontakt?',
+      type: 'single',
+      options: ['Interessent', 'Kunde', 'Partner', 'Lieferant', 'Presse', 'Sonstige'],
+      required: true,
+    },
+    {
+      text: 'Woran besteht Interesse?',
+      type: 'multi',
+      options: ['Produkte', 'Dienstleistungen', 'Preise', 'Vorführung', 'Partnerschaft'],
+    },
+    {text: 'Gibt es ein konkretes Projekt?', type: 'yesno'},
+    {
+      text: 'Wann fällt die Entscheidung?',
+      type: 'single',
+      options: ['Innerhalb von 3 Monaten', 'In 3 bis 12 Monaten', 'Später'],
+      dependsOn: 2,
+    },
+    {text: 'Was ist dem Kontakt am wichtigsten?', type: 'text'},
+  ],
+};
+
+export const TEAM_DEFAULTS = {en: ENGLISH_DEFAULTS, de: GERMAN_DEFAULTS};
