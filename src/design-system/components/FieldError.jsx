@@ -1,0 +1,22 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../ThemeProvider';
+import Text from './Text';
+
+export default function FieldError({message}) {
+  const {colors} = useTheme();
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <CircleAlert size={16} color={colors.danger} style={styles.icon} />
+      <Text variant="label" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {flexDirection: 'row', gap: 6},
+  icon: {marginTop: 1, flexShrink: 0},
+  message: {flex: 1},
+});

@@ -1,0 +1,59 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../ThemeProvider';
+import {sizes, spacing} from '../tokens/layout';
+import {MAX_COMPACT_FONT_SCALE, typography} from '../tokens/typography';
+import Pressable from './Pressable';
+import Row from './Row';
+import Text from './Text';
+
+/** The header of a tab. `onSubtitlePress` turns the subtitle into a button. */
+export default function LargeHeader({title, subtitle, onSubtitlePress, color, actions}) {
+  const {colors} = useTheme();
+  return (
+    <Row style={styles.header}>
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="title"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {title}
+        </Text>
+        {subtitle && onSubtitlePress ? (
+          <Pressable onPress={onSubtitlePress} style={styles.subtitleButton}>
+            <Text variant="label" color="primaryText" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+            <ChevronDown size={16} color={colors.primaryText} />
+          </Pressable>
+        ) : null}
+        {subtitle && !onSubtitlePress ? (
+          <Text variant="label" color={color ?? 'textSecondary'} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </Row>
+  );
+}
+
+// The subtitle's touch area extends over the title to reach the minimum target height.
+const SUBTITLE_OVERLAP = sizes.touchTarget - typography.label.lineHeight;
+
+const styles = StyleSheet.create({
+  header: {minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  titles: {flex: 1},
+  subtitleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    marginTop: -SUBTITLE_OVERLAP,
+    paddingTop: SUBTITLE_OVERLAP,
+  },
+  subtitle: {flexShrink: 1},
+});

@@ -1,0 +1,75 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../ThemeProvider';
+import {spacing} from '../tokens/layout';
+import IconTile from './IconTile';
+import Pressable from './Pressable';
+import Row from './Row';
+import Text from './Text';
+
+/** `accessory` renders inside the pressable area. `trailing` renders beside it and may be a button. */
+export default function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone = 'primary',
+  leading,
+  accessory,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  style,
+  ...props
+}) {
+  const {colors} = useTheme();
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.titles}>
+        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {accessory}
+      {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
+    </>
+  );
+  return (
+    <Row style={style}>
+      {onPress ? (
+        <Pressable onPress={onPress} pressedScale={0.99} style={styles.content} {...props}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.content} {...props}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  titles: {flex: 1},
+  value: {maxWidth: '38%'},
+});

@@ -1,0 +1,43 @@
+import {Portal} from '@gorhom/portal';
+import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useBackHandler} from '../hooks/useBackHandler';
+import {useOverlayRegistration} from '../OverlayProvider';
+
+/**
+ * A modal layer above the navigator. It is inert while `isOpen` is false, for an exit animation.
+ * The portal drops the contexts below OverlayProvider, so the screen's navigation is passed on.
+ */
+export default function Overlay({isOpen, label, onClose, children}) {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  useOverlayRegistration(isOpen);
+  useBackHandler(isOpen, onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View
+            role="dialog"
+            aria-label={label}
+            aria-modal={isOpen}
+            aria-hidden={!isOpen}
+            onAccessibilityEscape={onClose}
+            style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}>
+            {children}
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  inert: {pointerEvents: 'none'},
+});

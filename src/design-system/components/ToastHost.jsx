@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {darkPalette} from '../tokens/colors';
+import {radius, sizes, spacing} from '../tokens/layout';
+import Pressable from './Pressable';
+import Text from './Text';
+
+// Clears a tab bar or a one-button footer, so a toast never covers the primary action.
+const FOOTER_CLEARANCE = 88;
+
+const ICONS_BY_TYPE = {
+  success: {Icon: CircleCheck, color: darkPalette.success},
+  error: {Icon: CircleAlert, color: darkPalette.danger},
+  info: {Icon: Info, color: darkPalette.textSecondary},
+};
+
+function renderToast({type, text1, isVisible, hide, props: {actionLabel, onAction}}) {
+  if (!isVisible) {
+    return null;
+  }
+  const {Icon, color} = ICONS_BY_TYPE[type];
+
+  function runAction() {
+    hide();
+    onAction();
+  }
+
+  return (
+    <View role="status" style={[styles.toast, !actionLabel && styles.inert]}>
+      <Icon size={18} color={color} style={styles.icon} />
+      <Text variant="label" color={darkPalette.textPrimary} style={styles.message}>
+        {text1}
+      </Text>
+      {actionLabel ? (
+        <Pressable onPress={runAction} style={styles.action}>
+          <Text variant="label" color={darkPalette.warning}>
+            {actionLabel}
+          </Text>
+        </Pressable>
+      ) : null}
+    </View>
+  );
+}
+
+const toastConfig = {success: renderToast, error: renderToast, info: renderToast};
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + FOOTER_CLEARANCE} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.lg,
+    backgroundColor: darkPalette.border,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  inert: {pointerEvents: 'none'},
+  icon: {flexShrink: 0},
+  message: {flexShrink: 1, paddingVertical: 14},
+  action: {minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.sm},
+});

@@ -1,0 +1,37 @@
+import auth from './auth.json';
+import branding from './branding.json';
+import common from './common.json';
+import conversation from './conversation.json';
+import duplicates from './duplicates.json';
+import errors from './errors.json';
+import events from './events.json';
+import exportsNamespace from './exports.json';
+import followUps from './followUps.json';
+import guide from './guide.json';
+import leads from './leads.json';
+import mail from './mail.json';
+import materials from './materials.json';
+import scan from './scan.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import team from './team.json';
+
+export default {
+  auth,
+  branding,
+  common,
+  conversation,
+  duplicates,
+  errors,
+  events,
+  exports: exportsNamespace,
+  followUps,
+  guide,
+  leads,
+  mail,
+  materials,
+  scan,
+  settings,
+  sync,
+  team,
+};
