@@ -28,6 +28,30 @@ paths:
     $ref: './openapi/auth.yaml#/paths/~1auth~1password-reset~1confirm'
 
   # Team configuration and account
+  /team:
+    $ref: './openapi/team.yaml#/paths/~1team'
+  /team/invite-code:
+    $ref: './openapi/team.yaml#/paths/~1team~1invite-code'
+  /criteria:
+    $ref: './openapi/team.yaml#/paths/~1criteria'
+  /events/{id}:
+    $ref: './openapi/events.yaml#/paths/~1events~1{id}'
+  /events/{id}/questions:
+    $ref: './openapi/events.yaml#/paths/~1events~1{id}~1questions'
+  /events/{id}/targets:
+    $ref: './openapi/events.yaml#/paths/~1events~1{id}~1targets'
+  /materials/{id}:
+    $ref: './openapi/materials.yaml#/paths/~1materials~1{id}'
+  /templates/{id}:
+    $ref: './openapi/templates.yaml#/paths/~1templates~1{id}'
+  /members/{id}:
+    $ref: './openapi/members.yaml#/paths/~1members~1{id}'
+  /account:
+    $ref: './openapi/account.yaml#/paths/~1account'
+  /account/password:
+    $ref: './openapi/account.yaml#/paths/~1account~1password'
+  /account/deletion:
+    $ref: './openapi/account.yaml#/paths/~1account~1deletion'
 
   # Leads and media
 
@@ -42,6 +66,32 @@ components:
       scheme: bearer
       bearerFormat: JWT
   schemas:
+    TeamSnapshot:
+      $ref: './openapi/team.yaml#/components/schemas/TeamSnapshot'
+    Team:
+      $ref: './openapi/team.yaml#/components/schemas/Team'
+    Criterion:
+      $ref: './openapi/team.yaml#/components/schemas/Criterion'
+    Event:
+      $ref: './openapi/events.yaml#/components/schemas/Event'
+    Question:
+      $ref: './openapi/events.yaml#/components/schemas/Question'
+    QuestionType:
+      $ref: './openapi/events.yaml#/components/schemas/QuestionType'
+    QuestionCondition:
+      $ref: './openapi/events.yaml#/components/schemas/QuestionCondition'
+    Target:
+      $ref: './openapi/events.yaml#/components/schemas/Target'
+    TargetMetric:
+      $ref: './openapi/events.yaml#/components/schemas/TargetMetric'
+    Material:
+      $ref: './openapi/materials.yaml#/components/schemas/Material'
+    MailTemplate:
+      $ref: './openapi/templates.yaml#/components/schemas/MailTemplate'
+    Member:
+      $ref: './openapi/members.yaml#/components/schemas/Member'
+    Role:
+      $ref: './openapi/members.yaml#/components/schemas/Role'
     ErrorResponse:
       $ref: './openapi/common.yaml#/components/schemas/ErrorResponse'
     SessionTokens:

@@ -2,13 +2,19 @@ import {LIMITS} from '@fairjot/domain';
 import {json, Router} from 'express';
 import {authenticate} from '../middleware/authenticate.js';
 import {createContractValidator} from '../middleware/createContractValidator.js';
+import {accountRouter} from './account.js';
 import {authRouter} from './auth.js';
+import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
 import {healthRouter} from './health.js';
 import {leadsRouter} from './leads.js';
 import {mailRouter, publicMailRouter} from './mail.js';
+import {materialsRouter} from './materials.js';
 import {mediaRouter, mediaUploadRouter, publicMediaRouter} from './media.js';
+import {membersRouter} from './members.js';
 import {syncRouter} from './sync.js';
+import {teamRouter} from './team.js';
+import {templatesRouter} from './templates.js';
 
 const MAX_AUTH_BODY_SIZE = '16kb';
 
@@ -23,6 +29,8 @@ export function createApiRouter({validateResponses}) {
   router.use(authenticate);
   router.use(mediaUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
+  router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
+  router.use(membersRouter, accountRouter);
   router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter, mailRouter);
   return router;
 }

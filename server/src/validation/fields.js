@@ -3,6 +3,7 @@ import {
   exceedsLength,
   getEmailKey,
   getPasswordError,
+  isIntegerBetween,
   isValidEmail,
   isValidUrl,
   LIMITS,
@@ -16,6 +17,19 @@ export function assertField(isValid, field, message) {
   if (!isValid) {
     throw createValidationError(field, message);
   }
+}
+
+export function assertItemCount(field, items, maxCount) {
+  assertField(items.length <= maxCount, field, `must not have more than ${maxCount} items`);
+}
+
+export function assertDistinct(field, values) {
+  assertField(new Set(values).size === values.length, field, 'must not contain duplicates');
+}
+
+export function parsePositiveInteger(field, value, maximum) {
+  assertField(isIntegerBetween(value, 1, maximum), field, `must be between 1 and ${maximum}`);
+  return value;
 }
 
 function checkLength(field, text, {maxLength = LIMITS.nameLength, isOptional = false} = {}) {

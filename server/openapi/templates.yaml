@@ -1,0 +1,44 @@
+paths:
+  /templates/{id}:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/Id'
+    put:
+      operationId: saveTemplate
+      summary: Create or replace a mail template
+      description: >-
+        An unknown placeholder is refused. Errors: LIMIT_EXCEEDED.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, subject, body]
+              properties:
+                name: {type: string}
+                subject: {type: string}
+                body: {type: string}
+      responses:
+        '200': {$ref: './team.yaml#/components/responses/Snapshot'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+    delete:
+      operationId: deleteTemplate
+      summary: Delete a mail template
+      description: >-
+        An unknown id changes nothing.
+      x-access: admin
+      responses:
+        '200': {$ref: './team.yaml#/components/responses/Snapshot'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+components:
+  schemas:
+    MailTemplate:
+      type: object
+      additionalProperties: false
+      required: [id, name, subject, body]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        name: {type: string}
+        subject: {type: string}
+        body: {type: string}

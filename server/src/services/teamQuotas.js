@@ -1,0 +1,13 @@
+import {HttpError} from '../errors/HttpError.js';
+
+// Every device downloads and stores the team snapshot as a whole, so its size is bounded.
+export const MAX_ROWS_PER_TEAM = {Event: 1000, Material: 500, MailTemplate: 100};
+
+/** Throws LIMIT_EXCEEDED unless the team may add one more row of `model`. */
+export async function assertQuotaAvailable(model, teamId, transaction) {
+  const maxCount = MAX_ROWS_PER_TEAM[model.name];
+  if ((await model.count({where: {teamId}, transaction})) >= maxCount) {
+    const message = `A team can have at most ${maxCount} ${model.tableName}`;
+    throw new HttpError(409, 'LIMIT_EXCEEDED', message);
+  }
+}

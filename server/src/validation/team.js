@@ -1,0 +1,54 @@
+import {isValidHexColor, LIMITS, normalizeHexColor} from '@fairjot/domain';
+import {
+  assertDistinct,
+  assertField,
+  assertItemCount,
+  parseLine,
+  parseParagraphs,
+  parsePositiveInteger,
+  parseUrl,
+} from './fields.js';
+
+function parseColor(field, value) {
+  const color = normalizeHexColor(value);
+  assertField(isValidHexColor(color), field, 'must be a hex color such as #4338CA');
+  return color;
+}
+
+// openapi.yaml fully describes these fields.
+const keepValue = (_field, value) => value;
+
+const TEAM_FIELD_PARSERS = {
+  name: parseLine,
+  language: keepValue,
+  logoId: keepValue,
+  startImageId: keepValue,
+  primaryColor: parseColor,
+  consentText: (field, value) =>
+    parseParagraphs(field, value, {maxLength: LIMITS.consentTextLength}),
+  mailFooter: (field, value) =>
+    parseParagraphs(field, value, {maxLength: LIMITS.mailFooterLength, isOptional: true}),
+  privacyUrl: (field, value) => parseUrl(field, value ?? '', {isOptional: true}),
+};
+
+export function parseTeamChanges(body) {
+  return Object.fromEntries(
+    Object.entries(TEAM_FIELD_PARSERS)
+      .filter(([field]) => body[field] !== undefined)
+      .map(([field, parseValue]) => [field, parseValue(field, body[field])]),
+  );
+}
+
+export function parseCriteria(criteria) {
+  assertItemCount('criteria', criteria, LIMITS.criteriaPerTeam);
+  assertDistinct(
+    'criteria',
+    criteria.map(criterion => criterion.id),
+  );
+  return criteria.map(({id, name, weight}, index) => ({
+    id,
+    order: index,
+    name: parseLine(`criteria.${index}.name`, name),
+    weight: parsePositiveInteger(`criteria.${index}.weight`, weight, LIMITS.criterionWeight),
+  }));
+}

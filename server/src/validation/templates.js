@@ -1,0 +1,15 @@
+import {findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
+import {assertField, parseLine, parseParagraphs} from './fields.js';
+
+export function parseTemplate({name, subject, body}) {
+  const template = {
+    name: parseLine('name', name),
+    subject: parseLine('subject', subject, {maxLength: LIMITS.mailSubjectLength}),
+    body: parseParagraphs('body', body, {maxLength: LIMITS.mailBodyLength}),
+  };
+  for (const field of ['subject', 'body']) {
+    const [unknownName] = findUnknownPlaceholders(template[field]);
+    assertField(unknownName === undefined, field, `has the unknown placeholder {{${unknownName}}}`);
+  }
+  return template;
+}
