@@ -55,3 +55,23 @@ export async function createTeam(attributes = {}) {
   const admin = await createMember(team, {role: 'admin', displayName: 'Robin Beispiel'});
   return {team, admin, event: await createEvent(team)};
 }
+
+export function buildEventInput(attributes = {}) {
+  return {
+    name: 'Autumn Expo',
+    startDate: '2027-10-04',
+    endDate: '2027-10-06',
+    timeZone: 'Europe/Berlin',
+    ...attributes,
+  };
+}
+
+export function buildRegistration(attributes = {}) {
+  return {
+    email: createEmail(),
+    password: PASSWORD,
+    displayName: 'Alex Probe',
+    language: 'en',
+    ...attributes,
+  };
+}
