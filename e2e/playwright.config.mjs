@@ -22,7 +22,11 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // A synthetic microphone, which the recorder adapter may use without a prompt.
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--mute-audio'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--mute-audio',
+      ],
     },
   },
 });

@@ -70,7 +70,12 @@ export function createApiClient({apiUrl, accessToken}) {
       const operation = createOperation('lead.create', randomUUID(), payload, {createdAt});
       const [lead] = await client.sync([operation]);
       if (cardImage) {
-        await client.uploadMedia({id: cardImageId, kind: 'card', leadId: lead.id, content: cardImage});
+        await client.uploadMedia({
+          id: cardImageId,
+          kind: 'card',
+          leadId: lead.id,
+          content: cardImage,
+        });
       }
       return lead;
     },

@@ -3,7 +3,12 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createCleanup} from './createCleanup.mjs';
-import {createDatabaseIfMissing, dropDatabase, getDatabaseUrl, replaceDatabaseName} from './database.mjs';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from './database.mjs';
 import {findFreePort, getLoopbackUrl} from './ports.mjs';
 import {startBackend} from './startBackend.mjs';
 

@@ -1,0 +1,20 @@
+/**
+ * Signs in through the app's screens, from the start screen to the Leads tab.
+ * `eventName` chooses the event; the default is the one that the `team` fixture creates.
+ */
+export async function signIn({page, t}, {email, password}, {eventName = 'Automation Expo'} = {}) {
+  const signInButton = page.getByRole('button', {name: t('auth:signIn'), exact: true});
+  await signInButton.click();
+  await page.getByLabel(t('auth:email'), {exact: true}).fill(email);
+  await page.getByLabel(t('auth:password'), {exact: true}).fill(password);
+  await signInButton.click();
+
+  // The app skips the event picker when the choice is clear.
+  const tab = page.getByRole('tab').first();
+  const eventRow = page.getByText(eventName, {exact: true}).filter({visible: true});
+  await tab.or(eventRow).first().waitFor();
+  if (!(await tab.isVisible())) {
+    await eventRow.click();
+    await tab.waitFor();
+  }
+}
