@@ -125,7 +125,7 @@ export function redirectOperation(operation, survivorId) {
   const redirectedOperation = {...operation, leadId: survivorId, version: 0};
   if (operation.op === 'cardImage.set') {
     const payload = {attachmentId: operation.payload.cardImageId, kind: 'photo'};
-    return {...redirectedOperation, op: 'attachment.add', payload};
+    return payload.attachmentId ? {...redirectedOperation, op: 'attachment.add', payload} : null;
   }
   return redirectedOperation;
 }

@@ -1,10 +1,26 @@
-import {Text} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import AppContent from './AppContent';
+import AuthProvider from './AuthProvider';
 import {PlatformContext} from './PlatformContext';
+import PreferencesProvider from './PreferencesProvider';
 
+/** `platform` holds one adapter per device capability; see `src/platform/index.js`. */
 export default function App({platform}) {
   return (
-    <PlatformContext.Provider value={platform}>
-      <Text>Fairjot</Text>
-    </PlatformContext.Provider>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <PlatformContext.Provider value={platform}>
+          <PreferencesProvider>
+            <AuthProvider>
+              <AppContent />
+            </AuthProvider>
+          </PreferencesProvider>
+        </PlatformContext.Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({root: {flex: 1}});

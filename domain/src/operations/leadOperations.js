@@ -46,7 +46,9 @@ export function updateLead(lead, operation, context) {
     const value = normalizeField(field, rawValue);
     updatedLead = writeFieldWithConflictCheck(updatedLead, field, value, operation, context);
   }
-  assertIdentity(updatedLead);
+  if ('lastName' in fields || 'company' in fields) {
+    assertIdentity(updatedLead);
+  }
   return fields.isReviewed ? {...updatedLead, uncertainFields: []} : updatedLead;
 }
 
@@ -79,7 +81,7 @@ export function setCardImage(lead, {payload}) {
     ...lead,
     cardImageId: payload.cardImageId,
     uploadedMediaIds: lead.uploadedMediaIds.filter(mediaId => mediaId !== lead.cardImageId),
-    ocrStatus: 'pending',
+    ocrStatus: payload.cardImageId ? 'pending' : 'none',
     ocrError: null,
   };
 }

@@ -69,7 +69,7 @@ const PAYLOAD_RULES = new Map(
     'lead.discard': {},
     'lead.delete': {},
     'lead.restore': {},
-    'cardImage.set': {cardImageId: ID},
+    'cardImage.set': {cardImageId: allowNull(ID)},
     'recognition.retry': {},
     'answer.set': {
       questionId: ID,

@@ -1,0 +1,45 @@
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import {Provider as StoreProvider} from 'react-redux';
+import {SessionContext} from '../sync/SessionContext';
+import {createAuthController, LOADING_STATE} from './createAuthController';
+import {usePlatform} from './PlatformContext';
+import {usePreferences} from './PreferencesProvider';
+
+export const AuthContext = createContext(null);
+
+/** Returns the `AuthState` with the functions of `createAuthController`. */
+export function useAuth() {
+  return useContext(AuthContext);
+}
+
+/** Provides the sign-in state, and a signed-in member's session and store. */
+export default function AuthProvider({children}) {
+  const platform = usePlatform();
+  const {preferences, savePreference} = usePreferences();
+  const [state, setState] = useState(LOADING_STATE);
+  const [initialMemberId] = useState(preferences.memberId);
+  const [controller] = useState(() =>
+    createAuthController({platform, savePreference, onChange: setState}),
+  );
+
+  useEffect(() => {
+    controller.restoreSession(initialMemberId);
+    return () => {
+      controller.closeSession();
+    };
+  }, [controller, initialMemberId]);
+
+  const auth = useMemo(() => ({...controller, ...state}), [controller, state]);
+  const {session} = state;
+  return (
+    <AuthContext.Provider value={auth}>
+      {session ? (
+        <SessionContext.Provider value={session}>
+          <StoreProvider store={session.store}>{children}</StoreProvider>
+        </SessionContext.Provider>
+      ) : (
+        children
+      )}
+    </AuthContext.Provider>
+  );
+}

@@ -1,0 +1,67 @@
+import {createContext, useCallback, useContext, useEffect, useMemo, useState} from 'react';
+import {i18n} from '../i18n';
+import {throwStorageError} from '../sync/storage/StorageError';
+import {usePlatform} from './PlatformContext';
+
+const STORAGE_NAME = 'device-v1';
+const DEFAULT_PREFERENCES = {
+  /** `system`, `en` or `de` */
+  language: 'system',
+  /** `system`, `light` or `dark` */
+  appearance: 'system',
+  /** `{teamName, primaryColor, logoPath, startImagePath}` of the last team, for the start screen */
+  branding: null,
+  /** The signed-in member. Unlike the keychain, this storage does not survive a reinstall. */
+  memberId: null,
+};
+
+export const PreferencesContext = createContext(null);
+
+/** Returns `{preferences, savePreference}` for the settings that belong to the device. */
+export function usePreferences() {
+  return useContext(PreferencesContext);
+}
+
+async function loadPreferences(storage) {
+  const entries = Object.entries(await storage.getMany(Object.keys(DEFAULT_PREFERENCES)));
+  const storedEntries = entries
+    .filter(([, json]) => json)
+    .map(([name, json]) => [name, JSON.parse(json)]);
+  return {...DEFAULT_PREFERENCES, ...Object.fromEntries(storedEntries)};
+}
+
+export default function PreferencesProvider({children}) {
+  const {openStorage, locale} = usePlatform();
+  const storage = useMemo(() => openStorage(STORAGE_NAME), [openStorage]);
+  const [preferences, setPreferences] = useState(null);
+
+  const applyLanguage = useCallback(
+    language => i18n.changeLanguage(language === 'system' ? locale.getLanguage() : language),
+    [locale],
+  );
+
+  useEffect(() => {
+    loadPreferences(storage).then(async loadedPreferences => {
+      await applyLanguage(loadedPreferences.language);
+      setPreferences(loadedPreferences);
+    });
+  }, [storage, applyLanguage]);
+
+  const savePreference = useCallback(
+    async (name, value) => {
+      await storage.setMany({[name]: JSON.stringify(value)}).catch(throwStorageError);
+      if (name === 'language') {
+        await applyLanguage(value);
+      }
+      setPreferences(current => ({...current, [name]: value}));
+    },
+    [storage, applyLanguage],
+  );
+
+  const value = useMemo(() => ({preferences, savePreference}), [preferences, savePreference]);
+  return (
+    preferences && (
+      <PreferencesContext.Provider value={value}>{children}</PreferencesContext.Provider>
+    )
+  );
+}

@@ -1,0 +1,88 @@
+import {createPublicApiClient} from '../api/createApiClient';
+import {createForeignResponseError} from '../api/HttpRequestError';
+import {openSession} from '../sync/openSession';
+import {storeTokens} from '../sync/tokenStore';
+
+/**
+ * @typedef {object} AuthState
+ * @property {'loading' | 'failed' | 'signedOut' | 'signedIn'} status
+ * @property {object | null} session
+ * @property {'SIGNED_OUT' | 'SESSION_EXPIRED' | 'MEMBER_REMOVED' | 'ACCOUNT_DELETED' | null} endReason
+ */
+
+/** @type {AuthState} */
+export const LOADING_STATE = {status: 'loading', session: null, endReason: null};
+
+/** Opens and ends the device's one session, and reports each new `AuthState` to `onChange`. */
+export function createAuthController({platform, savePreference, onChange}) {
+  const publicApi = createPublicApiClient(platform.apiUrl);
+  let session = null;
+  let isDeletingAccount = false;
+
+  async function endSession(endReason) {
+    const endedSession = session;
+    if (!endedSession) {
+      return;
+    }
+    session = null;
+    try {
+      await endedSession.close();
+      if (endReason === 'ACCOUNT_DELETED') {
+        await endedSession.deleteAllData();
+      } else if (endReason !== 'SESSION_EXPIRED') {
+        await endedSession.deleteCache();
+      }
+      await endedSession.deleteTokens();
+      await savePreference('memberId', null);
+    } finally {
+      onChange({status: 'signedOut', session: null, endReason});
+    }
+  }
+
+  async function startSession(memberId) {
+    // Deleting the account makes concurrent requests report a removed member.
+    const onSessionEnd = code => !isDeletingAccount && endSession(code);
+    session = memberId ? await openSession({platform, memberId, onSessionEnd}) : null;
+    onChange({status: session ? 'signedIn' : 'signedOut', session, endReason: null});
+    session?.startSync();
+  }
+
+  return {
+    publicApi,
+
+    /** Opens the stored session of `memberId`, which is null when nobody is signed in. */
+    async restoreSession(memberId) {
+      onChange(LOADING_STATE);
+      await startSession(memberId).catch(() => onChange({...LOADING_STATE, status: 'failed'}));
+    },
+
+    /** Takes the body of a register, login or password reset response. */
+    async signIn({memberId, ...tokens}) {
+      if (!memberId) {
+        throw createForeignResponseError('/auth');
+      }
+      await storeTokens(platform.keychain, memberId, tokens);
+      await savePreference('memberId', memberId);
+      await startSession(memberId);
+    },
+
+    async signOut() {
+      const refreshToken = session?.getRefreshToken();
+      await endSession('SIGNED_OUT');
+      // Signing out works offline too. The token is gone from the device, and expires by itself.
+      publicApi.post('/auth/logout', {refreshToken}).catch(() => {});
+    },
+
+    async deleteAccount(password) {
+      isDeletingAccount = true;
+      try {
+        await session.api.post('/account/deletion', {password});
+        await endSession('ACCOUNT_DELETED');
+      } finally {
+        isDeletingAccount = false;
+      }
+    },
+
+    closeSession: () => session?.close(),
+  };
+}

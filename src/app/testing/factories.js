@@ -1,0 +1,78 @@
+import {createLead} from '@fairjot/domain';
+import {v4 as createUuid} from 'uuid';
+
+const CREATED_AT = '2027-04-19T08:00:00.000Z';
+
+export function buildMember(overrides) {
+  return {
+    id: createUuid(),
+    displayName: 'Tom Berger',
+    email: 'tom@acme.example',
+    role: 'member',
+    active: true,
+    joinedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+/** The signed-in member of `renderScreen` and `openTestSession`. */
+export const CURRENT_MEMBER = buildMember({
+  displayName: 'Lena Fischer',
+  email: 'lena@acme.example',
+  role: 'admin',
+});
+export const COLLEAGUE = buildMember();
+export const CURRENT_EVENT = {
+  id: createUuid(),
+  name: 'Industry Expo',
+  startDate: '2027-04-19',
+  endDate: '2027-04-21',
+  timeZone: 'Europe/Berlin',
+  archived: false,
+};
+
+/** `role` is the signed-in member's. `team` is merged, and any other part replaces the default. */
+export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
+  return {
+    team: {
+      id: createUuid(),
+      name: 'Acme',
+      logoId: null,
+      primaryColor: '#4338CA',
+      startImageId: null,
+      consentText: 'I agree that Acme stores my contact details.',
+      mailFooter: '',
+      privacyUrl: '',
+      language: 'en',
+      inviteCode: role === 'admin' ? 'K7M4QX' : null,
+      createdAt: CREATED_AT,
+      ...team,
+    },
+    members: [{...CURRENT_MEMBER, role}, COLLEAGUE],
+    events: [CURRENT_EVENT],
+    questions: [],
+    criteria: [],
+    materials: [],
+    templates: [],
+    targets: [],
+    ...parts,
+  };
+}
+
+/** Returns a reviewed lead of the current member and event, as the server confirms it. */
+export function buildLead(overrides) {
+  return {
+    ...createLead({
+      id: createUuid(),
+      eventId: CURRENT_EVENT.id,
+      ownerId: CURRENT_MEMBER.id,
+      createdAt: CREATED_AT,
+    }),
+    firstName: 'Alex',
+    lastName: 'Probe',
+    company: 'Probe AG',
+    isReviewed: true,
+    version: 1,
+    ...overrides,
+  };
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../../design-system';
+
+export default function StartScreen() {
+  return <Screen />;
+}

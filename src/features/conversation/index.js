@@ -1,0 +1,3 @@
+export const ConversationActions = () => null;
+export const ConversationSections = () => null;
+export const ConsentBadge = () => null;

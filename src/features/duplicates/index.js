@@ -1,0 +1,2 @@
+export const DuplicateCard = () => null;
+export const DuplicateBadge = () => null;

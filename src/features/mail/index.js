@@ -1,0 +1,2 @@
+export const SendMaterialButton = () => null;
+export const MailHistorySection = () => null;

@@ -1,0 +1,3 @@
+export const SyncBanner = () => null;
+export const SyncBadge = () => null;
+export const ConflictSection = () => null;

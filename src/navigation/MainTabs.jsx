@@ -1,0 +1,46 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Contact from 'lucide-react-native/icons/contact';
+import Files from 'lucide-react-native/icons/files';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import {useTranslation} from 'react-i18next';
+import {TabBar} from '../design-system';
+import LeadsScreen from '../features/leads/screens/LeadsScreen';
+import MaterialsScreen from '../features/materials/screens/MaterialsScreen';
+import ScanScreen from '../features/scan/screens/ScanScreen';
+import SettingsScreen from '../features/settings/screens/SettingsScreen';
+import TeamScreen from '../features/team/screens/TeamScreen';
+import {ROUTES} from './routes';
+
+const Tab = createBottomTabNavigator();
+const SCREEN_OPTIONS = {headerShown: false};
+
+const createIconRenderer = Icon => props => <Icon color={props.color} size={props.size} />;
+const TABS = [
+  {name: ROUTES.LEADS, component: LeadsScreen, titleKey: 'tabs.leads', icon: Contact},
+  {name: ROUTES.SCAN, component: ScanScreen, titleKey: 'tabs.scan', icon: ScanLine},
+  {name: ROUTES.MATERIALS, component: MaterialsScreen, titleKey: 'tabs.materials', icon: Files},
+  {name: ROUTES.TEAM, component: TeamScreen, titleKey: 'tabs.team', icon: ChartNoAxesColumn},
+  {name: ROUTES.SETTINGS, component: SettingsScreen, titleKey: 'tabs.settings', icon: Settings2},
+];
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export default function MainTabs() {
+  const {t} = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      {TABS.map(({name, component, titleKey, icon}) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{title: t(titleKey), tabBarIcon: createIconRenderer(icon)}}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,28 @@
+import {brandingScreens} from '../features/branding/screens';
+import {conversationScreens} from '../features/conversation/screens';
+import {duplicatesScreens} from '../features/duplicates/screens';
+import {exportsScreens} from '../features/exports/screens';
+import {guideScreens} from '../features/guide/screens';
+import {leadsScreens} from '../features/leads/screens';
+import {mailScreens} from '../features/mail/screens';
+import {materialsScreens} from '../features/materials/screens';
+import {scanScreens} from '../features/scan/screens';
+import {settingsScreens} from '../features/settings/screens';
+import {syncStatusScreens} from '../features/syncStatus/screens';
+import {teamScreens} from '../features/team/screens';
+
+/** The stack screens that need a current event, as `{name, component, options?}`. */
+export const featureScreens = [
+  ...brandingScreens,
+  ...conversationScreens,
+  ...duplicatesScreens,
+  ...exportsScreens,
+  ...guideScreens,
+  ...leadsScreens,
+  ...mailScreens,
+  ...materialsScreens,
+  ...scanScreens,
+  ...settingsScreens,
+  ...syncStatusScreens,
+  ...teamScreens,
+];

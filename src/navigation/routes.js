@@ -1,0 +1,49 @@
+/** Screen names, with their parameters. */
+export const ROUTES = Object.freeze({
+  START: 'Start',
+  SIGN_IN: 'SignIn',
+  PASSWORD_RESET: 'PasswordReset', // {email?}
+  TEAM_LOADING: 'TeamLoading',
+  EVENT_PICKER: 'EventPicker',
+  EVENT_EDIT: 'EventEdit', // {eventId?}
+
+  TABS: 'Tabs',
+  LEADS: 'Leads', // {filter?}
+  SCAN: 'Scan',
+  MATERIALS: 'Materials',
+  TEAM: 'Team',
+  SETTINGS: 'Settings',
+
+  LEAD_DETAIL: 'LeadDetail', // {leadId}
+  LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?}
+  CARD_RETAKE: 'CardRetake', // {leadId}
+  MERGE: 'Merge', // {leadId, otherLeadId}
+  RECENTLY_DELETED: 'RecentlyDeleted',
+  SYNC_STATUS: 'SyncStatus',
+
+  QUESTIONNAIRE: 'Questionnaire', // {leadId, questionId?}
+  PHOTO_CAPTURE: 'PhotoCapture', // {leadId}
+  PHOTO_GRID: 'PhotoGrid', // {leadId}
+  PHOTO_VIEWER: 'PhotoViewer', // {leadId, attachmentId}
+  SKETCH: 'Sketch', // {leadId}
+  SIGNATURE: 'Signature', // {leadId}
+  SEND_MATERIAL: 'SendMaterial', // {leadId}
+  MATERIAL_VIEWER: 'MaterialViewer', // {materialId}
+
+  PROFILE: 'Profile',
+  CHANGE_PASSWORD: 'ChangePassword',
+  DELETE_ACCOUNT: 'DeleteAccount',
+  MEMBERS: 'Members',
+  TARGETS: 'Targets', // {metric?}
+  TEAM_ADMIN: 'TeamAdmin',
+  BRANDING: 'Branding',
+  GUIDE_EDITOR: 'GuideEditor', // {eventId?}
+  QUESTION_EDITOR: 'QuestionEditor', // {eventId, questionId?}
+  GUIDE_PREVIEW: 'GuidePreview', // {eventId}
+  CRITERIA_EDITOR: 'CriteriaEditor',
+  CONSENT_EDITOR: 'ConsentEditor',
+  MAIL_TEMPLATES: 'MailTemplates',
+  MAIL_TEMPLATE_EDITOR: 'MailTemplateEditor', // {templateId?}
+  MAIL_FOOTER: 'MailFooter',
+  EXPORT: 'Export',
+});

@@ -1,0 +1,57 @@
+import {createForeignResponseError} from '../api/HttpRequestError';
+
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+// Acting on a foreign JSON answer could remove unsent changes, so each answer is checked.
+function requireProperty({data, config}, property) {
+  if (data[property] === undefined) {
+    throw createForeignResponseError(config.url);
+  }
+  return data;
+}
+
+/** @returns {Promise<Schemas['SyncResponse']>} */
+export async function postOperations(api, deviceId, operations) {
+  return requireProperty(await api.post('/sync', {deviceId, items: operations}), 'results');
+}
+
+/** @returns {Promise<Schemas['LeadPage']>} */
+export async function fetchLeadPage(api, eventId, since) {
+  return requireProperty(await api.get('/leads', {params: {eventId, since}}), 'leads');
+}
+
+/** @returns {Promise<{snapshot: Schemas['TeamSnapshot'], etag: string} | null>} null if unchanged */
+export async function fetchTeam(api, etag) {
+  const response = await api.get('/team', {
+    headers: etag ? {'If-None-Match': etag} : {},
+    validateStatus: status => status === 200 || status === 304,
+  });
+  return response.status === 304
+    ? null
+    : {snapshot: requireProperty(response, 'team'), etag: response.headers.etag ?? null};
+}
+
+/** @param {(fraction: number) => void} [onProgress] */
+export async function postMedia(api, {id, kind, leadId, formPart}, onProgress) {
+  const form = new FormData();
+  form.append('id', id);
+  form.append('kind', kind);
+  if (leadId) {
+    form.append('leadId', leadId);
+  }
+  form.append('file', formPart);
+  const response = await api.post('/media', form, {
+    // Without this header, axios labels a React Native FormData body as URL-encoded.
+    headers: {'Content-Type': 'multipart/form-data'},
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({progress}) => onProgress?.(progress ?? 0),
+  });
+  return requireProperty(response, 'id');
+}
+
+/** @returns {Promise<{id: string, variant: string, url: string}[]>} */
+export async function fetchMediaUrls(api, items) {
+  return requireProperty(await api.post('/media/urls', {items}), 'urls').urls;
+}

@@ -1,0 +1,34 @@
+import {io} from 'socket.io-client';
+
+/**
+ * Listens for the server's change signals. They carry no data and may be missed, so each one only
+ * prompts a pull, and the poll covers the rest.
+ */
+export function createNotificationSocket({apiUrl, tokenStore, handlers}) {
+  const origin = apiUrl.match(/^https?:\/\/[^/]+/)[0];
+  const socket = io(origin, {
+    autoConnect: false,
+    forceNew: true,
+    transports: ['websocket'],
+    auth: sendAuth => sendAuth({accessToken: tokenStore.getTokens().accessToken}),
+  });
+  socket.on('connect', handlers.onConnect);
+  socket.on('leadsChanged', ({eventId}) => handlers.onLeadsChanged(eventId));
+  socket.on('teamChanged', handlers.onTeamChanged);
+  socket.on('disconnect', reason => {
+    // The server drops a removed member or an ended session. The next request tells which.
+    if (reason === 'io server disconnect') {
+      handlers.onTeamChanged();
+    }
+  });
+
+  return {
+    /** socket.io reconnects by itself, except after the server has refused or dropped it. */
+    ensureConnected() {
+      if (!socket.active) {
+        socket.connect();
+      }
+    },
+    disconnect: () => socket.disconnect(),
+  };
+}

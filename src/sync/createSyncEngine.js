@@ -1,0 +1,179 @@
+import {createNotificationSocket} from './createNotificationSocket';
+import {createCoalescedTask} from './scheduling';
+import {selectIsOnline} from './state/outboxSelectors';
+import {backoffCleared} from './state/outboxSlice';
+import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlice';
+import {selectCurrentEventId} from './state/teamSelectors';
+import {pullLeads} from './tasks/pullLeads';
+import {pushOperations} from './tasks/pushOperations';
+import {uploadFiles} from './tasks/uploadFiles';
+
+const POLL_INTERVAL_MS = 10_000;
+
+/**
+ * Decides when to push, upload and pull. Each of them runs at most once at a time, and none of
+ * them rejects: a request resolves to whether it succeeded, and the store holds the reason.
+ */
+export function createSyncEngine(context) {
+  const {store, platform, tokenStore, outbox, leadCache, teamCache} = context;
+  const runningTasks = new Set();
+  const pullRequestersByEventId = new Map();
+  let unsubscribers = [];
+  let isRunning = false;
+  let pollTimer = null;
+  let backoffTimer = null;
+
+  function recordError(error) {
+    if (error.isUnreachable) {
+      store.dispatch(onlineStateChanged(false));
+    } else {
+      store.dispatch(syncFailed(error.code ?? 'INTERNAL_ERROR'));
+    }
+    return false;
+  }
+
+  function createRequester(task) {
+    return createCoalescedTask(async () => {
+      if (!isRunning) {
+        return false;
+      }
+      const run = task().then(() => true, recordError);
+      runningTasks.add(run);
+      const isSuccess = await run;
+      runningTasks.delete(run);
+      scheduleBackoffRetry();
+      return isSuccess;
+    });
+  }
+
+  function recordServerReached() {
+    if (!selectIsOnline(store.getState())) {
+      store.dispatch(onlineStateChanged(true));
+      retryAtOnce();
+    }
+    if (pollTimer !== null) {
+      socket.ensureConnected();
+    }
+  }
+
+  const requestUpload = createRequester(() => uploadFiles(context));
+  const requestPush = createRequester(() =>
+    pushOperations(context, () => {
+      recordServerReached();
+      requestUpload();
+    }),
+  );
+  const requestTeamRefresh = createRequester(() =>
+    teamCache.refreshTeam().then(recordServerReached),
+  );
+
+  function requestPull(eventId) {
+    if (!pullRequestersByEventId.has(eventId)) {
+      const pullEvent = async () => {
+        await pullLeads(context, eventId);
+        store.dispatch(syncSucceeded(new Date().toISOString()));
+        recordServerReached();
+      };
+      pullRequestersByEventId.set(eventId, createRequester(pullEvent));
+    }
+    return pullRequestersByEventId.get(eventId)();
+  }
+
+  function getCurrentEventIds() {
+    return [selectCurrentEventId(store.getState())].filter(Boolean);
+  }
+
+  function getKnownEventIds() {
+    return [...new Set([...getCurrentEventIds(), ...leadCache.getCachedEventIds()])];
+  }
+
+  function sendOutbox() {
+    requestUpload();
+    return requestPush();
+  }
+
+  function retryAtOnce() {
+    store.dispatch(backoffCleared());
+    return sendOutbox();
+  }
+
+  function scheduleBackoffRetry() {
+    clearTimeout(backoffTimer);
+    const now = Date.now();
+    const delaysMs = outbox
+      .getItems()
+      .filter(item => item.status === 'queued' && item.nextAt > now)
+      .map(item => item.nextAt - now);
+    if (isRunning && delaysMs.length > 0) {
+      backoffTimer = setTimeout(sendOutbox, Math.min(...delaysMs));
+    }
+  }
+
+  function pollServer() {
+    sendOutbox();
+    requestTeamRefresh();
+    getCurrentEventIds().forEach(requestPull);
+  }
+
+  /** Retries the outbox and pulls everything. Resolves without waiting for file uploads. */
+  async function syncNow() {
+    const requests = [retryAtOnce(), requestTeamRefresh(), ...getKnownEventIds().map(requestPull)];
+    return (await Promise.all(requests)).every(Boolean);
+  }
+
+  const socket = createNotificationSocket({
+    apiUrl: platform.apiUrl,
+    tokenStore,
+    handlers: {
+      onConnect: syncNow,
+      onTeamChanged: requestTeamRefresh,
+      onLeadsChanged: eventId => getKnownEventIds().includes(eventId) && requestPull(eventId),
+    },
+  });
+
+  function stopLiveUpdates() {
+    clearInterval(pollTimer);
+    pollTimer = null;
+    socket.disconnect();
+  }
+
+  function startLiveUpdates() {
+    pollTimer ??= setInterval(pollServer, POLL_INTERVAL_MS);
+    syncNow();
+  }
+
+  function handleConnectivity(isConnected) {
+    if (isConnected) {
+      syncNow();
+    } else {
+      store.dispatch(onlineStateChanged(false));
+    }
+  }
+
+  return {
+    syncNow,
+    sendOutbox,
+    requestPull,
+    requestUpload,
+
+    start() {
+      isRunning = true;
+      startLiveUpdates();
+      unsubscribers = [
+        platform.connectivity.subscribe(handleConnectivity),
+        platform.lifecycle.subscribe(isForeground =>
+          isForeground ? startLiveUpdates() : stopLiveUpdates(),
+        ),
+      ];
+    },
+
+    /** Resolves once no task can write to the storage any more. */
+    async stop() {
+      isRunning = false;
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      stopLiveUpdates();
+      clearTimeout(backoffTimer);
+      await Promise.all(runningTasks);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export {useSession} from './SessionContext';
+export * from './state/leadSelectors';
+export * from './state/outboxSelectors';
+export * from './state/teamSelectors';
+export {useMediaUri} from './useMediaUri';

@@ -1,0 +1,146 @@
+import {v4 as createUuid} from 'uuid';
+import {createApiClient} from '../api/createApiClient';
+import {createMediaLoader} from './createMediaLoader';
+import {createSyncEngine} from './createSyncEngine';
+import {createStore} from './state/createStore';
+import {preferenceStored, sessionOpened} from './state/sessionSlice';
+import {openEncryptedStorage} from './storage/encryptedStorage';
+import {createLeadCache} from './storage/leadCache';
+import {createMediaFiles} from './storage/mediaFiles';
+import {createOutbox, isOutboxKey} from './storage/outbox';
+import {createTeamCache} from './storage/teamCache';
+import {discardItem, retryItems, saveChanges} from './tasks/editOutbox';
+import {storeServerLeads} from './tasks/releaseLocalData';
+import {uploadFile} from './tasks/uploadFiles';
+import {openTokenStore} from './tokenStore';
+
+const DEVICE_ID_KEY = 'deviceId';
+const PREFERENCE_KEY_PREFIX = 'preference:';
+
+async function loadDeviceState(storage) {
+  const {[DEVICE_ID_KEY]: storedDeviceId, ...entries} = await storage.readEntries(
+    key => key === DEVICE_ID_KEY || key.startsWith(PREFERENCE_KEY_PREFIX),
+  );
+  const deviceId = storedDeviceId ?? createUuid();
+  if (!storedDeviceId) {
+    await storage.writeEntries({[DEVICE_ID_KEY]: deviceId});
+  }
+  const preferences = Object.fromEntries(
+    Object.entries(entries).map(([key, value]) => [key.slice(PREFERENCE_KEY_PREFIX.length), value]),
+  );
+  return {deviceId, preferences};
+}
+
+/** Builds the parts that the sync tasks work with, and loads what the first screen needs. */
+async function createContext({platform, memberId, tokenStore, api}) {
+  const storage = await openEncryptedStorage(platform, memberId);
+  const {deviceId, preferences} = await loadDeviceState(storage);
+  const store = createStore();
+  store.dispatch(sessionOpened({memberId, deviceId, preferences}));
+
+  const mediaFiles = createMediaFiles(platform.files, memberId);
+  const parts = {platform, tokenStore, api, storage, store, deviceId, mediaFiles};
+  const context = {
+    ...parts,
+    loadMedia: createMediaLoader(parts),
+    outbox: createOutbox(parts),
+    leadCache: createLeadCache(parts),
+    teamCache: createTeamCache(parts),
+  };
+  const isCurrentEvent = eventId => eventId === preferences.currentEventId;
+  await Promise.all([
+    context.outbox.loadItems(),
+    context.teamCache.loadTeam(),
+    context.leadCache.loadEvents(isCurrentEvent),
+  ]);
+  const loadOtherEvents = () => context.leadCache.loadEvents(eventId => !isCurrentEvent(eventId));
+  return {context, loadOtherEvents};
+}
+
+/**
+ * Opens everything that belongs to one member on this device: store, storage, files and API
+ * client. Needs no network. Returns null when the keychain has no tokens for the member.
+ *
+ * @param {(code: 'SESSION_EXPIRED' | 'MEMBER_REMOVED') => void} options.onSessionEnd
+ */
+export async function openSession({platform, memberId, onSessionEnd}) {
+  const tokenStore = await openTokenStore(platform.keychain, memberId);
+  if (!tokenStore) {
+    return null;
+  }
+  const abortController = new AbortController();
+  const {signal} = abortController;
+  const api = createApiClient({apiUrl: platform.apiUrl, tokenStore, onSessionEnd, signal});
+  const {context, loadOtherEvents} = await createContext({platform, memberId, tokenStore, api});
+  const {store, storage, mediaFiles, teamCache} = context;
+  const engine = createSyncEngine(context);
+
+  const sendAfter =
+    editOutbox =>
+    async (...parameters) => {
+      await editOutbox(context, ...parameters);
+      engine.sendOutbox();
+    };
+
+  async function savePreference(name, value) {
+    await storage.writeEntries({[`${PREFERENCE_KEY_PREFIX}${name}`]: value});
+    store.dispatch(preferenceStored({name, value}));
+  }
+
+  return {
+    memberId,
+    store,
+    api,
+    /** A directory for the session's temporary files. It is deleted with the cache. */
+    cacheDirectory: mediaFiles.cacheDirectory,
+    getRefreshToken: () => tokenStore.getTokens().refreshToken,
+
+    saveChanges: sendAfter(saveChanges),
+    retryItems: sendAfter(retryItems),
+    discardItem: sendAfter(discardItem),
+    syncNow: engine.syncNow,
+    pullEvent: engine.requestPull,
+    waitForUploads: engine.requestUpload,
+    storeLeads: leads => storeServerLeads(context, leads),
+    loadMedia: context.loadMedia,
+    uploadFile: (file, onProgress) => uploadFile(context, file, onProgress),
+    savePreference,
+
+    /** Takes the request to a configuration route, and stores the snapshot in its answer. */
+    async saveTeamChange(request) {
+      const {data: snapshot} = await request;
+      await teamCache.storeChangedTeam(snapshot);
+    },
+
+    async changeEvent(eventId) {
+      await savePreference('currentEventId', eventId);
+      engine.requestPull(eventId);
+    },
+
+    async startSync() {
+      await loadOtherEvents();
+      if (!signal.aborted) {
+        engine.start();
+      }
+    },
+
+    /** Stops all activity and keeps everything stored. */
+    async close() {
+      abortController.abort();
+      await engine.stop();
+    },
+
+    deleteTokens: tokenStore.deleteTokens,
+
+    /** Deletes what the server has. Unsent work stays, encrypted, for this member's return. */
+    async deleteCache() {
+      await storage.removeEntriesExcept(key => isOutboxKey(key) || key === DEVICE_ID_KEY);
+      await mediaFiles.deleteCache();
+    },
+
+    async deleteAllData() {
+      await storage.destroyStorage();
+      await mediaFiles.deleteAllFiles();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+/** Returns the id of the file that `operation` attaches to its lead, or null. */
+export function getAttachedMediaId({op, payload}) {
+  return (op === 'attachment.add' ? payload.attachmentId : payload.cardImageId) ?? null;
+}
+
+/** Names what an operation sets, so that a later operation can replace an earlier one. */
+function getOperationTarget({op, payload}) {
+  switch (op) {
+    case 'lead.delete':
+    case 'lead.restore':
+      return 'deleted';
+    case 'cardImage.set':
+      return 'cardImage';
+    default:
+      return (
+        payload.questionId ?? payload.criterionId ?? payload.noteId ?? payload.attachmentId ?? null
+      );
+  }
+}
+
+/**
+ * Returns what is left of `operation` after a later one on the same lead took effect, or null.
+ * Without this, retrying a failed operation would undo the user's newer change.
+ */
+export function removeSupersededValues(operation, laterOperation) {
+  if (operation.op === 'lead.update' && laterOperation.op === 'lead.update') {
+    const entries = Object.entries(operation.payload.fields).filter(
+      ([field]) => !(field in laterOperation.payload.fields),
+    );
+    return entries.length > 0
+      ? {...operation, payload: {fields: Object.fromEntries(entries)}}
+      : null;
+  }
+  const target = getOperationTarget(operation);
+  return target !== null && target === getOperationTarget(laterOperation) ? null : operation;
+}
+
+export function isFailedCreation(item) {
+  return item.status === 'failed' && item.operation?.op === 'lead.create';
+}

@@ -1,0 +1,42 @@
+const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
+const MAX_FAILURE_COUNT = 10;
+
+/** The retry state of an outbox item or upload that has not been tried yet. */
+export const UNTRIED = Object.freeze({
+  status: 'queued',
+  tries: 0,
+  failureCount: 0,
+  nextAt: 0,
+  errorCode: null,
+  errorField: null,
+});
+
+export function markFailed(item, {code, field}) {
+  return {...item, status: 'failed', errorCode: code, errorField: field ?? null};
+}
+
+/**
+ * Returns `item` after a request for it failed. Only an answer from the server counts as a
+ * failure: without a network the item just waits, and a timeout only delays it.
+ */
+export function recordFailedAttempt(item, error) {
+  if (error.code === 'NETWORK_UNREACHABLE' || error.status === 401) {
+    return item;
+  }
+  const failureCount = item.failureCount + (error.isUnreachable ? 0 : 1);
+  if (error.isRefusal || failureCount >= MAX_FAILURE_COUNT) {
+    return markFailed({...item, failureCount}, error);
+  }
+  const delayMs = BACKOFF_DELAYS_MS[Math.min(item.tries, BACKOFF_DELAYS_MS.length - 1)];
+  return {
+    ...item,
+    tries: item.tries + 1,
+    failureCount,
+    nextAt: Date.now() + delayMs,
+    errorCode: error.code,
+  };
+}
+
+export function isDue(item) {
+  return item.status === 'queued' && item.nextAt <= Date.now();
+}

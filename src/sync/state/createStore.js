@@ -1,0 +1,15 @@
+import {configureStore} from '@reduxjs/toolkit';
+import leads from './leadsSlice';
+import outbox from './outboxSlice';
+import session from './sessionSlice';
+import team from './teamSlice';
+
+export function createStore() {
+  return configureStore({
+    reducer: {leads, outbox, session, team},
+    // Both development checks walk every cached lead on every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({immutableCheck: false, serializableCheck: false}),
+    devTools: false,
+  });
+}

@@ -1,0 +1,89 @@
+import {createSerialQueue} from '../scheduling';
+import {selectConfirmedLeadsById} from '../state/leadSelectors';
+import {eventPulled, leadsStored} from '../state/leadsSlice';
+import {createLeadPageIndex, isPageKey} from './leadPages';
+
+const CURSOR_KEY_PREFIX = 'cursor:';
+
+/** Keeps the confirmed leads and each event's pull cursor, on disk first and then in the store. */
+export function createLeadCache({storage, store}) {
+  const pageIndex = createLeadPageIndex();
+  const cursorsByEventId = new Map();
+  const enqueueTask = createSerialQueue();
+
+  function recordCursor(eventId, cursor) {
+    cursorsByEventId.set(eventId, cursor);
+    store.dispatch(eventPulled(eventId));
+  }
+
+  async function loadEvents(matchesEventId) {
+    // Page keys and cursor keys both carry the event id as their second segment.
+    const entries = await storage.readEntries(
+      key =>
+        (isPageKey(key) || key.startsWith(CURSOR_KEY_PREFIX)) && matchesEventId(key.split(':')[1]),
+    );
+    const pages = Object.fromEntries(Object.entries(entries).filter(([key]) => isPageKey(key)));
+    pageIndex.recordPages(pages);
+    store.dispatch(leadsStored(Object.values(pages).flat()));
+    for (const [key, cursor] of Object.entries(entries)) {
+      if (!isPageKey(key)) {
+        recordCursor(key.slice(CURSOR_KEY_PREFIX.length), cursor);
+      }
+    }
+  }
+
+  async function writeLeads(leads, otherEntries) {
+    const pages = pageIndex.getChangedPages(leads);
+    const entries = {...pages, ...otherEntries};
+    if (Object.keys(entries).length > 0) {
+      await storage.writeEntries(entries);
+      pageIndex.recordPages(pages);
+      store.dispatch(leadsStored(leads));
+    }
+  }
+
+  async function writeNewerLeads(leads, otherEntries) {
+    const leadsById = selectConfirmedLeadsById(store.getState());
+    const changes = leads
+      .map(lead => ({previousLead: leadsById[lead.id] ?? null, lead}))
+      .filter(({previousLead, lead}) => !previousLead || lead.version > previousLead.version);
+    await writeLeads(
+      changes.map(change => change.lead),
+      otherEntries,
+    );
+    return changes;
+  }
+
+  // After a backup restore the server's versions can be lower than the cached ones. Version 0
+  // lets every server version win, and stays on the leads that the backup does not hold.
+  function resetVersions(eventId) {
+    const leads = Object.values(selectConfirmedLeadsById(store.getState()))
+      .filter(lead => lead.eventId === eventId)
+      .map(lead => ({...lead, version: 0}));
+    return writeLeads(leads);
+  }
+
+  return {
+    /** Loads the events that satisfy `matchesEventId`. Later writes wait for it. */
+    loadEvents: matchesEventId => enqueueTask(() => loadEvents(matchesEventId)),
+
+    getCursor: eventId => cursorsByEventId.get(eventId),
+    getCachedEventIds: () => [...cursorsByEventId.keys()],
+
+    /** Stores the leads that are newer than the cached ones. Returns `{previousLead, lead}[]`. */
+    storeLeads: leads => enqueueTask(() => writeNewerLeads(leads)),
+
+    /** Like `storeLeads`, and advances the event's cursor in the same write. */
+    storePage: (eventId, {leads, cursor, isReset}) =>
+      enqueueTask(async () => {
+        if (isReset) {
+          await resetVersions(eventId);
+        }
+        const hasNewCursor = cursor !== cursorsByEventId.get(eventId);
+        const cursorEntry = hasNewCursor ? {[`${CURSOR_KEY_PREFIX}${eventId}`]: cursor} : {};
+        const changes = await writeNewerLeads(leads, cursorEntry);
+        recordCursor(eventId, cursor);
+        return changes;
+      }),
+  };
+}

@@ -1,0 +1,77 @@
+import {v4 as createUuid} from 'uuid';
+
+// Leads are stored in pages: one entry per lead makes a cold start slow, and one entry per event
+// outgrows what the device can read and is rewritten whole on every change.
+const PAGE_KEY_PREFIX = 'leads:';
+const MAX_PAGE_LEAD_COUNT = 50;
+const MAX_PAGE_CHARACTERS = 256 * 1024;
+
+export function isPageKey(key, eventId = '') {
+  return key.startsWith(`${PAGE_KEY_PREFIX}${eventId}`);
+}
+
+function createPageKey(eventId) {
+  return `${PAGE_KEY_PREFIX}${eventId}:${createUuid()}`;
+}
+
+/** Halves `leads` until each part is small enough. Returns `[key, leads]` pairs. */
+function splitPage(key, leads) {
+  if (leads.length === 1 || JSON.stringify(leads).length <= MAX_PAGE_CHARACTERS) {
+    return [[key, leads]];
+  }
+  const middleIndex = Math.ceil(leads.length / 2);
+  return [
+    ...splitPage(key, leads.slice(0, middleIndex)),
+    ...splitPage(createPageKey(leads[0].eventId), leads.slice(middleIndex)),
+  ];
+}
+
+/** Tracks which storage entry holds which lead. */
+export function createLeadPageIndex() {
+  const leadsByPageKey = new Map();
+  const pageKeysByLeadId = new Map();
+
+  function findOpenPageKey(eventId) {
+    for (const [key, leads] of leadsByPageKey) {
+      if (leads.length < MAX_PAGE_LEAD_COUNT && isPageKey(key, eventId)) {
+        return key;
+      }
+    }
+    return createPageKey(eventId);
+  }
+
+  return {
+    /** Records `pages`, an object of lead lists by key, as stored. */
+    recordPages(pages) {
+      for (const [key, leads] of Object.entries(pages)) {
+        leadsByPageKey.set(key, leads);
+        leads.forEach(lead => pageKeysByLeadId.set(lead.id, key));
+      }
+    },
+
+    /** Returns the pages to write so that `changedLeads`, which have distinct ids, are stored. */
+    getChangedPages(changedLeads) {
+      const pages = new Map();
+      const openKeysByEventId = new Map();
+      const getPage = key => {
+        if (!pages.has(key)) {
+          pages.set(key, new Map(leadsByPageKey.get(key)?.map(lead => [lead.id, lead])));
+        }
+        return pages.get(key);
+      };
+      const getOpenKey = eventId => {
+        const key = openKeysByEventId.get(eventId) ?? findOpenPageKey(eventId);
+        const openKey = getPage(key).size < MAX_PAGE_LEAD_COUNT ? key : createPageKey(eventId);
+        openKeysByEventId.set(eventId, openKey);
+        return openKey;
+      };
+
+      for (const lead of changedLeads) {
+        getPage(pageKeysByLeadId.get(lead.id) ?? getOpenKey(lead.eventId)).set(lead.id, lead);
+      }
+      return Object.fromEntries(
+        [...pages].flatMap(([key, leadsById]) => splitPage(key, [...leadsById.values()])),
+      );
+    },
+  };
+}

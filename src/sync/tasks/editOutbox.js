@@ -1,0 +1,101 @@
+import {validateOperation} from '@fairjot/domain';
+import {v4 as createUuid} from 'uuid';
+import {getAttachedMediaId, isFailedCreation} from '../operationRules';
+import {UNTRIED} from '../retryPolicy';
+import {selectLeadById} from '../state/leadSelectors';
+import {releaseLeads, releaseMedia} from './releaseLocalData';
+
+/**
+ * @typedef {object} Change
+ * @property {string} op an operation name, such as `note.add`
+ * @property {string} leadId
+ * @property {object} [payload]
+ * @property {number} [version] the lead's version when the form opened; by default the current one
+ * @property {{uri: string, mimeType: string}} [file] the file that the operation attaches
+ */
+
+function createItems(state, {op, leadId, payload = {}, version, file}) {
+  const createdAt = new Date().toISOString();
+  const operation = {
+    id: createUuid(),
+    op,
+    leadId,
+    version: version ?? selectLeadById(state, leadId)?.version ?? 0,
+    createdAt,
+    payload,
+  };
+  validateOperation(operation);
+  const operationItem = {...UNTRIED, id: operation.id, leadId, createdAt, operation};
+  if (!file) {
+    return [operationItem];
+  }
+  const id = getAttachedMediaId(operation);
+  const upload = {id, kind: payload.kind ?? 'card', mimeType: file.mimeType};
+  return [operationItem, {...UNTRIED, id, leadId, createdAt, upload}];
+}
+
+/** Editing a lead whose creation failed corrects that creation and sends it again. */
+function correctFailedCreations(outbox, changes) {
+  return outbox.updateItems(item => {
+    const update = changes.find(({op, leadId}) => op === 'lead.update' && leadId === item.leadId);
+    if (!update || !isFailedCreation(item)) {
+      return item;
+    }
+    const {payload} = item.operation;
+    const fields = {...payload.fields, ...update.payload.fields};
+    return {...item, ...UNTRIED, operation: {...item.operation, payload: {...payload, fields}}};
+  });
+}
+
+/**
+ * Puts all of `changes` and their files on disk, or none.
+ * @param {Change[]} changes
+ * @throws {import('@fairjot/domain').OperationError | import('../storage/StorageError').StorageError}
+ */
+export async function saveChanges({store, outbox, mediaFiles}, changes) {
+  const itemGroups = changes.map(change => createItems(store.getState(), change));
+  const files = itemGroups.flatMap(([, uploadItem], index) =>
+    uploadItem ? [{upload: uploadItem.upload, uri: changes[index].file.uri}] : [],
+  );
+  try {
+    for (const {upload, uri} of files) {
+      await mediaFiles.queueFile(upload, uri);
+    }
+    await correctFailedCreations(outbox, changes);
+    await outbox.addItems(itemGroups.flat());
+  } catch (error) {
+    await Promise.all(files.map(({upload}) => mediaFiles.deleteQueuedFile(upload)));
+    throw error;
+  }
+}
+
+export function retryItems({outbox}, itemIds) {
+  return outbox.updateItems(item => (itemIds.includes(item.id) ? {...item, ...UNTRIED} : item));
+}
+
+/** Returns the change that takes a file which will never arrive off its lead, or null. */
+function getDetachChange(state, {id, leadId}) {
+  const lead = selectLeadById(state, leadId);
+  if (lead?.cardImageId === id) {
+    return {op: 'cardImage.set', leadId: lead.id, payload: {cardImageId: null}};
+  }
+  return lead ? {op: 'attachment.delete', leadId: lead.id, payload: {attachmentId: id}} : null;
+}
+
+/** Gives up an item, with whatever cannot be sent without it. */
+export async function discardItem(context, itemId) {
+  const {outbox, store} = context;
+  const item = outbox.getItems().find(({id}) => id === itemId);
+  if (!item) {
+    return;
+  }
+  if (item.operation?.op === 'lead.create') {
+    await releaseLeads(context, new Set([item.leadId]));
+  } else if (item.operation) {
+    await releaseMedia(context, [getAttachedMediaId(item.operation)].filter(Boolean));
+    await outbox.removeItems(({id}) => id === itemId);
+  } else {
+    await saveChanges(context, [getDetachChange(store.getState(), item)].filter(Boolean));
+    await releaseMedia(context, [itemId]);
+  }
+}

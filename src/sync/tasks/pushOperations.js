@@ -1,0 +1,110 @@
+import {getMediaIds} from '@fairjot/domain';
+import {postOperations} from '../api';
+import {getAttachedMediaId, isFailedCreation, removeSupersededValues} from '../operationRules';
+import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
+import {releaseLeads, releaseMedia, storeServerLeads} from './releaseLocalData';
+
+const MAX_BATCH_ITEM_COUNT = 50;
+// A small request is more likely to get through on a weak connection.
+const MAX_BATCH_CHARACTERS = 128 * 1024;
+
+/** Returns the next items in order. The whole queue waits while its first item backs off. */
+function getNextBatch(items) {
+  const blockedLeadIds = new Set(items.filter(isFailedCreation).map(item => item.leadId));
+  const queuedItems = items.filter(
+    item => item.operation && item.status === 'queued' && !blockedLeadIds.has(item.leadId),
+  );
+  if (queuedItems.length === 0 || !isDue(queuedItems[0])) {
+    return [];
+  }
+  let characterCount = 0;
+  return queuedItems.slice(0, MAX_BATCH_ITEM_COUNT).filter((item, index) => {
+    characterCount += JSON.stringify(item.operation).length;
+    return index === 0 || characterCount <= MAX_BATCH_CHARACTERS;
+  });
+}
+
+async function sendBatch({api, outbox, deviceId}, batch) {
+  const operations = batch.map(item => item.operation);
+  try {
+    return await postOperations(api, deviceId, operations);
+  } catch (error) {
+    const ids = new Set(batch.map(item => item.id));
+    await outbox.updateItems(item => (ids.has(item.id) ? recordFailedAttempt(item, error) : item));
+    throw error;
+  }
+}
+
+/** Marks rejected items as failed. The later items of a rejected creation stay queued behind it. */
+function recordRejections(outbox, rejections) {
+  const blockedLeadIds = new Set(
+    rejections.filter(({item}) => item.operation.op === 'lead.create').map(({item}) => item.leadId),
+  );
+  const resultsById = new Map(
+    rejections
+      .filter(({item}) => item.operation.op === 'lead.create' || !blockedLeadIds.has(item.leadId))
+      .map(({item, result}) => [item.id, result]),
+  );
+  return outbox.updateItems(item =>
+    resultsById.has(item.id) ? markFailed(item, resultsById.get(item.id)) : item,
+  );
+}
+
+/** Trims the failed items that the applied ones have overtaken. Returns those with nothing left. */
+async function trimSupersededItems(outbox, appliedItems) {
+  const emptiedItems = [];
+  await outbox.updateItems(item => {
+    if (item.status !== 'failed' || !item.operation) {
+      return item;
+    }
+    const operation = appliedItems
+      .filter(later => later.leadId === item.leadId && later.sequenceNumber > item.sequenceNumber)
+      .reduce(
+        (rest, later) => rest && removeSupersededValues(rest, later.operation),
+        item.operation,
+      );
+    if (!operation) {
+      emptiedItems.push(item);
+    }
+    return operation && operation !== item.operation ? {...item, operation} : item;
+  });
+  return emptiedItems;
+}
+
+async function recordResults(context, batch, {results, leads}) {
+  const {outbox} = context;
+  const outcomes = batch.map((item, index) => ({item, result: results[index]}));
+  const rejections = outcomes.filter(({result}) => result.status === 'rejected');
+  const appliedItems = outcomes
+    .filter(({result}) => result.status !== 'rejected')
+    .map(({item}) => item);
+  const erasedLeadIds = rejections
+    .filter(({result}) => result.code === 'LEAD_ERASED')
+    .map(({item}) => item.leadId);
+
+  // The leads are stored first, so a change is never in neither the cache nor the outbox.
+  await storeServerLeads(context, leads);
+  await releaseLeads(context, new Set(erasedLeadIds));
+  await recordRejections(outbox, rejections);
+  const finishedItems = [...appliedItems, ...(await trimSupersededItems(outbox, appliedItems))];
+
+  // A file that was attached and removed again before it was sent has no lead to go to.
+  const referencedMediaIds = new Set(leads.flatMap(getMediaIds));
+  const unreferencedMediaIds = finishedItems
+    .map(item => getAttachedMediaId(item.operation))
+    .filter(id => id && !referencedMediaIds.has(id));
+  await releaseMedia(context, unreferencedMediaIds);
+
+  const finishedIds = new Set(finishedItems.map(item => item.id));
+  await outbox.removeItems(item => finishedIds.has(item.id));
+}
+
+/** Sends the outbox's operations in order until none is due. Throws when a request fails. */
+export async function pushOperations(context, onBatchSent) {
+  let batch = getNextBatch(context.outbox.getItems());
+  while (batch.length > 0) {
+    await recordResults(context, batch, await sendBatch(context, batch));
+    onBatchSent();
+    batch = getNextBatch(context.outbox.getItems());
+  }
+}

@@ -1,0 +1,78 @@
+import {postMedia} from '../api';
+import {getAttachedMediaId} from '../operationRules';
+import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
+import {uploadProgressed} from '../state/outboxSlice';
+import {releaseMedia} from './releaseLocalData';
+
+const NEWEST_CARD_WINDOW_MS = 15_000;
+
+/**
+ * A file waits until the server has the operation that attaches it. Cards go first, and a card
+ * that was just scanned goes ahead of a backlog, because the user is waiting for its fields.
+ */
+function findNextUpload(items) {
+  const unconfirmedMediaIds = new Set(
+    items.filter(item => item.operation).map(item => getAttachedMediaId(item.operation)),
+  );
+  const readyItems = items.filter(
+    item => item.upload && isDue(item) && !unconfirmedMediaIds.has(item.id),
+  );
+  const cardItems = readyItems.filter(item => item.upload.kind === 'card');
+  const newestCardItem = cardItems.at(-1);
+  if (newestCardItem && Date.now() - Date.parse(newestCardItem.createdAt) < NEWEST_CARD_WINDOW_MS) {
+    return newestCardItem;
+  }
+  return cardItems[0] ?? readyItems[0];
+}
+
+/** Uploads one local file at once, without the queue. */
+export async function uploadFile({api, platform, mediaFiles}, file, onProgress) {
+  const {id, kind, leadId, uri, mimeType} = file;
+  const name = mediaFiles.getFileName(id, kind);
+  const formPart = await platform.files.createFormPart(uri, {name, mimeType});
+  await postMedia(api, {id, kind, leadId, formPart}, onProgress);
+}
+
+async function uploadItem(context, {id, leadId, upload}) {
+  const {outbox, store, mediaFiles, loadMedia} = context;
+  const updateItem = update => outbox.updateItems(item => (item.id === id ? update(item) : item));
+  const reportProgress = fraction => store.dispatch(uploadProgressed({id, fraction}));
+
+  const uri = await mediaFiles.getQueuedUri(upload);
+  if (!uri) {
+    await updateItem(item => markFailed(item, {code: 'FILE_MISSING'}));
+    return;
+  }
+  try {
+    reportProgress(0);
+    await uploadFile(context, {...upload, leadId, uri}, reportProgress);
+  } catch (error) {
+    if (error.code === 'LEAD_ERASED') {
+      await releaseMedia(context, [id]);
+      return;
+    }
+    await updateItem(item => recordFailedAttempt(item, error));
+    // A refusal concerns this file only. Any other failure would hit the next file too.
+    if (!error.isRefusal || error.status === 401) {
+      throw error;
+    }
+    return;
+  } finally {
+    store.dispatch(uploadProgressed(null));
+  }
+
+  if (outbox.getItems().some(item => item.id === id)) {
+    // The cached copy is optional: without one, the file is downloaded when it is opened.
+    await loadMedia(upload).catch(() => {});
+    await outbox.removeItems(item => item.id === id);
+  }
+}
+
+/** Uploads queued files one at a time until none is due. Throws when the server is failing. */
+export async function uploadFiles(context) {
+  let item = findNextUpload(context.outbox.getItems());
+  while (item) {
+    await uploadItem(context, item);
+    item = findNextUpload(context.outbox.getItems());
+  }
+}
