@@ -16,7 +16,8 @@ import {
 import {radius, sizes, spacing} from './tokens/layout';
 
 const MIN_FILL_CONTRAST = {light: 1.3, dark: 2.5};
-const TINT_FRACTION = {light: 0.13, dark: 0.17};
+const MIN_TINT_HUE_CONTRAST = 1.7;
+const TINT_FRACTION = {light: 0.13, dark: 0.14};
 
 /** Shifts a fill that would vanish on the surface, such as white in the light theme. */
 function getVisibleFill(color, palette, minimumRatio) {
@@ -55,8 +56,9 @@ export function createTheme(primaryColor, scheme) {
   const tintFraction = TINT_FRACTION[scheme];
   const {fill, text} = getPrimaryColors(primaryColor, palette, scheme);
   const onPrimary = getTextColorOn(fill);
-  const hue = isDark ? text : getVisibleFill(fill, palette, 2);
-  const primaryTint = mixColors(palette.surface, hue, tintFraction);
+  const hue = getVisibleFill(fill, palette, MIN_TINT_HUE_CONTRAST);
+  const primaryTintFraction = isDark ? 0.24 : tintFraction;
+  const primaryTint = mixColors(palette.surface, hue, primaryTintFraction);
 
   const tones = {
     primary: {tint: primaryTint, text: getReadableColor(text, primaryTint)},
@@ -74,7 +76,7 @@ export function createTheme(primaryColor, scheme) {
     onPrimary,
     primaryText: tones.primary.text,
     primaryTint,
-    primaryTintSubtle: mixColors(palette.surface, hue, tintFraction / 2),
+    primaryTintSubtle: mixColors(palette.surface, hue, primaryTintFraction / 2),
     success: tones.success.text,
     successTint: tones.success.tint,
     warning: tones.warning.text,

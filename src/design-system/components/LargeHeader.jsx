@@ -26,7 +26,7 @@ export default function LargeHeader({title, subtitle, onSubtitlePress, color, ac
             <Text variant="label" color="primaryText" numberOfLines={1} style={styles.subtitle}>
               {subtitle}
             </Text>
-            <ChevronDown size={16} color={colors.primaryText} />
+            <ChevronDown size={16} color={colors.primaryText} style={styles.chevron} />
           </Pressable>
         ) : null}
         {subtitle && !onSubtitlePress ? (
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
     paddingTop: SUBTITLE_OVERLAP,
   },
   subtitle: {flexShrink: 1},
+  chevron: {flexShrink: 0},
 });

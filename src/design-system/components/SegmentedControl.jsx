@@ -15,13 +15,13 @@ const mediaVariantColors = {
 
 /** `options` is `[{value, label}]`. Each segment has the role 'tab'. `variant`: default or media. */
 export default function SegmentedControl({label, options, value, onChange, variant, style}) {
-  const {colors, cardShadow} = useTheme();
+  const {colors, cardShadow, isDark} = useTheme();
   const {track, thumb, text, selectedText} =
     variant === 'media'
       ? mediaVariantColors
       : {
-          track: colors.primaryTint,
-          thumb: colors.surface,
+          track: isDark ? colors.surface : colors.primaryTint,
+          thumb: isDark ? colors.primaryTint : colors.surface,
           text: colors.textSecondary,
           selectedText: colors.textPrimary,
         };

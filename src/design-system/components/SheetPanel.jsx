@@ -5,7 +5,7 @@ import BottomSheet, {
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
-import Animated, {interpolate, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../ThemeProvider';
 import {radius, spacing} from '../tokens/layout';
@@ -31,10 +31,12 @@ export default function SheetPanel({isOpen, title, message, onClose, children}) 
   const sheetRef = useRef(null);
   const [dragCloseCount, setDragCloseCount] = useState(0);
   const animationConfigs = useBottomSheetTimingConfigs({duration: durations.medium});
-  const animatedIndex = useSharedValue(-1);
-  const scrimStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
-  }));
+  const scrimOpacity = useSharedValue(0);
+  const scrimStyle = useAnimatedStyle(() => ({opacity: scrimOpacity.get()}));
+
+  useEffect(() => {
+    scrimOpacity.set(withTiming(isOpen ? 1 : 0, {duration: durations.medium}));
+  }, [isOpen, scrimOpacity]);
 
   useEffect(() => {
     if (!isOpen) {
@@ -69,7 +71,6 @@ export default function SheetPanel({isOpen, title, message, onClose, children}) 
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={animatedIndex}
         animationConfigs={animationConfigs}
         enablePanDownToClose
         enableBlurKeyboardOnGesture

@@ -1,66 +1,119 @@
-import {useRef} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {useTheme} from '../ThemeProvider';
 import {radius, spacing} from '../tokens/layout';
-import {MAX_COMPACT_FONT_SCALE} from '../tokens/typography';
+import {durations} from '../tokens/motion';
 import Pressable from './Pressable';
 import Text from './Text';
 
+const ACTION_WIDTH = 84;
+const ACTIVATION_DISTANCE = 14;
+const VELOCITY_PROJECTION_SECONDS = 0.1;
+
 /**
- * Reveals `actions` (`[{label, icon, tone?, onPress}]`) on a left swipe. They are shortcuts and are
- * hidden from screen readers, so each also needs a visible control. `children` must be opaque.
+ * Reveals `actions` (`[{label, icon, tone?, onPress}]`) on a left swipe. They mount only during a
+ * swipe, which keeps list rows cheap, so each action also needs a visible control elsewhere.
+ * `children` must be opaque. In a recycling list, pass the item's id as `itemId`.
  */
-export default function SwipeRow({actions, children}) {
+export default function SwipeRow({actions, itemId, children}) {
   const {tones} = useTheme();
-  const swipeableRef = useRef(null);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const offset = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
+  const enabledActions = actions.filter(Boolean);
+  const openOffset = -enabledActions.length * (ACTION_WIDTH + spacing.sm);
 
-  function runAction(onPress) {
-    swipeableRef.current.close();
-    onPress();
-  }
+  useEffect(() => {
+    offset.set(0);
+    setIsRevealed(false);
+  }, [itemId, offset]);
 
-  function renderActions() {
-    return (
-      <View aria-hidden style={styles.actions}>
-        {actions.filter(Boolean).map(({label, icon: Icon, tone = 'primary', onPress}) => (
-          <Pressable
-            key={label}
-            tabIndex={-1}
-            haptic="impact"
-            onPress={() => runAction(onPress)}
-            style={[styles.action, {backgroundColor: tones[tone].tint}]}>
-            <Icon size={20} color={tones[tone].text} />
-            <Text
-              variant="captionStrong"
-              color={tones[tone].text}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {label}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
+  function animateOffset(targetOffset) {
+    'worklet';
+    offset.set(
+      withTiming(targetOffset, {duration: durations.short}, isFinished => {
+        if (isFinished && targetOffset === 0) {
+          scheduleOnRN(setIsRevealed, false);
+        }
+      }),
     );
   }
 
+  function runAction(onPress) {
+    animateOffset(0);
+    onPress();
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsRevealed, true))
+    .onChange(({changeX}) => offset.set(clamp(offset.get() + changeX, openOffset, 0)))
+    .onEnd(({velocityX}) => {
+      const projectedOffset = offset.get() + velocityX * VELOCITY_PROJECTION_SECONDS;
+      animateOffset(projectedOffset < openOffset / 2 ? openOffset : 0);
+    });
+
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderActions}>
-      {children}
-    </ReanimatedSwipeable>
+    <View>
+      {isRevealed && (
+        <View style={styles.actions}>
+          {enabledActions.map(({label, icon: Icon, tone = 'primary', onPress}) => (
+            <Pressable
+              key={label}
+              haptic="impact"
+              onPress={() => runAction(onPress)}
+              style={[styles.action, {backgroundColor: tones[tone].tint}]}>
+              <Icon size={20} color={tones[tone].text} />
+              <Text
+                variant="captionStrong"
+                color={tones[tone].text}
+                align="center"
+                maxFontSizeMultiplier={1.2}>
+                {label}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
+      <GestureDetector gesture={pan}>
+        <Animated.View style={offsetStyle}>
+          {children}
+          {isRevealed && (
+            <Pressable
+              aria-hidden
+              onPress={() => animateOffset(0)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm},
+  actions: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
   action: {
-    minWidth: 76,
+    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
     borderRadius: radius.lg,
   },
 });

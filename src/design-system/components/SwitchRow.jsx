@@ -1,11 +1,19 @@
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useTheme} from '../ThemeProvider';
 import {WHITE} from '../tokens/colors';
+import {radius} from '../tokens/layout';
+import {durations} from '../tokens/motion';
 import ListRow from './ListRow';
 
-/** The whole row is the switch, so the touch target is the row. */
+const THUMB_TRAVEL = 20;
+
+/** The whole row is the switch, so the track is a drawing and not a second control. */
 export default function SwitchRow({label, description, icon, value, onChange, isDisabled}) {
   const {colors} = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: durations.short})}],
+  }));
   return (
     <ListRow
       role="switch"
@@ -19,12 +27,9 @@ export default function SwitchRow({label, description, icon, value, onChange, is
       hasChevron={false}
       onPress={() => onChange(!value)}
       accessory={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            trackColor={{false: colors.iconMuted, true: colors.primary}}
-            ios_backgroundColor={colors.iconMuted}
-            thumbColor={WHITE}
+        <View style={[styles.track, {backgroundColor: value ? colors.primary : colors.iconMuted}]}>
+          <Animated.View
+            style={[styles.thumb, {backgroundColor: value ? colors.onPrimary : WHITE}, thumbStyle]}
           />
         </View>
       }
@@ -33,5 +38,6 @@ export default function SwitchRow({label, description, icon, value, onChange, is
 }
 
 const styles = StyleSheet.create({
-  indicator: {pointerEvents: 'none'},
+  track: {width: 48, padding: 3, borderRadius: radius.full},
+  thumb: {width: 22, height: 22, borderRadius: radius.full},
 });

@@ -30,8 +30,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    // The surrounding FieldBox shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
