@@ -1,36 +1,39 @@
 import {PortalProvider} from '@gorhom/portal';
-import {createContext, useContext, useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useId, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ToastHost from './components/ToastHost';
 
-const SetOpenCountContext = createContext(null);
+const OverlayStackContext = createContext(null);
 
-/** Hides the screens from screen readers while `isOpen` is true. */
-export function useOverlayRegistration(isOpen) {
-  const setOpenCount = useContext(SetOpenCountContext);
+/** Keeps the caller on the stack of overlays while `isOpen`, and returns whether it is the top one. */
+export function useIsTopOverlay(isOpen) {
+  const id = useId();
+  const {openIds, setOpenIds} = useContext(OverlayStackContext);
   useEffect(() => {
     if (!isOpen) {
       return undefined;
     }
-    setOpenCount(count => count + 1);
-    return () => setOpenCount(count => count - 1);
-  }, [isOpen, setOpenCount]);
+    setOpenIds(ids => [...ids, id]);
+    return () => setOpenIds(ids => ids.filter(openId => openId !== id));
+  }, [id, isOpen, setOpenIds]);
+  return isOpen && openIds[openIds.length - 1] === id;
 }
 
 /** Hosts sheets and toasts above `children`. Sheet content sees the contexts above this provider. */
 export default function OverlayProvider({children}) {
-  const [openCount, setOpenCount] = useState(0);
+  const [openIds, setOpenIds] = useState([]);
+  const overlayStack = useMemo(() => ({openIds, setOpenIds}), [openIds]);
   return (
-    <SetOpenCountContext value={setOpenCount}>
+    <OverlayStackContext value={overlayStack}>
       <View style={styles.fill}>
         <PortalProvider>
-          <View style={styles.fill} aria-hidden={openCount > 0} collapsable={false}>
+          <View style={styles.fill} aria-hidden={openIds.length > 0} collapsable={false}>
             {children}
           </View>
         </PortalProvider>
       </View>
       <ToastHost />
-    </SetOpenCountContext>
+    </OverlayStackContext>
   );
 }
 

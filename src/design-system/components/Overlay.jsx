@@ -3,7 +3,7 @@ import {NavigationContext, NavigationRouteContext} from '@react-navigation/nativ
 import {useContext, useEffect} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useBackHandler} from '../hooks/useBackHandler';
-import {useOverlayRegistration} from '../OverlayProvider';
+import {useIsTopOverlay} from '../OverlayProvider';
 
 /**
  * A modal layer above the navigator. It is inert while `isOpen` is false, for an exit animation.
@@ -12,8 +12,8 @@ import {useOverlayRegistration} from '../OverlayProvider';
 export default function Overlay({isOpen, label, onClose, children}) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  useOverlayRegistration(isOpen);
-  useBackHandler(isOpen, onClose);
+  const isTop = useIsTopOverlay(isOpen);
+  useBackHandler(isTop, onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -26,8 +26,8 @@ export default function Overlay({isOpen, label, onClose, children}) {
           <View
             role="dialog"
             aria-label={label}
-            aria-modal={isOpen}
-            aria-hidden={!isOpen}
+            aria-modal={isTop}
+            aria-hidden={!isTop}
             onAccessibilityEscape={onClose}
             style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}>
             {children}

@@ -1,8 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
-import {Button, SelectField, Sheet, Text} from '..';
+import {Button, durations, SelectField, Sheet, Text} from '..';
 import {renderComponent} from '../testing/renderComponent';
 
 function SheetExample() {
@@ -24,6 +24,7 @@ function openSheet() {
 
 const pressScrim = () => fireEvent.press(screen.getByRole('button', {name: 'Dismiss'}));
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 test('hides the screen behind it from screen readers', () => {
@@ -43,11 +44,12 @@ test('closes when it is dragged down', () => {
   expect(screen.queryByRole('heading', {name: 'Details'})).toBeNull();
 });
 
-test('keeps its last content until the exit animation ends', async () => {
+test('keeps its last content until the exit animation ends', () => {
   openSheet();
   pressScrim();
   expect(screen.getByText('Alex', {includeHiddenElements: true})).toBeTruthy();
-  await waitFor(() => expect(screen.queryByText('Alex', {includeHiddenElements: true})).toBeNull());
+  act(() => jest.advanceTimersByTime(durations.medium));
+  expect(screen.queryByText('Alex', {includeHiddenElements: true})).not.toBeOnTheScreen();
 });
 
 test('opens again during the exit animation', () => {
