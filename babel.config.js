@@ -1,4 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    ['transform-inline-environment-variables', {include: ['FAIRJOT_API_URL']}],
+    'react-native-worklets/plugin',
+  ],
 };

@@ -1,0 +1,15 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import {createElement} from 'react';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import App from './src/app/App';
+import {createNativePlatform} from './src/platform';
+
+const platform = createNativePlatform();
+
+function NativeApp() {
+  return createElement(App, {platform});
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,65 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
+import {Camera, usePhotoOutput} from 'react-native-vision-camera';
+import CameraView from './CameraView';
+import {mockAppState} from './testing/appState';
+
+jest.mock('react-native-vision-camera', () => ({Camera: jest.fn(), usePhotoOutput: jest.fn()}));
+jest.mock('./images', () => ({readUprightSize: async () => ({width: 3000, height: 4000})}));
+
+const getCamera = () => screen.UNSAFE_getByType(Camera);
+
+function renderCamera(props, device) {
+  usePhotoOutput.mockReturnValue({capturePhotoToFile: async () => ({filePath: '/tmp/1.jpg'})});
+  const emitAppState = mockAppState();
+  render(<CameraView isActive purpose="card" {...props} />);
+  getCamera().props.ref.current = {controller: {device: {hasTorch: true, maxZoom: 8, ...device}}};
+  return {emitAppState};
+}
+
+test('reports the torch once the camera runs', () => {
+  const onReady = jest.fn();
+  renderCamera({onReady});
+  fireEvent(getCamera(), 'started');
+  expect(onReady).toHaveBeenCalledWith({hasTorch: true});
+});
+
+test('sets neither zoom nor torch before the camera runs', () => {
+  renderCamera({isTorchOn: true});
+  expect(getCamera().props).toMatchObject({zoom: undefined, torchMode: undefined});
+});
+
+test.each([
+  ['card', 8, 1.6],
+  ['card', 1, 1],
+  ['photo', 8, undefined],
+])('zooms a %s on a lens with maximum %d to %p', (purpose, maxZoom, expected) => {
+  renderCamera({purpose}, {maxZoom});
+  fireEvent(getCamera(), 'started');
+  expect(getCamera().props.zoom).toBe(expected);
+});
+
+test.each([
+  [true, 'on'],
+  [false, undefined],
+])('with hasTorch %p, sets the torch mode to %p', (hasTorch, expected) => {
+  renderCamera({isTorchOn: true}, {hasTorch});
+  fireEvent(getCamera(), 'started');
+  expect(getCamera().props.torchMode).toBe(expected);
+});
+
+test('stops the camera in the background', () => {
+  const {emitAppState} = renderCamera();
+  act(() => emitAppState('background'));
+  expect(getCamera().props.isActive).toBe(false);
+});
+
+test('returns a photo as a file URI with its upright size', async () => {
+  const ref = createRef();
+  renderCamera({ref});
+  expect(await ref.current.takePhoto()).toEqual({
+    uri: 'file:///tmp/1.jpg',
+    width: 3000,
+    height: 4000,
+  });
+});

@@ -1,0 +1,6 @@
+import {findBestLanguageTag, getTimeZone} from 'react-native-localize';
+
+export const locale = {
+  getLanguage: () => findBestLanguageTag(['en', 'de'])?.languageTag ?? 'en',
+  getTimeZone: () => getTimeZone(),
+};

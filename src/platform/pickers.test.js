@@ -1,0 +1,56 @@
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {pickers} from './pickers';
+import {entries} from './testing/fileSystemMock';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./testing/fileSystemMock'));
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  types: {pdf: 'application/pdf'},
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+}));
+
+test('resolves a cancelled image selection to an empty list', async () => {
+  launchImageLibrary.mockResolvedValue({didCancel: true});
+  expect(await pickers.pickImages({limit: 20})).toEqual([]);
+});
+
+test('asks the image picker to re-encode, which converts HEIC to JPEG', async () => {
+  launchImageLibrary.mockResolvedValue({didCancel: true});
+  await pickers.pickImages({limit: 1});
+  expect(launchImageLibrary.mock.lastCall[0].quality).toBeLessThan(1);
+});
+
+test('enforces the limit when the system picker does not', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///1.jpg'}, {uri: 'file:///2.jpg'}]});
+  expect(await pickers.pickImages({limit: 1})).toEqual([{uri: 'file:///1.jpg'}]);
+});
+
+test('rejects with the cause when the image picker fails', async () => {
+  launchImageLibrary.mockResolvedValue({errorCode: 'others', errorMessage: 'Activity error'});
+  await expect(pickers.pickImages({limit: 1})).rejects.toThrow('Activity error');
+});
+
+test('resolves a cancelled document selection to null', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await pickers.pickPdf()).toBeNull();
+});
+
+test('returns a local copy of the document under its original name', async () => {
+  pick.mockResolvedValue([{uri: 'content://drive/7', name: 'Übersicht 2027.pdf', size: null}]);
+  keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/document.pdf'}]);
+  entries.set('/cache/document.pdf', '%PDF');
+  expect(await pickers.pickPdf()).toEqual({
+    uri: 'file:///cache/document.pdf',
+    name: 'Übersicht 2027.pdf',
+    sizeBytes: 4,
+  });
+});
+
+test('rejects with the cause when the document cannot be copied', async () => {
+  pick.mockResolvedValue([{uri: 'content://drive/7', name: 'a.pdf'}]);
+  keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No space left'}]);
+  await expect(pickers.pickPdf()).rejects.toThrow('No space left');
+});

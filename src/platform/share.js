@@ -1,0 +1,24 @@
+import {copyFile} from '@dr.pogodin/react-native-fs';
+import {Linking, Share as TextShare} from 'react-native';
+import FileShare from 'react-native-share';
+import {convertPathToUri, convertUriToPath} from './fileUris';
+import {createTemporaryDirectory} from './temporaryFiles';
+
+export const share = {
+  async shareFile({uri, fileName, mimeType}) {
+    // The receiver sees the name on disk, and Android's file provider exposes only the cache
+    // directory. The copy stays until the next launch because the receiver may read it late.
+    const directory = await createTemporaryDirectory();
+    const path = `${directory}/${fileName.replace(/[/\\:*?"<>|]/g, '-')}`;
+    await copyFile(convertUriToPath(uri), path);
+    await FileShare.open({url: convertPathToUri(path), type: mimeType, failOnCancel: false});
+  },
+
+  async shareText(text) {
+    await TextShare.share({message: text});
+  },
+
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+};

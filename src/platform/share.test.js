@@ -1,0 +1,24 @@
+import FileShare from 'react-native-share';
+import {share} from './share';
+import {entries} from './testing/fileSystemMock';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./testing/fileSystemMock'));
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+
+async function shareExport(fileName) {
+  entries.set('/app/Documents/media/1', 'content');
+  await share.shareFile({uri: 'file:///app/Documents/media/1', fileName, mimeType: 'text/vcard'});
+  return FileShare.open.mock.lastCall[0];
+}
+
+test.each([
+  ['Köln #1.vcf', 'K%C3%B6ln%20%231.vcf'],
+  ['Expo 26/27.vcf', 'Expo%2026-27.vcf'],
+])('shares a temporary copy named after %s', async (fileName, expectedName) => {
+  const {url} = await shareExport(fileName);
+  expect(url).toMatch(new RegExp(`^file:///app/tmp/[^/]+/${expectedName}$`));
+});
+
+test('does not treat a dismissed share sheet as a failure', async () => {
+  expect(await shareExport('leads.vcf')).toMatchObject({failOnCancel: false});
+});
