@@ -24,11 +24,11 @@ function getDatabaseIdentifier(databaseUrl) {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function runQuery(connectionString, sql) {
+export async function runQuery(connectionString, sql) {
   const client = new pg.Client({connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS});
   await client.connect();
   try {
-    await client.query(sql);
+    return await client.query(sql);
   } finally {
     await client.end();
   }

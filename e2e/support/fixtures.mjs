@@ -1,5 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 import {fileURLToPath} from 'node:url';
+import {seedDemoTeam} from '../../dev/seed/seedDemoTeam.mjs';
 import {createTeam} from '../../dev/stack/createTeam.mjs';
 import {createDevice} from './device.mjs';
 import {createInbox} from './inbox.mjs';
@@ -21,6 +22,11 @@ export const test = base.extend({
   /** A new team, as `createTeam` returns it. Its default content is in the device's language. */
   async team({stack, deviceOptions: {language = 'en'}}, use) {
     await use(await createTeam(stack.apiUrl, {admin: {language}}));
+  },
+
+  /** A new copy of the team that `npm run dev` seeds, with 5 members and 61 leads. */
+  async demoTeam({stack, deviceOptions: {language = 'en'}}, use) {
+    await use(await seedDemoTeam(stack.apiUrl, {language, hasUniqueEmails: true}));
   },
 
   /** Fails the test unless it ends empty. A test removes the errors that it provokes. */
