@@ -23,6 +23,7 @@ const NATIVE_LIBRARY_IMPORTS = {
     '@react-native-async-storage/*',
     '@react-native-community/*',
     '@react-native-documents/*',
+    '@sayem314/react-native-keep-awake',
     'react-native-blob-util',
     'react-native-bootsplash',
     'react-native-get-random-values',

@@ -6,6 +6,7 @@ const TRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   '@reduxjs',
+  'exifreader',
   'immer',
   'lucide-react-native',
   'react-redux',

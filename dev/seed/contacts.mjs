@@ -42,7 +42,11 @@ const TITLES = [
 ];
 
 function convertToAscii(text) {
-  return text.toLowerCase().normalize('NFD').replace('ı', 'i').replace(/[^a-z]/g, '');
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace('ı', 'i')
+    .replace(/[^a-z]/g, '');
 }
 
 function createContact(name, index) {
