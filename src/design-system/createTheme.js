@@ -72,6 +72,7 @@ export function createTheme(primaryColor, scheme) {
     ...palette,
     background: isDark ? palette.background : mixColors(palette.background, hue, 0.028),
     border: isDark ? palette.border : mixColors(palette.border, hue, 0.05),
+    textSecondary: getReadableColor(palette.textSecondary, primaryTint),
     primary: fill,
     onPrimary,
     primaryText: tones.primary.text,
