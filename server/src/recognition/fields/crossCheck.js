@@ -1,0 +1,133 @@
+// A card prints most things twice: the name in the email address, the company in the domain.
+// These functions use one reading to repair the other.
+import {findMaxBy} from '../statistics.js';
+import {
+  findClosestSubstring,
+  foldText,
+  getEditDistance,
+  listAsciiSpellings,
+  splitWords,
+} from '../text.js';
+import {firstNames, mailProviders, roleMailboxes} from '../vocabulary/index.js';
+import {isMailProvider, parseHost} from './internetAddresses.js';
+
+const LOOK_ALIKES = [
+  [/rn|nn/g, 'm'],
+  [/vv/g, 'w'],
+  [/cl/g, 'd'],
+  [/[1ijtf]/g, 'l'],
+  [/[0aec]/g, 'o'],
+  [/[q9]/g, 'g'],
+  [/5/g, 's'],
+  [/2/g, 'z'],
+  [/[b6]/g, 'h'],
+  [/y/g, 'v'],
+  [/u/g, 'n'],
+];
+
+/** Returns a key that is equal for words which differ only in letters that look alike. */
+function getShapeKey(text) {
+  return LOOK_ALIKES.reduce(
+    (key, [pattern, letter]) => key.replace(pattern, letter),
+    text.toLowerCase(),
+  );
+}
+
+export function isLookAlike(first, second) {
+  return (
+    getShapeKey(first) === getShapeKey(second) &&
+    getEditDistance(first.toLowerCase(), second.toLowerCase()) <= (first.length > 7 ? 3 : 2)
+  );
+}
+
+/** Returns how many characters of `text` the printed `words` spell. */
+function countSpelledCharacters(text, words) {
+  const rest = words
+    .flatMap(listAsciiSpellings)
+    .filter(word => word.length >= 3)
+    .sort((first, second) => second.length - first.length)
+    .reduce((remaining, word) => remaining.replace(word, ' '), foldText(text));
+  return foldText(text).length - rest.replaceAll(' ', '').length;
+}
+
+/** Replaces each part of `text` that is a misreading of one of `words` with that word. */
+function respell(text, words) {
+  return words.reduce((result, word) => {
+    const spellings = listAsciiSpellings(word).filter(spelling => spelling.length >= 4);
+    if (spellings.some(spelling => result.toLowerCase().includes(spelling))) return result;
+    for (const spelling of spellings) {
+      const {start, end, distance} = findClosestSubstring(result.toLowerCase(), spelling);
+      const part = result.slice(start, end);
+      if (distance <= 2 && isLookAlike(part, spelling) && !firstNames.has(part)) {
+        return result.slice(0, start) + spelling + result.slice(end);
+      }
+    }
+    return result;
+  }, text);
+}
+
+const removeAccents = text => text.replace(/(?![a-z])\p{L}/giu, foldText);
+
+/** Picks the reading that most `readings` share and that `words` confirm. */
+function electReading(readings, words) {
+  return findMaxBy(readings, reading => {
+    const voteCount = readings.filter(
+      other => other.toLowerCase() === reading.toLowerCase(),
+    ).length;
+    const unexplainedCount = foldText(reading).length - countSpelledCharacters(reading, words);
+    // Tesseract drops dots far more often than it invents them.
+    const separatorCount = reading.match(/[._-]/g)?.length ?? 0;
+    return voteCount - 0.8 * Math.min(unexplainedCount, 40) + 2.2 * separatorCount;
+  });
+}
+
+/**
+ * Picks the best of several readings of one host and repairs it.
+ * @param {string[]} otherHosts The readings of the card's other hosts.
+ * @param {string[]} words The words that the card prints outside of addresses.
+ */
+export function reconcileHost(hosts, otherHosts, words) {
+  const getDomain = host => parseHost(removeAccents(host)).domain;
+  const {domain} = parseHost(hosts[0]);
+  const isSameDomain = other =>
+    isLookAlike(other, domain) ||
+    (other.length > 8 &&
+      getEditDistance(other, domain) <= 1 &&
+      other.split('.').at(-1) === domain.split('.').at(-1));
+  const domains = [...hosts.map(getDomain), ...otherHosts.map(getDomain).filter(isSameDomain)];
+  const knownDomains = domains.filter(other => parseHost(other).isKnownSuffix);
+  const elected = electReading(knownDomains.length > 0 ? knownDomains : domains, [
+    ...words,
+    ...mailProviders.entries,
+  ]);
+  const isConfirmedTwice =
+    hosts.map(getDomain).includes(elected) && otherHosts.map(getDomain).includes(elected);
+  const repaired =
+    isConfirmedTwice || isMailProvider(elected)
+      ? elected
+      : respell(elected, [
+          ...words.filter(word => word.length >= 5),
+          'gmail',
+          'hotmail',
+          'yahoo',
+          'outlook',
+        ]);
+  const host = removeAccents(
+    hosts.find(other => getDomain(other) === elected) ?? hosts[0],
+  ).toLowerCase();
+  return host.slice(0, host.length - getDomain(host).length) + repaired;
+}
+
+/** Picks the best of several readings of the part before the at sign and repairs it. */
+export function reconcileLocalPart(localParts, name) {
+  const nameWords = splitWords(`${name?.firstName ?? ''} ${name?.lastName ?? ''}`);
+  const elected = electReading(localParts.map(removeAccents), [
+    ...nameWords,
+    ...roleMailboxes.entries,
+  ]);
+  const respelled = respell(elected, [...nameWords, 'info']).toLowerCase();
+  const initial = foldText(name?.firstName ?? '').charAt(0);
+  const hasMisreadInitial =
+    /^.[._-]/.test(respelled) && initial && isLookAlike(respelled[0], initial);
+  return hasMisreadInitial ? initial + respelled.slice(1) : respelled;
+}

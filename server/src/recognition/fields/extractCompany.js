@@ -1,0 +1,222 @@
+import {findMaxBy} from '../statistics.js';
+import {
+  capitalizeWord,
+  countDigits,
+  countLetters,
+  findClosestSubstring,
+  foldText,
+  getSimilarity,
+  listAsciiSpellings,
+  splitTokens,
+  splitWords,
+} from '../text.js';
+import {
+  addressUnits,
+  commonWords,
+  connectors,
+  departments,
+  identifierLabels,
+  industries,
+  jobTitles,
+  legalForms,
+  organizations,
+} from '../vocabulary/index.js';
+import {findAbove, findBelow, getParts, joinBoxes} from './geometry.js';
+
+const MIN_SCORE = 2;
+const CERTAIN_SCORE = 4;
+const MAX_LINE_COUNT = 3;
+const AFFILIATION =
+  /\b(member of|part of|division of|subsidiary of|partner of|unternehmen der|mitglied|teil der|membre d|filiale d)|^an? .* company$/i;
+const SUBUNIT =
+  /^(dep(ar)?t|d[eé]part|dipart|division|faculty|fakultät|fachbereich|lehrstuhl|school of|college of|institut für)/i;
+
+/** Tells whether `text` has a legal form after at least one other word. */
+export function hasLegalForm(text) {
+  const tokens = splitTokens(text.replaceAll(',', ' '));
+  return tokens.some((token, start) =>
+    [1, 2, 3, 4].some(length => {
+      const form = tokens.slice(start, start + length).join(' ');
+      const isLast = start + length === tokens.length;
+      // Two-letter forms are also ordinary words, so they need their capitals or dots.
+      const isDistinct =
+        foldText(form).length > 2 || (isLast && /[A-Z].*[A-Z]|[./]|eG|Oy|Co/.test(form));
+      return (
+        start > 0 && isDistinct && legalForms.has(form) && (isLast || /mbh|ltd|inc|llc/i.test(form))
+      );
+    }),
+  );
+}
+
+/** Scores from 0 to 1 how well `text` explains the name of a domain. */
+function scoreDomainMatch(text, domainName) {
+  const domain = foldText(domainName);
+  const words = splitWords(text).filter(word => !legalForms.has(word));
+  const initials = words
+    .filter(word => !connectors.has(word))
+    .map(word => foldText(word)[0])
+    .join('');
+  if (initials.length >= 2 && splitWords(domainName).includes(initials))
+    return initials.length > 2 ? 0.9 : 0.6;
+  const similarity = Math.max(
+    ...listAsciiSpellings(words.join('')).map(spelling => getSimilarity(spelling, domain)),
+  );
+  const spelledLength = words
+    .filter(word => word.length >= 3 && !connectors.has(word))
+    .filter(word =>
+      listAsciiSpellings(word).some(
+        spelling =>
+          findClosestSubstring(domain, spelling).distance <= Math.floor(spelling.length / 6),
+      ),
+    )
+    .join('').length;
+  const isContained =
+    domain.length >= 4 && listAsciiSpellings(text).some(spelling => spelling.includes(domain));
+  return Math.max(
+    similarity > 0.65 ? similarity : 0,
+    Math.min(1, spelledLength / domain.length),
+    isContained ? 0.9 : 0,
+  );
+}
+
+/** Tells whether two stacked lines can be one name. */
+function canContinue(upper, lower) {
+  const isConnected =
+    connectors.has(splitTokens(upper.text).at(-1)) ||
+    connectors.has(splitTokens(lower.text)[0]) ||
+    /[&-]$/.test(upper.text) ||
+    lower.text.startsWith('&');
+  const isShort =
+    splitTokens(lower.text).length <= 3 && splitTokens(getParts(upper).at(-1).text).length <= 3;
+  const heightRatio = lower.height / upper.height;
+  return (
+    !hasLegalForm(upper.text) &&
+    (isConnected || isShort) &&
+    heightRatio > (isConnected ? 0.5 : 0.72) &&
+    heightRatio < 1.5
+  );
+}
+
+function listCandidates(segments) {
+  return segments.flatMap(segment => {
+    const candidates = [segment];
+    while (candidates.length < MAX_LINE_COUNT) {
+      const below = findBelow(candidates.at(-1), segments, 1.1);
+      if (!below || !canContinue(candidates.at(-1), below)) break;
+      candidates.push(joinBoxes(candidates.at(-1), below));
+    }
+    return candidates;
+  });
+}
+
+const isGenericWord = word =>
+  [organizations, industries, legalForms, connectors].some(
+    vocabulary => vocabulary.has(word) && (vocabulary.getSpelling(word) || word.length < 12),
+  );
+
+function scoreWording(text) {
+  const words = splitWords(text);
+  const sloganWordCount = words.filter(
+    word => commonWords.has(word) && !connectors.has(word),
+  ).length;
+  const isIncomplete =
+    words.every(isGenericWord) ||
+    /[&-]$/.test(text) ||
+    (connectors.has(words.at(-1)) && !hasLegalForm(text)) ||
+    /^(of|and|und|für|&) /i.test(text);
+  return (
+    (hasLegalForm(text) ? 5 : 0) +
+    (organizations.occursIn(text) ? 2.5 : Number(industries.occursIn(text)) * 1.2) +
+    (/universi|hochschule/i.test(text) ? 1 : 0) -
+    (isIncomplete ? 3 : 0) -
+    (AFFILIATION.test(text) ? 6 : 0) -
+    (SUBUNIT.test(text) || (departments.occursIn(text) && !hasLegalForm(text)) ? 2 : 0) -
+    (jobTitles.occursIn(text) && !hasLegalForm(text) ? 1.5 : 0) -
+    (words.some(identifierLabels.has) ||
+    (addressUnits.occursIn(text) && /\d/.test(text)) ||
+    countDigits(text) > 3
+      ? 4
+      : 0) -
+    Math.min(3, sloganWordCount) -
+    (words.length > 7 ? 2 : 0) -
+    (countLetters(text) < 3 ? 2 : 0)
+  );
+}
+
+/** Joining lines pays only when the whole is better evidence than its best line. */
+function scoreJoin({parts}, segments) {
+  if (!parts) return 0;
+  const isRepeated = parts.some(part =>
+    segments.some(
+      other =>
+        other !== part &&
+        !parts.includes(other) &&
+        hasLegalForm(other.text) &&
+        hasLegalForm(part.text),
+    ),
+  );
+  const hasStandaloneLine = parts
+    .slice(1)
+    .some(
+      part =>
+        hasLegalForm(part.text) &&
+        !splitWords(part.text).every(isGenericWord) &&
+        splitTokens(part.text).length > 2,
+    );
+  return isRepeated || hasStandaloneLine ? -1.5 : -0.1;
+}
+
+function deriveFromDomain(domainNames, name) {
+  const lastName = foldText(name?.lastName ?? '');
+  const domainName = domainNames.find(
+    other =>
+      !lastName ||
+      !listAsciiSpellings(name.lastName).some(spelling => foldText(other).includes(spelling)),
+  );
+  const formatWord = word => (word.length <= 3 ? word.toUpperCase() : capitalizeWord(word));
+  return (
+    domainName && {
+      company: domainName.split('-').map(formatWord).join(' '),
+      segments: [],
+      isCertain: false,
+    }
+  );
+}
+
+/**
+ * Finds the company among `segments`, or derives it from the card's own domain.
+ * @param {{domainNames: string[], name?: object, addressSegment?: object, maxHeight: number}} context
+ * @returns {{company, segments: object[], isCertain} | undefined}
+ */
+export function extractCompany(segments, {domainNames, name, addressSegment, textHeight}) {
+  const aboveAddress = addressSegment && findAbove(addressSegment, segments, 1.5);
+  const maxHeight = Math.max(
+    ...segments.filter(segment => segment.confidence > 60).map(segment => segment.height),
+  );
+  const candidates = listCandidates(segments).map(segment => {
+    const domainScore =
+      4 * Math.max(0, ...domainNames.map(domainName => scoreDomainMatch(segment.text, domainName)));
+    const sizeScore =
+      segment.height > 1.25 * textHeight
+        ? 1 + 1.2 * Math.min(1, segment.height / maxHeight) ** 2
+        : 0;
+    const hasLastName =
+      name && name.lastName.length > 3 && foldText(segment.text).includes(foldText(name.lastName));
+    const score =
+      scoreWording(segment.text) +
+      domainScore +
+      sizeScore +
+      scoreJoin(segment, segments) +
+      (hasLastName ? 1 : 0) +
+      (getParts(segment).includes(aboveAddress) ? 0.7 : 0) +
+      Math.min(0, (segment.confidence - 75) / 15);
+    return {segment, score};
+  });
+  const best = findMaxBy(candidates, candidate => candidate.score);
+  if (!(best?.score >= MIN_SCORE)) return deriveFromDomain(domainNames, name);
+  return {
+    company: best.segment.text.replace(/[ ,-]{1,5}$/, ''),
+    segments: getParts(best.segment),
+    isCertain: best.score >= CERTAIN_SCORE,
+  };
+}

@@ -1,0 +1,122 @@
+import {findMaxBy} from '../statistics.js';
+import {countDigits, countLetters, splitTokens} from '../text.js';
+import {
+  commonWords,
+  connectors,
+  degrees,
+  departments,
+  industries,
+  jobTitles,
+  organizations,
+} from '../vocabulary/index.js';
+import {hasLegalForm} from './extractCompany.js';
+import {
+  findAbove,
+  findBelow,
+  getParts,
+  getRowGap,
+  isSameColumn,
+  isSameRow,
+  joinBoxes,
+} from './geometry.js';
+
+const MIN_SCORE = 2;
+const CERTAIN_SCORE = 4;
+
+const isOrganization = text =>
+  hasLegalForm(text) || (organizations.occursIn(text) && !jobTitles.occursIn(text));
+
+function scoreProximity(segment, nameSegment, segments) {
+  if (!nameSegment) return 0;
+  if (
+    segment === findBelow(nameSegment, segments, 3) ||
+    (isSameRow(segment, nameSegment) &&
+      segment.left - nameSegment.right < 3 * segment.height &&
+      segment.left >= nameSegment.left)
+  )
+    return 2.5;
+  if (segment === findAbove(nameSegment, segments)) return 1.5;
+  const gap = getRowGap(segment, nameSegment);
+  if (isSameColumn(segment, nameSegment) && gap < 6) return 1.5 - gap / 6;
+  return gap < 1.5 ? 0.5 : -0.5;
+}
+
+function scoreWording(text) {
+  const tokens = splitTokens(text);
+  if (countDigits(text) > 2 || countLetters(text) < 2 || tokens.length > 10) return -Infinity;
+  if (jobTitles.occursIn(text))
+    return 3 - (hasLegalForm(text) ? 3 : 0) - (/^(your|ihr|the|we|wir)\b/i.test(text) ? 3 : 0);
+  const isOtherText =
+    isOrganization(text) ||
+    departments.occursIn(text) ||
+    degrees.has(tokens[0]) ||
+    /^Dipl/.test(text) ||
+    industries.occursIn(text) ||
+    tokens.some(token => commonWords.has(token) && !connectors.has(token));
+  return isOtherText || tokens.length > 5 || countLetters(text) < 6 ? -2 : 0;
+}
+
+/** Appends the next line when the title visibly continues there. */
+function extendTitle(segment, segments) {
+  const below = findBelow(segment, segments, 1.3);
+  if (!below || isOrganization(below.text)) return segment;
+  const lastToken = splitTokens(segment.text).at(-1);
+  const firstToken = splitTokens(below.text)[0];
+  const isContinued =
+    connectors.has(lastToken) ||
+    /[&-]$/.test(lastToken) ||
+    /^(of|for|and|für|und|&)$/.test(firstToken) ||
+    (/^(senior|chief|managing|executive|associate|assistant|vice|geschäftsführende.?)$/i.test(
+      lastToken,
+    ) &&
+      splitTokens(segment.text).length === 1);
+  return isContinued ? joinBoxes(segment, below) : segment;
+}
+
+/** Splits "Head Librarian, Probe School" and "Engineer at Probe" before the organization. */
+export function splitTitleAndCompany(segment) {
+  const [, title, company] =
+    /^(.{2,60}?)(?:, | at | @ | bei | \/ )(.{3,80})$/.exec(segment.text) ?? [];
+  if (
+    !title ||
+    !jobTitles.occursIn(title) ||
+    !isOrganization(company) ||
+    splitTokens(company).length < 2
+  )
+    return [segment];
+  return [
+    {...segment, text: title},
+    {...segment, text: company, left: segment.left + 1},
+  ];
+}
+
+/**
+ * Finds the job title among `segments`: a title word, or else the line below the name.
+ * @returns {{title, segments: object[], isCertain} | undefined}
+ */
+export function extractTitle(segments, nameSegment) {
+  const suffix = nameSegment?.text
+    .split(',')
+    .slice(1)
+    .filter(part => !degrees.has(part))
+    .join(',')
+    .trim();
+  const candidates = [
+    ...(suffix && jobTitles.occursIn(suffix) ? [{...nameSegment, text: suffix}] : []),
+    ...segments,
+  ].map(segment => ({
+    segment,
+    score:
+      scoreWording(segment.text) +
+      scoreProximity(segment, nameSegment, segments) +
+      Math.min(0, (segment.confidence - 60) / 20),
+  }));
+  const best = findMaxBy(candidates, candidate => candidate.score);
+  if (!nameSegment || !(best?.score >= MIN_SCORE)) return undefined;
+  const segment = extendTitle(best.segment, segments);
+  return {
+    title: segment.text.replace(/[ ,&-]{1,5}$/, ''),
+    segments: getParts(segment),
+    isCertain: best.score >= CERTAIN_SCORE,
+  };
+}

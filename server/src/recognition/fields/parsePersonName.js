@@ -1,0 +1,91 @@
+import {countLetters, isUpperCase, splitTokens, splitWords} from '../text.js';
+import {degrees, firstNames, honorifics, nameParticles} from '../vocabulary/index.js';
+
+const MAX_TOKEN_COUNT = 6;
+const NAME_TOKEN = /^\p{L}[\p{L}'’.-]*$/u;
+
+const isInitial = token =>
+  /^(\p{Lu}\.?-?){1,3}$/u.test(token) && (token.includes('.') || token.length === 1);
+
+function isHonorific(token) {
+  if (firstNames.has(token) && !token.includes('.')) return false;
+  const words = splitWords(token);
+  if (isInitial(token)) return false;
+  return (
+    honorifics.has(token) || (words.length > 1 && token.includes('.') && honorifics.has(words[0]))
+  );
+}
+
+// "Ma" and "Ba" are names, "MA" and "B.A." are degrees.
+const isDegree = token =>
+  degrees.has(token) && (!/^\p{Lu}\p{Ll}+$/u.test(token) || /^(Jr|Sr|Esq|Phd)$/.test(token));
+
+function removeHonorifics(tokens) {
+  const start = tokens.findIndex(token => !isHonorific(token));
+  return start < 0 ? [] : tokens.slice(start);
+}
+
+function removeDegrees(tokens) {
+  const end = tokens.findIndex(
+    (token, index) => index >= 2 && (isDegree(token) || /^(Dipl|Ph\.|Dr\.)/.test(token)),
+  );
+  return end < 0 ? tokens : tokens.slice(0, end);
+}
+
+/** Returns the index of the first token of the last name. */
+function findLastNameStart(tokens, hasTwoSurnames) {
+  const lastIndex = tokens.length - 1;
+  const particleIndex = tokens.findIndex(
+    (token, index) =>
+      index > 0 && index < lastIndex && nameParticles.has(token) && !isInitial(token),
+  );
+  if (particleIndex > 0) return particleIndex;
+  const capitalsIndex = tokens.findIndex(token => isUpperCase(token) && !isInitial(token));
+  if (capitalsIndex > 0 && !isUpperCase(tokens[0])) return capitalsIndex;
+  const middle = tokens[lastIndex - 1];
+  return hasTwoSurnames && lastIndex >= 2 && !firstNames.has(middle) && !isInitial(middle)
+    ? lastIndex - 1
+    : lastIndex;
+}
+
+/**
+ * Splits a printed name, without its honorifics, degrees and middle initials.
+ * @param {{hasTwoSurnames?: boolean}} options True for Spanish and Portuguese names.
+ * @returns {{firstName, lastName, hasHonorific} | null} Null when `text` cannot be a name.
+ */
+export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
+  const [namePart, ...suffixes] = text
+    .replace(/\([^()]{0,30}\)|["“][^"“”]{0,20}["”]/g, ' ')
+    .replace(/^i\. ?[AV]\. ?/, 'iA ')
+    .replace(/\bh\. ?c\./g, 'hc')
+    .replace(/(?<=\p{L}\.)(?=\p{Lu}\p{Ll}{2})/gu, ' ')
+    .replace(/(?<=\p{L}) ?- ?(?=\p{L})/gu, '-')
+    .split(',');
+  const allTokens = splitTokens(namePart);
+  const tokens = removeDegrees(removeHonorifics(allTokens));
+  const hasHonorific =
+    tokens.length < allTokens.length || suffixes.some(suffix => degrees.has(suffix));
+  if (tokens.length === 1 && firstNames.has(splitTokens(suffixes[0] ?? '')[0] ?? '')) {
+    return parsePersonName(`${suffixes[0]} ${tokens[0]}`);
+  }
+  if (tokens.length < 2 || tokens.length > MAX_TOKEN_COUNT) return null;
+  if (!tokens.every(token => NAME_TOKEN.test(token)) || countLetters(tokens.at(-1)) < 2)
+    return null;
+
+  // "TANAKA Hiroshi" and "DUPONT Marie" print the last name first.
+  const isLastNameFirst =
+    isUpperCase(tokens[0]) &&
+    countLetters(tokens[0]) > 2 &&
+    !isInitial(tokens[0]) &&
+    !isUpperCase(tokens.at(-1)) &&
+    !firstNames.has(tokens[0]);
+  const ordered = isLastNameFirst ? [...tokens.slice(1), tokens[0]] : tokens;
+  const lastNameStart = findLastNameStart(ordered, hasTwoSurnames);
+  const givenNames = ordered.slice(0, lastNameStart);
+  const spelledNames = givenNames.filter(token => !isInitial(token));
+  return {
+    firstName: (spelledNames.length > 0 ? spelledNames : givenNames).join(' '),
+    lastName: ordered.slice(lastNameStart).join(' ').replace(/\.$/, ''),
+    hasHonorific,
+  };
+}

@@ -1,0 +1,60 @@
+import {findMaxBy} from '../statistics.js';
+import {countLetters, splitTokens, splitWords} from '../text.js';
+import {addressUnits, identifierLabels, legalForms, streetTypes} from '../vocabulary/index.js';
+
+const HOUSE_NUMBER =
+  /^(?:n[or°º]\.?:? ?)?\d{1,5} ?[a-z]?(?:[-/]\d{1,4}[a-z]?){0,3}(?: bis| ter)?$/i;
+const LEADING_NUMBER = /^(?:\d[\d/½%-]{0,9}[a-z]?,?|one|two) \S/i;
+const TRAILING_NUMBER = /[\p{L}.,:] ?\d{1,4} ?[a-z]?(?: ?[-–/] ?\d{1,4}[a-z]?){0,3}$/iu;
+const POST_OFFICE_BOX = /^(p\.? ?o\.? ?box|postfach|postbus|case postale|b\.?p\.?) ?\d/i;
+
+/** Splits at commas, but keeps a house number with its street: "14, rue Haute", "Via Alta, 19". */
+function splitParts(text) {
+  const parts = text
+    .split(/[,;]/)
+    .map(part => part.trim())
+    .filter(Boolean);
+  return parts.reduce((joined, part) => {
+    const previous = joined.at(-1);
+    const isContinuation =
+      previous &&
+      (HOUSE_NUMBER.test(previous) || (HOUSE_NUMBER.test(part) && !/\d\d/.test(previous)));
+    return isContinuation ? [...joined.slice(0, -1), `${previous}, ${part}`] : [...joined, part];
+  }, []);
+}
+
+/** Cuts "Suite 200" and the like off the end of a street with a house number. */
+function removeUnit(text) {
+  const tokens = splitTokens(text);
+  const unitIndex = tokens.findIndex(
+    (token, index) =>
+      index >= 2 &&
+      /\d/.test(tokens.slice(0, index).join('')) &&
+      (token.startsWith('#') ||
+        (addressUnits.has(token) && /^#?\w?-?\d|^[A-Z]$/.test(tokens[index + 1] ?? ''))),
+  );
+  return unitIndex < 0 ? text : tokens.slice(0, unitIndex).join(' ');
+}
+
+function scoreStreet(text) {
+  if (POST_OFFICE_BOX.test(text)) return 1.5;
+  if (countLetters(text) < 1 || splitTokens(text).length > 8) return 0;
+  const hasNumber = LEADING_NUMBER.test(text) || TRAILING_NUMBER.test(text);
+  const hasStreetType = streetTypes.occursIn(text);
+  const words = splitWords(text.replace(/\d(st|nd|rd|th)\b/gi, ''));
+  if (words.some(identifierLabels.has) || (!hasNumber && legalForms.has(words.at(-1) ?? '')))
+    return 0;
+  const isUnit = addressUnits.occursIn(text) && !(hasNumber && words.some(streetTypes.has));
+  return (hasNumber ? 2.5 : 0) + (hasStreetType ? 2 : 0) - (isUnit ? 2 : 0);
+}
+
+/** Finds the part of `text` that looks most like a street, as {street, score, before}. */
+export function parseStreet(text) {
+  const parts = splitParts(text);
+  const candidates = parts.map(removeUnit).map((street, index) => ({
+    street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d)\.$/, ''),
+    score: scoreStreet(street),
+    before: parts.slice(0, index).join(', '),
+  }));
+  return findMaxBy(candidates, candidate => candidate.score);
+}

@@ -1,0 +1,175 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import {countDigits, foldText, getEditDistance, splitWords} from '../text.js';
+import {
+  faxLabels,
+  identifierLabels,
+  mobileLabels,
+  mobilePrefixes,
+  phoneLabels,
+  addressUnits,
+} from '../vocabulary/index.js';
+
+const MIN_DIGIT_COUNT = 7;
+const MAX_DIGIT_COUNT = 16;
+const NUMBER = /(?:\( ?)?(?:\+ ?)?(?:\( ?)?\d(?:[ ()./·•:–—-]{0,4}\d){5,40}/g;
+const EXTENSION = /^[ ,(]{0,3}(?:ext|x|poste|int|dw)\.?:? ?\d{1,5}\)?/i;
+const POSTCODE_SHAPE = /^(\d{5}-\d{3,4}|\d{4}-\d{3})$/;
+const DATE_OR_HOURS =
+  /^\d\d?[.:]\d\d(\.\d{4}$| ?[-–—] ?\d\d?[.:]\d\d)|^(19|20)\d\d ?[-–] ?(19|20)\d\d$/;
+const SWITCHBOARD_LABEL = /main|switchboard|zentrale|hotline|standard|free|home|privat|pager/i;
+
+function parseNumber(text, region) {
+  return parsePhoneNumberFromString(text.replace(/^00/, '+').replace(/[^\d+]/g, ''), region);
+}
+
+export function isMobileNumber(text, region) {
+  const number = parseNumber(text, region);
+  if (!number) return false;
+  const prefix = mobilePrefixes[number.countryCallingCode];
+  return prefix
+    ? new RegExp(`^${prefix}`).test(number.nationalNumber)
+    : number.getType() === 'MOBILE';
+}
+
+function classifyWord(word) {
+  if (identifierLabels.has(word) || (addressUnits.has(word) && !phoneLabels.has(word)))
+    return 'identifier';
+  if (faxLabels.has(word)) return 'fax';
+  if (mobileLabels.has(word)) return 'mobile';
+  if (phoneLabels.has(word)) return 'phone';
+  const isMisread = label => getEditDistance(foldText(word), label) === 1;
+  if (isMisread('telefax') || (word.length === 3 && isMisread('fax'))) return 'fax';
+  return isMisread('mobil') || isMisread('mobile') ? 'mobile' : undefined;
+}
+
+/** Returns 'phone', 'mobile', 'fax', 'identifier' or undefined. */
+function classifyLabel(label) {
+  const words = splitWords(label).slice(-3);
+  const longWords = words.filter(word => word.length > 1);
+  const kinds = [
+    ...longWords.map(classifyWord),
+    longWords.length === 0 || words.at(-1).length === 1
+      ? classifyWord(words.at(-1) ?? '')
+      : undefined,
+  ];
+  // One number for both, as in "Tel/Fax".
+  if (kinds.includes('fax') && kinds.includes('phone') && /[/&+]/.test(label)) return 'phone';
+  return ['fax', 'mobile', 'identifier', 'phone'].find(kind => kinds.includes(kind));
+}
+
+/** Splits a run of digits that is too long for one number at its most likely separator. */
+function splitRun(text, start) {
+  const whole = [{text, start, end: start + text.length}];
+  if (countDigits(text) <= MAX_DIGIT_COUNT - 2) return whole;
+  const isBalanced = ({index}) =>
+    Math.min(countDigits(text.slice(0, index)), countDigits(text.slice(index))) >= 8;
+  const separator = [/ [·•/:–—.-] /g, /[·•/]/g, / (?=\(|0)/g, / /g]
+    .slice(0, countDigits(text) > MAX_DIGIT_COUNT ? undefined : 1)
+    .flatMap(pattern => [...text.matchAll(pattern)])
+    .find(isBalanced);
+  if (!separator) return whole;
+  const restIndex = separator.index + separator[0].length;
+  return [
+    ...splitRun(text.slice(0, separator.index), start),
+    ...splitRun(text.slice(restIndex), start + restIndex),
+  ];
+}
+
+/** Replaces the letters that Tesseract reads for digits inside a number. Keeps all offsets. */
+function repairDigits(text) {
+  return text
+    .replace(/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<![\p{L}])O(?=\d\d)/gu, '0')
+    .replace(/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1')
+    .replace(/[{[](?=\d{1,5}[)}\]])/g, '(')
+    .replace(/(?<=\(\d{1,5})[}\]]/g, ')');
+}
+
+function isPlausible({text, kind, before, after}) {
+  const digitCount = countDigits(text);
+  if (kind === 'identifier' || digitCount > MAX_DIGIT_COUNT || DATE_OR_HOURS.test(text))
+    return false;
+  if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) return true;
+  if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) return false;
+  if (/^\(?\+/.test(text)) return true;
+  const isInsideText = /\p{L}{3}[., ]{0,2}$/u.test(before) || /^[ ,]{0,2}\p{L}{3}/u.test(after);
+  // A house number and a postcode in a row look like a phone number.
+  const endsWithPostcode =
+    /^\d{1,4}(-\d{1,3})?[ ·•.–—/-]{1,3}(\d{4,5}|\d\d-\d{3})$/.test(text) && /^ \p{L}/u.test(after);
+  return !endsWithPostcode && (!isInsideText || digitCount >= 10) && !/\b[A-Z]{2,3}$/.test(before);
+}
+
+/**
+ * Finds the phone and fax numbers in one line.
+ * @returns {{text, kind, label, start, end}[]} `start` and `end` include the label.
+ */
+export function findPhoneNumbers(lineText) {
+  const text = repairDigits(lineText);
+  const runs = [...text.matchAll(NUMBER)]
+    .flatMap(match => splitRun(match[0], match.index))
+    .map(run => ({...run, end: run.end + (EXTENSION.exec(text.slice(run.end))?.[0].length ?? 0)}));
+  const getBefore = index => text.slice(runs[index - 1]?.end ?? 0, runs[index].start);
+  const getAfter = index => text.slice(runs[index].end, runs[index + 1]?.start);
+  const getTrailingLabel = index =>
+    /^[ |]{0,3}[([]?\p{L}{1,12}[.)\]]?(?=[ |•·,/*+-]*$)/u.exec(getAfter(index))?.[0] ?? '';
+  const hasTrailingLabels =
+    runs.length > 0 &&
+    !/\p{L}{2}/u.test(getBefore(0)) &&
+    classifyLabel(getTrailingLabel(runs.length - 1));
+
+  return runs
+    .map((run, index) => {
+      const leadingLabel =
+        /(?:\p{L}{1,14}[ ./&-]{0,3}){1,3}[ .:#|)\]>-]{0,5}$/u.exec(
+          getBefore(index).slice(-30),
+        )?.[0] ?? '';
+      const label = hasTrailingLabels ? getTrailingLabel(index) : leadingLabel;
+      const kind = classifyLabel(label);
+      const labelLength = kind ? label.length : 0;
+      return {
+        text: run.text,
+        kind,
+        label,
+        before: getBefore(index),
+        after: getAfter(index),
+        start: run.start - (hasTrailingLabels ? 0 : getLabelLength(label, kind)),
+        end: run.end + (hasTrailingLabels ? labelLength : 0),
+      };
+    })
+    .filter(isPlausible);
+}
+
+/** Returns the length of the end of `label` that consists of label words. */
+function getLabelLength(label, kind) {
+  const firstLabelWord =
+    kind && [...label.matchAll(/\p{L}+/gu)].find(match => classifyWord(match[0]));
+  return firstLabelWord ? label.length - firstLabelWord.index : 0;
+}
+
+/** Picks the phone and the mobile number from `numbers`, which are in reading order. */
+export function choosePhoneNumbers(numbers, region) {
+  const voiceNumbers = numbers.filter(number => number.kind !== 'fax');
+  const isMobile = number => {
+    // A single letter may be a misread icon, so the numbering plan overrules it.
+    const isLabelWeak =
+      number.kind === 'mobile' &&
+      /^\W*c\W*$/i.test(number.label) &&
+      region !== 'US' &&
+      region !== 'CA';
+    return (number.kind === 'mobile' && !isLabelWeak) || isMobileNumber(number.text, region);
+  };
+  const mobiles = voiceNumbers.filter(isMobile);
+  const landlines = voiceNumbers.filter(number => !isMobile(number));
+  const mobile =
+    mobiles.find(number => number.kind === 'mobile') ??
+    mobiles.find(number => number.kind !== 'phone' || landlines.length > 0);
+  const candidates = [
+    ...landlines,
+    ...mobiles.filter(number => number !== mobile && number.kind === 'phone'),
+  ];
+  const phone =
+    candidates.find(number => /dire|durchwahl/i.test(number.label)) ??
+    candidates.find(number => number.kind === 'phone' && !SWITCHBOARD_LABEL.test(number.label)) ??
+    candidates[0];
+  const format = number => number?.text.replace(/:/g, '-');
+  return {phone: format(phone), mobile: format(mobile)};
+}

@@ -1,0 +1,107 @@
+// Filters on grayscale images: {pixels: Uint8Array, width, height}.
+
+export function createImage(width, height) {
+  return {pixels: new Uint8Array(width * height), width, height};
+}
+
+/** Shrinks `image` by the integer `factor`, averaging each block. */
+export function downsampleImage({pixels, width, height}, factor) {
+  const output = createImage(Math.floor(width / factor), Math.floor(height / factor));
+  for (let y = 0; y < output.height; y++) {
+    for (let x = 0; x < output.width; x++) {
+      let sum = 0;
+      for (let row = y * factor; row < (y + 1) * factor; row++) {
+        const start = row * width + x * factor;
+        for (let index = start; index < start + factor; index++) sum += pixels[index];
+      }
+      output.pixels[y * output.width + x] = sum / (factor * factor) + 0.5;
+    }
+  }
+  return output;
+}
+
+/** Median of the square window around each pixel, by Huang's sliding histogram. */
+export function applyMedianFilter({pixels, width, height}, radius) {
+  const output = createImage(width, height);
+  const histogram = new Int32Array(256);
+  for (let y = 0; y < height; y++) {
+    const top = Math.max(0, y - radius);
+    const bottom = Math.min(height - 1, y + radius);
+    let median = 0;
+    let belowCount = 0;
+    let totalCount = 0;
+    const addColumn = (x, weight) => {
+      for (let row = top; row <= bottom; row++) {
+        const value = pixels[row * width + x];
+        histogram[value] += weight;
+        totalCount += weight;
+        if (value < median) belowCount += weight;
+      }
+    };
+    histogram.fill(0);
+    for (let x = -radius; x < width; x++) {
+      if (x + radius < width) addColumn(x + radius, 1);
+      if (x - radius > 0) addColumn(x - radius - 1, -1);
+      if (x < 0) continue;
+      while (belowCount > totalCount / 2) belowCount -= histogram[--median];
+      while (belowCount + histogram[median] <= totalCount / 2) belowCount += histogram[median++];
+      output.pixels[y * width + x] = median;
+    }
+  }
+  return output;
+}
+
+/** Maximum of each row's sliding window (van Herk's algorithm), returned transposed. */
+function dilateRowsAndTranspose({pixels, width, height}, radius) {
+  const output = createImage(height, width);
+  const windowSize = 2 * radius + 1;
+  const length = Math.ceil((width + 2 * radius) / windowSize) * windowSize;
+  const row = new Uint8Array(length);
+  const prefixMax = new Uint8Array(length);
+  const suffixMax = new Uint8Array(length);
+  for (let y = 0; y < height; y++) {
+    row.set(pixels.subarray(y * width, (y + 1) * width), radius);
+    for (let start = 0; start < length; start += windowSize) {
+      let prefix = 0;
+      let suffix = 0;
+      for (let left = start, right = start + windowSize - 1; right >= start; left++, right--) {
+        prefixMax[left] = prefix = Math.max(prefix, row[left]);
+        suffixMax[right] = suffix = Math.max(suffix, row[right]);
+      }
+    }
+    for (let x = 0; x < width; x++) {
+      output.pixels[x * height + y] = Math.max(suffixMax[x], prefixMax[x + 2 * radius]);
+    }
+  }
+  return output;
+}
+
+/** Maximum of the rectangular window around each pixel. */
+export function dilateImage(image, radiusX, radiusY = radiusX) {
+  return dilateRowsAndTranspose(dilateRowsAndTranspose(image, radiusX), radiusY);
+}
+
+export function invertImage({pixels, width, height}) {
+  const output = createImage(width, height);
+  for (let index = 0; index < pixels.length; index++) output.pixels[index] = 255 - pixels[index];
+  return output;
+}
+
+/** Morphological closing: removes dark details that are smaller than the window. */
+export function closeImage(image, radius) {
+  return invertImage(dilateImage(invertImage(dilateImage(image, radius)), radius));
+}
+
+/** Bilinear sample at (x, y); coordinates outside the image take the nearest edge. */
+export function samplePixel({pixels, width, height}, x, y) {
+  const clampedX = Math.max(0, Math.min(width - 1.001, x));
+  const clampedY = Math.max(0, Math.min(height - 1.001, y));
+  const column = Math.floor(clampedX);
+  const row = Math.floor(clampedY);
+  const weightX = clampedX - column;
+  const index = row * width + column;
+  const upper = pixels[index] + (pixels[index + 1] - pixels[index]) * weightX;
+  const lower =
+    pixels[index + width] + (pixels[index + width + 1] - pixels[index + width]) * weightX;
+  return upper + (lower - upper) * (clampedY - row);
+}

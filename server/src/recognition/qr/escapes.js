@@ -1,0 +1,19 @@
+/** Splits `text` at each `separator` that no backslash escapes. The escapes stay. */
+export function splitUnescaped(text, separator) {
+  const parts = [''];
+  for (const token of text.match(/\\.|./gs) ?? []) {
+    if (token === separator) parts.push('');
+    else parts[parts.length - 1] += token;
+  }
+  return parts;
+}
+
+/** Resolves backslash escapes. A line break becomes a comma, because lead fields are one line. */
+export function unescapeValue(text = '') {
+  return text
+    .replace(/\\(.)/gs, (escape, character) => (/n/i.test(character) ? '\n' : character))
+    .split(/[\r\n]/)
+    .map(line => line.trim())
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,23 @@
+// The tasks that run on the pool's threads: everything that loops over pixels.
+import {cropLine} from './layout/cropLine.js';
+import {createOcrEngine} from './ocr/engine.js';
+
+export {detectLines} from './layout/detectLines.js';
+export {decodeQrCodes} from './qr/decodeQrCodes.js';
+
+const engine = await createOcrEngine({preloadedLanguages: ['eng', 'deu']});
+
+/** Returns the words of `line`, with `left` and `right` in the line's frame. */
+export function readLine({image, line, rendering, language}) {
+  const cropped = cropLine(image, line, rendering);
+  if (!cropped) return [];
+  const {crop, left, stepX} = cropped;
+  return engine.readWords(crop, language).map(word => ({
+    ...word,
+    left: left + word.left * stepX,
+    right: left + word.right * stepX,
+  }));
+}
+
+/** Runs only after this module has loaded, so a failure to load surfaces at start-up. */
+export const confirmReady = () => true;
