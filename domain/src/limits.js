@@ -41,6 +41,7 @@ export const LIMITS = Object.freeze({
   operationsPerBatch: 100,
   syncBodyBytes: 4 * MEGABYTE,
   mediaUrlsPerRequest: 100,
+  pdfExportLeads: 2000,
   deletedLeadRetentionDays: 30,
   documentLinkDays: 30,
 });
