@@ -1,0 +1,36 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import {Image, StyleSheet, View} from 'react-native';
+import {radius, useTheme} from '../../../design-system';
+import {useCardImage} from '../hooks/useCardImage';
+
+const CARD_ASPECT_RATIO = 85 / 55;
+
+/** Shows the lead's card, and a card icon while the image is not on this device. */
+export default function CardThumbnail({lead, width = 112, height = width / CARD_ASPECT_RATIO}) {
+  const {colors} = useTheme();
+  const {uri} = useCardImage(lead, 'thumbnail');
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        {width, height, backgroundColor: colors.primaryTintSubtle, borderColor: colors.border},
+      ]}>
+      {uri ? (
+        <Image source={{uri}} style={StyleSheet.absoluteFill} />
+      ) : (
+        <IdCard size={Math.min(height / 2, 28)} color={colors.iconMuted} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  },
+});

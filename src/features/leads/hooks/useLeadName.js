@@ -1,0 +1,9 @@
+import {getDisplayName} from '@fairjot/domain';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+/** Returns `getLeadName(lead)`, which also names a scan without a name or company. */
+export function useLeadName() {
+  const {t} = useTranslation('leads');
+  return useCallback(lead => getDisplayName(lead) || lead.email || t('unnamedLead'), [t]);
+}
