@@ -54,6 +54,20 @@ paths:
     $ref: './openapi/account.yaml#/paths/~1account~1deletion'
 
   # Leads and media
+  /sync:
+    $ref: './openapi/sync.yaml#/paths/~1sync'
+  /leads:
+    $ref: './openapi/leads.yaml#/paths/~1leads'
+  /leads/{id}/erasure:
+    $ref: './openapi/leads.yaml#/paths/~1leads~1{id}~1erasure'
+  /leads/{id}/merge:
+    $ref: './openapi/leads.yaml#/paths/~1leads~1{id}~1merge'
+  /media:
+    $ref: './openapi/media.yaml#/paths/~1media'
+  /media/urls:
+    $ref: './openapi/media.yaml#/paths/~1media~1urls'
+  /media/files/{token}:
+    $ref: './openapi/media.yaml#/paths/~1media~1files~1{token}'
 
   # Exports
 
@@ -92,6 +106,16 @@ components:
       $ref: './openapi/members.yaml#/components/schemas/Member'
     Role:
       $ref: './openapi/members.yaml#/components/schemas/Role'
+    Lead:
+      $ref: './openapi/leads.yaml#/components/schemas/Lead'
+    Tombstone:
+      $ref: './openapi/leads.yaml#/components/schemas/Tombstone'
+    LeadPage:
+      $ref: './openapi/leads.yaml#/components/schemas/LeadPage'
+    Operation:
+      $ref: './openapi/sync.yaml#/components/schemas/Operation'
+    SyncResponse:
+      $ref: './openapi/sync.yaml#/components/schemas/SyncResponse'
     ErrorResponse:
       $ref: './openapi/common.yaml#/components/schemas/ErrorResponse'
     SessionTokens:

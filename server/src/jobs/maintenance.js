@@ -1,3 +1,20 @@
-export const concurrency = 1;
-export const taskList = {};
-export const cronItems = [];
+import {purgeDeletedLeads} from '../services/leads/leadRemoval.js';
+import {deleteOrphanedFiles, deleteUnreferencedMedia} from '../services/media/mediaCleanup.js';
+import {deleteMediaFiles, deleteTeamFiles} from '../services/media/mediaFiles.js';
+
+// A long purge does not delay the file deletion of an erasure.
+export const concurrency = 2;
+
+export const taskList = {
+  deleteMediaFiles: ({teamId, fileIds}) => deleteMediaFiles(teamId, fileIds),
+  deleteTeamFiles: ({teamId}) => deleteTeamFiles(teamId),
+  purgeDeletedLeads,
+  deleteUnreferencedMedia,
+  deleteOrphanedFiles,
+};
+
+export const cronItems = [
+  {task: 'purgeDeletedLeads', match: '10 * * * *'},
+  {task: 'deleteUnreferencedMedia', match: '20 * * * *'},
+  {task: 'deleteOrphanedFiles', match: '30 * * * *'},
+];

@@ -1,0 +1,315 @@
+paths:
+  /leads:
+    get:
+      operationId: pullLeads
+      summary: Page through an event's leads and tombstones in the order of their last change
+      description: A page holds at most 1,000 leads and ends with the lead that crosses 2 MiB.
+      x-access: member
+      parameters:
+        - name: eventId
+          in: query
+          required: true
+          schema: {$ref: './common.yaml#/components/schemas/Id'}
+        - name: since
+          in: query
+          description: The `cursor` of the previous page. Without it the page starts at the beginning.
+          allowEmptyValue: true
+          schema: {type: string, pattern: '^([0-9a-f-]{36}\.\d{1,9})?$'}
+      responses:
+        '200':
+          description: The next page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeadPage'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /leads/{id}/erasure:
+    post:
+      operationId: eraseLead
+      summary: Erase a lead at once, with its files, mails and stored exports
+      description: A lead that was merged into another one answers 409 LEAD_MERGED.
+      x-access: admin
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      responses:
+        '200':
+          description: The lead's tombstone, also for a repeated request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeadList'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /leads/{id}/merge:
+    post:
+      operationId: mergeLeads
+      summary: Merge another lead of the same event into this one
+      description: >-
+        Allowed for admins and for the owner of the source lead. The codes of status 409 are
+        LEAD_ERASED, LEAD_DELETED and LEAD_TOO_LARGE.
+      x-access: member
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [sourceLeadId, sourceFields]
+              additionalProperties: false
+              properties:
+                sourceLeadId: {$ref: './common.yaml#/components/schemas/Id'}
+                sourceFields:
+                  description: The differing fields whose value comes from the source lead.
+                  type: array
+                  maxItems: 1000
+                  items: {$ref: '#/components/schemas/FieldKey'}
+      responses:
+        '200':
+          description: The survivor, then the tombstone, also for a repeated request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LeadList'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+
+components:
+  schemas:
+    LeadPage:
+      type: object
+      required: [leads, cursor, hasMore, isReset]
+      properties:
+        leads: {type: array, items: {$ref: '#/components/schemas/LeadOrTombstone'}}
+        cursor: {type: string, description: Opaque.}
+        hasMore: {type: boolean}
+        isReset:
+          description: The cursor predates a backup restore, and the page starts at the beginning.
+          type: boolean
+    LeadList:
+      type: object
+      required: [leads]
+      properties:
+        leads: {type: array, items: {$ref: '#/components/schemas/LeadOrTombstone'}}
+    LeadOrTombstone:
+      oneOf:
+        - $ref: '#/components/schemas/Lead'
+        - $ref: '#/components/schemas/Tombstone'
+    Tombstone:
+      description: What remains of an erased, purged or merged-away lead.
+      type: object
+      required: [id, eventId, version, erased, mergedIntoId]
+      additionalProperties: false
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        eventId: {$ref: './common.yaml#/components/schemas/Id'}
+        version: {type: integer}
+        erased: {type: boolean, enum: [true]}
+        mergedIntoId: {$ref: './common.yaml#/components/schemas/NullableId'}
+    Lead:
+      type: object
+      required:
+        [
+          id,
+          eventId,
+          ownerId,
+          firstName,
+          lastName,
+          title,
+          company,
+          email,
+          phone,
+          mobile,
+          website,
+          street,
+          city,
+          postcode,
+          country,
+          cardImageId,
+          ocrStatus,
+          ocrError,
+          recognizedFields,
+          uncertainFields,
+          isReviewed,
+          favorite,
+          nextStep,
+          assigneeId,
+          dueDate,
+          isFollowUpDone,
+          answers,
+          ratings,
+          notes,
+          attachments,
+          sentMails,
+          uploadedMediaIds,
+          distinctLeadIds,
+          fieldWrites,
+          createdAt,
+          updatedAt,
+          version,
+          deleted,
+          deletedAt,
+        ]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        eventId: {$ref: './common.yaml#/components/schemas/Id'}
+        ownerId: {$ref: './common.yaml#/components/schemas/Id'}
+        firstName: {type: string}
+        lastName: {type: string}
+        title: {type: string, description: The job title.}
+        company: {type: string}
+        email: {type: string}
+        phone: {type: string}
+        mobile: {type: string}
+        website: {type: string}
+        street: {type: string}
+        city: {type: string}
+        postcode: {type: string}
+        country: {type: string}
+        cardImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
+        ocrStatus: {type: string, enum: [none, pending, done, failed]}
+        ocrError:
+          description: CARD_UNREADABLE or RECOGNITION_FAILED.
+          type: string
+          nullable: true
+        recognizedFields:
+          description: The fields that recognition filled and nobody has edited.
+          type: array
+          items: {type: string}
+        uncertainFields: {type: array, items: {type: string}}
+        isReviewed: {type: boolean}
+        favorite: {type: boolean}
+        nextStep: {type: string}
+        assigneeId: {$ref: './common.yaml#/components/schemas/NullableId'}
+        dueDate: {type: string, format: date, nullable: true}
+        isFollowUpDone: {type: boolean}
+        answers: {type: array, items: {$ref: '#/components/schemas/Answer'}}
+        ratings: {type: array, items: {$ref: '#/components/schemas/Rating'}}
+        notes: {type: array, items: {$ref: '#/components/schemas/Note'}}
+        attachments: {type: array, items: {$ref: '#/components/schemas/Attachment'}}
+        sentMails: {type: array, items: {$ref: '#/components/schemas/SentMail'}}
+        uploadedMediaIds:
+          description: The referenced files that have arrived on the server.
+          type: array
+          items: {$ref: './common.yaml#/components/schemas/Id'}
+        distinctLeadIds:
+          description: The leads that a member marked as not being duplicates of this one.
+          type: array
+          items: {$ref: './common.yaml#/components/schemas/Id'}
+        fieldWrites:
+          description: The last write of each field key, for conflict detection.
+          type: object
+          additionalProperties:
+            type: object
+            required: [version, deviceId, memberId]
+            properties:
+              version: {type: integer}
+              deviceId: {type: string, nullable: true}
+              memberId: {$ref: './common.yaml#/components/schemas/Id'}
+        createdAt: {type: string, format: date-time, description: The capture time.}
+        updatedAt: {type: string, format: date-time}
+        version: {type: integer}
+        deleted: {type: boolean}
+        deletedAt: {type: string, format: date-time, nullable: true}
+    FieldKey:
+      description: A property name, `answers.<questionId>` or `ratings.<criterionId>`.
+      type: string
+      maxLength: 64
+    FieldValue:
+      description: The value of a property, a whole answer or rating, or null.
+    QuestionType:
+      type: string
+      enum: [single, multi, text, yesno, scale]
+    AnswerValue:
+      oneOf:
+        - {type: string}
+        - {type: array, items: {type: string}}
+        - {type: integer}
+        - {type: boolean}
+    Answer:
+      type: object
+      required: [questionId, questionText, questionType, value, answeredBy, at]
+      properties:
+        questionId: {$ref: './common.yaml#/components/schemas/Id'}
+        questionText: {type: string}
+        questionType: {$ref: '#/components/schemas/QuestionType'}
+        value: {$ref: '#/components/schemas/AnswerValue'}
+        answeredBy: {$ref: './common.yaml#/components/schemas/Id'}
+        at: {type: string, format: date-time}
+    Rating:
+      type: object
+      required: [criterionId, criterionName, stars]
+      properties:
+        criterionId: {$ref: './common.yaml#/components/schemas/Id'}
+        criterionName: {type: string}
+        stars: {type: integer, minimum: 1, maximum: 5}
+    Note:
+      type: object
+      required: [id, kind, text, authorId, createdAt]
+      properties:
+        id: {type: string}
+        kind: {type: string, enum: [text, conflict, merge]}
+        text: {type: string}
+        authorId: {$ref: './common.yaml#/components/schemas/Id'}
+        createdAt: {type: string, format: date-time}
+        conflict:
+          type: object
+          required: [field, losingValue, winningValue, isResolved]
+          properties:
+            field: {$ref: '#/components/schemas/FieldKey'}
+            losingValue: {$ref: '#/components/schemas/FieldValue'}
+            winningValue: {$ref: '#/components/schemas/FieldValue'}
+            isResolved: {type: boolean}
+        discardedValues:
+          type: array
+          items:
+            type: object
+            required: [field, value]
+            properties:
+              field: {$ref: '#/components/schemas/FieldKey'}
+              value: {$ref: '#/components/schemas/FieldValue'}
+    AttachmentKind:
+      type: string
+      enum: [photo, voice, sketch, signature]
+    Attachment:
+      description: Its id is also the id of its file.
+      type: object
+      required: [id, kind, createdBy, createdAt]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/AttachmentKind'}
+        createdBy: {$ref: './common.yaml#/components/schemas/Id'}
+        createdAt: {type: string, format: date-time}
+        durationSec: {type: integer}
+        levels: {type: array, items: {type: integer}}
+        signedAt: {type: string, format: date-time}
+        signerName: {type: string}
+        consentTextSnapshot: {type: string}
+    SentMail:
+      type: object
+      required:
+        [
+          id,
+          templateId,
+          templateName,
+          materialIds,
+          toEmail,
+          subject,
+          body,
+          status,
+          error,
+          providerId,
+          sentAt,
+          sentBy,
+          createdAt,
+        ]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        templateId: {$ref: './common.yaml#/components/schemas/Id'}
+        templateName: {type: string}
+        materialIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
+        toEmail: {type: string}
+        subject: {type: string}
+        body: {type: string}
+        status: {type: string, enum: [queued, sending, sent, failed]}
+        error: {type: string, nullable: true}
+        providerId: {type: string, nullable: true}
+        sentAt: {type: string, format: date-time, nullable: true}
+        sentBy: {$ref: './common.yaml#/components/schemas/Id'}
+        createdAt: {type: string, format: date-time}

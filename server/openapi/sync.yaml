@@ -1,0 +1,248 @@
+paths:
+  /sync:
+    post:
+      operationId: pushOperations
+      summary: Apply a device's outbox operations in order
+      description: >-
+        One transaction. An invalid or refused item never fails its batch, and an operation id is
+        applied at most once.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [deviceId, items]
+              properties:
+                deviceId: {type: string, minLength: 1, maxLength: 64}
+                items:
+                  type: array
+                  maxItems: 100
+                  items:
+                    anyOf:
+                      - type: object
+                        description: An object that is not an Operation gets a `rejected` result.
+                      - $ref: '#/components/schemas/Operation'
+      responses:
+        '200':
+          description: The batch is committed.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SyncResponse'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+
+components:
+  schemas:
+    SyncResponse:
+      type: object
+      required: [results, leads]
+      properties:
+        results:
+          description: One per item, in the same order.
+          type: array
+          items: {$ref: '#/components/schemas/OperationResult'}
+        leads:
+          description: The current state of the named leads, and the survivors of merged ones.
+          type: array
+          items: {$ref: './leads.yaml#/components/schemas/LeadOrTombstone'}
+    OperationResult:
+      type: object
+      required: [id, status]
+      properties:
+        id: {type: string, nullable: true, description: Null for an item without an id.}
+        status:
+          description: With `conflict` the operation is applied and has displaced `serverValues`.
+          type: string
+          enum: [ok, conflict, rejected]
+        code:
+          description: >-
+            VALIDATION_FAILED, UNKNOWN_OPERATION, REQUIRED, TOO_LONG, INVALID_EMAIL, INVALID_PHONE,
+            INVALID_URL, NAME_REQUIRED, FORBIDDEN, ATTACHMENT_IMMUTABLE, LEAD_NOT_FOUND,
+            LEAD_ERASED, LEAD_TOO_LARGE, EVENT_NOT_FOUND, MEMBER_NOT_FOUND or MATERIAL_NOT_FOUND.
+          type: string
+        field: {type: string}
+        serverValues: {type: object, additionalProperties: true}
+    Operation:
+      allOf:
+        - type: object
+          required: [id, op, leadId, version, createdAt, payload]
+          properties:
+            id: {$ref: './common.yaml#/components/schemas/Id'}
+            leadId: {$ref: './common.yaml#/components/schemas/Id'}
+            version:
+              description: The version of the lead that the user saw, or 0.
+              type: integer
+              minimum: 0
+            createdAt: {type: string, format: date-time}
+        - oneOf:
+            - $ref: '#/components/schemas/CreateLead'
+            - $ref: '#/components/schemas/UpdateLead'
+            - $ref: '#/components/schemas/ChangeLeadState'
+            - $ref: '#/components/schemas/SetCardImage'
+            - $ref: '#/components/schemas/SetAnswer'
+            - $ref: '#/components/schemas/SetRating'
+            - $ref: '#/components/schemas/AddNote'
+            - $ref: '#/components/schemas/DeleteNote'
+            - $ref: '#/components/schemas/AddAttachment'
+            - $ref: '#/components/schemas/DeleteAttachment'
+            - $ref: '#/components/schemas/ResolveConflict'
+            - $ref: '#/components/schemas/DismissDuplicate'
+            - $ref: '#/components/schemas/SendMail'
+    LeadFields:
+      type: object
+      additionalProperties: false
+      properties:
+        firstName: {type: string}
+        lastName: {type: string}
+        title: {type: string}
+        company: {type: string}
+        email: {type: string}
+        phone: {type: string}
+        mobile: {type: string}
+        website: {type: string}
+        street: {type: string}
+        city: {type: string}
+        postcode: {type: string}
+        country: {type: string}
+        nextStep: {type: string}
+        isReviewed: {type: boolean}
+        favorite: {type: boolean}
+        isFollowUpDone: {type: boolean}
+        assigneeId: {$ref: './common.yaml#/components/schemas/NullableId'}
+        dueDate: {type: string, format: date, nullable: true}
+    CreateLead:
+      type: object
+      properties:
+        op: {type: string, enum: [lead.create]}
+        payload:
+          type: object
+          required: [eventId, fields]
+          properties:
+            eventId: {$ref: './common.yaml#/components/schemas/Id'}
+            fields: {$ref: '#/components/schemas/LeadFields'}
+            cardImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
+    UpdateLead:
+      type: object
+      properties:
+        op: {type: string, enum: [lead.update]}
+        payload:
+          type: object
+          required: [fields]
+          properties:
+            fields: {$ref: '#/components/schemas/LeadFields'}
+    ChangeLeadState:
+      type: object
+      properties:
+        op: {type: string, enum: [lead.discard, lead.delete, lead.restore, recognition.retry]}
+        payload:
+          type: object
+    SetCardImage:
+      type: object
+      properties:
+        op: {type: string, enum: [cardImage.set]}
+        payload:
+          type: object
+          required: [cardImageId]
+          properties:
+            cardImageId: {$ref: './common.yaml#/components/schemas/Id'}
+    SetAnswer:
+      type: object
+      properties:
+        op: {type: string, enum: [answer.set]}
+        payload:
+          type: object
+          required: [questionId, questionText, questionType, value]
+          properties:
+            questionId: {$ref: './common.yaml#/components/schemas/Id'}
+            questionText: {type: string}
+            questionType: {$ref: './leads.yaml#/components/schemas/QuestionType'}
+            value: {description: An AnswerValue or null to remove the answer.}
+    SetRating:
+      type: object
+      properties:
+        op: {type: string, enum: [rating.set]}
+        payload:
+          type: object
+          required: [criterionId, criterionName, stars]
+          properties:
+            criterionId: {$ref: './common.yaml#/components/schemas/Id'}
+            criterionName: {type: string}
+            stars: {type: integer, minimum: 1, maximum: 5, nullable: true}
+    AddNote:
+      type: object
+      properties:
+        op: {type: string, enum: [note.add]}
+        payload:
+          type: object
+          required: [noteId, text]
+          properties:
+            noteId: {$ref: './common.yaml#/components/schemas/Id'}
+            text: {type: string}
+    DeleteNote:
+      type: object
+      properties:
+        op: {type: string, enum: [note.delete]}
+        payload:
+          type: object
+          required: [noteId]
+          properties:
+            noteId: {type: string}
+    AddAttachment:
+      type: object
+      properties:
+        op: {type: string, enum: [attachment.add]}
+        payload:
+          type: object
+          required: [attachmentId, kind]
+          properties:
+            attachmentId: {$ref: './common.yaml#/components/schemas/Id'}
+            kind: {$ref: './leads.yaml#/components/schemas/AttachmentKind'}
+            durationSec: {type: integer, description: Required for a voice memo.}
+            levels: {type: array, items: {type: integer}, description: Required for a voice memo.}
+            signerName: {type: string, description: Required for a signature.}
+            consentTextSnapshot: {type: string, description: Required for a signature.}
+    DeleteAttachment:
+      type: object
+      properties:
+        op: {type: string, enum: [attachment.delete]}
+        payload:
+          type: object
+          required: [attachmentId]
+          properties:
+            attachmentId: {$ref: './common.yaml#/components/schemas/Id'}
+    ResolveConflict:
+      type: object
+      properties:
+        op: {type: string, enum: [conflict.resolve]}
+        payload:
+          type: object
+          required: [noteId, resolution]
+          properties:
+            noteId: {type: string}
+            resolution: {type: string, enum: [keep, restore]}
+    DismissDuplicate:
+      type: object
+      properties:
+        op: {type: string, enum: [duplicate.dismiss]}
+        payload:
+          type: object
+          required: [otherLeadId]
+          properties:
+            otherLeadId: {$ref: './common.yaml#/components/schemas/Id'}
+    SendMail:
+      type: object
+      properties:
+        op: {type: string, enum: [mail.send]}
+        payload:
+          type: object
+          required: [mailId, templateId, templateName, materialIds, toEmail, subject, body]
+          properties:
+            mailId: {$ref: './common.yaml#/components/schemas/Id'}
+            templateId: {$ref: './common.yaml#/components/schemas/Id'}
+            templateName: {type: string}
+            materialIds:
+              {type: array, maxItems: 10, items: {$ref: './common.yaml#/components/schemas/Id'}}
+            toEmail: {type: string}
+            subject: {type: string}
+            body: {type: string}

@@ -1,0 +1,69 @@
+import {promisify} from 'node:util';
+import multer from 'multer';
+import {createValidationError, HttpError} from '../errors/HttpError.js';
+import {MAX_UPLOAD_BYTES} from '../services/media/mediaKinds.js';
+import {createFileTooLargeError} from '../services/media/processUpload.js';
+
+const MEGABYTE = 1024 * 1024;
+const MAX_BODY_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
+const MAX_BUFFERED_BYTES_PER_PROCESS = 256 * MEGABYTE;
+const MAX_BUFFERED_BYTES_PER_MEMBER = 64 * MEGABYTE;
+// Frees the reservation of a device that has left the network in the middle of an upload.
+const IDLE_TIMEOUT_MS = 60_000;
+
+// Uploads stay in memory, so that no unencrypted file reaches the disk.
+const parseMultipartBody = promisify(
+  multer({
+    storage: multer.memoryStorage(),
+    // Multer refuses a file that reaches `fileSize`.
+    limits: {fileSize: MAX_UPLOAD_BYTES + 1, files: 1, fields: 8, fieldSize: 256},
+  }).single('file'),
+);
+
+const reservations = new Set();
+
+function sumBytes(reservationList) {
+  return reservationList.reduce((total, reservation) => total + reservation.byteCount, 0);
+}
+
+/** Counts the body against the memory budget until the response closes. */
+function reserveMemory(req, res) {
+  const byteCount = Number(req.get('Content-Length') ?? MAX_BODY_BYTES);
+  if (byteCount > MAX_BODY_BYTES) {
+    throw createFileTooLargeError(MAX_UPLOAD_BYTES);
+  }
+  const reservation = {memberId: req.member.id, byteCount};
+  const allReservations = [...reservations, reservation];
+  const memberReservations = allReservations.filter(({memberId}) => memberId === req.member.id);
+  if (
+    sumBytes(allReservations) > MAX_BUFFERED_BYTES_PER_PROCESS ||
+    sumBytes(memberReservations) > MAX_BUFFERED_BYTES_PER_MEMBER
+  ) {
+    throw new HttpError(429, 'RATE_LIMITED', 'Too many uploads are in progress', {
+      retryAfterSeconds: 5,
+    });
+  }
+  reservations.add(reservation);
+  res.once('close', () => reservations.delete(reservation));
+}
+
+/** Sets `req.body` to the text fields and `req.file` to the part named `file`. */
+export async function parseUpload(req, res, next) {
+  // A connection that closed during authentication would never release its reservation.
+  if (res.closed) {
+    return;
+  }
+  reserveMemory(req, res);
+  req.setTimeout(IDLE_TIMEOUT_MS);
+  try {
+    await parseMultipartBody(req, res);
+  } catch (error) {
+    throw error.code === 'LIMIT_FILE_SIZE'
+      ? createFileTooLargeError(MAX_UPLOAD_BYTES)
+      : createValidationError('file', `is not in a valid multipart body: ${error.message}`);
+  }
+  if (!req.file) {
+    throw createValidationError('file', 'is required');
+  }
+  next();
+}

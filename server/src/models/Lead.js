@@ -1,0 +1,21 @@
+import {DataTypes} from 'sequelize';
+import {sequelize} from '../config/database.js';
+
+/** Only services/leads/leadWriter.js writes these rows. */
+export const Lead = sequelize.define(
+  'Lead',
+  {
+    id: {type: DataTypes.UUID, primaryKey: true},
+    teamId: DataTypes.UUID,
+    eventId: DataTypes.UUID,
+    sequenceNumber: DataTypes.INTEGER,
+    version: DataTypes.INTEGER,
+    updatedAt: DataTypes.DATE,
+    // Set while the lead is soft-deleted, and null for a tombstone.
+    deletedAt: DataTypes.DATE,
+    schemaVersion: DataTypes.SMALLINT,
+    // The encrypted JSON of the lead or tombstone, exactly as the API returns it.
+    document: DataTypes.BLOB,
+  },
+  {tableName: 'leads'},
+);

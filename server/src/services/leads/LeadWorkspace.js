@@ -1,0 +1,59 @@
+/** The leads of one write transaction: their stored state and the changes made so far. */
+export class LeadWorkspace {
+  #storedLeads;
+  #changedLeads = new Map();
+  #eventIds;
+  #foreignLeadIds;
+
+  constructor({storedLeads, eventIds, foreignLeadIds, transaction}) {
+    this.#storedLeads = storedLeads;
+    this.#eventIds = eventIds;
+    this.#foreignLeadIds = foreignLeadIds;
+    this.transaction = transaction;
+    this.timestamp = new Date().toISOString();
+  }
+
+  /** Returns the lead or tombstone, or null when the team has none with this id. */
+  getLead(leadId) {
+    return this.#changedLeads.get(leadId) ?? this.#storedLeads.get(leadId) ?? null;
+  }
+
+  /** Like `getLead`, but follows a merged-away lead to the end of its chain of merges. */
+  getSurvivor(leadId) {
+    const lead = this.getLead(leadId);
+    return lead?.mergedIntoId ? this.getSurvivor(lead.mergedIntoId) : lead;
+  }
+
+  setLead(lead) {
+    if (lead !== this.getLead(lead.id)) {
+      this.#changedLeads.set(lead.id, lead);
+    }
+  }
+
+  hasEvent(eventId) {
+    return this.#eventIds.includes(eventId);
+  }
+
+  /** Tells whether the id belongs to a row that this transaction may neither read nor write. */
+  isForeignLead(leadId) {
+    return this.#foreignLeadIds.has(leadId);
+  }
+
+  /** Gives each changed lead its next version, and returns `{before, after}` for each. */
+  finishChanges() {
+    return [...this.#changedLeads.values()].map(lead => {
+      const before = this.#storedLeads.get(lead.id) ?? null;
+      const version = (before?.version ?? 0) + 1;
+      const after = lead.erased
+        ? {...lead, version}
+        : {...lead, version, updatedAt: this.timestamp};
+      this.#changedLeads.set(lead.id, after);
+      return {before, after};
+    });
+  }
+
+  /** Returns every lead and tombstone that was loaded or created. */
+  listLeads() {
+    return [...new Map([...this.#storedLeads, ...this.#changedLeads]).values()];
+  }
+}

@@ -1,0 +1,81 @@
+import {QueryTypes} from 'sequelize';
+import {sequelize} from '../../config/database.js';
+import {createNotFoundError} from '../../errors/HttpError.js';
+import {Lead} from '../../models/Lead.js';
+import {getTeamKey} from '../teamKeys.js';
+import {decryptLead, decryptLeadJson} from './leadDocuments.js';
+
+export const MAX_PAGE_LEAD_COUNT = 1000;
+// A page ends with the lead that crosses this size.
+export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+
+// One statement, so that the event and its leads come from the same snapshot. A cursor ahead of
+// the event's sequence number stems from a database state that a restore has replaced.
+const PAGE_QUERY = `
+  SELECT events.epoch, events.sequence_number AS "eventSequenceNumber", start.is_valid AS "isValid",
+         page.id, page.sequence_number AS "sequenceNumber",
+         page.schema_version AS "schemaVersion", page.document
+  FROM events
+  CROSS JOIN LATERAL (
+    SELECT events.epoch::text = $epoch AND events.sequence_number >= $sequenceNumber AS is_valid
+  ) AS start
+  LEFT JOIN LATERAL (
+    SELECT id, sequence_number, schema_version, document,
+           sum(octet_length(document)) OVER (ORDER BY sequence_number ROWS UNBOUNDED PRECEDING)
+             - octet_length(document) AS preceding_bytes
+    FROM leads
+    WHERE event_id = events.id
+      AND sequence_number > CASE WHEN start.is_valid THEN $sequenceNumber ELSE 0 END
+    ORDER BY sequence_number LIMIT ${MAX_PAGE_LEAD_COUNT}
+  ) AS page ON page.preceding_bytes < ${MAX_PAGE_BYTES}
+  WHERE events.id = $eventId AND events.team_id = $teamId
+  ORDER BY page.sequence_number`;
+
+function parseCursor(cursor) {
+  const [epoch = '', sequenceNumber = 0] = cursor ? cursor.split('.') : [];
+  return {epoch, sequenceNumber: Number(sequenceNumber)};
+}
+
+/**
+ * Returns the leads and tombstones that changed after the cursor `since`, oldest change first.
+ * `documents` holds their JSON as buffers, so a pull neither parses nor serializes a lead.
+ */
+export async function readLeadPage(teamId, eventId, since) {
+  const rows = await sequelize.query(PAGE_QUERY, {
+    bind: {teamId, eventId, ...parseCursor(since)},
+    type: QueryTypes.SELECT,
+  });
+  if (rows.length === 0) {
+    throw createNotFoundError('Event', eventId);
+  }
+  const {epoch, eventSequenceNumber, isValid, sequenceNumber} = rows.at(-1);
+  const lastSequenceNumber = sequenceNumber ?? eventSequenceNumber;
+  const teamKey = await getTeamKey(teamId);
+  return {
+    documents: rows.filter(row => row.id).map(row => decryptLeadJson(teamKey, row)),
+    cursor: `${epoch}.${lastSequenceNumber}`,
+    hasMore: lastSequenceNumber < eventSequenceNumber,
+    isReset: Boolean(since) && !isValid,
+  };
+}
+
+/** Yields pages of the event's leads, without deleted leads and tombstones, in no fixed order. */
+export async function* readEventLeads(teamId, eventId) {
+  // A lead that changes during the iteration appears again on a later page.
+  const seenLeadIds = new Set();
+  let page = {hasMore: true};
+  while (page.hasMore) {
+    page = await readLeadPage(teamId, eventId, page.cursor);
+    const leads = page.documents
+      .map(document => JSON.parse(document))
+      .filter(lead => !lead.erased && !lead.deleted && !seenLeadIds.has(lead.id));
+    leads.forEach(lead => seenLeadIds.add(lead.id));
+    yield leads;
+  }
+}
+
+/** Returns the lead or tombstone, or null when the team has none with this id. */
+export async function findLead(teamId, leadId, {transaction} = {}) {
+  const row = await Lead.findOne({where: {id: leadId, teamId}, raw: true, transaction});
+  return row && decryptLead(await getTeamKey(teamId, {transaction}), row);
+}

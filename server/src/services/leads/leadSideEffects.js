@@ -1,0 +1,21 @@
+import {deleteExportsOfLeads} from '../exportErasure.js';
+import {enqueueQueuedMails} from '../mailQueue.js';
+import {updateLeadMedia} from '../media/mediaDeletion.js';
+import {updateRecognitionRequests} from './recognitionQueue.js';
+
+/**
+ * Derives every consequence of a lead write from `changes`, a list of `{before, after}`, so that
+ * no caller of the writer can omit one. `before` is null for a new lead.
+ */
+export async function applySideEffects({teamId, changes, transaction}) {
+  await updateLeadMedia({teamId, changes, transaction});
+  await updateRecognitionRequests({teamId, changes, transaction});
+  await enqueueQueuedMails({teamId, changes, transaction});
+
+  const tombstones = changes
+    .filter(({before, after}) => before && after.erased)
+    .map(({after}) => after);
+  if (tombstones.length > 0) {
+    await deleteExportsOfLeads({teamId, tombstones, transaction});
+  }
+}

@@ -1,0 +1,117 @@
+import {
+  applyOperation,
+  getConflictValues,
+  LIMITS,
+  OperationError,
+  redirectOperation,
+  validateOperation,
+} from '@fairjot/domain';
+import {findAppliedOperationIds, recordAppliedOperations} from './appliedOperations.js';
+import {exceedsLeadSize} from './leadSize.js';
+import {writeLeads} from './leadWriter.js';
+import {assertReferences, loadReferences} from './operationReferences.js';
+
+// A lead at the size limit can still be cleaned up and deleted.
+const OPERATIONS_WITHOUT_SIZE_LIMIT = [
+  'lead.discard',
+  'lead.delete',
+  'lead.restore',
+  'note.delete',
+  'attachment.delete',
+];
+
+/** Returns the `rejected` result if `action` throws an OperationError, and otherwise null. */
+function catchRejection(item, action) {
+  try {
+    action();
+    return null;
+  } catch (error) {
+    if (!(error instanceof OperationError)) {
+      throw error;
+    }
+    const id = typeof item.id === 'string' ? item.id : null;
+    return {id, status: 'rejected', code: error.code, field: error.field};
+  }
+}
+
+function assertCreatable(workspace, {leadId, payload}) {
+  if (!workspace.hasEvent(payload.eventId)) {
+    throw new OperationError('EVENT_NOT_FOUND', `Event ${payload.eventId} is unknown`, 'eventId');
+  }
+  if (workspace.isForeignLead(leadId)) {
+    throw new OperationError('LEAD_NOT_FOUND', `Lead ${leadId} does not exist`);
+  }
+}
+
+function applyToWorkspace(workspace, requestedOperation, references, context) {
+  const lead = workspace.getSurvivor(requestedOperation.leadId);
+  const isMergedAway = lead !== null && lead.id !== requestedOperation.leadId;
+  const operation = isMergedAway
+    ? redirectOperation(requestedOperation, lead.id)
+    : requestedOperation;
+  if (!operation) {
+    return;
+  }
+  if (!lead && operation.op === 'lead.create') {
+    assertCreatable(workspace, operation);
+  }
+  const changedLead = applyOperation(lead, operation, context);
+  assertReferences(operation, references);
+  if (!OPERATIONS_WITHOUT_SIZE_LIMIT.includes(operation.op) && exceedsLeadSize(changedLead)) {
+    throw new OperationError('LEAD_TOO_LARGE', `The lead would exceed ${LIMITS.leadBytes} bytes`);
+  }
+  workspace.setLead(changedLead);
+}
+
+/** A replay reports the same conflict as the first request, because the note records it. */
+function createAcceptedResult(workspace, operation) {
+  const serverValues = getConflictValues(workspace.getSurvivor(operation.leadId), operation);
+  return serverValues
+    ? {id: operation.id, status: 'conflict', serverValues}
+    : {id: operation.id, status: 'ok'};
+}
+
+/**
+ * Applies a device's outbox items in order, in one transaction. Returns one result per item and
+ * the current state of each lead that a valid item names, with the survivors of merged leads.
+ */
+export async function syncOperations(member, deviceId, items) {
+  const results = new Map(
+    items.map(item => [item, catchRejection(item, () => validateOperation(item))]),
+  );
+  const operations = items.filter(item => results.get(item) === null);
+  const references = await loadReferences(member.teamId, operations);
+  const newlyAppliedOperations = [];
+
+  async function applyOperations(workspace) {
+    const {timestamp, transaction} = workspace;
+    const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
+    const appliedIds = await findAppliedOperationIds(
+      operations.filter(operation => workspace.getLead(operation.leadId)),
+      transaction,
+    );
+    for (const operation of operations) {
+      const rejection = catchRejection(operation, () => {
+        const isReplay = appliedIds.has(operation.id) && workspace.getLead(operation.leadId);
+        if (!isReplay) {
+          applyToWorkspace(workspace, operation, references, context);
+          appliedIds.add(operation.id);
+          newlyAppliedOperations.push(operation);
+        }
+      });
+      results.set(operation, rejection ?? createAcceptedResult(workspace, operation));
+    }
+  }
+
+  const creations = operations.filter(operation => operation.op === 'lead.create');
+  const workspace = await writeLeads(
+    {
+      teamId: member.teamId,
+      leadIds: operations.map(operation => operation.leadId),
+      eventIds: creations.map(operation => operation.payload.eventId),
+    },
+    applyOperations,
+    ({transaction}) => recordAppliedOperations(newlyAppliedOperations, transaction),
+  );
+  return {results: [...results.values()], leads: workspace.listLeads()};
+}

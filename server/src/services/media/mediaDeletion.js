@@ -1,0 +1,44 @@
+// A row is deleted in the transaction that drops its last reference, which ends access at once.
+// A job deletes the files, so that a rollback keeps them and a disk error is retried.
+import {QueryTypes} from 'sequelize';
+import {sequelize} from '../../config/database.js';
+import {Media} from '../../models/Media.js';
+import {enqueueJob} from '../jobQueue.js';
+
+function getDroppedMediaIds({before, after}) {
+  const keptIds = after.uploadedMediaIds ?? [];
+  return (before?.uploadedMediaIds ?? []).filter(mediaId => !keptIds.includes(mediaId));
+}
+
+/** Moves the media of merged-away leads to their survivors, and deletes what a lead dropped. */
+export async function updateLeadMedia({teamId, changes, transaction}) {
+  for (const {after} of changes.filter(change => change.after.mergedIntoId)) {
+    await Media.update({leadId: after.mergedIntoId}, {where: {leadId: after.id}, transaction});
+  }
+  const droppedIds = changes.filter(({after}) => !after.mergedIntoId).flatMap(getDroppedMediaIds);
+  if (droppedIds.length > 0) {
+    const rows = await sequelize.query(
+      'DELETE FROM media WHERE team_id = $1 AND id = ANY($2::uuid[]) RETURNING file_id AS "fileId"',
+      {bind: [teamId, droppedIds], type: QueryTypes.SELECT, transaction},
+    );
+    const fileIds = rows.map(row => row.fileId);
+    await enqueueJob('deleteMediaFiles', {teamId, fileIds}, {transaction});
+  }
+}
+
+/** Deletes team media at `deleteAt`, unless the team configuration references it by then. */
+export async function scheduleMediaDeletion(teamId, mediaIds, options = {}) {
+  const {deleteAt = new Date(), transaction} = options;
+  if (mediaIds.length > 0) {
+    await Media.update(
+      {retainUntil: deleteAt},
+      {where: {teamId, id: mediaIds, leadId: null}, transaction},
+    );
+    await enqueueJob('deleteUnreferencedMedia', {}, {runAt: deleteAt, transaction});
+  }
+}
+
+/** Deletes the team's whole directory, with its media and exports. */
+export function scheduleTeamFileDeletion(teamId, {transaction} = {}) {
+  return enqueueJob('deleteTeamFiles', {teamId}, {transaction});
+}

@@ -1,0 +1,174 @@
+import {randomUUID} from 'node:crypto';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
+import {sequelize} from '../../src/config/database.js';
+import {
+  MAX_RECOGNITION_ATTEMPTS,
+  recognizeNextCard,
+} from '../../src/services/leads/cardRecognition.js';
+import {
+  claimRecognitionRequest,
+  enqueueStaleRecognitions,
+} from '../../src/services/leads/recognitionQueue.js';
+import {createMember, createTeam} from '../support/factories.js';
+import {runQueuedJobs} from '../support/jobs.js';
+import {
+  createOperation,
+  pushOperations,
+  reloadLead,
+  requestMerge,
+  saveLead,
+} from '../support/leads.js';
+import {scanCard, uploadMedia} from '../support/media.js';
+
+const RESULT = {fields: {lastName: 'Probe', company: 'Prohe AG'}, uncertainFields: ['company']};
+
+let team, admin, event, recognizeCard;
+
+beforeEach(async () => {
+  await sequelize.query('DELETE FROM recognition_requests');
+  ({team, admin, event} = await createTeam());
+  recognizeCard = vi.fn().mockResolvedValue(RESULT);
+});
+
+function runRecognitionJobs() {
+  return runQueuedJobs({recognizeNextCard: () => recognizeNextCard(recognizeCard)});
+}
+
+/** Leaves the state of a worker that was killed after its claim, once the claim has expired. */
+async function abandonRecognition() {
+  await runQueuedJobs({recognizeNextCard: claimRecognitionRequest});
+  await sequelize.query('UPDATE recognition_requests SET available_at = now()');
+}
+
+test('fills the fields after the card is uploaded', async () => {
+  const lead = await scanCard(admin, event);
+
+  await runRecognitionJobs();
+
+  expect(await reloadLead(admin, lead)).toMatchObject({
+    ...RESULT.fields,
+    uncertainFields: ['company'],
+    ocrStatus: 'done',
+  });
+});
+
+test('waits until the card is uploaded', async () => {
+  await saveLead(admin, event, {}, {cardImageId: randomUUID()});
+
+  expect(await claimRecognitionRequest()).toBeNull();
+});
+
+test('keeps a value that the user typed during recognition', async () => {
+  const lead = await scanCard(admin, event);
+  recognizeCard.mockImplementation(async () => {
+    const fields = {company: 'Probe AG'};
+    await pushOperations(admin, [createOperation('lead.update', lead.id, {fields})]);
+    return RESULT;
+  });
+
+  await runRecognitionJobs();
+
+  expect(await reloadLead(admin, lead)).toMatchObject({lastName: 'Probe', company: 'Probe AG'});
+});
+
+test('applies the result of the card that was retaken during recognition', async () => {
+  const lead = await scanCard(admin, event);
+  const cardImageId = randomUUID();
+  recognizeCard.mockImplementationOnce(async () => {
+    await pushOperations(admin, [createOperation('cardImage.set', lead.id, {cardImageId})]);
+    await uploadMedia(admin, {id: cardImageId, kind: 'card', leadId: lead.id}).expect(200);
+    return {fields: {lastName: 'Blurred'}, uncertainFields: []};
+  });
+
+  await runRecognitionJobs();
+
+  expect(await reloadLead(admin, lead)).toMatchObject({lastName: 'Probe', cardImageId});
+});
+
+test('marks the lead as failed when the recognizer throws', async () => {
+  const lead = await scanCard(admin, event);
+  recognizeCard.mockRejectedValue(new Error('Engine failure'));
+
+  await runRecognitionJobs();
+
+  expect(await reloadLead(admin, lead)).toMatchObject({
+    ocrStatus: 'failed',
+    ocrError: 'RECOGNITION_FAILED',
+  });
+});
+
+test('runs again after recognition.retry', async () => {
+  const lead = await scanCard(admin, event);
+  recognizeCard.mockResolvedValueOnce({fields: {}, uncertainFields: []});
+  await runRecognitionJobs();
+
+  await pushOperations(admin, [createOperation('recognition.retry', lead.id)]);
+  await runRecognitionJobs();
+
+  expect((await reloadLead(admin, lead)).ocrStatus).toBe('done');
+});
+
+test('skips a discarded scan', async () => {
+  const lead = await scanCard(admin, event);
+  await pushOperations(admin, [createOperation('lead.discard', lead.id)]);
+
+  await runRecognitionJobs();
+
+  expect(recognizeCard).not.toHaveBeenCalled();
+});
+
+test('fills the survivor that took over a pending card', async () => {
+  const survivor = await saveLead(admin, event, {lastName: 'Probe'});
+  await requestMerge(admin, survivor, await scanCard(admin, event)).expect(200);
+
+  await runRecognitionJobs();
+
+  expect(await reloadLead(admin, survivor)).toMatchObject({company: 'Prohe AG', ocrStatus: 'done'});
+});
+
+describe('the queue', () => {
+  test("serves a single scan before another member's newer backlog", async () => {
+    const liveScan = await scanCard(await createMember(team), event);
+    await scanCard(admin, event);
+    await scanCard(admin, event);
+
+    expect((await claimRecognitionRequest()).leadId).toBe(liveScan.id);
+  });
+
+  test("serves a member's newest scan before their own backlog", async () => {
+    await scanCard(admin, event);
+    const newestScan = await scanCard(admin, event);
+
+    expect((await claimRecognitionRequest()).leadId).toBe(newestScan.id);
+  });
+
+  test('gives a request to only one of several workers', async () => {
+    await scanCard(admin, event);
+
+    const claims = await Promise.all(Array.from({length: 5}, claimRecognitionRequest));
+
+    expect(claims.filter(Boolean)).toHaveLength(1);
+  });
+
+  test('recovers the request of a killed worker', async () => {
+    const lead = await scanCard(admin, event);
+    await abandonRecognition();
+
+    await enqueueStaleRecognitions();
+    await runRecognitionJobs();
+
+    expect((await reloadLead(admin, lead)).ocrStatus).toBe('done');
+  });
+
+  test('gives up on a card that repeatedly kills the worker', async () => {
+    const lead = await scanCard(admin, event);
+    for (let attemptIndex = 0; attemptIndex < MAX_RECOGNITION_ATTEMPTS; attemptIndex++) {
+      await abandonRecognition();
+      await enqueueStaleRecognitions();
+    }
+
+    await runRecognitionJobs();
+
+    expect((await reloadLead(admin, lead)).ocrError).toBe('RECOGNITION_FAILED');
+  });
+});
