@@ -4,7 +4,7 @@ import Joi from 'joi';
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const MIN_DISTINCT_SECRET_BYTES = 12;
 
-export const masterKeySchema = Joi.string()
+const masterKeySchema = Joi.string()
   .pattern(/^[A-Za-z0-9+/]{43}=$/)
   .required()
   .messages({'string.pattern.base': '{{#label}} must be 32 bytes in base64'});
@@ -36,7 +36,7 @@ const environmentSchema = Joi.object({
     .default('info'),
 });
 
-export function isLoopbackUrl(url) {
+function isLoopbackUrl(url) {
   return LOOPBACK_HOSTS.includes(new URL(url).hostname);
 }
 
@@ -44,13 +44,17 @@ function isWeakSecret(secretBytes) {
   return new Set(secretBytes).size < MIN_DISTINCT_SECRET_BYTES;
 }
 
+function describeWeakSecret(name) {
+  return `"${name}" must be random; generate it with: openssl rand -base64 32`;
+}
+
 function findProductionProblems(variables) {
   const problems = [];
   if (isWeakSecret(Buffer.from(variables.MASTER_KEY, 'base64'))) {
-    problems.push('"MASTER_KEY" must be random; generate it with `openssl rand -base64 32`');
+    problems.push(describeWeakSecret('MASTER_KEY'));
   }
   if (isWeakSecret(Buffer.from(variables.TOKEN_SECRET))) {
-    problems.push('"TOKEN_SECRET" must be random; generate it with `openssl rand -base64 32`');
+    problems.push(describeWeakSecret('TOKEN_SECRET'));
   }
   if (!variables.PUBLIC_URL.startsWith('https:') && !isLoopbackUrl(variables.PUBLIC_URL)) {
     problems.push('"PUBLIC_URL" must use https unless its host is local');
@@ -99,4 +103,17 @@ export function parseConfig(environment) {
     dailyMailLimit: variables.DAILY_MAIL_LIMIT,
     logLevel: variables.LOG_LEVEL,
   });
+}
+
+/** Returns the key that a rotation changes to. It must pass the checks of a later start. */
+export function parseNewMasterKey({NEW_MASTER_KEY}) {
+  const {error} = masterKeySchema.label('NEW_MASTER_KEY').validate(NEW_MASTER_KEY);
+  if (error) {
+    throw createConfigError([error.message]);
+  }
+  const newMasterKey = Buffer.from(NEW_MASTER_KEY, 'base64');
+  if (isWeakSecret(newMasterKey)) {
+    throw createConfigError([describeWeakSecret('NEW_MASTER_KEY')]);
+  }
+  return newMasterKey;
 }

@@ -34,6 +34,8 @@ export async function attachSocketServer(httpServer) {
   io.on('connection', socket => {
     const {id, teamId, sessionId} = socket.data.member;
     socket.join([teamId, id, sessionId]);
+    // A revocation between the handshake's check and this join has missed the socket.
+    authenticateAccessToken(socket.handshake.auth.accessToken).catch(() => socket.conn.close());
   });
 
   function handleMessage({type, room, except = [], event, payload}) {

@@ -1,0 +1,112 @@
+import {describe, expect, test} from 'vitest';
+import {createSession} from '../../src/services/sessions.js';
+import {requestAnonymously, requestAs} from '../support/api.js';
+import {createMember, createTeam, PASSWORD} from '../support/factories.js';
+import {findRowsContaining} from '../support/tables.js';
+
+const NEW_PASSWORD = 'süßes Passwort';
+
+function changePassword(member, currentPassword = PASSWORD) {
+  return requestAs(member)
+    .post('/account/password')
+    .send({currentPassword, newPassword: NEW_PASSWORD});
+}
+
+function deleteAccount(member, password = PASSWORD) {
+  return requestAs(member).post('/account/deletion').send({password});
+}
+
+function logIn({email}, password) {
+  return requestAnonymously().post('/auth/login').send({email, password});
+}
+
+test('changes the display name', async () => {
+  const {admin} = await createTeam();
+
+  const {body} = await requestAs(admin).patch('/account').send({displayName: ' Robin\nProbe '});
+
+  expect(body.members[0].displayName).toBe('Robin Probe');
+});
+
+describe('password change', () => {
+  test.each(['NFC', 'NFD'])('accepts the new password in Unicode form %s', async form => {
+    const {admin} = await createTeam();
+
+    await changePassword(admin).expect(204);
+
+    expect((await logIn(admin, NEW_PASSWORD.normalize(form))).status).toBe(200);
+  });
+
+  test('ends the other sessions', async () => {
+    const {admin} = await createTeam();
+    const otherSession = await createSession(admin.id);
+
+    await changePassword(admin);
+
+    expect((await requestAs(otherSession).get('/team')).body.error.code).toBe('SESSION_EXPIRED');
+  });
+
+  test("keeps the caller's session", async () => {
+    const {admin} = await createTeam();
+
+    await changePassword(admin).expect(204);
+
+    expect((await requestAs(admin).get('/team')).status).toBe(200);
+  });
+
+  test('rejects an incorrect current password', async () => {
+    const {admin} = await createTeam();
+
+    const {body} = await changePassword(admin, 'incorrect').expect(403);
+
+    expect(body.error).toMatchObject({code: 'WRONG_PASSWORD', field: 'currentPassword'});
+  });
+});
+
+describe('account deletion', () => {
+  test('leaves no name or address in the database', async () => {
+    const {team} = await createTeam();
+    const member = await createMember(team, {displayName: 'Marker Name'});
+    await logIn(member, 'incorrect');
+    await requestAnonymously()
+      .post('/auth/password-reset')
+      .send({email: member.email, language: 'en'});
+
+    await deleteAccount(member).expect(204);
+
+    expect(await findRowsContaining([member.email, 'Marker Name'])).toEqual([]);
+  });
+
+  test('also deletes the record in a team that removed the person earlier', async () => {
+    const {admin} = await createTeam();
+    await createMember((await createTeam()).team, {email: admin.email, active: false});
+
+    await deleteAccount(admin).expect(204);
+
+    expect(await findRowsContaining([admin.email])).toEqual([]);
+  });
+
+  test("answers another device's refresh with MEMBER_REMOVED", async () => {
+    const {team} = await createTeam();
+    const member = await createMember(team);
+    const {refreshToken} = await createSession(member.id);
+
+    await deleteAccount(member);
+
+    const {body} = await requestAnonymously().post('/auth/refresh').send({refreshToken});
+    expect(body.error.code).toBe('MEMBER_REMOVED');
+  });
+
+  test('rejects an incorrect password', async () => {
+    const {admin} = await createTeam();
+
+    expect((await deleteAccount(admin, 'incorrect')).body.error.code).toBe('WRONG_PASSWORD');
+  });
+
+  test('rejects the last admin while other members remain', async () => {
+    const {team, admin} = await createTeam();
+    await createMember(team);
+
+    expect((await deleteAccount(admin)).body.error.code).toBe('LAST_ADMIN');
+  });
+});

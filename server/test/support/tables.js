@@ -1,0 +1,25 @@
+import {QueryTypes} from 'sequelize';
+import {sequelize} from '../../src/config/database.js';
+
+function select(sql, bind) {
+  return sequelize.query(sql, {bind, type: QueryTypes.SELECT});
+}
+
+/** Returns every row of every table, including the job queue, as `table: (values)` text. */
+export async function dumpRows() {
+  const tables = await select(
+    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+     WHERE schemaname IN ('public', 'graphile_worker')`,
+  );
+  const rows = await select(
+    tables
+      .map(({name}) => `SELECT '${name}: ' || stored_row::text AS text FROM ${name} stored_row`)
+      .join(' UNION ALL '),
+  );
+  return rows.map(row => row.text).sort();
+}
+
+/** Returns the rows that contain one of `values`. */
+export async function findRowsContaining(values) {
+  return (await dumpRows()).filter(row => values.some(value => row.includes(value)));
+}
