@@ -213,9 +213,6 @@ components:
       maxLength: 64
     FieldValue:
       description: The value of a property, a whole answer or rating, or null.
-    QuestionType:
-      type: string
-      enum: [single, multi, text, yesno, scale]
     AnswerValue:
       oneOf:
         - {type: string}
@@ -228,7 +225,7 @@ components:
       properties:
         questionId: {$ref: './common.yaml#/components/schemas/Id'}
         questionText: {type: string}
-        questionType: {$ref: '#/components/schemas/QuestionType'}
+        questionType: {$ref: './events.yaml#/components/schemas/QuestionType'}
         value: {$ref: '#/components/schemas/AnswerValue'}
         answeredBy: {$ref: './common.yaml#/components/schemas/Id'}
         at: {type: string, format: date-time}

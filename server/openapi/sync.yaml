@@ -156,7 +156,7 @@ components:
           properties:
             questionId: {$ref: './common.yaml#/components/schemas/Id'}
             questionText: {type: string}
-            questionType: {$ref: './leads.yaml#/components/schemas/QuestionType'}
+            questionType: {$ref: './events.yaml#/components/schemas/QuestionType'}
             value: {description: An AnswerValue or null to remove the answer.}
     SetRating:
       type: object

@@ -2,7 +2,7 @@ import {sequelize} from '../config/database.js';
 import {HttpError} from '../errors/HttpError.js';
 import {Member, PasswordReset} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
-import {scheduleTeamFileDeletion} from './teamMedia.js';
+import {scheduleTeamFileDeletion} from './media/mediaDeletion.js';
 import {assertAnotherAdminRemains, countOtherActiveMembers} from './members.js';
 import {disconnectMember} from './notifications.js';
 import {hashPassword, verifyPassword} from './passwords.js';

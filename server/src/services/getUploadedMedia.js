@@ -1,5 +1,5 @@
 import {createValidationError} from '../errors/HttpError.js';
-import {findTeamMedia} from './teamMedia.js';
+import {findTeamMedia} from './media/mediaReader.js';
 
 /** Returns the team's upload that the request's `field` refers to. */
 export async function getUploadedMedia({teamId, mediaId, kind, field}, transaction) {

@@ -2,7 +2,7 @@ import {LIMITS} from '@fairjot/domain';
 import {Material} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
-import {scheduleMediaDeletion} from './teamMedia.js';
+import {scheduleMediaDeletion} from './media/mediaDeletion.js';
 import {assertQuotaAvailable} from './teamQuotas.js';
 
 const DOCUMENT_LINK_LIFETIME_MS = LIMITS.documentLinkDays * 24 * 60 * 60 * 1000;

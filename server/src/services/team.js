@@ -2,7 +2,7 @@ import {Criterion} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {generateInviteCode} from './inviteCodes.js';
-import {scheduleMediaDeletion} from './teamMedia.js';
+import {scheduleMediaDeletion} from './media/mediaDeletion.js';
 
 const MEDIA_KINDS_BY_FIELD = {logoId: 'logo', startImageId: 'startImage'};
 
