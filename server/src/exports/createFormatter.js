@@ -1,0 +1,110 @@
+import {
+  createDayFormatter,
+  findAssignee,
+  getDisplayName,
+  getEnteredValue,
+  getFollowUpStatus,
+  hasFollowUp,
+} from '@fairjot/domain';
+import {LABELS_BY_LANGUAGE} from './locales/index.js';
+
+const DATE_OPTIONS = {dateStyle: 'medium'};
+const DATE_TIME_OPTIONS = {dateStyle: 'medium', timeStyle: 'short'};
+
+export function joinNonEmpty(parts, separator) {
+  return parts.filter(Boolean).join(separator);
+}
+
+/** Returns the functions that turn lead data into text in the export's language and time zone. */
+export function createFormatter({language, event, members, createdAt}) {
+  const labels = LABELS_BY_LANGUAGE[language];
+  const {timeZone} = event;
+  const namesByMemberId = new Map(members.map(member => [member.id, member.displayName]));
+  const getDay = createDayFormatter(timeZone);
+  const today = getDay(createdAt);
+
+  // A calendar day (`YYYY-MM-DD`) parses as midnight UTC.
+  const dayFormat = new Intl.DateTimeFormat(labels.locale, {...DATE_OPTIONS, timeZone: 'UTC'});
+  const timeFormat = new Intl.DateTimeFormat(labels.locale, {...DATE_TIME_OPTIONS, timeZone});
+  // The Swedish short format is `YYYY-MM-DD HH:mm`.
+  const sortableTimeFormat = new Intl.DateTimeFormat('sv-SE', {
+    dateStyle: 'short',
+    timeStyle: 'short',
+    timeZone,
+  });
+
+  const formatDay = day => dayFormat.format(new Date(day));
+  const formatTime = instant => timeFormat.format(new Date(instant));
+  const getMemberName = memberId => namesByMemberId.get(memberId) ?? labels.formerMember;
+  const getFollowUpStatusToday = lead => getFollowUpStatus(lead, today);
+
+  function formatValue(value) {
+    if (typeof value === 'boolean') {
+      return value ? labels.yes : labels.no;
+    }
+    return Array.isArray(value) ? value.join('; ') : String(value);
+  }
+
+  function formatFieldValue(field, value) {
+    if (value === null || value === '') {
+      return labels.emptyValue;
+    }
+    if (field === 'assigneeId') {
+      return getMemberName(value);
+    }
+    return field === 'dueDate' ? formatDay(value) : formatValue(getEnteredValue(field, value));
+  }
+
+  /** An answer or rating record carries its own label, which outlives the question or criterion. */
+  function getFieldLabel(field, record) {
+    return labels.fields[field] ?? record.questionText ?? record.criterionName;
+  }
+
+  function formatNote(note) {
+    if (note.kind === 'conflict') {
+      const {field, winningValue, losingValue} = note.conflict;
+      return labels.conflictNote(
+        getFieldLabel(field, winningValue ?? losingValue),
+        formatFieldValue(field, winningValue),
+        formatFieldValue(field, losingValue),
+      );
+    }
+    if (note.kind === 'merge') {
+      const lines = note.discardedValues.map(
+        ({field, value}) => `${getFieldLabel(field, value)}: ${formatFieldValue(field, value)}`,
+      );
+      return [labels.mergeNote, ...lines].join('\n');
+    }
+    return note.text;
+  }
+
+  function getAssigneeName(lead) {
+    return hasFollowUp(lead) ? (findAssignee(lead, members)?.displayName ?? labels.unassigned) : '';
+  }
+
+  /** Returns the follow-up as `[label, text]` pairs, without the empty ones. */
+  function listFollowUpFields(lead) {
+    return [
+      [labels.fields.nextStep, lead.nextStep],
+      [labels.fields.assigneeId, getAssigneeName(lead)],
+      [labels.fields.dueDate, lead.dueDate && formatDay(lead.dueDate)],
+      [labels.status, labels.followUpStatuses[getFollowUpStatusToday(lead)]],
+    ].filter(([, text]) => text);
+  }
+
+  return {
+    labels,
+    formatDay,
+    formatDayRange: (first, last) => dayFormat.formatRange(new Date(first), new Date(last)),
+    formatNote,
+    formatSortableTime: instant => sortableTimeFormat.format(new Date(instant)),
+    formatTime,
+    formatValue,
+    getAssigneeName,
+    getDay,
+    getFollowUpStatusToday,
+    getLeadName: lead => getDisplayName(lead) || lead.email || labels.unnamedLead,
+    getMemberName,
+    listFollowUpFields,
+  };
+}

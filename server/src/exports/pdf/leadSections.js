@@ -1,0 +1,81 @@
+// The sections that the report and the single-lead record share. An empty section writes nothing.
+import {findAnswer, MAX_SCALE_VALUE, MAX_STARS} from '@fairjot/domain';
+import {joinNonEmpty} from '../createFormatter.js';
+import {findRating, listAttachments, listCriteria, listQuestions} from '../leadRecords.js';
+import {PAGE} from './createTheme.js';
+import {drawStar, loadImage, writeBesideImage} from './graphics.js';
+import {COLUMN_GAP, LABEL_WIDTH} from './PageWriter.js';
+
+const VALUE_X = PAGE.left + LABEL_WIDTH + COLUMN_GAP;
+const SIGNATURE_BOX = {width: LABEL_WIDTH, height: 64};
+const STAR_SIZE = 10;
+
+export function writeRows(writer, heading, rows) {
+  if (rows.length > 0) {
+    writer.writeHeading(heading, 40);
+    rows.forEach(([label, value]) => writer.writeRow(label, value));
+  }
+}
+
+export function formatAuthor(formatter, memberId, instant) {
+  return `${formatter.getMemberName(memberId)}, ${formatter.formatTime(instant)}`;
+}
+
+export function writeRatings(writer, lead, {criteria}) {
+  const {colors, labels, styles} = writer;
+  if (lead.ratings.length === 0) {
+    return;
+  }
+  writer.writeHeading(labels.ratings);
+  for (const {id, label} of listCriteria([lead], criteria, labels)) {
+    const stars = findRating(lead, id)?.stars;
+    if (stars) {
+      // Reserves as much as `writeRow` can, so that it starts on the page of the stars.
+      writer.reserveHeight(40);
+      for (let index = 0; index < MAX_STARS; index++) {
+        const color = index < stars ? colors.star : colors.border;
+        drawStar(writer, VALUE_X + index * (STAR_SIZE + 2), writer.y + 1.5, STAR_SIZE, color);
+      }
+      const textX = VALUE_X + MAX_STARS * (STAR_SIZE + 2) + 4;
+      writer.drawLine(`${stars}/${MAX_STARS}`, styles.label, {x: textX});
+      writer.writeRow(label, '');
+    }
+  }
+}
+
+export function writeAnswers(writer, lead, {questions}, formatter) {
+  const rows = listQuestions([lead], questions, writer.labels).flatMap(({id, label}) => {
+    const answer = findAnswer(lead.answers, id);
+    const suffix = answer?.questionType === 'scale' ? `/${MAX_SCALE_VALUE}` : '';
+    return answer ? [[label, formatter.formatValue(answer.value) + suffix]] : [];
+  });
+  writeRows(writer, writer.labels.answers, rows);
+}
+
+export function writeFollowUp(writer, lead, formatter) {
+  writeRows(writer, writer.labels.followUp, formatter.listFollowUpFields(lead));
+}
+
+export function writeNotes(writer, lead, formatter) {
+  const rows = lead.notes.map(note => [
+    formatAuthor(formatter, note.authorId, note.createdAt),
+    formatter.formatNote(note),
+  ]);
+  writeRows(writer, writer.labels.notes, rows);
+}
+
+export async function writeSignatures(writer, lead, formatter, readMedia) {
+  const signatures = listAttachments(lead, 'signature');
+  if (signatures.length > 0) {
+    writer.writeHeading(writer.labels.consent, SIGNATURE_BOX.height + 2);
+  }
+  for (const {id, signerName, signedAt, consentTextSnapshot} of signatures) {
+    const image = await loadImage(readMedia, id, SIGNATURE_BOX);
+    writer.reserveHeight(image.height + 2);
+    writeBesideImage(writer, image, PAGE.left, () => {
+      const caption = joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ');
+      writer.writeParagraph(caption, writer.styles.strong, {x: VALUE_X});
+      writer.writeParagraph(consentTextSnapshot, writer.styles.body, {x: VALUE_X});
+    });
+  }
+}

@@ -1,0 +1,105 @@
+import {calculateScore, findAnswer, MAX_SCALE_VALUE} from '@fairjot/domain';
+import {findRating, listAttachments, listDeliveredMails} from '../leadRecords.js';
+
+/** @typedef {{title: string, bars: {label: string, count: number}[]}} Chart */
+
+const SCORE_BANDS = [
+  [75, 100],
+  [50, 74],
+  [25, 49],
+  [0, 24],
+];
+const MAX_BAR_COUNT = 14;
+const MAX_MEMBER_BAR_COUNT = 8;
+
+/** Counts each key. `initialKeys` come first, and are listed even with a count of 0. */
+function countKeys(keys, initialKeys = []) {
+  const counts = new Map(initialKeys.map(key => [key, 0]));
+  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
+  return [...counts].map(([label, count]) => ({label, count}));
+}
+
+/** Keeps the order of the largest bars and sums the rest in a last one. */
+function limitBars(bars, maxBarCount, labels) {
+  if (bars.length <= maxBarCount) {
+    return bars;
+  }
+  const smallBars = bars.toSorted((a, b) => b.count - a.count).slice(maxBarCount - 1);
+  const count = smallBars.reduce((sum, bar) => sum + bar.count, 0);
+  return [...bars.filter(bar => !smallBars.includes(bar)), {label: labels.others, count}];
+}
+
+/** Returns null for a lead without a rating that counts, which a score of 0 would misrepresent. */
+export function getRatedScore(lead, criteria) {
+  const isRated = criteria.some(criterion => findRating(lead, criterion.id));
+  return isRated ? calculateScore(lead.ratings, criteria) : null;
+}
+
+export function listKeyFigures({leads, criteria}, formatter) {
+  const {labels} = formatter;
+  const countLeads = predicate => leads.filter(predicate).length;
+  const sum = numbers => numbers.reduce((total, number) => total + number, 0);
+  const scores = leads.map(lead => getRatedScore(lead, criteria)).filter(score => score !== null);
+  const isOpen = lead => ['open', 'overdue'].includes(formatter.getFollowUpStatusToday(lead));
+  return [
+    [labels.leads, leads.length],
+    [labels.favorites, countLeads(lead => lead.favorite)],
+    [labels.averageScore, scores.length > 0 ? Math.round(sum(scores) / scores.length) : null],
+    [labels.consentsSigned, countLeads(lead => listAttachments(lead, 'signature').length > 0)],
+    [labels.mailsSent, sum(leads.map(lead => listDeliveredMails(lead).length))],
+    [labels.openFollowUps, countLeads(isOpen)],
+  ].map(([label, value]) => ({label, value}));
+}
+
+/** @returns {Chart[]} */
+export function listOverviewCharts({leads, criteria}, formatter) {
+  const {labels} = formatter;
+  const bandLabels = SCORE_BANDS.map(band => band.join('–'));
+  const getBandLabel = lead => {
+    const score = getRatedScore(lead, criteria);
+    return score === null
+      ? labels.notRated
+      : bandLabels[SCORE_BANDS.findIndex(([minimum]) => score >= minimum)];
+  };
+  const statusLabels = {...labels.followUpStatuses, none: labels.noFollowUp};
+  const statusBars = countKeys(leads.map(formatter.getFollowUpStatusToday), [
+    'open',
+    'overdue',
+    'done',
+    'none',
+  ]).map(bar => ({...bar, label: statusLabels[bar.label]}));
+  const days = leads.map(lead => formatter.getDay(lead.createdAt)).sort();
+  const dayBars = countKeys(days.map(formatter.formatDay));
+  // Counted by id, because two members can have the same name.
+  const memberBars = countKeys(leads.map(lead => lead.ownerId))
+    .map(bar => ({...bar, label: formatter.getMemberName(bar.label)}))
+    .sort((first, second) => second.count - first.count);
+  return [
+    {title: labels.leadsPerDay, bars: limitBars(dayBars, MAX_BAR_COUNT, labels)},
+    {title: labels.leadsPerMember, bars: limitBars(memberBars, MAX_MEMBER_BAR_COUNT, labels)},
+    {title: labels.leadsPerScore, bars: countKeys(leads.map(getBandLabel), bandLabels)},
+    {title: labels.followUps, bars: statusBars},
+  ];
+}
+
+function listPossibleValues({type, options}) {
+  if (type === 'scale') {
+    return Array.from({length: MAX_SCALE_VALUE}, (_, index) => MAX_SCALE_VALUE - index);
+  }
+  return type === 'yesno' ? [true, false] : options;
+}
+
+/** @returns {Chart[]} one per answered question that is not free text */
+export function listAnswerCharts({leads, questions}, formatter) {
+  return questions
+    .filter(question => question.type !== 'text')
+    .map(question => {
+      const values = leads.flatMap(lead => findAnswer(lead.answers, question.id)?.value ?? []);
+      const bars = countKeys(
+        values.map(formatter.formatValue),
+        listPossibleValues(question).map(formatter.formatValue),
+      );
+      return {title: question.text, bars: limitBars(bars, MAX_BAR_COUNT, formatter.labels)};
+    })
+    .filter(chart => chart.bars.some(bar => bar.count > 0));
+}

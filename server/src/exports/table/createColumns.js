@@ -1,0 +1,98 @@
+import {calculateScore, CONTACT_FIELDS, findAnswer} from '@fairjot/domain';
+import {joinNonEmpty} from '../createFormatter.js';
+import {
+  findRating,
+  listAttachments,
+  listCriteria,
+  listDeliveredMails,
+  listQuestions,
+} from '../leadRecords.js';
+
+/**
+ * @typedef {object} Column
+ * @property {string} header
+ * @property {number} width in characters
+ * @property {'phone' | 'day' | 'time'} [type] a `day` is `YYYY-MM-DD`, a `time` `YYYY-MM-DD HH:mm`
+ * @property {(lead: object) => string | number | null | undefined} getValue
+ */
+
+const CONTACT_COLUMN_OPTIONS = {
+  title: {width: 24},
+  company: {width: 28},
+  email: {width: 32},
+  phone: {width: 20, type: 'phone'},
+  mobile: {width: 20, type: 'phone'},
+  website: {width: 28},
+  street: {width: 24},
+  postcode: {width: 12},
+};
+
+function createColumn(header, getValue, options) {
+  return {header, getValue, width: 18, ...options};
+}
+
+function createConversationColumns({leads, questions, criteria}, formatter) {
+  const {labels} = formatter;
+  const formatAnswer = answer =>
+    answer?.questionType === 'scale' ? answer.value : answer && formatter.formatValue(answer.value);
+  const formatNote = note =>
+    `${formatter.getMemberName(note.authorId)}, ${formatter.formatTime(note.createdAt)}: ` +
+    formatter.formatNote(note);
+  return [
+    ...listCriteria(leads, criteria, labels).map(({id, label}) =>
+      createColumn(label, lead => findRating(lead, id)?.stars, {width: 15}),
+    ),
+    ...listQuestions(leads, questions, labels).map(({id, label}) =>
+      createColumn(label, lead => formatAnswer(findAnswer(lead.answers, id)), {width: 30}),
+    ),
+    createColumn(labels.notes, lead => lead.notes.map(formatNote).join('\n\n'), {width: 60}),
+  ];
+}
+
+/** @returns {Column[]} the columns that the Excel and CSV exports share */
+export function createColumns(report, formatter) {
+  const {labels} = formatter;
+  const createTimeColumn = (header, getInstants) =>
+    createColumn(
+      `${header} (${report.event.timeZone})`,
+      lead => {
+        const latestInstant = getInstants(lead).sort().at(-1);
+        return latestInstant && formatter.formatSortableTime(latestInstant);
+      },
+      {type: 'time', width: 20},
+    );
+  const listSignatures = lead => listAttachments(lead, 'signature');
+  const formatConsent = ({signerName, signedAt, consentTextSnapshot}) =>
+    `${joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ')}: ${consentTextSnapshot}`;
+
+  return [
+    ...CONTACT_FIELDS.map(field =>
+      createColumn(labels.fields[field], lead => lead[field], CONTACT_COLUMN_OPTIONS[field]),
+    ),
+    createColumn(labels.event, () => report.event.name, {width: 24}),
+    createColumn(labels.owner, lead => formatter.getMemberName(lead.ownerId), {width: 20}),
+    createTimeColumn(labels.capturedAt, lead => [lead.createdAt]),
+    createColumn(labels.fields.favorite, lead => formatter.formatValue(lead.favorite), {width: 12}),
+    createColumn(labels.score, lead => calculateScore(lead.ratings, report.criteria), {width: 10}),
+    ...createConversationColumns(report, formatter),
+    createColumn(labels.fields.nextStep, lead => lead.nextStep, {width: 30}),
+    createColumn(labels.fields.assigneeId, formatter.getAssigneeName),
+    createColumn(labels.fields.dueDate, lead => lead.dueDate, {type: 'day', width: 14}),
+    createColumn(
+      labels.followUpStatus,
+      lead => labels.followUpStatuses[formatter.getFollowUpStatusToday(lead)],
+    ),
+    createColumn(labels.consent, lead => formatter.formatValue(listSignatures(lead).length > 0)),
+    createTimeColumn(labels.consentSignedAt, lead =>
+      listSignatures(lead).map(signature => signature.signedAt),
+    ),
+    createColumn(labels.consentText, lead => listSignatures(lead).map(formatConsent).join('\n\n'), {
+      width: 40,
+    }),
+    createColumn(labels.mailsSent, lead => listDeliveredMails(lead).length, {width: 14}),
+    createTimeColumn(labels.lastMailSentAt, lead =>
+      listDeliveredMails(lead).map(mail => mail.sentAt),
+    ),
+    createColumn(labels.leadId, lead => lead.id, {width: 38}),
+  ];
+}

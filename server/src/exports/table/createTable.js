@@ -1,0 +1,54 @@
+import {createColumns} from './createColumns.js';
+
+/** Excel's limit, in UTF-16 code units. A longer cell makes it report the workbook as damaged. */
+export const MAX_CELL_LENGTH = 32_767;
+
+function splitCellValue(value) {
+  const parts = [];
+  let rest = value;
+  while (typeof rest === 'string' && rest.length > MAX_CELL_LENGTH) {
+    const splitsSurrogatePair = rest.codePointAt(MAX_CELL_LENGTH - 1) > 0xffff;
+    const length = splitsSurrogatePair ? MAX_CELL_LENGTH - 1 : MAX_CELL_LENGTH;
+    parts.push(rest.slice(0, length));
+    rest = rest.slice(length);
+  }
+  return [...parts, rest];
+}
+
+/** Continues a column in further ones when a value exceeds `MAX_CELL_LENGTH`. */
+function splitColumn(column) {
+  if (!column.values.some(value => value?.length > MAX_CELL_LENGTH)) {
+    return [column];
+  }
+  const partLists = column.values.map(splitCellValue);
+  const partCount = partLists.reduce((count, parts) => Math.max(count, parts.length), 0);
+  return Array.from({length: partCount}, (_, partIndex) => ({
+    ...column,
+    values: partLists.map(parts => parts[partIndex] ?? null),
+  }));
+}
+
+/** CRM imports map columns by header, and two questions can have the same text. */
+function numberRepeatedHeaders(columns) {
+  const usedHeaders = new Set();
+  return columns.map(column => {
+    let {header} = column;
+    for (let number = 2; usedHeaders.has(header); number++) {
+      header = `${column.header} (${number})`;
+    }
+    usedHeaders.add(header);
+    return {...column, header};
+  });
+}
+
+/** Returns the columns, each with one entry per lead in `values`. An empty cell is null. */
+export function createTable(report, formatter) {
+  const columns = createColumns(report, formatter).flatMap(({getValue, ...column}) => {
+    const values = report.leads.map(lead => {
+      const value = getValue(lead) ?? '';
+      return value === '' ? null : value;
+    });
+    return splitColumn({...column, values});
+  });
+  return numberRepeatedHeaders(columns);
+}

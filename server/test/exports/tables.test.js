@@ -1,0 +1,246 @@
+import {randomUUID} from 'node:crypto';
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {de} from '../../src/exports/locales/de.js';
+import {en} from '../../src/exports/locales/en.js';
+import {MAX_CELL_LENGTH} from '../../src/exports/table/createTable.js';
+import {writeCsv} from '../../src/exports/table/writeCsv.js';
+import {writeExcel} from '../../src/exports/table/writeExcel.js';
+import {parseCsv, parseExcel, readWorkbookPart} from './parsers.js';
+import {
+  buildAnswer,
+  buildLead,
+  buildMail,
+  buildNote,
+  buildSignature,
+  MEMBER,
+  runWriter,
+} from './reportFactories.js';
+
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
+
+async function exportExcelRow(attributes, report) {
+  const [row] = await parseExcel(await runWriter(writeExcel, [buildLead(attributes)], report));
+  return row;
+}
+
+async function exportCsvRow(attributes) {
+  return parseCsv(await runWriter(writeCsv, [buildLead(attributes)]))[0];
+}
+
+test('has a German label for every English one', () => {
+  const listKeys = labels =>
+    Object.entries(labels).map(([key, value]) => [
+      key,
+      typeof value === 'object' && listKeys(value),
+    ]);
+  expect(listKeys(de)).toEqual(listKeys(en));
+});
+
+describe('columns', () => {
+  test('holds every contact field', async () => {
+    const row = await exportExcelRow({
+      title: 'Buyer',
+      company: 'A & B <GmbH>',
+      email: 'alex@probe.example',
+      mobile: '+49 171 000',
+      website: 'https://probe.example',
+      street: 'Probeweg 1',
+      city: 'Köln',
+      country: 'Germany',
+    });
+    expect(row).toMatchObject({
+      'First name': 'Alex',
+      'Last name': 'Probe',
+      'Job title': 'Buyer',
+      Company: 'A & B <GmbH>',
+      Email: 'alex@probe.example',
+      Mobile: '+49 171 000',
+      Website: 'https://probe.example',
+      Street: 'Probeweg 1',
+      City: 'Köln',
+      Country: 'Germany',
+      Owner: 'Robin Beispiel',
+    });
+  });
+
+  test('names an owner without an account "Former member"', async () => {
+    expect((await exportExcelRow({ownerId: randomUUID()})).Owner).toBe('Former member');
+  });
+
+  test('holds the score and a column per criterion', async () => {
+    const criteria = [
+      {id: 'budget', name: 'Budget', weight: 2},
+      {id: 'urgency', name: 'Urgency', weight: 1},
+    ];
+    const ratings = [
+      {criterionId: 'urgency', criterionName: 'Urgency', stars: 2},
+      {criterionId: 'budget', criterionName: 'Budget', stars: 5},
+    ];
+    const row = await exportExcelRow({ratings}, {criteria});
+    expect(row).toMatchObject({Score: 80, Budget: 5, Urgency: 2});
+  });
+
+  test('keeps the rating of a deleted criterion, outside the score', async () => {
+    const ratings = [{criterionId: 'fit', criterionName: 'Fit', stars: 4}];
+    expect(await exportExcelRow({ratings})).toMatchObject({'Fit (removed)': 4, Score: 0});
+  });
+
+  test.each([
+    ['single', 'This year', 'This year'],
+    ['multi', ['Pumps', 'Valves, large'], 'Pumps; Valves, large'],
+    ['text', 'Line one\nLine two', 'Line one\nLine two'],
+    ['yesno', false, 'No'],
+    ['scale', 4, 4],
+  ])('holds a %s answer under its question', async (type, value, expectedCell) => {
+    const questions = [{id: 'need', text: 'Need?', type}];
+    const answers = [buildAnswer('need', 'Need?', type, value)];
+    expect((await exportExcelRow({answers}, {questions}))['Need?']).toBe(expectedCell);
+  });
+
+  test('keeps the answer to a deleted question', async () => {
+    const answers = [buildAnswer('old', 'Budget?', 'yesno', true)];
+    expect((await exportExcelRow({answers}))['Budget? (removed)']).toBe('Yes');
+  });
+
+  test('numbers a header that occurs twice', async () => {
+    const questions = [{id: 'email', text: 'Email', type: 'yesno'}];
+    const answers = [buildAnswer('email', 'Email', 'yesno', true)];
+    const row = await exportExcelRow({email: 'alex@probe.example', answers}, {questions});
+    expect(row).toMatchObject({Email: 'alex@probe.example', 'Email (2)': 'Yes'});
+  });
+
+  test('holds notes with author and local time', async () => {
+    const row = await exportExcelRow({notes: [buildNote({text: 'Call back'})]});
+    expect(row.Notes).toBe('Robin Beispiel, 6 Apr 2027, 00:30: Call back');
+  });
+
+  test('continues notes beyond the cell limit in a further column', async () => {
+    const notes = Array.from({length: 5}, () => buildNote({text: '😀'.repeat(5000)}));
+    const row = await exportExcelRow({notes});
+    expect(row.Notes.length).toBeLessThanOrEqual(MAX_CELL_LENGTH);
+    expect((row.Notes + row['Notes (2)']).match(/😀/gu)).toHaveLength(25_000);
+  });
+
+  test('holds the follow-up', async () => {
+    const row = await exportExcelRow({
+      nextStep: 'Send a quote',
+      assigneeId: MEMBER.id,
+      dueDate: '2027-04-11',
+    });
+    expect(row).toMatchObject({
+      'Next step': 'Send a quote',
+      'Assigned to': 'Robin Beispiel',
+      'Due date': new Date('2027-04-11'),
+      'Follow-up status': 'Overdue',
+    });
+  });
+
+  test('shows the follow-up of a removed member as unassigned', async () => {
+    const members = [{...MEMBER, active: false}];
+    const row = await exportExcelRow({assigneeId: MEMBER.id}, {members});
+    expect(row['Assigned to']).toBe('Unassigned');
+  });
+
+  test('holds the consent as it was signed', async () => {
+    expect(await exportExcelRow({attachments: [buildSignature()]})).toMatchObject({
+      Consent: 'Yes',
+      'Consent text': 'Alex Probe, 6 Apr 2027, 00:30: I agree to be contacted.',
+    });
+  });
+
+  test('counts only mails that were sent', async () => {
+    const sentMails = [buildMail(), buildMail({status: 'failed', sentAt: null})];
+    expect((await exportExcelRow({sentMails}))['Mails sent']).toBe(1);
+  });
+
+  test('translates headers and values', async () => {
+    const row = await exportExcelRow({favorite: true, ownerId: null}, {language: 'de'});
+    expect(row).toMatchObject({
+      Nachname: 'Probe',
+      Favorit: 'Ja',
+      'Erfasst von': 'Ehemaliges Mitglied',
+    });
+  });
+});
+
+describe('Excel', () => {
+  test('keeps postcode 01067 and phone +4930000000 as text', async () => {
+    const row = await exportExcelRow({postcode: '01067', phone: '+4930000000'});
+    expect(row).toMatchObject({Postcode: '01067', Phone: '+4930000000'});
+  });
+
+  test('shows company =2+3 literally', async () => {
+    expect((await exportExcelRow({company: '=2+3'})).Company).toBe('=2+3');
+  });
+
+  test("writes the capture time as a date cell in the event's time zone", async () => {
+    const row = await exportExcelRow({createdAt: '2027-04-05T22:00:00.000Z'});
+    expect(row['Captured (Europe/Berlin)']).toEqual(new Date('2027-04-06T00:00:00.000Z'));
+  });
+
+  test('writes a date before 1900 as text', async () => {
+    expect((await exportExcelRow({dueDate: '0027-04-11'}))['Due date']).toBe('0027-04-11');
+  });
+
+  test('freezes the header row', async () => {
+    const sheet = readWorkbookPart(await runWriter(writeExcel, [buildLead()]), SHEET_PATH);
+    expect(sheet).toMatch(/<pane ySplit="1"[^>]* state="frozen"/);
+  });
+
+  test('sets a filter on all rows and columns', async () => {
+    const file = await runWriter(writeExcel, [buildLead(), buildLead()]);
+    expect(readWorkbookPart(file, SHEET_PATH)).toContain('<autoFilter ref="A1:AB3"/>');
+  });
+
+  test('encodes characters that XML forbids, and text that looks like their encoding', async () => {
+    const file = await runWriter(writeExcel, [buildLead({company: 'a\u000b\uffff_x0041_'})]);
+    expect(readWorkbookPart(file, 'xl/sharedStrings.xml')).toContain(
+      '>a_x000B__xFFFF__x005F_x0041_<',
+    );
+  });
+
+  test('reads back any printable text, across batches', async () => {
+    const companies = fc.sample(fc.string({unit: 'grapheme', minLength: 1}), {
+      seed: 4,
+      numRuns: 450,
+    });
+    const leads = companies.map(company => buildLead({company}));
+    const rows = await parseExcel(await runWriter(writeExcel, leads));
+    expect(rows.map(row => row.Company)).toEqual(companies);
+  });
+});
+
+describe('CSV', () => {
+  test('has the columns of the Excel export', async () => {
+    expect(Object.keys(await exportCsvRow())).toEqual(Object.keys(await exportExcelRow()));
+  });
+
+  test('starts a German file with a BOM and the header, without a sep= line', async () => {
+    const file = await runWriter(writeCsv, [buildLead()], {language: 'de'});
+    expect(file.toString()).toMatch(/^\ufeff"Vorname";"Nachname";/);
+  });
+
+  test('reads back Köln from a German file with semicolons', async () => {
+    const file = await runWriter(writeCsv, [buildLead({city: 'Köln'})], {language: 'de'});
+    expect(parseCsv(file, ';')[0].Ort).toBe('Köln');
+  });
+
+  test.each(['=2+3', '+2+3', '-2+3', '@SUM(A1)'])('marks company %s as text', async company => {
+    expect((await exportCsvRow({company})).Company).toBe(`'${company}`);
+  });
+
+  test('leaves a phone number and a postcode unchanged for the CRM', async () => {
+    const row = await exportCsvRow({phone: '+49 30 000-12', postcode: '01067'});
+    expect(row).toMatchObject({Phone: '+49 30 000-12', Postcode: '01067'});
+  });
+
+  test('keeps quotes, delimiters and line breaks inside their cell', async () => {
+    const nextStep = 'Offer "Plus"; then,\ncall';
+    expect((await exportCsvRow({nextStep}))['Next step']).toBe(nextStep);
+  });
+
+  test("writes the capture time in the event's time zone", async () => {
+    expect((await exportCsvRow())['Captured (Europe/Berlin)']).toBe('2027-04-06 00:30');
+  });
+});
