@@ -1,0 +1,20 @@
+import {calculateScore} from './score.js';
+
+const CRITERIA = [
+  {id: 'budget', weight: 2},
+  {id: 'timing', weight: 1},
+];
+
+test.each([
+  ['weights the stars', {budget: 5, timing: 2}, 80],
+  ['counts only rated criteria', {timing: 3}, 60],
+  ['rounds', {budget: 4, timing: 2}, 67],
+  ['ignores a deleted criterion', {budget: 5, deleted: 1}, 100],
+  ['is 0 without ratings', {}, 0],
+])('the score %s', (name, starsByCriterionId, expected) => {
+  const ratings = Object.entries(starsByCriterionId).map(([criterionId, stars]) => ({
+    criterionId,
+    stars,
+  }));
+  expect(calculateScore(ratings, CRITERIA)).toBe(expected);
+});
