@@ -1,3 +1,5 @@
-export const SyncBanner = () => null;
-export const SyncBadge = () => null;
-export const ConflictSection = () => null;
+export {default as ConflictSection} from './components/ConflictSection';
+export {default as ReplacedValuesSection} from './components/ReplacedValuesSection';
+export {default as SyncBadge} from './components/SyncBadge';
+export {default as SyncBanner} from './components/SyncBanner';
+export {useFieldFormatter} from './hooks/useFieldFormatter';

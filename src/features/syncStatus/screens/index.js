@@ -1,1 +1,4 @@
-export const syncStatusScreens = [];
+import {ROUTES} from '../../../navigation/routes';
+import SyncStatusScreen from './SyncStatusScreen';
+
+export const syncStatusScreens = [{name: ROUTES.SYNC_STATUS, component: SyncStatusScreen}];

@@ -1,0 +1,85 @@
+import {getFieldValue} from '@fairjot/domain';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Button,
+  Card,
+  IconTile,
+  Row,
+  spacing,
+  Text,
+  useTheme,
+  useToast,
+} from '../../../design-system';
+import {useErrorMessage} from '../../../i18n';
+import {useSession} from '../../../sync';
+import {useMemberName} from '../../leads';
+import {useFieldFormatter} from '../hooks/useFieldFormatter';
+
+function ValueChoice({caption, value, actionLabel, onChoose}) {
+  return (
+    <Row gap="md">
+      <View style={styles.fill}>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+        <Text variant="bodyStrong">{value}</Text>
+      </View>
+      <Button size="small" variant="secondary" label={actionLabel} onPress={onChoose} />
+    </Row>
+  );
+}
+
+/** Lets the user keep a field's current value or restore the one that it replaced. */
+export default function ConflictCard({lead, note}) {
+  const {t} = useTranslation('sync');
+  const {colors} = useTheme();
+  const session = useSession();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const getMemberName = useMemberName();
+  const {getFieldLabel, formatFieldValue} = useFieldFormatter();
+  const {field, losingValue, winningValue} = note.conflict;
+
+  function resolveConflict(resolution) {
+    const payload = {noteId: note.id, resolution};
+    session.saveChanges([{op: 'conflict.resolve', leadId: lead.id, payload}]).then(
+      () => toast.showSuccess(t('saved')),
+      error => toast.showError(getErrorMessage(error)),
+    );
+  }
+
+  return (
+    <Card style={[styles.card, {borderColor: colors.danger}]}>
+      <Row gap="md">
+        <IconTile icon={GitCompareArrows} tone="danger" />
+        <View style={styles.fill}>
+          <Text role="heading" variant="subheading">
+            {getFieldLabel(field, losingValue, winningValue)}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('conflict.message')}
+          </Text>
+        </View>
+      </Row>
+      <ValueChoice
+        caption={t('conflict.current')}
+        value={formatFieldValue(field, getFieldValue(lead, field))}
+        actionLabel={t('conflict.keep')}
+        onChoose={() => resolveConflict('keep')}
+      />
+      <ValueChoice
+        caption={t('conflict.replaced', {name: getMemberName(note.authorId)})}
+        value={formatFieldValue(field, losingValue)}
+        actionLabel={t('restore')}
+        onChoose={() => resolveConflict('restore')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  fill: {flex: 1},
+});

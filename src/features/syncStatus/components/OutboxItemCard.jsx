@@ -1,0 +1,72 @@
+import {getDisplayName} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Badge, Button, Card, ProgressBar, Row, spacing, Text} from '../../../design-system';
+import {useErrorMessage, useFormatters} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
+import {selectLeadById, selectUploadProgress} from '../../../sync';
+import {useFieldFormatter} from '../hooks/useFieldFormatter';
+
+const CORRECTABLE_OPERATIONS = ['lead.create', 'lead.update'];
+
+function getDescriptionKey({operation, upload}) {
+  const fileKind = upload?.kind ?? operation.payload.kind;
+  return fileKind ? `files.${fileKind}` : `operations.${operation.op}`;
+}
+
+export default function OutboxItemCard({item, onRetry, onDiscard}) {
+  const {t} = useTranslation('sync');
+  const navigation = useNavigation();
+  const {formatRelativeTime} = useFormatters();
+  const {getFieldLabel} = useFieldFormatter();
+  const getErrorMessage = useErrorMessage();
+  const lead = useSelector(state => selectLeadById(state, item.leadId));
+  const progress = useSelector(state => selectUploadProgress(state, item.id));
+
+  const isFailed = item.status === 'failed';
+  const isCorrectable = lead !== null && CORRECTABLE_OPERATIONS.includes(item.operation?.op);
+  const hasFieldError = isCorrectable && item.errorField in item.operation.payload.fields;
+  const reason = item.errorCode && getErrorMessage(item.errorCode);
+  const editLead = () =>
+    navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, focusField: item.errorField});
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          {(lead && getDisplayName(lead)) || t('unnamedLead')}
+        </Text>
+        <Badge
+          tone={isFailed ? 'danger' : 'neutral'}
+          label={t(isFailed ? 'badge.failed' : progress === null ? 'waiting' : 'uploading')}
+        />
+      </Row>
+      <Text variant="bodySmall" color="textSecondary">
+        {t(getDescriptionKey(item))} · {formatRelativeTime(item.createdAt)}
+      </Text>
+      {progress !== null && <ProgressBar fraction={progress} label={t('uploading')} />}
+      {reason && (
+        <Text variant="bodySmall" color={isFailed ? 'danger' : 'textSecondary'}>
+          {hasFieldError ? `${getFieldLabel(item.errorField)}: ${reason}` : reason}
+        </Text>
+      )}
+      {isFailed && (
+        <Row isWrapping style={styles.actions}>
+          <Button size="small" variant="secondary" label={t('retry')} onPress={onRetry} />
+          {isCorrectable && (
+            <Button size="small" variant="secondary" label={t('correct')} onPress={editLead} />
+          )}
+          <Button size="small" variant="dangerSecondary" label={t('discard')} onPress={onDiscard} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.xs, marginTop: spacing.sm},
+  fill: {flex: 1},
+  actions: {marginTop: spacing.xs},
+});
