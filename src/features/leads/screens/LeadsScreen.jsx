@@ -1,5 +1,158 @@
-import {Screen} from '../../../design-system';
+import {useScrollToTop} from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useCallback, useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RefreshControl, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {EmptyState, Screen, SearchBar, spacing, useTheme, useToast} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {selectCurrentEvent, selectEventLeads, useSession} from '../../../sync';
+import {SyncBanner} from '../../syncStatus';
+import {OwnTargetCard} from '../../team';
+import LeadFilterBar from '../components/LeadFilterBar';
+import LeadList from '../components/LeadList';
+import LeadsHeader from '../components/LeadsHeader';
+import LeadsPlaceholder from '../components/LeadsPlaceholder';
+import {useCurrentTime} from '../hooks/useCurrentTime';
+import {useFocusedSelector} from '../hooks/useFocusedSelector';
+import {useVisibleLeads} from '../hooks/useVisibleLeads';
+import {NO_FILTERS} from '../listQuery';
 
-export default function LeadsScreen() {
-  return <Screen />;
+function useRefresh() {
+  const {t} = useTranslation('leads');
+  const {colors} = useTheme();
+  const session = useSession();
+  const {showError} = useToast();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshLeads() {
+    setIsRefreshing(true);
+    const isSynced = await session.syncNow();
+    setIsRefreshing(false);
+    if (!isSynced) {
+      showError(t('list.refreshFailed'));
+    }
+  }
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshLeads}
+      tintColor={colors.primaryText}
+      colors={[colors.primaryText]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+  return {isRefreshing, refreshLeads, refreshControl};
 }
+
+function EventLeads({event, navigation, route}) {
+  const {t} = useTranslation('leads');
+  const {formatNumber} = useFormatters();
+  const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
+  const now = useCurrentTime();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [sortOrder, setSortOrder] = useState('newest');
+  const leads = useFocusedSelector(state => selectEventLeads(state, event.id));
+  const unreviewedCount = useMemo(() => leads.filter(lead => !lead.isReviewed).length, [leads]);
+  const visibleLeads = useVisibleLeads(leads, {query: useDeferredValue(query), filters, sortOrder});
+
+  const resetList = useCallback(newFilters => {
+    setQuery('');
+    setFilters(newFilters);
+    listRef.current?.scrollToTop();
+  }, []);
+
+  const changeSortOrder = useCallback(newSortOrder => {
+    setSortOrder(newSortOrder);
+    listRef.current?.scrollToTop();
+  }, []);
+
+  const requestedFilter = route.params?.filter;
+  useEffect(() => {
+    if (requestedFilter) {
+      resetList({...NO_FILTERS, [requestedFilter]: true});
+      navigation.setParams({filter: undefined});
+    }
+  }, [requestedFilter, resetList, navigation]);
+
+  const header = (
+    <LeadsHeader
+      event={event}
+      now={now}
+      sortOrder={sortOrder}
+      onSortOrderChange={changeSortOrder}
+    />
+  );
+
+  if (leads.length === 0) {
+    return (
+      <Screen header={header} refreshControl={refreshControl}>
+        <SyncBanner />
+        <LeadsPlaceholder eventId={event.id} isRetrying={isRefreshing} onRetry={refreshLeads} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false} isPadded={false}>
+      <LeadList
+        ref={listRef}
+        leads={visibleLeads}
+        now={now}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <View style={styles.controls}>
+            <SyncBanner />
+            <OwnTargetCard />
+            <View style={styles.search}>
+              <SearchBar
+                label={t('list.search')}
+                placeholder={t('list.searchPlaceholder', {
+                  count: leads.length,
+                  formattedCount: formatNumber(leads.length),
+                })}
+                value={query}
+                onChangeText={setQuery}
+              />
+              <LeadFilterBar
+                filters={filters}
+                unreviewedCount={unreviewedCount}
+                onChange={setFilters}
+              />
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('list.noResultsTitle')}
+            message={t('list.noResultsMessage')}
+            action={{
+              label: t('list.showAll'),
+              variant: 'secondary',
+              onPress: () => resetList(NO_FILTERS),
+            }}
+            style={styles.noResults}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function LeadsScreen(props) {
+  const event = useSelector(selectCurrentEvent);
+  // The key resets the search and the filters when the event changes.
+  return event && <EventLeads key={event.id} event={event} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  controls: {gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  search: {gap: 6, paddingBottom: spacing.xxs},
+  noResults: {paddingTop: spacing.xxxl},
+});

@@ -1,0 +1,115 @@
+import {getDialNumber} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {usePlatform} from '../../../app/PlatformContext';
+import {
+  Card,
+  Divider,
+  Pressable,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useTheme,
+  useToast,
+} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
+import {useMemberName} from '../hooks/useMemberName';
+import {getAddressText} from '../leadText';
+import ZoomableCard from './ZoomableCard';
+
+const getPhoneUrl = phone => `tel:${getDialNumber(phone)}`;
+// An address may contain `?` and `&`, which would otherwise add headers to the mail.
+const getMailUrl = email => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+
+const LINKS = [
+  {field: 'email', icon: Mail, labelKey: 'detail.mail', getUrl: getMailUrl},
+  {field: 'phone', icon: Phone, labelKey: 'detail.call', getUrl: getPhoneUrl},
+  {field: 'mobile', icon: Smartphone, labelKey: 'detail.call', getUrl: getPhoneUrl},
+  {field: 'website', icon: Globe, labelKey: 'detail.open', getUrl: website => website},
+];
+
+function ContactLink({icon: Icon, text, ...props}) {
+  const {colors} = useTheme();
+  return (
+    <Pressable pressedScale={0.99} style={styles.link} {...props}>
+      <Icon size={18} color={colors.primaryText} />
+      <Text variant="bodySmall" color="primaryText" numberOfLines={2} style={styles.fill}>
+        {text}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** The card image, the address, who captured the lead, and links that call, mail and browse. */
+export default function ContactCard({lead}) {
+  const {t} = useTranslation('leads');
+  const navigation = useNavigation();
+  const {share} = usePlatform();
+  const {showError} = useToast();
+  const {formatDateTime} = useFormatters();
+  const ownerName = useMemberName()(lead.ownerId);
+  const addressText = getAddressText(lead);
+  const isReachable = Boolean(lead.email || lead.phone || lead.mobile);
+
+  const openUrl = url => share.openUrl(url).catch(() => showError(t('detail.openFailed')));
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.links}>
+        {LINKS.filter(({field}) => lead[field]).map(({field, icon, labelKey, getUrl}) => {
+          const text = lead[field].replace(/^https?:\/\//, '');
+          return (
+            <ContactLink
+              key={field}
+              role="link"
+              aria-label={t(labelKey, {value: text})}
+              icon={icon}
+              text={text}
+              onPress={() => openUrl(getUrl(lead[field]))}
+            />
+          );
+        })}
+        {!isReachable && (
+          <ContactLink
+            icon={Plus}
+            text={t('detail.addContactDetails')}
+            onPress={() =>
+              navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, focusField: 'email'})
+            }
+          />
+        )}
+      </View>
+      <Divider />
+      <Row gap="md" style={styles.origin}>
+        {lead.cardImageId && <ZoomableCard lead={lead} width={104} />}
+        <View style={styles.lines}>
+          {addressText ? (
+            <Text selectable variant="bodySmall">
+              {addressText}
+            </Text>
+          ) : null}
+          <Text variant="caption" color="textSecondary">
+            {ownerName} · {formatDateTime(lead.createdAt)}
+          </Text>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: spacing.lg},
+  links: {paddingVertical: spacing.xs},
+  link: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  fill: {flex: 1},
+  origin: {paddingVertical: spacing.md},
+  lines: {flex: 1, gap: spacing.xs},
+});

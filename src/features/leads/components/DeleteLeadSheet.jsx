@@ -1,0 +1,30 @@
+import {LIMITS} from '@fairjot/domain';
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '../../../design-system';
+import {useLeadActions} from '../hooks/useLeadActions';
+import {useLeadName} from '../hooks/useLeadName';
+
+export default function DeleteLeadSheet({lead, isOpen, onClose, onDeleted}) {
+  const {t} = useTranslation('leads');
+  const {deleteLead} = useLeadActions();
+  const name = useLeadName()(lead);
+
+  async function confirmDeletion() {
+    onClose();
+    if (await deleteLead(lead)) {
+      onDeleted?.();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      isOpen={isOpen}
+      title={t('deletion.title', {name})}
+      message={t('deletion.message', {days: LIMITS.deletedLeadRetentionDays})}
+      confirmLabel={t('delete')}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
+}

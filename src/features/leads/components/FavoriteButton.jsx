@@ -1,0 +1,20 @@
+import Star from 'lucide-react-native/icons/star';
+import {IconButton} from '../../../design-system';
+import {useLeadActions} from '../hooks/useLeadActions';
+
+/** Other props go to the IconButton. */
+export default function FavoriteButton({lead, ...props}) {
+  const {toggleFavorite} = useLeadActions();
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={lead.favorite}
+      icon={Star}
+      isFilled={lead.favorite}
+      color={lead.favorite ? 'star' : undefined}
+      haptic="selection"
+      onPress={() => toggleFavorite(lead)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import {getDisplayName} from '@fairjot/domain';
+import {StyleSheet, View} from 'react-native';
+import {Avatar, Row, spacing, Text} from '../../../design-system';
+import {ConsentBadge} from '../../conversation';
+import {SyncBadge} from '../../syncStatus';
+import {useLeadName} from '../hooks/useLeadName';
+import {getPositionText} from '../leadText';
+
+export default function LeadHero({lead}) {
+  const name = useLeadName()(lead);
+  const positionText = getPositionText(lead);
+  return (
+    <Row gap="md">
+      <Avatar name={getDisplayName(lead)} size={60} />
+      <View style={styles.lines}>
+        <Text selectable role="heading" variant="heading">
+          {name}
+        </Text>
+        {positionText ? (
+          <Text selectable variant="bodySmall" color="textSecondary">
+            {positionText}
+          </Text>
+        ) : null}
+        <Row gap="xs" isWrapping style={styles.badges}>
+          <SyncBadge lead={lead} hasLabel />
+          <ConsentBadge lead={lead} />
+        </Row>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {flex: 1},
+  badges: {marginTop: spacing.xs},
+});

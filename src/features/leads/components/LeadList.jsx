@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {ROUTES} from '../../../navigation/routes';
+import {selectLeadById} from '../../../sync';
+import {FollowUpSheet} from '../../followUps';
+import DeleteLeadSheet from './DeleteLeadSheet';
+import LeadRow from './LeadRow';
+
+// FlashList would otherwise scroll past a new lead at the top, and jump when a filter changes.
+const KEEP_SCROLL_OFFSET = {disabled: true};
+
+const getLeadId = lead => lead.id;
+
+/** The rows, and the sheets of their swipe actions. Other props go to the FlashList. */
+export default function LeadList({leads, now, ...listProps}) {
+  const navigation = useNavigation();
+  // The lead id outlives `name`, so that a closing sheet keeps its content.
+  const [sheet, setSheet] = useState({name: null, leadId: null});
+  const sheetLead = useSelector(state => sheet.leadId && selectLeadById(state, sheet.leadId));
+  const closeSheet = () => setSheet({...sheet, name: null});
+
+  const openLead = useCallback(
+    lead =>
+      navigation.navigate(lead.isReviewed ? ROUTES.LEAD_DETAIL : ROUTES.LEAD_EDIT, {
+        leadId: lead.id,
+      }),
+    [navigation],
+  );
+  const openFollowUpSheet = useCallback(lead => setSheet({name: 'followUp', leadId: lead.id}), []);
+  const openDeleteSheet = useCallback(lead => setSheet({name: 'delete', leadId: lead.id}), []);
+
+  const renderRow = useCallback(
+    ({item}) => (
+      <LeadRow
+        lead={item}
+        now={now}
+        onOpen={openLead}
+        onFollowUp={openFollowUpSheet}
+        onDelete={openDeleteSheet}
+      />
+    ),
+    [now, openLead, openFollowUpSheet, openDeleteSheet],
+  );
+
+  return (
+    <>
+      <FlashList
+        data={leads}
+        renderItem={renderRow}
+        keyExtractor={getLeadId}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...listProps}
+      />
+      {sheetLead && (
+        <>
+          <FollowUpSheet lead={sheetLead} isOpen={sheet.name === 'followUp'} onClose={closeSheet} />
+          <DeleteLeadSheet lead={sheetLead} isOpen={sheet.name === 'delete'} onClose={closeSheet} />
+        </>
+      )}
+    </>
+  );
+}

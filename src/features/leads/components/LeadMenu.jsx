@@ -1,0 +1,73 @@
+import {canDeleteLead, LIMITS} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {ActionSheet, IconButton} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {selectActor} from '../../../sync';
+import {useLeadName} from '../hooks/useLeadName';
+import DeleteLeadSheet from './DeleteLeadSheet';
+import EraseLeadSheet from './EraseLeadSheet';
+
+/** The header button for a lead's less frequent actions. A deleted lead has only the admin's. */
+export default function LeadMenu({lead}) {
+  const {t} = useTranslation('leads');
+  const navigation = useNavigation();
+  const actor = useSelector(selectActor);
+  const name = useLeadName()(lead);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const isDeletable = canDeleteLead(lead, actor);
+
+  const actions = [
+    !lead.deleted && {
+      label: t(lead.cardImageId ? 'menu.retakeCard' : 'menu.addCard'),
+      icon: Camera,
+      onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id}),
+    },
+    !lead.deleted && {
+      label: t('menu.delete'),
+      description: isDeletable
+        ? t('menu.deleteHint', {days: LIMITS.deletedLeadRetentionDays})
+        : t('menu.deleteForbidden'),
+      icon: Trash2,
+      isDestructive: true,
+      isDisabled: !isDeletable,
+      onPress: () => setSheetName('delete'),
+    },
+    actor.isAdmin && {
+      label: t('menu.erase'),
+      description: t('menu.eraseHint'),
+      icon: ShieldX,
+      isDestructive: true,
+      onPress: () => setSheetName('erase'),
+    },
+  ];
+
+  if (!actions.some(Boolean)) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('more')} onPress={() => setSheetName('menu')} />
+      <ActionSheet
+        isOpen={sheetName === 'menu'}
+        title={name}
+        actions={actions}
+        onClose={closeSheet}
+      />
+      <DeleteLeadSheet
+        lead={lead}
+        isOpen={sheetName === 'delete'}
+        onClose={closeSheet}
+        onDeleted={() => navigation.goBack()}
+      />
+      <EraseLeadSheet lead={lead} isOpen={sheetName === 'erase'} onClose={closeSheet} />
+    </>
+  );
+}

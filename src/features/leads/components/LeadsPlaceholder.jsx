@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import IdCard from 'lucide-react-native/icons/id-card';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {EmptyState, ErrorState, SkeletonList} from '../../../design-system';
+import {useErrorMessage} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
+import {selectIsEventPulled, selectIsOnline, selectSyncErrorCode} from '../../../sync';
+
+/** Stands in for the list while the device has no lead of the event. */
+export default function LeadsPlaceholder({eventId, isRetrying, onRetry}) {
+  const {t} = useTranslation('leads');
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const isPulled = useSelector(state => selectIsEventPulled(state, eventId));
+  const isOnline = useSelector(selectIsOnline);
+  const errorCode = useSelector(selectSyncErrorCode);
+
+  const captureActions = {
+    action: {label: t('scanCard'), icon: ScanLine, onPress: () => navigation.navigate(ROUTES.SCAN)},
+    secondaryAction: {
+      label: t('enterManually'),
+      onPress: () => navigation.navigate(ROUTES.LEAD_EDIT),
+    },
+  };
+
+  if (isPulled) {
+    return (
+      <EmptyState
+        icon={IdCard}
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        {...captureActions}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={t('list.offlineTitle')}
+        message={t('list.offlineMessage')}
+        {...captureActions}
+      />
+    );
+  }
+  if (errorCode) {
+    return (
+      <ErrorState
+        title={t('list.loadFailed')}
+        message={getErrorMessage(errorCode)}
+        isRetrying={isRetrying}
+        onRetry={onRetry}
+      />
+    );
+  }
+  return <SkeletonList rowCount={6} />;
+}

@@ -1,0 +1,18 @@
+import {getFullName, LIMITS} from '@fairjot/domain';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the line under the name. The company is left out when it already is the name. */
+export function getPositionText(lead) {
+  return [lead.title, getFullName(lead) && lead.company].filter(Boolean).join(' · ');
+}
+
+export function getAddressText({street, postcode, city, country}) {
+  return [street, `${postcode} ${city}`.trim(), country].filter(Boolean).join('\n');
+}
+
+/** Returns the days until a deleted lead is purged. It is at least 1, as the purge runs later. */
+export function countRetentionDays({deletedAt}, now = Date.now()) {
+  const elapsedDays = Math.max(0, Math.floor((now - Date.parse(deletedAt)) / DAY_MS));
+  return Math.max(1, LIMITS.deletedLeadRetentionDays - elapsedDays);
+}

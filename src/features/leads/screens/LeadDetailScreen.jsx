@@ -1,0 +1,59 @@
+import Eye from 'lucide-react-native/icons/eye';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {Banner, Header, IconButton, Screen} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {ConversationActions, ConversationSections} from '../../conversation';
+import {DuplicateCard} from '../../duplicates';
+import {FollowUpSection} from '../../followUps';
+import {MailHistorySection, SendMaterialButton} from '../../mail';
+import {ConflictSection} from '../../syncStatus';
+import ContactCard from '../components/ContactCard';
+import DeletedLeadState from '../components/DeletedLeadState';
+import FavoriteButton from '../components/FavoriteButton';
+import LeadHero from '../components/LeadHero';
+import LeadMenu from '../components/LeadMenu';
+import {withLead} from '../components/withLead';
+
+function LeadDetailScreen({lead, navigation, route}) {
+  const {t} = useTranslation('leads');
+  const openForm = () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id});
+
+  if (lead.deleted) {
+    return (
+      <Screen header={<Header actions={<LeadMenu lead={lead} />} />}>
+        <DeletedLeadState lead={lead} />
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <FavoriteButton lead={lead} label={t('favorite')} />
+      <IconButton icon={Pencil} label={t('edit')} onPress={openForm} />
+      <LeadMenu lead={lead} />
+    </>
+  );
+
+  return (
+    <Screen header={<Header actions={actions} />} footer={<SendMaterialButton lead={lead} />}>
+      <LeadHero lead={lead} />
+      <ConversationActions lead={lead} />
+      {lead.id !== route.params.leadId && (
+        <Banner tone="primary" icon={GitMerge} message={t('detail.merged')} />
+      )}
+      {!lead.isReviewed && (
+        <Banner icon={Eye} message={t('detail.unreviewed')} onPress={openForm} />
+      )}
+      <ConflictSection lead={lead} />
+      <DuplicateCard lead={lead} />
+      <ContactCard lead={lead} />
+      <ConversationSections lead={lead} />
+      <FollowUpSection lead={lead} />
+      <MailHistorySection lead={lead} />
+    </Screen>
+  );
+}
+
+export default withLead(LeadDetailScreen);
