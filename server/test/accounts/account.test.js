@@ -1,7 +1,13 @@
+import {existsSync} from 'node:fs';
 import {describe, expect, test} from 'vitest';
+import {taskList} from '../../src/jobs/maintenance.js';
+import {getTeamDirectory} from '../../src/services/media/mediaFiles.js';
 import {createSession} from '../../src/services/sessions.js';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
+import {runQueuedJobs} from '../support/jobs.js';
+import {pullLeads, saveLead} from '../support/leads.js';
+import {addPhoto, countMedia} from '../support/media.js';
 import {findRowsContaining} from '../support/tables.js';
 
 const NEW_PASSWORD = 'süßes Passwort';
@@ -84,6 +90,33 @@ describe('account deletion', () => {
     await deleteAccount(admin).expect(204);
 
     expect(await findRowsContaining([admin.email])).toEqual([]);
+  });
+
+  test("keeps the member's leads and their files for the team", async () => {
+    const {team, admin, event} = await createTeam();
+    const member = await createMember(team);
+    const photoId = await addPhoto(member, await saveLead(member, event));
+
+    await deleteAccount(member).expect(204);
+    await runQueuedJobs(taskList);
+
+    const {leads} = await pullLeads(admin, event);
+    expect(leads).toMatchObject([{ownerId: member.id, uploadedMediaIds: [photoId]}]);
+    expect(await countMedia(team)).toEqual({rowCount: 1, fileCount: 2});
+  });
+
+  test('deletes the rows and files of the team with its only member', async () => {
+    const {team, admin, event} = await createTeam();
+    const removedMember = await createMember(team, {active: false});
+    const lead = await saveLead(admin, event);
+    await addPhoto(admin, lead);
+
+    await deleteAccount(admin).expect(204);
+    await runQueuedJobs(taskList);
+
+    const ids = [team.id, event.id, lead.id, admin.id, removedMember.id];
+    expect(await findRowsContaining(ids)).toEqual([]);
+    expect(existsSync(getTeamDirectory(team.id))).toBe(false);
   });
 
   test("answers another device's refresh with MEMBER_REMOVED", async () => {

@@ -1,0 +1,56 @@
+import {randomUUID} from 'node:crypto';
+import {
+  createLeadOperation,
+  createMailOperation,
+  createNoteOperation,
+  createOperation,
+  saveLead,
+} from '../../support/leads.js';
+import {addAttachment, addPhoto, JPEG} from '../../support/media.js';
+
+export default {
+  async pushOperations({member, event, marker}) {
+    const lead = await saveLead(member, event, {lastName: marker});
+    const createDuplicate = {...createLeadOperation(event), leadId: lead.id};
+    const items = [
+      createLeadOperation(event),
+      createDuplicate,
+      createOperation('lead.update', lead.id, {fields: {company: 'Changed'}}),
+      createNoteOperation(lead.id),
+      createMailOperation(lead.id),
+      createOperation('lead.delete', lead.id),
+    ];
+    // A batch succeeds even when each of its items is rejected.
+    return {
+      send: api => api.post('/sync').send({deviceId: randomUUID(), items}),
+      foreignStatus: 200,
+    };
+  },
+  async pullLeads({member, event, marker}) {
+    await saveLead(member, event, {lastName: marker});
+    return {send: api => api.get('/leads').query({eventId: event.id})};
+  },
+  async eraseLead({member, event, marker}) {
+    const lead = await saveLead(member, event, {lastName: marker});
+    return {send: api => api.post(`/leads/${lead.id}/erasure`)};
+  },
+  async mergeLeads({member, event, marker}) {
+    const survivor = await saveLead(member, event, {lastName: marker});
+    const source = await saveLead(member, event, {lastName: marker});
+    const body = {sourceLeadId: source.id, sourceFields: []};
+    return {send: api => api.post(`/leads/${survivor.id}/merge`).send(body)};
+  },
+
+  async uploadMedia({member, event}) {
+    const fields = await addAttachment(member, await saveLead(member, event));
+    return {send: api => api.post('/media').field(fields).attach('file', JPEG, 'photo.jpg')};
+  },
+  async createMediaUrls({member, event}) {
+    const id = await addPhoto(member, await saveLead(member, event));
+    return {
+      send: api => api.post('/media/urls').send({items: [{id, variant: 'original'}]}),
+      foreignStatus: 200,
+      secrets: [id],
+    };
+  },
+};
