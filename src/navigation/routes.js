@@ -1,7 +1,7 @@
 /** Screen names, with their parameters. */
 export const ROUTES = Object.freeze({
   START: 'Start',
-  SIGN_IN: 'SignIn',
+  SIGN_IN: 'SignIn', // {mode?}
   PASSWORD_RESET: 'PasswordReset', // {email?}
   TEAM_LOADING: 'TeamLoading',
   EVENT_PICKER: 'EventPicker',
@@ -32,10 +32,10 @@ export const ROUTES = Object.freeze({
 
   PROFILE: 'Profile',
   CHANGE_PASSWORD: 'ChangePassword',
-  DELETE_ACCOUNT: 'DeleteAccount',
   MEMBERS: 'Members',
   TARGETS: 'Targets', // {metric?}
   TEAM_ADMIN: 'TeamAdmin',
+  TEAM_NAME: 'TeamName',
   BRANDING: 'Branding',
   GUIDE_EDITOR: 'GuideEditor', // {eventId?}
   QUESTION_EDITOR: 'QuestionEditor', // {eventId, questionId?}

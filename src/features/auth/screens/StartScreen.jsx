@@ -1,5 +1,55 @@
-import {Screen} from '../../../design-system';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useAuth} from '../../../app/AuthProvider';
+import {usePreferences} from '../../../app/PreferencesProvider';
+import {Banner, Button, Row} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import LoadingNotice from '../components/LoadingNotice';
+import StartLayout from '../components/StartLayout';
 
-export default function StartScreen() {
-  return <Screen />;
+const NOTICE_TONES_BY_END_REASON = {
+  SESSION_EXPIRED: 'warning',
+  MEMBER_REMOVED: 'warning',
+  ACCOUNT_DELETED: 'success',
+};
+
+export default function StartScreen({navigation}) {
+  const {t} = useTranslation('auth');
+  const {status, endReason, restoreSession} = useAuth();
+  const {memberId} = usePreferences().preferences;
+  const noticeTone = NOTICE_TONES_BY_END_REASON[endReason];
+  const openSignIn = mode => navigation.navigate(ROUTES.SIGN_IN, {mode});
+
+  return (
+    <StartLayout>
+      {status === 'loading' && <LoadingNotice message={t('loading')} />}
+      {status === 'failed' && (
+        <>
+          <Banner tone="danger" message={t('restoreFailed')} />
+          <Button label={t('retry')} onPress={() => restoreSession(memberId)} />
+        </>
+      )}
+      {status === 'signedOut' && (
+        <>
+          {noticeTone && <Banner tone={noticeTone} message={t(`notices.${endReason}`)} />}
+          <Button label={t('signIn')} onPress={() => openSignIn('signIn')} />
+          <Row align="stretch">
+            {['newTeam', 'joinTeam'].map(mode => (
+              <Button
+                key={mode}
+                variant="secondary"
+                label={t(`modes.${mode}`)}
+                onPress={() => openSignIn(mode)}
+                style={styles.half}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </StartLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  half: {flex: 1},
+});

@@ -1,6 +1,15 @@
 import {ROUTES} from '../../../navigation/routes';
+import PasswordResetScreen from './PasswordResetScreen';
+import SignInScreen from './SignInScreen';
 import StartScreen from './StartScreen';
+import TeamLoadingScreen from './TeamLoadingScreen';
 
 export const startScreens = [{name: ROUTES.START, component: StartScreen}];
-export const signedOutScreens = [{name: ROUTES.SIGN_IN, component: StartScreen}];
-export const teamLoadingScreens = [{name: ROUTES.TEAM_LOADING, component: StartScreen}];
+
+export const signedOutScreens = [
+  ...startScreens,
+  {name: ROUTES.SIGN_IN, component: SignInScreen},
+  {name: ROUTES.PASSWORD_RESET, component: PasswordResetScreen},
+];
+
+export const teamLoadingScreens = [{name: ROUTES.TEAM_LOADING, component: TeamLoadingScreen}];

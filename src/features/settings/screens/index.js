@@ -1,1 +1,12 @@
-export const settingsScreens = [];
+import {ROUTES} from '../../../navigation/routes';
+import ChangePasswordScreen from './ChangePasswordScreen';
+import ProfileScreen from './ProfileScreen';
+import TeamAdminScreen from './TeamAdminScreen';
+import TeamNameScreen from './TeamNameScreen';
+
+export const settingsScreens = [
+  {name: ROUTES.PROFILE, component: ProfileScreen},
+  {name: ROUTES.CHANGE_PASSWORD, component: ChangePasswordScreen},
+  {name: ROUTES.TEAM_ADMIN, component: TeamAdminScreen},
+  {name: ROUTES.TEAM_NAME, component: TeamNameScreen},
+];

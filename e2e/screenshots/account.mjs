@@ -1,0 +1,73 @@
+import {randomUUID} from 'node:crypto';
+import {test} from '../support/fixtures.mjs';
+
+const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
+const getRow = (page, title) => page.getByRole('button', {name: title});
+
+test('start, sign-in and first event', async ({openDevice, saveScreenshot}) => {
+  const {page, t} = await openDevice();
+  await getButton(page, t('auth:signIn')).waitFor();
+  await saveScreenshot(page, 'auth-start');
+
+  await getButton(page, t('auth:signIn')).click();
+  await getField(page, t('auth:email')).fill('sofia@acme.example');
+  await saveScreenshot(page, 'auth-sign-in');
+
+  await getButton(page, t('auth:forgotPassword')).click();
+  await getButton(page, t('auth:reset.sendCode')).click();
+  await getField(page, t('auth:reset.code')).fill('4821');
+  await saveScreenshot(page, 'auth-reset');
+  await getButton(page, t('common:back')).click();
+  await getButton(page, t('common:back')).click();
+
+  await page.getByRole('tab', {name: t('auth:modes.joinTeam')}).click();
+  await getField(page, t('auth:inviteCode')).fill('k7m-4qx');
+  await getField(page, t('auth:displayName')).fill('Sofia Marin');
+  await getField(page, t('auth:password')).fill('stand password');
+  await saveScreenshot(page, 'auth-join-team');
+
+  await page.getByRole('tab', {name: t('auth:modes.newTeam')}).click();
+  await getButton(page, t('auth:createTeam')).click();
+  await saveScreenshot(page, 'auth-new-team-error');
+
+  await getField(page, t('auth:companyName')).fill('Acme');
+  await getField(page, t('auth:email')).fill(`${randomUUID()}@acme.example`);
+  await getButton(page, t('auth:createTeam')).click();
+  await getButton(page, t('events:first.submit')).waitFor();
+  await saveScreenshot(page, 'events-first');
+});
+
+test('events and settings', async ({openDevice, team, saveScreenshot}) => {
+  const {api} = team.admin;
+  await api.createEvent({name: 'Packaging Days', startDate: '2099-09-28', endDate: '2099-10-01'});
+  await api.createEvent({
+    name: 'Industry Expo 2026',
+    startDate: '2026-04-20',
+    endDate: '2026-04-24',
+    archived: true,
+  });
+  const {page, t} = await openDevice(team.admin);
+  const goBack = () => getButton(page, t('common:back')).click();
+
+  await page.getByRole('tab', {name: t('common:tabs.settings')}).click();
+  await saveScreenshot(page, 'settings');
+
+  await getRow(page, t('settings:currentEvent')).click();
+  await saveScreenshot(page, 'events-picker');
+  await getButton(page, t('events:editNamed', {name: 'Packaging Days'})).click();
+  await saveScreenshot(page, 'events-edit');
+  await getButton(page, t('common:close')).click();
+  await goBack();
+
+  await getRow(page, t('settings:admin.title')).click();
+  await saveScreenshot(page, 'settings-team-admin');
+  await goBack();
+
+  await getRow(page, team.admin.email).click();
+  await saveScreenshot(page, 'settings-profile');
+  await goBack();
+
+  await getButton(page, t('settings:deletion.action')).click();
+  await saveScreenshot(page, 'settings-delete-account');
+});

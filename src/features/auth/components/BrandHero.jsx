@@ -1,0 +1,93 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  GradientSurface,
+  MAX_COMPACT_FONT_SCALE,
+  mediaColors,
+  radius,
+  spacing,
+  Text,
+  useTheme,
+} from '../../../design-system';
+import StartImage from './StartImage';
+
+/** How far the panel below a BrandHero overlaps it. */
+export const HERO_OVERLAP = 36;
+
+/** The team's logo and name on its start image or gradient. `children` render above the logo. */
+export default function BrandHero({teamName, logoUri, startImageUri, style, children}) {
+  const {t} = useTranslation('auth');
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const textColor = startImageUri ? mediaColors.foreground : colors.onPrimary;
+  return (
+    <GradientSurface style={[styles.hero, {paddingTop: insets.top + spacing.lg}, style]}>
+      {startImageUri ? (
+        <StartImage uri={startImageUri} />
+      ) : (
+        <View style={[styles.ring, {borderColor: colors.onPrimary}]} />
+      )}
+      {children}
+      {logoUri ? (
+        <View style={[styles.tile, {backgroundColor: mediaColors.foreground}]}>
+          <Image
+            accessible
+            role="img"
+            aria-label={t('logo', {teamName})}
+            source={{uri: logoUri}}
+            resizeMode="contain"
+            style={styles.logo}
+          />
+        </View>
+      ) : (
+        <View style={[styles.tile, {backgroundColor: colors.onPrimary}]}>
+          <ScanLine size={28} color={colors.primary} />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant="display"
+        color={textColor}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {teamName ?? t('appName')}
+      </Text>
+      <Text color={textColor} style={styles.tagline}>
+        {t('tagline')}
+      </Text>
+    </GradientSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: HERO_OVERLAP + spacing.xxl,
+    borderRadius: 0,
+  },
+  ring: {
+    position: 'absolute',
+    top: -40,
+    right: -70,
+    width: 260,
+    height: 260,
+    borderWidth: 44,
+    borderRadius: radius.full,
+    opacity: 0.08,
+  },
+  tile: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 56,
+    height: 56,
+    marginBottom: spacing.md,
+    borderRadius: radius.lg,
+  },
+  logo: {width: 120, height: 40, marginHorizontal: spacing.md},
+  tagline: {maxWidth: 280},
+});

@@ -1,0 +1,96 @@
+import {LIMITS} from '@fairjot/domain';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAuth} from '../../../app/AuthProvider';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  Header,
+  IconTile,
+  Screen,
+  Text,
+  useBackHandler,
+  useToast,
+} from '../../../design-system';
+import {useRequestForm} from '../../../forms';
+import {useErrorMessage} from '../../../i18n';
+import {confirmPasswordReset} from '../api';
+import {RESET_CODE_LENGTH, resetConfirmationSchema} from '../schemas';
+import FormCodeField from './FormCodeField';
+
+const removeNonDigits = text => text.replace(/\D/g, '');
+
+export default function ResetConfirmationStep({email, onRequestCode, onBack}) {
+  const {t} = useTranslation('auth');
+  const {publicApi, signIn} = useAuth();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [isResending, setIsResending] = useState(false);
+  const form = useRequestForm({
+    schema: resetConfirmationSchema,
+    defaultValues: {code: '', password: ''},
+    fieldsByErrorCode: {RESET_CODE_INVALID: 'code'},
+    onSubmit: async values => signIn(await confirmPasswordReset(publicApi, {email, ...values})),
+  });
+  useBackHandler(true, onBack);
+
+  async function resendCode() {
+    setIsResending(true);
+    try {
+      await onRequestCode(email);
+      toast.showSuccess(t('reset.codeResent'));
+    } catch (error) {
+      toast.showError(getErrorMessage(error));
+    }
+    setIsResending(false);
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('reset.title')} onBack={onBack} />}
+      footer={
+        <>
+          {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+          <Button
+            label={t('reset.confirm')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }>
+      <IconTile icon={MailCheck} size={56} />
+      <Text role="heading" variant="heading">
+        {t('reset.confirmHeading')}
+      </Text>
+      <Text color="textSecondary">{t('reset.confirmMessage', {email})}</Text>
+      <FormCodeField
+        control={form.control}
+        name="code"
+        label={t('reset.code')}
+        length={RESET_CODE_LENGTH}
+        normalizeCode={removeNonDigits}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...form.getNextProps('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        type="password"
+        label={t('reset.newPassword')}
+        placeholder={t('passwordHint', {length: LIMITS.passwordMinLength})}
+        autoComplete="new-password"
+        {...form.submitProps}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label={t('reset.resendCode')}
+        isLoading={isResending}
+        onPress={resendCode}
+      />
+    </Screen>
+  );
+}

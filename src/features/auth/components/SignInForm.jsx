@@ -1,0 +1,115 @@
+import {INVITE_CODE_LENGTH, LIMITS, normalizeInviteCode} from '@fairjot/domain';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAuth} from '../../../app/AuthProvider';
+import {Banner, Button, FormTextField, SegmentedControl} from '../../../design-system';
+import {useRequestForm} from '../../../forms';
+import {logIn, registerAccount} from '../api';
+import {SCHEMAS_BY_MODE} from '../schemas';
+import FormCodeField from './FormCodeField';
+
+const EMPTY_VALUES = {inviteCode: '', companyName: '', displayName: '', email: '', password: ''};
+const FIELDS_BY_ERROR_CODE = {EMAIL_TAKEN: 'email', INVITE_CODE_INVALID: 'inviteCode'};
+const SUBMIT_LABEL_KEYS = {signIn: 'signIn', newTeam: 'createTeam', joinTeam: 'joinTeam'};
+
+/** One form for the modes signIn, newTeam and joinTeam. Changing the mode keeps the input. */
+export default function SignInForm({initialMode, onForgotPassword}) {
+  const {t, i18n} = useTranslation('auth');
+  const {publicApi, signIn} = useAuth();
+  const [mode, setMode] = useState(initialMode);
+  const isNewAccount = mode !== 'signIn';
+
+  function requestTokens({inviteCode, companyName, ...account}) {
+    if (!isNewAccount) {
+      return logIn(publicApi, account);
+    }
+    const team = mode === 'joinTeam' ? {inviteCode} : {companyName};
+    return registerAccount(publicApi, {...account, ...team, language: i18n.language});
+  }
+
+  const form = useRequestForm({
+    schema: SCHEMAS_BY_MODE[mode],
+    defaultValues: EMPTY_VALUES,
+    fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
+    onSubmit: async values => signIn(await requestTokens(values)),
+  });
+
+  function changeMode(newMode) {
+    form.reset(undefined, {keepValues: true});
+    setMode(newMode);
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        options={Object.keys(SCHEMAS_BY_MODE).map(value => ({value, label: t(`modes.${value}`)}))}
+        value={mode}
+        onChange={changeMode}
+      />
+      {mode === 'joinTeam' && (
+        <FormCodeField
+          control={form.control}
+          name="inviteCode"
+          label={t('inviteCode')}
+          length={INVITE_CODE_LENGTH}
+          normalizeCode={normalizeInviteCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          {...form.getNextProps('displayName')}
+        />
+      )}
+      {mode === 'newTeam' && (
+        <FormTextField
+          control={form.control}
+          name="companyName"
+          type="name"
+          label={t('companyName')}
+          textContentType="organizationName"
+          {...form.getNextProps('displayName')}
+        />
+      )}
+      {isNewAccount && (
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          type="name"
+          label={t('displayName')}
+          autoComplete="name"
+          {...form.getNextProps('email')}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="email"
+        type="email"
+        label={t('email')}
+        autoComplete="email"
+        textContentType="username"
+        {...form.getNextProps('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        type="password"
+        label={t('password')}
+        placeholder={isNewAccount ? t('passwordHint', {length: LIMITS.passwordMinLength}) : ''}
+        autoComplete={isNewAccount ? 'new-password' : 'current-password'}
+        {...form.submitProps}
+      />
+      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <Button
+        label={t(SUBMIT_LABEL_KEYS[mode])}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      {!isNewAccount && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('forgotPassword')}
+          onPress={() => onForgotPassword(form.getValues('email'))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card, IconButton, ListRow, spacing, useTheme} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+
+/** `onEdit` is set for admins only. */
+export default function EventRow({event, isCurrent, onSelect, onEdit}) {
+  const {t} = useTranslation('events');
+  const {colors} = useTheme();
+  const {formatDateRange} = useFormatters();
+  const eventIcon = event.archived ? Archive : CalendarDays;
+  return (
+    <Card
+      isPadded={false}
+      style={[
+        styles.card,
+        isCurrent && {borderColor: colors.primaryText, backgroundColor: colors.primaryTintSubtle},
+      ]}>
+      <ListRow
+        aria-selected={isCurrent}
+        icon={isCurrent ? Check : eventIcon}
+        tone={event.archived ? 'neutral' : 'primary'}
+        title={event.name}
+        subtitle={formatDateRange(event.startDate, event.endDate)}
+        haptic="selection"
+        onPress={onSelect}
+        trailing={
+          onEdit && (
+            <IconButton
+              variant="plain"
+              icon={Pencil}
+              label={t('editNamed', {name: event.name})}
+              onPress={onEdit}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.xs},
+});

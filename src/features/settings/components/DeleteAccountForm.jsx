@@ -1,0 +1,44 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {object} from 'yup';
+import {useAuth} from '../../../app/AuthProvider';
+import {Banner, Button, FormTextField} from '../../../design-system';
+import {currentPasswordSchema, useRequestForm} from '../../../forms';
+import {selectUnsentCount} from '../../../sync';
+
+const schema = object({password: currentPasswordSchema});
+
+export default function DeleteAccountForm({confirmLabel}) {
+  const {t} = useTranslation('settings');
+  const {deleteAccount} = useAuth();
+  const unsentCount = useSelector(selectUnsentCount);
+  const form = useRequestForm({
+    schema,
+    defaultValues: {password: ''},
+    fieldsByErrorCode: {WRONG_PASSWORD: 'password'},
+    onSubmit: ({password}) => deleteAccount(password),
+  });
+  return (
+    <>
+      {unsentCount > 0 && (
+        <Banner icon={CloudUpload} message={t('deletion.unsent', {count: unsentCount})} />
+      )}
+      <FormTextField
+        control={form.control}
+        name="password"
+        type="password"
+        label={t('deletion.password')}
+        autoComplete="current-password"
+        enterKeyHint="done"
+      />
+      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <Button
+        variant="danger"
+        label={confirmLabel}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useAuth} from '../../../app/AuthProvider';
+import {Banner, ConfirmSheet} from '../../../design-system';
+import {selectUnsentCount} from '../../../sync';
+
+export default function SignOutSheet({isOpen, onClose}) {
+  const {t} = useTranslation('settings');
+  const {signOut} = useAuth();
+  const unsentCount = useSelector(selectUnsentCount);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  function confirmSignOut() {
+    setIsSigningOut(true);
+    signOut();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={t('signOut.title')}
+      message={t('signOut.message')}
+      confirmLabel={t('signOut.action')}
+      isLoading={isSigningOut}
+      onConfirm={confirmSignOut}
+      onClose={onClose}>
+      {unsentCount > 0 && (
+        <Banner icon={CloudUpload} message={t('signOut.unsent', {count: unsentCount})} />
+      )}
+    </ConfirmSheet>
+  );
+}

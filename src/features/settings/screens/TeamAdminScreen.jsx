@@ -1,0 +1,91 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import Palette from 'lucide-react-native/icons/palette';
+import PanelBottom from 'lucide-react-native/icons/panel-bottom';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import Target from 'lucide-react-native/icons/target';
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  EmptyState,
+  Header,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionHeader,
+} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {
+  selectActiveMembers,
+  selectCriteria,
+  selectCurrentEventId,
+  selectEventQuestions,
+  selectEvents,
+  selectIsAdmin,
+  selectTeam,
+  selectTemplates,
+} from '../../../sync';
+
+export default function TeamAdminScreen({navigation}) {
+  const {t} = useTranslation('settings');
+  const isAdmin = useSelector(selectIsAdmin);
+  const team = useSelector(selectTeam);
+  const questions = useSelector(state => selectEventQuestions(state, selectCurrentEventId(state)));
+  const criteria = useSelector(selectCriteria);
+  const templates = useSelector(selectTemplates);
+  const members = useSelector(selectActiveMembers);
+  const events = useSelector(selectEvents);
+  const header = <Header title={t('admin.title')} />;
+
+  // Another admin can change this member's role while the screen is open.
+  if (!isAdmin) {
+    return (
+      <Screen header={header}>
+        <EmptyState icon={Lock} title={t('admin.restricted')} message={t('errors:FORBIDDEN')} />
+      </Screen>
+    );
+  }
+
+  function renderRow(titleKey, icon, routeName, value) {
+    return (
+      <ListRow
+        icon={icon}
+        title={t(titleKey)}
+        value={value}
+        onPress={() => navigation.navigate(routeName)}
+      />
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <ListGroup>
+        {renderRow('admin.branding', Palette, ROUTES.BRANDING)}
+        {renderRow(
+          'admin.guide',
+          ListChecks,
+          ROUTES.GUIDE_EDITOR,
+          t('admin.questionCount', {count: questions.length}),
+        )}
+        {renderRow('admin.criteria', Star, ROUTES.CRITERIA_EDITOR, criteria.length)}
+        {renderRow('admin.templates', Mail, ROUTES.MAIL_TEMPLATES, templates.length)}
+        {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
+        {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
+        {renderRow('admin.export', Share, ROUTES.EXPORT)}
+      </ListGroup>
+      <SectionHeader title={t('tabs.team')} />
+      <ListGroup>
+        {renderRow('teamName.title', Building2, ROUTES.TEAM_NAME, team.name)}
+        {renderRow('admin.members', Users, ROUTES.MEMBERS, members.length)}
+        {renderRow('admin.targets', Target, ROUTES.TARGETS)}
+        {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
+      </ListGroup>
+    </Screen>
+  );
+}
