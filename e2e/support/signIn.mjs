@@ -10,7 +10,7 @@ export async function signIn({page, t}, {email, password}, {eventName = 'Automat
   await signInButton.click();
 
   // The app skips the event picker when the choice is clear.
-  const tab = page.getByRole('tab').first();
+  const tab = page.getByRole('tab', {name: t('tabs.leads')});
   const eventRow = page.getByText(eventName, {exact: true}).filter({visible: true});
   await tab.or(eventRow).first().waitFor();
   if (!(await tab.isVisible())) {
