@@ -70,6 +70,14 @@ paths:
     $ref: './openapi/media.yaml#/paths/~1media~1files~1{token}'
 
   # Exports
+  /exports:
+    $ref: './openapi/exports.yaml#/paths/~1exports'
+  /exports/{id}:
+    $ref: './openapi/exports.yaml#/paths/~1exports~1{id}'
+  /exports/files/{token}:
+    $ref: './openapi/exports.yaml#/paths/~1exports~1files~1{token}'
+  /leads/{id}/export:
+    $ref: './openapi/exports.yaml#/paths/~1leads~1{id}~1export'
 
   # Mail
 
@@ -116,6 +124,10 @@ components:
       $ref: './openapi/sync.yaml#/components/schemas/Operation'
     SyncResponse:
       $ref: './openapi/sync.yaml#/components/schemas/SyncResponse'
+    Export:
+      $ref: './openapi/exports.yaml#/components/schemas/Export'
+    ExportRequest:
+      $ref: './openapi/exports.yaml#/components/schemas/ExportRequest'
     ErrorResponse:
       $ref: './openapi/common.yaml#/components/schemas/ErrorResponse'
     SessionTokens:

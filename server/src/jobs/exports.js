@@ -1,3 +1,23 @@
-export const concurrency = 1;
-export const taskList = {};
-export const cronItems = [];
+import {deleteExportFile} from '../services/exports/exportFiles.js';
+import {
+  deleteExpiredExports,
+  deleteOrphanedExportFiles,
+} from '../services/exports/exportRemoval.js';
+import {generateExport, recoverStalledExports} from '../services/exports/generateExport.js';
+
+// A long PDF report does not hold up another team's export or the file deletion of an erasure.
+export const concurrency = 2;
+
+export const taskList = {
+  generateExport,
+  deleteExportFile,
+  recoverStalledExports,
+  deleteExpiredExports,
+  deleteOrphanedExportFiles,
+};
+
+export const cronItems = [
+  {task: 'recoverStalledExports', match: '* * * * *'},
+  {task: 'deleteExpiredExports', match: '*/5 * * * *'},
+  {task: 'deleteOrphanedExportFiles', match: '40 * * * *'},
+];

@@ -4,6 +4,8 @@ const ALGORITHM = 'aes-256-gcm';
 const KEY_LENGTH = 32;
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
+/** How much longer the output of `encryptBuffer` is than its plaintext. */
+export const ENCRYPTION_OVERHEAD_BYTES = IV_LENGTH + TAG_LENGTH;
 
 export function generateKey() {
   return randomBytes(KEY_LENGTH);

@@ -1,4 +1,4 @@
-import {deleteExportsOfLeads} from '../exportErasure.js';
+import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
 import {enqueueQueuedMails} from '../mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';

@@ -1,0 +1,127 @@
+paths:
+  /exports:
+    post:
+      operationId: createEventExport
+      summary: Start an export of an event's leads
+      description: >-
+        A worker writes the file. Poll `GET /exports/{id}` until `status` is `done` or `failed`.
+        409 TOO_MANY_EXPORTS when the team has 5 unfinished exports.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ExportRequest'}
+      responses:
+        '202': {$ref: '#/components/responses/Export'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /leads/{id}/export:
+    post:
+      operationId: createLeadExport
+      summary: Start a PDF export of everything that is held on one lead
+      description: A soft-deleted lead can be exported. 409 LEAD_ERASED for an erased one.
+      x-access: admin
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [language]
+              additionalProperties: false
+              properties:
+                language: {$ref: './common.yaml#/components/schemas/Language'}
+      responses:
+        '202': {$ref: '#/components/responses/Export'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /exports/{id}:
+    get:
+      operationId: getExport
+      summary: Read an export's progress, and its download URL once it is done
+      description: 404 after `expiresAt`, and after a lead in the export has been erased or merged.
+      x-access: admin
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      responses:
+        '200': {$ref: '#/components/responses/Export'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+    delete:
+      operationId: deleteExport
+      summary: Cancel an export, or delete its file before it expires
+      x-access: admin
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      responses:
+        '204': {description: The export is deleted.}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /exports/files/{token}:
+    get:
+      operationId: downloadExport
+      summary: Download an export by its signed URL
+      x-access: public
+      security: []
+      parameters:
+        - {name: token, in: path, required: true, schema: {type: string}}
+      responses:
+        '200':
+          description: The file, with its own content type.
+          content:
+            '*/*':
+              schema: {type: string, format: binary}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+
+components:
+  responses:
+    Export:
+      description: The export's current state.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Export'}
+  schemas:
+    ExportRequest:
+      type: object
+      required: [eventId, format, filter, language]
+      additionalProperties: false
+      properties:
+        eventId: {$ref: './common.yaml#/components/schemas/Id'}
+        format:
+          description: '`xls` yields an `.xlsx` workbook. A `pdf` report holds at most 2,000 leads.'
+          type: string
+          enum: [xls, csv, vcf, pdf]
+        filter:
+          type: string
+          enum: [all, favorites, minScore]
+        minScore:
+          description: Required with the filter `minScore`.
+          type: integer
+          minimum: 0
+          maximum: 100
+        language: {$ref: './common.yaml#/components/schemas/Language'}
+    Export:
+      type: object
+      required: [id, status, errorCode, progress, leadCount, fileName, mimeType, url, expiresAt]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        status:
+          type: string
+          enum: [queued, running, done, failed]
+        errorCode:
+          description: >-
+            With status `failed`: EXPORT_EMPTY (no lead matches), EXPORT_TOO_LARGE (above the PDF
+            report's limit), EXPORT_INTERRUPTED (the worker stopped) or EXPORT_FAILED.
+          type: string
+          nullable: true
+        progress: {type: number, minimum: 0, maximum: 1}
+        leadCount:
+          description: Null until the worker has selected the leads.
+          type: integer
+          nullable: true
+        fileName: {type: string, example: leads-industry-fair-2027-04-12.xlsx}
+        mimeType: {type: string}
+        url:
+          description: With status `done`, a signed URL that is valid for 2 minutes.
+          type: string
+          nullable: true
+        expiresAt: {type: string, format: date-time}

@@ -1,0 +1,56 @@
+import {pipeline} from 'node:stream/promises';
+import {createValidationError} from '../errors/HttpError.js';
+import {EXPORT_FORMATS} from '../exports/formats.js';
+import {readExportFile} from '../services/exports/exportFiles.js';
+import {deleteExport} from '../services/exports/exportRemoval.js';
+import {
+  getExport,
+  requestEventExport,
+  requestLeadRecord,
+} from '../services/exports/exportRequests.js';
+import {createExportUrl, verifyExportToken} from '../services/exports/exportUrls.js';
+
+function serializeExport(exportRow) {
+  const {id, status, errorCode, progress, leadCount, fileName, format, expiresAt} = exportRow;
+  return {
+    id,
+    status,
+    errorCode,
+    progress,
+    leadCount,
+    fileName,
+    mimeType: EXPORT_FORMATS[format].mimeType,
+    url: status === 'done' ? createExportUrl(exportRow) : null,
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+export async function createEventExport(req, res) {
+  if (req.body.filter === 'minScore' && req.body.minScore === undefined) {
+    throw createValidationError('minScore', 'is required with the filter "minScore"');
+  }
+  res.status(202).json(serializeExport(await requestEventExport(req.member.teamId, req.body)));
+}
+
+export async function createLeadExport(req, res) {
+  const exportRow = await requestLeadRecord(req.member.teamId, req.params.id, req.body.language);
+  res.status(202).json(serializeExport(exportRow));
+}
+
+export async function sendExport(req, res) {
+  res.json(serializeExport(await getExport(req.member.teamId, req.params.id)));
+}
+
+export async function removeExport(req, res) {
+  await deleteExport(await getExport(req.member.teamId, req.params.id));
+  res.status(204).end();
+}
+
+export async function downloadExport(req, res) {
+  const {teamId, exportId} = verifyExportToken(req.params.token);
+  const exportRow = await getExport(teamId, exportId);
+  res.attachment(exportRow.fileName).type(EXPORT_FORMATS[exportRow.format].mimeType);
+  // `no-transform` turns compression off, which would drop the length that download progress needs.
+  res.set({'Content-Length': exportRow.sizeBytes, 'Cache-Control': 'no-store, no-transform'});
+  await pipeline(readExportFile(exportRow), res);
+}

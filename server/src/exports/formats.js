@@ -1,0 +1,11 @@
+/** Kept apart from the writers, so that the API process does not load their libraries and fonts. */
+export const EXPORT_FORMATS = {
+  xls: {
+    extension: 'xlsx',
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  },
+  csv: {extension: 'csv', mimeType: 'text/csv'},
+  vcf: {extension: 'vcf', mimeType: 'text/vcard'},
+  pdf: {extension: 'pdf', mimeType: 'application/pdf'},
+  leadRecord: {extension: 'pdf', mimeType: 'application/pdf'},
+};

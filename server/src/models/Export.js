@@ -1,0 +1,28 @@
+import {DataTypes} from 'sequelize';
+import {sequelize} from '../config/database.js';
+
+export const Export = sequelize.define(
+  'Export',
+  {
+    id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+    teamId: DataTypes.UUID,
+    eventId: DataTypes.UUID,
+    format: DataTypes.TEXT,
+    filter: {type: DataTypes.TEXT, defaultValue: 'all'},
+    minScore: DataTypes.INTEGER,
+    language: DataTypes.TEXT,
+    fileName: DataTypes.TEXT,
+    status: {type: DataTypes.TEXT, defaultValue: 'queued'},
+    errorCode: DataTypes.TEXT,
+    progress: {type: DataTypes.REAL, defaultValue: 0},
+    // The leads in the file. The erasure of any one of them deletes the export.
+    leadIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},
+    leadCount: DataTypes.INTEGER,
+    sizeBytes: DataTypes.BIGINT,
+    createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
+    // The time of creation, then of the worker's last progress report.
+    heartbeatAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
+    expiresAt: DataTypes.DATE,
+  },
+  {tableName: 'exports'},
+);

@@ -1,0 +1,38 @@
+// Deleting the row ends access at once, and stops a worker that is still writing the file.
+// A job deletes the file, so that a rollback keeps it and a disk error is retried.
+import {Op} from 'sequelize';
+import {sequelize} from '../../config/database.js';
+import {Export} from '../../models/Export.js';
+import {enqueueJob} from '../jobQueue.js';
+import {deleteExportFilesModifiedBefore} from './exportFiles.js';
+import {EXPORT_LIFETIME_MS} from './exportRequests.js';
+
+// Lower runs first, so a deletion overtakes every waiting export.
+const DELETION_PRIORITY = -1;
+
+async function deleteExports(where, transaction) {
+  const rows = await Export.findAll({attributes: ['id', 'teamId'], where, transaction});
+  for (const {id, teamId} of rows) {
+    await Export.destroy({where: {id}, transaction});
+    await enqueueJob('deleteExportFile', {id, teamId}, {priority: DELETION_PRIORITY, transaction});
+  }
+}
+
+export function deleteExport({id}) {
+  return sequelize.transaction(transaction => deleteExports({id}, transaction));
+}
+
+/** Called by the lead writer, inside its transaction, for erased, purged and merged-away leads. */
+export function deleteExportsOfLeads({teamId, tombstones, transaction}) {
+  const leadIds = tombstones.map(tombstone => tombstone.id);
+  return deleteExports({teamId, leadIds: {[Op.overlap]: leadIds}}, transaction);
+}
+
+export function deleteExpiredExports() {
+  const where = {expiresAt: {[Op.lte]: new Date()}};
+  return sequelize.transaction(transaction => deleteExports(where, transaction));
+}
+
+export function deleteOrphanedExportFiles() {
+  return deleteExportFilesModifiedBefore(new Date(Date.now() - EXPORT_LIFETIME_MS));
+}

@@ -1,0 +1,86 @@
+import {createDayFormatter, foldUmlauts} from '@fairjot/domain';
+import {Op} from 'sequelize';
+import {sequelize} from '../../config/database.js';
+import {createNotFoundError, HttpError} from '../../errors/HttpError.js';
+import {EXPORT_FORMATS} from '../../exports/formats.js';
+import {Export} from '../../models/Export.js';
+import {getTeamEvent} from '../getTeamEvent.js';
+import {enqueueJob} from '../jobQueue.js';
+import {findLead} from '../leads/leadReader.js';
+
+export const EXPORT_LIFETIME_MS = 60 * 60 * 1000;
+/** Keeps one team from filling the queue that all teams share. */
+export const MAX_UNFINISHED_EXPORTS_PER_TEAM = 5;
+
+const MAX_FILE_NAME_LABEL_LENGTH = 60;
+// Lower runs first. The formats that take seconds overtake waiting PDF reports.
+const PDF_REPORT_PRIORITY = 1;
+
+/** ASCII only, so that the name is valid on every file system and in every mail client. */
+function createFileName(label, format, {timeZone}) {
+  const day = createDayFormatter(timeZone)(Date.now());
+  const slug = foldUmlauts(label).replace(/[^a-z0-9]+/g, '-');
+  const baseName = `${slug.slice(0, MAX_FILE_NAME_LABEL_LENGTH)}-${day}`.replace('--', '-');
+  return `${baseName}.${EXPORT_FORMATS[format].extension}`;
+}
+
+export function enqueueExport({id, format}, transaction) {
+  const priority = format === 'pdf' ? PDF_REPORT_PRIORITY : 0;
+  const options = {jobKey: `export:${id}`, priority, transaction};
+  return enqueueJob('generateExport', {exportId: id}, options);
+}
+
+function createExport(event, fileNameLabel, attributes) {
+  const {teamId} = event;
+  return sequelize.transaction(async transaction => {
+    const where = {teamId, status: ['queued', 'running']};
+    if ((await Export.count({where, transaction})) >= MAX_UNFINISHED_EXPORTS_PER_TEAM) {
+      const message = `A team can have at most ${MAX_UNFINISHED_EXPORTS_PER_TEAM} unfinished exports`;
+      throw new HttpError(409, 'TOO_MANY_EXPORTS', message);
+    }
+    const exportRow = await Export.create(
+      {
+        ...attributes,
+        teamId,
+        eventId: event.id,
+        fileName: createFileName(fileNameLabel, attributes.format, event),
+        expiresAt: new Date(Date.now() + EXPORT_LIFETIME_MS),
+      },
+      {transaction},
+    );
+    await enqueueExport(exportRow, transaction);
+    return exportRow;
+  });
+}
+
+export async function requestEventExport(teamId, {eventId, format, filter, minScore, language}) {
+  const event = await getTeamEvent(teamId, eventId);
+  return createExport(event, `leads ${event.name}`, {format, filter, minScore, language});
+}
+
+/** A soft-deleted lead is still held, so it can be exported. */
+export async function requestLeadRecord(teamId, leadId, language) {
+  const lead = await findLead(teamId, leadId);
+  if (!lead) {
+    throw createNotFoundError('Lead', leadId);
+  }
+  if (lead.erased) {
+    throw new HttpError(409, 'LEAD_ERASED', `Lead ${leadId} has been erased or merged`);
+  }
+  const event = await getTeamEvent(teamId, lead.eventId);
+  // The file name is stored unencrypted, so it does not hold the contact's name.
+  const fileNameLabel = `lead ${leadId.slice(0, 8)}`;
+  return createExport(event, fileNameLabel, {format: 'leadRecord', leadIds: [leadId], language});
+}
+
+/** An expired export is not found, whether or not it has been purged yet. */
+export async function getExport(teamId, exportId) {
+  const exportRow = await Export.findOne({
+    attributes: {exclude: ['leadIds']},
+    where: {id: exportId, teamId, expiresAt: {[Op.gt]: new Date()}},
+  });
+  if (!exportRow) {
+    throw createNotFoundError('Export', exportId);
+  }
+  return exportRow;
+}

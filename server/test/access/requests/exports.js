@@ -1,0 +1,26 @@
+import {requestExport} from '../../support/exports.js';
+import {saveLead} from '../../support/leads.js';
+
+async function createExportPath({admin, event}) {
+  const {body} = await requestExport(admin, event).expect(202);
+  return `/exports/${body.id}`;
+}
+
+export default {
+  createEventExport({event}) {
+    const body = {eventId: event.id, format: 'csv', filter: 'all', language: 'en'};
+    return {send: api => api.post('/exports').send(body)};
+  },
+  async createLeadExport({member, event, marker}) {
+    const lead = await saveLead(member, event, {lastName: marker});
+    return {send: api => api.post(`/leads/${lead.id}/export`).send({language: 'en'})};
+  },
+  async getExport(context) {
+    const path = await createExportPath(context);
+    return {send: api => api.get(path)};
+  },
+  async deleteExport(context) {
+    const path = await createExportPath(context);
+    return {send: api => api.delete(path)};
+  },
+};
