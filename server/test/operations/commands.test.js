@@ -1,4 +1,4 @@
-import {beforeEach, describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {config} from '../../src/config/index.js';
 import {Team} from '../../src/models/index.js';
 import {decryptBuffer, generateKey} from '../../src/services/encryption.js';
@@ -13,6 +13,23 @@ async function readDataKey(team, masterKey) {
   await team.reload();
   return decryptBuffer(masterKey, team.wrappedDataKey, team.id);
 }
+
+describe('migrate', () => {
+  test('changes nothing in a migrated database', async () => {
+    const {stdout} = await runScript('cli/migrate.js');
+
+    expect(stdout).toContain('already up to date');
+  });
+
+  test('passes the sslmode of DATABASE_URL on to sequelize-cli', async () => {
+    vi.stubEnv('DATABASE_URL', 'postgres://db.fairjot.example/fairjot?sslmode=verify-full');
+    onTestFinished(() => vi.unstubAllEnvs());
+
+    const {default: cliConfig} = await import('../../src/config/sequelizeCli.cjs');
+
+    expect(cliConfig.dialectOptions.ssl).toBeTruthy();
+  });
+});
 
 describe('rotate-master-key', () => {
   const newMasterKey = generateKey();
