@@ -1,7 +1,7 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {Provider as StoreProvider} from 'react-redux';
 import {SessionContext} from '../sync/SessionContext';
-import {createAuthController, LOADING_STATE} from './createAuthController';
+import {createAuthController, LOADING_STATE} from '../sync/createAuthController';
 import {usePlatform} from './PlatformContext';
 import {usePreferences} from './PreferencesProvider';
 

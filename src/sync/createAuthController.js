@@ -1,7 +1,7 @@
 import {createPublicApiClient} from '../api/createApiClient';
 import {createForeignResponseError} from '../api/HttpRequestError';
-import {openSession} from '../sync/openSession';
-import {storeTokens} from '../sync/tokenStore';
+import {openSession} from './openSession';
+import {storeTokens} from './tokenStore';
 
 /**
  * @typedef {object} AuthState

@@ -1,0 +1,110 @@
+import {randomUUID} from 'node:crypto';
+import {
+  applyOperation,
+  DEFAULT_PRIMARY_COLOR,
+  getConflictValues,
+  OperationError,
+  validateOperation,
+} from '@fairjot/domain';
+
+const CREATED_AT = '2027-04-19T08:00:00.000Z';
+
+function createSnapshot() {
+  const createMember = (displayName, email, role) => ({
+    id: randomUUID(),
+    displayName,
+    email,
+    role,
+    active: true,
+    joinedAt: CREATED_AT,
+  });
+  const createEvent = name => ({
+    id: randomUUID(),
+    name,
+    startDate: '2027-04-19',
+    endDate: '2027-04-21',
+    timeZone: 'Europe/Berlin',
+    archived: false,
+  });
+  return {
+    team: {
+      id: randomUUID(),
+      name: 'Acme',
+      logoId: null,
+      primaryColor: DEFAULT_PRIMARY_COLOR,
+      startImageId: null,
+      consentText: 'I agree that Acme stores my contact details.',
+      mailFooter: '',
+      privacyUrl: '',
+      language: 'en',
+      inviteCode: 'K7M4QX',
+      createdAt: CREATED_AT,
+    },
+    members: [
+      createMember('Lena Fischer', 'lena@acme.example', 'admin'),
+      createMember('Tom Berger', 'tom@acme.example', 'member'),
+    ],
+    events: [createEvent('Industry Expo'), createEvent('Logistics Days')],
+    questions: [],
+    criteria: [],
+    materials: [],
+    templates: [],
+    targets: [],
+  };
+}
+
+/** One team with two members and two events, and its leads and files, in memory. */
+export function createFakeState() {
+  const appliedOperationIds = new Set();
+  const sequenceNumbersByLeadId = new Map();
+  let lastSequenceNumber = 0;
+
+  const state = {
+    snapshot: createSnapshot(),
+    leadsById: new Map(),
+    filesById: new Map(),
+    /** A new epoch forces a full pull, as after a backup restore. */
+    epoch: randomUUID(),
+
+    writeLead(lead) {
+      state.leadsById.set(lead.id, {...lead, version: lead.version + 1});
+      sequenceNumbersByLeadId.set(lead.id, ++lastSequenceNumber);
+    },
+
+    applyItem(operation, context) {
+      try {
+        validateOperation(operation);
+        if (!appliedOperationIds.has(operation.id)) {
+          const lead = state.leadsById.get(operation.leadId) ?? null;
+          const {eventId} = lead ?? operation.payload;
+          if (eventId && !state.snapshot.events.some(event => event.id === eventId)) {
+            throw new OperationError('EVENT_NOT_FOUND', `Event ${eventId} is unknown`, 'eventId');
+          }
+          state.writeLead(applyOperation(lead, operation, context));
+          appliedOperationIds.add(operation.id);
+        }
+      } catch (error) {
+        return {id: operation.id, status: 'rejected', code: error.code, field: error.field};
+      }
+      const serverValues = getConflictValues(state.leadsById.get(operation.leadId), operation);
+      return {
+        id: operation.id,
+        ...(serverValues ? {status: 'conflict', serverValues} : {status: 'ok'}),
+      };
+    },
+
+    readPage(eventId, since, pageSize) {
+      const [epoch, position] = since?.split('.') ?? [state.epoch, 0];
+      const isReset = epoch !== state.epoch;
+      const firstNumber = isReset ? 0 : Number(position);
+      const getNumber = lead => sequenceNumbersByLeadId.get(lead.id);
+      const changedLeads = [...state.leadsById.values()]
+        .filter(lead => lead.eventId === eventId && getNumber(lead) > firstNumber)
+        .sort((first, second) => getNumber(first) - getNumber(second));
+      const leads = changedLeads.slice(0, pageSize);
+      const cursor = `${state.epoch}.${leads.length > 0 ? getNumber(leads.at(-1)) : firstNumber}`;
+      return {leads, cursor, hasMore: changedLeads.length > pageSize, isReset};
+    },
+  };
+  return state;
+}

@@ -1,0 +1,86 @@
+import {randomUUID} from 'node:crypto';
+import {markMediaUploaded} from '@fairjot/domain';
+import express from 'express';
+
+const PAGE_SIZE = 100;
+
+export function sendError(response, status, code) {
+  response.status(status).json({error: {code, message: code, requestId: randomUUID()}});
+}
+
+/** The routes that sync uses. `fake` holds the current `state` and `switches`. */
+export function createRouter(fake) {
+  const router = express.Router();
+  const findMember = predicate => fake.state.snapshot.members.find(predicate);
+  const getFileUrl = id => `${fake.apiUrl}/media/files/${id}`;
+
+  function sendTokens(response, member) {
+    if (!member?.active) {
+      return sendError(response, 401, member ? 'MEMBER_REMOVED' : 'SESSION_EXPIRED');
+    }
+    return response.json({memberId: member.id, ...fake.issueTokens(member.id)});
+  }
+
+  router.get('/health', (request, response) => response.json({status: 'ok'}));
+  router.post('/auth/login', ({body}, response) =>
+    sendTokens(
+      response,
+      findMember(member => member.email === body.email),
+    ),
+  );
+  router.post('/auth/refresh', ({body}, response) =>
+    sendTokens(
+      response,
+      findMember(member => member.id === body.refreshToken),
+    ),
+  );
+  router.post('/auth/logout', (request, response) => response.sendStatus(204));
+  router.get('/media/files/:token', ({params}, response) => {
+    const {buffer, mimetype} = fake.state.filesById.get(params.token);
+    response.type(mimetype).end(buffer);
+  });
+
+  router.use((request, response, next) => {
+    const memberId = fake.memberIdsByAccessToken.get(request.get('authorization').split(' ')[1]);
+    request.member = findMember(member => member.id === memberId);
+    return request.member?.active
+      ? next()
+      : sendError(response, 401, request.member ? 'MEMBER_REMOVED' : 'ACCESS_TOKEN_INVALID');
+  });
+
+  router.get('/team', (request, response) => response.json(fake.state.snapshot));
+  router.get('/leads', ({query}, response) =>
+    response.json(fake.state.readPage(query.eventId, query.since, PAGE_SIZE)),
+  );
+
+  router.post('/sync', ({body: {deviceId, items}, member}, response) => {
+    const {applyItem, leadsById} = fake.state;
+    const timestamp = new Date().toISOString();
+    const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
+    const results = items.map(item => applyItem(item, context));
+    const leadIds = [...new Set(items.map(item => item.leadId))];
+    response.json({results, leads: leadIds.map(id => leadsById.get(id)).filter(Boolean)});
+  });
+
+  router.post('/media', ({body: {id, leadId}, files: [file]}, response) => {
+    const lead = fake.state.leadsById.get(leadId);
+    if (lead?.erased) {
+      return sendError(response, 410, 'LEAD_ERASED');
+    }
+    if (file.size === 0) {
+      return sendError(response, 422, 'FILE_CORRUPT');
+    }
+    fake.state.filesById.set(id, file);
+    if (lead) {
+      fake.state.writeLead(markMediaUploaded(lead, id));
+    }
+    return response.json({id, url: getFileUrl(id)});
+  });
+
+  router.post('/media/urls', ({body}, response) => {
+    const items = body.items.filter(item => fake.state.filesById.has(item.id));
+    response.json({urls: items.map(item => ({...item, url: getFileUrl(item.id)}))});
+  });
+
+  return router;
+}

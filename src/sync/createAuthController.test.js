@@ -1,0 +1,86 @@
+import {v4 as createUuid} from 'uuid';
+import {createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
+import {selectCurrentLeads, selectUnsentCount} from '.';
+import {setUpDevices} from './testing/setUpDevices';
+import {createAuthController} from './createAuthController';
+
+const harness = setUpDevices();
+let app;
+
+/** Returns a signed-in app with one confirmed and one unsent lead. */
+async function startApp() {
+  const platform = createMemoryPlatform({apiUrl: harness.api.apiUrl});
+  const {members, events} = harness.api.state.snapshot;
+  const started = {platform, member: members[0], state: null, notifyChange: () => {}};
+  started.controller = createAuthController({
+    platform,
+    savePreference: async () => {},
+    onChange(state) {
+      started.state = state;
+      started.notifyChange();
+    },
+  });
+  started.signIn = async () => {
+    const memberId = started.member.id;
+    await started.controller.signIn({memberId, ...harness.api.issueTokens(memberId)});
+    await started.state.session.changeEvent(events[0].id);
+  };
+  const payload = {eventId: events[0].id, fields: {lastName: 'Probe'}};
+  const createLead = () =>
+    started.state.session.saveChanges([{op: 'lead.create', leadId: createUuid(), payload}]);
+
+  await started.signIn();
+  await createLead();
+  await started.state.session.syncNow();
+  harness.api.setSwitches({isOffline: true, path: '/sync'});
+  await createLead();
+  return started;
+}
+
+function syncUntilSignedOut() {
+  return new Promise(resolve => {
+    app.notifyChange = resolve;
+    app.state.session.syncNow();
+  });
+}
+
+async function countStoredData() {
+  harness.api.setSwitches({isOffline: true});
+  await app.signIn();
+  const state = app.state.session.store.getState();
+  return {leadCount: selectCurrentLeads(state).length, unsentCount: selectUnsentCount(state)};
+}
+
+beforeEach(async () => {
+  app = await startApp();
+});
+afterEach(() => app.controller.closeSession());
+
+test('wipes the cache and keeps unsent work on sign-out', async () => {
+  await app.controller.signOut();
+  expect(await countStoredData()).toEqual({leadCount: 1, unsentCount: 1});
+});
+
+test('signs a removed member out and says why', async () => {
+  app.member.active = false;
+  await syncUntilSignedOut();
+  expect(app.state).toMatchObject({status: 'signedOut', endReason: 'MEMBER_REMOVED'});
+});
+
+test('wipes a removed member’s cache and keeps unsent work', async () => {
+  app.member.active = false;
+  await syncUntilSignedOut();
+  expect(await countStoredData()).toEqual({leadCount: 1, unsentCount: 1});
+});
+
+test('wipes nothing when the session expires', async () => {
+  harness.api.setSwitches({errorStatus: 401});
+  await syncUntilSignedOut();
+  expect(await countStoredData()).toEqual({leadCount: 2, unsentCount: 1});
+});
+
+test('stays signed out after a reinstall that kept the keychain', async () => {
+  await app.controller.closeSession();
+  await app.controller.restoreSession(null);
+  expect(app.state.status).toBe('signedOut');
+});
