@@ -49,6 +49,7 @@ async function createContext({platform, memberId, tokenStore, api}) {
   };
   const isCurrentEvent = eventId => eventId === preferences.currentEventId;
   await Promise.all([
+    mediaFiles.deleteTemporaryFiles(),
     context.outbox.loadItems(),
     context.teamCache.loadTeam(),
     context.leadCache.loadEvents(isCurrentEvent),
@@ -91,8 +92,8 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     memberId,
     store,
     api,
-    /** A directory for the session's temporary files. It is deleted with the cache. */
-    cacheDirectory: mediaFiles.cacheDirectory,
+    /** A directory for the session's temporary files. It is emptied on each start. */
+    temporaryDirectory: mediaFiles.temporaryDirectory,
     getRefreshToken: () => tokenStore.getTokens().refreshToken,
 
     saveChanges: sendAfter(saveChanges),

@@ -1,2 +1,3 @@
 export const DuplicateCard = () => null;
 export const DuplicateBadge = () => null;
+export {selectDuplicate} from './selectors';

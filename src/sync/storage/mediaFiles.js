@@ -19,13 +19,14 @@ const EXTENSIONS_BY_KIND = {
 export function createMediaFiles(files, memberId) {
   const rootDirectory = `members/${memberId}`;
   const cacheDirectory = `${rootDirectory}/cache`;
+  const temporaryDirectory = `${cacheDirectory}/temporary`;
   const getFileName = (name, kind) => `${name}.${EXTENSIONS_BY_KIND[kind]}`;
   const getQueuedPath = ({id, kind}) => `${rootDirectory}/queued/${getFileName(id, kind)}`;
   const getCachedPath = ({id, kind, variant = 'original'}) =>
     `${cacheDirectory}/${id}/${getFileName(variant, kind)}`;
 
   return {
-    cacheDirectory,
+    temporaryDirectory,
     getFileName,
     getCachedPath,
 
@@ -38,6 +39,7 @@ export function createMediaFiles(files, memberId) {
     deleteQueuedFile: media => files.deleteFile(getQueuedPath(media)),
     deleteCachedFiles: mediaIds =>
       Promise.all(mediaIds.map(id => files.deleteDirectory(`${cacheDirectory}/${id}`))),
+    deleteTemporaryFiles: () => files.deleteDirectory(temporaryDirectory),
     deleteCache: () => files.deleteDirectory(cacheDirectory),
     deleteAllFiles: () => files.deleteDirectory(rootDirectory),
   };
