@@ -1,0 +1,24 @@
+/** @typedef {import('../../api/schema').components['schemas']['Export']} Export */
+/** @typedef {import('../../api/schema').components['schemas']['ExportRequest']} ExportRequest */
+
+/**
+ * @param {ExportRequest} request
+ * @returns {Promise<Export>}
+ */
+export async function createEventExport(api, request) {
+  return (await api.post('/exports', request)).data;
+}
+
+/** @returns {Promise<Export>} */
+export async function createLeadExport(api, leadId, language) {
+  return (await api.post(`/leads/${leadId}/export`, {language})).data;
+}
+
+/** @returns {Promise<Export>} */
+export async function fetchExport(api, exportId) {
+  return (await api.get(`/exports/${exportId}`)).data;
+}
+
+export function deleteExport(api, exportId) {
+  return api.delete(`/exports/${exportId}`);
+}

@@ -1,0 +1,2 @@
+export {default as ExportSheet} from './components/ExportSheet';
+export {useLeadDataExport} from './hooks/useLeadDataExport';
