@@ -26,6 +26,8 @@ export default defineConfig({
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         '--mute-audio',
+        // Without a GPU, Chromium would emulate one on the CPU.
+        '--disable-gpu',
       ],
     },
   },

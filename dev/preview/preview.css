@@ -9,6 +9,17 @@ body,
   display: flex;
   flex-direction: column;
   overflow: hidden;
+  text-rendering: geometricPrecision;
+}
+
+/* Yoga's defaults, which react-native-web applies to views but not to icons and text. */
+:where(#root svg, #root [dir]) {
+  flex-shrink: 0;
+}
+
+:where(#root [dir], #root input) {
+  min-width: 0;
+  max-width: 100%;
 }
 
 /* A phone has no scrollbar gutter, and no focus ring around a text field. */

@@ -47,7 +47,6 @@ async function seedConfiguration({admin: {api}, event}, members) {
     name: 'Packaging Days',
     startDate: getRelativeDate(45),
     endDate: getRelativeDate(47),
-    timeZone: event.timeZone,
     guideSourceEventId: event.id,
   });
   await api.put(`/events/${event.id}/targets`, {
@@ -63,25 +62,35 @@ async function seedConfiguration({admin: {api}, event}, members) {
   ];
 }
 
-async function seedLead(team, owner, contactIndex) {
-  const leadId = randomUUID();
-  const card = CONTACT_CARDS[contactIndex];
-  const cardImageId = card ? randomUUID() : null;
+function createLeadOperations(team, owner, contactIndex, leadId) {
+  const cardImageId = CONTACT_CARDS[contactIndex] ? randomUUID() : null;
   const fields = {...CONTACTS[contactIndex], isReviewed: true, favorite: contactIndex % 7 === 0};
   const createdAt = getCaptureTime(contactIndex);
-
-  const operations = [
+  return [
     ['lead.create', {eventId: team.event.id, fields, cardImageId}],
     // Writing the fields as a person's edit keeps recognition from filling the empty ones.
-    ...(card ? [['lead.update', {fields}]] : []),
+    ...(cardImageId ? [['lead.update', {fields}]] : []),
     ...createConversation(team, owner, contactIndex),
   ].map(([op, payload]) => createOperation(op, leadId, payload, {createdAt}));
-  const [lead] = await owner.api.sync(operations);
+}
 
-  if (card) {
-    await owner.api.uploadMedia({id: cardImageId, kind: 'card', leadId, content: card.content});
+/** Returns the leads in the order of `CONTACTS`. */
+async function seedLeads(team, members) {
+  const leadIds = CONTACTS.map(() => randomUUID());
+  const leads = [];
+  for (const member of members) {
+    const operations = leadIds.flatMap((leadId, index) =>
+      getOwner(members, index) === member ? createLeadOperations(team, member, index, leadId) : [],
+    );
+    for (const lead of await member.api.sync(operations)) {
+      leads[leadIds.indexOf(lead.id)] = lead;
+    }
   }
-  return lead;
+  for (const [index, {content}] of CONTACT_CARDS.entries()) {
+    const {id: leadId, cardImageId: id} = leads[index];
+    await getOwner(members, index).api.uploadMedia({id, kind: 'card', leadId, content});
+  }
+  return leads;
 }
 
 /** A second member meets the same visitor, and types only the essentials. */
@@ -117,11 +126,7 @@ export async function seedDemoTeam(apiUrl, {language = 'en', hasUniqueEmails = f
   }
   const materials = await seedConfiguration(team, members);
 
-  const leads = [];
-  for (const contactIndex of CONTACTS.keys()) {
-    leads.push(await seedLead(team, getOwner(members, contactIndex), contactIndex));
-  }
-  leads.push(await seedDuplicate(team, members));
+  const leads = [...(await seedLeads(team, members)), await seedDuplicate(team, members)];
 
   return {...team, members, materials, leads};
 }

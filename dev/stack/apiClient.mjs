@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 const MAX_SYNC_ITEM_COUNT = 100;
 
+export const EVENT_TIME_ZONE = 'Europe/Berlin';
 export const TEST_PASSWORD = 'fairjot-demo';
 
 async function sendRequest({apiUrl, accessToken}, method, path, body) {
@@ -114,7 +115,7 @@ export function createApiClient({apiUrl, accessToken}) {
 
     async createEvent(values) {
       const id = randomUUID();
-      const {events} = await client.put(`/events/${id}`, {archived: false, ...values});
+      const {events} = await client.put(`/events/${id}`, {timeZone: EVENT_TIME_ZONE, ...values});
       return events.find(event => event.id === id);
     },
 

@@ -1,7 +1,5 @@
 import {addDays, createDayFormatter} from '@fairjot/domain';
-import {registerMember} from './apiClient.mjs';
-
-export const EVENT_TIME_ZONE = 'Europe/Berlin';
+import {EVENT_TIME_ZONE, registerMember} from './apiClient.mjs';
 
 /** Returns the calendar day in the event's time zone that lies `dayCount` days from today. */
 export function getRelativeDate(dayCount) {
@@ -22,7 +20,6 @@ export async function createTeam(apiUrl, {admin: adminValues, event: eventValues
     name: 'Automation Expo',
     startDate: getRelativeDate(-2),
     endDate: getRelativeDate(1),
-    timeZone: EVENT_TIME_ZONE,
     ...eventValues,
   });
   const {team, questions, criteria, templates} = await admin.api.get('/team');

@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
+import {EVENT_TIME_ZONE} from '../../dev/stack/apiClient.mjs';
 import {LOOPBACK_HOST} from '../../dev/stack/ports.mjs';
-import {EVENT_TIME_ZONE} from '../../dev/stack/createTeam.mjs';
 import {createTranslator} from './createTranslator.mjs';
 
 const LOCALES = {en: 'en-GB', de: 'de-DE'};
