@@ -11,11 +11,11 @@ const engine = await createOcrEngine({preloadedLanguages: ['eng', 'deu']});
 export function readLine({image, line, rendering, language}) {
   const cropped = cropLine(image, line, rendering);
   if (!cropped) return [];
-  const {crop, left, stepX} = cropped;
+  const {crop, getLineX} = cropped;
   return engine.readWords(crop, language).map(word => ({
     ...word,
-    left: left + word.left * stepX,
-    right: left + word.right * stepX,
+    left: getLineX(word.left),
+    right: getLineX(word.right - 1),
   }));
 }
 

@@ -9,7 +9,7 @@ import {
   splitWords,
 } from '../text.js';
 import {firstNames, mailProviders, roleMailboxes} from '../vocabulary/index.js';
-import {isMailProvider, parseHost} from './internetAddresses.js';
+import {isMailProvider, parseHost} from './hosts.js';
 
 const LOOK_ALIKES = [
   [/rn|nn/g, 'm'],
@@ -95,7 +95,7 @@ export function reconcileHost(hosts, otherHosts, words) {
       getEditDistance(other, domain) <= 1 &&
       other.split('.').at(-1) === domain.split('.').at(-1));
   const domains = [...hosts.map(getDomain), ...otherHosts.map(getDomain).filter(isSameDomain)];
-  const knownDomains = domains.filter(other => parseHost(other).isKnownSuffix);
+  const knownDomains = domains.filter(other => parseHost(other).hasKnownSuffix);
   const elected = electReading(knownDomains.length > 0 ? knownDomains : domains, [
     ...words,
     ...mailProviders.entries,

@@ -45,8 +45,14 @@ function parseBareCity(text) {
 }
 
 function findStreetNear(locality, segments) {
-  const {segment, before} = locality;
-  const nearby = [{...segment, text: before}, ...listPreceding(segment, segments)];
+  const {segment, before, after = ''} = locality;
+  // Austrian and Polish cards may print the street after the city.
+  const preceding = listPreceding(segment, segments);
+  const nearby = [
+    {...segment, text: `${before}, ${after}`},
+    ...preceding,
+    ...listFollowing(segment, segments).filter(other => !preceding.includes(other)),
+  ];
   const candidates = nearby.flatMap((other, distance) => {
     const parsed = parseStreet(other.text);
     return parsed

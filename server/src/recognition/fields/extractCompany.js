@@ -1,4 +1,4 @@
-import {findMaxBy} from '../statistics.js';
+import {findMaxBy, getSum} from '../statistics.js';
 import {
   capitalizeWord,
   countDigits,
@@ -79,15 +79,18 @@ function scoreDomainMatch(text, domainName) {
   );
 }
 
+const endsOpen = text =>
+  /[&-]$/.test(text) || (connectors.has(splitTokens(text).at(-1)) && /\p{L}{2}$/u.test(text));
+
+const startsOpen = text => /^(of|for|and|und|für|de|di|du|&) /i.test(text);
+
 /** Tells whether two stacked lines can be one name. */
 function canContinue(upper, lower) {
-  const isConnected =
-    connectors.has(splitTokens(upper.text).at(-1)) ||
-    connectors.has(splitTokens(lower.text)[0]) ||
-    /[&-]$/.test(upper.text) ||
-    lower.text.startsWith('&');
+  const isConnected = endsOpen(upper.text) || startsOpen(lower.text);
   const isShort =
-    splitTokens(lower.text).length <= 3 && splitTokens(getParts(upper).at(-1).text).length <= 3;
+    !/\d/.test(upper.text + lower.text) &&
+    splitTokens(lower.text).length <= 3 &&
+    splitTokens(getParts(upper).at(-1).text).length <= 3;
   const heightRatio = lower.height / upper.height;
   return (
     !hasLegalForm(upper.text) &&
@@ -101,7 +104,7 @@ function listCandidates(segments) {
   return segments.flatMap(segment => {
     const candidates = [segment];
     while (candidates.length < MAX_LINE_COUNT) {
-      const below = findBelow(candidates.at(-1), segments, 1.1);
+      const below = findBelow(getParts(candidates.at(-1)).at(-1), segments, 1.1);
       if (!below || !canContinue(candidates.at(-1), below)) break;
       candidates.push(joinBoxes(candidates.at(-1), below));
     }
@@ -120,10 +123,7 @@ function scoreWording(text) {
     word => commonWords.has(word) && !connectors.has(word),
   ).length;
   const isIncomplete =
-    words.every(isGenericWord) ||
-    /[&-]$/.test(text) ||
-    (connectors.has(words.at(-1)) && !hasLegalForm(text)) ||
-    /^(of|and|und|für|&) /i.test(text);
+    words.every(isGenericWord) || endsOpen(text) || /^(of|and|und|für|&) /i.test(text);
   return (
     (hasLegalForm(text) ? 5 : 0) +
     (organizations.occursIn(text) ? 2.5 : Number(industries.occursIn(text)) * 1.2) +
@@ -144,26 +144,48 @@ function scoreWording(text) {
 }
 
 /** Joining lines pays only when the whole is better evidence than its best line. */
-function scoreJoin({parts}, segments) {
-  if (!parts) return 0;
-  const isRepeated = parts.some(part =>
-    segments.some(
-      other =>
-        other !== part &&
-        !parts.includes(other) &&
-        hasLegalForm(other.text) &&
-        hasLegalForm(part.text),
-    ),
+function scoreJoin(candidate, segments) {
+  const parts = getParts(candidate);
+  const above = findAbove(parts[0], segments, 1.1);
+  const below = findBelow(parts.at(-1), segments, 1.1);
+  const isCutAbove = above && endsOpen(above.text);
+  const isCutBelow = below && startsOpen(below.text);
+  const getJointScore = (part, index) => {
+    if (endsOpen(parts[index].text) || startsOpen(part.text)) return 0.3;
+    const isStandalone = hasLegalForm(part.text) && splitTokens(part.text).length > 2;
+    const isRepetition = foldText(part.text).includes(foldText(parts[index].text));
+    const isEvenlySet = Math.abs(Math.log(part.height / parts[index].height)) < 0.15;
+    return isRepetition
+      ? -4
+      : isStandalone
+        ? -1.5
+        : isEvenlySet && splitWords(part.text).every(isGenericWord)
+          ? 0.1
+          : -0.2;
+  };
+  return getSum(parts.slice(1).map(getJointScore)) - (isCutAbove || isCutBelow ? 1.5 : 0);
+}
+
+/** Removes what Tesseract made of a logo mark that stands before the name. */
+function removeLogoMark({text, readings = []}, domainNames) {
+  const [first, ...rest] = splitTokens(text);
+  const isUnstable = readings.some(reading => !reading.includes(`${first} `));
+  const isInDomain = domainNames.some(domainName =>
+    foldText(domainName).startsWith(foldText(first + rest[0]).slice(0, 4)),
   );
-  const hasStandaloneLine = parts
-    .slice(1)
-    .some(
-      part =>
-        hasLegalForm(part.text) &&
-        !splitWords(part.text).every(isGenericWord) &&
-        splitTokens(part.text).length > 2,
-    );
-  return isRepeated || hasStandaloneLine ? -1.5 : -0.1;
+  const isMark =
+    rest.length > 0 &&
+    countLetters(first) <= 2 &&
+    !isInDomain &&
+    (isUnstable || /^\p{L}$|[^\p{L}\d.&]/u.test(first)) &&
+    !/^[&+]/.test(rest[0]);
+  if (isMark) return rest.join(' ');
+  const offset = Math.max(
+    ...domainNames
+      .filter(domainName => domainName.length >= 5)
+      .map(domainName => foldText(first).indexOf(foldText(domainName))),
+  );
+  return offset === 1 ? text.slice(1) : text;
 }
 
 function deriveFromDomain(domainNames, name) {
@@ -185,7 +207,7 @@ function deriveFromDomain(domainNames, name) {
 
 /**
  * Finds the company among `segments`, or derives it from the card's own domain.
- * @param {{domainNames: string[], name?: object, addressSegment?: object, maxHeight: number}} context
+ * @param {{domainNames: string[], name?: object, addressSegment?: object, textHeight: number}} context
  * @returns {{company, segments: object[], isCertain} | undefined}
  */
 export function extractCompany(segments, {domainNames, name, addressSegment, textHeight}) {
@@ -215,7 +237,7 @@ export function extractCompany(segments, {domainNames, name, addressSegment, tex
   const best = findMaxBy(candidates, candidate => candidate.score);
   if (!(best?.score >= MIN_SCORE)) return deriveFromDomain(domainNames, name);
   return {
-    company: best.segment.text.replace(/[ ,-]{1,5}$/, ''),
+    company: removeLogoMark(best.segment, domainNames).replace(/[ ,-]{1,5}$/, ''),
     segments: getParts(best.segment),
     isCertain: best.score >= CERTAIN_SCORE,
   };

@@ -1,58 +1,18 @@
 import {detectLocale} from '../detectLocale.js';
 import {getMedian} from '../statistics.js';
-import {foldText, getSimilarity, splitWords} from '../text.js';
-import {jobTitles, roleMailboxes} from '../vocabulary/index.js';
+import {foldText, splitWords} from '../text.js';
+import {jobTitles} from '../vocabulary/index.js';
+import {extractContactDetails} from './contactDetails.js';
 import {reconcileHost, reconcileLocalPart} from './crossCheck.js';
 import {extractAddress} from './extractAddress.js';
 import {extractCompany} from './extractCompany.js';
 import {extractName} from './extractName.js';
 import {extractTitle, splitTitleAndCompany} from './extractTitle.js';
-import {
-  findEmails,
-  findWebsites,
-  isMailProvider,
-  parseHost,
-  tightenAddresses,
-} from './internetAddresses.js';
-import {choosePhoneNumbers, findPhoneNumbers} from './phoneNumbers.js';
-import {attachLabels, eraseSpans, splitSegments} from './segments.js';
+import {isMailProvider, parseHost} from './hosts.js';
+import {choosePhoneNumbers} from './phoneNumbers.js';
+import {attachLabels, splitSegments} from './segments.js';
 
-const MIN_READING_SIMILARITY = 0.6;
 const MIN_CERTAIN_CONFIDENCE = 70;
-
-/** Finds the addresses of one reading, and returns the line without them. */
-function takeInternetAddresses(line, text) {
-  const tightened = {...line, text: tightenAddresses(text)};
-  const emails = findEmails(tightened.text);
-  const withoutEmails = eraseSpans(tightened, emails);
-  const websites = findWebsites(withoutEmails.text);
-  return {emails, websites, rest: eraseSpans(withoutEmails, websites)};
-}
-
-/** Takes the emails, websites and numbers out of `line`. Each address is a list of its readings. */
-function takeContactDetails(line) {
-  const results = [line.text, ...line.readings].map(text => takeInternetAddresses(line, text));
-  const main =
-    results.find(result => result.emails.length > 0) ??
-    results.find(result => result.websites.length > 0) ??
-    results[0];
-  const getKey = address => `${address.localPart ?? ''}${address.host}`.toLowerCase();
-  const collectReadings = kind =>
-    main[kind].map(address => {
-      const others = results.slice(1).flatMap(result => result[kind]);
-      const isSame = other =>
-        getSimilarity(getKey(address), getKey(other)) >=
-        (main[kind].length > 1 ? 0.85 : MIN_READING_SIMILARITY);
-      return [address, ...others.filter(isSame)];
-    });
-  const numbers = findPhoneNumbers(main.rest.text);
-  return {
-    emails: collectReadings('emails'),
-    websites: collectReadings('websites'),
-    numbers,
-    rest: eraseSpans(main.rest, numbers),
-  };
-}
 
 /** A value is confirmed when two readings of a confident line contain it. */
 function isConfirmed(value, lines) {
@@ -76,11 +36,7 @@ function isConfirmed(value, lines) {
  */
 export function extractFields(lines) {
   const {language, region} = detectLocale(lines.map(line => line.text).join('\n'));
-  const details = attachLabels(lines).map(takeContactDetails);
-  const emails = details.flatMap(detail => detail.emails);
-  const email = emails.find(([{localPart}]) => !roleMailboxes.has(localPart)) ?? emails[0];
-  const websites = details.flatMap(detail => detail.websites).filter(([{isSocial}]) => !isSocial);
-  const website = websites.find(([{isExplicit}]) => isExplicit) ?? websites[0];
+  const {email, website, numbers, remainingLines} = extractContactDetails(attachLabels(lines));
   const [emailHosts, websiteHosts] = [email, website].map(
     readings => readings?.map(({host}) => host) ?? [],
   );
@@ -88,7 +44,7 @@ export function extractFields(lines) {
     .filter(host => host && !isMailProvider(host))
     .map(host => parseHost(host).name);
 
-  const allSegments = details.flatMap(detail => splitSegments(detail.rest));
+  const allSegments = remainingLines.flatMap(splitSegments);
   const address = extractAddress(allSegments);
   const segments = address.remainingSegments.flatMap(splitTitleAndCompany);
   const omitSegments = (...results) =>
@@ -129,10 +85,7 @@ export function extractFields(lines) {
         email.map(({localPart}) => localPart),
         name,
       )}@${reconcileHost(emailHosts, websiteHosts, words)}`,
-    ...choosePhoneNumbers(
-      details.flatMap(detail => detail.numbers),
-      region,
-    ),
+    ...choosePhoneNumbers(numbers, region),
     website:
       website &&
       website[0].scheme + reconcileHost(websiteHosts, emailHosts, words) + website[0].path,

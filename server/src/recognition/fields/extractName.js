@@ -29,7 +29,7 @@ import {hasLegalForm} from './extractCompany.js';
 import {findAbove, findBelow, getParts, joinBoxes} from './geometry.js';
 import {parsePersonName} from './parsePersonName.js';
 
-const MIN_SCORE = 2;
+const MIN_SCORE = 1;
 const CERTAIN_SCORE = 4.5;
 
 function occursInAddress(word, address) {
@@ -77,7 +77,7 @@ function scoreWording({firstName, lastName, hasHonorific}) {
     cities.has(text) ||
     countries.has(text) ||
     (cities.has(firstName) && !isKnownFirstName) ||
-    streetTypes.has(words.at(-1) ?? '') ||
+    (streetTypes.getSpelling(words.at(-1) ?? '') && !isKnownFirstName) ||
     addressUnits.occursIn(text);
   const hasMixedCase = /^\p{Lu}/u.test(firstName) !== /^\p{Lu}/u.test(splitTokens(lastName).at(-1));
   return (
@@ -102,7 +102,7 @@ function scoreLayout(segment, segments) {
     titleScore +
     (relativeHeight > 1.1 ? 1 : 0) +
     0.1 * Math.min(relativeHeight, 2) +
-    Math.min(0, (segment.confidence - 70) / 15) -
+    Math.min(0, (segment.confidence - 75) / 12) -
     (segment.parts ? 1.5 : 0)
   );
 }
@@ -176,7 +176,10 @@ export function extractName(segments, {localPart, domainNames, language}) {
       domainNames.some(
         domainName => getSimilarity(foldText(domainName), foldText(segment.text)) > 0.8,
       );
-    const mailboxScore = roleMailboxes.has(localPart) ? 0 : scoreMailbox(name, localPart);
+    // A shop's mailbox spells the shop's name, which makes that no more a person's.
+    const mailboxScore = roleMailboxes.has(localPart)
+      ? 0
+      : scoreMailbox(name, localPart) * (wordingScore <= -3 ? 0.4 : 1);
     return [
       {
         ...name,

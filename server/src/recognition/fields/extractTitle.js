@@ -5,6 +5,7 @@ import {
   connectors,
   degrees,
   departments,
+  firstNames,
   industries,
   jobTitles,
   organizations,
@@ -20,6 +21,7 @@ import {
   joinBoxes,
 } from './geometry.js';
 
+const QUALIFICATION = /^dipl|^\S*(betriebs|fach|volks)wirt(in)?( \(\w+\))?$/i;
 const MIN_SCORE = 2;
 const CERTAIN_SCORE = 4;
 
@@ -44,13 +46,14 @@ function scoreProximity(segment, nameSegment, segments) {
 function scoreWording(text) {
   const tokens = splitTokens(text);
   if (countDigits(text) > 2 || countLetters(text) < 2 || tokens.length > 10) return -Infinity;
+  if (QUALIFICATION.test(text)) return 0.5;
   if (jobTitles.occursIn(text))
     return 3 - (hasLegalForm(text) ? 3 : 0) - (/^(your|ihr|the|we|wir)\b/i.test(text) ? 3 : 0);
   const isOtherText =
     isOrganization(text) ||
     departments.occursIn(text) ||
     degrees.has(tokens[0]) ||
-    /^Dipl/.test(text) ||
+    firstNames.has(tokens[0]) ||
     industries.occursIn(text) ||
     tokens.some(token => commonWords.has(token) && !connectors.has(token));
   return isOtherText || tokens.length > 5 || countLetters(text) < 6 ? -2 : 0;

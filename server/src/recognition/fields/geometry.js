@@ -70,6 +70,7 @@ export function joinBoxes(upper, lower) {
   const separator = /\p{L}-$/u.test(upper.text) ? '' : ' ';
   return {
     text: upper.text + separator + lower.text,
+    readings: upper.readings,
     confidence: Math.min(upper.confidence, lower.confidence),
     left: Math.min(upper.left, lower.left),
     right: Math.max(upper.right, lower.right),

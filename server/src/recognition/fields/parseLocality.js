@@ -89,14 +89,14 @@ export function parseCityAndState(text) {
 
 function parseCityAfterPostcode(text) {
   const [rest, country] = splitTail(text, countries);
-  const [firstPart] = (rest || (cities.has(country ?? '') ? country : '')).split(
+  const [firstPart, ...otherParts] = (rest || (cities.has(country ?? '') ? country : '')).split(
     /,| \/ | ?\(| c[eé]dex/i,
   );
   const city = trimPunctuation(firstPart)
     .replace(/ [A-Z]{2}$/, '')
     .replace(/(?<=\p{L}{4})\.$/u, '')
     .replace(/ \d{1,2}$/, '');
-  return {city: isPlaceName(city) ? city : undefined, country};
+  return {city: isPlaceName(city) ? city : undefined, country, after: otherParts.join(',')};
 }
 
 function parseMatch(text, match, {side, score}) {
@@ -109,7 +109,7 @@ function parseMatch(text, match, {side, score}) {
   const postcode =
     side === 'before' ? match[0].replace(/^\D+/, '') : match[0].replace(/ ?[-–] ?/, '-');
   if (side === 'before') {
-    const {city, country} = parseCityAfterPostcode(after);
+    const {city, country, after: rest} = parseCityAfterPostcode(after);
     if (!city || (countries.has(city) && !cities.has(city))) return [];
     const isStreet =
       (splitTokens(city).slice(1).some(streetTypes.has) && !/ (am|an|im|in) /.test(city)) ||
@@ -118,8 +118,12 @@ function parseMatch(text, match, {side, score}) {
       (cities.has(city) ? 2 : 0) +
       (postcode === match[0] ? 0 : 1) -
       (isStreet || addressUnits.has(city) ? 4 : 0);
-    return [{postcode, city, country, before: trimPunctuation(before), score: score + bonus}];
+    return [
+      {postcode, city, country, before: trimPunctuation(before), after: rest, score: score + bonus},
+    ];
   }
+  // "DE-49401 Damme" has a country prefix, not a state.
+  if (/\p{L}-$/u.test(before) && /^ \p{L}/u.test(after)) return [];
   const {city, state, country, before: rest} = parseCityAndState(before);
   const [trailingText, trailingCountry] = splitTail(after, countries);
   const bonus =

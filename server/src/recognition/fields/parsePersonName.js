@@ -21,7 +21,12 @@ const isDegree = token =>
   degrees.has(token) && (!/^\p{Lu}\p{Ll}+$/u.test(token) || /^(Jr|Sr|Esq|Phd)$/.test(token));
 
 function removeHonorifics(tokens) {
-  const start = tokens.findIndex(token => !isHonorific(token));
+  // A dotted word ahead of two more words is an honorific, even if it is unlisted or misread.
+  const isAbbreviation = (token, index) =>
+    /^\p{L}{3,8}\.$/u.test(token) && index < tokens.length - 2 && !firstNames.has(token);
+  const start = tokens.findIndex(
+    (token, index) => !isHonorific(token) && !isAbbreviation(token, index),
+  );
   return start < 0 ? [] : tokens.slice(start);
 }
 
@@ -56,6 +61,8 @@ function findLastNameStart(tokens, hasTwoSurnames) {
 export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
   const [namePart, ...suffixes] = text
     .replace(/\([^()]{0,30}\)|["“][^"“”]{0,20}["”]/g, ' ')
+    .replace(/^(inhaber(in)?|inh\.|owner|proprietor):? /i, 'Inh. ')
+    .replace(/\. (?=(P\.? ?E|Ph\.? ?D|M\.? ?[BDS]))/, '., ')
     .replace(/^i\. ?[AV]\. ?/, 'iA ')
     .replace(/\bh\. ?c\./g, 'hc')
     .replace(/(?<=\p{L}\.)(?=\p{Lu}\p{Ll}{2})/gu, ' ')
@@ -77,7 +84,7 @@ export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
     isUpperCase(tokens[0]) &&
     countLetters(tokens[0]) > 2 &&
     !isInitial(tokens[0]) &&
-    !isUpperCase(tokens.at(-1)) &&
+    !/\p{Lu}{2}/u.test(tokens.at(-1)) &&
     !firstNames.has(tokens[0]);
   const ordered = isLastNameFirst ? [...tokens.slice(1), tokens[0]] : tokens;
   const lastNameStart = findLastNameStart(ordered, hasTwoSurnames);

@@ -45,12 +45,18 @@ function scoreStreet(text) {
   if (words.some(identifierLabels.has) || (!hasNumber && legalForms.has(words.at(-1) ?? '')))
     return 0;
   const isUnit = addressUnits.occursIn(text) && !(hasNumber && words.some(streetTypes.has));
-  return (hasNumber ? 2.5 : 0) + (hasStreetType ? 2 : 0) - (isUnit ? 2 : 0);
+  return (
+    (hasNumber ? 2.5 : 0) +
+    (hasStreetType ? 2 : 0) +
+    0.02 * Math.min(countLetters(text), 20) -
+    (countLetters(text) < 3 ? 0.5 : 0) -
+    (isUnit ? 2 : 0)
+  );
 }
 
 /** Finds the part of `text` that looks most like a street, as {street, score, before}. */
 export function parseStreet(text) {
-  const parts = splitParts(text);
+  const parts = splitParts(text.replace(/(?<=\p{Ll}{3}\.? )S(?= ?[A-D]?$)/u, '5'));
   const candidates = parts.map(removeUnit).map((street, index) => ({
     street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d)\.$/, ''),
     score: scoreStreet(street),

@@ -75,11 +75,12 @@ function splitRun(text, start) {
   ];
 }
 
-/** Replaces the letters that Tesseract reads for digits inside a number. Keeps all offsets. */
+/** Replaces letters that stand for digits, and blanks an icon read as a digit. Keeps all offsets. */
 function repairDigits(text) {
   return text
     .replace(/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<![\p{L}])O(?=\d\d)/gu, '0')
     .replace(/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1')
+    .replace(/(?<=^|[|] )[0O8B] (?=[0+(]|\d{3} ?\d\d ?\d\d ?\d\d$)(?!\()/g, '  ')
     .replace(/[{[](?=\d{1,5}[)}\]])/g, '(')
     .replace(/(?<=\(\d{1,5})[}\]]/g, ')');
 }
@@ -91,6 +92,7 @@ function isPlausible({text, kind, before, after}) {
   if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) return true;
   if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) return false;
   if (/^\(?\+/.test(text)) return true;
+  if (digitCount > 12 && !/^[(0]/.test(text)) return false;
   const isInsideText = /\p{L}{3}[., ]{0,2}$/u.test(before) || /^[ ,]{0,2}\p{L}{3}/u.test(after);
   // A house number and a postcode in a row look like a phone number.
   const endsWithPostcode =

@@ -1,12 +1,13 @@
-import {getMean, getMedian} from '../statistics.js';
+import {getMean, getMedian, getQuantile} from '../statistics.js';
 
 const MIN_GLYPH_HEIGHT = 6;
 const MAX_GLYPH_GAP = 1.1;
 const MAX_WORD_GAP = 2.1;
+const MAX_FRAGMENT_GAP = 1.2;
 const EDGE_GLYPH_COUNT = 6;
 
 /** Returns the bounding box of `glyph` in the frame whose x axis points along `angle`. */
-function projectGlyph({runs, area, isDark, contrast}, angle) {
+function projectGlyph({runs, area, isDark, contrast, isOnCard}, angle) {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
   let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
@@ -17,7 +18,7 @@ function projectGlyph({runs, area, isDark, contrast}, angle) {
     bottom = Math.max(bottom, y * cos - start * sin, y * cos - (end - 1) * sin);
   }
   const [width, height] = [right - left + 1, bottom - top + 1];
-  return {left, right, top, bottom, width, height, area, isDark, contrast};
+  return {left, right, top, bottom, width, height, area, isDark, contrast, isOnCard};
 }
 
 /** Returns the typical vertical extent and contrast of a few neighboring boxes. */
@@ -69,6 +70,56 @@ function linkGroups(groups, maxGap) {
   return chains.map(chain => chain.boxes.sort((first, second) => first.left - second.left));
 }
 
+/** Tells whether `fragment` lies within the band of `chain`, or continues it at either end. */
+function isFragmentOf(fragment, chain) {
+  const [first, last] = [fragment[0], fragment.at(-1)];
+  const gap = Math.max(chain[0].left - last.right, first.left - chain.at(-1).right);
+  if (first.isDark !== chain[0].isDark || gap > 3 * chain[0].height + 3 * chain.at(-1).height)
+    return false;
+  if (
+    Math.abs(first.top - chain[0].top) >
+    3 * chain[0].height + 0.2 * Math.abs(first.left - chain[0].left)
+  )
+    return false;
+  const nextIndex = chain.findIndex(box => box.left >= first.left);
+  const index = nextIndex < 0 ? chain.length : nextIndex;
+  const nearby = chain.slice(Math.max(0, index - EDGE_GLYPH_COUNT), index + EDGE_GLYPH_COUNT);
+  const top = getQuantile(
+    nearby.map(box => box.top),
+    0.15,
+  );
+  const bottom = getQuantile(
+    nearby.map(box => box.bottom),
+    0.85,
+  );
+  const band = describeBand(fragment.slice(0, EDGE_GLYPH_COUNT));
+  const center = (band.top + band.bottom) / 2;
+  return (
+    center > top &&
+    center < bottom &&
+    band.height < 1.6 * (bottom - top) &&
+    gap < MAX_FRAGMENT_GAP * (bottom - top) &&
+    band.contrast > 0.4 * describeBand(nearby).contrast
+  );
+}
+
+/** Reunites lines that broken hairlines, signs and old-style digits have split. */
+function absorbFragments(chains) {
+  const pending = [...chains].sort((first, second) => second.length - first.length);
+  const lines = [];
+  while (pending[0]?.length >= 2) {
+    const line = pending.shift();
+    const findFragmentIndex = () =>
+      line.length > 3 ? pending.findIndex(other => isFragmentOf(other, line)) : -1;
+    for (let index = findFragmentIndex(); index >= 0; index = findFragmentIndex()) {
+      line.push(...pending.splice(index, 1)[0]);
+      line.sort((first, second) => first.left - second.left);
+    }
+    lines.push(line);
+  }
+  return lines;
+}
+
 /**
  * Chains glyphs into words and words into lines along `angle`.
  * @returns {object[][]} Per line, its glyph boxes from left to right in the rotated frame.
@@ -76,12 +127,12 @@ function linkGroups(groups, maxGap) {
 export function chainGlyphs(glyphs, angle) {
   const boxes = glyphs
     .map(glyph => projectGlyph(glyph, angle))
-    .filter(box => box.height >= MIN_GLYPH_HEIGHT && box.width < 10 * box.height)
+    .filter(box => box.height >= MIN_GLYPH_HEIGHT && box.width < 12 * box.height)
     .filter(box => box.area > 0.1 * box.width * box.height)
     .sort((first, second) => first.left - second.left);
   const words = linkGroups(
     boxes.map(box => [box]),
     MAX_GLYPH_GAP,
   );
-  return linkGroups(words, MAX_WORD_GAP).filter(chain => chain.length >= 2);
+  return absorbFragments(linkGroups(words, MAX_WORD_GAP));
 }

@@ -2,12 +2,14 @@ import {getQuantile} from '../statistics.js';
 import {findConnectedComponents} from './connectedComponents.js';
 import {closeImage, createImage, dilateImage, samplePixel} from './filters.js';
 
-const MARGIN_X = 0.7;
-const MARGIN_TOP = 0.36;
-const MARGIN_BOTTOM = 0.42;
+const MARGIN_X = 0.9;
+const MARGIN_TOP = 0.6;
+const MARGIN_BOTTOM = 0.55;
 const MAX_CROP_WIDTH = 2400;
+const MAX_LETTER_GAP = 0.27;
 const MIN_INK_SIZE = 8;
 const INK_THRESHOLD = 100;
+const HAIRLINE_THRESHOLD = 30;
 
 /** Resamples the band of `line` to a horizontal, dark-on-light strip. */
 function straightenLine(image, line, {textHeight, stretch}) {
@@ -58,7 +60,7 @@ function extractInk(strip, textHeight, gamma) {
     }
   }
   const noiseLevel = getQuantile(
-    ink.pixels.filter((value, index) => index % 7 === 0),
+    ink.pixels.filter((value, index) => index % 29 === 0),
     0.5,
   );
   const localPeaks = dilateImage(columnPeaks, textHeight, 0).pixels;
@@ -66,69 +68,113 @@ function extractInk(strip, textHeight, gamma) {
   const toneCurve = Uint8Array.from({length: 256}, (_, value) => 255 * (value / 255) ** gamma);
   for (let index = 0; index < ink.pixels.length; index++) {
     const peak = 0.92 * Math.max(minPeak, localPeaks[index % width]);
-    const floor = Math.min(1.3 * noiseLevel + 0.05 * peak, 0.5 * peak);
+    const floor = Math.min(1.3 * noiseLevel + 0.02 * peak, 0.5 * peak);
     const density = Math.max(0, Math.min(1, (ink.pixels[index] - floor) / (peak - floor)));
     ink.pixels[index] = toneCurve[Math.round(255 * density)];
   }
   return ink;
 }
 
+function paintComponents(components, {width, height}) {
+  const mask = createImage(width, height);
+  for (const {runs} of components) {
+    for (const {y, start, end} of runs) mask.pixels.fill(1, y * width + start, y * width + end);
+  }
+  return mask;
+}
+
 /** Erases rules, card edges and the parts of neighboring lines that reach into the strip. */
 function eraseClutter(ink, textHeight) {
   const {width, height} = ink;
-  const mask = {width, height, pixels: ink.pixels.map(value => (value > INK_THRESHOLD ? 1 : 0))};
+  const [bandTop, baseline] = [MARGIN_TOP * textHeight, (1 + MARGIN_TOP) * textHeight];
   const isClutter = ({left, right, top, bottom}) => {
-    const isOutsideBand =
-      bottom < (MARGIN_TOP + 0.15) * textHeight || top > (MARGIN_TOP + 0.95) * textHeight;
-    const [touchesTop, touchesBottom] = [top === 0, bottom === height];
-    if (isOutsideBand) return touchesTop || touchesBottom || right - left > 1.5 * textHeight;
-    const isNarrow = right - left < textHeight;
-    return isNarrow && ((touchesTop && touchesBottom) || left === 0 || right === width);
+    const isWide = right - left > 1.2 * textHeight;
+    if (top > baseline - 0.05 * textHeight)
+      return isWide || bottom - top > 0.35 * textHeight || top > baseline + 0.25 * textHeight;
+    if (bottom < bandTop + 0.15 * textHeight)
+      return isWide || top === 0 || bottom < bandTop - 0.35 * textHeight;
+    return !isWide && ((top === 0 && bottom === height) || left === 0 || right === width);
   };
-  const keptMask = createImage(width, height);
-  for (const component of findConnectedComponents(mask).filter(other => !isClutter(other))) {
-    for (const {y, start, end} of component.runs) {
-      keptMask.pixels.fill(1, y * width + start, y * width + end);
-    }
-  }
-  const nearText = dilateImage(keptMask, Math.round(textHeight / 8)).pixels;
-  const pixels = ink.pixels.map((value, index) => {
-    const isErased = mask.pixels[index] > keptMask.pixels[index] || !nearText[index];
-    return isErased ? 255 : 255 - value;
-  });
+  const findBlobs = threshold =>
+    findConnectedComponents({
+      width,
+      height,
+      pixels: ink.pixels.map(value => (value > threshold ? 1 : 0)),
+    });
+  const strokes = findBlobs(INK_THRESHOLD);
+  const clutter = paintComponents(strokes.filter(isClutter), ink);
+  const text = paintComponents(
+    strokes.filter(stroke => !isClutter(stroke)),
+    ink,
+  );
+  // Faint pixels stay when they are beside a stroke or connected to one, as hairlines are.
+  const hairlines = paintComponents(
+    findBlobs(HAIRLINE_THRESHOLD).filter(
+      blob =>
+        !isClutter(blob) &&
+        blob.runs.some(({y, start, end}) =>
+          text.pixels.subarray(y * width + start, y * width + end).includes(1),
+        ),
+    ),
+    ink,
+  );
+  const nearText = dilateImage(text, Math.round(textHeight / 7)).pixels;
+  const pixels = ink.pixels.map((value, index) =>
+    (nearText[index] || hairlines.pixels[index]) && !clutter.pixels[index] ? 255 - value : 255,
+  );
   return {pixels, width, height};
 }
 
+/** Lists the columns to keep: all with ink, and narrower gaps where the text is letter-spaced. */
+function selectColumns(hasInk, textHeight) {
+  const inkColumns = [...hasInk.keys()].filter(x => hasInk[x]);
+  const gaps = inkColumns.map((x, index) => (index === 0 ? 0 : x - inkColumns[index - 1] - 1));
+  const letterGaps = gaps.filter(gap => gap > 0);
+  const letterGap = letterGaps.length >= 4 ? getQuantile(letterGaps, 0.4) : 0;
+  const isLetterSpaced =
+    letterGap > MAX_LETTER_GAP * textHeight &&
+    inkColumns.length / letterGaps.length < 1.1 * textHeight;
+  const narrowGap = gap =>
+    Math.min(gap, Math.round(textHeight * (gap > 1.6 * letterGap ? 0.5 : 0.12)));
+  return inkColumns.flatMap((x, index) => {
+    const gap = isLetterSpaced ? narrowGap(gaps[index]) : gaps[index];
+    return Array.from({length: gap + 1}, (_, offset) => x - gap + offset);
+  });
+}
+
 /** Crops `image` to its ink plus `padding`; Tesseract reads wide margins as stray punctuation. */
-function trimToInk({pixels, width, height}, {paddingX, paddingY}) {
-  let [left, right, top, bottom] = [width, 0, height, 0];
+function trimToInk({pixels, width, height}, {textHeight, paddingX, paddingY}) {
+  const hasInk = new Uint8Array(width);
+  let [top, bottom] = [height, 0];
   for (let index = 0; index < pixels.length; index++) {
-    if (pixels[index] >= 255 - INK_THRESHOLD) continue;
-    left = Math.min(left, index % width);
-    right = Math.max(right, (index % width) + 1);
+    if (pixels[index] >= 255 - INK_THRESHOLD / 2) continue;
+    hasInk[index % width] = 1;
     top = Math.min(top, Math.floor(index / width));
     bottom = Math.floor(index / width) + 1;
   }
-  if (right - left < MIN_INK_SIZE || bottom - top < MIN_INK_SIZE) return null;
-  const crop = createImage(right - left + 2 * paddingX, bottom - top + 2 * paddingY);
+  const columns = selectColumns(hasInk, textHeight);
+  if (columns.length < MIN_INK_SIZE || bottom - top < MIN_INK_SIZE) return null;
+  const crop = createImage(columns.length + 2 * paddingX, bottom - top + 2 * paddingY);
   crop.pixels.fill(255);
   for (let y = top; y < bottom; y++) {
-    const row = pixels.subarray(y * width + left, y * width + right);
-    crop.pixels.set(row, (y - top + paddingY) * crop.width + paddingX);
+    const offset = (y - top + paddingY) * crop.width + paddingX;
+    for (let x = 0; x < columns.length; x++)
+      crop.pixels[offset + x] = pixels[y * width + columns[x]];
   }
-  return {crop, offsetX: left - paddingX};
+  const getSourceColumn = x => columns[Math.max(0, Math.min(columns.length - 1, x - paddingX))];
+  return {crop, getSourceColumn};
 }
 
 /**
  * Cuts `line` out of `image` as black text on white.
  * @param {{textHeight, stretch, gamma, paddingX, paddingY}} rendering The pixels from baseline to
  *   ascenders, the horizontal scale factor, the tone curve (above 1 thins strokes) and the margins.
- * @returns {{crop, left: number, stepX: number} | null} Column x of `crop` is at
- *   `left + x * stepX` in the line's frame. Null when the line holds no ink.
+ * @returns {{crop, getLineX: (x: number) => number} | null} `getLineX` converts a column of `crop`
+ *   to the line's frame. Null when the line holds no ink.
  */
 export function cropLine(image, line, rendering) {
   const {strip, left, stepX} = straightenLine(image, line, rendering);
   const ink = extractInk(strip, rendering.textHeight, rendering.gamma);
   const trimmed = trimToInk(eraseClutter(ink, rendering.textHeight), rendering);
-  return trimmed && {crop: trimmed.crop, left: left + trimmed.offsetX * stepX, stepX};
+  return trimmed && {crop: trimmed.crop, getLineX: x => left + trimmed.getSourceColumn(x) * stepX};
 }

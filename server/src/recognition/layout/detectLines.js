@@ -2,7 +2,8 @@ import {findMaxBy, getMean, getSum} from '../statistics.js';
 import {chainGlyphs} from './chainGlyphs.js';
 import {estimateTextAngles} from './estimateTextAngles.js';
 import {downsampleImage} from './filters.js';
-import {findGlyphs} from './findGlyphs.js';
+import {findCardArea} from './findCardArea.js';
+import {BLOCK_SIZE, estimateBackground, findGlyphs} from './findGlyphs.js';
 import {fitLine, scaleLine} from './fitLine.js';
 
 // The background filter erodes large, bold text at full size, so a smaller copy is searched too.
@@ -10,11 +11,14 @@ const COARSE_FACTOR = 3;
 const MIN_IMAGE_SIZE = 24;
 const MAX_LINE_COUNT = 36;
 const MIN_SCORE = 8;
-const MIN_RELATIVE_CONTRAST = 0.45;
+const MIN_ALIGNMENT = 0.4;
+const MIN_FOREIGN_LINE_COUNT = 3;
+const MIN_CARD_GLYPH_COUNT = 30;
 const MIN_FAINT_SCORE = 28;
 const MAX_OVERLAP = 0.45;
 
-const getArea = line => (line.right - line.left) * (line.bottom - line.top);
+const getHeight = line => line.bottom - line.top;
+const getArea = line => (line.right - line.left) * getHeight(line);
 
 function getOverlapArea(first, second) {
   const left = Math.max(first.left, second.left);
@@ -28,8 +32,35 @@ function getOverlapArea(first, second) {
 function findLines(glyphs, angle) {
   return chainGlyphs(glyphs, angle)
     .map(boxes => fitLine(boxes, angle))
-    .filter(line => line.score >= MIN_SCORE && line.alignment >= 0.5)
-    .filter(line => line.right - line.left > 1.2 * (line.bottom - line.top));
+    .filter(line => line.score >= MIN_SCORE && line.alignment >= MIN_ALIGNMENT)
+    .filter(line => line.right - line.left > 1.2 * getHeight(line));
+}
+
+/** Texture passes for text only as short, faint or ragged chains, mostly beside the card. */
+function isTexture(line, textContrast) {
+  const relativeContrast = line.contrast / textContrast;
+  const isRegular = line.alignment >= 0.8 && line.glyphCount >= 6;
+  if (relativeContrast < (line.isOnCard ? 0.25 : 0.5))
+    return !isRegular || line.score < MIN_FAINT_SCORE;
+  return (relativeContrast < 0.45 || !line.isOnCard) && line.score < MIN_FAINT_SCORE;
+}
+
+/** Extends `line` to the ends of `duplicate`, if that is the same text found at another scale. */
+function extendLine(line, duplicate) {
+  const heightRatio = getHeight(duplicate) / getHeight(line);
+  if (duplicate.isDark !== line.isDark || heightRatio < 0.7 || heightRatio > 1.4) return line;
+  const [left, right] = [
+    Math.min(line.left, duplicate.left),
+    Math.max(line.right, duplicate.right),
+  ];
+  const rise = (line.slope * (left + right - line.left - line.right)) / 2;
+  const [top, bottom, medianTop, medianBottom] = [
+    line.top,
+    line.bottom,
+    line.medianTop,
+    line.medianBottom,
+  ].map(y => y + rise);
+  return {...line, left, right, top, bottom, medianTop, medianBottom};
 }
 
 /** Keeps the best-scoring lines that no better line covers. */
@@ -37,23 +68,27 @@ function selectLines(lines) {
   const selected = [];
   lines.sort((first, second) => second.score - first.score);
   const textContrast = getMean(lines.slice(0, 4).map(line => line.contrast));
-  for (const line of lines) {
-    const coveredArea = getSum(selected.map(other => getOverlapArea(line, other)));
-    const isFaint =
-      line.contrast < MIN_RELATIVE_CONTRAST * textContrast && line.score < MIN_FAINT_SCORE;
-    if (coveredArea < MAX_OVERLAP * getArea(line) && !isFaint) selected.push(line);
+  for (const line of lines.filter(other => !isTexture(other, textContrast))) {
+    const overlaps = selected.map(other => getOverlapArea(line, other) / getArea(line));
+    const mainIndex = overlaps.findIndex(overlap => overlap >= MAX_OVERLAP);
+    if (mainIndex >= 0) selected[mainIndex] = extendLine(selected[mainIndex], line);
+    else if (getSum(overlaps) < MAX_OVERLAP) selected.push(line);
   }
   return selected.slice(0, MAX_LINE_COUNT);
 }
 
-/**
- * Finds the text lines of `image`, best first. They may still be upside down.
- * @returns {ReturnType<typeof fitLine>[]}
- */
-export function detectLines(image) {
-  if (Math.min(image.width, image.height) < MIN_IMAGE_SIZE) return [];
-  const glyphs = findGlyphs(image);
-  const coarseGlyphs = findGlyphs(downsampleImage(image, COARSE_FACTOR));
+/** Tells whether an end of `line` runs out of the image. */
+function isCutOff(line, {width, height}) {
+  const centerY = (line.top + line.bottom) / 2;
+  const margin = getHeight(line);
+  return [line.left, line.right].some(end => {
+    const x = end * Math.cos(line.angle) - centerY * Math.sin(line.angle);
+    const y = end * Math.sin(line.angle) + centerY * Math.cos(line.angle);
+    return Math.min(x, y, width - x, height - y) < margin;
+  });
+}
+
+function findBestLines(glyphs, coarseGlyphs) {
   const candidates = estimateTextAngles(glyphs).map(angle =>
     selectLines([
       ...findLines(glyphs, angle),
@@ -62,4 +97,42 @@ export function detectLines(image) {
   );
   // Squaring favors a few long lines over the many short chains of a textured background.
   return findMaxBy(candidates, lines => getSum(lines.map(line => line.score ** 2)));
+}
+
+/**
+ * Finds the text lines of `image`, best first. They may still be upside down.
+ * @returns {ReturnType<typeof fitLine>[]}
+ */
+export function detectLines(image) {
+  if (Math.min(image.width, image.height) < MIN_IMAGE_SIZE) return [];
+  const background = estimateBackground(image);
+  const isOnCard = findCardArea(background) ?? (() => true);
+  const markGlyphs = (found, scale) =>
+    found.map(({runs, area, x, y, size, isDark, contrast}) => ({
+      runs,
+      area,
+      x,
+      y,
+      size,
+      isDark,
+      contrast,
+      isOnCard: isOnCard((x * scale) / BLOCK_SIZE, (y * scale) / BLOCK_SIZE),
+    }));
+  const coarseImage = downsampleImage(image, COARSE_FACTOR);
+  const glyphs = markGlyphs(findGlyphs(image, background), 1);
+  const coarseGlyphs = markGlyphs(
+    findGlyphs(coarseImage, estimateBackground(coarseImage)),
+    COARSE_FACTOR,
+  );
+  const lines = findBestLines(glyphs, coarseGlyphs);
+  // The card's outline can miss a part of the card, so it is trusted only when the card lies on
+  // something that has text or a strong pattern of its own.
+  const foreignLines = lines.filter(line => !line.isOnCard && isCutOff(line, image));
+  if (foreignLines.length < MIN_FOREIGN_LINE_COUNT) return lines;
+  const cardGlyphs = glyphs.filter(glyph => glyph.isOnCard);
+  if (cardGlyphs.length < MIN_CARD_GLYPH_COUNT) return lines;
+  return findBestLines(
+    cardGlyphs,
+    coarseGlyphs.filter(glyph => glyph.isOnCard),
+  );
 }

@@ -25,23 +25,23 @@ export function applyMedianFilter({pixels, width, height}, radius) {
   const output = createImage(width, height);
   const histogram = new Int32Array(256);
   for (let y = 0; y < height; y++) {
-    const top = Math.max(0, y - radius);
-    const bottom = Math.min(height - 1, y + radius);
+    const start = Math.max(0, y - radius) * width;
+    const end = Math.min(height, y + radius + 1) * width;
     let median = 0;
     let belowCount = 0;
     let totalCount = 0;
-    const addColumn = (x, weight) => {
-      for (let row = top; row <= bottom; row++) {
-        const value = pixels[row * width + x];
-        histogram[value] += weight;
-        totalCount += weight;
-        if (value < median) belowCount += weight;
-      }
-    };
     histogram.fill(0);
     for (let x = -radius; x < width; x++) {
-      if (x + radius < width) addColumn(x + radius, 1);
-      if (x - radius > 0) addColumn(x - radius - 1, -1);
+      for (let index = start + x + radius; x + radius < width && index < end; index += width) {
+        histogram[pixels[index]]++;
+        totalCount++;
+        belowCount += Number(pixels[index] < median);
+      }
+      for (let index = start + x - radius - 1; x > radius && index < end; index += width) {
+        histogram[pixels[index]]--;
+        totalCount--;
+        belowCount -= Number(pixels[index] < median);
+      }
       if (x < 0) continue;
       while (belowCount > totalCount / 2) belowCount -= histogram[--median];
       while (belowCount + histogram[median] <= totalCount / 2) belowCount += histogram[median++];

@@ -1,55 +1,79 @@
+import {getQuantile} from '../statistics.js';
 import {findConnectedComponents} from './connectedComponents.js';
 import {applyMedianFilter, createImage, dilateImage, downsampleImage} from './filters.js';
 
 const DARK = 1;
 const LIGHT = 2;
-const BLOCK_SIZE = 4;
+export const BLOCK_SIZE = 4;
 const BACKGROUND_RADIUS = 7;
 const PEAK_RADIUS = 2;
 const MIN_CONTRAST = 9;
-const PEAK_FRACTION = 0.5;
+const MIN_RELATIVE_CONTRAST = 0.1;
+const PEAK_FRACTION = 0.4;
 const MIN_GLYPH_SIZE = 5;
-const MAX_GLYPH_SIZE = 220;
-const MAX_GLYPH_COUNT = 2500;
+const MIN_GLYPH_AREA = 8;
+const MAX_GLYPH_SIZE = 320;
+const MAX_GLYPH_COUNT = 1800;
 
-/** Calls `visit(pixelIndex, blockIndex)` for each pixel that lies in one of `blocks`. */
-function forEachPixel(image, blocks, visit) {
-  for (let y = 0; y < blocks.height * BLOCK_SIZE; y++) {
-    const blockOffset = Math.floor(y / BLOCK_SIZE) * blocks.width;
-    for (let x = 0; x < blocks.width * BLOCK_SIZE; x++) {
-      visit(y * image.width + x, blockOffset + Math.floor(x / BLOCK_SIZE));
-    }
-  }
+/** Returns the image without its text, with one pixel per block of BLOCK_SIZE × BLOCK_SIZE. */
+export function estimateBackground(image) {
+  return applyMedianFilter(downsampleImage(image, BLOCK_SIZE), BACKGROUND_RADIUS);
 }
 
 /** Returns, per block, the strongest deviation from `background` nearby in each direction. */
 function measurePeaks(image, background) {
   const dark = createImage(background.width, background.height);
   const light = createImage(background.width, background.height);
-  forEachPixel(image, background, (index, block) => {
-    const difference = image.pixels[index] - background.pixels[block];
-    if (difference > light.pixels[block]) light.pixels[block] = difference;
-    else if (-difference > dark.pixels[block]) dark.pixels[block] = -difference;
-  });
+  const {pixels} = image;
+  for (let y = 0; y < background.height * BLOCK_SIZE; y++) {
+    const blockOffset = Math.floor(y / BLOCK_SIZE) * background.width;
+    for (let column = 0; column < background.width; column++) {
+      const block = blockOffset + column;
+      const start = y * image.width + column * BLOCK_SIZE;
+      let min = 255;
+      let max = 0;
+      for (let index = start; index < start + BLOCK_SIZE; index++) {
+        min = Math.min(min, pixels[index]);
+        max = Math.max(max, pixels[index]);
+      }
+      dark.pixels[block] = Math.max(dark.pixels[block], background.pixels[block] - min);
+      light.pixels[block] = Math.max(light.pixels[block], max - background.pixels[block]);
+    }
+  }
   return {dark: dilateImage(dark, PEAK_RADIUS), light: dilateImage(light, PEAK_RADIUS)};
 }
 
 /** Marks the pixels that deviate from the background by a large part of the local peak. */
 function createInkMask(image, background) {
   const {dark, light} = measurePeaks(image, background);
-  // Half of the opposite peak is the floor, which suppresses the halos around strokes.
+  // Paper grain and noise are far weaker than the strongest print.
+  const strongestPeak = getQuantile(
+    dark.pixels.filter((peak, block) => block % 16 === 0),
+    0.98,
+  );
+  const minContrast = Math.max(MIN_CONTRAST, MIN_RELATIVE_CONTRAST * strongestPeak);
+  // Part of the opposite peak is the floor, which suppresses the halos around strokes.
   const getThresholds = (peaks, opposite) =>
     peaks.pixels.map((peak, block) =>
-      Math.max(MIN_CONTRAST, PEAK_FRACTION * Math.max(peak, opposite.pixels[block] / 2)),
+      Math.max(minContrast, PEAK_FRACTION * Math.max(peak, 0.6 * opposite.pixels[block])),
     );
   const darkThresholds = getThresholds(dark, light);
   const lightThresholds = getThresholds(light, dark);
+  const {pixels} = image;
   const mask = createImage(image.width, image.height);
-  forEachPixel(image, background, (index, block) => {
-    const difference = image.pixels[index] - background.pixels[block];
-    if (difference > lightThresholds[block]) mask.pixels[index] = LIGHT;
-    else if (-difference > darkThresholds[block]) mask.pixels[index] = DARK;
-  });
+  for (let y = 0; y < background.height * BLOCK_SIZE; y++) {
+    const blockOffset = Math.floor(y / BLOCK_SIZE) * background.width;
+    for (let column = 0; column < background.width; column++) {
+      const block = blockOffset + column;
+      const start = y * image.width + column * BLOCK_SIZE;
+      const darkLevel = background.pixels[block] - darkThresholds[block];
+      const lightLevel = background.pixels[block] + lightThresholds[block];
+      for (let index = start; index < start + BLOCK_SIZE; index++) {
+        if (pixels[index] < darkLevel) mask.pixels[index] = DARK;
+        else if (pixels[index] > lightLevel) mask.pixels[index] = LIGHT;
+      }
+    }
+  }
   return mask;
 }
 
@@ -69,11 +93,13 @@ function measureContrast(image, background, {runs, area}) {
  * Finds the connected components of glyph size, dark on light and light on dark.
  * @returns {{runs, area, x, y, size, isDark, contrast}[]} (x, y) is the center.
  */
-export function findGlyphs(image) {
-  const background = applyMedianFilter(downsampleImage(image, BLOCK_SIZE), BACKGROUND_RADIUS);
+export function findGlyphs(image, background) {
   const getSize = ({left, right, top, bottom}) => Math.max(right - left, bottom - top);
+  // On a crowded photo, the glyphs near the center are the ones most likely on the card.
+  const getPriority = ({x, y, contrast}) =>
+    contrast * (1 - Math.hypot(x / image.width - 0.5, y / image.height - 0.5)) ** 2;
   return findConnectedComponents(createInkMask(image, background))
-    .filter(component => getSize(component) >= MIN_GLYPH_SIZE && component.area >= 8)
+    .filter(component => getSize(component) >= MIN_GLYPH_SIZE && component.area >= MIN_GLYPH_AREA)
     .filter(component => getSize(component) <= MAX_GLYPH_SIZE)
     .map(component => ({
       runs: component.runs,
@@ -84,6 +110,6 @@ export function findGlyphs(image) {
       isDark: component.value === DARK,
       contrast: measureContrast(image, background, component),
     }))
-    .sort((first, second) => second.contrast - first.contrast)
+    .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, MAX_GLYPH_COUNT);
 }

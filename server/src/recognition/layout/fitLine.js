@@ -1,6 +1,7 @@
 import {getMean, getMedian, getQuantile, getSum} from '../statistics.js';
 
 const MIN_ASPECT_RATIO_FOR_SLOPE = 5;
+const MIN_AREA_CHANGE = 0.07;
 const ALIGNMENT_TOLERANCE = 0.12;
 
 const getCenterX = box => (box.left + box.right) / 2;
@@ -18,6 +19,14 @@ function estimateSlope(boxes, width) {
     }
   }
   return slopes.length > 0 ? getMedian(slopes) : 0;
+}
+
+/** Tells whether the boxes repeat one shape, as in a row of dots or stripes. */
+function isOrnament(boxes) {
+  const changes = boxes
+    .slice(1)
+    .map((box, index) => Math.abs(Math.log(box.area / boxes[index].area)));
+  return boxes.length >= 8 && getQuantile(changes, 0.7) < MIN_AREA_CHANGE;
 }
 
 /**
@@ -47,8 +56,8 @@ export function fitLine(boxes, angle) {
     angle,
     left,
     right,
-    top: getQuantile(tops, 0.1),
-    bottom: getQuantile(bottoms, 0.9),
+    top: Math.max(getQuantile(tops, 0.07), getMedian(tops) - 0.6 * glyphHeight),
+    bottom: Math.min(getQuantile(bottoms, 0.93), getMedian(bottoms) + 0.6 * glyphHeight),
     medianTop: getMedian(tops),
     medianBottom: getMedian(bottoms),
     slope,
@@ -56,7 +65,8 @@ export function fitLine(boxes, angle) {
     contrast,
     alignment,
     glyphCount: boxes.length,
-    score: (characterCount - 1) * alignment ** 3 * Math.sqrt(contrast),
+    isOnCard: boxes.filter(box => box.isOnCard).length >= boxes.length / 2,
+    score: isOrnament(boxes) ? 0 : (characterCount - 1) * alignment ** 2 * Math.sqrt(contrast),
   };
 }
 

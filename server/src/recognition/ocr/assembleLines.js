@@ -1,5 +1,5 @@
 import {getMedian} from '../statistics.js';
-import {foldText} from '../text.js';
+import {foldText, getSimilarity} from '../text.js';
 import {getConfidence, joinWords, mergeReadings} from './mergeReadings.js';
 
 const MIN_LINE_CONFIDENCE = 35;
@@ -11,6 +11,15 @@ const MAX_LINE_LENGTH = 200;
 function isIcon({text, confidence}) {
   const isLabelOrNumber = /^([TFMPC][.:]?|\+.*|\d\d|[&0]\d?)$/.test(text) && text !== '0';
   return text.length <= 2 && confidence < MAX_ICON_CONFIDENCE && !isLabelOrNumber;
+}
+
+/** Patterns and pictures come out as short words on which the readings disagree. */
+function isGibberish({text, readings}) {
+  const keys = readings.map(foldText);
+  const hasAgreement = keys.some((key, index) =>
+    keys.slice(index + 1).some(other => getSimilarity(key, other) > 0.6),
+  );
+  return keys.length > 1 && !hasAgreement && !/\d{3}|@/.test(text);
 }
 
 /** Joins `words`, with a bar wherever the gap is wide enough to separate two values. */
@@ -43,7 +52,7 @@ export function assembleLines(readLines) {
         height,
       };
     })
-    .filter(line => foldText(line.text) !== '')
+    .filter(line => foldText(line.text) !== '' && !isGibberish(line))
     .filter(line => line.confidence >= MIN_LINE_CONFIDENCE || /\w@\w|www|\d{3}/.test(line.text))
     .sort((first, second) => first.top - second.top);
 }
