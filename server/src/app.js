@@ -1,8 +1,8 @@
-import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import {config} from './config/index.js';
+import {compressResponse} from './middleware/compressResponse.js';
 import {handleError, handleUnknownRoute} from './middleware/handleError.js';
 import {logRequest} from './middleware/logRequest.js';
 import {createApiRouter} from './routes/index.js';
@@ -29,7 +29,7 @@ export function createApp({validateResponses = false} = {}) {
       maxAge: 7200,
     }),
   );
-  app.use(compression());
+  app.use(compressResponse);
   app.use(preventCaching);
   app.use('/api/v1', createApiRouter({validateResponses}));
   app.use(handleUnknownRoute);

@@ -1,8 +1,9 @@
-import {Op, QueryTypes} from 'sequelize';
+import {Op} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {HttpError} from '../errors/HttpError.js';
 import {Member, Session} from '../models/index.js';
 import {disconnectMember, disconnectSession} from './notifications.js';
+import {prepareQuery} from './preparedQueries.js';
 import {
   deriveNextRefreshToken,
   generateRefreshToken,
@@ -77,18 +78,20 @@ export function refreshSession(refreshToken) {
   });
 }
 
+const querySessionMember = prepareQuery(
+  'sessionMember',
+  `SELECT members.id, members.team_id AS "teamId", members.role,
+          sessions.id AS "sessionId", teams.revision AS "teamRevision"
+   FROM members
+   JOIN teams ON teams.id = members.team_id
+   LEFT JOIN sessions ON sessions.id = $2 AND sessions.member_id = members.id
+   WHERE members.id = $1 AND members.active`,
+);
+
 /** Reads membership, role and session on every call, so that a change applies at once. */
 export async function authenticateAccessToken(accessToken) {
   const {memberId, sessionId} = verifyAccessToken(accessToken);
-  const member = await sequelize.query(
-    `SELECT members.id, members.team_id AS "teamId", members.role,
-            sessions.id AS "sessionId", teams.revision AS "teamRevision"
-     FROM members
-     JOIN teams ON teams.id = members.team_id
-     LEFT JOIN sessions ON sessions.id = $2 AND sessions.member_id = members.id
-     WHERE members.id = $1 AND members.active`,
-    {bind: [memberId, sessionId], type: QueryTypes.SELECT, plain: true},
-  );
+  const [member] = await querySessionMember(memberId, sessionId);
   if (!member) {
     throw createMemberRemovedError();
   }

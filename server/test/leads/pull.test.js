@@ -130,7 +130,10 @@ test('starts again when the cursor is ahead of the event', async () => {
 });
 
 test('compresses the response', async () => {
-  await pushOperations(admin, [createLeadOperation(event), createLeadOperation(event)]);
+  await pushOperations(
+    admin,
+    Array.from({length: 10}, () => createLeadOperation(event)),
+  );
 
   const response = await requestAs(admin).get('/leads').query({eventId: event.id});
 

@@ -1,7 +1,6 @@
-import {QueryTypes} from 'sequelize';
-import {sequelize} from '../../config/database.js';
 import {createNotFoundError} from '../../errors/HttpError.js';
 import {Lead} from '../../models/Lead.js';
+import {prepareQuery} from '../preparedQueries.js';
 import {getTeamKey} from '../teamKeys.js';
 import {decryptLead, decryptLeadJson} from './leadDocuments.js';
 
@@ -10,26 +9,29 @@ export const MAX_PAGE_LEAD_COUNT = 1000;
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
 // One statement, so that the event and its leads come from the same snapshot. A cursor ahead of
-// the event's sequence number stems from a database state that a restore has replaced.
-const PAGE_QUERY = `
-  SELECT events.epoch, events.sequence_number AS "eventSequenceNumber", start.is_valid AS "isValid",
-         page.id, page.sequence_number AS "sequenceNumber",
-         page.schema_version AS "schemaVersion", page.document
-  FROM events
-  CROSS JOIN LATERAL (
-    SELECT events.epoch::text = $epoch AND events.sequence_number >= $sequenceNumber AS is_valid
-  ) AS start
-  LEFT JOIN LATERAL (
-    SELECT id, sequence_number, schema_version, document,
-           sum(octet_length(document)) OVER (ORDER BY sequence_number ROWS UNBOUNDED PRECEDING)
-             - octet_length(document) AS preceding_bytes
-    FROM leads
-    WHERE event_id = events.id
-      AND sequence_number > CASE WHEN start.is_valid THEN $sequenceNumber ELSE 0 END
-    ORDER BY sequence_number LIMIT ${MAX_PAGE_LEAD_COUNT}
-  ) AS page ON page.preceding_bytes < ${MAX_PAGE_BYTES}
-  WHERE events.id = $eventId AND events.team_id = $teamId
-  ORDER BY page.sequence_number`;
+// the event's sequence number stems from a database state that a restore has replaced. The limit
+// is a subquery, which makes the planner read the index in order: with outdated statistics and a
+// constant limit it sorts all remaining leads for every page.
+const queryPageRows = prepareQuery(
+  'leadPage',
+  `SELECT events.epoch, events.sequence_number AS "eventSequenceNumber", start.is_valid AS "isValid",
+          page.id, page.sequence_number AS "sequenceNumber",
+          page.schema_version AS "schemaVersion", page.document
+   FROM events
+   CROSS JOIN LATERAL (
+     SELECT events.epoch::text = $3 AND events.sequence_number >= $4 AS is_valid
+   ) AS start
+   LEFT JOIN LATERAL (
+     SELECT id, sequence_number, schema_version, document,
+            sum(octet_length(document)) OVER (ORDER BY sequence_number ROWS UNBOUNDED PRECEDING)
+              - octet_length(document) AS preceding_bytes
+     FROM leads
+     WHERE event_id = events.id AND sequence_number > CASE WHEN start.is_valid THEN $4 ELSE 0 END
+     ORDER BY sequence_number LIMIT (SELECT ${MAX_PAGE_LEAD_COUNT})
+   ) AS page ON page.preceding_bytes < ${MAX_PAGE_BYTES}
+   WHERE events.team_id = $1 AND events.id = $2
+   ORDER BY page.sequence_number`,
+);
 
 function parseCursor(cursor) {
   const [epoch = '', sequenceNumber = 0] = cursor ? cursor.split('.') : [];
@@ -41,10 +43,8 @@ function parseCursor(cursor) {
  * `documents` holds their JSON as buffers, so a pull neither parses nor serializes a lead.
  */
 export async function readLeadPage(teamId, eventId, since) {
-  const rows = await sequelize.query(PAGE_QUERY, {
-    bind: {teamId, eventId, ...parseCursor(since)},
-    type: QueryTypes.SELECT,
-  });
+  const start = parseCursor(since);
+  const rows = await queryPageRows(teamId, eventId, start.epoch, start.sequenceNumber);
   if (rows.length === 0) {
     throw createNotFoundError('Event', eventId);
   }
