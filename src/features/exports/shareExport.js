@@ -64,7 +64,7 @@ async function downloadFile(files, url, path, onProgress) {
  */
 export async function shareExport({session, platform}, createdExport, options) {
   const {files, share} = platform;
-  const directory = `${session.cacheDirectory}/exports/${createdExport.id}`;
+  const directory = `${session.temporaryDirectory}/exports/${createdExport.id}`;
   try {
     const {url, fileName, mimeType} = await waitForFile(session.api, createdExport, options);
     const uri = await downloadFile(files, url, `${directory}/${fileName}`, options.onProgress);

@@ -23,7 +23,7 @@ afterEach(() => jest.useRealTimers());
 
 /** Resolves to the error code, or to null on success. */
 async function runShareExport() {
-  const session = {api, cacheDirectory: 'cache'};
+  const session = {api, temporaryDirectory: 'temporary'};
   const queuedExport = buildExport({status: 'queued', progress: 0, url: null});
   const options = {signal: controller.signal, onProgress};
   const result = shareExport({session, platform}, queuedExport, options).then(

@@ -9,6 +9,9 @@ const STAR_PATH_SIZE = 24;
 const LOGO_BOX = {width: 110, height: 44};
 const LOGO_PADDING = 10;
 
+// No image is processed twice, so libvips' cache would only hold memory.
+sharp.cache(false);
+
 /**
  * Returns the image as a JPEG on white, with the size in points at which it fits `box`. An image
  * that the phone has not uploaded yet has no `data`.
