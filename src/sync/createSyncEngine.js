@@ -6,6 +6,7 @@ import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlic
 import {selectCurrentEventId} from './state/teamSelectors';
 import {pullLeads} from './tasks/pullLeads';
 import {pushOperations} from './tasks/pushOperations';
+import {recoverLostLeads} from './tasks/recoverLostLeads';
 import {uploadFiles} from './tasks/uploadFiles';
 
 const POLL_INTERVAL_MS = 10_000;
@@ -73,6 +74,9 @@ export function createSyncEngine(context) {
         await pullLeads(context, eventId);
         store.dispatch(syncSucceeded(new Date().toISOString()));
         recordServerReached();
+        if (await recoverLostLeads(context, eventId)) {
+          sendOutbox();
+        }
       };
       pullRequestersByEventId.set(eventId, createRequester(pullEvent));
     }

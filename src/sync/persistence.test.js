@@ -111,6 +111,25 @@ test('accepts a lower version after the server was restored from a backup', asyn
   expect(device.getLead(backupLead.id)).toEqual(backupLead);
 });
 
+test('sends a lead again that the restored backup lacks', async () => {
+  const {state} = harness.api;
+  const device = await startDevice();
+  const {leadId, cardImageId} = await device.scanCard();
+  await device.addNote(leadId, 'Wants a quote');
+  await device.synchronize();
+
+  state.leadsById.clear();
+  state.filesById.clear();
+  state.epoch = createUuid();
+  await device.synchronize();
+  await device.synchronize();
+
+  expect(state.leadsById.get(leadId)).toMatchObject({
+    notes: [{text: 'Wants a quote'}],
+    uploadedMediaIds: [cardImageId],
+  });
+});
+
 test('shows another member nothing of the outbox on a shared device', async () => {
   const device = await startDevice();
   harness.api.setSwitches({isOffline: true, path: '/sync'});

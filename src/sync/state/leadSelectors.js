@@ -100,7 +100,7 @@ function compareNewestFirst(first, second) {
 
 const selectEventIdArgument = (state, eventId) => eventId;
 
-const selectConfirmedEventLeads = createSelector(
+export const selectConfirmedEventLeads = createSelector(
   [selectConfirmedLeadsById, selectEventIdArgument],
   (leadsById, eventId) =>
     Object.values(leadsById)

@@ -11,11 +11,12 @@ import {releaseLeads, releaseMedia} from './releaseLocalData';
  * @property {string} leadId
  * @property {object} [payload]
  * @property {number} [version] the lead's version when the form opened; by default the current one
+ * @property {string} [createdAt] when the user acted; by default now
  * @property {{uri: string, mimeType: string}} [file] the file that the operation attaches
  */
 
-function createItems(state, {op, leadId, payload = {}, version, file}) {
-  const createdAt = new Date().toISOString();
+function createItems(state, {op, leadId, payload = {}, version, file, ...change}) {
+  const createdAt = change.createdAt ?? new Date().toISOString();
   const operation = {
     id: createUuid(),
     op,

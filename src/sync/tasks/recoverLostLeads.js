@@ -1,0 +1,65 @@
+import {CONTACT_FIELDS, FOLLOW_UP_FIELDS} from '@fairjot/domain';
+import {selectConfirmedEventLeads} from '../state/leadSelectors';
+import {selectMemberId} from '../state/teamSelectors';
+import {saveChanges} from './editOutbox';
+
+const RECOVERED_FIELDS = [...CONTACT_FIELDS, ...FOLLOW_UP_FIELDS, 'isReviewed', 'favorite'];
+
+async function findCachedFile(mediaFiles, id, kind) {
+  const uri = id && (await mediaFiles.getCachedUri({id, kind}));
+  // The server judges a file by its content, so the exact type is not needed.
+  return uri ? {uri, mimeType: 'application/octet-stream'} : undefined;
+}
+
+async function createRecoveryChanges(mediaFiles, lead) {
+  const cardFile = await findCachedFile(mediaFiles, lead.cardImageId, 'card');
+  const creation = {
+    op: 'lead.create',
+    createdAt: lead.createdAt,
+    file: cardFile,
+    payload: {
+      eventId: lead.eventId,
+      cardImageId: cardFile ? lead.cardImageId : null,
+      fields: Object.fromEntries(RECOVERED_FIELDS.map(field => [field, lead[field]])),
+    },
+  };
+  const attachmentChanges = await Promise.all(
+    lead.attachments.map(async ({id, createdAt, ...details}) => ({
+      op: 'attachment.add',
+      createdAt,
+      payload: {attachmentId: id, ...details},
+      file: await findCachedFile(mediaFiles, id, details.kind),
+    })),
+  );
+  const noteChanges = lead.notes
+    .filter(note => note.kind === 'text')
+    .map(({id, text, createdAt}) => ({op: 'note.add', createdAt, payload: {noteId: id, text}}));
+
+  return [
+    creation,
+    ...lead.answers.map(answer => ({op: 'answer.set', createdAt: answer.at, payload: answer})),
+    ...lead.ratings.map(rating => ({op: 'rating.set', payload: rating})),
+    ...noteChanges,
+    ...attachmentChanges.filter(change => change.file),
+    ...(lead.deleted ? [{op: 'lead.delete'}] : []),
+  ].map(change => ({...change, leadId: lead.id}));
+}
+
+/**
+ * Queues the member's own leads again that a restored server backup lacks. After a complete pull,
+ * those are the cached leads that still have version 0. Returns whether it queued any.
+ */
+export async function recoverLostLeads(context, eventId) {
+  const state = context.store.getState();
+  const isQueued = lead =>
+    context.outbox
+      .getItems()
+      .some(item => item.leadId === lead.id && item.operation?.op === 'lead.create');
+  const lostLeads = selectConfirmedEventLeads(state, eventId).filter(
+    lead => lead.version === 0 && lead.ownerId === selectMemberId(state) && !isQueued(lead),
+  );
+  for (const lead of lostLeads) {
+    await saveChanges(context, await createRecoveryChanges(context.mediaFiles, lead));
+  }
+  return lostLeads.length > 0;
+}
