@@ -39,7 +39,7 @@ test("check 2: a second device joins with the invite code and sees the admin's e
   openDevice,
   team,
 }) => {
-  await team.admin.api.createEvent({name: 'Packaging Days'});
+  await team.admin.api.createEvent({...team.event, name: 'Packaging Days'});
   const device = await openDevice();
   const {page, t} = device;
   const typedCode = team.inviteCode.toLowerCase().replace(/^.{3}/, '$&-');

@@ -40,8 +40,8 @@ test('start, sign-in and first event', async ({openDevice, saveScreenshot}) => {
 
 test('events and settings', async ({openDevice, team, saveScreenshot}) => {
   const {api} = team.admin;
-  await api.createEvent({name: 'Packaging Days', startDate: '2099-09-28', endDate: '2099-10-01'});
-  await api.createEvent({
+  await api.createEvent({timeZone: team.event.timeZone, name: 'Packaging Days', startDate: '2099-09-28', endDate: '2099-10-01'});
+  await api.createEvent({timeZone: team.event.timeZone, 
     name: 'Industry Expo 2026',
     startDate: '2026-04-20',
     endDate: '2026-04-24',
