@@ -40,8 +40,14 @@ test('start, sign-in and first event', async ({openDevice, saveScreenshot}) => {
 
 test('events and settings', async ({openDevice, team, saveScreenshot}) => {
   const {api} = team.admin;
-  await api.createEvent({timeZone: team.event.timeZone, name: 'Packaging Days', startDate: '2099-09-28', endDate: '2099-10-01'});
-  await api.createEvent({timeZone: team.event.timeZone, 
+  await api.createEvent({
+    timeZone: team.event.timeZone,
+    name: 'Packaging Days',
+    startDate: '2099-09-28',
+    endDate: '2099-10-01',
+  });
+  await api.createEvent({
+    timeZone: team.event.timeZone,
     name: 'Industry Expo 2026',
     startDate: '2026-04-20',
     endDate: '2026-04-24',
@@ -70,4 +76,14 @@ test('events and settings', async ({openDevice, team, saveScreenshot}) => {
 
   await getButton(page, t('settings:deletion.action')).click();
   await saveScreenshot(page, 'settings-delete-account');
+});
+
+test("start screen in the team's branding", async ({openDevice, demoTeam, saveScreenshot}) => {
+  const {page, t} = await openDevice(demoTeam.admin, {eventName: demoTeam.event.name});
+  await page.getByRole('tab', {name: t('common:tabs.settings')}).click();
+  await getButton(page, t('settings:signOut.action')).click();
+  await saveScreenshot(page, 'settings-sign-out');
+  await getButton(page, t('settings:signOut.action')).click();
+  await getButton(page, t('auth:signIn')).waitFor();
+  await saveScreenshot(page, 'auth-start-branded');
 });

@@ -1,5 +1,4 @@
 import {LIMITS} from '@fairjot/domain';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAuth} from '../../../app/AuthProvider';
@@ -8,7 +7,6 @@ import {
   Button,
   FormTextField,
   Header,
-  IconTile,
   Screen,
   Text,
   useBackHandler,
@@ -60,7 +58,6 @@ export default function ResetConfirmationStep({email, onRequestCode, onBack}) {
           />
         </>
       }>
-      <IconTile icon={MailCheck} size={56} />
       <Text role="heading" variant="heading">
         {t('reset.confirmHeading')}
       </Text>

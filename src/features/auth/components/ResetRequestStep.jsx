@@ -1,14 +1,5 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  Button,
-  FormTextField,
-  Header,
-  IconTile,
-  Screen,
-  Text,
-} from '../../../design-system';
+import {Banner, Button, FormTextField, Header, Screen, Text} from '../../../design-system';
 import {useRequestForm} from '../../../forms';
 import {resetRequestSchema} from '../schemas';
 
@@ -32,7 +23,6 @@ export default function ResetRequestStep({initialEmail, onRequestCode}) {
           />
         </>
       }>
-      <IconTile icon={KeyRound} size={56} />
       <Text role="heading" variant="heading">
         {t('reset.requestHeading')}
       </Text>

@@ -1,0 +1,49 @@
+import {screen} from '@testing-library/react-native';
+import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
+import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../forms/testing/formActions';
+import {ROUTES} from '../../../navigation/routes';
+import {renderSignedOut} from '../testing/renderSignedOut';
+import StartScreen from './StartScreen';
+import TeamLoadingScreen from './TeamLoadingScreen';
+
+test('opens the sign-in screen in the chosen mode', async () => {
+  const {getCurrentRoute} = await renderSignedOut(StartScreen);
+  await pressControl('Join team');
+  expect(getCurrentRoute()).toMatchObject({name: ROUTES.SIGN_IN, params: {mode: 'joinTeam'}});
+});
+
+test("shows the last team's cached logo", async () => {
+  const platform = createFakePlatform();
+  const branding = {teamName: 'Acme', logoPath: 'branding/logo.png', startImagePath: null};
+  await platform.files.importFile(platform.controls.createTemporaryFile([1]), branding.logoPath);
+  await platform.openStorage('device-v1').setMany({branding: JSON.stringify(branding)});
+  await renderSignedOut(StartScreen, {platform});
+  expect(await screen.findByLabelText('Logo of Acme')).toBeOnTheScreen();
+});
+
+test.each([
+  ['SESSION_EXPIRED', /session has ended/],
+  ['MEMBER_REMOVED', /no longer in this team/],
+  ['ACCOUNT_DELETED', /account has been deleted/],
+])('explains the end reason %s', async (endReason, expectedText) => {
+  await renderSignedOut(StartScreen, {auth: {endReason}});
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});
+
+test('shows no notice after signing out', async () => {
+  await renderSignedOut(StartScreen, {auth: {endReason: 'SIGNED_OUT'}});
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('retries a session that failed to open', async () => {
+  const restoreSession = jest.fn();
+  await renderSignedOut(StartScreen, {auth: {status: 'failed', restoreSession}});
+  await pressControl('Try again');
+  expect(restoreSession).toHaveBeenCalledTimes(1);
+});
+
+test('says that loading the team needs a connection', async () => {
+  await renderScreen(TeamLoadingScreen, {isOnline: false});
+  expect(screen.getByRole('alert')).toHaveTextContent(/needs a connection once/);
+});

@@ -1,0 +1,89 @@
+import {act, screen} from '@testing-library/react-native';
+import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_MEMBER} from '../../../app/testing/factories';
+import {renderScreen} from '../../../app/testing/renderScreen';
+import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {i18n} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
+import SettingsScreen from './SettingsScreen';
+
+const memberSnapshot = buildSnapshot({role: 'member'});
+
+async function renderWithUnsentChange(options) {
+  const lead = buildLead();
+  const {session} = await renderScreen(SettingsScreen, {...options, leads: [lead]});
+  await act(() => session.saveChanges([{op: 'lead.delete', leadId: lead.id, payload: {}}]));
+}
+
+afterEach(() => act(() => i18n.changeLanguage('en')));
+
+test('hides Team admin from a member', async () => {
+  await renderScreen(SettingsScreen, {snapshot: memberSnapshot});
+  expect(screen.queryByText('Team admin')).not.toBeOnTheScreen();
+});
+
+test('changes the language at once', async () => {
+  await renderScreen(SettingsScreen);
+  await pressControl(/^Language/);
+  await pressControl('Deutsch', 'radio');
+  expect(await screen.findByRole('heading', {name: 'Einstellungen'})).toBeOnTheScreen();
+});
+
+test('shows the chosen appearance', async () => {
+  await renderScreen(SettingsScreen);
+  await pressControl(/^Appearance/);
+  await pressControl('Dark', 'radio');
+  expect(screen.getByRole('button', {name: 'Appearance'})).toHaveTextContent(/Dark/);
+});
+
+test('warns about unsent changes before signing out', async () => {
+  await renderWithUnsentChange();
+  await pressControl('Sign out');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^1 change hasn’t reached your team/);
+});
+
+describe('account deletion', () => {
+  test('passes the password', async () => {
+    const deleteAccount = jest.fn();
+    await renderScreen(SettingsScreen, {snapshot: memberSnapshot, auth: {deleteAccount}});
+    await pressControl('Delete account');
+    await fillFields({'Your password': 'stand password'});
+    await pressControl('Delete my account');
+    expect(deleteAccount).toHaveBeenCalledWith('stand password');
+  });
+
+  test('explains a wrong password', async () => {
+    const deleteAccount = jest.fn().mockRejectedValue({code: 'WRONG_PASSWORD'});
+    await renderScreen(SettingsScreen, {snapshot: memberSnapshot, auth: {deleteAccount}});
+    await pressControl('Delete account');
+    await fillFields({'Your password': 'wrong password'});
+    await pressControl('Delete my account');
+    expect(screen.getByRole('alert')).toHaveTextContent(/password is wrong/);
+  });
+
+  test('warns that unsent changes are lost', async () => {
+    await renderWithUnsentChange({snapshot: memberSnapshot});
+    await pressControl('Delete account');
+    expect(screen.getByRole('alert')).toHaveTextContent(/will be lost/);
+  });
+
+  test('tells the only active member that the team is deleted too', async () => {
+    const members = [CURRENT_MEMBER, {...COLLEAGUE, active: false}];
+    await renderScreen(SettingsScreen, {snapshot: buildSnapshot({members})});
+    await pressControl('Delete account');
+    expect(screen.getByRole('button', {name: 'Delete account and team'})).toBeOnTheScreen();
+  });
+
+  test('sends the last admin to the member list', async () => {
+    const {getCurrentRoute} = await renderScreen(SettingsScreen);
+    await pressControl('Delete account');
+    await pressControl('Open members');
+    expect(getCurrentRoute().name).toBe(ROUTES.MEMBERS);
+  });
+
+  test('is open to an admin when another admin remains', async () => {
+    const members = [CURRENT_MEMBER, {...COLLEAGUE, role: 'admin'}];
+    await renderScreen(SettingsScreen, {snapshot: buildSnapshot({members})});
+    await pressControl('Delete account');
+    expect(screen.getByRole('button', {name: 'Delete my account'})).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,24 @@
+import {screen} from '@testing-library/react-native';
+import {buildSnapshot} from '../../../app/testing/factories';
+import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../forms/testing/formActions';
+import {ROUTES} from '../../../navigation/routes';
+import TeamAdminScreen from './TeamAdminScreen';
+
+test.each([
+  [/^Branding/, ROUTES.BRANDING],
+  [/^Discussion guide/, ROUTES.GUIDE_EDITOR],
+  [/^Rating criteria/, ROUTES.CRITERIA_EDITOR],
+  [/^Mail templates/, ROUTES.MAIL_TEMPLATES],
+  [/^Consent text/, ROUTES.CONSENT_EDITOR],
+  [/^Export/, ROUTES.EXPORT],
+])('the row %s opens %s', async (name, expectedRoute) => {
+  const {getCurrentRoute} = await renderScreen(TeamAdminScreen);
+  await pressControl(name);
+  expect(getCurrentRoute().name).toBe(expectedRoute);
+});
+
+test('shows no rows to a member', async () => {
+  await renderScreen(TeamAdminScreen, {snapshot: buildSnapshot({role: 'member'})});
+  expect(screen.queryByText('Branding')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,30 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {buildSnapshot} from '../../../app/testing/factories';
+import {buildErrorResponse} from '../../../app/testing/mockHttp';
+import {renderScreen} from '../../../app/testing/renderScreen';
+import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import ChangePasswordScreen from './ChangePasswordScreen';
+import ProfileScreen from './ProfileScreen';
+import TeamNameScreen from './TeamNameScreen';
+
+test.each([
+  ['Your name', ProfileScreen, '/account', {displayName: 'Nord Süd'}],
+  ['Team name', TeamNameScreen, '/team', {name: 'Nord Süd'}],
+])('saves the trimmed value of "%s" and goes back', async (label, Component, url, body) => {
+  const {http, getCurrentRoute} = await renderScreen(Component);
+  http.respondTo('PATCH', url, {data: buildSnapshot()});
+  await fillFields({[label]: ' Nord Süd '});
+  await pressControl('Save');
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  expect(http.requests).toContainEqual(expect.objectContaining({url, body}));
+});
+
+test('shows a wrong current password at its field', async () => {
+  const {http} = await renderScreen(ChangePasswordScreen);
+  http.respondTo('POST', '/account/password', buildErrorResponse(403, 'WRONG_PASSWORD'));
+  await fillFields({'Current password': 'wrong password', 'New password': 'new password'});
+  await pressControl('Save');
+  expect(screen.getByLabelText('Current password').props.accessibilityHint).toMatch(
+    /password is wrong/,
+  );
+});
