@@ -96,6 +96,25 @@ test('shows a conflict on the device whose value was overwritten', async () => {
   expect(selectLeadSyncState(device.getState(), device.getLead(leadId))).toBe('conflict');
 });
 
+test('preserves a colleague’s value that an unconfirmed edit was hiding', async () => {
+  const [device, colleague] = [await startDevice(), await startDevice({memberIndex: 1})];
+  const leadId = await device.createLead();
+  await device.synchronize();
+  harness.api.setSwitches({isLosingResponses: true, path: '/sync'});
+  await device.saveChange('lead.update', leadId, {fields: {city: 'Bonn'}});
+  await device.synchronize();
+  await colleague.synchronize();
+  await colleague.saveChange('lead.update', leadId, {fields: {city: 'Köln'}});
+  await colleague.synchronize();
+  await device.synchronize();
+
+  await device.saveChange('lead.update', leadId, {fields: {city: 'Essen'}});
+  harness.api.setSwitches();
+  await device.synchronize();
+
+  expect(device.getLead(leadId).notes).toMatchObject([{conflict: {losingValue: 'Köln'}}]);
+});
+
 test('drops the changes to a lead that was erased meanwhile', async () => {
   const device = await startDevice();
   const leadId = await device.createLead();

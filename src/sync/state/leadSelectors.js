@@ -1,5 +1,6 @@
 import {
   applyOperation,
+  getConflictValues,
   getUnresolvedConflicts,
   OperationError,
   redirectOperation,
@@ -25,10 +26,17 @@ function resolveLeadId(confirmedLeadsById, leadId) {
 function applyPendingOperation(lead, leadId, operation, context) {
   const effectiveOperation =
     operation.leadId === leadId ? operation : redirectOperation(operation, leadId);
+  if (!effectiveOperation) {
+    return lead;
+  }
   try {
-    return effectiveOperation
-      ? applyOperation(lead, effectiveOperation, {...context, timestamp: operation.createdAt})
-      : lead;
+    const timestamp = operation.createdAt;
+    const changedLead = applyOperation(lead, effectiveOperation, {...context, timestamp});
+    // When the operation hides another device's value, the user has not seen the confirmed
+    // version, and the next edit must not claim to be based on it.
+    return getConflictValues(changedLead, effectiveOperation)
+      ? {...changedLead, version: Math.min(changedLead.version, effectiveOperation.version)}
+      : changedLead;
   } catch (error) {
     // The server refuses the operation too, and the sync status screen then shows the reason.
     if (error instanceof OperationError) {
