@@ -8,7 +8,7 @@ import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
 import {FollowUpSection} from '../../followUps';
 import {MailHistorySection, SendMaterialButton} from '../../mail';
-import {ConflictSection} from '../../syncStatus';
+import {ConflictSection, ReplacedValuesSection} from '../../syncStatus';
 import ContactCard from '../components/ContactCard';
 import DeletedLeadState from '../components/DeletedLeadState';
 import FavoriteButton from '../components/FavoriteButton';
@@ -52,6 +52,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       <ConversationSections lead={lead} />
       <FollowUpSection lead={lead} />
       <MailHistorySection lead={lead} />
+      <ReplacedValuesSection lead={lead} />
     </Screen>
   );
 }

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, Sheet, spacing, Text} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {useMemberName} from '../hooks/useMemberName';
+import LeadSummary from './LeadSummary';
+
+/** Open while `duplicate` is a lead. `isTransferable` says whether the entry moves into it. */
+export default function DuplicateWarningSheet({
+  duplicate,
+  isTransferable,
+  onOpenExisting,
+  onSaveAnyway,
+  onClose,
+}) {
+  const {t} = useTranslation('leads');
+  const {formatRelativeTime} = useFormatters();
+  const getMemberName = useMemberName();
+
+  return (
+    <Sheet
+      isOpen={Boolean(duplicate)}
+      title={t('duplicate.title')}
+      message={t('duplicate.message')}
+      onClose={onClose}>
+      {duplicate && (
+        <Card>
+          <LeadSummary lead={duplicate}>
+            <Text variant="caption" color="textSecondary">
+              {getMemberName(duplicate.ownerId)} · {formatRelativeTime(duplicate.createdAt)}
+            </Text>
+          </LeadSummary>
+        </Card>
+      )}
+      <Text variant="bodySmall" color="textSecondary">
+        {t(isTransferable ? 'duplicate.transferHint' : 'duplicate.keepHint')}
+      </Text>
+      <View style={styles.buttons}>
+        <Button label={t('duplicate.openExisting')} onPress={onOpenExisting} />
+        <Button variant="secondary" label={t('duplicate.saveAnyway')} onPress={onSaveAnyway} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {gap: spacing.sm},
+});

@@ -1,0 +1,185 @@
+import {canDeleteLead, getContactFieldError, hasConversation, hasFollowUp} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {
+  Banner,
+  Button,
+  DiscardChangesSheet,
+  Header,
+  IconButton,
+  Row,
+  Screen,
+  spacing,
+  useToast,
+} from '../../../design-system';
+import {useErrorMessage} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
+import {selectActor} from '../../../sync';
+import {useLeadActions} from '../hooks/useLeadActions';
+import {useLeadForm} from '../hooks/useLeadForm';
+import {useLeadSaving} from '../hooks/useLeadSaving';
+import {useLeaveGuard} from '../hooks/useLeaveGuard';
+import ContactFields from './ContactFields';
+import DuplicateWarningSheet from './DuplicateWarningSheet';
+import LeaveScanSheet from './LeaveScanSheet';
+import RecognitionCard from './RecognitionCard';
+
+/** The form for a stored `lead`, or for an empty one that Save creates when `isNew` is true. */
+export default function LeadEditor({lead, isNew = false, route}) {
+  const {t} = useTranslation('leads');
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const {showSuccess, showInfo} = useToast();
+  const {discardScan} = useLeadActions();
+  const actor = useSelector(selectActor);
+  const focusField = route.params?.focusField;
+
+  const form = useLeadForm(lead);
+  const saving = useLeadSaving({lead, isNew, form});
+  // Saving marks the lead as reviewed, which must not change the screen while it closes.
+  const [isFirstReview] = useState(!lead.isReviewed);
+  const [warning, setWarning] = useState(null);
+
+  const isOwnScan = !isNew && !lead.isReviewed && !lead.deleted && lead.ownerId === actor.memberId;
+  const guard = useLeaveGuard(isOwnScan || form.formState.isDirty);
+  // Only contact details and the card move to a duplicate, so a lead with more than those stays.
+  const isTransferable =
+    !lead.isReviewed && canDeleteLead(lead, actor) && !hasConversation(lead) && !hasFollowUp(lead);
+
+  const openRetake = () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id});
+  const openScan = () => navigation.popTo(ROUTES.TABS, {screen: ROUTES.SCAN});
+  const closeForm = () =>
+    isFirstReview && !focusField
+      ? navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: lead.id})
+      : navigation.goBack();
+
+  async function saveLead(onSaved) {
+    setWarning(null);
+    if (await saving.saveReviewed()) {
+      showSuccess(t('form.saved'));
+      guard.allowLeave();
+      onSaved();
+    }
+  }
+
+  const createSubmitHandler = onSaved =>
+    form.handleSubmit(async () => {
+      const duplicate = saving.findDuplicate();
+      if (duplicate) {
+        setWarning({duplicate, onSaved});
+      } else {
+        await saveLead(onSaved);
+      }
+    });
+
+  async function openDuplicate() {
+    const {duplicate} = warning;
+    setWarning(null);
+    if (!isTransferable) {
+      navigation.push(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
+    } else if (await saving.transferEntry(duplicate)) {
+      showSuccess(t('duplicate.transferred'));
+      guard.allowLeave();
+      navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
+      if (!isNew) {
+        await discardScan(lead);
+      }
+    }
+  }
+
+  async function keepScan() {
+    guard.cancelLeave();
+    // A scan may wait without a name, but not with a malformed value.
+    const invalidFields = Object.entries(form.getChanges())
+      .filter(([field, value]) => getContactFieldError(field, value))
+      .map(([field]) => field);
+    if (invalidFields.length > 0) {
+      await form.trigger(invalidFields, {shouldFocus: true});
+    } else if (await saving.saveUnreviewed()) {
+      showInfo(t('leave.kept'));
+      guard.confirmLeave();
+    }
+  }
+
+  async function leaveAndDiscardScan() {
+    guard.confirmLeave();
+    if (await discardScan(lead)) {
+      showInfo(t('leave.discarded'));
+    }
+  }
+
+  const storedLeadTitle = t(isFirstReview ? 'form.reviewTitle' : 'form.editTitle');
+  const header = (
+    <Header
+      leading="close"
+      title={isNew ? t('form.newTitle') : storedLeadTitle}
+      actions={
+        lead.cardImageId && (
+          <IconButton icon={Camera} label={t('menu.retakeCard')} onPress={openRetake} />
+        )
+      }
+    />
+  );
+  const footer = (
+    <>
+      {saving.error && <Banner tone="danger" message={getErrorMessage(saving.error)} />}
+      <Row align="stretch">
+        {isFirstReview && (
+          <Button
+            variant="secondary"
+            label={t('form.saveAndScan')}
+            isDisabled={saving.isSaving}
+            onPress={createSubmitHandler(openScan)}
+            style={styles.button}
+          />
+        )}
+        <Button
+          label={t('save')}
+          isLoading={saving.isSaving}
+          onPress={createSubmitHandler(closeForm)}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {lead.deleted && <Banner message={t('form.deleted')} />}
+      {lead.cardImageId && (
+        <RecognitionCard
+          lead={lead}
+          uncertainCount={form.uncertainFields.length}
+          onRetake={openRetake}
+        />
+      )}
+      <ContactFields lead={lead} form={form} focusField={focusField} />
+      <DuplicateWarningSheet
+        duplicate={warning?.duplicate}
+        isTransferable={isTransferable}
+        onOpenExisting={openDuplicate}
+        onSaveAnyway={() => saveLead(warning.onSaved)}
+        onClose={() => setWarning(null)}
+      />
+      <LeaveScanSheet
+        isOpen={guard.isBlocking && isOwnScan}
+        onKeep={keepScan}
+        onDiscard={leaveAndDiscardScan}
+        onClose={guard.cancelLeave}
+      />
+      <DiscardChangesSheet
+        isOpen={guard.isBlocking && !isOwnScan}
+        onConfirm={guard.confirmLeave}
+        onClose={guard.cancelLeave}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {flex: 1, paddingHorizontal: spacing.sm},
+});

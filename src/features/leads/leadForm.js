@@ -1,0 +1,34 @@
+import {
+  CONTACT_FIELDS,
+  getContactFieldError,
+  hasIdentity,
+  normalizeContactField,
+} from '@fairjot/domain';
+import {object, string} from 'yup';
+
+function createFieldSchema(field) {
+  return string().test('contact', (value, {parent, options, createError}) => {
+    const isNameMissing =
+      field === 'lastName' && options.context.isNameRequired && !hasIdentity(parent);
+    const code = isNameMissing ? 'NAME_REQUIRED' : getContactFieldError(field, value);
+    return code === null || createError({message: code});
+  });
+}
+
+/** Takes `{isNameRequired}` as its context. Its messages are error codes. */
+export const contactSchema = object(
+  Object.fromEntries(CONTACT_FIELDS.map(field => [field, createFieldSchema(field)])),
+);
+
+export function getContactValues(lead) {
+  return Object.fromEntries(CONTACT_FIELDS.map(field => [field, lead[field]]));
+}
+
+/** Returns the normalized values of those `editedFields` that differ from `lead`. */
+export function getChangedValues(lead, values, editedFields) {
+  return Object.fromEntries(
+    editedFields
+      .map(field => [field, normalizeContactField(field, values[field])])
+      .filter(([field, value]) => value !== lead[field]),
+  );
+}

@@ -1,0 +1,185 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePlatform} from '../../../app/PlatformContext';
+import {
+  Button,
+  ErrorState,
+  IconButton,
+  LargeHeader,
+  MAX_COMPACT_FONT_SCALE,
+  mediaColors,
+  PermissionDeniedState,
+  Row,
+  Screen,
+  spacing,
+  Text,
+  useBottomInset,
+} from '../../../design-system';
+import {useCamera} from '../hooks/useCamera';
+import {useCardCapture} from '../hooks/useCardCapture';
+import CameraAction from './CameraAction';
+import CardFrame from './CardFrame';
+import ShutterButton from './ShutterButton';
+
+/**
+ * A full-screen camera for cards, with the gallery as its alternative.
+ *
+ * @param {(file: {uri: string, mimeType: string}) => Promise<void>} props.onCard stores one card
+ * @param [props.modeControl] shown under the title
+ * @param [props.status] shown under the frame, in place of `hint`
+ */
+export default function CardScanner({
+  title,
+  subtitle,
+  hint,
+  modeControl,
+  status,
+  galleryLimit = 1,
+  onCard,
+  onManualEntry,
+  onClose,
+}) {
+  const {t} = useTranslation('scan');
+  const {CameraView} = usePlatform();
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const windowSize = useWindowDimensions();
+  const [viewSize, setViewSize] = useState(windowSize);
+  const cameraViewRef = useRef(null);
+  const camera = useCamera();
+  const {isCapturing, capturePhoto, pickImages} = useCardCapture(onCard);
+  const openGallery = () => pickImages(galleryLimit);
+
+  const renderCloseButton = variant =>
+    onClose && <IconButton variant={variant} icon={X} label={t('close')} onPress={onClose} />;
+
+  if (camera.status === 'denied' || camera.status === 'failed') {
+    const buttonProps = {variant: 'secondary', size: 'small', style: styles.alternative};
+    return (
+      <Screen
+        header={<LargeHeader title={title} subtitle={subtitle} actions={renderCloseButton()} />}>
+        {camera.status === 'denied' ? (
+          <PermissionDeniedState permission="camera" />
+        ) : (
+          <ErrorState
+            icon={CameraOff}
+            title={t('cameraErrorTitle')}
+            message={t('cameraErrorMessage')}
+            onRetry={camera.restart}
+          />
+        )}
+        {status}
+        <Row isWrapping>
+          <Button
+            {...buttonProps}
+            icon={ImageIcon}
+            label={t('gallery')}
+            isLoading={isCapturing}
+            onPress={openGallery}
+          />
+          {onManualEntry && (
+            <Button
+              {...buttonProps}
+              icon={Keyboard}
+              label={t('leads:enterManually')}
+              onPress={onManualEntry}
+            />
+          )}
+        </Row>
+      </Screen>
+    );
+  }
+
+  const torchButton = camera.hasTorch && (
+    <IconButton
+      role="switch"
+      aria-checked={camera.isTorchOn}
+      variant="media"
+      icon={Zap}
+      isFilled={camera.isTorchOn}
+      color={camera.isTorchOn ? 'star' : undefined}
+      label={t('torch')}
+      onPress={camera.toggleTorch}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      isPadded={false}
+      hasTopInset={false}
+      isStatusBarLight
+      backgroundColor={mediaColors.background}
+      contentStyle={styles.screen}>
+      <View style={styles.viewfinder} onLayout={event => setViewSize(event.nativeEvent.layout)}>
+        {camera.status === 'available' && (
+          <CameraView
+            ref={cameraViewRef}
+            purpose="card"
+            style={StyleSheet.absoluteFill}
+            {...camera.viewProps}
+          />
+        )}
+        <CardFrame>
+          {status || (
+            <Text
+              variant="label"
+              color={mediaColors.foreground}
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {hint}
+            </Text>
+          )}
+        </CardFrame>
+        <View style={{paddingTop: topInset}}>
+          <LargeHeader
+            title={title}
+            subtitle={subtitle}
+            color={mediaColors.foreground}
+            actions={
+              <>
+                {torchButton}
+                {renderCloseButton('media')}
+              </>
+            }
+          />
+          {modeControl}
+        </View>
+        <Row style={[styles.controls, {paddingBottom: bottomInset + spacing.xl}]}>
+          <View style={styles.side}>
+            <CameraAction icon={ImageIcon} label={t('gallery')} onPress={openGallery} />
+          </View>
+          <ShutterButton
+            isCapturing={isCapturing}
+            isDisabled={!camera.isReady}
+            onPress={() => capturePhoto(cameraViewRef.current, viewSize)}
+          />
+          <View style={styles.side}>
+            {onManualEntry && (
+              <CameraAction
+                icon={Keyboard}
+                label={t('leads:enterManually')}
+                onPress={onManualEntry}
+              />
+            )}
+          </View>
+        </Row>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {paddingBottom: 0},
+  viewfinder: {flex: 1, justifyContent: 'space-between'},
+  controls: {paddingHorizontal: spacing.xs},
+  side: {flex: 1},
+  alternative: {flexGrow: 1},
+});

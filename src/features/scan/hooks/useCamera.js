@@ -1,0 +1,57 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {usePlatform} from '../../../app/PlatformContext';
+import {usePermission} from '../../../app/usePermission';
+
+/**
+ * Asks for the camera when the screen first shows, and runs it only while the screen is visible.
+ * `status` is 'pending' until the user has answered, then 'denied', 'failed' or 'available'.
+ */
+export function useCamera() {
+  const {lifecycle} = usePlatform();
+  const {status: permissionStatus, requestPermission} = usePermission('camera');
+  const isFocused = useIsFocused();
+  const [isForeground, setIsForeground] = useState(true);
+  const [capabilities, setCapabilities] = useState(null);
+  const [isFailed, setIsFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const isActive = isFocused && isForeground;
+
+  useEffect(() => lifecycle.subscribe(setIsForeground), [lifecycle]);
+
+  useEffect(() => {
+    if (isFocused && permissionStatus === 'undetermined') {
+      requestPermission();
+    }
+  }, [isFocused, permissionStatus, requestPermission]);
+
+  // Returning to the screen starts with the torch off, and gives a failed camera another start.
+  useEffect(() => {
+    if (isActive) {
+      setIsTorchOn(false);
+      setIsFailed(false);
+    }
+  }, [isActive]);
+
+  function getStatus() {
+    if (permissionStatus === 'granted') {
+      return isFailed ? 'failed' : 'available';
+    }
+    return permissionStatus === 'denied' ? 'denied' : 'pending';
+  }
+
+  function handleError() {
+    setCapabilities(null);
+    setIsFailed(true);
+  }
+
+  return {
+    status: getStatus(),
+    isReady: capabilities !== null,
+    hasTorch: capabilities?.hasTorch ?? false,
+    isTorchOn,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    restart: () => setIsFailed(false),
+    viewProps: {isActive, isTorchOn, onReady: setCapabilities, onError: handleError},
+  };
+}
