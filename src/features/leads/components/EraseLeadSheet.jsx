@@ -49,7 +49,7 @@ export default function EraseLeadSheet({lead, isOpen, onClose}) {
       isOpen={isOpen}
       title={t('erasure.title', {name})}
       message={t('erasure.message')}
-      confirmLabel={t('menu.erase')}
+      confirmLabel={t('erasure.confirm')}
       isLoading={isErasing}
       error={errorMessage}
       onConfirm={confirmErasure}

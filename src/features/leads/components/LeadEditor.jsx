@@ -92,16 +92,16 @@ export default function LeadEditor({lead, isNew = false, route}) {
   }
 
   async function keepScan() {
-    guard.cancelLeave();
     // A scan may wait without a name, but not with a malformed value.
     const invalidFields = Object.entries(form.getChanges())
       .filter(([field, value]) => getContactFieldError(field, value))
       .map(([field]) => field);
-    if (invalidFields.length > 0) {
-      await form.trigger(invalidFields, {shouldFocus: true});
-    } else if (await saving.saveUnreviewed()) {
+    if (invalidFields.length === 0 && (await saving.saveUnreviewed())) {
       showInfo(t('leave.kept'));
       guard.confirmLeave();
+    } else {
+      guard.cancelLeave();
+      await form.trigger(invalidFields);
     }
   }
 

@@ -47,7 +47,7 @@ function LeadRow({lead, now, onOpen, onFollowUp, onDelete}) {
 
   return (
     <View style={styles.row}>
-      <SwipeRow itemKey={lead.id} actions={swipeActions}>
+      <SwipeRow itemId={lead.id} actions={swipeActions}>
         <Card isPadded={false}>
           <Pressable pressedScale={0.99} onPress={() => onOpen(lead)} style={styles.content}>
             <LeadSummary lead={lead} nameInset={spacing.xxl}>

@@ -1,0 +1,227 @@
+import {screen} from '@testing-library/react-native';
+import {buildLead, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {renderScreen} from '../../../app/testing/renderScreen';
+import {ROUTES} from '../../../navigation/routes';
+import {selectCurrentLeads, selectLeadById} from '../../../sync';
+import {listOperations, pressControl, receiveLead, typeText} from '../testing/leadScreenHelpers';
+import LeadEditScreen from './LeadEditScreen';
+
+const renderForm = (lead, options) =>
+  renderScreen(LeadEditScreen, {leads: [lead], params: {leadId: lead.id}, ...options});
+
+describe('a new lead', () => {
+  test('opens Lead detail after Save', async () => {
+    const {getState, getCurrentRoute} = await renderScreen(LeadEditScreen);
+
+    await typeText('Company', 'Probe AG');
+    await pressControl('Save');
+
+    const [lead] = selectCurrentLeads(getState());
+    expect(lead).toMatchObject({company: 'Probe AG', isReviewed: true});
+    expect(getCurrentRoute()).toMatchObject({name: ROUTES.LEAD_DETAIL, params: {leadId: lead.id}});
+  });
+
+  test('opens the scanner after "Save and scan next"', async () => {
+    const {getCurrentRoute} = await renderScreen(LeadEditScreen);
+
+    await typeText('Last name', 'Probe');
+    await pressControl('Save and scan next');
+
+    expect(getCurrentRoute()).toMatchObject({name: ROUTES.TABS, params: {screen: ROUTES.SCAN}});
+  });
+
+  test('needs a last name or a company', async () => {
+    const {getState} = await renderScreen(LeadEditScreen);
+
+    await typeText('First name', 'Alex');
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter a last name or a company.')).toBeOnTheScreen();
+    expect(listOperations(getState())).toEqual([]);
+  });
+
+  test('clears the name error when a company is typed', async () => {
+    await renderScreen(LeadEditScreen);
+    await pressControl('Save');
+
+    await typeText('Company', 'Probe AG');
+
+    expect(screen.queryByText('Enter a last name or a company.')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the input and says why when storage is full', async () => {
+    const {platform} = await renderScreen(LeadEditScreen);
+    await typeText('Last name', 'Probe');
+    platform.controls.setStorageWriteError(new Error('ENOSPC'));
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/couldn’t be saved on your phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Probe');
+  });
+});
+
+describe('typed and pasted input', () => {
+  test.each([
+    ['Phone', '+49 (0)30 / 000 00-12', {phone: '+49 30 000 00-12'}],
+    ['Phone', '(030) 000.00.12', {phone: '030 000 00 12'}],
+    ['Mobile', '\u202a+49\u00a0171\u00a00000012\u202c', {mobile: '+49 171 0000012'}],
+    ['Email', ' Alex.Probe@Müller-Bau.example ', {email: 'Alex.Probe@Müller-Bau.example'}],
+    ['Website', 'WWW.Probe.example', {website: 'https://WWW.Probe.example'}],
+  ])('normalizes %s %j', async (label, text, expectedFields) => {
+    const {getState} = await renderForm(buildLead());
+
+    await typeText(label, text);
+    await pressControl('Save');
+
+    expect(listOperations(getState())[0].payload.fields).toEqual(expectedFields);
+  });
+
+  test.each([
+    ['Phone', '030 CALL ME', /Use only digits/],
+    ['Email', 'alex@probe', /Enter an email address/],
+    // eslint-disable-next-line no-script-url
+    ['Website', 'javascript:alert(1)', /Enter a web address/],
+    ['Title', 'x'.repeat(255), /too long/],
+  ])('refuses an invalid %s', async (label, text, expectedMessage) => {
+    const {getState} = await renderForm(buildLead());
+
+    await typeText(label, text);
+    await pressControl('Save');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(listOperations(getState())).toEqual([]);
+  });
+});
+
+describe('a stored lead', () => {
+  test('queues nothing when nothing changed', async () => {
+    const {getState, getCurrentRoute} = await renderForm(buildLead());
+
+    await pressControl('Save');
+
+    expect(listOperations(getState())).toEqual([]);
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('sends the version that the user saw when typing began', async () => {
+    const lead = buildLead({version: 3});
+    const {session, getState} = await renderForm(lead);
+    await typeText('Title', 'CTO');
+    await receiveLead(session, {...lead, title: 'CEO'});
+
+    await pressControl('Save');
+
+    expect(listOperations(getState())).toMatchObject([
+      {version: 3, payload: {fields: {title: 'CTO'}}},
+    ]);
+  });
+
+  test('focuses the field that the route names', async () => {
+    const lead = buildLead();
+    await renderForm(lead, {params: {leadId: lead.id, focusField: 'email'}});
+
+    expect(screen.getByLabelText('Email')).toHaveProp('autoFocus', true);
+  });
+
+  test('asks before unsaved changes are lost', async () => {
+    await renderForm(buildLead());
+    await typeText('Title', 'CTO');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('closes without a question after a colleague’s change', async () => {
+    const lead = buildLead();
+    const {session, getCurrentRoute} = await renderForm(lead);
+    await receiveLead(session, {...lead, title: 'CEO'});
+
+    await pressControl('Close');
+
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('saves the input when the lead is deleted meanwhile', async () => {
+    const lead = buildLead();
+    const {session, getState} = await renderForm(lead);
+    await typeText('Title', 'CTO');
+    await receiveLead(session, {...lead, deleted: true, deletedAt: lead.createdAt});
+
+    await pressControl('Save');
+
+    expect(selectLeadById(getState(), lead.id)).toMatchObject({title: 'CTO', deleted: true});
+  });
+});
+
+describe('duplicate warning', () => {
+  const existingLead = buildLead({email: 'alex.probe@müller-bau.example', ownerId: COLLEAGUE.id});
+
+  async function submitDuplicate() {
+    const snapshot = buildSnapshot({role: 'member'});
+    const result = await renderScreen(LeadEditScreen, {leads: [existingLead], snapshot});
+    await typeText('Last name', 'Probe');
+    await typeText('Email', ' Alex.Probe@Müller-Bau.example ');
+    await typeText('Mobile', '0171 0000012');
+    await pressControl('Save');
+    return result;
+  }
+
+  test('holds back a lead with the same email in another letter case', async () => {
+    const {getState} = await submitDuplicate();
+
+    expect(await screen.findByText('Already captured?')).toBeOnTheScreen();
+    expect(listOperations(getState())).toEqual([]);
+  });
+
+  test('creates a second lead on "Save anyway"', async () => {
+    const {getState} = await submitDuplicate();
+
+    await pressControl('Save anyway');
+
+    expect(selectCurrentLeads(getState())).toHaveLength(2);
+  });
+
+  test('adds the typed details to the existing lead on "Open existing"', async () => {
+    const {getState, getCurrentRoute} = await submitDuplicate();
+
+    await pressControl('Open existing');
+
+    expect(selectCurrentLeads(getState())).toMatchObject([
+      {id: existingLead.id, mobile: '0171 0000012'},
+    ]);
+    expect(getCurrentRoute().params).toEqual({leadId: existingLead.id});
+  });
+
+  test('does not warn about the same company alone', async () => {
+    const {getState} = await renderScreen(LeadEditScreen, {leads: [buildLead()]});
+
+    await typeText('Company', 'Probe AG');
+    await pressControl('Save');
+
+    expect(selectCurrentLeads(getState())).toHaveLength(2);
+  });
+
+  test('does not warn again when an edit leaves the identity alone', async () => {
+    const lead = buildLead();
+    const {getCurrentRoute} = await renderForm(lead, {leads: [lead, existingLead]});
+
+    await typeText('Title', 'CTO');
+    await pressControl('Save');
+
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('keeps a reviewed lead when the user opens its duplicate', async () => {
+    const lead = buildLead({lastName: 'Muster'});
+    const {getState, getCurrentRoute} = await renderForm(lead, {leads: [lead, existingLead]});
+    await typeText('Email', existingLead.email);
+    await pressControl('Save');
+
+    await pressControl('Open existing');
+
+    expect(getCurrentRoute().params).toEqual({leadId: existingLead.id});
+    expect(listOperations(getState())).toEqual([]);
+  });
+});
