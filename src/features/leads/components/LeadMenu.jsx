@@ -2,6 +2,7 @@ import {canDeleteLead, LIMITS} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
@@ -10,6 +11,7 @@ import {useSelector} from 'react-redux';
 import {ActionSheet, IconButton} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
+import {useLeadDataExport} from '../../exports';
 import {useLeadName} from '../hooks/useLeadName';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import EraseLeadSheet from './EraseLeadSheet';
@@ -20,6 +22,7 @@ export default function LeadMenu({lead}) {
   const navigation = useNavigation();
   const actor = useSelector(selectActor);
   const name = useLeadName()(lead);
+  const {startExport, exportSheet} = useLeadDataExport(lead);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isDeletable = canDeleteLead(lead, actor);
@@ -29,6 +32,12 @@ export default function LeadMenu({lead}) {
       label: t(lead.cardImageId ? 'menu.retakeCard' : 'menu.addCard'),
       icon: Camera,
       onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id}),
+    },
+    actor.isAdmin && {
+      label: t('menu.exportData'),
+      description: t('menu.exportDataHint'),
+      icon: FileDown,
+      onPress: () => startExport(),
     },
     !lead.deleted && {
       label: t('menu.delete'),
@@ -68,6 +77,7 @@ export default function LeadMenu({lead}) {
         onDeleted={() => navigation.goBack()}
       />
       <EraseLeadSheet lead={lead} isOpen={sheetName === 'erase'} onClose={closeSheet} />
+      {exportSheet}
     </>
   );
 }

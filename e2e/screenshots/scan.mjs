@@ -1,0 +1,85 @@
+import {SAMPLE_CARDS} from '../../dev/stack/sampleCards.mjs';
+import {test} from '../support/fixtures.mjs';
+import {createLeadScreens, RECOGNITION_TIMEOUT} from '../support/leads.mjs';
+
+test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
+  const {firstName, lastName, title, email} = SAMPLE_CARDS.voltahorn.fields;
+  const colleague = await team.addMember({displayName: 'Tom Berger'});
+  await colleague.api.createLead({eventId: team.event.id, firstName, lastName, title, email});
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const {getButton, getText, openTab, takePhoto, waitForRecognition} = createLeadScreens(device);
+  await openTab('scan');
+  await device.setCameraImage('voltahorn');
+  await saveScreenshot(page, 'scan');
+
+  await page.route('**/api/v1/media', () => {}, {times: 1});
+  await takePhoto('voltahorn');
+  await getText('leads:recognition.reading.label').waitFor();
+  await saveScreenshot(page, 'lead-edit-reading');
+  await getText('leads:recognition.delayed.label').waitFor(RECOGNITION_TIMEOUT);
+  await saveScreenshot(page, 'lead-edit-timeout');
+
+  await device.restart();
+  await page.getByText(`${firstName} ${lastName}`).nth(1).waitFor(RECOGNITION_TIMEOUT);
+  await page.getByText(`${firstName} ${lastName}`).first().click();
+  await waitForRecognition();
+  await saveScreenshot(page, 'lead-edit-recognized');
+
+  await getButton('common:save').click();
+  await saveScreenshot(page, 'lead-edit-duplicate');
+});
+
+test('unreadable and offline scans', async ({openDevice, team, saveScreenshot}) => {
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {getButton, getText, openTab, takePhoto} = createLeadScreens(device);
+  const blankImage = await page.screenshot({
+    type: 'jpeg',
+    clip: {x: 0, y: 200, width: 12, height: 8},
+  });
+  await openTab('scan');
+  await takePhoto(blankImage);
+  await getText('leads:recognition.failed.label').waitFor(RECOGNITION_TIMEOUT);
+  await saveScreenshot(page, 'lead-edit-unreadable');
+
+  await device.setOffline(true);
+  await getButton('leads:recognition.retake').click();
+  await device.setCameraImage('stadtwerke');
+  await saveScreenshot(page, 'scan-retake');
+  await takePhoto('stadtwerke');
+  await getText('leads:recognition.offline.label').waitFor();
+  await saveScreenshot(page, 'lead-edit-offline');
+
+  await getButton('common:close').click();
+  await saveScreenshot(page, 'lead-edit-leave');
+  await getButton('leads:leave.keep').click();
+
+  await page.getByRole('tab', {name: t('scan:mode.batch')}).click();
+  await takePhoto('saltbush');
+  await getButton('scan:batchCount', {count: 1}).waitFor();
+  await takePhoto('zerspanox');
+  await getButton('scan:batchCount', {count: 2}).waitFor();
+  await saveScreenshot(page, 'scan-stack');
+  await getButton('scan:batchCount', {count: 2}).click();
+  await saveScreenshot(page, 'leads-to-review');
+});
+
+test('denied camera and manual entry', async ({openDevice, team, saveScreenshot}) => {
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const {getButton, getField, openTab} = createLeadScreens(device);
+  await device.setPermission('camera', 'denied');
+  await openTab('scan');
+  await getButton('common:openSettings').waitFor();
+  await saveScreenshot(page, 'scan-denied');
+
+  await getButton('leads:enterManually').click();
+  await getField('firstName').fill('Alex');
+  await getField('email').fill('alex@probe');
+  await getButton('common:save').click();
+  await saveScreenshot(page, 'lead-edit-errors');
+
+  await getButton('common:close').click();
+  await saveScreenshot(page, 'lead-edit-unsaved');
+});
