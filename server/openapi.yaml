@@ -80,6 +80,14 @@ paths:
     $ref: './openapi/exports.yaml#/paths/~1leads~1{id}~1export'
 
   # Mail
+  /mail/recipient-status:
+    $ref: './openapi/mail.yaml#/paths/~1mail~1recipient-status'
+  /mail/documents/{token}:
+    $ref: './openapi/mail.yaml#/paths/~1mail~1documents~1{token}'
+  /mail/documents/{token}/file:
+    $ref: './openapi/mail.yaml#/paths/~1mail~1documents~1{token}~1file'
+  /mail/opt-out/{token}:
+    $ref: './openapi/mail.yaml#/paths/~1mail~1opt-out~1{token}'
 
 components:
   securitySchemes:

@@ -305,7 +305,13 @@ components:
         subject: {type: string}
         body: {type: string}
         status: {type: string, enum: [queued, sending, sent, failed]}
-        error: {type: string, nullable: true}
+        error:
+          description: >-
+            With status `failed`: DELIVERY_UNCERTAIN, RECIPIENT_REFUSED, MAIL_REFUSED,
+            MAIL_SERVER_UNAVAILABLE, OPTED_OUT, MATERIAL_REMOVED, DAILY_LIMIT_REACHED or
+            LEAD_DELETED. With status `queued`, MAIL_SERVER_UNAVAILABLE means that a retry follows.
+          type: string
+          nullable: true
         providerId: {type: string, nullable: true}
         sentAt: {type: string, format: date-time, nullable: true}
         sentBy: {$ref: './common.yaml#/components/schemas/Id'}

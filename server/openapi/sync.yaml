@@ -59,7 +59,7 @@ components:
           description: >-
             VALIDATION_FAILED, UNKNOWN_OPERATION, REQUIRED, TOO_LONG, INVALID_EMAIL, INVALID_PHONE,
             INVALID_URL, NAME_REQUIRED, FORBIDDEN, ATTACHMENT_IMMUTABLE, LEAD_NOT_FOUND,
-            LEAD_ERASED, LEAD_TOO_LARGE, EVENT_NOT_FOUND, MEMBER_NOT_FOUND or MATERIAL_NOT_FOUND.
+            LEAD_ERASED, LEAD_TOO_LARGE, EVENT_NOT_FOUND or MEMBER_NOT_FOUND.
           type: string
         field: {type: string}
         serverValues: {type: object, additionalProperties: true}

@@ -1,9 +1,11 @@
 // Run after restoring a backup, before the API starts.
 import {sequelize} from '../config/database.js';
 import {Event, Session} from '../models/index.js';
+import {failPendingMails} from '../services/mail/mailRecovery.js';
 import {assertMasterKeyMatchesDatabase} from '../services/teamKeys.js';
 
 await assertMasterKeyMatchesDatabase();
+await failPendingMails();
 const eventCount = await sequelize.transaction(async transaction => {
   // The backup can hold sessions that were ended after it was taken.
   await Session.destroy({where: {}, transaction});

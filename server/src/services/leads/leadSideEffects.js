@@ -1,5 +1,5 @@
 import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
-import {enqueueQueuedMails} from '../mailQueue.js';
+import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
 
@@ -10,7 +10,7 @@ import {updateRecognitionRequests} from './recognitionQueue.js';
 export async function applySideEffects({teamId, changes, transaction}) {
   await updateLeadMedia({teamId, changes, transaction});
   await updateRecognitionRequests({teamId, changes, transaction});
-  await enqueueQueuedMails({teamId, changes, transaction});
+  await updatePendingMails({teamId, changes, transaction});
 
   const tombstones = changes
     .filter(({before, after}) => before && after.erased)

@@ -1,0 +1,82 @@
+import {renderPage} from '../mail/renderPage.js';
+import {describeDocument} from '../mail/templateData.js';
+import {TEXTS} from '../mail/texts.js';
+import {Material} from '../models/index.js';
+import {loadBrand} from '../services/mail/loadBrand.js';
+import {hashAddress, isOptedOut, recordOptOut} from '../services/mail/optOuts.js';
+import {findTeamMedia, readMedia} from '../services/media/mediaReader.js';
+
+async function sendPage(res, {team, language}, page) {
+  res.send(renderPage({brand: await loadBrand(team), language, ...page}));
+}
+
+function sendExpiredPage(res, mailLink) {
+  const content = TEXTS[mailLink.language].pages.expired(mailLink.team.name);
+  return sendPage(res.status(410), mailLink, {icon: 'clock', ...content});
+}
+
+function sendOptOutDonePage(res, mailLink) {
+  const content = TEXTS[mailLink.language].pages.optOutDone(mailLink.team.name);
+  return sendPage(res, mailLink, {icon: 'check', ...content});
+}
+
+/** The file of a removed material stays available, without its title, until the link expires. */
+async function getDocumentTitle({team, claims, language}) {
+  const material = await Material.findOne({where: {teamId: team.id, mediaId: claims.mediaId}});
+  return material?.title ?? TEXTS[language].untitledDocument;
+}
+
+export async function showDocument({mailLink, params}, res) {
+  const {team, claims, language} = mailLink;
+  const media = claims && (await findTeamMedia(team.id, claims.mediaId));
+  if (!media) {
+    await sendExpiredPage(res, mailLink);
+    return;
+  }
+  await sendPage(res, mailLink, {
+    icon: 'document',
+    title: await getDocumentTitle(mailLink),
+    message: describeDocument(media.sizeBytes, language),
+    link: {
+      label: TEXTS[language].downloadDocument,
+      url: `/api/v1/mail/documents/${params.token}/file`,
+    },
+  });
+}
+
+export async function downloadDocument({mailLink}, res) {
+  const {team, claims} = mailLink;
+  const media = claims && (await readMedia(team.id, claims.mediaId));
+  if (!media) {
+    await sendExpiredPage(res, mailLink);
+    return;
+  }
+  // Express would cut the name at a path separator.
+  const baseName = (await getDocumentTitle(mailLink)).replace(/[/\\]/g, '-').replace(/\.pdf$/i, '');
+  res.attachment(`${baseName}.pdf`).send(media.content);
+}
+
+/** Mail scanners open every link, so a GET only asks. */
+export async function showOptOut({mailLink}, res) {
+  const {team, claims, language} = mailLink;
+  if (await isOptedOut(team.id, claims.addressHash)) {
+    await sendOptOutDonePage(res, mailLink);
+    return;
+  }
+  const {pages, optOut: submitLabel} = TEXTS[language];
+  await sendPage(res, mailLink, {
+    icon: 'mail',
+    submitLabel,
+    ...pages.optOutConfirmation(team.name),
+  });
+}
+
+export async function confirmOptOut({mailLink}, res) {
+  await recordOptOut(mailLink.team.id, mailLink.claims.addressHash);
+  await sendOptOutDonePage(res, mailLink);
+}
+
+export async function getRecipientStatus(req, res) {
+  const {teamId} = req.member;
+  res.json({isOptedOut: await isOptedOut(teamId, await hashAddress(teamId, req.body.email))});
+}

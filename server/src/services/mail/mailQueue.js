@@ -1,0 +1,74 @@
+import {PendingMail} from '../../models/PendingMail.js';
+import {enqueueJob} from '../jobQueue.js';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+// The delay before each attempt, by the number of earlier attempts.
+const ATTEMPT_DELAYS_MS = [
+  0,
+  10_000,
+  MINUTE_MS,
+  5 * MINUTE_MS,
+  15 * MINUTE_MS,
+  HOUR_MS,
+  4 * HOUR_MS,
+  12 * HOUR_MS,
+];
+
+export const MAX_ATTEMPT_COUNT = ATTEMPT_DELAYS_MS.length;
+export const ATTEMPT_TIMEOUT_MS = 2 * MINUTE_MS;
+const STALE_AFTER_MS = ATTEMPT_TIMEOUT_MS + MINUTE_MS;
+
+function getPendingStatuses(lead) {
+  const mails = (lead?.sentMails ?? []).filter(({status}) =>
+    ['queued', 'sending'].includes(status),
+  );
+  return new Map(mails.map(mail => [mail.id, mail.status]));
+}
+
+export async function getAttemptCount({leadId, mailId}, transaction) {
+  const pendingMail = await PendingMail.findOne({where: {leadId, mailId}, transaction});
+  return pendingMail?.attemptCount ?? 0;
+}
+
+export function enqueueMailJob({teamId, leadId, mailId}, options = {}) {
+  const jobKey = `sendMail:${leadId}:${mailId}`;
+  return enqueueJob('sendMail', {teamId, leadId, mailId}, {...options, jobKey});
+}
+
+async function recordQueuedMail(ids, transaction) {
+  const attemptCount = await getAttemptCount(ids, transaction);
+  const delayMs = ATTEMPT_DELAYS_MS[attemptCount];
+  const staleAt = new Date(Date.now() + delayMs + STALE_AFTER_MS);
+  await PendingMail.upsert({...ids, status: 'queued', attemptCount, staleAt}, {transaction});
+  const runAt = delayMs === 0 ? null : new Date(Date.now() + delayMs);
+  await enqueueMailJob(ids, {runAt, transaction});
+}
+
+async function recordSendingMail(ids, transaction) {
+  const attemptCount = (await getAttemptCount(ids, transaction)) + 1;
+  const staleAt = new Date(Date.now() + STALE_AFTER_MS);
+  await PendingMail.upsert({...ids, status: 'sending', attemptCount, staleAt}, {transaction});
+}
+
+/**
+ * Keeps one row for each queued or sending mail, and one job for each queued mail. The lead writer
+ * calls it inside its transaction, so it also covers merges, erasures and purges.
+ */
+export async function updatePendingMails({teamId, changes, transaction}) {
+  for (const {before, after} of changes) {
+    const previousStatuses = getPendingStatuses(before);
+    const statuses = getPendingStatuses(after);
+    for (const mailId of previousStatuses.keys()) {
+      if (!statuses.has(mailId)) {
+        await PendingMail.destroy({where: {leadId: after.id, mailId}, transaction});
+      }
+    }
+    for (const [mailId, status] of statuses) {
+      if (status !== previousStatuses.get(mailId)) {
+        const recordMail = status === 'queued' ? recordQueuedMail : recordSendingMail;
+        await recordMail({teamId, leadId: after.id, mailId}, transaction);
+      }
+    }
+  }
+}

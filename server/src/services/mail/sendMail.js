@@ -1,0 +1,82 @@
+// A mail goes to SMTP only after its change from `queued` to `sending` has committed. Only proof
+// that SMTP did not accept it makes it `queued` again, so no replay, crash or merge sends it twice.
+import {logger} from '../../config/logger.js';
+import {Material, Team} from '../../models/index.js';
+import {composeMessage} from './composeMessage.js';
+import {consumeDailyQuota} from './dailyQuota.js';
+import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
+import {getAttemptCount, MAX_ATTEMPT_COUNT} from './mailQueue.js';
+import {hashAddress, isOptedOut} from './optOuts.js';
+import {updateMail} from './updateMail.js';
+
+/** Returns the materials in the order of `materialIds`, with undefined for a removed one. */
+async function findMaterials(teamId, materialIds, transaction) {
+  const materials = await Material.findAll({where: {teamId, id: materialIds}, transaction});
+  return materialIds.map(id => materials.find(material => material.id === id));
+}
+
+async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
+  if (lead.deleted) {
+    return 'LEAD_DELETED';
+  }
+  const addressHash = await hashAddress(teamId, mail.toEmail, {transaction});
+  if (await isOptedOut(teamId, addressHash, {transaction})) {
+    return 'OPTED_OUT';
+  }
+  // The text may refer to the material, so the sender decides what goes out instead.
+  if (materials.includes(undefined)) {
+    return 'MATERIAL_REMOVED';
+  }
+  const isRetry = mail.error === TEMPORARY_FAILURE;
+  return isRetry || (await consumeDailyQuota(teamId, transaction)) ? null : 'DAILY_LIMIT_REACHED';
+}
+
+/** Resolves to `{mail, materials}`, or to null when this job must not send the mail. */
+async function claimMail(ids) {
+  const {teamId} = ids;
+  let materials;
+  const changedMail = await updateMail(ids, async (mail, lead, {transaction}) => {
+    if (mail.status !== 'queued') {
+      return null;
+    }
+    materials = await findMaterials(teamId, mail.materialIds, transaction);
+    const error = await getRefusalCode({teamId, lead, mail, materials}, transaction);
+    return {status: error ? 'failed' : 'sending', error};
+  });
+  return changedMail?.status === 'sending' ? {mail: changedMail, materials} : null;
+}
+
+async function attemptDelivery(teamId, {mail, materials}) {
+  let message;
+  try {
+    message = await composeMessage(teamId, mail, materials);
+  } catch (error) {
+    logger.error({err: error, mailId: mail.id}, 'Composing the mail failed');
+    return {error: TEMPORARY_FAILURE};
+  }
+  return deliverMessage(message);
+}
+
+function recordOutcome(ids, {providerId, error}) {
+  return updateMail(ids, async (mail, lead, {transaction, timestamp}) => {
+    if (!error) {
+      return {status: 'sent', error: null, providerId, sentAt: timestamp};
+    }
+    // The mail was marked as stale meanwhile, and the user may have sent it again.
+    if (mail.status !== 'sending') {
+      return null;
+    }
+    const attemptCount = await getAttemptCount({leadId: lead.id, mailId: mail.id}, transaction);
+    const isRetried = error === TEMPORARY_FAILURE && attemptCount < MAX_ATTEMPT_COUNT;
+    return {status: isRetried ? 'queued' : 'failed', error};
+  });
+}
+
+/** @param {{teamId: string, leadId: string, mailId: string}} ids */
+export async function sendMail(ids) {
+  const isTeamDeleted = (await Team.count({where: {id: ids.teamId}})) === 0;
+  const claim = isTeamDeleted ? null : await claimMail(ids);
+  if (claim) {
+    await recordOutcome(ids, await attemptDelivery(ids.teamId, claim));
+  }
+}

@@ -1,0 +1,371 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import {afterEach, beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
+import {sequelize} from '../../src/config/database.js';
+import {config} from '../../src/config/index.js';
+import {logger} from '../../src/config/logger.js';
+import {taskList} from '../../src/jobs/mail.js';
+import {PendingMail} from '../../src/models/PendingMail.js';
+import {MAX_ATTEMPT_COUNT} from '../../src/services/mail/mailQueue.js';
+import {failPendingMails} from '../../src/services/mail/mailRecovery.js';
+import {purgeDeletedLeads} from '../../src/services/leads/leadRemoval.js';
+import {requestAs} from '../support/api.js';
+import {createTeam, PASSWORD} from '../support/factories.js';
+import {listQueuedJobs, makeQueuedJobsDue} from '../support/jobs.js';
+import {
+  createOperation,
+  pushOperations,
+  reloadLead,
+  requestMerge,
+  saveLead,
+} from '../support/leads.js';
+import {createLink, createSmtpError, queueMail, runMailJobs} from '../support/mail.js';
+import {smtpListener} from '../support/smtp.js';
+import {findRowsContaining} from '../support/tables.js';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+let team, admin, event;
+
+beforeEach(async () => {
+  ({team, admin, event} = await createTeam());
+});
+
+afterEach(async () => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+  await failPendingMails();
+});
+
+function advanceClock(durationMs) {
+  vi.useFakeTimers({toFake: ['Date'], now: Date.now() + durationMs});
+}
+
+async function runRetries() {
+  await makeQueuedJobsDue();
+  await runMailJobs();
+}
+
+function refuseAt(hook, responseCode, message) {
+  smtpListener[hook] = () => {
+    throw createSmtpError(responseCode, message);
+  };
+}
+
+test('records a delivered mail as sent', async () => {
+  const {getMail} = await queueMail(admin, event);
+
+  await runMailJobs();
+
+  expect(await getMail()).toMatchObject({
+    status: 'sent',
+    error: null,
+    providerId: smtpListener.messages[0].messageId,
+    sentAt: expect.any(String),
+  });
+});
+
+describe('a mail is sent once', () => {
+  test('when its operation is replayed', async () => {
+    const {operation} = await queueMail(admin, event);
+    await runMailJobs();
+
+    await pushOperations(admin, [operation]);
+    await runMailJobs();
+
+    expect(smtpListener.messages).toHaveLength(1);
+  });
+
+  test('when several workers run its job', async () => {
+    const {lead, operation} = await queueMail(admin, event);
+    const ids = {teamId: team.id, leadId: lead.id, mailId: operation.payload.mailId};
+
+    await Promise.all([taskList.sendMail(ids), taskList.sendMail(ids), runMailJobs()]);
+
+    expect(smtpListener.messages).toHaveLength(1);
+  });
+
+  test('when its lead is merged away while it is queued', async () => {
+    const {lead} = await queueMail(admin, event);
+    await requestMerge(admin, await saveLead(admin, event), lead).expect(200);
+
+    await runMailJobs();
+
+    expect(smtpListener.messages).toHaveLength(1);
+  });
+
+  test('when its lead is merged away while it is sending', async () => {
+    const {lead} = await queueMail(admin, event);
+    const survivor = await saveLead(admin, event);
+    smtpListener.onMessage = async () => {
+      await requestMerge(admin, survivor, lead).expect(200);
+    };
+
+    await runMailJobs();
+
+    expect(smtpListener.messages).toHaveLength(1);
+    expect((await reloadLead(admin, survivor)).sentMails).toMatchObject([{status: 'sent'}]);
+  });
+});
+
+describe('delivery is uncertain, without a second mail,', () => {
+  const UNCERTAIN = {status: 'failed', error: 'DELIVERY_UNCERTAIN'};
+
+  test('when the connection drops after DATA', async () => {
+    const {getMail} = await queueMail(admin, event);
+    smtpListener.onMessage = () => smtpListener.dropConnections();
+
+    await runMailJobs();
+    await runRetries();
+
+    expect(await getMail()).toMatchObject(UNCERTAIN);
+    expect(smtpListener.messages).toHaveLength(1);
+  });
+
+  test('when the worker is killed while sending', async () => {
+    const {getMail} = await queueMail(admin, event);
+    const worker = fork(new URL('../../src/runJobGroup.js', import.meta.url), ['mail'], {
+      execArgv: [],
+    });
+    onTestFinished(() => worker.kill('SIGKILL'));
+    smtpListener.onMessage = async () => {
+      worker.kill('SIGKILL');
+      await once(worker, 'exit');
+    };
+    await once(worker, 'exit');
+
+    advanceClock(4 * MINUTE_MS);
+    await taskList.recoverStaleMails();
+    await runRetries();
+
+    expect(await getMail()).toMatchObject(UNCERTAIN);
+    expect(smtpListener.messages).toHaveLength(1);
+  });
+
+  test('when it is queued in a restored backup', async () => {
+    const {getMail} = await queueMail(admin, event);
+
+    await failPendingMails();
+    await runMailJobs();
+
+    expect(await getMail()).toMatchObject(UNCERTAIN);
+    expect(smtpListener.messages).toEqual([]);
+  });
+});
+
+test('leaves a mail that is still sending to its worker', async () => {
+  const {getMail} = await queueMail(admin, event);
+  let statusAfterRecovery;
+  smtpListener.onMessage = async () => {
+    await taskList.recoverStaleMails();
+    statusAfterRecovery = (await getMail()).status;
+  };
+
+  await runMailJobs();
+
+  expect(statusAfterRecovery).toBe('sending');
+});
+
+test('sends a queued mail whose job was lost', async () => {
+  const {getMail} = await queueMail(admin, event);
+  await sequelize.query(
+    'SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
+  );
+
+  advanceClock(4 * MINUTE_MS);
+  await taskList.recoverStaleMails();
+  await runMailJobs();
+
+  expect((await getMail()).status).toBe('sent');
+});
+
+describe.each([
+  ['a 450 for the recipient', () => refuseAt('onRecipient', 450)],
+  ['a 451 for the message', () => refuseAt('onMessage', 451)],
+  [
+    'a connection that drops before DATA',
+    () => (smtpListener.onRecipient = () => smtpListener.dropConnections()),
+  ],
+])('after %s', (_name, simulateFailure) => {
+  test('the mail waits for a retry', async () => {
+    const {getMail} = await queueMail(admin, event);
+    simulateFailure();
+
+    await runMailJobs();
+
+    expect(await getMail()).toMatchObject({status: 'queued', error: 'MAIL_SERVER_UNAVAILABLE'});
+  });
+
+  test('the retry delivers it', async () => {
+    const {getMail} = await queueMail(admin, event);
+    simulateFailure();
+    await runMailJobs();
+    smtpListener.reset();
+
+    await runRetries();
+
+    expect(await getMail()).toMatchObject({status: 'sent', error: null});
+    expect(smtpListener.messages).toHaveLength(1);
+  });
+});
+
+test('fails a mail after the last temporary refusal', async () => {
+  const {getMail} = await queueMail(admin, event);
+  refuseAt('onMessage', 451);
+
+  for (let runIndex = 0; runIndex <= MAX_ATTEMPT_COUNT; runIndex++) {
+    await runRetries();
+  }
+
+  expect(await getMail()).toMatchObject({status: 'failed', error: 'MAIL_SERVER_UNAVAILABLE'});
+  expect(smtpListener.messages).toHaveLength(MAX_ATTEMPT_COUNT);
+});
+
+test.each([
+  ['onRecipient', 550, 'RECIPIENT_REFUSED'],
+  ['onMessage', 554, 'MAIL_REFUSED'],
+])('fails a mail that %s refuses with %i', async (hook, responseCode, error) => {
+  const {getMail} = await queueMail(admin, event);
+  refuseAt(hook, responseCode);
+
+  await runMailJobs();
+
+  expect(await getMail()).toMatchObject({status: 'failed', error});
+});
+
+describe('no mail is sent', () => {
+  test('for a lead that was deleted meanwhile', async () => {
+    const {lead, getMail} = await queueMail(admin, event);
+    await pushOperations(admin, [createOperation('lead.delete', lead.id)]);
+
+    await runMailJobs();
+
+    expect(await getMail()).toMatchObject({status: 'failed', error: 'LEAD_DELETED'});
+    expect(smtpListener.messages).toEqual([]);
+  });
+
+  test('for a team that was deleted meanwhile', async () => {
+    await queueMail(admin, event);
+    await requestAs(admin).post('/account/deletion').send({password: PASSWORD}).expect(204);
+
+    await runMailJobs();
+
+    expect(smtpListener.messages).toEqual([]);
+    expect((await listQueuedJobs()).filter(job => job.last_error)).toEqual([]);
+  });
+
+  test('with a material that was removed while the device was offline', async () => {
+    const materialId = await createLink(admin);
+    await requestAs(admin).delete(`/materials/${materialId}`).expect(200);
+    const {getMail} = await queueMail(admin, event, {materialIds: [materialId]});
+
+    await runMailJobs();
+
+    expect(await getMail()).toMatchObject({status: 'failed', error: 'MATERIAL_REMOVED'});
+    expect(smtpListener.messages).toEqual([]);
+  });
+
+  test("with another team's material", async () => {
+    const materialId = await createLink((await createTeam()).admin);
+    await queueMail(admin, event, {materialIds: [materialId]});
+
+    await runMailJobs();
+
+    expect(smtpListener.messages).toEqual([]);
+  });
+});
+
+describe('the daily limit', () => {
+  function setMailCount(mailCount) {
+    return sequelize.query('INSERT INTO daily_mail_counts VALUES ($1, $2, $3)', {
+      bind: [team.id, new Date().toISOString().slice(0, 10), mailCount],
+    });
+  }
+
+  beforeEach(() => advanceClock(0));
+
+  test('fails the first mail beyond it', async () => {
+    await setMailCount(config.dailyMailLimit - 1);
+    await queueMail(admin, event);
+    const {getMail} = await queueMail(admin, event);
+
+    await runMailJobs();
+
+    expect(smtpListener.messages).toHaveLength(1);
+    expect(await getMail()).toMatchObject({status: 'failed', error: 'DAILY_LIMIT_REACHED'});
+  });
+
+  test('does not count a retry', async () => {
+    await setMailCount(config.dailyMailLimit - 1);
+    const {getMail} = await queueMail(admin, event);
+    refuseAt('onRecipient', 450);
+    await runMailJobs();
+    smtpListener.reset();
+
+    await runRetries();
+
+    expect((await getMail()).status).toBe('sent');
+  });
+
+  test('starts again on the next day', async () => {
+    await setMailCount(config.dailyMailLimit);
+    const {getMail} = await queueMail(admin, event);
+
+    advanceClock(DAY_MS);
+    await runMailJobs();
+
+    expect((await getMail()).status).toBe('sent');
+  });
+});
+
+describe('contact data', () => {
+  const payload = {toEmail: 'zoe@marker.example', subject: 'Marker subject', body: 'Marker body'};
+
+  test('is in no row or job after a refusal that quotes the recipient', async () => {
+    await queueMail(admin, event, payload);
+    refuseAt('onRecipient', 450, `Mailbox ${payload.toEmail} is busy`);
+
+    await runMailJobs();
+
+    expect(await findRowsContaining(Object.values(payload))).toEqual([]);
+  });
+
+  test('is not logged after a refusal that quotes the recipient', async () => {
+    const warn = vi.spyOn(logger, 'warn');
+    await queueMail(admin, event, payload);
+    refuseAt('onRecipient', 550, `Mailbox ${payload.toEmail} is unknown`);
+
+    await runMailJobs();
+
+    expect(warn).toHaveBeenCalledOnce();
+    expect(JSON.stringify(warn.mock.calls)).not.toContain('marker.example');
+  });
+});
+
+describe('a queued mail leaves no row and is not sent', () => {
+  async function expectNoTrace({payload}) {
+    expect(await PendingMail.count()).toBe(0);
+    await runMailJobs();
+    expect(smtpListener.messages).toEqual([]);
+    expect(await findRowsContaining([payload.mailId])).toEqual([]);
+  }
+
+  test('after an erasure', async () => {
+    const {lead, operation} = await queueMail(admin, event);
+
+    await requestAs(admin).post(`/leads/${lead.id}/erasure`).expect(200);
+
+    await expectNoTrace(operation);
+  });
+
+  test('after a purge', async () => {
+    const {lead, operation} = await queueMail(admin, event);
+    await pushOperations(admin, [createOperation('lead.delete', lead.id)]);
+
+    advanceClock(31 * DAY_MS);
+    await purgeDeletedLeads();
+
+    await expectNoTrace(operation);
+  });
+});
