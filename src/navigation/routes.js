@@ -45,5 +45,4 @@ export const ROUTES = Object.freeze({
   MAIL_TEMPLATES: 'MailTemplates',
   MAIL_TEMPLATE_EDITOR: 'MailTemplateEditor', // {templateId?}
   MAIL_FOOTER: 'MailFooter',
-  EXPORT: 'Export',
 });

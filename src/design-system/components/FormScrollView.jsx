@@ -1,39 +1,67 @@
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {Keyboard, ScrollView, StyleSheet, TextInput, View} from 'react-native';
-import {spacing} from '../tokens/layout';
+import {sizes, spacing} from '../tokens/layout';
 
-/** A ScrollView that keeps the focused input visible when the keyboard shrinks the viewport. */
-export default function FormScrollView({ref, contentStyle, children, ...props}) {
+// Leaves room below the focused input for its error, or for a button that follows it.
+const CLEARANCE = sizes.button + spacing.xxl;
+
+/** A ScrollView that keeps the focused input visible while the keyboard shrinks the viewport. */
+export default function FormScrollView({ref, contentStyle, onScroll, children, ...props}) {
   const ownRef = useRef(null);
   const scrollRef = ref ?? ownRef;
   const contentRef = useRef(null);
-  const scrollOffsetRef = useRef(0);
+  const viewportRef = useRef({offset: 0, height: 0});
+  const hasFocusRef = useRef(false);
 
-  function revealFocusedInput({nativeEvent}) {
-    const viewportHeight = nativeEvent.layout.height;
-    const input = Keyboard.isVisible() ? TextInput.State.currentlyFocusedInput() : null;
+  function revealFocusedInput() {
+    if (!hasFocusRef.current || !Keyboard.isVisible()) {
+      return;
+    }
+    const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (x, y, width, height) => {
-      const requiredOffset = y + height + spacing.xxxl - viewportHeight;
-      if (requiredOffset > scrollOffsetRef.current) {
+      const requiredOffset = Math.min(y, y + height + CLEARANCE - viewportRef.current.height);
+      if (requiredOffset > viewportRef.current.offset) {
         scrollRef.current?.scrollTo({y: requiredOffset});
       }
     });
   }
 
-  function storeScrollOffset({nativeEvent}) {
-    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+  const revealOnKeyboard = useEffectEvent(revealFocusedInput);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => revealOnKeyboard());
+    return () => subscription.remove();
+  }, []);
+
+  function handleLayout({nativeEvent}) {
+    viewportRef.current.height = nativeEvent.layout.height;
+    revealFocusedInput();
+  }
+
+  function handleScroll(event) {
+    viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+    onScroll?.(event);
+  }
+
+  function handleFocusChange(hasFocus) {
+    hasFocusRef.current = hasFocus;
+    revealFocusedInput();
   }
 
   return (
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
-      onScroll={storeScrollOffset}
-      onLayout={revealFocusedInput}
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+      onLayout={handleLayout}
       contentContainerStyle={styles.grow}
       {...props}>
-      <View ref={contentRef} collapsable={false} style={[styles.grow, contentStyle]}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        style={[styles.grow, contentStyle]}>
         {children}
       </View>
     </ScrollView>

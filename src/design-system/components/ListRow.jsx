@@ -27,20 +27,25 @@ export default function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.titles}>
-        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'textPrimary'}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="bodyStrong"
+            color={tone === 'danger' ? 'danger' : 'textPrimary'}
+            style={styles.text}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {subtitle ? (
           <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {accessory}
       {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
     </>
@@ -71,5 +76,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: {flex: 1},
-  value: {maxWidth: '38%'},
+  // A value that does not fit beside the title wraps below it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: {maxWidth: '100%'},
 });

@@ -20,6 +20,7 @@ export default function Screen({
   isStatusBarLight,
   refreshControl,
   scrollRef,
+  onScroll,
   contentStyle,
   children,
 }) {
@@ -49,6 +50,7 @@ export default function Screen({
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}
+          onScroll={onScroll}
           refreshControl={refreshControl}
           contentStyle={[paddingStyle, {paddingBottom: contentInset + spacing.lg}, contentStyle]}>
           {children}

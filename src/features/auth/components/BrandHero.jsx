@@ -1,6 +1,6 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   GradientSurface,
@@ -12,6 +12,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import StartImage from './StartImage';
+import TeamLogo from './TeamLogo';
 
 /** How far the panel below a BrandHero overlaps it. */
 export const HERO_OVERLAP = 36;
@@ -32,14 +33,7 @@ export default function BrandHero({teamName, logoUri, startImageUri, style, chil
       {children}
       {logoUri ? (
         <View style={[styles.tile, {backgroundColor: mediaColors.foreground}]}>
-          <Image
-            accessible
-            role="img"
-            aria-label={t('logo', {teamName})}
-            source={{uri: logoUri}}
-            resizeMode="contain"
-            style={styles.logo}
-          />
+          <TeamLogo uri={logoUri} label={t('logo', {teamName})} />
         </View>
       ) : (
         <View style={[styles.tile, {backgroundColor: colors.onPrimary}]}>
@@ -85,9 +79,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 56,
     height: 56,
+    paddingHorizontal: spacing.sm,
     marginBottom: spacing.md,
     borderRadius: radius.lg,
   },
-  logo: {width: 120, height: 40, marginHorizontal: spacing.md},
   tagline: {maxWidth: 280},
 });

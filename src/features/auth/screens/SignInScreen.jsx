@@ -1,4 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card, mediaColors, Screen, spacing, useTheme} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import BrandHero, {HERO_OVERLAP} from '../components/BrandHero';
@@ -8,8 +10,15 @@ import {useCachedBranding} from '../useCachedBranding';
 export default function SignInScreen({navigation, route}) {
   const {colors} = useTheme();
   const {teamName, logoUri} = useCachedBranding();
+  const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const statusBarBackground = (
+    <View style={[styles.statusBar, {height: insets.top, backgroundColor: colors.primary}]} />
+  );
   return (
     <Screen
+      header={isScrolled && statusBarBackground}
+      onScroll={({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > spacing.lg)}
       isPadded={false}
       hasTopInset={false}
       isStatusBarLight={colors.onPrimary === mediaColors.foreground}>
@@ -25,5 +34,6 @@ export default function SignInScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
+  statusBar: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
   card: {gap: spacing.md, marginTop: -HERO_OVERLAP, marginHorizontal: spacing.lg},
 });

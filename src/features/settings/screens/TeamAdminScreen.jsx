@@ -10,6 +10,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {
@@ -31,6 +32,7 @@ import {
   selectTeam,
   selectTemplates,
 } from '../../../sync';
+import {ExportSheet} from '../../exports';
 
 export default function TeamAdminScreen({navigation}) {
   const {t} = useTranslation('settings');
@@ -41,6 +43,7 @@ export default function TeamAdminScreen({navigation}) {
   const templates = useSelector(selectTemplates);
   const members = useSelector(selectActiveMembers);
   const events = useSelector(selectEvents);
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const header = <Header title={t('admin.title')} />;
 
   // Another admin can change this member's role while the screen is open.
@@ -77,7 +80,7 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('admin.templates', Mail, ROUTES.MAIL_TEMPLATES, templates.length)}
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
-        {renderRow('admin.export', Share, ROUTES.EXPORT)}
+        <ListRow icon={Share} title={t('admin.export')} onPress={() => setIsExportOpen(true)} />
       </ListGroup>
       <SectionHeader title={t('tabs.team')} />
       <ListGroup>
@@ -86,6 +89,7 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('admin.targets', Target, ROUTES.TARGETS)}
         {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
       </ListGroup>
+      <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </Screen>
   );
 }

@@ -11,11 +11,16 @@ test.each([
   [/^Rating criteria/, ROUTES.CRITERIA_EDITOR],
   [/^Mail templates/, ROUTES.MAIL_TEMPLATES],
   [/^Consent text/, ROUTES.CONSENT_EDITOR],
-  [/^Export/, ROUTES.EXPORT],
 ])('the row %s opens %s', async (name, expectedRoute) => {
   const {getCurrentRoute} = await renderScreen(TeamAdminScreen);
   await pressControl(name);
   expect(getCurrentRoute().name).toBe(expectedRoute);
+});
+
+test('the row Export opens the export sheet', async () => {
+  await renderScreen(TeamAdminScreen);
+  await pressControl('Export');
+  expect(screen.getByRole('heading', {name: 'Export leads'})).toBeOnTheScreen();
 });
 
 test('shows no rows to a member', async () => {
