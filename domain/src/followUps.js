@@ -1,3 +1,6 @@
+import {addDays} from './dates.js';
+import {calculateScore, HIGH_SCORE} from './score.js';
+
 export function hasFollowUp(lead) {
   return Boolean(lead.nextStep || lead.assigneeId || lead.dueDate);
 }
@@ -19,4 +22,34 @@ export function getFollowUpStatus(lead, today) {
 /** Returns the assigned member, or null when nobody is assigned or the member has left. */
 export function findAssignee(lead, members) {
   return members.find(member => member.id === lead.assigneeId && member.active) ?? null;
+}
+
+/** Returns the first weekday after the event's last day. */
+export function getFirstWorkdayAfter(event) {
+  const isWeekend = date => [0, 6].includes(new Date(date).getUTCDay());
+  let date = addDays(event.endDate, 1);
+  while (isWeekend(date)) {
+    date = addDays(date, 1);
+  }
+  return date;
+}
+
+/** Tells whether a high-scoring lead has no follow-up. */
+export function needsFollowUp(lead, criteria) {
+  return !hasFollowUp(lead) && calculateScore(lead.ratings, criteria) >= HIGH_SCORE;
+}
+
+/** `open` includes the overdue ones. `missing` counts the leads that `needsFollowUp` finds. */
+export function countFollowUps(leads, criteria, today) {
+  const counts = {open: 0, overdue: 0, done: 0, missing: 0};
+  for (const lead of leads) {
+    const status = getFollowUpStatus(lead, today);
+    if (status === 'none') {
+      counts.missing += needsFollowUp(lead, criteria) ? 1 : 0;
+    } else {
+      counts[status] += 1;
+      counts.open += status === 'overdue' ? 1 : 0;
+    }
+  }
+  return counts;
 }

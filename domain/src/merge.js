@@ -8,6 +8,7 @@ import {
   isSameFieldValue,
   writeField,
 } from './leadFields.js';
+import {canDeleteLead} from './permissions.js';
 
 const OPERATIONS_WITHOUT_EFFECT_AFTER_MERGE = [
   'lead.create',
@@ -36,6 +37,19 @@ export function getDifferingFields(survivor, source) {
     const values = [getFieldValue(survivor, field), getFieldValue(source, field)];
     return !values.some(isEmptyValue) && !isSameFieldValue(field, ...values);
   });
+}
+
+/**
+ * Returns `{survivor, source}`, or null when `actor` may merge away neither lead. The earlier
+ * capture survives where possible, so that its owner keeps the credit.
+ */
+export function chooseMergeRoles(firstLead, secondLead, actor) {
+  const [earlier, later] =
+    firstLead.createdAt <= secondLead.createdAt ? [firstLead, secondLead] : [secondLead, firstLead];
+  if (canDeleteLead(later, actor)) {
+    return {survivor: earlier, source: later};
+  }
+  return canDeleteLead(earlier, actor) ? {survivor: later, source: earlier} : null;
 }
 
 function combineRecords(firstRecords, secondRecords) {

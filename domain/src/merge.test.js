@@ -1,6 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {getDifferingFields, mergeLeads, redirectOperation} from './merge.js';
-import {buildLead, buildOperation, commitOperation, OWNER, TIMESTAMP} from './testing/factories.js';
+import {chooseMergeRoles, getDifferingFields, mergeLeads, redirectOperation} from './merge.js';
+import {
+  ADMIN,
+  COLLEAGUE,
+  buildLead,
+  buildOperation,
+  commitOperation,
+  OWNER,
+  TIMESTAMP,
+} from './testing/factories.js';
 
 function mergeFields(survivorFields, sourceFields, pickedFields = []) {
   return mergeLeads(buildLead(survivorFields), buildLead(sourceFields), pickedFields, OWNER);
@@ -57,4 +65,15 @@ test('preserves the value that a late edit of the source overwrites', () => {
 
 test.each(['lead.delete', 'lead.discard'])('does not pass a late %s to the survivor', op => {
   expect(redirectOperation(buildOperation(op), randomUUID())).toBeNull();
+});
+
+test.each([
+  ['an admin', ADMIN, 'Earlier'],
+  ['the later lead’s owner', COLLEAGUE, 'Earlier'],
+  ['the earlier lead’s owner', OWNER, 'Later'],
+  ['anybody else', {memberId: randomUUID(), isAdmin: false}, undefined],
+])('chooses the survivor for %s', (name, actor, expectedName) => {
+  const earlier = buildLead({lastName: 'Earlier', createdAt: '2027-04-19T08:00:00.000Z'});
+  const later = buildLead({lastName: 'Later', ownerId: COLLEAGUE.memberId});
+  expect(chooseMergeRoles(later, earlier, actor)?.survivor.lastName).toBe(expectedName);
 });

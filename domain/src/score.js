@@ -1,4 +1,6 @@
 export const MAX_STARS = 5;
+/** From this score on, a lead should have a follow-up. */
+export const HIGH_SCORE = 75;
 
 /** Returns 0 to 100 from the current weights. Ratings of deleted criteria do not count. */
 export function calculateScore(ratings, criteria) {

@@ -1,3 +1,3 @@
-export const DuplicateCard = () => null;
-export const DuplicateBadge = () => null;
+export {default as DuplicateBadge} from './components/DuplicateBadge';
+export {default as DuplicateCard} from './components/DuplicateCard';
 export {selectDuplicate} from './selectors';

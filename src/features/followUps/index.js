@@ -1,4 +1,4 @@
-export const FollowUpSection = () => null;
-export const FollowUpBadge = () => null;
-export const FollowUpSummaryCard = () => null;
-export const FollowUpSheet = () => null;
+export {default as FollowUpBadge} from './components/FollowUpBadge';
+export {default as FollowUpSection} from './components/FollowUpSection';
+export {default as FollowUpSheet} from './components/FollowUpSheet';
+export {default as FollowUpSummaryCard} from './components/FollowUpSummaryCard';

@@ -1,0 +1,121 @@
+import {chooseMergeRoles, getDifferingFields} from '@fairjot/domain';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Header,
+  Row,
+  Screen,
+  SectionHeader,
+  Text,
+  useToast,
+} from '../../../design-system';
+import {useErrorMessage} from '../../../i18n';
+import {selectActor, selectIsOnline, selectLeadById, useSession} from '../../../sync';
+import {postMerge} from '../api';
+import FieldChoice from '../components/FieldChoice';
+import MergeColumnHeader from '../components/MergeColumnHeader';
+
+/** Returns null once one of the leads is gone, which includes a finished merge. */
+function useMergeRoles({leadId, otherLeadId}) {
+  const actor = useSelector(selectActor);
+  const lead = useSelector(state => selectLeadById(state, leadId));
+  const otherLead = useSelector(state => selectLeadById(state, otherLeadId));
+  const isMergeable =
+    lead?.deleted === false && otherLead?.deleted === false && lead.id !== otherLead.id;
+  return isMergeable ? chooseMergeRoles(lead, otherLead, actor) : null;
+}
+
+export default function MergeScreen({navigation, route}) {
+  const {t} = useTranslation('duplicates');
+  const session = useSession();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useSelector(selectIsOnline);
+  const roles = useMergeRoles(route.params);
+  const [sourceFields, setSourceFields] = useState([]);
+  const [request, setRequest] = useState({isPending: false, error: null});
+  const header = <Header title={t('merge.title')} leading="close" />;
+
+  if (!roles) {
+    const action = {label: t('back'), onPress: navigation.goBack};
+    return (
+      <Screen header={header}>
+        {!request.isPending && (
+          <EmptyState
+            icon={GitMerge}
+            title={t('gone.title')}
+            message={t('gone.message')}
+            action={action}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const {survivor, source} = roles;
+  const differingFields = getDifferingFields(survivor, source);
+
+  function chooseValue(field, isFromSource) {
+    const otherFields = sourceFields.filter(otherField => otherField !== field);
+    setSourceFields(isFromSource ? [...otherFields, field] : otherFields);
+  }
+
+  async function submitMerge() {
+    setRequest({isPending: true, error: null});
+    try {
+      // The server can only merge what it has received.
+      await session.syncNow();
+      await session.storeLeads(await postMerge(session.api, survivor.id, source.id, sourceFields));
+      toast.showSuccess(t('merge.done'));
+      navigation.goBack();
+    } catch (error) {
+      setRequest({isPending: false, error});
+    }
+  }
+
+  const footer = (
+    <>
+      {!isOnline && <Banner icon={CloudOff} message={t('merge.offline')} />}
+      {isOnline && request.error && (
+        <Banner tone="danger" message={getErrorMessage(request.error)} />
+      )}
+      <Button
+        icon={GitMerge}
+        label={t('merge.submit')}
+        isLoading={request.isPending}
+        onPress={submitMerge}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Row align="stretch">
+        <MergeColumnHeader lead={survivor} isSurvivor />
+        <MergeColumnHeader lead={source} isSurvivor={false} />
+      </Row>
+      <SectionHeader
+        title={t(differingFields.length > 0 ? 'merge.choose' : 'merge.noDifference')}
+      />
+      {differingFields.map(field => (
+        <FieldChoice
+          key={field}
+          field={field}
+          survivor={survivor}
+          source={source}
+          isFromSource={sourceFields.includes(field)}
+          onChange={isFromSource => chooseValue(field, isFromSource)}
+        />
+      ))}
+      <Text variant="bodySmall" color="textSecondary">
+        {t('merge.explanation')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import {getFollowUpStatus} from '@fairjot/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {getToday} from '../getToday';
+
+/** Marks a lead with an open follow-up. */
+export default function FollowUpBadge({lead}) {
+  const {t} = useTranslation('followUps');
+  const {formatDayMonth} = useFormatters();
+  const status = getFollowUpStatus(lead, getToday());
+
+  if (status === 'overdue') {
+    return <Badge tone="danger" icon={CalendarClock} label={t('overdue')} />;
+  }
+  if (status === 'open') {
+    return (
+      <Badge
+        icon={CalendarClock}
+        label={lead.dueDate ? formatDayMonth(lead.dueDate) : t('title')}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,96 @@
+import {findAssignee, getFollowUpStatus} from '@fairjot/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  Badge,
+  Button,
+  Card,
+  OptionRow,
+  Row,
+  SectionHeader,
+  Text,
+  useToast,
+} from '../../../design-system';
+import {useErrorMessage, useFormatters} from '../../../i18n';
+import {selectMembers, useSession} from '../../../sync';
+import {useMemberName} from '../../leads';
+import {getToday} from '../getToday';
+import FollowUpSheet from './FollowUpSheet';
+
+function FollowUpDetails({lead, status}) {
+  const {t} = useTranslation('followUps');
+  const {formatDate} = useFormatters();
+  const session = useSession();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const getMemberName = useMemberName();
+  const assignee = findAssignee(lead, useSelector(selectMembers));
+
+  function toggleDone() {
+    const payload = {fields: {isFollowUpDone: !lead.isFollowUpDone}};
+    session
+      .saveChanges([{op: 'lead.update', leadId: lead.id, payload}])
+      .catch(error => toast.showError(getErrorMessage(error)));
+  }
+
+  return (
+    <>
+      {lead.nextStep !== '' && <Text selectable>{lead.nextStep}</Text>}
+      <Row isWrapping>
+        <Badge
+          icon={UserRound}
+          tone={assignee ? 'neutral' : 'warning'}
+          label={assignee ? getMemberName(assignee.id) : t('unassigned')}
+        />
+        {lead.dueDate && (
+          <Badge
+            icon={CalendarClock}
+            tone={status === 'overdue' ? 'danger' : 'neutral'}
+            label={t(status === 'overdue' ? 'overdueSince' : 'dueOn', {
+              date: formatDate(lead.dueDate),
+            })}
+          />
+        )}
+      </Row>
+      <OptionRow
+        role="checkbox"
+        label={t('isDone')}
+        isSelected={lead.isFollowUpDone}
+        onPress={toggleDone}
+      />
+    </>
+  );
+}
+
+export default function FollowUpSection({lead}) {
+  const {t} = useTranslation('followUps');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const status = getFollowUpStatus(lead, getToday());
+  const openSheet = () => setIsSheetOpen(true);
+
+  return (
+    <Card>
+      <SectionHeader
+        title={t('title')}
+        actionLabel={status === 'none' ? null : t('change')}
+        onAction={openSheet}
+      />
+      {status === 'none' ? (
+        <Button
+          size="small"
+          variant="secondary"
+          icon={CalendarPlus}
+          label={t('plan')}
+          onPress={openSheet}
+        />
+      ) : (
+        <FollowUpDetails lead={lead} status={status} />
+      )}
+      <FollowUpSheet lead={lead} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import {exceedsLength, findAssignee, getDisplayName, hasFollowUp, LIMITS} from '@fairjot/domain';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {object, string} from 'yup';
+import {Banner, Button, DiscardChangesSheet, Sheet, useToast} from '../../../design-system';
+import {useRequestForm} from '../../../forms';
+import {selectMemberId, selectMembers, useSession} from '../../../sync';
+import FollowUpFields from './FollowUpFields';
+
+const NO_FOLLOW_UP = {nextStep: '', assigneeId: null, dueDate: null};
+
+const schema = object({
+  nextStep: string()
+    .trim()
+    .test('length', 'TOO_LONG', text => !exceedsLength(text, LIMITS.nextStepLength)),
+  assigneeId: string().nullable(),
+  dueDate: string().nullable(),
+});
+
+/** A new next step, or none at all, is no longer done. */
+function getChangedFields(lead, values) {
+  const isFollowUpDone =
+    lead.isFollowUpDone && hasFollowUp(values) && values.nextStep === lead.nextStep;
+  const entries = Object.entries({...values, isFollowUpDone});
+  return Object.fromEntries(entries.filter(([field, value]) => value !== lead[field]));
+}
+
+/** `lead` is the lead as it was when the sheet opened. */
+function FollowUpForm({lead, isOpen, onClose}) {
+  const {t} = useTranslation('followUps');
+  const session = useSession();
+  const toast = useToast();
+  const members = useSelector(selectMembers);
+  const memberId = useSelector(selectMemberId);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  async function saveFollowUp(values) {
+    const fields = getChangedFields(lead, values);
+    if (Object.keys(fields).length > 0) {
+      await session.saveChanges([
+        {op: 'lead.update', leadId: lead.id, version: lead.version, payload: {fields}},
+      ]);
+      toast.showSuccess(t(hasFollowUp(values) ? 'followUpSaved' : 'followUpRemoved'));
+    }
+    onClose();
+  }
+
+  const form = useRequestForm({
+    schema,
+    defaultValues: {
+      nextStep: lead.nextStep,
+      assigneeId: hasFollowUp(lead) ? (findAssignee(lead, members)?.id ?? null) : memberId,
+      dueDate: lead.dueDate,
+    },
+    onSubmit: saveFollowUp,
+  });
+
+  function removeFollowUp() {
+    form.reset(NO_FOLLOW_UP, {keepDefaultValues: true});
+    form.submitForm();
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        title={t('title')}
+        message={getDisplayName(lead)}
+        onClose={() => (form.isDirty ? setIsConfirmingDiscard(true) : onClose())}>
+        <FollowUpFields control={form.control} eventId={lead.eventId} />
+        {form.submitError && <Banner tone="danger" message={form.submitError} />}
+        <Button label={t('save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+        {hasFollowUp(lead) && (
+          <Button variant="text" label={t('removeFollowUp')} onPress={removeFollowUp} />
+        )}
+      </Sheet>
+      <DiscardChangesSheet
+        isOpen={isOpen && isConfirmingDiscard}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
+
+/** Starts a new form on each opening, from the lead as it is at that moment. */
+export default function FollowUpSheet({lead, isOpen, onClose}) {
+  const [opening, setOpening] = useState({isOpen: false, lead: null, count: 0});
+  if (isOpen !== opening.isOpen) {
+    setOpening(isOpen ? {isOpen, lead, count: opening.count + 1} : {...opening, isOpen});
+  }
+  return (
+    opening.lead && (
+      <FollowUpForm key={opening.count} lead={opening.lead} isOpen={isOpen} onClose={onClose} />
+    )
+  );
+}

@@ -1,0 +1,79 @@
+import {countFollowUps, HIGH_SCORE} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import {createSelector} from '@reduxjs/toolkit';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Banner,
+  Card,
+  radius,
+  Row,
+  SectionHeader,
+  spacing,
+  Text,
+  useTheme,
+} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {selectCriteria, selectCurrentLeads} from '../../../sync';
+import {useFocusedSelector} from '../../leads';
+import {getToday} from '../getToday';
+
+const selectFollowUpCounts = createSelector(
+  [selectCurrentLeads, selectCriteria, (state, today) => today],
+  countFollowUps,
+);
+
+function Figure({label, count, tone}) {
+  const {tint, text} = useTheme().tones[tone];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${count}`}
+      style={[styles.figure, {backgroundColor: tint}]}>
+      <Text variant="heading" color={text}>
+        {count}
+      </Text>
+      <Text variant="captionStrong" color={text} align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export default function FollowUpSummaryCard() {
+  const {t} = useTranslation('followUps');
+  const navigation = useNavigation();
+  const counts = useFocusedSelector(state => selectFollowUpCounts(state, getToday()));
+  const openLeads = filter => navigation.navigate(ROUTES.LEADS, {filter});
+
+  return (
+    <Card style={styles.card}>
+      <SectionHeader
+        title={t('summary.title')}
+        actionLabel={t('summary.showMine')}
+        onAction={() => openLeads('myFollowUps')}
+      />
+      <Row align="stretch">
+        <Figure label={t('open')} count={counts.open} tone="primary" />
+        <Figure
+          label={t('overdue')}
+          count={counts.overdue}
+          tone={counts.overdue > 0 ? 'danger' : 'neutral'}
+        />
+        <Figure label={t('isDone')} count={counts.done} tone="success" />
+      </Row>
+      {counts.missing > 0 && (
+        <Banner
+          message={t('summary.missing', {count: counts.missing, score: HIGH_SCORE})}
+          onPress={() => openLeads('needsFollowUp')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  figure: {flex: 1, alignItems: 'center', paddingVertical: spacing.md, borderRadius: radius.md},
+});
