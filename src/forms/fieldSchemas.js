@@ -5,6 +5,7 @@ import {
   LIMITS,
   normalizeEmail,
   normalizeLine,
+  normalizeParagraphs,
 } from '@fairjot/domain';
 import {string} from 'yup';
 
@@ -16,10 +17,25 @@ function withErrorCode(schema, getErrorCode) {
   });
 }
 
+function createTextSchema(normalizeText, maxLength, {isOptional = false} = {}) {
+  const schema = string()
+    .transform(normalizeText)
+    .test({message: 'TOO_LONG', test: text => !exceedsLength(text ?? '', maxLength)});
+  return isOptional ? schema : schema.required('REQUIRED');
+}
+
+/** One line of text, which is required unless `options.isOptional` is true. */
+export function createLineSchema(maxLength, options) {
+  return createTextSchema(normalizeLine, maxLength, options);
+}
+
+/** Like `createLineSchema`, but keeps line breaks. */
+export function createParagraphsSchema(maxLength, options) {
+  return createTextSchema(normalizeParagraphs, maxLength, options);
+}
+
 /** The name of a person, team or event. */
-export const nameSchema = withErrorCode(string().transform(normalizeLine), name =>
-  exceedsLength(name, LIMITS.nameLength) ? 'TOO_LONG' : null,
-);
+export const nameSchema = createLineSchema(LIMITS.nameLength);
 
 export const emailSchema = withErrorCode(string().transform(normalizeEmail), email =>
   isValidEmail(email) ? null : 'INVALID_EMAIL',

@@ -38,8 +38,15 @@ export default function ZoomableImage({uri, label}) {
     transform.set(zoomTransform(transform.get(), scale, focalX, focalY, viewport.get()));
   });
 
+  // At scale 1 a one-finger drag belongs to the parent, which can be a pager.
   const pan = Gesture.Pan()
     .averageTouches(true)
+    .manualActivation(true)
+    .onTouchesMove(({numberOfTouches}, gestureState) => {
+      if (numberOfTouches > 1 || transform.get().scale > 1) {
+        gestureState.activate();
+      }
+    })
     .onChange(({changeX, changeY}) => {
       const {scale, x, y} = transform.get();
       transform.set({

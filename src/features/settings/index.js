@@ -1,1 +1,2 @@
 export {default as AccountMenuButton} from './components/AccountMenuButton';
+export {default as SettingsForm} from './components/SettingsForm';

@@ -1,0 +1,1 @@
+export {selectEventsWithGuide} from './selectors';
