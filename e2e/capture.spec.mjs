@@ -122,6 +122,24 @@ test('"Open existing" on the duplicate warning moves the card to that lead', asy
     ]);
 });
 
+test('a lead that is deleted with a swipe returns on Undo', async ({openDevice, team}) => {
+  await team.admin.api.createLead({eventId: team.event.id, ...CONTACT});
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {getButton, getRow, getText, swipeRow} = createLeadScreens(device);
+
+  await swipeRow(getRow('Alex Probe'));
+  await getButton('common:delete').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: t('common:delete')})
+    .click();
+  await expect(getText('leads:list.emptyTitle')).toBeVisible();
+  await getButton('common:undo').click();
+
+  await expect(getRow('Alex Probe')).toBeVisible();
+});
+
 test('a deleted lead is restored from Recently deleted', async ({openDevice, team}) => {
   await team.admin.api.createLead({eventId: team.event.id, ...CONTACT});
   const device = await openDevice(team.admin);

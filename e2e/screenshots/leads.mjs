@@ -6,9 +6,8 @@ const getName = ({firstName, lastName}) => `${firstName} ${lastName}`;
 test('lead list', async ({openDevice, demoTeam, saveScreenshot}) => {
   const device = await openDevice(demoTeam.admin);
   const {page, t} = device;
-  const {getButton, getRow} = createLeadScreens(device);
-  const firstRow = getRow(getName(demoTeam.leads[0]));
-  await firstRow.waitFor();
+  const {getButton, getRow, swipeRow} = createLeadScreens(device);
+  await getRow(getName(demoTeam.leads[0])).waitFor();
   await saveScreenshot(page, 'leads-list');
 
   await getButton('leads:filters.rating').click();
@@ -23,11 +22,7 @@ test('lead list', async ({openDevice, demoTeam, saveScreenshot}) => {
   await device.restart();
   await device.setOffline(true);
   await page.getByRole('checkbox', {name: getName(demoTeam.leads[0])}).click();
-  const {x, y, width, height} = await firstRow.boundingBox();
-  await page.mouse.move(x + width - 60, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, {steps: 8});
-  await page.mouse.up();
+  await swipeRow(getRow(getName(demoTeam.leads[1])));
   await saveScreenshot(page, 'leads-offline-swipe');
 });
 
@@ -43,10 +38,13 @@ test('lead list without leads', async ({openDevice, team, saveScreenshot}) => {
     startDate: '2099-09-28',
     endDate: '2099-10-01',
   });
-  const {promise: failure, resolve: failRequests} = createDeferred();
+  let failRequests;
+  const failure = new Promise(resolve => {
+    failRequests = resolve;
+  });
   await page.route('**/api/v1/leads?*', async route => {
     await failure;
-    const json = {error: {code: 'INTERNAL_ERROR', message: 'Injected failure'}};
+    const json = {error: {code: 'INTERNAL_ERROR', message: 'Injected failure', requestId: 'test'}};
     await route.fulfill({status: 500, json, headers: {'Access-Control-Allow-Origin': '*'}});
   });
   await page.getByRole('button', {name: team.event.name}).click();
@@ -100,11 +98,3 @@ test('lead detail and deletion', async ({openDevice, demoTeam, saveScreenshot}) 
   await getText('leads:erased.title').waitFor();
   await saveScreenshot(page, 'lead-erased');
 });
-
-function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise(resolve => {
-    deferred.resolve = resolve;
-  });
-  return deferred;
-}

@@ -38,6 +38,14 @@ export function createLeadScreens({page, t, setCameraImage}) {
       await getButton('common:save').click();
     },
 
+    async swipeRow(row) {
+      const {x, y, width, height} = await row.boundingBox();
+      await page.mouse.move(x + width * 0.8, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x, y + height / 2, {steps: 8});
+      await page.mouse.up();
+    },
+
     async chooseMenuAction(key) {
       await getButton('common:more').click();
       await getButton(key).click();

@@ -2,9 +2,9 @@ import {getFullName, LIMITS} from '@fairjot/domain';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Returns the line under the name. The company is left out when it already is the name. */
-export function getPositionText(lead) {
-  return [lead.title, getFullName(lead) && lead.company].filter(Boolean).join(' · ');
+/** Returns the title and the company. The company is left out when it already is the name. */
+export function getPositionParts(lead) {
+  return [lead.title, getFullName(lead) && lead.company].filter(Boolean);
 }
 
 export function getAddressText({street, postcode, city, country}) {

@@ -1,8 +1,10 @@
 import {buildLead} from '../../app/testing/factories';
-import {countRetentionDays, getAddressText, getPositionText} from './leadText';
+import {countRetentionDays, getAddressText, getPositionParts} from './leadText';
 
 test('does not repeat the company of a lead without a name', () => {
-  expect(getPositionText(buildLead({firstName: '', lastName: '', title: 'Sales'}))).toBe('Sales');
+  expect(getPositionParts(buildLead({firstName: '', lastName: '', title: 'Sales'}))).toEqual([
+    'Sales',
+  ]);
 });
 
 test('leaves the missing parts out of an address', () => {

@@ -1,4 +1,4 @@
-import {calculateScore, createSearchMatcher, getSearchText} from '@fairjot/domain';
+import {calculateScore, createSearchMatcher, getSearchText, needsFollowUp} from '@fairjot/domain';
 
 export const NO_FILTERS = Object.freeze({
   mine: false,
@@ -6,6 +6,7 @@ export const NO_FILTERS = Object.freeze({
   minScore: 0,
   toReview: false,
   myFollowUps: false,
+  needsFollowUp: false,
 });
 export const SORT_ORDERS = ['newest', 'score', 'dueDate'];
 
@@ -44,6 +45,7 @@ export function filterLeads(leads, filters, {memberId, criteria}) {
       (!favorites || lead.favorite) &&
       (!toReview || !lead.isReviewed) &&
       (!myFollowUps || (lead.assigneeId === memberId && !lead.isFollowUpDone)) &&
+      (!filters.needsFollowUp || needsFollowUp(lead, criteria)) &&
       (minScore === 0 || calculateScore(lead.ratings, criteria) >= minScore),
   );
 }

@@ -34,6 +34,7 @@ describe('filterLeads', () => {
     [{toReview: true}, {isReviewed: false}, {}],
     [{myFollowUps: true}, {assigneeId}, {assigneeId: COLLEAGUE.id}],
     [{myFollowUps: true}, {assigneeId}, {assigneeId, isFollowUpDone: true}],
+    [{needsFollowUp: true}, {ratings: createRatings(4)}, {ratings: createRatings(4), assigneeId}],
     [{mine: true, favorites: true}, {favorite: true}, {favorite: true, ownerId: COLLEAGUE.id}],
   ])('keeps only the matching lead for %j (case %#)', (filters, matchingValues, otherValues) => {
     const leads = [buildLead(matchingValues), buildLead(otherValues)];

@@ -1,4 +1,4 @@
-const HIGH_SCORE = 75;
+import {HIGH_SCORE} from '@fairjot/domain';
 
 /** Returns a key of `theme.tones`. */
 export function getScoreTone(score) {

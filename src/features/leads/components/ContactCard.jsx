@@ -31,17 +31,17 @@ const getMailUrl = email => `mailto:${email.split('@').map(encodeURIComponent).j
 
 const LINKS = [
   {field: 'email', icon: Mail, labelKey: 'detail.mail', getUrl: getMailUrl},
-  {field: 'phone', icon: Phone, labelKey: 'detail.call', getUrl: getPhoneUrl},
-  {field: 'mobile', icon: Smartphone, labelKey: 'detail.call', getUrl: getPhoneUrl},
+  {field: 'phone', icon: Phone, labelKey: 'detail.call', getUrl: getPhoneUrl, isPhone: true},
+  {field: 'mobile', icon: Smartphone, labelKey: 'detail.call', getUrl: getPhoneUrl, isPhone: true},
   {field: 'website', icon: Globe, labelKey: 'detail.open', getUrl: website => website},
 ];
 
-function ContactLink({icon: Icon, text, ...props}) {
+function ContactLink({icon: Icon, text, isPhone, ...props}) {
   const {colors} = useTheme();
   return (
-    <Pressable pressedScale={0.99} style={styles.link} {...props}>
+    <Pressable pressedScale={0.99} style={[styles.link, !isPhone && styles.fullWidth]} {...props}>
       <Icon size={18} color={colors.primaryText} />
-      <Text variant="bodySmall" color="primaryText" numberOfLines={2} style={styles.fill}>
+      <Text variant="bodySmall" color="primaryText" numberOfLines={2} style={styles.linkText}>
         {text}
       </Text>
     </Pressable>
@@ -64,14 +64,14 @@ export default function ContactCard({lead}) {
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.links}>
-        {LINKS.filter(({field}) => lead[field]).map(({field, icon, labelKey, getUrl}) => {
+        {LINKS.filter(({field}) => lead[field]).map(({field, labelKey, getUrl, ...linkProps}) => {
           const text = lead[field].replace(/^https?:\/\//, '');
           return (
             <ContactLink
               key={field}
               role="link"
               aria-label={t(labelKey, {value: text})}
-              icon={icon}
+              {...linkProps}
               text={text}
               onPress={() => openUrl(getUrl(lead[field]))}
             />
@@ -107,9 +107,23 @@ export default function ContactCard({lead}) {
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: spacing.lg},
-  links: {paddingVertical: spacing.xs},
-  link: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
+  // The two phone numbers share a line where they fit.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  link: {
+    minHeight: sizes.touchTarget,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  fullWidth: {width: '100%'},
+  linkText: {flexShrink: 1},
   origin: {paddingVertical: spacing.md},
   lines: {flex: 1, gap: spacing.xs},
 });

@@ -2,8 +2,8 @@ import Star from 'lucide-react-native/icons/star';
 import {IconButton} from '../../../design-system';
 import {useLeadActions} from '../hooks/useLeadActions';
 
-/** Other props go to the IconButton. */
-export default function FavoriteButton({lead, ...props}) {
+/** `color` is the empty star's. Other props go to the IconButton. */
+export default function FavoriteButton({lead, color, ...props}) {
   const {toggleFavorite} = useLeadActions();
   return (
     <IconButton
@@ -11,7 +11,7 @@ export default function FavoriteButton({lead, ...props}) {
       aria-checked={lead.favorite}
       icon={Star}
       isFilled={lead.favorite}
-      color={lead.favorite ? 'star' : undefined}
+      color={lead.favorite ? 'star' : color}
       haptic="selection"
       onPress={() => toggleFavorite(lead)}
       {...props}

@@ -12,14 +12,16 @@ function LeadFilterBar({filters, unreviewedCount, onChange}) {
   const {t} = useTranslation('leads');
   const scrollRef = useRef(null);
   const [isScoreSheetOpen, setIsScoreSheetOpen] = useState(false);
-  const {minScore, toReview, myFollowUps} = filters;
+  const {minScore, toReview, myFollowUps, needsFollowUp} = filters;
 
-  // Other screens switch on the last two chips, which start outside the viewport.
+  // Other screens switch on these chips, which can lie outside the viewport.
   useEffect(() => {
     if (toReview || myFollowUps) {
       scrollRef.current.scrollToEnd();
+    } else if (needsFollowUp) {
+      scrollRef.current.scrollTo({x: 0});
     }
-  }, [toReview, myFollowUps]);
+  }, [toReview, myFollowUps, needsFollowUp]);
 
   const getToggleProps = name => ({
     role: 'checkbox',
@@ -36,6 +38,7 @@ function LeadFilterBar({filters, unreviewedCount, onChange}) {
           isSelected={!hasActiveFilter(filters)}
           onPress={() => onChange(NO_FILTERS)}
         />
+        {filters.needsFollowUp && <Chip {...getToggleProps('needsFollowUp')} />}
         <Chip {...getToggleProps('mine')} />
         <Chip {...getToggleProps('favorites')} icon={Star} />
         <Chip

@@ -4,11 +4,11 @@ import {Avatar, Row, spacing, Text} from '../../../design-system';
 import {ConsentBadge} from '../../conversation';
 import {SyncBadge} from '../../syncStatus';
 import {useLeadName} from '../hooks/useLeadName';
-import {getPositionText} from '../leadText';
+import {getPositionParts} from '../leadText';
 
 export default function LeadHero({lead}) {
   const name = useLeadName()(lead);
-  const positionText = getPositionText(lead);
+  const positionText = getPositionParts(lead).join(' · ');
   return (
     <Row gap="md">
       <Avatar name={getDisplayName(lead)} size={60} />

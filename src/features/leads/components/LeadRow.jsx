@@ -73,6 +73,7 @@ function LeadRow({lead, now, onOpen, onFollowUp, onDelete}) {
           <FavoriteButton
             lead={lead}
             variant="plain"
+            color="iconMuted"
             label={t('favoriteOf', {name})}
             style={styles.favorite}
           />

@@ -3,24 +3,47 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Row, sizes, spacing, Text} from '../../../design-system';
 import {useLeadName} from '../hooks/useLeadName';
-import {getPositionText} from '../leadText';
+import {getPositionParts} from '../leadText';
 import CardThumbnail from './CardThumbnail';
 import ScoreBadge from './ScoreBadge';
 
 const THUMBNAIL_WIDTH = 68;
 const STATUS_KEYS = {pending: 'recognition.waiting', failed: 'recognition.unreadable'};
+const LINE_PROPS = {variant: 'bodySmall', color: 'textSecondary', numberOfLines: 1};
+
+function RecognitionLine({lead: {ocrStatus}}) {
+  const {t} = useTranslation('leads');
+  return (
+    <Text {...LINE_PROPS} color={ocrStatus === 'failed' ? 'danger' : 'textSecondary'}>
+      {t(STATUS_KEYS[ocrStatus] ?? 'recognition.unnamed')}
+    </Text>
+  );
+}
+
+/** A long title is cut short before the company is. */
+function PositionLine({lead}) {
+  const [firstPart = lead.email, company] = getPositionParts(lead);
+  return (
+    <Row gap="xs">
+      <Text {...LINE_PROPS} style={styles.shrink}>
+        {firstPart}
+      </Text>
+      {company ? (
+        <Text {...LINE_PROPS} style={styles.company}>
+          · {company}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
 
 /**
  * The avatar, name, score and position of a lead, with `children` below. A scan without a name
  * shows its card and recognition status. `nameInset` keeps the name clear of a corner button.
  */
 export default function LeadSummary({lead, nameInset = 0, children}) {
-  const {t} = useTranslation('leads');
   const name = useLeadName()(lead);
   const isUnnamed = getDisplayName(lead) === '';
-  const subtitle = isUnnamed
-    ? t(STATUS_KEYS[lead.ocrStatus] ?? 'recognition.unnamed')
-    : getPositionText(lead) || lead.email;
 
   return (
     <Row gap="md" align="flex-start">
@@ -32,19 +55,12 @@ export default function LeadSummary({lead, nameInset = 0, children}) {
       <View style={styles.lines}>
         <View style={{marginRight: nameInset}}>
           <Row>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
               {name}
             </Text>
             <ScoreBadge lead={lead} />
           </Row>
-          {subtitle ? (
-            <Text
-              variant="bodySmall"
-              color={isUnnamed && lead.ocrStatus === 'failed' ? 'danger' : 'textSecondary'}
-              numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          {isUnnamed ? <RecognitionLine lead={lead} /> : <PositionLine lead={lead} />}
         </View>
         {children}
       </View>
@@ -54,5 +70,6 @@ export default function LeadSummary({lead, nameInset = 0, children}) {
 
 const styles = StyleSheet.create({
   lines: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: spacing.xs},
-  name: {flexShrink: 1},
+  shrink: {flexShrink: 1},
+  company: {maxWidth: '75%'},
 });

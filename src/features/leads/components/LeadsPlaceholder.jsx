@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState, ErrorState, SkeletonList} from '../../../design-system';
@@ -16,7 +17,12 @@ export default function LeadsPlaceholder({eventId, isRetrying, onRetry}) {
   const getErrorMessage = useErrorMessage();
   const isPulled = useSelector(state => selectIsEventPulled(state, eventId));
   const isOnline = useSelector(selectIsOnline);
-  const errorCode = useSelector(selectSyncErrorCode);
+  const syncErrorCode = useSelector(selectSyncErrorCode);
+  // Another event's pull clears the store's code while this event is still missing.
+  const [errorCode, setErrorCode] = useState(null);
+  if (syncErrorCode && syncErrorCode !== errorCode) {
+    setErrorCode(syncErrorCode);
+  }
 
   const captureActions = {
     action: {label: t('scanCard'), icon: ScanLine, onPress: () => navigation.navigate(ROUTES.SCAN)},
