@@ -12,17 +12,12 @@ module.exports = {
         deleted_at timestamptz,
         schema_version smallint NOT NULL,
         document bytea NOT NULL,
+        applied_operation_ids uuid[] NOT NULL,
         UNIQUE (event_id, sequence_number)
       );
       CREATE INDEX leads_deleted_at ON leads (deleted_at) WHERE deleted_at IS NOT NULL;
       -- Ciphertext does not compress.
       ALTER TABLE leads ALTER COLUMN document SET STORAGE EXTERNAL;
-
-      CREATE TABLE applied_operations (
-        lead_id uuid NOT NULL REFERENCES leads ON DELETE CASCADE,
-        id uuid NOT NULL,
-        PRIMARY KEY (lead_id, id)
-      );
 
       CREATE TABLE media (
         team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
@@ -53,8 +48,6 @@ module.exports = {
   },
 
   async down(queryInterface) {
-    await queryInterface.sequelize.query(
-      'DROP TABLE recognition_requests, media, applied_operations, leads',
-    );
+    await queryInterface.sequelize.query('DROP TABLE recognition_requests, media, leads');
   },
 };

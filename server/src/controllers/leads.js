@@ -1,22 +1,39 @@
+import {Readable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
 import {mergeLeadPair} from '../services/leads/leadMerge.js';
 import {readLeadPage} from '../services/leads/leadReader.js';
 import {eraseLead} from '../services/leads/leadRemoval.js';
 
 const COMMA = Buffer.from(',');
+const LEADS_PER_CHUNK = 100;
 
 /** Splices the stored JSON documents into the response body without parsing them. */
-function serializePage({documents, cursor, hasMore, isReset}) {
-  return Buffer.concat([
-    Buffer.from(`{"cursor":"${cursor}","hasMore":${hasMore},"isReset":${isReset},"leads":[`),
-    ...documents.flatMap(document => [COMMA, document]).slice(1),
-    Buffer.from(']}'),
-  ]);
+function* serializePage({rows, decryptRow, cursor, hasMore, isReset}) {
+  yield Buffer.from(`{"cursor":"${cursor}","hasMore":${hasMore},"isReset":${isReset},"leads":[`);
+  for (let index = 0; index < rows.length; index += LEADS_PER_CHUNK) {
+    const chunkRows = rows.slice(index, index + LEADS_PER_CHUNK);
+    const parts = chunkRows.flatMap(row => [COMMA, decryptRow(row)]);
+    yield Buffer.concat(index === 0 ? parts.slice(1) : parts);
+  }
+  yield Buffer.from(']}');
+}
+
+function ignoreDisconnection(error) {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
 }
 
 export async function pullLeads(req, res) {
   const {eventId, since} = req.query;
   const page = await readLeadPage(req.member.teamId, eventId, since);
-  res.type('json').send(serializePage(page));
+  res.type('json');
+  if (page.rows.length <= LEADS_PER_CHUNK) {
+    res.send(Buffer.concat([...serializePage(page)]));
+  } else {
+    // The thread pool compresses one chunk while the next one is decrypted.
+    await pipeline(Readable.from(serializePage(page)), res).catch(ignoreDisconnection);
+  }
 }
 
 export async function createErasure(req, res) {

@@ -3,6 +3,7 @@ import {logger} from '../config/logger.js';
 import {HttpError} from '../errors/HttpError.js';
 import {NOTIFICATION_CHANNEL} from '../services/notifications.js';
 import {authenticateAccessToken} from '../services/sessions.js';
+import {createThrottledEmitter} from './createThrottledEmitter.js';
 import {listenToChannel} from './listenToChannel.js';
 
 // Devices send nothing but their access token.
@@ -38,9 +39,11 @@ export async function attachSocketServer(httpServer) {
     authenticateAccessToken(socket.handshake.auth.accessToken).catch(() => socket.conn.close());
   });
 
+  const emitToRoom = createThrottledEmitter(io);
+
   function handleMessage({type, room, except = [], event, payload}) {
     if (type === 'emit') {
-      io.to(room).emit(event, payload);
+      emitToRoom(room, event, payload);
     } else {
       io.in(room).except(except).disconnectSockets(true);
     }

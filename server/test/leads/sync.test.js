@@ -156,6 +156,17 @@ describe('a replay after a lost response', () => {
     expect((await pullLeads(member, event)).leads).toMatchObject([{version: 1}]);
   });
 
+  test('has no effect when the first request had none', async () => {
+    const lead = await saveLead(member, event);
+    const restoration = createOperation('lead.restore', lead.id);
+    await pushOperations(member, [restoration]);
+    await pushOperations(admin, [createOperation('lead.delete', lead.id)]);
+
+    const {leads} = await pushOperations(member, [restoration]);
+
+    expect(leads[0].deleted).toBe(true);
+  });
+
   test('judges a rejected operation afresh', async () => {
     const creation = createLeadOperation(event);
     const note = createNoteOperation(creation.leadId);

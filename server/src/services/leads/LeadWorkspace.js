@@ -2,11 +2,13 @@
 export class LeadWorkspace {
   #storedLeads;
   #changedLeads = new Map();
+  #operationIdsByLeadId;
   #eventIds;
   #foreignLeadIds;
 
-  constructor({storedLeads, eventIds, foreignLeadIds, transaction}) {
+  constructor({storedLeads, operationIdsByLeadId, eventIds, foreignLeadIds, transaction}) {
     this.#storedLeads = storedLeads;
+    this.#operationIdsByLeadId = operationIdsByLeadId;
     this.#eventIds = eventIds;
     this.#foreignLeadIds = foreignLeadIds;
     this.transaction = transaction;
@@ -28,6 +30,16 @@ export class LeadWorkspace {
     if (lead !== this.getLead(lead.id)) {
       this.#changedLeads.set(lead.id, lead);
     }
+  }
+
+  getAppliedOperationIds(leadId) {
+    return this.#operationIdsByLeadId.get(leadId) ?? [];
+  }
+
+  /** The id is stored in the lead's row, so this counts as a change of the lead. */
+  recordOperation({id, leadId}) {
+    this.#operationIdsByLeadId.set(leadId, [...this.getAppliedOperationIds(leadId), id]);
+    this.#changedLeads.set(leadId, this.getLead(leadId));
   }
 
   hasEvent(eventId) {

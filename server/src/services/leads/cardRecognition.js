@@ -34,4 +34,5 @@ export async function recognizeNextCard(recognizeCard) {
       ? applyRecognition(lead, {...result, cardImageId})
       : failRecognition(lead, {cardImageId, errorCode: 'RECOGNITION_FAILED'}),
   );
+  logger.info({leadId, attemptCount: request.attemptCount}, 'Card processed');
 }

@@ -40,7 +40,7 @@ function parseCursor(cursor) {
 
 /**
  * Returns the leads and tombstones that changed after the cursor `since`, oldest change first.
- * `documents` holds their JSON as buffers, so a pull neither parses nor serializes a lead.
+ * `decryptRow` yields the JSON of one of `rows`, so a pull neither parses nor serializes a lead.
  */
 export async function readLeadPage(teamId, eventId, since) {
   const start = parseCursor(since);
@@ -52,7 +52,8 @@ export async function readLeadPage(teamId, eventId, since) {
   const lastSequenceNumber = sequenceNumber ?? eventSequenceNumber;
   const teamKey = await getTeamKey(teamId);
   return {
-    documents: rows.filter(row => row.id).map(row => decryptLeadJson(teamKey, row)),
+    rows: rows.filter(row => row.id),
+    decryptRow: row => decryptLeadJson(teamKey, row),
     cursor: `${epoch}.${lastSequenceNumber}`,
     hasMore: lastSequenceNumber < eventSequenceNumber,
     isReset: Boolean(since) && !isValid,
@@ -66,8 +67,8 @@ export async function* readEventLeads(teamId, eventId) {
   let page = {hasMore: true};
   while (page.hasMore) {
     page = await readLeadPage(teamId, eventId, page.cursor);
-    const leads = page.documents
-      .map(document => JSON.parse(document))
+    const leads = page.rows
+      .map(row => JSON.parse(page.decryptRow(row)))
       .filter(lead => !lead.erased && !lead.deleted && !seenLeadIds.has(lead.id));
     leads.forEach(lead => seenLeadIds.add(lead.id));
     yield leads;
@@ -76,6 +77,7 @@ export async function* readEventLeads(teamId, eventId) {
 
 /** Returns the lead or tombstone, or null when the team has none with this id. */
 export async function findLead(teamId, leadId, {transaction} = {}) {
-  const row = await Lead.findOne({where: {id: leadId, teamId}, raw: true, transaction});
+  const attributes = ['id', 'schemaVersion', 'document'];
+  const row = await Lead.findOne({attributes, where: {id: leadId, teamId}, raw: true, transaction});
   return row && decryptLead(await getTeamKey(teamId, {transaction}), row);
 }

@@ -13,7 +13,7 @@ export async function applySideEffects({teamId, changes, transaction}) {
   await updatePendingMails({teamId, changes, transaction});
 
   const tombstones = changes
-    .filter(({before, after}) => before && after.erased)
+    .filter(({before, after}) => before && !before.erased && after.erased)
     .map(({after}) => after);
   if (tombstones.length > 0) {
     await deleteExportsOfLeads({teamId, tombstones, transaction});

@@ -1,37 +1,23 @@
-import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {notifyTeam} from '../notifications.js';
 import {getTeamKey} from '../teamKeys.js';
-import {decryptLead, encryptLead, SCHEMA_VERSION} from './leadDocuments.js';
+import {decryptLead, encryptLead} from './leadDocuments.js';
+import {lockEvents, selectLeadRows, upsertLeadRows} from './leadRows.js';
 import {applySideEffects} from './leadSideEffects.js';
 import {LeadWorkspace} from './LeadWorkspace.js';
-
-// The lock makes an event's sequence numbers commit in ascending order, so a pull skips none.
-// Taking the locks in id order prevents deadlocks.
-function lockEvents({teamId, leadIds, eventIds}, transaction) {
-  return sequelize.query(
-    `SELECT id, sequence_number AS "sequenceNumber" FROM events
-     WHERE team_id = $1
-       AND id = ANY($2::uuid[] || ARRAY(SELECT event_id FROM leads WHERE id = ANY($3::uuid[])))
-     ORDER BY id FOR NO KEY UPDATE`,
-    {bind: [teamId, eventIds, leadIds], type: QueryTypes.SELECT, transaction},
-  );
-}
 
 /** Also loads the survivors of merged-away leads, which belong to the same events. */
 async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
   const storedLeads = new Map();
+  const operationIdsByLeadId = new Map();
   const foreignLeadIds = new Set();
   let pendingLeadIds = leadIds;
   while (pendingLeadIds.length > 0) {
-    const rows = await sequelize.query(
-      `SELECT id, event_id AS "eventId", schema_version AS "schemaVersion", document
-       FROM leads WHERE id = ANY($1::uuid[])`,
-      {bind: [pendingLeadIds], type: QueryTypes.SELECT, transaction},
-    );
+    const rows = await selectLeadRows(pendingLeadIds, transaction);
     for (const row of rows) {
       if (eventIds.includes(row.eventId)) {
         storedLeads.set(row.id, decryptLead(teamKey, row));
+        operationIdsByLeadId.set(row.id, row.appliedOperationIds);
       } else {
         foreignLeadIds.add(row.id);
       }
@@ -40,46 +26,23 @@ async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
       .map(row => storedLeads.get(row.id)?.mergedIntoId)
       .filter(survivorId => survivorId && !storedLeads.has(survivorId));
   }
-  return new LeadWorkspace({storedLeads, eventIds, foreignLeadIds, transaction});
+  return new LeadWorkspace({
+    storedLeads,
+    operationIdsByLeadId,
+    eventIds,
+    foreignLeadIds,
+    transaction,
+  });
 }
 
-async function storeEventLeads({teamId, teamKey, event, leads}, {transaction, timestamp}) {
-  const storedRows = await sequelize.query(
-    `WITH updated_event AS (
-       UPDATE events SET sequence_number = sequence_number + cardinality($ids::uuid[])
-       WHERE id = $eventId
-     )
-     INSERT INTO leads (id, team_id, event_id, sequence_number, version, updated_at, deleted_at,
-                        schema_version, document)
-     SELECT id, $teamId::uuid, $eventId::uuid, $sequenceNumber::integer + position, version,
-            $timestamp::timestamptz, deleted_at, $schemaVersion::smallint, document
-     FROM unnest($ids::uuid[], $versions::integer[], $deletedAts::timestamptz[], $documents::bytea[])
-       WITH ORDINALITY AS changed_leads (id, version, deleted_at, document, position)
-     ON CONFLICT (id) DO UPDATE SET
-       sequence_number = excluded.sequence_number, version = excluded.version,
-       updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
-       schema_version = excluded.schema_version, document = excluded.document
-     WHERE leads.event_id = excluded.event_id
-     RETURNING id`,
-    {
-      bind: {
-        teamId,
-        eventId: event.id,
-        sequenceNumber: event.sequenceNumber,
-        timestamp,
-        schemaVersion: SCHEMA_VERSION,
-        ids: leads.map(lead => lead.id),
-        versions: leads.map(lead => lead.version),
-        deletedAts: leads.map(lead => lead.deletedAt ?? null),
-        documents: leads.map(lead => encryptLead(teamKey, lead)),
-      },
-      type: QueryTypes.SELECT,
-      transaction,
-    },
-  );
-  if (storedRows.length !== leads.length) {
-    throw new Error(`A lead id of event ${event.id} was concurrently created in another event`);
-  }
+function createRow(teamKey, workspace, lead) {
+  return {
+    id: lead.id,
+    version: lead.version,
+    deletedAt: lead.deletedAt ?? null,
+    operationIds: workspace.getAppliedOperationIds(lead.id),
+    document: encryptLead(teamKey, lead),
+  };
 }
 
 /**
@@ -90,11 +53,9 @@ async function storeEventLeads({teamId, teamKey, event, leads}, {transaction, ti
  * @param {{teamId: string, leadIds: string[], eventIds?: string[]}} scope `eventIds` names the
  *   events that receive new leads
  * @param {(workspace: LeadWorkspace) => unknown} changeLeads
- * @param {(workspace: LeadWorkspace) => unknown} [afterStore] runs before the commit, when the
- *   rows of new leads exist
  * @returns {Promise<LeadWorkspace>} holding the committed leads
  */
-export async function writeLeads({teamId, leadIds, eventIds = []}, changeLeads, afterStore) {
+export async function writeLeads({teamId, leadIds, eventIds = []}, changeLeads) {
   const teamKey = await getTeamKey(teamId);
   return sequelize.transaction(async transaction => {
     const events = await lockEvents({teamId, leadIds, eventIds}, transaction);
@@ -106,14 +67,15 @@ export async function writeLeads({teamId, leadIds, eventIds = []}, changeLeads, 
 
     const changes = workspace.finishChanges();
     for (const event of events) {
-      const leads = changes.map(({after}) => after).filter(lead => lead.eventId === event.id);
-      if (leads.length > 0) {
-        await storeEventLeads({teamId, teamKey, event, leads}, workspace);
+      const rows = changes
+        .filter(({after}) => after.eventId === event.id)
+        .map(({after}) => createRow(teamKey, workspace, after));
+      if (rows.length > 0) {
+        await upsertLeadRows({teamId, event, rows, timestamp: workspace.timestamp}, transaction);
         await notifyTeam(teamId, 'leadsChanged', {eventId: event.id}, {transaction});
       }
     }
     await applySideEffects({teamId, changes, transaction});
-    await afterStore?.(workspace);
     return workspace;
   });
 }

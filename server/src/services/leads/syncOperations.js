@@ -6,13 +6,13 @@ import {
   redirectOperation,
   validateOperation,
 } from '@fairjot/domain';
-import {findAppliedOperationIds, recordAppliedOperations} from './appliedOperations.js';
 import {exceedsLeadSize} from './leadSize.js';
 import {writeLeads} from './leadWriter.js';
 import {assertReferences, loadReferences} from './operationReferences.js';
 
-// A lead at the size limit can still be cleaned up and deleted.
+// A new lead is far below the size limit, and one at the limit can be cleaned up and deleted.
 const OPERATIONS_WITHOUT_SIZE_LIMIT = [
+  'lead.create',
   'lead.discard',
   'lead.delete',
   'lead.restore',
@@ -81,22 +81,15 @@ export async function syncOperations(member, deviceId, items) {
   );
   const operations = items.filter(item => results.get(item) === null);
   const references = await loadReferences(member.teamId, operations);
-  const newlyAppliedOperations = [];
 
-  async function applyOperations(workspace) {
-    const {timestamp, transaction} = workspace;
+  function applyOperations(workspace) {
+    const {timestamp} = workspace;
     const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
-    const appliedIds = await findAppliedOperationIds(
-      operations.filter(operation => workspace.getLead(operation.leadId)),
-      transaction,
-    );
     for (const operation of operations) {
       const rejection = catchRejection(operation, () => {
-        const isReplay = appliedIds.has(operation.id) && workspace.getLead(operation.leadId);
-        if (!isReplay) {
+        if (!workspace.getAppliedOperationIds(operation.leadId).includes(operation.id)) {
           applyToWorkspace(workspace, operation, references, context);
-          appliedIds.add(operation.id);
-          newlyAppliedOperations.push(operation);
+          workspace.recordOperation(operation);
         }
       });
       results.set(operation, rejection ?? createAcceptedResult(workspace, operation));
@@ -104,14 +97,11 @@ export async function syncOperations(member, deviceId, items) {
   }
 
   const creations = operations.filter(operation => operation.op === 'lead.create');
-  const workspace = await writeLeads(
-    {
-      teamId: member.teamId,
-      leadIds: operations.map(operation => operation.leadId),
-      eventIds: creations.map(operation => operation.payload.eventId),
-    },
-    applyOperations,
-    ({transaction}) => recordAppliedOperations(newlyAppliedOperations, transaction),
-  );
-  return {results: [...results.values()], leads: workspace.listLeads()};
+  const scope = {
+    teamId: member.teamId,
+    leadIds: operations.map(operation => operation.leadId),
+    eventIds: creations.map(operation => operation.payload.eventId),
+  };
+  const committedWorkspace = await writeLeads(scope, applyOperations);
+  return {results: [...results.values()], leads: committedWorkspace.listLeads()};
 }
