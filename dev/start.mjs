@@ -7,7 +7,6 @@ import {seedEmptyDatabase} from './seed/seedEmptyDatabase.mjs';
 import {TEST_PASSWORD} from './stack/apiClient.mjs';
 import {getDatabaseUrl} from './stack/database.mjs';
 import {getAvailablePort, getLoopbackUrl, LOOPBACK_HOST} from './stack/ports.mjs';
-import {startPreviewDevServer} from './stack/preview.mjs';
 import {startNodeProcess} from './stack/processes.mjs';
 import {runUntilInterrupted} from './stack/runUntilInterrupted.mjs';
 import {startBackend} from './stack/startBackend.mjs';
@@ -42,6 +41,17 @@ function startMetro({port, onCrash}) {
     cwd: ROOT_DIRECTORY,
     // Bundle errors also appear on the phone. The banner would bury the addresses.
     stdio: ['ignore', 'ignore', 'inherit'],
+    onCrash,
+  });
+}
+
+function startPreview({apiUrl, port, onCrash}) {
+  return startNodeProcess({
+    name: 'The preview',
+    // --force scans the imports anew, so that a new one does not reload the page while it is in use.
+    args: ['node_modules/.bin/vite', 'dev/preview', `--port=${port}`, '--force', '--logLevel=warn'],
+    cwd: ROOT_DIRECTORY,
+    env: {...process.env, VITE_API_URL: apiUrl},
     onCrash,
   });
 }
@@ -86,7 +96,8 @@ await runUntilInterrupted(async ({cleanup, onCrash}) => {
 
   const metro = startMetro({port: ports.metro, onCrash});
   cleanup.add(metro.stop);
-  cleanup.add(await startPreviewDevServer({apiUrl: backend.apiUrl, port: ports.preview}));
+  const preview = startPreview({apiUrl: backend.apiUrl, port: ports.preview, onCrash});
+  cleanup.add(preview.stop);
 
   const isSeeded = await seedEmptyDatabase(backend);
   if (!isSeeded && isDataDirectoryNew) {
@@ -96,6 +107,7 @@ await runUntilInterrupted(async ({cleanup, onCrash}) => {
     );
   }
 
+  await preview.waitUntilResponding(getLoopbackUrl(ports.preview));
   await metro.waitUntilResponding(`${getLoopbackUrl(ports.metro)}/status`);
   printSummary(backend, ports);
 });

@@ -40,6 +40,7 @@ function createWorkletsPlugin() {
 
 export default defineConfig(({command}) => ({
   root: PREVIEW_DIRECTORY,
+  clearScreen: false,
   plugins: [createWorkletsPlugin()],
   define: {__DEV__: JSON.stringify(command === 'serve'), global: 'globalThis'},
   resolve: {extensions, alias: [{find: /^react-native$/, replacement: 'react-native-web'}]},

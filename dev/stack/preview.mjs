@@ -1,37 +1,24 @@
+import express from 'express';
+import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
-import {build, createServer, preview} from 'vite';
+import {build} from 'vite';
 import {LOOPBACK_HOST} from './ports.mjs';
-
-function createViteOptions({apiUrl}) {
-  return {
-    configFile: fileURLToPath(new URL('../preview/vite.config.mjs', import.meta.url)),
-    define: {'import.meta.env.VITE_API_URL': JSON.stringify(apiUrl)},
-    logLevel: 'warn',
-    clearScreen: false,
-  };
-}
-
-/** Serves the preview from its sources. Returns a function that stops the server. */
-export async function startPreviewDevServer({apiUrl, port}) {
-  const server = await createServer({...createViteOptions({apiUrl}), server: {port}});
-  await server.listen();
-  return () => server.close();
-}
 
 export async function buildPreview({apiUrl, buildDirectory}) {
   await build({
-    ...createViteOptions({apiUrl}),
+    configFile: fileURLToPath(new URL('../preview/vite.config.mjs', import.meta.url)),
+    define: {'import.meta.env.VITE_API_URL': JSON.stringify(apiUrl)},
+    logLevel: 'warn',
     build: {outDir: buildDirectory, emptyOutDir: true},
   });
 }
 
-/** Serves the output of `buildPreview`. Returns a function that stops the server. */
+/**
+ * Serves the output of `buildPreview`, and returns a function that stops the server. Vite's own
+ * servers exit the process on SIGTERM, which would skip the cleanup.
+ */
 export async function servePreviewBuild({buildDirectory, port}) {
-  const server = await preview({
-    configFile: false,
-    logLevel: 'warn',
-    build: {outDir: buildDirectory},
-    preview: {host: LOOPBACK_HOST, port, strictPort: true},
-  });
-  return () => server.close();
+  const server = express().use(express.static(buildDirectory)).listen(port, LOOPBACK_HOST);
+  await once(server, 'listening');
+  return () => server.close().closeAllConnections();
 }
