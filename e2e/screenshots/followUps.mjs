@@ -1,0 +1,48 @@
+import {getRelativeDate} from '../../dev/stack/createTeam.mjs';
+import {test} from '../support/fixtures.mjs';
+import {createLeadScreens} from '../support/leads.mjs';
+
+const CONTACT = {firstName: 'Jana', lastName: 'Köhler', company: 'Nordwerk GmbH'};
+
+test('follow-up', async ({openDevice, saveScreenshot, team}) => {
+  const followUp = {nextStep: 'Send the conveyor quote', dueDate: getRelativeDate(-1)};
+  await team.admin.api.createLead({eventId: team.event.id, ...CONTACT, ...followUp});
+  const device = await openDevice(team.admin);
+  const {getButton, getRow} = createLeadScreens(device);
+
+  await getRow('Jana Köhler').click();
+  await getButton('followUps:change').scrollIntoViewIfNeeded();
+  await saveScreenshot(device.page, 'follow-up-overdue');
+
+  await getButton('followUps:change').click();
+  await getButton('followUps:dates.tomorrow').click();
+  await saveScreenshot(device.page, 'follow-up-sheet');
+});
+
+test('duplicates', async ({openDevice, saveScreenshot, team}) => {
+  const member = await team.addMember();
+  const shared = {eventId: team.event.id, ...CONTACT};
+  await member.api.createLead({...shared, title: 'Buyer', email: 'j.koehler@nordwerk.example'});
+  await team.admin.api.createLead({
+    ...shared,
+    title: 'Head of Purchasing',
+    email: 'einkauf@nordwerk.example',
+  });
+  const device = await openDevice(team.admin);
+  const {getButton, getRow} = createLeadScreens(device);
+  await getRow('Jana Köhler').first().waitFor();
+  await saveScreenshot(device.page, 'duplicate-list');
+
+  await getRow('Jana Köhler').first().click();
+  await saveScreenshot(device.page, 'duplicate-detail');
+
+  await getButton('duplicates:compare').click();
+  await device.page.getByRole('radio', {name: 'Head of Purchasing'}).click();
+  await saveScreenshot(device.page, 'merge');
+
+  await getButton('duplicates:merge.submit').click();
+  await device.page
+    .getByText(device.t('sync:replacedValues.title'), {exact: true})
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot(device.page, 'merge-earlier-values');
+});

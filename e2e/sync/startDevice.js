@@ -1,0 +1,77 @@
+import {createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
+import {selectCurrentLeads, selectOutboxItems} from '../../src/sync';
+import {openSession} from '../../src/sync/openSession';
+import {startFaultProxy} from './startFaultProxy';
+
+function copyDisk({secrets, storages, blobs}) {
+  const storageCopies = Array.from(storages, ([name, entries]) => [name, new Map(entries)]);
+  return {secrets: new Map(secrets), storages: new Map(storageCopies), blobs: new Map(blobs)};
+}
+
+function observeStorageWrites(platform, onWrite) {
+  const openStorage = name => {
+    const storage = platform.openStorage(name);
+    const observeMethod = method => argument => storage[method](argument).then(onWrite);
+    return {...storage, setMany: observeMethod('setMany'), removeMany: observeMethod('removeMany')};
+  };
+  return {...platform, openStorage};
+}
+
+/** Runs the app's own sync code for one member, on `disk` and behind a fault proxy. */
+export async function startDevice({apiUrl, memberId, eventId, disk}) {
+  const proxy = await startFaultProxy(apiUrl);
+  let onStorageWrite = () => {};
+
+  async function launchApp(launchDisk) {
+    const memoryPlatform = createMemoryPlatform({apiUrl: proxy.apiUrl, disk: launchDisk});
+    device.platform = observeStorageWrites(memoryPlatform, () => onStorageWrite());
+    device.session = await openSession({
+      platform: device.platform,
+      memberId,
+      onSessionEnd: code => device.sessionEndCodes.push(code),
+    });
+    await device.session.changeEvent(eventId);
+    await device.session.startSync();
+  }
+
+  const device = {
+    proxy,
+    sessionEndCodes: [],
+    getLeads: () => selectCurrentLeads(device.session.store.getState()),
+    getItems: () => selectOutboxItems(device.session.store.getState()),
+
+    /** Kills the app during a sync, after `writeCount` storage writes, and launches it again. */
+    async restartDuringSync(writeCount) {
+      const {session, platform} = device;
+      const diskAtKill = await new Promise(resolve => {
+        const killApp = () => {
+          resolve(copyDisk(platform.controls.disk));
+          session.close();
+        };
+        let remainingCount = writeCount;
+        onStorageWrite = () => --remainingCount === 0 && killApp();
+        session.syncNow().then(killApp);
+      });
+      onStorageWrite = () => {};
+      await session.close();
+      await launchApp(diskAtKill);
+    },
+
+    /** Turns all faults off and sends everything, including what has been marked as failed. */
+    async drainOutbox() {
+      Object.assign(proxy, {faults: [], isOffline: false});
+      for (let round = 0; round < 5 && device.getItems().length > 0; round++) {
+        await device.session.retryItems(device.getItems().map(item => item.id));
+        await device.session.syncNow();
+        await device.session.waitForUploads();
+      }
+    },
+
+    async stop() {
+      await device.session.close();
+      await proxy.stop();
+    },
+  };
+  await launchApp(disk);
+  return device;
+}

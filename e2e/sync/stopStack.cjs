@@ -1,0 +1,3 @@
+module.exports = function stopStack() {
+  return globalThis.testStack.stop();
+};
