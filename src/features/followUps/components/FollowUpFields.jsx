@@ -1,9 +1,9 @@
 import {addDays, getFirstWorkdayAfter} from '@fairjot/domain';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Chip, ChipRow, DateField, FormTextField, SelectField} from '../../../design-system';
+import {Chip, DateField, FormTextField, Row, SelectField} from '../../../design-system';
 import {selectActiveMembers, selectEventById, selectMemberId} from '../../../sync';
 import {useMemberName} from '../../leads';
 import {getToday} from '../getToday';
@@ -43,7 +43,7 @@ export default function FollowUpFields({control, eventId}) {
           label={t('nextStep')}
           enterKeyHint="done"
         />
-        <ChipRow>
+        <Row isWrapping style={styles.chips}>
           {STEP_SUGGESTIONS.map(name => t(`steps.${name}`)).map(step => (
             <Chip
               key={step}
@@ -52,7 +52,7 @@ export default function FollowUpFields({control, eventId}) {
               onPress={() => nextStep.onChange(step)}
             />
           ))}
-        </ChipRow>
+        </Row>
       </View>
       <SelectField
         label={t('assignee')}
@@ -62,7 +62,7 @@ export default function FollowUpFields({control, eventId}) {
       />
       <View>
         <DateField label={t('dueDate')} value={dueDate.value} onChange={dueDate.onChange} />
-        <ChipRow>
+        <Row isWrapping style={styles.chips}>
           {getDueDateSuggestions(event, getToday()).map(({name, date}) => (
             <Chip
               key={name}
@@ -72,8 +72,11 @@ export default function FollowUpFields({control, eventId}) {
             />
           ))}
           {dueDate.value && <Chip label={t('dates.none')} onPress={() => dueDate.onChange(null)} />}
-        </ChipRow>
+        </Row>
       </View>
     </>
   );
 }
+
+// A chip already carries the padding of its touch target.
+const styles = StyleSheet.create({chips: {rowGap: 0}});
