@@ -9,12 +9,6 @@ export async function signIn({page, t}, {email, password}, {eventName = 'Automat
   await page.getByLabel(t('auth:password'), {exact: true}).fill(password);
   await signInButton.click();
 
-  // The app skips the event picker when the choice is clear.
-  const tab = page.getByRole('tab', {name: t('tabs.leads')});
-  const eventRow = page.getByText(eventName, {exact: true}).filter({visible: true});
-  await tab.or(eventRow).first().waitFor();
-  if (!(await tab.isVisible())) {
-    await eventRow.click();
-    await tab.waitFor();
-  }
+  await page.getByText(eventName, {exact: true}).filter({visible: true}).click();
+  await page.getByRole('tab', {name: t('tabs.leads')}).waitFor();
 }

@@ -1,6 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../tokens/layout';
-import OptionRow from './OptionRow';
+import SelectOptions from './SelectOptions';
 import Sheet from './Sheet';
 
 /** `options` is `[{value, label, description?, icon?}]`. A choice calls `onClose`, then `onSelect`. */
@@ -12,20 +10,7 @@ export default function SelectSheet({options, value, onSelect, onClose, ...sheet
 
   return (
     <Sheet onClose={onClose} {...sheetProps}>
-      <View role="radiogroup" style={styles.options}>
-        {options.map(({value: optionValue, ...option}) => (
-          <OptionRow
-            key={String(optionValue)}
-            isSelected={optionValue === value}
-            onPress={() => selectValue(optionValue)}
-            {...option}
-          />
-        ))}
-      </View>
+      <SelectOptions options={options} value={value} onSelect={selectValue} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: {gap: spacing.sm},
-});

@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
-import {Button, durations, SelectField, Sheet, Text} from '..';
+import {Button, durations, SelectField, SelectSheet, Sheet, Text} from '..';
 import {renderComponent} from '../testing/renderComponent';
 
 function SheetExample() {
@@ -84,4 +84,19 @@ test('stacks the sheet of a SelectField on an open sheet', () => {
 
   expect(onChange).toHaveBeenCalledWith(7);
   expect(screen.getByRole('heading', {name: 'Export'})).toBeOnTheScreen();
+});
+
+test('filters a long list of options regardless of case and accents', () => {
+  const labels = [...Array.from({length: 59}, (_, index) => `Member ${index}`), 'Jana Köhler'];
+  renderComponent(
+    <SelectSheet
+      isOpen
+      options={labels.map(label => ({value: label, label}))}
+      onClose={jest.fn()}
+    />,
+  );
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'KOHL');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Jana Köhler');
 });
