@@ -22,8 +22,9 @@ export const ROUTES = Object.freeze({
   SYNC_STATUS: 'SyncStatus',
 
   QUESTIONNAIRE: 'Questionnaire', // {leadId, questionId?}
+  VOICE_MEMO: 'VoiceMemo', // {leadId}
   PHOTO_CAPTURE: 'PhotoCapture', // {leadId}
-  PHOTO_GRID: 'PhotoGrid', // {leadId}
+  PHOTO_GRID: 'PhotoGrid', // {leadId, kind}
   PHOTO_VIEWER: 'PhotoViewer', // {leadId, attachmentId}
   SKETCH: 'Sketch', // {leadId}
   SIGNATURE: 'Signature', // {leadId}

@@ -1,3 +1,6 @@
-export const ConversationActions = () => null;
-export const ConversationSections = () => null;
-export const ConsentBadge = () => null;
+export {formatAnswerValue} from './answers';
+export {default as CharacterCounter} from './components/CharacterCounter';
+export {default as ConversationActions} from './components/ConversationActions';
+export {default as ConversationSections} from './components/ConversationSections';
+export {default as ConsentBadge} from './components/drawing/ConsentBadge';
+export {default as Questionnaire} from './components/questionnaire/Questionnaire';

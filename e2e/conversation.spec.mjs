@@ -1,0 +1,219 @@
+import {randomUUID} from 'node:crypto';
+import {
+  createConversationScreens,
+  PHOTO_FILE,
+  VISITOR,
+  VISITOR_NAME,
+} from './support/conversation.mjs';
+import {expect, test as base} from './support/fixtures.mjs';
+
+const SYNC_TIMEOUT = {timeout: 45_000};
+
+const test = base.extend({
+  async lead({team}, use) {
+    await use(await team.admin.api.createLead({eventId: team.event.id, ...VISITOR}));
+  },
+
+  /** Resolves to the server's current copy of `lead`. */
+  async fetchLead({team, lead}, use) {
+    const {api} = team.admin;
+    await use(async () => (await api.listLeads(team.event.id)).find(({id}) => id === lead.id));
+  },
+
+  /** `openDetail(member)` returns a device on the detail screen of `lead`, with its steps. */
+  async openDetail({openDevice, lead: _lead}, use) {
+    await use(async member => {
+      const device = await openDevice(member);
+      const screens = createConversationScreens(device);
+      await screens.openLead();
+      return {...device, ...screens};
+    });
+  },
+});
+
+test('check 6: Finish is blocked and the required question is highlighted', async ({
+  team,
+  openDetail,
+}) => {
+  const questions = [
+    {id: randomUUID(), text: 'Budget approved?', type: 'yesno', required: true},
+    {id: randomUUID(), text: 'Anything else?', type: 'text'},
+  ];
+  await team.admin.api.put(`/events/${team.event.id}/questions`, {questions});
+  const {page, t, getButton, getChoice, getText} = await openDetail(team.admin);
+
+  await getButton('conversation:questionnaire.start').click();
+  await getButton('next').click();
+  await expect(page.getByRole('heading', {name: 'Anything else?'})).toBeVisible();
+  await getButton('finish').click();
+
+  await expect(page.getByRole('heading', {name: 'Budget approved?'})).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(t('conversation:questionnaire.missingChoice'));
+
+  await getChoice(t('yes')).click();
+  await getButton('finish').click();
+  await expect(
+    getText('conversation:questionnaire.continue', {answered: 1, total: 2}),
+  ).toBeVisible();
+});
+
+test('check 7: weights 2 and 1 with 5 and 2 stars score 80', async ({team, openDetail}) => {
+  const criteria = [
+    {id: randomUUID(), name: 'Budget', weight: 2},
+    {id: randomUUID(), name: 'Timing', weight: 1},
+  ];
+  await team.admin.api.put('/criteria', {criteria});
+  const {page, t, getButton, getRow, getStars} = await openDetail(team.admin);
+
+  await getStars('Budget', 5).click();
+  await getStars('Timing', 2).click();
+
+  await expect(page.getByLabel(t('conversation:rating.score', {score: 80})).last()).toHaveText(
+    '80',
+  );
+  await getButton('back').click();
+  await expect(getRow(VISITOR_NAME).getByText('80', {exact: true})).toBeVisible();
+});
+
+test('check 10: a signature shows its time and consent text, and offers no edit', async ({
+  team,
+  openDetail,
+  fetchLead,
+}) => {
+  const {page, t, getButton, drawSignature} = await openDetail(team.admin);
+
+  await getButton('conversation:actions.signature').click();
+  await expect(page.getByText(team.consentText)).toBeVisible();
+  await drawSignature();
+  await getButton('conversation:signature.save').click();
+  await getButton('done').click();
+
+  const section = page.getByRole('group', {name: t('conversation:signature.section')});
+  await expect(section.getByText(team.consentText)).toBeVisible();
+  await expect(section.getByText(/^Signed \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeVisible();
+  await expect(section.getByRole('button')).toHaveCount(2);
+  await expect(getButton('conversation:signature.view')).toBeVisible();
+  await expect(getButton('conversation:deletion.signature')).toBeVisible();
+  await expect.poll(fetchLead).toMatchObject({
+    attachments: [{signerName: VISITOR_NAME, consentTextSnapshot: team.consentText}],
+    uploadedMediaIds: [expect.any(String)],
+  });
+});
+
+test('two offline devices both keep their notes, answers and photos', async ({
+  team,
+  openDetail,
+  fetchLead,
+}) => {
+  test.slow();
+  const first = await openDetail(team.admin);
+  const second = await openDetail(await team.addMember());
+
+  await first.setOffline(true);
+  await first.addNote('Needs two lines');
+  await first.addPhotos([PHOTO_FILE]);
+  await first.getButton('conversation:questionnaire.start').click();
+  await first.getChoice('Prospect').click();
+  await first.getButton('finish').click();
+  await first.getText('conversation:questionnaire.saved').waitFor();
+  await first.restart();
+  await first.openLead();
+
+  await second.setOffline(true);
+  await second.addNote('Visits us in May');
+  await second.addPhotos([PHOTO_FILE]);
+  await second.getButton('conversation:questionnaire.start').click();
+  await second.getButton('next').click();
+  await second.page.getByRole('checkbox', {name: 'Prices'}).click();
+  await second.getButton('close').click();
+
+  await first.setOffline(false);
+  await second.setOffline(false);
+
+  for (const {page, getPhoto} of [first, second]) {
+    for (const text of ['Needs two lines', 'Visits us in May', 'Prospect', 'Prices']) {
+      await expect(page.getByText(text, {exact: true})).toBeVisible(SYNC_TIMEOUT);
+    }
+    await expect(getPhoto(1, 2).locator('img')).toBeAttached(SYNC_TIMEOUT);
+    await expect(getPhoto(2, 2).locator('img')).toBeAttached(SYNC_TIMEOUT);
+  }
+  expect((await fetchLead()).notes.map(note => note.kind)).toEqual(['text', 'text']);
+});
+
+test('a voice memo plays and seeks on a second device', async ({team, openDetail}) => {
+  const author = await openDetail(team.admin);
+  await author.startVoiceMemo(3);
+  await author.getButton('conversation:voice.stop').click();
+  await author.getButton('conversation:voice.play').waitFor();
+
+  const {page, getButton} = await openDetail(await team.addMember());
+  const slider = page.getByRole('slider');
+  const getPercent = async () => Number(await slider.getAttribute('aria-valuenow'));
+  await getButton('conversation:voice.play').click();
+  await expect.poll(getPercent, {intervals: [100]}).toBeGreaterThan(0);
+  await getButton('conversation:voice.pause').click();
+  await slider.click();
+
+  await expect.poll(getPercent).toBeCloseTo(50, -1);
+});
+
+test('a lead with 200 photos loads only the thumbnails that it shows', async ({
+  team,
+  lead,
+  openDevice,
+}) => {
+  test.slow();
+  for (let index = 0; index < 200; index += 1) {
+    await team.admin.api.addAttachment(lead, {kind: 'photo', content: PHOTO_FILE.buffer});
+  }
+  const device = await openDevice(team.admin);
+  const {getButton, getPhoto, openLead} = createConversationScreens(device);
+  const requestedItems = [];
+  const listRequested = variant => requestedItems.filter(item => item.variant === variant);
+  device.page.on('request', request => {
+    if (request.method() === 'POST' && request.url().endsWith('/media/urls')) {
+      requestedItems.push(...request.postDataJSON().items);
+    }
+  });
+
+  await openLead();
+  await expect(getPhoto(6, 200).locator('img')).toBeAttached();
+  expect(listRequested('thumbnail')).toHaveLength(6);
+
+  await getButton('conversation:showAll', {total: 200}).click();
+  await expect(getPhoto(12, 200).locator('img')).toBeAttached();
+  expect(listRequested('thumbnail').length).toBeLessThan(60);
+  expect(listRequested('original')).toHaveLength(0);
+
+  await getPhoto(12, 200).click();
+  await expect.poll(() => listRequested('original').length).toBe(1);
+});
+
+test("an admin's new conditional question reaches a member's questionnaire", async ({
+  team,
+  openDevice,
+  openDetail,
+}) => {
+  const admin = await openDevice(team.admin);
+  const {page, t} = admin;
+  const {getButton, getChoice, getRow, openTab} = createConversationScreens(admin);
+  await openTab('settings');
+  await getRow(t('settings:admin.title')).click();
+  await getRow(t('settings:admin.guide')).click();
+  await getButton('guide:guide.add').click();
+  await page.getByRole('textbox', {name: t('guide:question.text')}).fill('Which medium?');
+  await page.getByRole('textbox', {name: 'Option 1'}).fill('Print');
+  await page.getByRole('switch', {name: t('required')}).click();
+  await page.getByRole('button', {name: t('guide:condition.label')}).click();
+  await getChoice(t('guide:condition.source', {text: team.questions[0].text})).click();
+  await page.getByRole('checkbox', {name: 'Press'}).click();
+  await getButton('save').click();
+  await expect(getRow('Which medium?')).toBeVisible();
+
+  const member = await openDetail(await team.addMember());
+  await member.getButton('conversation:questionnaire.start').click();
+  await member.getChoice('Press').click();
+  await member.getButton('finish').click();
+
+  await expect(member.page.getByRole('heading', {name: 'Which medium?'})).toBeVisible();
+});

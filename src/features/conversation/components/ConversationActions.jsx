@@ -1,0 +1,77 @@
+import {LIMITS} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
+import PenTool from 'lucide-react-native/icons/pen-tool';
+import Signature from 'lucide-react-native/icons/signature';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ActionSheet, spacing} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {usePhotoImport} from '../hooks/usePhotoImport';
+import NoteSheet from './notes/NoteSheet';
+import QuickAction from './QuickAction';
+
+export default function ConversationActions({lead}) {
+  const {t} = useTranslation('conversation');
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState(null);
+  const {isImporting, importFromGallery, permissionSheet} = usePhotoImport(lead.id);
+  const closeSheet = () => setOpenSheet(null);
+  const openScreen = routeName => navigation.navigate(routeName, {leadId: lead.id});
+
+  return (
+    <View style={styles.actions}>
+      <QuickAction
+        icon={StickyNote}
+        label={t('actions.note')}
+        onPress={() => setOpenSheet('note')}
+      />
+      <QuickAction
+        icon={Mic}
+        label={t('actions.voice')}
+        onPress={() => openScreen(ROUTES.VOICE_MEMO)}
+      />
+      <QuickAction
+        icon={Camera}
+        label={t('actions.photo')}
+        isBusy={isImporting}
+        onPress={() => setOpenSheet('photo')}
+      />
+      <QuickAction
+        icon={PenTool}
+        label={t('actions.sketch')}
+        onPress={() => openScreen(ROUTES.SKETCH)}
+      />
+      <QuickAction
+        icon={Signature}
+        label={t('actions.signature')}
+        onPress={() => openScreen(ROUTES.SIGNATURE)}
+      />
+
+      <NoteSheet leadId={lead.id} isOpen={openSheet === 'note'} onClose={closeSheet} />
+      <ActionSheet
+        isOpen={openSheet === 'photo'}
+        title={t('photos.add')}
+        actions={[
+          {icon: Camera, label: t('photos.take'), onPress: () => openScreen(ROUTES.PHOTO_CAPTURE)},
+          {
+            icon: Images,
+            label: t('photos.pick'),
+            description: t('photos.pickLimit', {limit: LIMITS.photosPerSelection}),
+            onPress: importFromGallery,
+          },
+        ]}
+        onClose={closeSheet}
+      />
+      {permissionSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', marginHorizontal: -spacing.xs, paddingVertical: spacing.xxs},
+});

@@ -1,0 +1,45 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ConfirmSheet, IconButton, spacing, useToast} from '../../../design-system';
+
+/** `kind` is 'answer', 'note' or an attachment kind. `onDelete` resolves to true on success. */
+export default function DeleteButton({kind, variant = 'plain', onDelete}) {
+  const {t} = useTranslation('conversation');
+  const {showSuccess} = useToast();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function confirmDeletion() {
+    setIsOpen(false);
+    if (await onDelete()) {
+      showSuccess(t('deletion.done'));
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        variant={variant}
+        icon={Trash2}
+        label={t(`deletion.${kind}`)}
+        onPress={() => setIsOpen(true)}
+        style={variant === 'plain' && styles.inCard}
+      />
+      <ConfirmSheet
+        isDestructive
+        isOpen={isOpen}
+        title={t('deletion.title', {action: t(`deletion.${kind}`)})}
+        message={t(kind === 'signature' ? 'deletion.signatureMessage' : 'deletion.message')}
+        confirmLabel={t('delete')}
+        onConfirm={confirmDeletion}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends into the card's padding, so the icon aligns with the content.
+  inCard: {marginVertical: -spacing.sm, marginRight: -spacing.md},
+});

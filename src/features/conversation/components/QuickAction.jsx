@@ -1,0 +1,50 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  Pressable,
+  radius,
+  spacing,
+  Text,
+  useTheme,
+} from '../../../design-system';
+
+export default function QuickAction({icon: Icon, label, isBusy = false, onPress}) {
+  const {colors} = useTheme();
+  return (
+    <Pressable
+      aria-label={label}
+      aria-busy={isBusy}
+      isDisabled={isBusy}
+      disabledOpacity={1}
+      pressedScale={0.92}
+      onPress={onPress}
+      style={styles.action}>
+      <View style={[styles.disc, {backgroundColor: colors.primaryTint}]}>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.primaryText} />
+        ) : (
+          <Icon size={21} color={colors.primaryText} />
+        )}
+      </View>
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {flex: 1, alignItems: 'center', gap: spacing.xs},
+  disc: {
+    width: 50,
+    height: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+});

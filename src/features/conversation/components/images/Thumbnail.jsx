@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import {Pressable, radius, spacing, useTheme} from '../../../../design-system';
+import {ROUTES} from '../../../../navigation/routes';
+import {useAttachmentFile} from '../../hooks/useAttachmentFile';
+import UploadOverlay from './UploadOverlay';
+
+export const THUMBNAIL_MARGIN = spacing.xxs + 1;
+
+const PLACEHOLDER_ICONS = {
+  loading: ImageIcon,
+  notUploaded: Clock,
+  offline: CloudOff,
+  failed: ImageOff,
+};
+
+/** A square grid cell that opens the viewer. `index` and `count` give its accessible name. */
+export default function Thumbnail({lead, attachment, index, count, style}) {
+  const {t} = useTranslation('conversation');
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const {uri, status} = useAttachmentFile(lead, attachment, 'thumbnail');
+  const PlaceholderIcon = PLACEHOLDER_ICONS[status];
+  const openViewer = () =>
+    navigation.navigate(ROUTES.PHOTO_VIEWER, {leadId: lead.id, attachmentId: attachment.id});
+
+  return (
+    <View style={[styles.cell, style]}>
+      <View
+        style={[
+          styles.frame,
+          {backgroundColor: colors.primaryTintSubtle, borderColor: colors.border},
+        ]}>
+        <Pressable
+          aria-label={t(`images.${attachment.kind}.position`, {position: index + 1, total: count})}
+          onPress={openViewer}
+          style={styles.image}>
+          {uri ? (
+            <Image source={{uri}} style={StyleSheet.absoluteFill} />
+          ) : (
+            <PlaceholderIcon size={22} color={colors.iconMuted} />
+          )}
+        </Pressable>
+        <UploadOverlay mediaId={attachment.id} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {padding: THUMBNAIL_MARGIN},
+  frame: {aspectRatio: 1, overflow: 'hidden', borderRadius: radius.md, borderWidth: 1},
+  image: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+});

@@ -1,0 +1,50 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../../design-system';
+import {useConversationChanges} from './useConversationChanges';
+import {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
+
+/** The state of a `DrawingSurface`, and the saving of its PNG as an attachment of the lead. */
+export function useDrawing(leadId) {
+  const {t} = useTranslation('conversation');
+  const {showError} = useToast();
+  const {addAttachment} = useConversationChanges(leadId);
+  const deleteTemporaryFiles = useTemporaryFileCleanup();
+  const padRef = useRef(null);
+  const [tool, setTool] = useState('pen');
+  const [hasStrokes, setHasStrokes] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  function clearDrawing() {
+    padRef.current.clear();
+    setHasStrokes(false);
+    setTool('pen');
+  }
+
+  /** Resolves to true when saved. On a failure the drawing stays on the pad. */
+  async function saveDrawing(details) {
+    setIsSaving(true);
+    try {
+      const {uri} = await padRef.current.exportPng();
+      const isSaved = await addAttachment(details, {uri, mimeType: 'image/png'});
+      await deleteTemporaryFiles([uri]);
+      return isSaved;
+    } catch {
+      showError(t('drawing.exportFailed'));
+      return false;
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  return {
+    padRef,
+    tool,
+    setTool,
+    hasStrokes,
+    isSaving,
+    handleStroke: () => setHasStrokes(hasStrokes || tool === 'pen'),
+    clearDrawing,
+    saveDrawing,
+  };
+}

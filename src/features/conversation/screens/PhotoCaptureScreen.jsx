@@ -1,0 +1,107 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Check from 'lucide-react-native/icons/check';
+import Images from 'lucide-react-native/icons/images';
+import Zap from 'lucide-react-native/icons/zap';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {usePlatform} from '../../../app/PlatformContext';
+import {
+  ErrorState,
+  Header,
+  IconButton,
+  PermissionDeniedState,
+  Row,
+  Screen,
+  spacing,
+} from '../../../design-system';
+import {withLead} from '../../leads';
+import {CameraAction, ShutterButton, useCamera} from '../../scan';
+import MediaScreen from '../components/images/MediaScreen';
+import {usePhotoImport} from '../hooks/usePhotoImport';
+
+/** Stays open for any number of photos. Each one is attached when it is taken. */
+function PhotoCaptureScreen({lead, navigation}) {
+  const {t} = useTranslation('conversation');
+  const {CameraView} = usePlatform();
+  const cameraViewRef = useRef(null);
+  const camera = useCamera();
+  const photoImport = usePhotoImport(lead.id);
+  const {addedCount, isImporting, importFromGallery} = photoImport;
+
+  if (camera.status === 'denied' || camera.status === 'failed') {
+    const galleryAction = {
+      icon: Images,
+      label: t('photos.pick'),
+      isLoading: isImporting,
+      onPress: importFromGallery,
+    };
+    return (
+      <Screen header={<Header leading="close" title={t('photos.add')} />}>
+        {camera.status === 'denied' ? (
+          <PermissionDeniedState permission="camera" secondaryAction={galleryAction} />
+        ) : (
+          <ErrorState
+            icon={CameraOff}
+            title={t('scan:cameraErrorTitle')}
+            message={t('scan:cameraErrorMessage')}
+            secondaryAction={galleryAction}
+            onRetry={camera.restart}
+          />
+        )}
+        {photoImport.permissionSheet}
+      </Screen>
+    );
+  }
+
+  const torchButton = camera.hasTorch && (
+    <IconButton
+      role="switch"
+      aria-checked={camera.isTorchOn}
+      variant="media"
+      icon={Zap}
+      isFilled={camera.isTorchOn}
+      color={camera.isTorchOn ? 'star' : undefined}
+      label={t('scan:torch')}
+      onPress={camera.toggleTorch}
+    />
+  );
+
+  return (
+    <MediaScreen
+      title={addedCount > 0 ? t('photos.added', {count: addedCount}) : t('photos.add')}
+      action={torchButton}>
+      <View style={styles.fill}>
+        {camera.status === 'available' && (
+          <CameraView
+            ref={cameraViewRef}
+            purpose="photo"
+            style={StyleSheet.absoluteFill}
+            {...camera.viewProps}
+          />
+        )}
+      </View>
+      <Row style={styles.controls}>
+        <View style={styles.fill}>
+          <CameraAction icon={Images} label={t('scan:gallery')} onPress={importFromGallery} />
+        </View>
+        <ShutterButton
+          isCapturing={isImporting}
+          isDisabled={!camera.isReady}
+          onPress={() => photoImport.importFromCamera(cameraViewRef.current)}
+        />
+        <View style={styles.fill}>
+          <CameraAction icon={Check} label={t('done')} onPress={navigation.goBack} />
+        </View>
+      </Row>
+      {photoImport.permissionSheet}
+    </MediaScreen>
+  );
+}
+
+export default withLead(PhotoCaptureScreen);
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  controls: {paddingVertical: spacing.xl},
+});

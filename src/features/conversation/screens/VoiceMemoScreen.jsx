@@ -1,0 +1,112 @@
+import {LIMITS} from '@fairjot/domain';
+import Check from 'lucide-react-native/icons/check';
+import Mic from 'lucide-react-native/icons/mic';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePermission} from '../../../app/usePermission';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  Header,
+  IconButton,
+  PermissionDeniedState,
+  Screen,
+  useToast,
+} from '../../../design-system';
+import {withLead} from '../../leads';
+import RecordingMeter from '../components/voice/RecordingMeter';
+import {useConversationChanges} from '../hooks/useConversationChanges';
+import {useSaveOnLeave} from '../hooks/useSaveOnLeave';
+import {useVoiceRecorder} from '../hooks/useVoiceRecorder';
+
+function VoiceMemoScreen({lead, navigation}) {
+  const {t} = useTranslation('conversation');
+  const {showSuccess, showError} = useToast();
+  const permission = usePermission('microphone');
+  const {addAttachment} = useConversationChanges(lead.id);
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const recorder = useVoiceRecorder({
+    saveMemo: addAttachment,
+    onSaved: reason =>
+      showSuccess(t(`voice.saved.${reason}`, {minutes: LIMITS.voiceMemoSeconds / 60})),
+    onError: () => showError(t('voice.recordingFailed')),
+  });
+  const {status} = recorder;
+  const isDiscardable = status === 'recording' || status === 'unsaved';
+  const leaveSheet = useSaveOnLeave(isDiscardable || status === 'saving', recorder.saveRecording);
+
+  useEffect(() => {
+    if (status === 'saved' && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [status, navigation]);
+
+  async function startRecording() {
+    if (await permission.requestPermission()) {
+      await recorder.startRecording();
+    }
+  }
+
+  function confirmDiscard() {
+    setIsDiscardOpen(false);
+    recorder.discardRecording();
+  }
+
+  const discardButton = isDiscardable && (
+    <IconButton
+      variant="danger"
+      icon={Trash2}
+      label={t('voice.discard')}
+      onPress={() => setIsDiscardOpen(true)}
+    />
+  );
+  const header = <Header leading="close" title={t('voice.memo')} actions={discardButton} />;
+
+  if (permission.status === 'denied' && status === 'idle') {
+    return (
+      <Screen header={header}>
+        <PermissionDeniedState permission="microphone" />
+      </Screen>
+    );
+  }
+
+  const footer =
+    status === 'idle' ? (
+      <Button icon={Mic} label={t('voice.start')} haptic="impact" onPress={startRecording} />
+    ) : (
+      <Button
+        icon={Check}
+        label={t(status === 'unsaved' ? 'voice.saveAgain' : 'voice.stop')}
+        isLoading={!isDiscardable}
+        onPress={() => recorder.saveRecording()}
+      />
+    );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <RecordingMeter
+        isRecording={status === 'recording'}
+        durationMs={recorder.durationMs}
+        levels={recorder.recentLevels}
+      />
+      {status === 'unsaved' ? (
+        <Banner tone="danger" message={t('voice.unsaved')} />
+      ) : (
+        <Banner tone="primary" message={t('voice.dictationNotice')} />
+      )}
+      <ConfirmSheet
+        isDestructive
+        isOpen={isDiscardOpen && isDiscardable}
+        title={t('voice.discardTitle')}
+        confirmLabel={t('discard')}
+        onConfirm={confirmDiscard}
+        onClose={() => setIsDiscardOpen(false)}
+      />
+      {leaveSheet}
+    </Screen>
+  );
+}
+
+export default withLead(VoiceMemoScreen);

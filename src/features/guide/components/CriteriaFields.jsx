@@ -1,0 +1,61 @@
+import {LIMITS} from '@fairjot/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import {useFieldArray, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import {Banner, Button, EmptyState, Text} from '../../../design-system';
+import CriterionCard from './CriterionCard';
+
+export default function CriteriaFields({control}) {
+  const {t} = useTranslation('guide');
+  // By default the library's row key would replace each criterion's `id` in `fields`.
+  const {fields, append, remove} = useFieldArray({control, name: 'criteria', keyName: 'rowKey'});
+  const criteria = useWatch({control, name: 'criteria'});
+  const totalWeight = criteria.reduce((sum, {weight}) => sum + weight, 0);
+  const addAction = {
+    variant: 'secondary',
+    icon: Plus,
+    label: t('criteria.add'),
+    onPress: () =>
+      append(
+        {id: createUuid(), name: '', weight: 1},
+        {focusName: `criteria.${fields.length}.name`},
+      ),
+  };
+
+  if (fields.length === 0) {
+    return (
+      <EmptyState
+        icon={Star}
+        title={t('criteria.emptyTitle')}
+        message={t('criteria.emptyMessage')}
+        action={addAction}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="bodySmall" color="textSecondary">
+        {t('criteria.intro')}
+      </Text>
+      {fields.map((field, index) => (
+        <CriterionCard
+          key={field.rowKey}
+          control={control}
+          index={index}
+          totalWeight={totalWeight}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      {fields.length < LIMITS.criteriaPerTeam ? (
+        <Button {...addAction} />
+      ) : (
+        <Banner tone="neutral" message={t('criteria.full', {limit: LIMITS.criteriaPerTeam})} />
+      )}
+      <Text variant="caption" color="textSecondary">
+        {t('criteria.effect')}
+      </Text>
+    </>
+  );
+}
