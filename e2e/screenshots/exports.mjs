@@ -29,7 +29,11 @@ test('export sheet', async ({demoTeam, openDevice, saveScreenshot}) => {
   await saveScreenshot(page, 'exports-offline');
 });
 
-test('export sheet without leads, on a narrow phone', async ({team, openDevice, saveScreenshot}) => {
+test('export sheet without leads, on a narrow phone', async ({
+  team,
+  openDevice,
+  saveScreenshot,
+}) => {
   const device = await openDevice(team.admin, {width: 320, height: 568});
   const sheet = await openExportSheet(device);
   await sheet.getByText(device.t('exports:noLeads')).waitFor();

@@ -8,7 +8,10 @@ export async function openExportSheet({page, t}) {
 
 /** Opens the lead from the Leads tab, then its data export, and returns the sheet. */
 export async function openLeadDataSheet({page, t}, leadName) {
-  await page.getByRole('button', {name: new RegExp(`^${leadName}`)}).first().click();
+  await page
+    .getByRole('button', {name: new RegExp(`^${leadName}`)})
+    .first()
+    .click();
   await page.getByRole('button', {name: t('common:more')}).click();
   await page.getByRole('button', {name: t('leads:menu.exportData')}).click();
   return page.getByRole('dialog', {name: t('exports:leadData.title')});

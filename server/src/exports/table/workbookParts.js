@@ -4,7 +4,7 @@ import {getTextColorOn} from '@fairjot/domain';
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 /** Indexes into the `cellXfs` list of the styles part. */
-export const STYLE_INDEXES = {number: 0, text: 1, day: 2, time: 3, header: 4};
+export const STYLE_INDEXES = {number: 1, text: 2, day: 3, time: 4, header: 5};
 
 const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
 const RELATIONSHIP_NAMESPACE =
@@ -48,7 +48,8 @@ function createStyles(headerColor, dateFormat) {
   const toArgb = color => color.replace('#', 'FF');
   const fontFace = '<name val="Calibri"/><family val="2"/>';
   const createCellStyle = formatId =>
-    `<xf numFmtId="${formatId}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>`;
+    `<xf numFmtId="${formatId}" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"
+ applyAlignment="1"><alignment horizontal="left" vertical="top"/></xf>`;
   return `<styleSheet xmlns="${SPREADSHEET_NAMESPACE}">
 <numFmts count="2">
 <numFmt numFmtId="${DAY_FORMAT_ID}" formatCode="${dateFormat}"/>
@@ -65,7 +66,8 @@ function createStyles(headerColor, dateFormat) {
 </fills>
 <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
 <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-<cellXfs count="5">
+<cellXfs count="6">
+<xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
 ${[0, TEXT_FORMAT_ID, DAY_FORMAT_ID, TIME_FORMAT_ID].map(createCellStyle).join('\n')}
 <xf numFmtId="0" fontId="1" fillId="2" borderId="0" xfId="0" applyFont="1" applyFill="1"
  applyAlignment="1"><alignment vertical="center" wrapText="1"/></xf>

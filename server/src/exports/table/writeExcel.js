@@ -57,7 +57,7 @@ function* writeSheet(columns, rowCount, stringIndexes, onProgress) {
       return '';
     }
     if (typeof value === 'number') {
-      return `<c r="${address}"><v>${value}</v></c>`;
+      return `<c r="${address}" s="${STYLE_INDEXES.number}"><v>${value}</v></c>`;
     }
     // Excel has no dates before 1900. Such a value stays text.
     const serialDate = type === 'day' || type === 'time' ? toSerialDate(value, type) : NaN;
