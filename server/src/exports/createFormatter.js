@@ -11,6 +11,20 @@ import {LABELS_BY_LANGUAGE} from './locales/index.js';
 const DATE_OPTIONS = {dateStyle: 'medium'};
 const DATE_TIME_OPTIONS = {dateStyle: 'medium', timeStyle: 'short'};
 
+const MINUTE_MS = 60 * 1000;
+
+/** Intl formatting is slow, and the timestamps of an event fall into few distinct minutes. */
+function memoizeByMinute(dateTimeFormat) {
+  const textsByMinute = new Map();
+  return instant => {
+    const minute = Math.floor(Date.parse(instant) / MINUTE_MS);
+    if (!textsByMinute.has(minute)) {
+      textsByMinute.set(minute, dateTimeFormat.format(minute * MINUTE_MS));
+    }
+    return textsByMinute.get(minute);
+  };
+}
+
 export function joinNonEmpty(parts, separator) {
   return parts.filter(Boolean).join(separator);
 }
@@ -33,8 +47,8 @@ export function createFormatter({language, event, members, createdAt}) {
     timeZone,
   });
 
-  const formatDay = day => dayFormat.format(new Date(day));
-  const formatTime = instant => timeFormat.format(new Date(instant));
+  const formatDay = memoizeByMinute(dayFormat);
+  const formatTime = memoizeByMinute(timeFormat);
   const getMemberName = memberId => namesByMemberId.get(memberId) ?? labels.formerMember;
   const getFollowUpStatusToday = lead => getFollowUpStatus(lead, today);
 
@@ -97,7 +111,7 @@ export function createFormatter({language, event, members, createdAt}) {
     formatDay,
     formatDayRange: (first, last) => dayFormat.formatRange(new Date(first), new Date(last)),
     formatNote,
-    formatSortableTime: instant => sortableTimeFormat.format(new Date(instant)),
+    formatSortableTime: memoizeByMinute(sortableTimeFormat),
     formatTime,
     formatValue,
     getAssigneeName,

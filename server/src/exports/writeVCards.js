@@ -20,6 +20,9 @@ function getOctetCount(codePoint) {
 
 /** Folds between characters. The space that starts a continuation counts towards its length. */
 function foldLine(line) {
+  if (Buffer.byteLength(line) <= MAX_LINE_OCTETS) {
+    return line;
+  }
   const segments = [];
   let segmentStart = 0;
   let index = 0;

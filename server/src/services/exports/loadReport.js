@@ -27,7 +27,9 @@ async function selectLeads(exportRow, criteria) {
   }
   const leads = [];
   for await (const page of readEventLeads(teamId, eventId)) {
-    leads.push(...page.filter(lead => matchesExportFilter(lead, exportRow, criteria)));
+    const matchingLeads = page.filter(lead => matchesExportFilter(lead, exportRow, criteria));
+    // No writer reads the write history, which is the largest part of a typical lead.
+    leads.push(...matchingLeads.map(({fieldWrites, ...lead}) => lead));
     if (format === 'pdf' && leads.length > LIMITS.pdfExportLeads) {
       const message = `A PDF report holds at most ${LIMITS.pdfExportLeads} leads`;
       throw new ExportRefusal('EXPORT_TOO_LARGE', message);
