@@ -1,7 +1,6 @@
 import {brandingScreens} from '../features/branding/screens';
 import {conversationScreens} from '../features/conversation/screens';
 import {duplicatesScreens} from '../features/duplicates/screens';
-import {exportsScreens} from '../features/exports/screens';
 import {guideScreens} from '../features/guide/screens';
 import {leadsScreens} from '../features/leads/screens';
 import {mailScreens} from '../features/mail/screens';
@@ -16,7 +15,6 @@ export const featureScreens = [
   ...brandingScreens,
   ...conversationScreens,
   ...duplicatesScreens,
-  ...exportsScreens,
   ...guideScreens,
   ...leadsScreens,
   ...mailScreens,
