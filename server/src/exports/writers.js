@@ -11,6 +11,7 @@ import {writeVCards} from './writeVCards.js';
  * @property {number | null} minScore
  * @property {string} createdAt
  * @property {object[]} leads in capture order
+ * @property {string[]} optedOutAddresses of the only lead, for the format `leadRecord`
  * @property {object} event
  * @property {object[]} questions of the event, in order
  * @property {object} team as in the team snapshot, like `members`, `criteria` and `materials`

@@ -79,6 +79,7 @@ export function runWriter(
     questions: [],
     criteria: [],
     materials: [],
+    optedOutAddresses: [],
     createdAt: '2027-04-12T08:00:00.000Z',
     leads,
     ...overrides,

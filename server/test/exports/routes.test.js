@@ -3,6 +3,7 @@ import {LIMITS} from '@fairjot/domain';
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {Criterion, Question} from '../../src/models/index.js';
 import {MAX_UNFINISHED_EXPORTS_PER_TEAM} from '../../src/services/exports/exportRequests.js';
+import {hashAddress, recordOptOut} from '../../src/services/mail/optOuts.js';
 import {createMediaUrl} from '../../src/services/media/mediaUrls.js';
 import {requestAs} from '../support/api.js';
 import {completeExport, downloadExport, requestExport} from '../support/exports.js';
@@ -147,6 +148,12 @@ describe('single lead', () => {
     await saveLead(admin, event, {lastName: 'Bystander'});
     const lead = await saveLead(admin, event);
     expect(readPdfText(await exportLead(lead))).not.toContain('Bystander');
+  });
+
+  test('states that the contact has opted out of mails', async () => {
+    const lead = await saveLead(admin, event, {lastName: 'Probe', email: 'alex@probe.example'});
+    await recordOptOut(team.id, await hashAddress(team.id, lead.email));
+    expect(readPdfText(await exportLead(lead))).toContain('Opted out of mails alex@probe.example');
   });
 
   test('exports a soft-deleted lead', async () => {

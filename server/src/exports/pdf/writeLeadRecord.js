@@ -17,7 +17,7 @@ import {COLUMN_GAP, PageWriter} from './PageWriter.js';
 const IMAGE_BOX = {width: (CONTENT_WIDTH - COLUMN_GAP) / 2, height: 220};
 const IMAGE_CAPTION_HEIGHT = 22;
 
-function listRecordRows(lead, {event, criteria, isOptedOut}, formatter) {
+function listRecordRows(lead, {event, criteria, optedOutAddresses}, formatter) {
   const {labels} = formatter;
   return [
     [labels.event, event.name],
@@ -27,7 +27,7 @@ function listRecordRows(lead, {event, criteria, isOptedOut}, formatter) {
     [labels.deletedAt, lead.deletedAt && formatter.formatTime(lead.deletedAt)],
     [labels.fields.favorite, formatter.formatValue(lead.favorite)],
     [labels.score, String(calculateScore(lead.ratings, criteria))],
-    [labels.optedOut, isOptedOut && labels.yes],
+    [labels.optedOut, optedOutAddresses.join('\n')],
     [labels.leadId, lead.id],
   ].filter(([, value]) => value);
 }

@@ -7,6 +7,7 @@ import {Lead} from '../../models/Lead.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {findLead, readEventLeads} from '../leads/leadReader.js';
+import {hashAddress, isOptedOut} from '../mail/optOuts.js';
 import {getTeamKey} from '../teamKeys.js';
 import {readTeamSnapshot} from '../teamSnapshot.js';
 
@@ -63,9 +64,21 @@ export function registerLeads(exportRow, event, leads) {
   });
 }
 
+/** Checks the lead's address and every earlier one that it was mailed at. */
+async function listOptedOutAddresses(teamId, lead) {
+  const addresses = new Set([lead.email, ...lead.sentMails.map(mail => mail.toEmail)]);
+  const optedOutAddresses = [];
+  for (const address of addresses) {
+    if (await isOptedOut(teamId, await hashAddress(teamId, address))) {
+      optedOutAddresses.push(address);
+    }
+  }
+  return optedOutAddresses;
+}
+
 /** @returns {Promise<import('../../exports/writers.js').Report>} */
 export async function loadReport(exportRow) {
-  const {teamId, eventId, language, filter, minScore} = exportRow;
+  const {teamId, eventId, format, language, filter, minScore} = exportRow;
   const event = await getTeamEvent(teamId, eventId);
   const {snapshot} = await readTeamSnapshot({teamId});
   const {team, members, criteria, materials} = snapshot;
@@ -85,5 +98,6 @@ export async function loadReport(exportRow) {
     event: event.get(),
     questions: snapshot.questions.filter(question => question.eventId === eventId),
     leads,
+    optedOutAddresses: format === 'leadRecord' ? await listOptedOutAddresses(teamId, leads[0]) : [],
   };
 }
