@@ -112,7 +112,7 @@ describe('recognition', () => {
 });
 
 describe('the recognition timeout', () => {
-  beforeEach(() => jest.useFakeTimers());
+  beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']}));
   afterEach(() => jest.useRealTimers());
 
   const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
