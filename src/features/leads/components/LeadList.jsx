@@ -10,6 +10,10 @@ import LeadRow from './LeadRow';
 
 // FlashList would otherwise scroll past a new lead at the top, and jump when a filter changes.
 const KEEP_SCROLL_OFFSET = {disabled: true};
+// The search field is at the top of the list, and a keystroke there replaces every rendered row.
+// So rows beyond the viewport are rendered ahead only once the user scrolls.
+const DRAW_DISTANCE_AT_TOP = 25;
+const DRAW_DISTANCE_SCROLLED = 250;
 
 const getLeadId = lead => lead.id;
 
@@ -19,6 +23,7 @@ export default function LeadList({leads, now, ...listProps}) {
   // The lead id outlives `name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({name: null, leadId: null});
   const sheetLead = useSelector(state => sheet.leadId && selectLeadById(state, sheet.leadId));
+  const [isScrolled, setIsScrolled] = useState(false);
   const closeSheet = () => setSheet({...sheet, name: null});
 
   const openLead = useCallback(
@@ -51,6 +56,8 @@ export default function LeadList({leads, now, ...listProps}) {
         renderItem={renderRow}
         keyExtractor={getLeadId}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        drawDistance={isScrolled ? DRAW_DISTANCE_SCROLLED : DRAW_DISTANCE_AT_TOP}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         {...listProps}

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useCallback, useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -59,7 +59,7 @@ function EventLeads({event, navigation, route}) {
   const [sortOrder, setSortOrder] = useState('newest');
   const leads = useFocusedSelector(state => selectEventLeads(state, event.id));
   const unreviewedCount = useMemo(() => leads.filter(lead => !lead.isReviewed).length, [leads]);
-  const visibleLeads = useVisibleLeads(leads, {query: useDeferredValue(query), filters, sortOrder});
+  const visibleLeads = useVisibleLeads(leads, {query, filters, sortOrder});
 
   const resetList = useCallback(newFilters => {
     setQuery('');
