@@ -2,6 +2,16 @@ import {SAMPLE_CARDS} from '../../dev/stack/sampleCards.mjs';
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens, RECOGNITION_TIMEOUT} from '../support/leads.mjs';
 
+/** Recognition is sure of the sample cards, so the pull response supplies a "Check" mark. */
+async function markEmailUncertain(route) {
+  const response = await route.fetch();
+  const json = await response.json();
+  const leads = json.leads.map(lead =>
+    lead.ocrStatus === 'done' ? {...lead, uncertainFields: ['email']} : lead,
+  );
+  await route.fulfill({response, json: {...json, leads}});
+}
+
 test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
   const {firstName, lastName, title, email} = SAMPLE_CARDS.voltahorn.fields;
   const colleague = await team.addMember({displayName: 'Tom Berger'});
@@ -20,6 +30,7 @@ test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
   await getText('leads:recognition.delayed.label').waitFor(RECOGNITION_TIMEOUT);
   await saveScreenshot(page, 'lead-edit-timeout');
 
+  await page.route('**/api/v1/leads?*', markEmailUncertain);
   await device.restart();
   await page.getByText(`${firstName} ${lastName}`).nth(1).waitFor(RECOGNITION_TIMEOUT);
   await page.getByText(`${firstName} ${lastName}`).first().click();
@@ -28,6 +39,7 @@ test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
 
   await getButton('common:save').click();
   await saveScreenshot(page, 'lead-edit-duplicate');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
 });
 
 test('unreadable and offline scans', async ({openDevice, team, saveScreenshot}) => {
@@ -79,6 +91,17 @@ test('denied camera and manual entry', async ({openDevice, team, saveScreenshot}
   await getField('email').fill('alex@probe');
   await getButton('common:save').click();
   await saveScreenshot(page, 'lead-edit-errors');
+
+  await getField('lastName').fill('Probe');
+  await getField('email').fill('alex@probe.example');
+  await page.evaluate(() => {
+    window.IDBObjectStore.prototype.put = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });
+  await getButton('common:save').click();
+  await page.getByText(device.t('errors:STORAGE_FAILED')).waitFor();
+  await saveScreenshot(page, 'lead-edit-storage-full');
 
   await getButton('common:close').click();
   await saveScreenshot(page, 'lead-edit-unsaved');

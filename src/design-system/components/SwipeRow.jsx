@@ -21,7 +21,8 @@ const VELOCITY_PROJECTION_SECONDS = 0.1;
 /**
  * Reveals `actions` (`[{label, icon, tone?, onPress}]`) on a left swipe. They mount only during a
  * swipe, which keeps list rows cheap, so each action also needs a visible control elsewhere.
- * `children` must be opaque. In a recycling list, pass the item's id as `itemId`.
+ * `children` is a function of `isRevealed` that returns an opaque row; the row ignores presses
+ * while that is true, as releasing a swipe is not a tap. In a recycling list, pass `itemId`.
  */
 export default function SwipeRow({actions, itemId, children}) {
   const {tones} = useTheme();
@@ -86,7 +87,7 @@ export default function SwipeRow({actions, itemId, children}) {
       )}
       <GestureDetector gesture={pan}>
         <Animated.View style={offsetStyle}>
-          {children}
+          {children(isRevealed)}
           {isRevealed && (
             <Pressable
               aria-hidden

@@ -5,4 +5,5 @@ export {default as ZoomableCard} from './components/ZoomableCard';
 export {useFocusedSelector} from './hooks/useFocusedSelector';
 export {useLeadName} from './hooks/useLeadName';
 export {useMemberName} from './hooks/useMemberName';
+export {useRefresh} from './hooks/useRefresh';
 export {getScoreTone} from './scoreTone';

@@ -48,36 +48,43 @@ function LeadRow({lead, now, onOpen, onFollowUp, onDelete}) {
   return (
     <View style={styles.row}>
       <SwipeRow itemId={lead.id} actions={swipeActions}>
-        <Card isPadded={false}>
-          <Pressable pressedScale={0.99} onPress={() => onOpen(lead)} style={styles.content}>
-            <LeadSummary lead={lead} nameInset={spacing.xxl}>
-              <Row gap="xs" isWrapping style={styles.footer}>
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  numberOfLines={1}
-                  style={styles.owner}>
-                  {ownerName} · {formatRelativeTime(lead.createdAt, now)}
-                </Text>
-                <Row gap="xs" isWrapping style={styles.badges}>
-                  {!lead.isReviewed && (
-                    <Badge tone="warning" icon={Eye} label={t('filters.toReview')} />
-                  )}
-                  <DuplicateBadge lead={lead} />
-                  <FollowUpBadge lead={lead} />
-                  <SyncBadge lead={lead} />
+        {isRevealed => (
+          <Card isPadded={false}>
+            <Pressable
+              pressedScale={0.99}
+              isDisabled={isRevealed}
+              disabledOpacity={1}
+              onPress={() => onOpen(lead)}
+              style={styles.content}>
+              <LeadSummary lead={lead} nameInset={spacing.xxl}>
+                <Row gap="xs" isWrapping style={styles.footer}>
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={1}
+                    style={styles.owner}>
+                    {ownerName} · {formatRelativeTime(lead.createdAt, now)}
+                  </Text>
+                  <Row gap="xs" isWrapping style={styles.badges}>
+                    {!lead.isReviewed && (
+                      <Badge tone="warning" icon={Eye} label={t('filters.toReview')} />
+                    )}
+                    <DuplicateBadge lead={lead} />
+                    <FollowUpBadge lead={lead} />
+                    <SyncBadge lead={lead} />
+                  </Row>
                 </Row>
-              </Row>
-            </LeadSummary>
-          </Pressable>
-          <FavoriteButton
-            lead={lead}
-            variant="plain"
-            color="iconMuted"
-            label={t('favoriteOf', {name})}
-            style={styles.favorite}
-          />
-        </Card>
+              </LeadSummary>
+            </Pressable>
+            <FavoriteButton
+              lead={lead}
+              variant="plain"
+              color="iconMuted"
+              label={t('favoriteOf', {name})}
+              style={styles.favorite}
+            />
+          </Card>
+        )}
       </SwipeRow>
     </View>
   );

@@ -1,6 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import Pencil from 'lucide-react-native/icons/pencil';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Header, IconButton, Screen} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
@@ -19,6 +20,8 @@ import {withLead} from '../components/withLead';
 function LeadDetailScreen({lead, navigation, route}) {
   const {t} = useTranslation('leads');
   const openForm = () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id});
+  // The sections follow in a second render, so that the screen opens without waiting for them.
+  const hasSections = useDeferredValue(true, false);
 
   if (lead.deleted) {
     return (
@@ -47,12 +50,16 @@ function LeadDetailScreen({lead, navigation, route}) {
         <Banner icon={Eye} message={t('detail.unreviewed')} onPress={openForm} />
       )}
       <ConflictSection lead={lead} />
-      <DuplicateCard lead={lead} />
+      {hasSections && <DuplicateCard lead={lead} />}
       <ContactCard lead={lead} />
-      <ConversationSections lead={lead} />
-      <FollowUpSection lead={lead} />
-      <MailHistorySection lead={lead} />
-      <ReplacedValuesSection lead={lead} />
+      {hasSections && (
+        <>
+          <ConversationSections lead={lead} />
+          <FollowUpSection lead={lead} />
+          <MailHistorySection lead={lead} />
+          <ReplacedValuesSection lead={lead} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import {useScrollToTop} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {EmptyState, Screen, SearchBar, spacing, useTheme, useToast} from '../../../design-system';
+import {EmptyState, Screen, SearchBar, spacing} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
-import {selectCurrentEvent, selectEventLeads, useSession} from '../../../sync';
+import {selectCurrentEvent, selectEventLeads} from '../../../sync';
 import {SyncBanner} from '../../syncStatus';
 import {OwnTargetCard} from '../../team';
 import LeadFilterBar from '../components/LeadFilterBar';
@@ -15,36 +15,9 @@ import LeadsHeader from '../components/LeadsHeader';
 import LeadsPlaceholder from '../components/LeadsPlaceholder';
 import {useCurrentTime} from '../hooks/useCurrentTime';
 import {useFocusedSelector} from '../hooks/useFocusedSelector';
+import {useRefresh} from '../hooks/useRefresh';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
-
-function useRefresh() {
-  const {t} = useTranslation('leads');
-  const {colors} = useTheme();
-  const session = useSession();
-  const {showError} = useToast();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshLeads() {
-    setIsRefreshing(true);
-    const isSynced = await session.syncNow();
-    setIsRefreshing(false);
-    if (!isSynced) {
-      showError(t('list.refreshFailed'));
-    }
-  }
-
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshLeads}
-      tintColor={colors.primaryText}
-      colors={[colors.primaryText]}
-      progressBackgroundColor={colors.surface}
-    />
-  );
-  return {isRefreshing, refreshLeads, refreshControl};
-}
 
 function EventLeads({event, navigation, route}) {
   const {t} = useTranslation('leads');
