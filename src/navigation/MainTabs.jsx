@@ -7,6 +7,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import {useTranslation} from 'react-i18next';
 import {TabBar} from '../design-system';
 import LeadsScreen from '../features/leads/screens/LeadsScreen';
+import {useDocumentPrefetch} from '../features/materials';
 import MaterialsScreen from '../features/materials/screens/MaterialsScreen';
 import ScanScreen from '../features/scan/screens/ScanScreen';
 import SettingsScreen from '../features/settings/screens/SettingsScreen';
@@ -31,6 +32,7 @@ function renderTabBar(props) {
 
 export default function MainTabs() {
   const {t} = useTranslation();
+  useDocumentPrefetch();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       {TABS.map(({name, component, titleKey, icon}) => (

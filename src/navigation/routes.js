@@ -28,7 +28,7 @@ export const ROUTES = Object.freeze({
   PHOTO_VIEWER: 'PhotoViewer', // {leadId, attachmentId}
   SKETCH: 'Sketch', // {leadId}
   SIGNATURE: 'Signature', // {leadId}
-  SEND_MATERIAL: 'SendMaterial', // {leadId}
+  SEND_MATERIAL: 'SendMaterial', // {leadId, mailId?}
   MATERIAL_VIEWER: 'MaterialViewer', // {materialId}
 
   PROFILE: 'Profile',

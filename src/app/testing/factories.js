@@ -76,3 +76,12 @@ export function buildLead(overrides) {
     ...overrides,
   };
 }
+
+/** Returns a link, or with `kind: 'document'` a PDF. */
+export function buildMaterial({kind = 'link', ...overrides} = {}) {
+  const source =
+    kind === 'link'
+      ? {title: 'Book a demo', url: 'https://acme.example/demo', mediaId: null, sizeBytes: null}
+      : {title: 'Price list', url: null, mediaId: createUuid(), sizeBytes: 120_000};
+  return {id: createUuid(), kind, ...source, ...overrides};
+}

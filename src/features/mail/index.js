@@ -1,2 +1,2 @@
-export const SendMaterialButton = () => null;
-export const MailHistorySection = () => null;
+export {default as MailHistorySection} from './components/MailHistorySection';
+export {default as SendMaterialButton} from './components/SendMaterialButton';

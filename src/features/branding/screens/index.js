@@ -1,1 +1,4 @@
-export const brandingScreens = [];
+import {ROUTES} from '../../../navigation/routes';
+import BrandingScreen from './BrandingScreen';
+
+export const brandingScreens = [{name: ROUTES.BRANDING, component: BrandingScreen}];

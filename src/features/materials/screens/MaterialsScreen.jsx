@@ -1,5 +1,127 @@
-import {Screen} from '../../../design-system';
+import {LIMITS} from '@fairjot/domain';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Files from 'lucide-react-native/icons/files';
+import Link from 'lucide-react-native/icons/link';
+import Plus from 'lucide-react-native/icons/plus';
+import {Fragment, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {v4 as createUuid} from 'uuid';
+import {
+  ActionSheet,
+  Banner,
+  EmptyState,
+  IconButton,
+  LargeHeader,
+  ListGroup,
+  Screen,
+  SectionHeader,
+} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {selectIsAdmin, selectIsOnline, selectMaterials, selectTeam} from '../../../sync';
+import MaterialRow from '../components/MaterialRow';
+import MaterialSheets from '../components/MaterialSheets';
+import UploadCard from '../components/UploadCard';
+import {useDocumentUpload} from '../hooks/useDocumentUpload';
+import {useOpenMaterial} from '../hooks/useOpenMaterial';
 
 export default function MaterialsScreen() {
-  return <Screen />;
+  const {t} = useTranslation('materials');
+  const {formatFileSize} = useFormatters();
+  const team = useSelector(selectTeam);
+  const materials = useSelector(selectMaterials);
+  const isAdmin = useSelector(selectIsAdmin);
+  const isOnline = useSelector(selectIsOnline);
+  const {openMaterial} = useOpenMaterial();
+  const {upload, isUploading, pickDocument, retryUpload, discardUpload} = useDocumentUpload();
+  const [openSheet, setOpenSheet] = useState(null);
+  const [selection, setSelection] = useState(null);
+
+  // A new key gives each selection a fresh form.
+  function selectMaterial(material, sheet) {
+    setSelection({key: createUuid(), material, isNew: !materials.includes(material)});
+    setOpenSheet(sheet);
+  }
+
+  const uploadAction = {label: t('addDocument'), icon: FileUp, onPress: pickDocument};
+  const linkAction = {
+    label: t('addLink'),
+    icon: Link,
+    onPress: () => selectMaterial({id: createUuid(), kind: 'link', title: '', url: ''}, 'form'),
+  };
+
+  function renderSection(kind) {
+    const sectionMaterials = materials.filter(material => material.kind === kind);
+    return (
+      sectionMaterials.length > 0 && (
+        <Fragment key={kind}>
+          <SectionHeader title={t(`sections.${kind}`)} detail={String(sectionMaterials.length)} />
+          <ListGroup>
+            {sectionMaterials.map(material => (
+              <MaterialRow
+                key={material.id}
+                material={material}
+                onOpen={() => openMaterial(material)}
+                onOpenMenu={isAdmin ? () => selectMaterial(material, 'menu') : null}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      )
+    );
+  }
+
+  const addButton = isAdmin && (
+    <IconButton icon={Plus} label={t('addMaterial')} onPress={() => setOpenSheet('add')} />
+  );
+
+  return (
+    <Screen
+      header={<LargeHeader title={t('tabs.materials')} subtitle={team.name} actions={addButton} />}>
+      {!isOnline && <Banner icon={CloudOff} message={t('offlineNotice')} />}
+      {upload && (
+        <UploadCard
+          upload={upload}
+          onRetry={retryUpload}
+          onPickAnother={pickDocument}
+          onDiscard={discardUpload}
+        />
+      )}
+      {['document', 'link'].map(renderSection)}
+      {materials.length === 0 && !upload && (
+        <EmptyState
+          icon={Files}
+          title={t('empty.title')}
+          message={t(isAdmin ? 'empty.admin' : 'empty.member')}
+          action={isAdmin && uploadAction}
+          secondaryAction={isAdmin && linkAction}
+        />
+      )}
+      <ActionSheet
+        title={t('addMaterial')}
+        isOpen={openSheet === 'add'}
+        onClose={() => setOpenSheet(null)}
+        actions={[
+          {
+            ...uploadAction,
+            description: isUploading
+              ? t('upload.busy')
+              : t('addDocumentHint', {limit: formatFileSize(LIMITS.documentBytes)}),
+            isDisabled: isUploading,
+          },
+          {...linkAction, description: t('addLinkHint')},
+        ]}
+      />
+      {selection && (
+        <MaterialSheets
+          key={selection.key}
+          material={selection.material}
+          isNew={selection.isNew}
+          openSheet={openSheet}
+          onChangeSheet={setOpenSheet}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,79 @@
+import {LIMITS} from '../../domain/src/limits.js';
+import {CONTACT_CARDS, SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
+import {test} from '../support/fixtures.mjs';
+import {createMailScreens} from '../support/mail.mjs';
+
+const createPdfFile = (name, buffer) => ({name, buffer, mimeType: 'application/pdf'});
+
+test('materials', async ({team, openDevice, saveScreenshot}) => {
+  const {api} = team.admin;
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const screens = createMailScreens(device);
+  await screens.openTab('materials');
+  await saveScreenshot(page, 'materials-empty');
+
+  await screens.getButton('materials:addLink').click();
+  await screens.getInput('materials:form.title').fill('Book a demo');
+  await screens.getInput('materials:form.url').fill('nordlicht.example/demo');
+  await saveScreenshot(page, 'materials-link-form');
+  await screens.getButton('common:save').click();
+
+  await api.createMaterial({title: 'Product catalogue 2027', content: SAMPLE_PDF.content});
+  await api.createMaterial({
+    title: 'Instandhaltungsvertragsbedingungen für Förderanlagen und Palettierroboter',
+    content: SAMPLE_PDF.content,
+  });
+  await screens.getText('materials:cached').nth(1).waitFor();
+  await screens.getButton('materials:addMaterial').click();
+  await saveScreenshot(page, 'materials-add');
+  await device.pickFiles(
+    screens.getButton('materials:addDocument'),
+    createPdfFile('Annual report.pdf', Buffer.alloc(LIMITS.documentBytes * 1.2)),
+  );
+  await saveScreenshot(page, 'materials-too-large');
+
+  const uploadRoute = new Promise(resolve => page.route('**/api/v1/media', resolve));
+  await device.pickFiles(
+    screens.getButton('materials:upload.pickAnother'),
+    createPdfFile('Price list.pdf', SAMPLE_PDF.content),
+  );
+  await saveScreenshot(page, 'materials-uploading');
+  await (await uploadRoute).continue();
+  await screens.getText('materials:cached').nth(2).waitFor();
+
+  await screens.getButton('materials:menu', {title: 'Price list.pdf'}).click();
+  await saveScreenshot(page, 'materials-menu');
+  await screens.getButton('common:remove').click();
+  await saveScreenshot(page, 'materials-removal');
+  await screens.getButton('common:cancel').click();
+
+  await device.setOffline(true);
+  await saveScreenshot(page, 'materials-offline');
+  await screens.getRow('Product catalogue 2027').click();
+  await page.getByTestId('pdf-viewer').locator('canvas').first().waitFor();
+  await saveScreenshot(page, 'materials-document');
+  await screens.getButton('common:back').click();
+  await screens.getRow('Book a demo').click();
+  await saveScreenshot(page, 'materials-link-offline');
+});
+
+test('branding', async ({team, openDevice, saveScreenshot}) => {
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const screens = createMailScreens(device);
+  const preview = page.getByRole('img', {name: t('branding:preview')});
+  await screens.openTeamAdmin();
+  await screens.getRow(t('settings:admin.branding')).click();
+  await saveScreenshot(page, 'branding');
+
+  await page.getByRole('radio', {name: t('branding:color.names.yellow')}).click();
+  await device.pickFiles(screens.getButton('branding:logo.pick'), SAMPLE_LOGO.path);
+  await screens.getButton('branding:logo.remove').waitFor();
+  await preview.scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'branding-yellow');
+
+  await device.pickFiles(screens.getButton('branding:startImage.pick'), CONTACT_CARDS[1].path);
+  await screens.getButton('branding:startImage.remove').waitFor();
+  await saveScreenshot(page, 'branding-images');
+});

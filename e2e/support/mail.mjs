@@ -1,0 +1,27 @@
+import {randomUUID} from 'node:crypto';
+import {createLeadScreens} from './leads.mjs';
+
+/** All tests of a run share one inbox, so each needs its own address. */
+export function createUniqueAddress() {
+  return `j.koehler.${randomUUID().slice(0, 6)}@nordwerk.example`;
+}
+
+/** Locators and steps of the mail, material and branding screens, for one device. */
+export function createMailScreens(device) {
+  const {page, t} = device;
+  const screens = createLeadScreens(device);
+  return {
+    ...screens,
+    getInput: key => page.getByRole('textbox', {name: t(key), exact: true}),
+
+    async openComposer(leadName) {
+      await screens.getRow(leadName).click();
+      await screens.getButton('mail:compose.title').click();
+    },
+
+    async openTeamAdmin() {
+      await screens.openTab('settings');
+      await screens.getRow(t('settings:admin.title')).click();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @param {Schemas['MailTemplate']} template */
+export function saveTemplate(session, {id, name, subject, body}) {
+  return session.saveTeamChange(session.api.put(`/templates/${id}`, {name, subject, body}));
+}
+
+export function deleteTemplate(session, id) {
+  return session.saveTeamChange(session.api.delete(`/templates/${id}`));
+}
+
+export function saveMailFooter(session, {mailFooter, privacyUrl}) {
+  return session.saveTeamChange(session.api.patch('/team', {mailFooter, privacyUrl}));
+}
+
+export async function fetchIsOptedOut(session, email) {
+  const {data} = await session.api.post('/mail/recipient-status', {email});
+  return data.isOptedOut === true;
+}

@@ -1,0 +1,26 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Banner} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {selectMemberId} from '../../../sync';
+import {useMemberName} from '../../leads';
+import {selectMailsToAddress} from '../selectors';
+
+/** Says who has already mailed the lead's address at this event, also through another lead. */
+export default function EarlierMailNotice({lead}) {
+  const {t} = useTranslation('mail');
+  const {formatDateTime} = useFormatters();
+  const getMemberName = useMemberName();
+  const memberId = useSelector(selectMemberId);
+  const mails = useSelector(state => selectMailsToAddress(state, lead));
+  const unfailedMails = mails.filter(({status}) => status !== 'failed');
+  // A colleague's mail comes first, since the user is less likely to know of it.
+  const mail = unfailedMails.find(({sentBy}) => sentBy !== memberId) ?? unfailedMails[0];
+  if (!mail) {
+    return null;
+  }
+  const key = mail.sentBy === memberId ? 'compose.mailedBySelf' : 'compose.mailedByColleague';
+  const values = {name: getMemberName(mail.sentBy), time: formatDateTime(mail.createdAt)};
+  return <Banner icon={MailCheck} message={t(key, values)} />;
+}

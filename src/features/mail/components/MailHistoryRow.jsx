@@ -1,0 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Send from 'lucide-react-native/icons/send';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Badge, Button, Row, spacing, Text} from '../../../design-system';
+import {useErrorMessage, useFormatters} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
+import {selectIsOnline, selectMaterials} from '../../../sync';
+import {useMemberName} from '../../leads';
+import {selectMailOutboxItem} from '../selectors';
+
+const APPEARANCES_BY_STATUS = {
+  queued: {tone: 'warning', icon: Clock},
+  sending: {tone: 'primary', icon: Send},
+  sent: {tone: 'success', icon: Check},
+  uncertain: {tone: 'warning', icon: CircleAlert},
+  failed: {tone: 'danger', icon: CircleAlert},
+};
+
+/** Returns the `status` to show, and an optional `reason` and `action`. */
+function useMailState(lead, mail) {
+  const {t} = useTranslation('mail');
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useSelector(selectIsOnline);
+  const outboxItem = useSelector(state => selectMailOutboxItem(state, mail.id));
+  const resendAction = {
+    label: t('history.resend'),
+    icon: RefreshCw,
+    onPress: () => navigation.navigate(ROUTES.SEND_MATERIAL, {leadId: lead.id, mailId: mail.id}),
+  };
+
+  if (mail.status === 'failed') {
+    return {
+      status: mail.error === 'DELIVERY_UNCERTAIN' ? 'uncertain' : 'failed',
+      reason: t([`history.reasons.${mail.error}`, 'errors:UNKNOWN']),
+      action: mail.error === 'OPTED_OUT' ? null : resendAction,
+    };
+  }
+  if (mail.status !== 'queued') {
+    return {status: mail.status, action: mail.status === 'sent' ? resendAction : null};
+  }
+  if (outboxItem?.status === 'failed') {
+    return {
+      status: 'failed',
+      reason: getErrorMessage(outboxItem.errorCode),
+      action: {
+        label: t('history.openSync'),
+        onPress: () => navigation.navigate(ROUTES.SYNC_STATUS),
+      },
+    };
+  }
+  if (outboxItem && !isOnline) {
+    return {status: 'queued', reason: t('history.waitsForConnection')};
+  }
+  return {status: 'queued', reason: mail.error && t('history.waitsForRetry')};
+}
+
+export default function MailHistoryRow({lead, mail}) {
+  const {t} = useTranslation('mail');
+  const {formatDateTime} = useFormatters();
+  const getMemberName = useMemberName();
+  const materials = useSelector(selectMaterials);
+  const {status, reason, action} = useMailState(lead, mail);
+  const appearance = APPEARANCES_BY_STATUS[status];
+  const materialTitles = mail.materialIds.map(
+    id => materials.find(material => material.id === id)?.title ?? t('history.removedMaterial'),
+  );
+
+  return (
+    <View style={styles.row}>
+      <Row isWrapping style={styles.heading}>
+        <Badge {...appearance} label={t(`history.statuses.${status}`)} />
+        <Text variant="caption" color="textSecondary">
+          {getMemberName(mail.sentBy)} · {formatDateTime(mail.sentAt ?? mail.createdAt)}
+        </Text>
+      </Row>
+      <Text variant="bodyStrong">{mail.subject || mail.templateName}</Text>
+      <Text variant="bodySmall" color="textSecondary">
+        {[t('to', {toEmail: mail.toEmail}), materialTitles.join(', ')].filter(Boolean).join('\n')}
+      </Text>
+      {reason ? (
+        <Text variant="label" color={appearance.tone}>
+          {reason}
+        </Text>
+      ) : null}
+      {action && <Button size="small" variant="secondary" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: spacing.xs, paddingVertical: spacing.md},
+  heading: {justifyContent: 'space-between', rowGap: spacing.xs},
+  action: {alignSelf: 'flex-start', marginTop: spacing.xs},
+});

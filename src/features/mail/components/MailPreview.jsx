@@ -1,0 +1,73 @@
+import Download from 'lucide-react-native/icons/download';
+import Link from 'lucide-react-native/icons/link';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Card, Divider, radius, Row, spacing, Text, useTheme} from '../../../design-system';
+import {selectTeam} from '../../../sync';
+import {TeamLogo} from '../../branding';
+
+const ICONS_BY_KIND = {document: Download, link: Link};
+
+function MaterialLink({material}) {
+  const {colors} = useTheme();
+  const Icon = ICONS_BY_KIND[material.kind];
+  return (
+    <Row style={[styles.link, {backgroundColor: colors.primaryTint}]}>
+      <Icon size={16} color={colors.primaryText} />
+      <Text variant="label" color="primaryText" style={styles.linkTitle}>
+        {material.title}
+      </Text>
+    </Row>
+  );
+}
+
+/** The mail as the recipient gets it. `footer` replaces the team's `{mailFooter, privacyUrl}`. */
+export default function MailPreview({toEmail, subject, body, materials = [], footer}) {
+  const {t} = useTranslation('mail');
+  const team = useSelector(selectTeam);
+  const {mailFooter, privacyUrl} = footer ?? team;
+  // The server writes these labels in the team's language.
+  const footerLinks = [privacyUrl && 'preview.privacy', 'preview.optOut']
+    .filter(Boolean)
+    .map(key => t(key, {lng: team.language}));
+
+  return (
+    <Card isPadded={false}>
+      <View style={styles.envelope}>
+        {toEmail ? (
+          <Text variant="caption" color="textSecondary">
+            {t('to', {toEmail})}
+          </Text>
+        ) : null}
+        <Text variant="bodyStrong" color={subject ? 'textPrimary' : 'textSecondary'}>
+          {subject || t('preview.noSubject')}
+        </Text>
+      </View>
+      <Divider />
+      <View style={styles.content}>
+        <TeamLogo />
+        <Text variant="bodySmall">{body}</Text>
+        {materials.map(material => (
+          <MaterialLink key={material.id} material={material} />
+        ))}
+      </View>
+      <Divider />
+      <View style={styles.envelope}>
+        <Text variant="caption" color="textSecondary">
+          {mailFooter || team.name}
+        </Text>
+        <Text variant="captionStrong" color="textSecondary">
+          {footerLinks.join(' · ')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  envelope: {gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  content: {gap: spacing.md, padding: spacing.lg},
+  link: {padding: spacing.md, borderRadius: radius.md},
+  linkTitle: {flex: 1},
+});

@@ -1,0 +1,17 @@
+import {useNavigation} from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+
+export default function SendMaterialButton({lead}) {
+  const {t} = useTranslation('mail');
+  const navigation = useNavigation();
+  return (
+    <Button
+      icon={Send}
+      label={t('compose.title')}
+      onPress={() => navigation.navigate(ROUTES.SEND_MATERIAL, {leadId: lead.id})}
+    />
+  );
+}

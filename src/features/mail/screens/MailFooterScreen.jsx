@@ -1,0 +1,58 @@
+import {LIMITS} from '@fairjot/domain';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {object} from 'yup';
+import {FormTextField} from '../../../design-system';
+import {createParagraphsSchema, urlSchema} from '../../../forms';
+import {selectTeam, selectTemplates, useSession} from '../../../sync';
+import {SettingsForm} from '../../settings';
+import {saveMailFooter} from '../api';
+import SamplePreview from '../components/SamplePreview';
+
+const schema = object({
+  mailFooter: createParagraphsSchema(LIMITS.mailFooterLength, {isOptional: true}),
+  privacyUrl: urlSchema,
+});
+
+function FooterFields({form}) {
+  const {t} = useTranslation('mail');
+  const [template = {subject: '', body: ''}] = useSelector(selectTemplates);
+  const footer = useWatch({control: form.control});
+  return (
+    <>
+      <FormTextField
+        multiline
+        control={form.control}
+        name="mailFooter"
+        label={t('footer.company')}
+        hint={t('footer.companyHint')}
+      />
+      <FormTextField
+        control={form.control}
+        name="privacyUrl"
+        type="url"
+        label={t('footer.privacyUrl')}
+        hint={t('footer.privacyUrlHint')}
+        {...form.submitProps}
+      />
+      <SamplePreview template={template} footer={footer} />
+    </>
+  );
+}
+
+export default function MailFooterScreen() {
+  const {t} = useTranslation('mail');
+  const session = useSession();
+  const {mailFooter, privacyUrl} = useSelector(selectTeam);
+  return (
+    <SettingsForm
+      title={t('footer.title')}
+      savedMessage={t('footer.saved')}
+      schema={schema}
+      defaultValues={{mailFooter, privacyUrl}}
+      onSave={values => saveMailFooter(session, values)}
+      renderFields={form => <FooterFields form={form} />}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import {PLACEHOLDERS} from '@fairjot/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {v4 as createUuid} from 'uuid';
+import {
+  Chip,
+  ChipRow,
+  FormTextField,
+  Header,
+  IconButton,
+  Screen,
+  useToast,
+  useUnsavedChangesGuard,
+} from '../../../design-system';
+import {RequestConfirmSheet, SaveFooter, useRequestForm} from '../../../forms';
+import {selectTemplates, useSession} from '../../../sync';
+import {deleteTemplate, saveTemplate} from '../api';
+import SamplePreview from '../components/SamplePreview';
+import {createTemplateSchema} from '../createTemplateSchema';
+import {usePlaceholderInsertion} from '../hooks/usePlaceholderInsertion';
+
+export default function MailTemplateEditorScreen({navigation, route}) {
+  const {t} = useTranslation('mail');
+  const session = useSession();
+  const toast = useToast();
+  const isNew = !route.params?.templateId;
+  const [id] = useState(() => route.params?.templateId ?? createUuid());
+  const savedTemplate = useSelector(state => selectTemplates(state).find(item => item.id === id));
+  const {name = '', subject = '', body = ''} = savedTemplate ?? {};
+  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
+  const form = useRequestForm({
+    schema: createTemplateSchema(t),
+    defaultValues: {name, subject, body},
+    onSubmit: values => closeAfter(saveTemplate(session, {id, ...values}), t('editor.saved')),
+  });
+  const draft = useWatch({control: form.control});
+  const {insertPlaceholder, getInputProps} = usePlaceholderInsertion(form);
+  const {guardSheet, allowLeave} = useUnsavedChangesGuard(form.isDirty);
+
+  async function closeAfter(request, message) {
+    await request;
+    toast.showSuccess(message);
+    allowLeave();
+    navigation.goBack();
+  }
+
+  const deleteButton = !isNew && (
+    <IconButton
+      variant="danger"
+      icon={Trash2}
+      label={t('editor.delete')}
+      onPress={() => setIsDeletionOpen(true)}
+    />
+  );
+  // In the footer, the placeholders stay above the keyboard.
+  const footer = (
+    <>
+      <ChipRow>
+        {PLACEHOLDERS.map(placeholder => (
+          <Chip
+            key={placeholder}
+            icon={Plus}
+            label={t(`editor.placeholders.${placeholder}`)}
+            accessibilityHint={t('editor.insertHint')}
+            onPress={() => insertPlaceholder(placeholder)}
+          />
+        ))}
+      </ChipRow>
+      <SaveFooter form={form} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t(isNew ? 'templates.add' : 'editor.title')} actions={deleteButton} />}
+      footer={footer}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('editor.name')}
+        hint={t('editor.nameHint')}
+        {...form.getNextProps('subject')}
+      />
+      <FormTextField
+        control={form.control}
+        name="subject"
+        label={t('editor.subject')}
+        {...form.getNextProps('body')}
+        {...getInputProps('subject')}
+      />
+      <FormTextField
+        multiline
+        control={form.control}
+        name="body"
+        label={t('editor.body')}
+        hint={t('editor.bodyHint')}
+        inputStyle={styles.body}
+        {...getInputProps('body')}
+      />
+      <SamplePreview template={draft} />
+      <RequestConfirmSheet
+        isDestructive
+        title={t('editor.deletionTitle')}
+        message={t('editor.deletionMessage')}
+        confirmLabel={t('delete')}
+        isOpen={isDeletionOpen}
+        onConfirm={() => closeAfter(deleteTemplate(session, id), t('editor.deleted'))}
+        onClose={() => setIsDeletionOpen(false)}
+      />
+      {guardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {minHeight: 220},
+});

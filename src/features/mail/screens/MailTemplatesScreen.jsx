@@ -1,0 +1,39 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Button, EmptyState, Header, ListGroup, ListRow, Screen, Text} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {selectTemplates} from '../../../sync';
+
+export default function MailTemplatesScreen({navigation}) {
+  const {t} = useTranslation('mail');
+  const templates = useSelector(selectTemplates);
+  const openEditor = templateId => navigation.navigate(ROUTES.MAIL_TEMPLATE_EDITOR, {templateId});
+  return (
+    <Screen
+      header={<Header title={t('templates.title')} />}
+      footer={<Button icon={Plus} label={t('templates.add')} onPress={() => openEditor()} />}>
+      {templates.length === 0 ? (
+        <EmptyState icon={Mail} title={t('templates.emptyTitle')} message={t('templates.empty')} />
+      ) : (
+        <>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('templates.introduction')}
+          </Text>
+          <ListGroup>
+            {templates.map(({id, name, subject}) => (
+              <ListRow
+                key={id}
+                icon={Mail}
+                title={name}
+                subtitle={subject}
+                onPress={() => openEditor(id)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </Screen>
+  );
+}

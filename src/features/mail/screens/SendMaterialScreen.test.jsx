@@ -1,0 +1,152 @@
+import {LIMITS} from '@fairjot/domain';
+import {screen} from '@testing-library/react-native';
+import {buildLead, buildMaterial, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {mockHttp} from '../../../app/testing/mockHttp';
+import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../forms/testing/formActions';
+import {ROUTES} from '../../../navigation/routes';
+import {selectOutboxItems} from '../../../sync';
+import {buildMail, buildTemplate} from '../testing/factories';
+import SendMaterialScreen from './SendMaterialScreen';
+
+const EMAIL = 'alex@probe.example';
+const templates = [buildTemplate(), buildTemplate({name: 'Prices', subject: 'Our prices'})];
+const materials = [buildMaterial({kind: 'document'}), buildMaterial()];
+
+function renderComposer({
+  lead = buildLead({email: EMAIL}),
+  otherLeads = [],
+  mailId,
+  ...options
+} = {}) {
+  return renderScreen(SendMaterialScreen, {
+    params: {leadId: lead.id, mailId},
+    leads: [lead, ...otherLeads],
+    snapshot: buildSnapshot({templates, materials}),
+    ...options,
+  });
+}
+
+const getSendButton = () => screen.getByRole('button', {name: 'Send'});
+
+test('queues the previewed mail while offline', async () => {
+  const {getState} = await renderComposer({isOnline: false});
+  await pressControl('Price list', 'checkbox');
+
+  await pressControl('Send');
+
+  expect(selectOutboxItems(getState()).map(item => item.operation.payload)).toEqual([
+    {
+      mailId: expect.any(String),
+      templateId: templates[0].id,
+      templateName: 'Thank you',
+      materialIds: [materials[0].id],
+      toEmail: EMAIL,
+      subject: 'Good to meet you, Alex',
+      body: 'Hello Alex,\nLena Fischer',
+    },
+  ]);
+});
+
+test('previews the merged fields without a gap for a missing name', async () => {
+  await renderComposer({lead: buildLead({email: EMAIL, firstName: ''})});
+
+  expect(screen.getByText('Hello,\nLena Fischer')).toBeOnTheScreen();
+});
+
+test('opens with the selection of the last mail', async () => {
+  const {platform} = await renderComposer();
+  await pressControl('Prices', 'radio');
+  await pressControl('Book a demo', 'checkbox');
+  await pressControl('Send');
+  screen.unmount();
+
+  await renderComposer({platform});
+
+  expect(screen.getByRole('radio', {name: 'Prices'})).toBeChecked();
+  expect(screen.getByRole('checkbox', {name: 'Book a demo'})).toBeChecked();
+});
+
+test('opens a resend with the materials that still exist', async () => {
+  const mail = buildMail({materialIds: [materials[0].id, buildMaterial().id]});
+
+  await renderComposer({lead: buildLead({email: EMAIL, sentMails: [mail]}), mailId: mail.id});
+
+  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
+test('allows no material beyond the limit', async () => {
+  const links = Array.from({length: LIMITS.materialsPerMail}, () => buildMaterial());
+  const mail = buildMail({materialIds: links.map(link => link.id)});
+
+  await renderComposer({
+    lead: buildLead({email: EMAIL, sentMails: [mail]}),
+    mailId: mail.id,
+    snapshot: buildSnapshot({templates, materials: [...links, materials[0]]}),
+  });
+
+  expect(screen.getByRole('checkbox', {name: 'Price list'})).toBeDisabled();
+});
+
+test('disables Send and leads to the email field when there is no address', async () => {
+  const lead = buildLead();
+  const {getCurrentRoute} = await renderComposer({lead});
+  expect(getSendButton()).toBeDisabled();
+
+  await pressControl('Add an email address');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: ROUTES.LEAD_EDIT,
+    params: {leadId: lead.id, focusField: 'email'},
+  });
+});
+
+test('names the colleague who mailed the address through another lead', async () => {
+  const mail = buildMail({sentBy: COLLEAGUE.id, toEmail: 'ALEX@probe.example'});
+
+  await renderComposer({otherLeads: [buildLead({sentMails: [mail]})]});
+
+  expect(screen.getByText(/^Tom Berger already mailed this address/)).toBeOnTheScreen();
+});
+
+test('does not count a failed mail as an earlier one', async () => {
+  const mail = buildMail({status: 'failed', error: 'MAIL_REFUSED'});
+
+  await renderComposer({lead: buildLead({email: EMAIL, sentMails: [mail]})});
+
+  expect(screen.queryByText(/already mailed/)).not.toBeOnTheScreen();
+});
+
+test('disables Send with the reason when the server reports an opt-out', async () => {
+  const http = mockHttp();
+  http.respondTo('POST', '/mail/recipient-status', {data: {isOptedOut: true}});
+
+  await renderComposer({http});
+
+  expect(await screen.findByText(/has unsubscribed/)).toBeOnTheScreen();
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('knows an opt-out from the history while offline', async () => {
+  const mail = buildMail({status: 'failed', error: 'OPTED_OUT'});
+
+  await renderComposer({lead: buildLead({email: EMAIL, sentMails: [mail]}), isOnline: false});
+
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('stays open and says so when the storage is full', async () => {
+  const {platform} = await renderComposer();
+  platform.controls.setStorageWriteError(new Error('Disk full'));
+
+  await pressControl('Send');
+
+  expect(screen.getByText(/couldn’t be saved on your phone/)).toBeOnTheScreen();
+  expect(getSendButton()).toBeEnabled();
+});
+
+test('tells a member whom to ask when there is no template', async () => {
+  await renderComposer({snapshot: buildSnapshot({role: 'member'})});
+
+  expect(screen.getByText(/Ask a team admin/)).toBeOnTheScreen();
+});

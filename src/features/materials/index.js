@@ -1,0 +1,2 @@
+export {useDocumentPrefetch} from './hooks/useDocumentPrefetch';
+export {MATERIAL_ICONS} from './materialIcons';
