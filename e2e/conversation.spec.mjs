@@ -111,17 +111,17 @@ test('two offline devices both keep their notes, answers and photos', async ({
 
   await first.setOffline(true);
   await first.addNote('Needs two lines');
-  await first.addPhotos([PHOTO_FILE]);
+  await first.addPhoto();
   await first.getButton('conversation:questionnaire.start').click();
   await first.getChoice('Prospect').click();
   await first.getButton('finish').click();
-  await first.getText('conversation:questionnaire.saved').waitFor();
+  await first.getButton('conversation:questionnaire.continue', {answered: 1, total: 4}).waitFor();
   await first.restart();
   await first.openLead();
 
   await second.setOffline(true);
   await second.addNote('Visits us in May');
-  await second.addPhotos([PHOTO_FILE]);
+  await second.addPhoto();
   await second.getButton('conversation:questionnaire.start').click();
   await second.getButton('next').click();
   await second.page.getByRole('checkbox', {name: 'Prices'}).click();
@@ -155,6 +155,17 @@ test('a voice memo plays and seeks on a second device', async ({team, openDetail
   await slider.click();
 
   await expect.poll(getPercent).toBeCloseTo(50, -1);
+});
+
+test('a failed photo upload succeeds on a retry', async ({team, openDetail, fetchLead}) => {
+  const {page, addPhoto, getButton} = await openDetail(team.admin);
+  const error = {code: 'FILE_CORRUPT', message: 'The image is truncated', requestId: 'test'};
+  await page.route('**/media', route => route.fulfill({status: 422, json: {error}}), {times: 1});
+
+  await addPhoto();
+  await getButton('conversation:file.retryUpload').click();
+
+  await expect.poll(fetchLead).toMatchObject({uploadedMediaIds: [expect.any(String)]});
 });
 
 test('a lead with 200 photos loads only the thumbnails that it shows', async ({

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {SAMPLE_LOGO} from '../../dev/seed/files.mjs';
-import {createConversationScreens, PHOTO_FILE, VISITOR} from '../support/conversation.mjs';
+import {createConversationScreens, VISITOR} from '../support/conversation.mjs';
 import {test} from '../support/fixtures.mjs';
 
 const NOTE = 'Plans two new palletizing lines for spring. Wants a quote with service included.';
@@ -107,7 +107,7 @@ test('voice memos and photos', async ({openDevice, team, saveScreenshot}) => {
 
   const error = {code: 'FILE_CORRUPT', message: 'The image is truncated', requestId: 'screenshot'};
   await page.route('**/media', route => route.fulfill({status: 422, json: {error}}));
-  await device.addPhotos([PHOTO_FILE]);
+  await device.addPhoto(12);
   await getButton('conversation:file.retryUpload').waitFor();
   await device.setOffline(true);
   await getButton('conversation:actions.photo').click();

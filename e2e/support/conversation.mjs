@@ -20,16 +20,17 @@ const STROKE_POINTS = Array.from({length: 36}, (_, index) => [
 export function createConversationScreens(device) {
   const {page, t} = device;
   const leadScreens = createLeadScreens(device);
-  const {getButton, getRow, getText} = leadScreens;
+  const {getButton, getRow} = leadScreens;
   const getChoice = name => page.getByRole('radio', {name, exact: true});
+  const getPhoto = (position, total) =>
+    getButton('conversation:images.photo.position', {position, total});
 
   return {
     ...leadScreens,
     getChoice,
     getStars: (criterionName, count) =>
       getChoice(`${criterionName}: ${t('common:starCount', {count})}`),
-    getPhoto: (position, total) =>
-      getButton('conversation:images.photo.position', {position, total}),
+    getPhoto,
     drawSignature: () => device.drawStroke(STROKE_POINTS),
 
     async openLead() {
@@ -44,10 +45,11 @@ export function createConversationScreens(device) {
       await getButton('conversation:notes.save').waitFor({state: 'hidden'});
     },
 
-    async addPhotos(files) {
+    /** `expectedTotal` is the lead's photo count afterwards. */
+    async addPhoto(expectedTotal = 1) {
       await getButton('conversation:actions.photo').click();
-      await device.pickFiles(getButton('conversation:photos.pick'), files);
-      await getText('conversation:photos.added', {count: files.length}).waitFor();
+      await device.pickFiles(getButton('conversation:photos.pick'), [PHOTO_FILE]);
+      await getPhoto(1, expectedTotal).waitFor();
     },
 
     /** Leaves the recorder running, once its timer has reached `seconds`. */

@@ -44,6 +44,7 @@ export {default as StarRating} from './components/StarRating';
 export {default as SwipeRow} from './components/SwipeRow';
 export {default as SwitchRow} from './components/SwitchRow';
 export {default as TabBar} from './components/TabBar';
+export {default as TeamLogo} from './components/TeamLogo';
 export {default as Text} from './components/Text';
 export {default as TextField} from './components/TextField';
 export {default as TextInput} from './components/TextInput';

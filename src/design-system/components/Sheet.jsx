@@ -6,6 +6,7 @@ import SheetPanel from './SheetPanel';
 /**
  * A bottom sheet that sizes to its content and scrolls. The scrim, a drag and Android's back button
  * call `onClose`; the sheet closes only when `isOpen` becomes false. `children` mount on opening.
+ * `onOpened` is called once the panel has arrived, which is the time to focus an input.
  *
  * The portal renders one commit late, so an input's state must live in a component inside the
  * sheet, or in react-hook-form.

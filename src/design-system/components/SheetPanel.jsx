@@ -24,11 +24,12 @@ function SheetHandle() {
 }
 
 /** The scrim and the draggable panel of a Sheet. */
-export default function SheetPanel({isOpen, title, message, onClose, children}) {
+export default function SheetPanel({isOpen, title, message, onOpened, onClose, children}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const hasOpenedRef = useRef(false);
   const [dragCloseCount, setDragCloseCount] = useState(0);
   const animationConfigs = useBottomSheetTimingConfigs({duration: durations.medium});
   const scrimOpacity = useSharedValue(0);
@@ -47,6 +48,13 @@ export default function SheetPanel({isOpen, title, message, onClose, children}) 
       sheetRef.current?.expand();
     }
   }, [isOpen, dragCloseCount]);
+
+  function handlePanelSettled(index) {
+    if (index >= 0 && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      onOpened?.();
+    }
+  }
 
   function handlePanelClosed() {
     if (isOpen) {
@@ -78,6 +86,7 @@ export default function SheetPanel({isOpen, title, message, onClose, children}) 
         topInset={insets.top + spacing.lg}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={handlePanelSettled}
         onClose={handlePanelClosed}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>

@@ -8,11 +8,11 @@ import {
   mediaColors,
   radius,
   spacing,
+  TeamLogo,
   Text,
   useTheme,
 } from '../../../design-system';
 import StartImage from './StartImage';
-import TeamLogo from './TeamLogo';
 
 /** How far the panel below a BrandHero overlaps it. */
 export const HERO_OVERLAP = 36;

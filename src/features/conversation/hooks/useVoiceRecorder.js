@@ -5,7 +5,7 @@ import {resampleLevels} from '../levels';
 import {useBackgroundEffect, useUnmountEffect} from './useLifecycleEffects';
 import {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
 
-export const METER_LEVEL_COUNT = 36;
+const METER_LEVEL_COUNT = 36;
 const MAX_DURATION_MS = LIMITS.voiceMemoSeconds * 1000;
 const INITIAL_PROGRESS = {durationMs: 0, recentLevels: Array(METER_LEVEL_COUNT).fill(0)};
 

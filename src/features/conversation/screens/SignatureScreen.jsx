@@ -77,7 +77,7 @@ function SignatureScreen({lead, navigation}) {
       />
       <SignerNameSheet
         isOpen={isNameSheetOpen}
-        name={signerName}
+        initialName={signerName}
         onChange={setSignerName}
         onClose={() => setIsNameSheetOpen(false)}
       />

@@ -20,6 +20,13 @@ export default function OptionFields({form}) {
     }
   }
 
+  // Correcting one option can resolve the error that another one shows.
+  function revalidateOptions() {
+    if (form.formState.isSubmitted) {
+      form.trigger('options');
+    }
+  }
+
   const renderButtons = (index, text) => (
     <>
       {index > 0 && (
@@ -57,6 +64,7 @@ export default function OptionFields({form}) {
             isLabelHidden
             enterKeyHint="next"
             submitBehavior="submit"
+            onChangeText={revalidateOptions}
             onSubmitEditing={() => focusNextOption(index)}
             trailing={renderButtons(index, label)}
           />

@@ -1,48 +1,23 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Card, radius, spacing, Text, useTheme} from '../../../../design-system';
+import {Card, radius, spacing, TeamLogo, Text, useTheme} from '../../../../design-system';
 import {selectTeam, useMediaUri} from '../../../../sync';
 
-const LOGO_HEIGHT = 32;
-const MAX_LOGO_WIDTH = 200;
-
 /** The team's logo, or its name until a logo is on this device. */
-function TeamLogo() {
+function TeamBrand() {
   const {isDark} = useTheme();
   const {name, logoId} = useSelector(selectTeam);
   const {uri} = useMediaUri({id: logoId, kind: 'logo'});
-  const [aspectRatio, setAspectRatio] = useState(null);
-
-  useEffect(() => {
-    if (uri) {
-      Image.getSize(
-        uri,
-        (width, height) => setAspectRatio(width / height),
-        () => setAspectRatio(null),
-      );
-    }
-  }, [uri]);
-
-  if (!uri || aspectRatio === null) {
-    return (
-      <Text variant="heading" color="primaryText">
-        {name}
-      </Text>
-    );
-  }
-  return (
+  return uri ? (
     <View style={[styles.logo, isDark && styles.logoOnDark]}>
-      <Image
-        accessible
-        role="img"
-        aria-label={name}
-        source={{uri}}
-        resizeMode="contain"
-        style={{height: LOGO_HEIGHT, width: Math.min(LOGO_HEIGHT * aspectRatio, MAX_LOGO_WIDTH)}}
-      />
+      <TeamLogo uri={uri} label={name} />
     </View>
+  ) : (
+    <Text variant="heading" color="primaryText">
+      {name}
+    </Text>
   );
 }
 
@@ -59,7 +34,7 @@ export default function ConsentCard({text}) {
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}>
-        <TeamLogo />
+        <TeamBrand />
         <Text>{text}</Text>
       </ScrollView>
       {isOverflowing && (

@@ -5,35 +5,29 @@ import {nameSchema, useRequestForm} from '../../../../forms';
 
 const schema = object({name: nameSchema});
 
-function SignerNameForm({name, onSubmit}) {
+export default function SignerNameSheet({isOpen, initialName, onChange, onClose}) {
   const {t} = useTranslation('conversation');
-  const form = useRequestForm({schema, defaultValues: {name}, onSubmit});
+  const form = useRequestForm({schema, defaultValues: {name: initialName}, onSubmit: submitName});
+
+  function submitName({name}) {
+    onChange(name);
+    onClose();
+  }
+
   return (
-    <>
+    <Sheet
+      isOpen={isOpen}
+      title={t('signature.signerTitle')}
+      onOpened={() => form.setFocus('name')}
+      onClose={onClose}>
       <FormTextField
         control={form.control}
         name="name"
         type="name"
         label={t('signature.signerName')}
-        autoFocus
         {...form.submitProps}
       />
       <Button label={t('done')} onPress={form.submitForm} />
-    </>
-  );
-}
-
-export default function SignerNameSheet({isOpen, name, onChange, onClose}) {
-  const {t} = useTranslation('conversation');
-
-  function submitName(values) {
-    onChange(values.name);
-    onClose();
-  }
-
-  return (
-    <Sheet isOpen={isOpen} title={t('signature.signerTitle')} onClose={onClose}>
-      <SignerNameForm name={name} onSubmit={submitName} />
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ export default function ImagePage({lead, attachment, label, isCurrent, size}) {
   const file = useAttachmentFile(lead, attachment, isCurrent ? 'original' : 'thumbnail');
   const uri = file.uri ?? thumbnail.uri;
   return (
-    <View aria-hidden={!isCurrent} style={size}>
+    <View aria-hidden={!isCurrent} style={[styles.page, size]}>
       {uri && <ZoomableImage uri={uri} label={label} />}
       {file.status === 'loading' && (
         <ActivityIndicator
@@ -20,7 +20,7 @@ export default function ImagePage({lead, attachment, label, isCurrent, size}) {
           style={[StyleSheet.absoluteFill, styles.spinner]}
         />
       )}
-      <View style={styles.notice}>
+      <View style={[styles.notice, uri && styles.noticeOnImage]}>
         <FileNotice mediaId={attachment.id} file={file} />
       </View>
     </View>
@@ -29,5 +29,7 @@ export default function ImagePage({lead, attachment, label, isCurrent, size}) {
 
 const styles = StyleSheet.create({
   spinner: {pointerEvents: 'none'},
-  notice: {position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.sm},
+  page: {justifyContent: 'center'},
+  notice: {paddingHorizontal: spacing.lg},
+  noticeOnImage: {position: 'absolute', left: 0, right: 0, bottom: spacing.sm},
 });

@@ -26,6 +26,7 @@ export default function Thumbnail({lead, attachment, index, count, style}) {
   const navigation = useNavigation();
   const {uri, status} = useAttachmentFile(lead, attachment, 'thumbnail');
   const PlaceholderIcon = PLACEHOLDER_ICONS[status];
+  const isSketch = attachment.kind === 'sketch';
   const openViewer = () =>
     navigation.navigate(ROUTES.PHOTO_VIEWER, {leadId: lead.id, attachmentId: attachment.id});
 
@@ -41,7 +42,11 @@ export default function Thumbnail({lead, attachment, index, count, style}) {
           onPress={openViewer}
           style={styles.image}>
           {uri ? (
-            <Image source={{uri}} style={StyleSheet.absoluteFill} />
+            <Image
+              source={{uri}}
+              resizeMode={isSketch ? 'contain' : 'cover'}
+              style={[StyleSheet.absoluteFill, isSketch && styles.paper]}
+            />
           ) : (
             <PlaceholderIcon size={22} color={colors.iconMuted} />
           )}
@@ -55,5 +60,6 @@ export default function Thumbnail({lead, attachment, index, count, style}) {
 const styles = StyleSheet.create({
   cell: {padding: THUMBNAIL_MARGIN},
   frame: {aspectRatio: 1, overflow: 'hidden', borderRadius: radius.md, borderWidth: 1},
+  paper: {backgroundColor: 'white'},
   image: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 });

@@ -51,6 +51,7 @@ export default function NoteSheet({leadId, isOpen, onClose}) {
       <Sheet
         isOpen={isOpen}
         title={t('notes.new')}
+        onOpened={() => form.setFocus('text')}
         onClose={() => (hasText() ? setIsDiscardOpen(true) : closeSheet())}>
         <FormTextField
           control={form.control}
@@ -59,7 +60,6 @@ export default function NoteSheet({leadId, isOpen, onClose}) {
           placeholder={t('notes.placeholder')}
           isLabelHidden
           multiline
-          autoFocus
         />
         <NoteCounter control={form.control} />
         <Button label={t('notes.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />

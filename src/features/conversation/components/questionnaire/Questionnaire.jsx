@@ -28,7 +28,7 @@ export default function Questionnaire({
   const {haptics} = usePlatform();
   const scrollRef = useRef(null);
   const [questionId, setQuestionId] = useState(initialQuestionId);
-  const [hasTriedFinish, setHasTriedFinish] = useState(false);
+  const [blockingQuestionId, setBlockingQuestionId] = useState(null);
   const {draft, answers, isUnsaved, isTooLong, changeInput, closeDraft} = useAnswerDraft({
     answers: storedAnswers,
     version,
@@ -38,7 +38,7 @@ export default function Questionnaire({
 
   const steps = getVisibleQuestions(questions, answers);
   const missingQuestions = getMissingQuestions(questions, answers);
-  const highlightedQuestions = hasTriedFinish ? missingQuestions : [];
+  const highlightedQuestions = blockingQuestionId ? missingQuestions : [];
   // The guide can change while it is open. Without its question, the flow returns to the start.
   const question = steps.find(step => step.id === questionId) ?? steps[0];
   const index = steps.indexOf(question);
@@ -54,7 +54,7 @@ export default function Questionnaire({
   async function finishQuestionnaire() {
     if (missingQuestions.length > 0) {
       haptics.playHaptic('warning');
-      setHasTriedFinish(true);
+      setBlockingQuestionId(missingQuestions[0].id);
       await showQuestion(missingQuestions[0]);
     } else if (await closeDraft()) {
       onFinish();
@@ -76,7 +76,7 @@ export default function Questionnaire({
 
   const footer = (
     <StepButtons
-      isFinishPrimary={hasTriedFinish}
+      isFinishPrimary={question.id === blockingQuestionId}
       onBack={index > 0 ? () => showQuestion(steps[index - 1]) : null}
       onNext={index < steps.length - 1 ? () => showQuestion(steps[index + 1]) : null}
       onFinish={finishQuestionnaire}

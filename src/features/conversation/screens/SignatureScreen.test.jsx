@@ -1,0 +1,63 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {buildSnapshot} from '../../../app/testing/factories';
+import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillStorage, renderLeadScreen} from '../testing/renderLeadScreen';
+import SignatureScreen from './SignatureScreen';
+
+const CONSENT_TEXT = buildSnapshot().team.consentText;
+
+const drawStroke = () => fireEvent(screen.getByTestId('drawing-pad'), 'draw');
+const getSaveButton = () => screen.getByRole('button', {name: 'Save signature'});
+
+test('stores the text that was shown, even if an admin has changed it since', async () => {
+  const {session, getLead} = await renderLeadScreen(SignatureScreen);
+  await act(() => session.saveTeamChange({data: buildSnapshot({team: {consentText: 'Newer'}})}));
+  expect(screen.getByText(CONSENT_TEXT)).toBeOnTheScreen();
+  drawStroke();
+  await pressControl('Save signature');
+  expect(getLead().attachments).toMatchObject([
+    {kind: 'signature', signerName: 'Alex Probe', consentTextSnapshot: CONSENT_TEXT},
+  ]);
+});
+
+test('stays in front of the lead until the device has been handed back', async () => {
+  const {getCurrentRoute} = await renderLeadScreen(SignatureScreen);
+  drawStroke();
+  await pressControl('Save signature');
+  expect(screen.getByText('Thank you')).toBeOnTheScreen();
+  await pressControl('Done');
+  expect(getCurrentRoute().name).toBe('Previous');
+});
+
+test('asks for the signer when the lead has no name', async () => {
+  const {getLead} = await renderLeadScreen(SignatureScreen, {lead: {firstName: '', lastName: ''}});
+  drawStroke();
+  await pressControl('Save signature');
+  await fillFields({'Full name': ' Kim  Probe '});
+  await pressControl('Done');
+  await pressControl('Save signature');
+  expect(getLead().attachments).toMatchObject([{signerName: 'Kim Probe'}]);
+});
+
+test('cannot save after the pad is cleared', async () => {
+  await renderLeadScreen(SignatureScreen);
+  drawStroke();
+  await pressControl('Clear');
+  expect(getSaveButton()).toBeDisabled();
+});
+
+test('does not count an eraser stroke as a signature', async () => {
+  await renderLeadScreen(SignatureScreen);
+  await pressControl('Eraser', 'radio');
+  drawStroke();
+  expect(getSaveButton()).toBeDisabled();
+});
+
+test('keeps the signature on the pad when storage is full', async () => {
+  const {platform} = await renderLeadScreen(SignatureScreen);
+  drawStroke();
+  fillStorage(platform);
+  await pressControl('Save signature');
+  expect(screen.getByText(/Free up some storage/)).toBeOnTheScreen();
+  expect(getSaveButton()).toBeEnabled();
+});
