@@ -20,4 +20,5 @@ export * from './questions.js';
 export * from './recognition.js';
 export * from './score.js';
 export * from './search.js';
+export * from './teamStatistics.js';
 export * from './text.js';

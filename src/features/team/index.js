@@ -1,1 +1,1 @@
-export const OwnTargetCard = () => null;
+export {default as OwnTargetCard} from './components/OwnTargetCard';

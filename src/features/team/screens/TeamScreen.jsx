@@ -1,5 +1,59 @@
-import {Screen} from '../../../design-system';
+import {useScrollToTop} from '@react-navigation/native';
+import Target from 'lucide-react-native/icons/target';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {IconButton, LargeHeader, Screen} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routes';
+import {selectCurrentEvent, selectIsAdmin, selectIsEventPulled} from '../../../sync';
+import {useRefresh} from '../../leads';
+import {SyncBanner} from '../../syncStatus';
+import InviteSheet from '../components/InviteSheet';
+import MetricSwitch from '../components/MetricSwitch';
+import StatisticsPlaceholder from '../components/StatisticsPlaceholder';
+import TeamStatistics from '../components/TeamStatistics';
 
-export default function TeamScreen() {
-  return <Screen />;
+export default function TeamScreen({navigation}) {
+  const {t} = useTranslation('team');
+  const event = useSelector(selectCurrentEvent);
+  const isAdmin = useSelector(selectIsAdmin);
+  const isPulled = useSelector(state => selectIsEventPulled(state, event?.id));
+  const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
+  const [metric, setMetric] = useState('leads');
+  const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+
+  const openTargets = () => navigation.navigate(ROUTES.TARGETS, {metric});
+  const adminActions = (
+    <>
+      <IconButton icon={Target} label={t('targets.edit')} onPress={openTargets} />
+      <IconButton icon={UserPlus} label={t('invite.title')} onPress={() => setIsInviteOpen(true)} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <LargeHeader
+          title={t('tabs.team')}
+          subtitle={event?.name}
+          actions={isAdmin && adminActions}
+        />
+      }
+      scrollRef={scrollRef}
+      refreshControl={refreshControl}>
+      <SyncBanner />
+      {isPulled ? (
+        <>
+          <MetricSwitch value={metric} onChange={setMetric} />
+          <TeamStatistics key={event.id} metric={metric} onEditTargets={openTargets} />
+        </>
+      ) : (
+        <StatisticsPlaceholder isRetrying={isRefreshing} onRetry={refreshLeads} />
+      )}
+      <InviteSheet isOpen={isInviteOpen} onClose={() => setIsInviteOpen(false)} />
+    </Screen>
+  );
 }

@@ -1,0 +1,19 @@
+/** @typedef {import('../../api/schema').operations} Operations */
+
+export function regenerateInviteCode(session) {
+  return session.saveTeamChange(session.api.post('/team/invite-code'));
+}
+
+/** @param {'admin' | 'member'} role */
+export function changeMemberRole(session, memberId, role) {
+  return session.saveTeamChange(session.api.patch(`/members/${memberId}`, {role}));
+}
+
+export function removeMember(session, memberId) {
+  return session.saveTeamChange(session.api.delete(`/members/${memberId}`));
+}
+
+/** @param {Operations['saveTargets']['requestBody']['content']['application/json']['targets']} targets */
+export function saveTargets(session, eventId, targets) {
+  return session.saveTeamChange(session.api.put(`/events/${eventId}/targets`, {targets}));
+}

@@ -1,0 +1,94 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {usePlatform} from '../../../app/PlatformContext';
+import {
+  Button,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  Row,
+  Sheet,
+  spacing,
+  Text,
+  useTheme,
+  useToast,
+} from '../../../design-system';
+import {selectTeam, useSession} from '../../../sync';
+import {regenerateInviteCode} from '../api';
+import RequestSheet from './RequestSheet';
+
+function InviteCode({code}) {
+  const {t} = useTranslation('team');
+  const {colors} = useTheme();
+  const characters = [...code];
+  return (
+    <Row accessible role="group" aria-label={`${t('invite.code')}: ${characters.join(' ')}`}>
+      {characters.map((character, index) => (
+        <View key={index} style={[styles.cell, {backgroundColor: colors.primaryTintSubtle}]}>
+          <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {character}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** Shows, shares and regenerates the invite code, which only an admin's snapshot contains. */
+export default function InviteSheet({isOpen, onClose}) {
+  const {t} = useTranslation('team');
+  const {share} = usePlatform();
+  const session = useSession();
+  const {showError} = useToast();
+  const {name, inviteCode} = useSelector(selectTeam);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function shareCode() {
+    try {
+      await share.shareText(t('invite.shareText', {team: name, code: inviteCode}));
+    } catch {
+      showError(t('invite.shareFailed'));
+    }
+  }
+
+  if (inviteCode === null) {
+    return null;
+  }
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        title={t('invite.title')}
+        message={t('invite.message')}
+        onClose={onClose}>
+        <InviteCode code={inviteCode} />
+        <View style={styles.buttons}>
+          <Button icon={Share} label={t('invite.share')} onPress={shareCode} />
+          <Button
+            variant="secondary"
+            icon={RefreshCw}
+            label={t('invite.regenerate')}
+            onPress={() => setIsConfirming(true)}
+          />
+        </View>
+      </Sheet>
+      <RequestSheet
+        isOpen={isConfirming}
+        title={t('invite.regenerateTitle')}
+        message={t('invite.regenerateMessage')}
+        confirmLabel={t('invite.regenerateConfirm')}
+        successMessage={t('invite.regenerated')}
+        sendRequest={() => regenerateInviteCode(session)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {flex: 1, alignItems: 'center', paddingVertical: spacing.md, borderRadius: radius.md},
+  buttons: {gap: spacing.sm, marginTop: spacing.xs},
+});

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import {Button, FormTextField, Sheet} from '../../../design-system';
+import {useRequestForm} from '../../../forms';
+import {goalSchema} from '../targetForm';
+
+const schema = object({goal: goalSchema.required('team:targets.invalidGoal')});
+
+function SharedGoalForm({metric, memberCount, onApply}) {
+  const {t} = useTranslation('team');
+  const form = useRequestForm({
+    schema,
+    defaultValues: {goal: ''},
+    onSubmit: ({goal}) => onApply(goal),
+  });
+  return (
+    <>
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="goal"
+        type="number"
+        label={t(`${metric}.perMember`)}
+        {...form.submitProps}
+      />
+      <Button label={t('targets.applyToAll', {count: memberCount})} onPress={form.submitForm} />
+      <Button variant="text" label={t('targets.clearAll')} onPress={() => onApply('')} />
+    </>
+  );
+}
+
+/** Asks for one goal for every member. `onApply` receives its text, or '' to remove the goals. */
+export default function SharedGoalSheet({isOpen, onClose, ...formProps}) {
+  const {t} = useTranslation('team');
+  return (
+    <Sheet isOpen={isOpen} title={t('targets.setAllTitle')} onClose={onClose}>
+      <SharedGoalForm {...formProps} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import {createSearchMatcher, foldAccents, foldUmlauts} from '@fairjot/domain';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  Avatar,
+  Badge,
+  Button,
+  EmptyState,
+  Header,
+  ListGroup,
+  ListRow,
+  Screen,
+  SearchBar,
+} from '../../../design-system';
+import {selectIsAdmin, selectMemberId} from '../../../sync';
+import InviteSheet from '../components/InviteSheet';
+import MemberActionSheets from '../components/MemberActionSheets';
+import {selectMembersByName} from '../selectors';
+
+const MIN_SEARCHABLE_MEMBER_COUNT = 10;
+
+function filterMembers(members, query) {
+  const matchesQuery = createSearchMatcher(query);
+  return members.filter(({displayName, email}) =>
+    matchesQuery(`${foldAccents(`${displayName} ${email}`)} ${foldUmlauts(displayName)}`),
+  );
+}
+
+export default function MembersScreen() {
+  const {t} = useTranslation('team');
+  const members = useSelector(selectMembersByName);
+  const currentMemberId = useSelector(selectMemberId);
+  const isAdmin = useSelector(selectIsAdmin);
+  const [query, setQuery] = useState('');
+  const [selectedId, setSelectedId] = useState(null);
+  const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const visibleMembers = filterMembers(members, query);
+
+  const renderMember = ({id, displayName, email, role}) => (
+    <ListRow
+      key={id}
+      leading={<Avatar name={displayName} size={40} />}
+      title={id === currentMemberId ? t('members.ownName', {name: displayName}) : displayName}
+      subtitle={email}
+      accessory={role === 'admin' && <Badge label={t('members.admin')} />}
+      hasChevron={isAdmin && role !== 'admin'}
+      onPress={isAdmin ? () => setSelectedId(id) : undefined}
+    />
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('members.title')} />}
+      footer={
+        isAdmin && (
+          <Button icon={UserPlus} label={t('invite.title')} onPress={() => setIsInviteOpen(true)} />
+        )
+      }>
+      {(members.length >= MIN_SEARCHABLE_MEMBER_COUNT || query !== '') && (
+        <SearchBar
+          label={t('members.search')}
+          placeholder={t('members.searchPlaceholder', {count: members.length})}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {visibleMembers.length > 0 ? (
+        <ListGroup>{visibleMembers.map(renderMember)}</ListGroup>
+      ) : (
+        <EmptyState icon={SearchX} title={t('noResults')} message={t('members.noResults')} />
+      )}
+      {members.length === 1 && (
+        <EmptyState
+          icon={UserPlus}
+          title={t('members.aloneTitle')}
+          message={t('members.aloneMessage')}
+        />
+      )}
+      <MemberActionSheets
+        member={members.find(member => member.id === selectedId) ?? null}
+        onClose={() => setSelectedId(null)}
+      />
+      <InviteSheet isOpen={isInviteOpen} onClose={() => setIsInviteOpen(false)} />
+    </Screen>
+  );
+}
