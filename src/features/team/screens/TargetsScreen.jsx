@@ -20,13 +20,6 @@ export default function TargetsScreen({route}) {
   const [initialValues] = useState(() => createTargetValues(targets, event.id, members));
   const schema = useMemo(() => createTargetSchema(members), [members]);
 
-  // An invalid goal of a hidden metric would block Save without a visible error.
-  async function changeMetric(form, nextMetric) {
-    if (await form.trigger(undefined, {shouldFocus: true})) {
-      setMetric(nextMetric);
-    }
-  }
-
   return (
     <SettingsForm
       title={t('targets.title')}
@@ -41,7 +34,11 @@ export default function TargetsScreen({route}) {
           <Text variant="bodySmall" color="textSecondary">
             {t('targets.introduction', {event: event.name})}
           </Text>
-          <MetricSwitch value={metric} onChange={nextMetric => changeMetric(form, nextMetric)} />
+          {/* Validates first: a hidden invalid goal would block Save without a visible error. */}
+          <MetricSwitch
+            value={metric}
+            onChange={nextMetric => form.handleSubmit(() => setMetric(nextMetric))()}
+          />
           <TargetFields key={metric} form={form} metric={metric} members={members} />
         </>
       )}
