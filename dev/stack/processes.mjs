@@ -6,9 +6,12 @@ import {SetupError} from './SetupError.mjs';
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
-/** Starts a Node script. `onCrash` receives an error when it exits without a call of `stop`. */
-export function startNodeProcess({name, args, onCrash, ...spawnOptions}) {
-  const stdio = ['ignore', 'inherit', 'inherit'];
+/**
+ * Starts a Node script. `onCrash` receives an error when it exits without a call of `stop`.
+ * `output` is the `stdio` value for its standard output and standard error.
+ */
+export function startNodeProcess({name, args, onCrash, output = 'inherit', ...spawnOptions}) {
+  const stdio = ['ignore', output, output];
   const childProcess = spawn(process.execPath, args, {stdio, ...spawnOptions});
   const exited = once(childProcess, 'exit');
   let isStopping = false;

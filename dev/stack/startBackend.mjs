@@ -2,7 +2,7 @@ import {MailDev} from 'maildev';
 import {execFile} from 'node:child_process';
 import {createHash} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {mkdir} from 'node:fs/promises';
+import {mkdir, open} from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
@@ -62,9 +62,10 @@ async function startInbox({inboxPort, mailDirectory}, cleanup) {
  * @param {object} options
  * @param {Record<string, string>} options.environment overrides the server's variables
  * @param {string[]} [options.jobGroups] the worker's groups: all by default, no worker when empty
+ * @param {string} [options.logPath] a file that gets the server's output in place of the terminal
  */
 export async function startBackend(
-  {databaseUrl, dataDirectory, apiPort, inboxPort, environment, jobGroups, onCrash},
+  {databaseUrl, dataDirectory, apiPort, inboxPort, environment, jobGroups, logPath, onCrash},
   cleanup,
 ) {
   assertServerPackagesInstalled();
@@ -88,8 +89,11 @@ export async function startBackend(
     LOG_LEVEL: process.env.LOG_LEVEL || 'error',
     ...environment,
   };
+  const logFile = logPath ? await open(logPath, 'a') : null;
+  cleanup.add(() => logFile?.close());
+  const processOptions = {cwd: SERVER_DIRECTORY, env, output: logFile?.fd, onCrash};
   function startServerProcess(name, args) {
-    const serverProcess = startNodeProcess({name, args, cwd: SERVER_DIRECTORY, env, onCrash});
+    const serverProcess = startNodeProcess({name, args, ...processOptions});
     cleanup.add(serverProcess.stop);
     return serverProcess;
   }

@@ -29,8 +29,9 @@ async function startBuiltPreview({apiUrl, dataDirectory, port}, cleanup) {
  * @param {boolean} [options.hasPreview] also builds and serves the preview, at `previewUrl`
  * @param {string[]} [options.jobGroups] the worker's groups: all by default, no worker when empty
  * @param {Record<string, string>} [options.environment] overrides the server's variables
+ * @param {string} [options.logPath] a file that gets the server's output in place of the terminal
  */
-export async function startTestStack({hasPreview = false, jobGroups, environment} = {}) {
+export async function startTestStack({hasPreview = false, jobGroups, environment, logPath} = {}) {
   const cleanup = createCleanup();
   try {
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'fairjot-test-'));
@@ -49,6 +50,7 @@ export async function startTestStack({hasPreview = false, jobGroups, environment
         apiPort: await findFreePort(),
         inboxPort: 0,
         jobGroups,
+        logPath,
         environment: {CORS_ORIGIN: getLoopbackUrl(previewPort), ...environment},
         onCrash: error => console.error(error.message),
       },
