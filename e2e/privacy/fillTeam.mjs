@@ -71,7 +71,9 @@ async function sendMail(team, lead, expectedStatus) {
     body: MARKERS.mailBody,
   });
   await expect
-    .poll(async () => (await readLead(team, lead.id)).sentMails.find(({id}) => id === mailId).status)
+    .poll(
+      async () => (await readLead(team, lead.id)).sentMails.find(({id}) => id === mailId).status,
+    )
     .toBe(expectedStatus);
 }
 

@@ -15,7 +15,9 @@ function scrollToHeading({page, t}, key) {
 /** Spreads `leadCount` leads unevenly over the days from `firstDayOffset` until today. */
 function createLeads(member, {eventId, leadCount, firstDayOffset}) {
   const operations = Array.from({length: leadCount}, (_, index) => {
-    const dayOffset = -Math.floor(Math.abs(Math.sin(index + leadCount)) ** 2 * (1 - firstDayOffset));
+    const dayOffset = -Math.floor(
+      Math.abs(Math.sin(index + leadCount)) ** 2 * (1 - firstDayOffset),
+    );
     const fields = {lastName: randomUUID(), isReviewed: true};
     const createdAt = `${getRelativeDate(dayOffset)}T00:00:00.000Z`;
     return createOperation('lead.create', randomUUID(), {eventId, fields}, {createdAt});
@@ -27,7 +29,10 @@ test('team', async ({openDevice, saveScreenshot, demoTeam}) => {
   const device = await openDevice(demoTeam.admin);
   const {page, t} = device;
   const {getButton, openTab} = createLeadScreens(device);
-  await page.getByText(t('team:ownTarget')).or(page.getByText(t('team:ownTargetReached'))).waitFor();
+  await page
+    .getByText(t('team:ownTarget'))
+    .or(page.getByText(t('team:ownTargetReached')))
+    .waitFor();
   await saveScreenshot(page, 'team-own-target');
 
   await openTab('team');
@@ -50,7 +55,9 @@ test('team', async ({openDevice, saveScreenshot, demoTeam}) => {
 
 test('one member and one day', async ({openDevice, saveScreenshot, stack}) => {
   const today = getRelativeDate(0);
-  const {admin, event} = await createTeam(stack.apiUrl, {event: {startDate: today, endDate: today}});
+  const {admin, event} = await createTeam(stack.apiUrl, {
+    event: {startDate: today, endDate: today},
+  });
   const device = await openDevice(admin);
   await createLeadScreens(device).openTab('team');
   await device.page.getByText(device.t('team:leads.emptyTitle'), {exact: true}).waitFor();
@@ -59,7 +66,10 @@ test('one member and one day', async ({openDevice, saveScreenshot, stack}) => {
   const targets = [null, admin.id].map(memberId => ({memberId, metric: 'leads', goal: 5}));
   await admin.api.put(`/events/${event.id}/targets`, {targets});
   await createLeads(admin, {eventId: event.id, leadCount: 6, firstDayOffset: 0});
-  await device.page.getByText(device.t('team:percent', {value: 120})).first().waitFor();
+  await device.page
+    .getByText(device.t('team:percent', {value: 120}))
+    .first()
+    .waitFor();
   await saveScreenshot(device.page, 'team-reached');
 });
 

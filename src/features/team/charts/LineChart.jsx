@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Line, Polygon, Polyline} from 'react-native-svg';
 import {spacing, useTheme} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
@@ -109,9 +109,9 @@ export default function LineChart({points, description, selectedIndex, onSelect}
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderRelease={selectTouchedPoint}
-      style={{height: HEIGHT}}>
+      style={styles.chart}>
       {width > 0 && (
-        <Svg aria-hidden width={width} height={HEIGHT} style={{pointerEvents: 'none'}}>
+        <Svg aria-hidden width={width} height={HEIGHT} style={styles.drawing}>
           {ticks.map(tick => (
             <G key={tick}>
               <Line
@@ -136,3 +136,9 @@ export default function LineChart({points, description, selectedIndex, onSelect}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: {height: HEIGHT},
+  // A touch's locationX is relative to the touched view, which must be the whole chart.
+  drawing: {pointerEvents: 'none'},
+});
