@@ -63,6 +63,8 @@ export function createFakeState() {
     snapshot: createSnapshot(),
     leadsById: new Map(),
     filesById: new Map(),
+    /** The connection drops during each upload of these media ids. */
+    droppedUploadIds: new Set(),
     /** A new epoch forces a full pull, as after a backup restore. */
     epoch: randomUUID(),
 

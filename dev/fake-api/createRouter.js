@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {markMediaUploaded} from '@fairjot/domain';
+import {getMediaIds, markMediaUploaded} from '@fairjot/domain';
 import express from 'express';
 
 const PAGE_SIZE = 100;
@@ -50,7 +50,9 @@ export function createRouter(fake) {
 
   router.get('/team', (request, response) => response.json(fake.state.snapshot));
   router.get('/leads', ({query}, response) =>
-    response.json(fake.state.readPage(query.eventId, query.since, PAGE_SIZE)),
+    fake.state.snapshot.events.some(event => event.id === query.eventId)
+      ? response.json(fake.state.readPage(query.eventId, query.since, PAGE_SIZE))
+      : sendError(response, 404, 'NOT_FOUND'),
   );
 
   router.post('/sync', ({body: {deviceId, items}, member}, response) => {
@@ -64,8 +66,14 @@ export function createRouter(fake) {
 
   router.post('/media', ({body: {id, leadId}, files: [file]}, response) => {
     const lead = fake.state.leadsById.get(leadId);
-    if (lead?.erased) {
-      return sendError(response, 410, 'LEAD_ERASED');
+    if (fake.state.droppedUploadIds.has(id)) {
+      return response.socket.destroy();
+    }
+    if (leadId && !lead) {
+      return sendError(response, 404, 'NOT_FOUND');
+    }
+    if (lead && !getMediaIds(lead).includes(id)) {
+      return response.json({id, url: null});
     }
     if (file.size === 0) {
       return sendError(response, 422, 'FILE_CORRUPT');

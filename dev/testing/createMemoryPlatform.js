@@ -151,6 +151,12 @@ function createFiles(blobs, assertWritable) {
       blobs.set(FILE_URI_PREFIX + path, getBlob(uri));
     },
     getFileUri: async path => (blobs.has(FILE_URI_PREFIX + path) ? FILE_URI_PREFIX + path : null),
+    async listFileNames(directory) {
+      const prefix = `${FILE_URI_PREFIX}${directory}/`;
+      return [...blobs.keys()]
+        .filter(uri => uri.startsWith(prefix))
+        .map(uri => uri.slice(prefix.length));
+    },
     async downloadFile(url, path, {onProgress} = {}) {
       const response = await fetch(url);
       if (response.status !== 200) {

@@ -5,6 +5,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readDir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import {convertPathToUri, convertUriToPath} from './fileUris';
@@ -69,6 +70,12 @@ export const files = {
   async getFileUri(path) {
     const absolutePath = resolvePath(path);
     return (await exists(absolutePath)) ? convertPathToUri(absolutePath) : null;
+  },
+
+  async listFileNames(directory) {
+    const absolutePath = resolvePath(directory);
+    const entries = (await exists(absolutePath)) ? await readDir(absolutePath) : [];
+    return entries.map(entry => entry.name);
   },
 
   /** `onProgress` receives the downloaded fraction, from 0 to 1. */

@@ -67,6 +67,16 @@ test.each(['deleteFile', 'deleteDirectory'])('%s succeeds for an absent path', a
   await expect(files[method]('absent')).resolves.toBeUndefined();
 });
 
+test('lists the file names of a directory', async () => {
+  entries.set('/app/tmp/new.jpg', 'new');
+  await files.importFile('file:///app/tmp/new.jpg', 'queued/1.jpg');
+  expect(await files.listFileNames('queued')).toEqual(['1.jpg']);
+});
+
+test('lists no file names for an absent directory', async () => {
+  expect(await files.listFileNames('absent')).toEqual([]);
+});
+
 test("creates a form part in React Native's shape", async () => {
   const part = await files.createFormPart('file:///1.jpg', {name: '1.jpg', mimeType: 'image/jpeg'});
   expect(part).toEqual({uri: 'file:///1.jpg', name: '1.jpg', type: 'image/jpeg'});

@@ -2,7 +2,8 @@ import {createForeignResponseError} from '../api/HttpRequestError';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-const UPLOAD_TIMEOUT_MS = 180_000;
+// The server's own request timeout.
+const MAX_UPLOAD_TIMEOUT_MS = 15 * 60_000;
 
 // Acting on a foreign JSON answer could remove unsent changes, so each answer is checked.
 function requireProperty({data, config}, property) {
@@ -33,8 +34,12 @@ export async function fetchTeam(api, etag) {
     : {snapshot: requireProperty(response, 'team'), etag: response.headers.etag ?? null};
 }
 
-/** @param {(fraction: number) => void} [onProgress] */
-export async function postMedia(api, {id, kind, leadId, formPart}, onProgress) {
+/**
+ * Resolves to false when the lead no longer references the file, which the server then drops.
+ * @param {(fraction: number) => void} [onProgress]
+ */
+export async function postMedia(api, upload, onProgress) {
+  const {id, kind, leadId, formPart, timeoutMs = MAX_UPLOAD_TIMEOUT_MS} = upload;
   const form = new FormData();
   form.append('id', id);
   form.append('kind', kind);
@@ -45,10 +50,10 @@ export async function postMedia(api, {id, kind, leadId, formPart}, onProgress) {
   const response = await api.post('/media', form, {
     // Without this header, axios labels a React Native FormData body as URL-encoded.
     headers: {'Content-Type': 'multipart/form-data'},
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: Math.min(timeoutMs, MAX_UPLOAD_TIMEOUT_MS),
     onUploadProgress: ({progress}) => onProgress?.(progress ?? 0),
   });
-  return requireProperty(response, 'id');
+  return requireProperty(response, 'id').url !== null;
 }
 
 /** @returns {Promise<{id: string, variant: string, url: string}[]>} */

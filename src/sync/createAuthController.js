@@ -1,6 +1,7 @@
 import {createPublicApiClient} from '../api/createApiClient';
 import {createForeignResponseError} from '../api/HttpRequestError';
 import {openSession} from './openSession';
+import {createSerialQueue} from './scheduling';
 import {storeTokens} from './tokenStore';
 
 /**
@@ -13,11 +14,26 @@ import {storeTokens} from './tokenStore';
 /** @type {AuthState} */
 export const LOADING_STATE = {status: 'loading', session: null, endReason: null};
 
+/** The tokens go last, so that a killed app learns of a removal again and repeats the wipe. */
+async function deleteSessionData(session, endReason) {
+  try {
+    if (endReason === 'ACCOUNT_DELETED') {
+      await session.deleteAllData();
+    } else if (endReason !== 'SESSION_EXPIRED') {
+      await session.deleteCache();
+    }
+  } finally {
+    await session.deleteTokens();
+  }
+}
+
 /** Opens and ends the device's one session, and reports each new `AuthState` to `onChange`. */
 export function createAuthController({platform, savePreference, onChange}) {
   const publicApi = createPublicApiClient(platform.apiUrl);
   let session = null;
   let isDeletingAccount = false;
+  // A session that is closed while it opens would keep syncing beside the next one.
+  const enqueueTask = createSerialQueue();
 
   async function endSession(endReason) {
     const endedSession = session;
@@ -27,12 +43,7 @@ export function createAuthController({platform, savePreference, onChange}) {
     session = null;
     try {
       await endedSession.close();
-      if (endReason === 'ACCOUNT_DELETED') {
-        await endedSession.deleteAllData();
-      } else if (endReason !== 'SESSION_EXPIRED') {
-        await endedSession.deleteCache();
-      }
-      await endedSession.deleteTokens();
+      await deleteSessionData(endedSession, endReason);
       await savePreference('memberId', null);
     } finally {
       onChange({status: 'signedOut', session: null, endReason});
@@ -53,7 +64,9 @@ export function createAuthController({platform, savePreference, onChange}) {
     /** Opens the stored session of `memberId`, which is null when nobody is signed in. */
     async restoreSession(memberId) {
       onChange(LOADING_STATE);
-      await startSession(memberId).catch(() => onChange({...LOADING_STATE, status: 'failed'}));
+      await enqueueTask(() => startSession(memberId)).catch(() =>
+        onChange({...LOADING_STATE, status: 'failed'}),
+      );
     },
 
     /** Takes the body of a register, login or password reset response. */
@@ -63,14 +76,15 @@ export function createAuthController({platform, savePreference, onChange}) {
       }
       await storeTokens(platform.keychain, memberId, tokens);
       await savePreference('memberId', memberId);
-      await startSession(memberId);
+      await enqueueTask(() => startSession(memberId));
     },
 
     async signOut() {
       const refreshToken = session?.getRefreshToken();
-      await endSession('SIGNED_OUT');
+      const sessionEnd = endSession('SIGNED_OUT');
       // Signing out works offline too. The token is gone from the device, and expires by itself.
       publicApi.post('/auth/logout', {refreshToken}).catch(() => {});
+      await sessionEnd;
     },
 
     async deleteAccount(password) {
@@ -83,6 +97,6 @@ export function createAuthController({platform, savePreference, onChange}) {
       }
     },
 
-    closeSession: () => session?.close(),
+    closeSession: () => enqueueTask(() => session?.close()),
   };
 }

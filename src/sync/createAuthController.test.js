@@ -84,3 +84,16 @@ test('stays signed out after a reinstall that kept the keychain', async () => {
   await app.controller.restoreSession(null);
   expect(app.state.status).toBe('signedOut');
 });
+
+test('stays signed out when the cache cannot be wiped', async () => {
+  app.platform.controls.setStorageWriteError(new Error('disk full'));
+  await app.controller.signOut().catch(() => {});
+  await app.controller.restoreSession(app.member.id);
+  expect(app.state.status).toBe('signedOut');
+});
+
+test('closes a session that was still opening when the app unmounted', async () => {
+  await app.controller.closeSession();
+  await Promise.all([app.controller.restoreSession(app.member.id), app.controller.closeSession()]);
+  await expect(app.state.session.api.get('/team')).rejects.toThrow('canceled');
+});

@@ -7,6 +7,10 @@ const THUMBNAIL_DIMENSION = 480;
 const URL_BATCH_DELAY_MS = 10;
 const DOWNLOAD_CONCURRENCY = 4;
 
+function createMediaNotFoundError(id) {
+  return new HttpRequestError('NOT_FOUND', `Media ${id} is not on the server`, {status: 404});
+}
+
 /** Returns `getMediaUrl(id, variant)`. Calls that arrive together share one request. */
 function createUrlBatcher(api) {
   let batch = null;
@@ -29,7 +33,7 @@ function createUrlBatcher(api) {
     batch.items.push({id, variant});
     const entry = (await batch.urls).find(item => item.id === id && item.variant === variant);
     if (!entry) {
-      throw new HttpRequestError('NOT_FOUND', `Media ${id} is not on the server`, {status: 404});
+      throw createMediaNotFoundError(id);
     }
     return entry.url;
   };
@@ -88,8 +92,12 @@ export function createMediaLoader({api, mediaFiles, platform}) {
     if (cachedUri) {
       return cachedUri;
     }
-    await fillCache(media, onProgress);
-    return mediaFiles.getCachedUri(media);
+    await mediaFiles.trackLoad(media, () => fillCache(media, onProgress));
+    const uri = await mediaFiles.getCachedUri(media);
+    if (!uri) {
+      throw createMediaNotFoundError(media.id);
+    }
+    return uri;
   }
 
   /**

@@ -3,7 +3,7 @@ import {createCoalescedTask} from './scheduling';
 import {selectIsOnline} from './state/outboxSelectors';
 import {backoffCleared} from './state/outboxSlice';
 import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlice';
-import {selectCurrentEventId} from './state/teamSelectors';
+import {selectCurrentEventId, selectEventById, selectHasTeam} from './state/teamSelectors';
 import {pullLeads} from './tasks/pullLeads';
 import {pushOperations} from './tasks/pushOperations';
 import {recoverLostLeads} from './tasks/recoverLostLeads';
@@ -83,12 +83,19 @@ export function createSyncEngine(context) {
     return pullRequestersByEventId.get(eventId)();
   }
 
+  /** A restored backup can lack an event that this device has cached. Its pull would always fail. */
+  function isExistingEvent(eventId) {
+    const state = store.getState();
+    return !selectHasTeam(state) || selectEventById(state, eventId) !== null;
+  }
+
   function getCurrentEventIds() {
-    return [selectCurrentEventId(store.getState())].filter(Boolean);
+    return [selectCurrentEventId(store.getState())].filter(Boolean).filter(isExistingEvent);
   }
 
   function getKnownEventIds() {
-    return [...new Set([...getCurrentEventIds(), ...leadCache.getCachedEventIds()])];
+    const cachedEventIds = leadCache.getCachedEventIds().filter(isExistingEvent);
+    return [...new Set([...getCurrentEventIds(), ...cachedEventIds])];
   }
 
   function sendOutbox() {

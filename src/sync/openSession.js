@@ -135,8 +135,9 @@ export async function openSession({platform, memberId, onSessionEnd}) {
 
     /** Deletes what the server has. Unsent work stays, encrypted, for this member's return. */
     async deleteCache() {
-      await storage.removeEntriesExcept(key => isOutboxKey(key) || key === DEVICE_ID_KEY);
+      // On a full device, deleting the files frees the space that the database write needs.
       await mediaFiles.deleteCache();
+      await storage.removeEntriesExcept(key => isOutboxKey(key) || key === DEVICE_ID_KEY);
     },
 
     async deleteAllData() {

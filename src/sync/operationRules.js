@@ -1,3 +1,5 @@
+import {getMediaIds} from '@fairjot/domain';
+
 /** Returns the id of the file that `operation` attaches to its lead, or null. */
 export function getAttachedMediaId({op, payload}) {
   return (op === 'attachment.add' ? payload.attachmentId : payload.cardImageId) ?? null;
@@ -37,4 +39,10 @@ export function removeSupersededValues(operation, laterOperation) {
 
 export function isFailedCreation(item) {
   return item.status === 'failed' && item.operation?.op === 'lead.create';
+}
+
+/** Returns the ids of the files that `previousLead` references and `lead` does not. */
+export function getDroppedMediaIds(previousLead, lead) {
+  const keptIds = new Set(getMediaIds(lead));
+  return previousLead ? getMediaIds(previousLead).filter(id => !keptIds.has(id)) : [];
 }

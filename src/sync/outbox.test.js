@@ -135,3 +135,18 @@ test('keeps a pending lead’s identity when another lead changes', async () => 
   await device.createLead();
   expect(device.getLead(leadId)).toBe(lead);
 });
+
+test('fails only the first item of a batch that keeps causing a server error', async () => {
+  const device = await startDevice();
+  harness.api.setSwitches({isOffline: true});
+  await device.createLead();
+  await device.createLead();
+  await device.synchronize();
+  harness.api.setSwitches({errorStatus: 500, path: '/sync'});
+
+  while (device.getItems()[0].status === 'queued') {
+    await device.session.syncNow();
+  }
+
+  expect(device.getItems().map(item => item.status)).toEqual(['failed', 'queued']);
+});

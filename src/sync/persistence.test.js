@@ -140,3 +140,60 @@ test('shows another member nothing of the outbox on a shared device', async () =
 
   expect([colleague.getItems(), colleague.getLeads()]).toEqual([[], []]);
 });
+
+test('sends a card that was still queued when the server was restored', async () => {
+  const {state} = harness.api;
+  const device = await startDevice();
+  harness.api.setSwitches({isOffline: true, path: '/media'});
+  const {leadId, cardImageId} = await device.scanCard();
+  await device.synchronize();
+  state.leadsById.clear();
+  state.epoch = createUuid();
+  await device.synchronize();
+  harness.api.setSwitches();
+
+  await device.synchronize();
+
+  expect(state.leadsById.get(leadId)).toMatchObject({cardImageId, uploadedMediaIds: [cardImageId]});
+});
+
+test('stops pulling an event that the restored backup lacks', async () => {
+  const {events} = harness.api.state.snapshot;
+  const device = await startDevice();
+  await device.session.pullEvent(events[1].id);
+  events.pop();
+  await device.synchronize();
+  expect(await device.session.syncNow()).toBe(true);
+});
+
+describe('a team snapshot of 2 MB', () => {
+  const createTemplate = () => ({
+    id: createUuid(),
+    name: 'A',
+    subject: 'B',
+    body: '😀ü'.repeat(3333),
+  });
+
+  beforeEach(() => {
+    harness.api.state.snapshot.templates = Array.from({length: 100}, createTemplate);
+  });
+
+  test('is stored in entries below 1 MB', async () => {
+    const sizes = [...getStoredEntries(await startDevice()).values()].map(value => value.length);
+    expect(Math.max(...sizes)).toBeLessThan(1024 * 1024);
+  });
+
+  test('is complete after an offline restart', async () => {
+    const device = await startDevice();
+    harness.api.setSwitches({isOffline: true});
+    const {snapshot} = (await restartDevice(device)).getState().team;
+    expect(snapshot).toEqual(harness.api.state.snapshot);
+  });
+
+  test('leaves nothing behind when it shrinks', async () => {
+    const device = await startDevice();
+    harness.api.state.snapshot.templates = [];
+    await device.synchronize();
+    expect([...getStoredEntries(device).values()].join().length).toBeLessThan(10_000);
+  });
+});

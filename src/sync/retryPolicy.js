@@ -38,5 +38,7 @@ export function recordFailedAttempt(item, error) {
 }
 
 export function isDue(item) {
-  return item.status === 'queued' && item.nextAt <= Date.now();
+  const delayMs = item.nextAt - Date.now();
+  // A delay beyond the longest backoff means that the clock has been set back.
+  return item.status === 'queued' && (delayMs <= 0 || delayMs > BACKOFF_DELAYS_MS.at(-1));
 }

@@ -1,5 +1,5 @@
 import {HttpRequestError} from '../api/HttpRequestError';
-import {recordFailedAttempt, UNTRIED} from './retryPolicy';
+import {isDue, recordFailedAttempt, UNTRIED} from './retryPolicy';
 
 const createError = (code, status) => new HttpRequestError(code, code, {status});
 
@@ -42,4 +42,12 @@ test.each(['NETWORK_UNREACHABLE', 'TIMEOUT'])('never fails an item because of %s
 
 test('backs off after a timeout', () => {
   expect(recordAttempts(createError('TIMEOUT'), 1).nextAt).toBe(5_000);
+});
+
+test('retries an item that was delayed before the clock was set back a day', () => {
+  expect(isDue({...UNTRIED, nextAt: 24 * 60 * 60 * 1000})).toBe(true);
+});
+
+test('waits out the longest backoff', () => {
+  expect(isDue(recordAttempts(createError('INTERNAL_ERROR', 500), 9))).toBe(false);
 });

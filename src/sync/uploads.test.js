@@ -113,3 +113,34 @@ test('deletes the cached files of an erased lead', async () => {
 
   expect(device.platform.controls.listFilePaths()).toEqual([]);
 });
+
+// React Native on Android reports a request that exceeds its timeout as a network error.
+test('sends other files past one whose connection always drops', async () => {
+  const device = await startDevice();
+  const leadId = await device.createLead();
+  const {droppedUploadIds} = harness.api.state;
+  harness.api.setSwitches({isOffline: true});
+  droppedUploadIds.add(await device.addPhoto(leadId));
+  const photoId = await device.addPhoto(leadId);
+  harness.api.setSwitches();
+
+  await device.synchronize();
+  await device.synchronize();
+
+  expect(getUploadedIds()).toEqual([photoId]);
+});
+
+test('allows an upload more time after its connection dropped', async () => {
+  const device = await startDevice();
+  const leadId = await device.createLead();
+  await device.synchronize();
+  const post = jest.spyOn(device.session.api, 'post');
+  harness.api.setSwitches({isOffline: true, path: '/media'});
+  await device.addPhoto(leadId);
+
+  await device.synchronize();
+  await device.synchronize();
+
+  const timeouts = post.mock.calls.filter(([url]) => url === '/media').map(call => call[2].timeout);
+  expect([...new Set(timeouts)].slice(0, 2)).toEqual([180_000, 360_000]);
+});

@@ -30,6 +30,12 @@ export const files = {
     return urisByPath.get(path);
   },
 
+  async listFileNames(directory) {
+    const prefix = `${directory}/`;
+    const paths = await idb.keys(fileStore);
+    return paths.filter(path => path.startsWith(prefix)).map(path => path.slice(prefix.length));
+  },
+
   async downloadFile(url, path, {onProgress} = {}) {
     const response = await fetch(url);
     if (response.status !== 200) {

@@ -23,6 +23,12 @@ function resolveLeadId(confirmedLeadsById, leadId) {
   return survivorId ? resolveLeadId(confirmedLeadsById, survivorId) : leadId;
 }
 
+/** Tells whether the server has erased the lead, or the lead that it was merged into. */
+export function selectIsLeadErased(state, leadId) {
+  const confirmedLeadsById = selectConfirmedLeadsById(state);
+  return confirmedLeadsById[resolveLeadId(confirmedLeadsById, leadId)]?.erased === true;
+}
+
 function applyPendingOperation(lead, leadId, operation, context) {
   const effectiveOperation =
     operation.leadId === leadId ? operation : redirectOperation(operation, leadId);

@@ -1,3 +1,4 @@
+import {getDroppedMediaIds} from '../operationRules';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
 import {eventPulled, leadsStored} from '../state/leadsSlice';
@@ -6,7 +7,7 @@ import {createLeadPageIndex, isPageKey} from './leadPages';
 const CURSOR_KEY_PREFIX = 'cursor:';
 
 /** Keeps the confirmed leads and each event's pull cursor, on disk first and then in the store. */
-export function createLeadCache({storage, store}) {
+export function createLeadCache({storage, store, mediaFiles}) {
   const pageIndex = createLeadPageIndex();
   const cursorsByEventId = new Map();
   const enqueueTask = createSerialQueue();
@@ -42,11 +43,23 @@ export function createLeadCache({storage, store}) {
     }
   }
 
+  /** The files of a merged-away lead stay only if its survivor is known to reference them. */
+  function deleteDroppedFiles(changes, leadsById) {
+    const findLead = id => changes.find(({lead}) => lead.id === id)?.lead ?? leadsById[id];
+    const mediaIds = changes.flatMap(({previousLead, lead}) => {
+      const survivor = lead.mergedIntoId ? findLead(lead.mergedIntoId) : null;
+      return getDroppedMediaIds(previousLead, survivor ?? lead);
+    });
+    return mediaFiles.deleteCachedFiles(mediaIds);
+  }
+
   async function writeNewerLeads(leads, otherEntries) {
     const leadsById = selectConfirmedLeadsById(store.getState());
     const changes = leads
       .map(lead => ({previousLead: leadsById[lead.id] ?? null, lead}))
       .filter(({previousLead, lead}) => !previousLead || lead.version > previousLead.version);
+    // The write replaces the only record of these files, so a kill after it must not leave them.
+    await deleteDroppedFiles(changes, leadsById);
     await writeLeads(
       changes.map(change => change.lead),
       otherEntries,
@@ -68,7 +81,8 @@ export function createLeadCache({storage, store}) {
     loadEvents: matchesEventId => enqueueTask(() => loadEvents(matchesEventId)),
 
     getCursor: eventId => cursorsByEventId.get(eventId),
-    getCachedEventIds: () => [...cursorsByEventId.keys()],
+    /** Includes the events that have no cursor because all their leads came from a push. */
+    getCachedEventIds: () => [...new Set([...cursorsByEventId.keys(), ...pageIndex.getEventIds()])],
 
     /** Stores the leads that are newer than the cached ones. Returns `{previousLead, lead}[]`. */
     storeLeads: leads => enqueueTask(() => writeNewerLeads(leads)),

@@ -41,6 +41,8 @@ export function createLeadPageIndex() {
   }
 
   return {
+    getEventIds: () => Array.from(leadsByPageKey.values(), ([lead]) => lead.eventId),
+
     /** Records `pages`, an object of lead lists by key, as stored. */
     recordPages(pages) {
       for (const [key, leads] of Object.entries(pages)) {

@@ -19,28 +19,63 @@ const EXTENSIONS_BY_KIND = {
 export function createMediaFiles(files, memberId) {
   const rootDirectory = `members/${memberId}`;
   const cacheDirectory = `${rootDirectory}/cache`;
+  const queuedDirectory = `${rootDirectory}/queued`;
   const temporaryDirectory = `${cacheDirectory}/temporary`;
   const getFileName = (name, kind) => `${name}.${EXTENSIONS_BY_KIND[kind]}`;
-  const getQueuedPath = ({id, kind}) => `${rootDirectory}/queued/${getFileName(id, kind)}`;
+  const getQueuedPath = ({id, kind}) => `${queuedDirectory}/${getFileName(id, kind)}`;
   const getCachedPath = ({id, kind, variant = 'original'}) =>
     `${cacheDirectory}/${id}/${getFileName(variant, kind)}`;
+
+  const runningLoads = new Set();
+
+  function cancelLoads(matchesMediaId) {
+    for (const load of runningLoads) {
+      load.isCancelled ||= matchesMediaId(load.mediaId);
+    }
+  }
+
+  function deleteCachedFiles(mediaIds) {
+    cancelLoads(id => mediaIds.includes(id));
+    return Promise.all(mediaIds.map(id => files.deleteDirectory(`${cacheDirectory}/${id}`)));
+  }
+
+  function deleteDirectoryWithCache(directory) {
+    cancelLoads(() => true);
+    return files.deleteDirectory(directory);
+  }
 
   return {
     temporaryDirectory,
     getFileName,
     getCachedPath,
-
     getCachedUri: media => files.getFileUri(getCachedPath(media)),
     getQueuedUri: media => files.getFileUri(getQueuedPath(media)),
-
     cacheFile: (media, uri) => files.importFile(uri, getCachedPath(media)).catch(throwStorageError),
     queueFile: (media, uri) => files.importFile(uri, getQueuedPath(media)).catch(throwStorageError),
 
+    /** Runs `fillCache`, and deletes its file again if the media was deleted in the meantime. */
+    async trackLoad(media, fillCache) {
+      const load = {mediaId: media.id, isCancelled: false};
+      runningLoads.add(load);
+      await fillCache().finally(() => runningLoads.delete(load));
+      if (load.isCancelled) {
+        await files.deleteFile(getCachedPath(media));
+      }
+    },
+
+    /** A kill between a file operation and its outbox write leaves a file without an item. */
+    async deleteQueuedFilesExcept(uploads) {
+      const keptNames = new Set(uploads.map(({id, kind}) => getFileName(id, kind)));
+      const names = (await files.listFileNames(queuedDirectory)).filter(
+        name => !keptNames.has(name),
+      );
+      await Promise.all(names.map(name => files.deleteFile(`${queuedDirectory}/${name}`)));
+    },
+
     deleteQueuedFile: media => files.deleteFile(getQueuedPath(media)),
-    deleteCachedFiles: mediaIds =>
-      Promise.all(mediaIds.map(id => files.deleteDirectory(`${cacheDirectory}/${id}`))),
+    deleteCachedFiles,
     deleteTemporaryFiles: () => files.deleteDirectory(temporaryDirectory),
-    deleteCache: () => files.deleteDirectory(cacheDirectory),
-    deleteAllFiles: () => files.deleteDirectory(rootDirectory),
+    deleteCache: () => deleteDirectoryWithCache(cacheDirectory),
+    deleteAllFiles: () => deleteDirectoryWithCache(rootDirectory),
   };
 }

@@ -12,6 +12,10 @@ function getItemKey(item) {
   return `${ITEM_KEY_PREFIX}${item.id}`;
 }
 
+function getUploads(items) {
+  return items.filter(item => item.upload).map(item => item.upload);
+}
+
 /** Keeps unsent operations and uploads, one entry each, on disk first and then in the store. */
 export function createOutbox({storage, store, mediaFiles}) {
   const enqueueTask = createSerialQueue();
@@ -29,6 +33,7 @@ export function createOutbox({storage, store, mediaFiles}) {
 
     async loadItems() {
       store.dispatch(itemsStored(Object.values(await storage.readEntries(isOutboxKey))));
+      await mediaFiles.deleteQueuedFilesExcept(getUploads(getItems()));
     },
 
     /** Appends all of `items` or none. A counter orders them, because clocks can jump. */
@@ -56,8 +61,7 @@ export function createOutbox({storage, store, mediaFiles}) {
         }
         await storage.removeEntries(items.map(getItemKey));
         store.dispatch(itemsRemoved(items.map(item => item.id)));
-        const uploads = items.filter(item => item.upload).map(item => item.upload);
-        await Promise.all(uploads.map(mediaFiles.deleteQueuedFile));
+        await Promise.all(getUploads(items).map(mediaFiles.deleteQueuedFile));
       }),
   };
 }

@@ -2,14 +2,17 @@ import {fetchTeam} from '../api';
 import {createSerialQueue} from '../scheduling';
 import {snapshotStored} from '../state/teamSlice';
 
-const TEAM_KEY_PREFIX = 'team:';
+const CHUNK_KEY_PREFIX = 'teamChunk:';
+// Android cannot read a storage entry of more than 2 MB, which a large team's snapshot exceeds.
+const CHUNK_CHARACTERS = 256 * 1024;
 const ETAG_KEY = 'teamEtag';
 
-/** Keeps the team configuration, with one entry per part so that no entry grows too large. */
+/** Keeps the team configuration, as JSON text that is split over bounded entries. */
 export function createTeamCache({storage, store, api, mediaFiles}) {
   const enqueueTask = createSerialQueue();
   let etag = null;
   let changeCount = 0;
+  let chunkCount = 0;
 
   function getTeamMediaIds(snapshot) {
     const {team, materials} = snapshot ?? {team: {}, materials: []};
@@ -17,10 +20,21 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
     return ids.filter(Boolean);
   }
 
+  function getChunkKeys() {
+    return Array.from({length: chunkCount}, (_, index) => `${CHUNK_KEY_PREFIX}${index}`);
+  }
+
+  /** The surplus chunks of a longer earlier snapshot become empty in the same atomic write. */
+  function createChunkEntries(snapshot) {
+    const json = JSON.stringify(snapshot);
+    chunkCount = Math.max(chunkCount, Math.ceil(json.length / CHUNK_CHARACTERS));
+    const getChunk = index => json.slice(index * CHUNK_CHARACTERS, (index + 1) * CHUNK_CHARACTERS);
+    return Object.fromEntries(getChunkKeys().map((key, index) => [key, getChunk(index)]));
+  }
+
   async function storeSnapshot(snapshot, newEtag) {
     const previousMediaIds = getTeamMediaIds(store.getState().team.snapshot);
-    const parts = Object.entries(snapshot).map(([name, part]) => [TEAM_KEY_PREFIX + name, part]);
-    await storage.writeEntries({...Object.fromEntries(parts), [ETAG_KEY]: newEtag});
+    await storage.writeEntries({...createChunkEntries(snapshot), [ETAG_KEY]: newEtag});
     etag = newEtag;
     store.dispatch(snapshotStored(snapshot));
 
@@ -30,16 +44,16 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
 
   return {
     async loadTeam() {
-      const {[ETAG_KEY]: storedEtag, ...partEntries} = await storage.readEntries(
-        key => key === ETAG_KEY || key.startsWith(TEAM_KEY_PREFIX),
+      const {[ETAG_KEY]: storedEtag, ...chunks} = await storage.readEntries(
+        key => key === ETAG_KEY || key.startsWith(CHUNK_KEY_PREFIX),
       );
-      const parts = Object.entries(partEntries).map(([key, part]) => [
-        key.slice(TEAM_KEY_PREFIX.length),
-        part,
-      ]);
-      if (parts.length > 0) {
+      chunkCount = Object.keys(chunks).length;
+      if (chunkCount > 0) {
+        const json = getChunkKeys()
+          .map(key => chunks[key])
+          .join('');
         etag = storedEtag;
-        store.dispatch(snapshotStored(Object.fromEntries(parts)));
+        store.dispatch(snapshotStored(JSON.parse(json)));
       }
     },
 

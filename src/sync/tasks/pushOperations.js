@@ -7,6 +7,8 @@ import {releaseLeads, releaseMedia, storeServerLeads} from './releaseLocalData';
 const MAX_BATCH_ITEM_COUNT = 50;
 // A small request is more likely to get through on a weak connection.
 const MAX_BATCH_CHARACTERS = 128 * 1024;
+// From then on an item is sent alone, so that one which the server cannot process fails no other.
+const MAX_BATCHED_FAILURE_COUNT = 2;
 
 /** Returns the next items in order. The whole queue waits while its first item backs off. */
 function getNextBatch(items) {
@@ -16,6 +18,9 @@ function getNextBatch(items) {
   );
   if (queuedItems.length === 0 || !isDue(queuedItems[0])) {
     return [];
+  }
+  if (queuedItems[0].failureCount >= MAX_BATCHED_FAILURE_COUNT) {
+    return [queuedItems[0]];
   }
   let characterCount = 0;
   return queuedItems.slice(0, MAX_BATCH_ITEM_COUNT).filter((item, index) => {

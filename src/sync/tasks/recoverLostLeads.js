@@ -5,14 +5,16 @@ import {saveChanges} from './editOutbox';
 
 const RECOVERED_FIELDS = [...CONTACT_FIELDS, ...FOLLOW_UP_FIELDS, 'isReviewed', 'favorite'];
 
-async function findCachedFile(mediaFiles, id, kind) {
-  const uri = id && (await mediaFiles.getCachedUri({id, kind}));
+async function findLocalFile({mediaFiles, loadMedia}, id, kind) {
+  const media = {id, kind};
+  const isQueued = id && (await mediaFiles.getQueuedUri(media));
+  const uri = id && (await (isQueued ? loadMedia(media) : mediaFiles.getCachedUri(media)));
   // The server judges a file by its content, so the exact type is not needed.
   return uri ? {uri, mimeType: 'application/octet-stream'} : undefined;
 }
 
-async function createRecoveryChanges(mediaFiles, lead) {
-  const cardFile = await findCachedFile(mediaFiles, lead.cardImageId, 'card');
+async function createRecoveryChanges(context, lead) {
+  const cardFile = await findLocalFile(context, lead.cardImageId, 'card');
   const creation = {
     op: 'lead.create',
     createdAt: lead.createdAt,
@@ -28,7 +30,7 @@ async function createRecoveryChanges(mediaFiles, lead) {
       op: 'attachment.add',
       createdAt,
       payload: {attachmentId: id, ...details},
-      file: await findCachedFile(mediaFiles, id, details.kind),
+      file: await findLocalFile(context, id, details.kind),
     })),
   );
   const noteChanges = lead.notes
@@ -59,7 +61,7 @@ export async function recoverLostLeads(context, eventId) {
     lead => lead.version === 0 && lead.ownerId === selectMemberId(state) && !isQueued(lead),
   );
   for (const lead of lostLeads) {
-    await saveChanges(context, await createRecoveryChanges(context.mediaFiles, lead));
+    await saveChanges(context, await createRecoveryChanges(context, lead));
   }
   return lostLeads.length > 0;
 }

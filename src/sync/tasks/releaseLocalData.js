@@ -1,4 +1,5 @@
-import {getMediaIds} from '@fairjot/domain';
+import {getDroppedMediaIds} from '../operationRules';
+import {selectIsLeadErased} from '../state/leadSelectors';
 
 /** Deletes the files with these ids from the device, uploaded or not. */
 export async function releaseMedia({outbox, mediaFiles}, mediaIds) {
@@ -17,19 +18,19 @@ export async function releaseLeads(context, leadIds) {
 }
 
 /**
- * Deletes what the device holds for erased leads and removed attachments.
+ * Drops the unsent work for erased leads and removed attachments.
  * @param {{previousLead: object | null, lead: object}[]} changes
  */
 export async function releaseRemovedData(context, changes) {
   // The files and late operations of a merged-away lead belong to the survivor.
-  const ownChanges = changes.filter(({lead}) => !lead.mergedIntoId);
-  const removedMediaIds = ownChanges
-    .filter(({previousLead}) => previousLead)
-    .flatMap(({previousLead, lead}) => {
-      const mediaIds = new Set(getMediaIds(lead));
-      return getMediaIds(previousLead).filter(id => !mediaIds.has(id));
-    });
-  const erasedLeadIds = ownChanges.filter(({lead}) => lead.erased).map(({lead}) => lead.id);
+  const removedMediaIds = changes
+    .filter(({lead}) => !lead.mergedIntoId)
+    .flatMap(({previousLead, lead}) => getDroppedMediaIds(previousLead, lead));
+  const erasedLeadIds = context.outbox
+    .getItems()
+    .map(item => item.leadId)
+    .filter(leadId => selectIsLeadErased(context.store.getState(), leadId));
+
   await releaseMedia(context, removedMediaIds);
   await releaseLeads(context, new Set(erasedLeadIds));
 }

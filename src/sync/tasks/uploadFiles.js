@@ -1,10 +1,19 @@
 import {postMedia} from '../api';
 import {getAttachedMediaId} from '../operationRules';
 import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
+import {selectIsOnline} from '../state/outboxSelectors';
 import {uploadProgressed} from '../state/outboxSlice';
 import {releaseMedia} from './releaseLocalData';
 
 const NEWEST_CARD_WINDOW_MS = 15_000;
+// Each try gets this much longer, so that a large file gets through a slow connection eventually.
+const TIMEOUT_PER_TRY_MS = 180_000;
+
+/** Keeps a file that never gets through from holding back the others. */
+function keepLeastTried(items) {
+  const minTries = items.reduce((minimum, item) => Math.min(minimum, item.tries), Infinity);
+  return items.filter(item => item.tries === minTries);
+}
 
 /**
  * A file waits until the server has the operation that attaches it. Cards go first, and a card
@@ -17,23 +26,31 @@ function findNextUpload(items) {
   const readyItems = items.filter(
     item => item.upload && isDue(item) && !unconfirmedMediaIds.has(item.id),
   );
-  const cardItems = readyItems.filter(item => item.upload.kind === 'card');
+  const cardItems = keepLeastTried(readyItems.filter(item => item.upload.kind === 'card'));
   const newestCardItem = cardItems.at(-1);
   if (newestCardItem && Date.now() - Date.parse(newestCardItem.createdAt) < NEWEST_CARD_WINDOW_MS) {
     return newestCardItem;
   }
-  return cardItems[0] ?? readyItems[0];
+  return cardItems[0] ?? keepLeastTried(readyItems)[0];
 }
 
-/** Uploads one local file at once, without the queue. */
+/** Uploads one local file at once, without the queue. Resolves to whether the server keeps it. */
 export async function uploadFile({api, platform, mediaFiles}, file, onProgress) {
-  const {id, kind, leadId, uri, mimeType} = file;
+  const {id, kind, leadId, uri, mimeType, timeoutMs} = file;
   const name = mediaFiles.getFileName(id, kind);
   const formPart = await platform.files.createFormPart(uri, {name, mimeType});
-  await postMedia(api, {id, kind, leadId, formPart}, onProgress);
+  return postMedia(api, {id, kind, leadId, formPart, timeoutMs}, onProgress);
 }
 
-async function uploadItem(context, {id, leadId, upload}) {
+// React Native on Android reports a timeout as a network error. Such an error counts as a try
+// when the server was reachable before, since the file itself may be the cause.
+function recordFailedUpload(item, error, wasOnline) {
+  return wasOnline && error.code === 'NETWORK_UNREACHABLE'
+    ? {...item, tries: item.tries + 1}
+    : recordFailedAttempt(item, error);
+}
+
+async function uploadItem(context, {id, leadId, upload, tries}) {
   const {outbox, store, mediaFiles, loadMedia} = context;
   const updateItem = update => outbox.updateItems(item => (item.id === id ? update(item) : item));
   const reportProgress = fraction => store.dispatch(uploadProgressed({id, fraction}));
@@ -43,15 +60,14 @@ async function uploadItem(context, {id, leadId, upload}) {
     await updateItem(item => markFailed(item, {code: 'FILE_MISSING'}));
     return;
   }
+  const wasOnline = selectIsOnline(store.getState());
+  const timeoutMs = (tries + 1) * TIMEOUT_PER_TRY_MS;
+  let isStored;
   try {
     reportProgress(0);
-    await uploadFile(context, {...upload, leadId, uri}, reportProgress);
+    isStored = await uploadFile(context, {...upload, leadId, uri, timeoutMs}, reportProgress);
   } catch (error) {
-    if (error.code === 'LEAD_ERASED') {
-      await releaseMedia(context, [id]);
-      return;
-    }
-    await updateItem(item => recordFailedAttempt(item, error));
+    await updateItem(item => recordFailedUpload(item, error, wasOnline));
     // A refusal concerns this file only. Any other failure would hit the next file too.
     if (!error.isRefusal || error.status === 401) {
       throw error;
@@ -61,7 +77,9 @@ async function uploadItem(context, {id, leadId, upload}) {
     store.dispatch(uploadProgressed(null));
   }
 
-  if (outbox.getItems().some(item => item.id === id)) {
+  if (!isStored) {
+    await releaseMedia(context, [id]);
+  } else if (outbox.getItems().some(item => item.id === id)) {
     // The cached copy is optional: without one, the file is downloaded when it is opened.
     await loadMedia(upload).catch(() => {});
     await outbox.removeItems(item => item.id === id);
