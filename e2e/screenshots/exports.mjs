@@ -43,7 +43,6 @@ test('export sheet without leads, on a narrow phone', async ({
 test("export of one contact's data", async ({team, openDevice, saveScreenshot}) => {
   await team.admin.api.createLead({eventId: team.event.id, firstName: 'Jana', lastName: 'Köhler'});
   const device = await openDevice(team.admin);
-  const sheet = await openLeadDataSheet(device, 'Jana Köhler');
-  await sheet.getByRole('button', {name: device.t('exports:leadData.action')}).waitFor();
+  await openLeadDataSheet(device, 'Jana Köhler');
   await saveScreenshot(device.page, 'exports-lead-data');
 });

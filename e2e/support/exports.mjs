@@ -1,4 +1,12 @@
+import {expect} from '@playwright/test';
 import {createLeadScreens} from './leads.mjs';
+
+/** A click during the slide-in would make Playwright scroll the sheet out of its position. */
+async function waitForSheet(page, title, lastButtonName) {
+  const sheet = page.getByRole('dialog', {name: title});
+  await expect(sheet.getByRole('button', {name: lastButtonName})).toBeInViewport({ratio: 1});
+  return sheet;
+}
 
 /** Opens Settings, Team admin and the export sheet, and returns the sheet. */
 export async function openExportSheet(device) {
@@ -7,13 +15,14 @@ export async function openExportSheet(device) {
   await openTab('settings');
   await page.getByRole('button', {name: t('settings:admin.title')}).click();
   await getButton('settings:admin.export').click();
-  return page.getByRole('dialog', {name: t('exports:title')});
+  return waitForSheet(page, t('exports:title'), /leads?\b/i);
 }
 
 /** Opens the lead from the Leads tab, then its data export, and returns the sheet. */
 export async function openLeadDataSheet(device, leadName) {
+  const {page, t} = device;
   const {getRow, chooseMenuAction} = createLeadScreens(device);
   await getRow(leadName).click();
   await chooseMenuAction('leads:menu.exportData');
-  return device.page.getByRole('dialog', {name: device.t('exports:leadData.title')});
+  return waitForSheet(page, t('exports:leadData.title'), t('exports:leadData.action'));
 }

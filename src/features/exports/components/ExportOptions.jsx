@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Chip, Row, SegmentedControl, SelectField, spacing} from '../../../design-system';
+import {Chip, Row, SegmentedControl, SelectField, spacing, useTheme} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
 import {selectEvents} from '../../../sync';
 import FormatPicker from './FormatPicker';
@@ -13,6 +13,9 @@ const MIN_SCORES = [25, 50, 75, 90];
 export default function ExportOptions({options, isDisabled, onChange}) {
   const {t} = useTranslation('exports');
   const {formatDateRange} = useFormatters();
+  const {colors, isDark} = useTheme();
+  // The control's own dark track has the color of the sheet.
+  const trackStyle = isDark && {backgroundColor: colors.background};
   const events = useSelector(selectEvents);
   const eventOptions = events.map(event => ({
     value: event.id,
@@ -33,6 +36,7 @@ export default function ExportOptions({options, isDisabled, onChange}) {
         options={FILTERS.map(filter => ({value: filter, label: t(`filters.${filter}`)}))}
         value={options.filter}
         onChange={filter => onChange({filter})}
+        style={trackStyle}
       />
       {options.filter === 'minScore' && (
         <Row role="radiogroup" aria-label={t('filters.minScore')} isWrapping>
