@@ -1,18 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {SAMPLE_LOGO, SAMPLE_PDF} from '../dev/seed/files.mjs';
 import {expect, test} from './support/fixtures.mjs';
-import {createMailScreens, createUniqueAddress} from './support/mail.mjs';
+import {createMailScreens, createUniqueAddress, openMail} from './support/mail.mjs';
 
 const LEAD_NAME = 'Jana Köhler';
 
 function createLead({admin, event}, email) {
   return admin.api.createLead({eventId: event.id, firstName: 'Jana', lastName: 'Köhler', email});
-}
-
-async function openMail(device, inbox, address) {
-  const mailPage = await device.context.newPage();
-  await mailPage.goto(inbox.getMailUrl(await inbox.waitForMail(address)));
-  return mailPage;
 }
 
 async function followLink(page, name) {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
 import {test} from '../support/fixtures.mjs';
-import {createMailScreens, createUniqueAddress} from '../support/mail.mjs';
+import {createMailScreens, createUniqueAddress, openMail} from '../support/mail.mjs';
 
 const CONTACT = {firstName: 'Jana', lastName: 'Köhler', company: 'Nordwerk GmbH'};
 const LEAD_NAME = 'Jana Köhler';
@@ -45,8 +45,7 @@ for (const [variant, changes] of [
     await saveScreenshot(page, `${variant}-send-preview`);
     await screens.getButton('common:send').click();
 
-    const mailPage = await device.context.newPage();
-    await mailPage.goto(inbox.getMailUrl(await inbox.waitForMail(email)));
+    const mailPage = await openMail(device, inbox, email);
     await saveScreenshot(mailPage, `${variant}-received`);
     const getLinkUrl = path => mailPage.locator(`a[href*="${path}"]`).first().getAttribute('href');
     const [documentUrl, optOutUrl] = [

@@ -1,11 +1,10 @@
+import {writeFile} from 'node:fs/promises';
 import {LIMITS} from '../../domain/src/limits.js';
 import {CONTACT_CARDS, SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
 import {test} from '../support/fixtures.mjs';
 import {createMailScreens} from '../support/mail.mjs';
 
-const createPdfFile = (name, buffer) => ({name, buffer, mimeType: 'application/pdf'});
-
-test('materials', async ({team, openDevice, saveScreenshot}) => {
+test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   const {api} = team.admin;
   const device = await openDevice(team.admin);
   const {page} = device;
@@ -27,16 +26,16 @@ test('materials', async ({team, openDevice, saveScreenshot}) => {
   await screens.getText('materials:cached').nth(1).waitFor();
   await screens.getButton('materials:addMaterial').click();
   await saveScreenshot(page, 'materials-add');
-  await device.pickFiles(
-    screens.getButton('materials:addDocument'),
-    createPdfFile('Annual report.pdf', Buffer.alloc(LIMITS.documentBytes * 1.2)),
-  );
+  // A buffer of this size is slow to pass to the browser.
+  const largeFilePath = testInfo.outputPath('Annual report.pdf');
+  await writeFile(largeFilePath, Buffer.alloc(LIMITS.documentBytes * 1.2));
+  await device.pickFiles(screens.getButton('materials:addDocument'), largeFilePath);
   await saveScreenshot(page, 'materials-too-large');
 
   const uploadRoute = new Promise(resolve => page.route('**/api/v1/media', resolve));
   await device.pickFiles(
     screens.getButton('materials:upload.pickAnother'),
-    createPdfFile('Price list.pdf', SAMPLE_PDF.content),
+    {name: 'Price list.pdf', mimeType: 'application/pdf', buffer: SAMPLE_PDF.content},
   );
   await saveScreenshot(page, 'materials-uploading');
   await (await uploadRoute).continue();

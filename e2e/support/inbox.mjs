@@ -16,7 +16,5 @@ export function createInbox(inboxUrl) {
       await expect.poll(() => listMails(address), `a mail to ${address}`).not.toHaveLength(0);
       return (await listMails(address)).at(-1);
     },
-    /** The address of the rendered mail, with its inline images. */
-    getMailUrl: mail => `${inboxUrl}/api/email/${mail.id}/html`,
   };
 }

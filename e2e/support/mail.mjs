@@ -6,6 +6,13 @@ export function createUniqueAddress() {
   return `j.koehler.${randomUUID().slice(0, 6)}@nordwerk.example`;
 }
 
+/** Shows the newest mail to `address` in a new page. The inbox has inlined its images. */
+export async function openMail({context}, inbox, address) {
+  const mailPage = await context.newPage();
+  await mailPage.setContent((await inbox.waitForMail(address)).html);
+  return mailPage;
+}
+
 /** Locators and steps of the mail, material and branding screens, for one device. */
 export function createMailScreens(device) {
   const {page, t} = device;
