@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
+import {NEUTRAL_BRAND, renderPage} from '../../server/src/mail/renderPage.js';
+import {TEXTS} from '../../server/src/mail/texts.js';
 import {test} from '../support/fixtures.mjs';
 import {createMailScreens, createUniqueAddress, openMail} from '../support/mail.mjs';
 
@@ -67,6 +69,16 @@ for (const [variant, changes] of [
     await saveScreenshot(page, `${variant}-send-opted-out`);
   });
 }
+
+// No test can wait 30 days, so this renders the page directly.
+test('expired link', async ({openDevice, saveScreenshot, deviceOptions: {language = 'en'}}) => {
+  const {context} = await openDevice();
+  const brand = {...NEUTRAL_BRAND, name: 'Nordlicht Robotics', primaryColor: '#FFD400'};
+  const content = TEXTS[language].pages.expired(brand.name);
+  const expiredPage = await context.newPage();
+  await expiredPage.setContent(renderPage({brand, language, icon: 'clock', ...content}));
+  await saveScreenshot(expiredPage, 'mail-page-expired');
+});
 
 test('history and notices', async ({team, openDevice, saveScreenshot}) => {
   const toEmail = createUniqueAddress();

@@ -33,10 +33,11 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await saveScreenshot(page, 'materials-too-large');
 
   const uploadRoute = new Promise(resolve => page.route('**/api/v1/media', resolve));
-  await device.pickFiles(
-    screens.getButton('materials:upload.pickAnother'),
-    {name: 'Price list.pdf', mimeType: 'application/pdf', buffer: SAMPLE_PDF.content},
-  );
+  await device.pickFiles(screens.getButton('materials:upload.pickAnother'), {
+    name: 'Price list.pdf',
+    mimeType: 'application/pdf',
+    buffer: SAMPLE_PDF.content,
+  });
   await saveScreenshot(page, 'materials-uploading');
   await (await uploadRoute).continue();
   await screens.getText('materials:cached').nth(2).waitFor();
@@ -44,6 +45,7 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await screens.getButton('materials:menu', {title: 'Price list.pdf'}).click();
   await saveScreenshot(page, 'materials-menu');
   await screens.getButton('common:remove').click();
+  await screens.getButton('common:cancel').hover();
   await saveScreenshot(page, 'materials-removal');
   await screens.getButton('common:cancel').click();
 

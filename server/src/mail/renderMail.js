@@ -43,7 +43,6 @@ export function renderMail(content) {
     links: links.map(link => ({
       ...link,
       detail: link.isDocument ? describeDocument(link.sizeBytes, language) : getUrlHost(link.url),
-      action: link.isDocument ? texts.download : texts.open,
     })),
   };
   return {html: Mustache.render(HTML_TEMPLATE, data), text: renderText(data)};

@@ -3,7 +3,6 @@ import {LIMITS} from '@fairjot/domain';
 const DAY_COUNT = LIMITS.documentLinkDays;
 
 const ENGLISH_TEXTS = {
-  download: 'Download',
   open: 'Open',
   linkExpiry: `Document links work for ${DAY_COUNT} days.`,
   privacy: 'Privacy notice',
@@ -31,7 +30,6 @@ const ENGLISH_TEXTS = {
 };
 
 const GERMAN_TEXTS = {
-  download: 'Herunterladen',
   open: 'Öffnen',
   linkExpiry: `Links zu Dokumenten sind ${DAY_COUNT} Tage gültig.`,
   privacy: 'Datenschutzhinweise',

@@ -1,1 +1,1 @@
-export {default as TeamLogo} from './components/TeamLogo';
+export {default as TeamMark} from './components/TeamMark';

@@ -76,6 +76,10 @@ export default function BrandingFields({form, pickedImages}) {
         logoUri={logoUri}
         startImageUri={startImageUri}
       />
+      <ListGroup>
+        {renderImageRow('logo', 'logoId', logoUri)}
+        {renderImageRow('startImage', 'startImageId', startImageUri)}
+      </ListGroup>
       <SectionHeader title={t('color.title')} />
       <Card style={styles.colors}>
         <ColorSwatches value={color} onChange={value => changeField('primaryColor', value)} />
@@ -89,11 +93,6 @@ export default function BrandingFields({form, pickedImages}) {
           enterKeyHint="done"
         />
       </Card>
-      <SectionHeader title={t('images')} />
-      <ListGroup>
-        {renderImageRow('logo', 'logoId', logoUri)}
-        {renderImageRow('startImage', 'startImageId', startImageUri)}
-      </ListGroup>
       <Sheet isOpen={isDenialOpen} onClose={() => setIsDenialOpen(false)}>
         <PermissionDeniedState permission="photos" />
       </Sheet>

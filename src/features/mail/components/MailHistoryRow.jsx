@@ -82,7 +82,7 @@ export default function MailHistoryRow({lead, mail}) {
       </Row>
       <Text variant="bodyStrong">{mail.subject || mail.templateName}</Text>
       <Text variant="bodySmall" color="textSecondary">
-        {[t('to', {toEmail: mail.toEmail}), materialTitles.join(', ')].filter(Boolean).join('\n')}
+        {[mail.toEmail, materialTitles.join(', ')].filter(Boolean).join('\n')}
       </Text>
       {reason ? (
         <Text variant="label" color={appearance.tone}>

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Card, Divider, radius, Row, spacing, Text, useTheme} from '../../../design-system';
 import {selectTeam} from '../../../sync';
-import {TeamLogo} from '../../branding';
+import {TeamMark} from '../../branding';
 
 const ICONS_BY_KIND = {document: Download, link: Link};
 
@@ -46,7 +46,7 @@ export default function MailPreview({toEmail, subject, body, materials = [], foo
       </View>
       <Divider />
       <View style={styles.content}>
-        <TeamLogo />
+        <TeamMark />
         <Text variant="bodySmall">{body}</Text>
         {materials.map(material => (
           <MaterialLink key={material.id} material={material} />

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Files from 'lucide-react-native/icons/files';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
-import {Fragment, useState} from 'react';
+import {Fragment, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
@@ -37,6 +37,15 @@ export default function MaterialsScreen() {
   const {upload, isUploading, pickDocument, retryUpload, discardUpload} = useDocumentUpload();
   const [openSheet, setOpenSheet] = useState(null);
   const [selection, setSelection] = useState(null);
+  const scrollRef = useRef(null);
+  const uploadId = upload?.id;
+
+  // The upload's progress or refusal appears above the list.
+  useEffect(() => {
+    if (uploadId) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [uploadId]);
 
   // A new key gives each selection a fresh form.
   function selectMaterial(material, sheet) {
@@ -78,6 +87,7 @@ export default function MaterialsScreen() {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<LargeHeader title={t('tabs.materials')} subtitle={team.name} actions={addButton} />}>
       {!isOnline && <Banner icon={CloudOff} message={t('offlineNotice')} />}
       {upload && (
