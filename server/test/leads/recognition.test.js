@@ -12,6 +12,7 @@ import {
 import {createMember, createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {
+  createLeadOperation,
   createOperation,
   pushOperations,
   reloadLead,
@@ -56,6 +57,16 @@ test('waits until the card is uploaded', async () => {
   await saveLead(admin, event, {}, {cardImageId: randomUUID()});
 
   expect(await claimRecognitionRequest()).toBeNull();
+});
+
+test('accepts a card from a device whose clock shows the year 0', async () => {
+  const cardImageId = randomUUID();
+  const creation = createLeadOperation(event, {}, {cardImageId});
+  await pushOperations(admin, [{...creation, createdAt: '0000-01-01T00:00:00.000Z'}]);
+
+  await uploadMedia(admin, {id: cardImageId, kind: 'card', leadId: creation.leadId}).expect(200);
+
+  expect((await claimRecognitionRequest()).leadId).toBe(creation.leadId);
 });
 
 test('keeps a value that the user typed during recognition', async () => {

@@ -17,7 +17,10 @@ async function addRequest(teamId, lead, transaction) {
     `INSERT INTO recognition_requests
        (lead_id, team_id, owner_id, card_image_id, captured_at, available_at, attempt_count)
      VALUES ($1, $2, $3, $4, $5, now(), 0)`,
-    {bind: [lead.id, teamId, lead.ownerId, lead.cardImageId, lead.createdAt], transaction},
+    {
+      bind: [lead.id, teamId, lead.ownerId, lead.cardImageId, new Date(lead.createdAt)],
+      transaction,
+    },
   );
   await enqueueJob('recognizeNextCard', {}, {transaction});
 }
