@@ -1,4 +1,4 @@
-import {test} from '../support/fixtures.mjs';
+import {expect, test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
 
 const getName = ({firstName, lastName}) => `${firstName} ${lastName}`;
@@ -78,9 +78,11 @@ test('lead detail and deletion', async ({openDevice, demoTeam, saveScreenshot}) 
   await getButton('common:more').click();
   await saveScreenshot(page, 'lead-menu');
   await getButton('leads:menu.erase').click();
+  await expect(getButton('leads:erasure.confirm')).toBeInViewport();
   await saveScreenshot(page, 'lead-erase');
   await getButton('common:cancel').click();
   await chooseMenuAction('leads:menu.delete');
+  await expect(getButton('common:delete')).toBeInViewport();
   await saveScreenshot(page, 'lead-delete');
   await getButton('common:delete').click();
   await getButton('common:undo').waitFor();

@@ -1,5 +1,5 @@
 import {SAMPLE_CARDS} from '../../dev/stack/sampleCards.mjs';
-import {test} from '../support/fixtures.mjs';
+import {expect, test} from '../support/fixtures.mjs';
 import {createLeadScreens, RECOGNITION_TIMEOUT} from '../support/leads.mjs';
 
 /** Recognition is sure of the sample cards, so the pull response supplies a "Check" mark. */
@@ -45,7 +45,7 @@ test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
 test('unreadable and offline scans', async ({openDevice, team, saveScreenshot}) => {
   const device = await openDevice(team.admin);
   const {page, t} = device;
-  const {getButton, getText, openTab, takePhoto} = createLeadScreens(device);
+  const {getButton, getRow, getText, openTab, takePhoto} = createLeadScreens(device);
   const blankImage = await page.screenshot({
     type: 'jpeg',
     clip: {x: 0, y: 200, width: 12, height: 8},
@@ -74,6 +74,7 @@ test('unreadable and offline scans', async ({openDevice, team, saveScreenshot}) 
   await getButton('scan:batchCount', {count: 2}).waitFor();
   await saveScreenshot(page, 'scan-stack');
   await getButton('scan:batchCount', {count: 2}).click();
+  await expect(getRow(t('leads:unnamedLead')).locator('img')).toHaveCount(3);
   await saveScreenshot(page, 'leads-to-review');
 });
 

@@ -41,9 +41,14 @@ function ContactLink({icon: Icon, text, isPhone, ...props}) {
   return (
     <Pressable pressedScale={0.99} style={[styles.link, !isPhone && styles.fullWidth]} {...props}>
       <Icon size={18} color={colors.primaryText} />
-      <Text variant="bodySmall" color="primaryText" numberOfLines={2} style={styles.linkText}>
-        {text}
-      </Text>
+      {/* A long email address wraps before the @. */}
+      <View style={styles.linkText}>
+        {text.split(/(?=@)/).map((part, index) => (
+          <Text key={index} variant="bodySmall" color="primaryText" style={styles.shrink}>
+            {part}
+          </Text>
+        ))}
+      </View>
     </Pressable>
   );
 }
@@ -123,7 +128,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   fullWidth: {width: '100%'},
-  linkText: {flexShrink: 1},
+  linkText: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap'},
+  shrink: {flexShrink: 1},
   origin: {paddingVertical: spacing.md},
   lines: {flex: 1, gap: spacing.xs},
 });

@@ -20,21 +20,10 @@ function RecognitionLine({lead: {ocrStatus}}) {
   );
 }
 
-/** A long title is cut short before the company is. */
 function PositionLine({lead}) {
-  const [firstPart = lead.email, company] = getPositionParts(lead);
-  return (
-    <Row gap="xs">
-      <Text {...LINE_PROPS} style={styles.shrink}>
-        {firstPart}
-      </Text>
-      {company ? (
-        <Text {...LINE_PROPS} style={styles.company}>
-          · {company}
-        </Text>
-      ) : null}
-    </Row>
-  );
+  // The company comes first, because a long line is cut short.
+  const text = getPositionParts(lead).reverse().join(' · ') || lead.email;
+  return text ? <Text {...LINE_PROPS}>{text}</Text> : null;
 }
 
 /**
@@ -55,7 +44,7 @@ export default function LeadSummary({lead, nameInset = 0, children}) {
       <View style={styles.lines}>
         <View style={{marginRight: nameInset}}>
           <Row>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {name}
             </Text>
             <ScoreBadge lead={lead} />
@@ -70,6 +59,5 @@ export default function LeadSummary({lead, nameInset = 0, children}) {
 
 const styles = StyleSheet.create({
   lines: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: spacing.xs},
-  shrink: {flexShrink: 1},
-  company: {maxWidth: '75%'},
+  name: {flexShrink: 1},
 });

@@ -1,4 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useDeferredValue} from 'react';
@@ -15,6 +14,7 @@ import DeletedLeadState from '../components/DeletedLeadState';
 import FavoriteButton from '../components/FavoriteButton';
 import LeadHero from '../components/LeadHero';
 import LeadMenu from '../components/LeadMenu';
+import ReviewBanner from '../components/ReviewBanner';
 import {withLead} from '../components/withLead';
 
 function LeadDetailScreen({lead, navigation, route}) {
@@ -46,9 +46,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       {lead.id !== route.params.leadId && (
         <Banner tone="primary" icon={GitMerge} message={t('detail.merged')} />
       )}
-      {!lead.isReviewed && (
-        <Banner icon={Eye} message={t('detail.unreviewed')} onPress={openForm} />
-      )}
+      <ReviewBanner lead={lead} onPress={openForm} />
       <ConflictSection lead={lead} />
       {hasSections && <DuplicateCard lead={lead} />}
       <ContactCard lead={lead} />

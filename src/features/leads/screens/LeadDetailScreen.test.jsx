@@ -58,6 +58,17 @@ describe('contact details', () => {
   });
 });
 
+test.each([
+  [{isReviewed: false}, 'Nobody has checked this scan yet.'],
+  [{ocrStatus: 'pending'}, /^The card hasn’t been read yet/],
+  [{ocrStatus: 'failed'}, /^The card couldn’t be read/],
+  [{ocrStatus: 'done', uncertainFields: ['email']}, 'One field from the card needs a look.'],
+])('says what is open about a scan with %j', async (values, expectedText) => {
+  await renderDetail(buildScan({isReviewed: true, ...values}));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('deletion', () => {
   async function deleteLead() {
     await pressControl('More actions');

@@ -1,4 +1,3 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import X from 'lucide-react-native/icons/x';
@@ -9,13 +8,10 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePlatform} from '../../../app/PlatformContext';
 import {
-  Button,
-  ErrorState,
   IconButton,
   LargeHeader,
   MAX_COMPACT_FONT_SCALE,
   mediaColors,
-  PermissionDeniedState,
   Row,
   Screen,
   spacing,
@@ -25,6 +21,7 @@ import {
 import {useCamera} from '../hooks/useCamera';
 import {useCardCapture} from '../hooks/useCardCapture';
 import CameraAction from './CameraAction';
+import CameraUnavailable from './CameraUnavailable';
 import CardFrame from './CardFrame';
 import ShutterButton from './ShutterButton';
 
@@ -61,39 +58,15 @@ export default function CardScanner({
     onClose && <IconButton variant={variant} icon={X} label={t('close')} onPress={onClose} />;
 
   if (camera.status === 'denied' || camera.status === 'failed') {
-    const buttonProps = {variant: 'secondary', size: 'small', style: styles.alternative};
     return (
-      <Screen
-        header={<LargeHeader title={title} subtitle={subtitle} actions={renderCloseButton()} />}>
-        {camera.status === 'denied' ? (
-          <PermissionDeniedState permission="camera" />
-        ) : (
-          <ErrorState
-            icon={CameraOff}
-            title={t('cameraErrorTitle')}
-            message={t('cameraErrorMessage')}
-            onRetry={camera.restart}
-          />
-        )}
-        {status}
-        <Row isWrapping>
-          <Button
-            {...buttonProps}
-            icon={ImageIcon}
-            label={t('gallery')}
-            isLoading={isCapturing}
-            onPress={openGallery}
-          />
-          {onManualEntry && (
-            <Button
-              {...buttonProps}
-              icon={Keyboard}
-              label={t('leads:enterManually')}
-              onPress={onManualEntry}
-            />
-          )}
-        </Row>
-      </Screen>
+      <CameraUnavailable
+        header={<LargeHeader title={title} subtitle={subtitle} actions={renderCloseButton()} />}
+        camera={camera}
+        status={status}
+        isCapturing={isCapturing}
+        onGallery={openGallery}
+        onManualEntry={onManualEntry}
+      />
     );
   }
 
@@ -181,5 +154,4 @@ const styles = StyleSheet.create({
   viewfinder: {flex: 1, justifyContent: 'space-between'},
   controls: {paddingHorizontal: spacing.xs},
   side: {flex: 1},
-  alternative: {flexGrow: 1},
 });

@@ -20,6 +20,10 @@ export function useCardCapture(onCard) {
   const isRunningRef = useRef(false);
   const [isCapturing, setIsCapturing] = useState(false);
 
+  function showFailure(error, messageKey) {
+    showError(error.code === 'STORAGE_FAILED' ? getErrorMessage(error) : t(messageKey));
+  }
+
   async function runCapture(failureKey, capture) {
     if (isRunningRef.current) {
       return;
@@ -27,16 +31,12 @@ export function useCardCapture(onCard) {
     isRunningRef.current = true;
     setIsCapturing(true);
     try {
-      await capture(showFailure);
+      await capture();
     } catch (error) {
-      showFailure(error);
+      showFailure(error, failureKey);
     } finally {
       isRunningRef.current = false;
       setIsCapturing(false);
-    }
-
-    function showFailure(error) {
-      showError(error.code === 'STORAGE_FAILED' ? getErrorMessage(error) : t(failureKey));
     }
   }
 
@@ -61,10 +61,10 @@ export function useCardCapture(onCard) {
       }),
 
     pickImages: limit =>
-      runCapture('imageFailed', async showFailure => {
+      runCapture('imageFailed', async () => {
         for (const image of await pickers.pickImages({limit})) {
           // One broken image does not cost the rest of the selection.
-          await storeCard(image.uri).catch(showFailure);
+          await storeCard(image.uri).catch(error => showFailure(error, 'imageFailed'));
         }
       }),
   };
