@@ -1,6 +1,6 @@
 import {Portal} from '@gorhom/portal';
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {useContext, useEffect, useId} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useBackHandler} from '../hooks/useBackHandler';
 import {useIsTopOverlay} from '../OverlayProvider';
@@ -12,6 +12,9 @@ import {useIsTopOverlay} from '../OverlayProvider';
 export default function Overlay({isOpen, label, onClose, children}) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  // The portal host lists overlays by index. Without a key, one would inherit the closed panel of
+  // the overlay below it when that one unmounts.
+  const key = useId();
   const isTop = useIsTopOverlay(isOpen);
   useBackHandler(isTop, onClose);
 
@@ -21,7 +24,7 @@ export default function Overlay({isOpen, label, onClose, children}) {
 
   return (
     <Portal>
-      <NavigationContext value={navigation}>
+      <NavigationContext key={key} value={navigation}>
         <NavigationRouteContext value={route}>
           <View
             role="dialog"

@@ -100,3 +100,25 @@ test('filters a long list of options regardless of case and accents', () => {
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Jana Köhler');
 });
+
+function SheetSequenceExample() {
+  const [sheetName, setSheetName] = useState('menu');
+  return (
+    <>
+      <Sheet isOpen={sheetName === 'menu'} title="Menu" onClose={jest.fn()}>
+        <Button label="Delete" onPress={() => setSheetName('confirmation')} />
+      </Sheet>
+      <Sheet isOpen={sheetName === 'confirmation'} title="Confirmation" onClose={jest.fn()} />
+    </>
+  );
+}
+
+test('keeps its own panel when the sheet that opened it unmounts', () => {
+  renderComponent(<SheetSequenceExample />);
+  fireEvent.press(screen.getByRole('button', {name: 'Delete'}));
+  const panel = screen.UNSAFE_getAllByType(BottomSheet.type)[1];
+
+  act(() => jest.advanceTimersByTime(durations.medium));
+
+  expect(screen.UNSAFE_getByType(BottomSheet.type) === panel).toBe(true);
+});
