@@ -157,6 +157,26 @@ test('sends a card that was still queued when the server was restored', async ()
   expect(state.leadsById.get(leadId)).toMatchObject({cardImageId, uploadedMediaIds: [cardImageId]});
 });
 
+test('keeps an unsent rating of a lead that the restored backup lacks', async () => {
+  const {state} = harness.api;
+  const device = await startDevice();
+  const leadId = await device.createLead();
+  const criterion = {criterionId: createUuid(), criterionName: 'Need'};
+  await device.saveChange('rating.set', leadId, {...criterion, stars: 1});
+  await device.synchronize();
+  state.leadsById.clear();
+  state.epoch = createUuid();
+  harness.api.setSwitches({isOffline: true, path: '/leads'});
+  await device.saveChange('rating.set', leadId, {...criterion, stars: 5});
+  await device.synchronize();
+  harness.api.setSwitches();
+
+  await device.synchronize();
+  await device.synchronize();
+
+  expect(state.leadsById.get(leadId).ratings).toMatchObject([{stars: 5}]);
+});
+
 test('stops pulling an event that the restored backup lacks', async () => {
   const {events} = harness.api.state.snapshot;
   const device = await startDevice();

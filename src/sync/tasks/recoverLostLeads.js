@@ -1,4 +1,5 @@
 import {CONTACT_FIELDS, FOLLOW_UP_FIELDS} from '@fairjot/domain';
+import {UNTRIED} from '../retryPolicy';
 import {selectConfirmedEventLeads} from '../state/leadSelectors';
 import {selectMemberId} from '../state/teamSelectors';
 import {saveChanges} from './editOutbox';
@@ -47,6 +48,15 @@ async function createRecoveryChanges(context, lead) {
   ].map(change => ({...change, leadId: lead.id}));
 }
 
+/** The lead's unsent operations are newer than the recovered state, so they move behind it. */
+async function recoverLead(context, lead) {
+  const {outbox} = context;
+  const changes = await createRecoveryChanges(context, lead);
+  const unsentItems = outbox.getItems().filter(item => item.operation && item.leadId === lead.id);
+  await saveChanges(context, changes);
+  await outbox.addItems(unsentItems.map(item => ({...item, ...UNTRIED})));
+}
+
 /**
  * Queues the member's own leads again that a restored server backup lacks. After a complete pull,
  * those are the cached leads that still have version 0. Returns whether it queued any.
@@ -61,7 +71,7 @@ export async function recoverLostLeads(context, eventId) {
     lead => lead.version === 0 && lead.ownerId === selectMemberId(state) && !isQueued(lead),
   );
   for (const lead of lostLeads) {
-    await saveChanges(context, await createRecoveryChanges(context, lead));
+    await recoverLead(context, lead);
   }
   return lostLeads.length > 0;
 }
