@@ -5,6 +5,12 @@ import {splitWords} from './text.js';
 import {createVocabulary, languages} from './vocabulary/index.js';
 
 const REGION_WEIGHT = 2.5;
+const NATIONAL_FORMATS = [
+  {region: 'US', pattern: /(?<![\d/])[2-9]\d\d\)?[ .·-]{1,2}\d{3}[ .·-]\d{4}(?!\d)/},
+  {region: 'FR', pattern: /(?<!\d ?)0[1-9]([ .]\d\d){4}(?! ?\d)/},
+  {region: 'TR', pattern: /(?<!\d)0 \([2-5]\d\d\) \d{3} \d\d \d\d(?!\d)/},
+  {region: 'GB', pattern: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\b07\d{3} \d{6}\b/},
+];
 const COUNTRY_CODES = new Set(getCountries());
 const LANGUAGES = languages.map(language => ({
   ...language,
@@ -30,8 +36,7 @@ function findDomainRegion(text) {
 export function detectLocale(text) {
   const printedRegion = findDialingRegion(text) ?? findDomainRegion(text);
   const words = [...new Set(splitWords(text))];
-  const hasAmericanNumber = /(?<!\d)[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d)/.test(text);
-  const likelyRegion = printedRegion ?? (hasAmericanNumber ? 'US' : undefined);
+  const likelyRegion = printedRegion ?? NATIONAL_FORMATS.find(({pattern}) => pattern.test(text))?.region;
   const language = findMaxBy(
     LANGUAGES,
     ({code, regions, words: vocabulary}) =>

@@ -13,11 +13,11 @@ export function createWorkerPool(workerCount) {
 
 /** Runs the stages that need pixels. Resolves to the readings of each line and the QR texts. */
 export async function scanCard(imageBuffer, pool) {
-  const image = await prepareImage(imageBuffer);
-  const readLine = task => pool.run({image, ...task}, {name: 'readLine'});
-  const [lineReadings, codeTexts] = await Promise.all([
-    pool.run(image, {name: 'detectLines'}).then(lines => readLines(lines, readLine)),
-    pool.run(image, {name: 'decodeQrCodes'}),
+  const photo = await prepareImage(imageBuffer);
+  const [{image, lines}, codeTexts] = await Promise.all([
+    pool.run(photo, {name: 'analyzeLayout'}),
+    pool.run(photo, {name: 'decodeQrCodes'}),
   ]);
-  return {lineReadings, codeTexts};
+  const readLine = task => pool.run({image, ...task}, {name: 'readLine'});
+  return {lineReadings: await readLines(lines, readLine), codeTexts};
 }

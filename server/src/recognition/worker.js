@@ -2,7 +2,7 @@
 import {cropLine} from './layout/cropLine.js';
 import {createOcrEngine} from './ocr/engine.js';
 
-export {detectLines} from './layout/detectLines.js';
+export {analyzeLayout} from './layout/analyzeLayout.js';
 export {decodeQrCodes} from './qr/decodeQrCodes.js';
 
 const engine = await createOcrEngine({preloadedLanguages: ['eng', 'deu']});

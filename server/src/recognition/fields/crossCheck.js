@@ -2,9 +2,13 @@
 // These functions use one reading to repair the other.
 import {findMaxBy} from '../statistics.js';
 import {
+  capitalizeWord,
   findClosestSubstring,
   foldText,
   getEditDistance,
+  getSimilarity,
+  hasAccent,
+  isUpperCase,
   listAsciiSpellings,
   splitWords,
 } from '../text.js';
@@ -66,6 +70,25 @@ function respell(text, words) {
   }, text);
 }
 
+/**
+ * Repairs the words of a printed name that the card's `addresses` spell differently: by another
+ * reading of the line that agrees with them, or by their spelling if the readings all differ.
+ */
+export function confirmSpelling(text, {readings = []}, addresses) {
+  const isConfirmed = word => addresses.some(address => listAsciiSpellings(word).some(spelling => foldText(address).includes(spelling)));
+  const readWords = readings.flatMap(splitWords);
+  return text.replace(/[\p{L}\d]{4,40}/gu, word => {
+    if (isConfirmed(word) || hasAccent(word)) return word;
+    const isClose = other => other.length >= word.length - 1 && getSimilarity(foldText(other), foldText(word)) >= 0.7;
+    const confirmed = readWords.find(other => isClose(other) && isConfirmed(other));
+    if (confirmed) return confirmed;
+    const isStable = readWords.filter(other => other === word).length === readings.length;
+    const spelled = !isStable && addresses.flatMap(splitWords).find(other => isLookAlike(other, word));
+    if (!spelled) return word;
+    return isUpperCase(word) ? spelled.toUpperCase() : capitalizeWord(spelled);
+  });
+}
+
 const removeAccents = text => text.replace(/(?![a-z])\p{L}/giu, foldText);
 
 /** Picks the reading that most `readings` share and that `words` confirm. */
@@ -100,13 +123,12 @@ export function reconcileHost(hosts, otherHosts, words) {
     ...words,
     ...mailProviders.entries,
   ]);
-  const isConfirmedTwice =
-    hosts.map(getDomain).includes(elected) && otherHosts.map(getDomain).includes(elected);
+  const isUnanimous = otherHosts.length > 0 && domains.length > hosts.length && domains.every(other => other === elected);
+  const wordPairs = words.slice(1).map((word, index) => words[index] + word);
   const repaired =
-    isConfirmedTwice || isMailProvider(elected)
+    isUnanimous || isMailProvider(elected)
       ? elected
-      : respell(elected, [
-          ...words.filter(word => word.length >= 5),
+      : respell(elected, [...[...wordPairs, ...words].filter(word => word.length >= 5),
           'gmail',
           'hotmail',
           'yahoo',

@@ -1,10 +1,11 @@
 import {findMaxBy} from '../statistics.js';
-import {foldText, hasAccent, isUpperCase, splitTokens} from '../text.js';
-import {addressUnits, cities, legalForms, states, streetTypes} from '../vocabulary/index.js';
+import {foldText, hasAccent, isUpperCase, splitTokens, splitWords} from '../text.js';
+import {addressUnits, cities, districts, legalForms, streetTypes} from '../vocabulary/index.js';
 import {countries} from './countries.js';
 import {isLookAlike} from './crossCheck.js';
+import {hasLegalForm} from './legalForms.js';
 import {findAbove, findBelow, findLeft, findRight} from './geometry.js';
-import {isPlaceName, parseCityAndState, parseLocality} from './parseLocality.js';
+import {parseCityAndState, parseLocality} from './parseLocality.js';
 import {parseStreet} from './parseStreet.js';
 
 const MIN_LOCALITY_SCORE = 2;
@@ -91,23 +92,19 @@ function findLocality(segments) {
   );
 }
 
-/** Finds the city of a postcode that stands on a line or between bullets of its own. */
-function findDetachedCity({segment, street}, segments) {
-  const candidates = listPreceding(segment, segments)
-    .slice(0, 2)
-    .map(other => ({...parseCityAndState(other.text), segment: other}))
-    .filter(
-      ({city}) =>
-        city &&
-        isPlaceName(city) &&
-        city !== street?.street &&
-        !streetTypes.has(splitTokens(city).at(-1)),
-    );
-  return (
-    candidates.find(({city}) => cities.has(city)) ??
-    candidates.find(({city}) => !/shire$/i.test(city)) ??
-    candidates[0]
-  );
+/** Looks further back when the postcode stands alone or beside a county: "Leeds, Yorkshire". */
+function findCity({segment, street, city, before}, segments) {
+  const isDistrict = text => districts.has(splitWords(text).at(-1) ?? '') && !cities.has(text);
+  if (city && !isDistrict(city) && !cities.has(before.split(',').at(-1))) return {city};
+  if (city && cities.has(city)) return {city};
+  const streetSegment = street?.segment;
+  const preceding = listPreceding(segment, segments).slice(0, 3);
+  const end = streetSegment === segment ? 0 : preceding.indexOf(streetSegment) + 1 || 1;
+  const candidates = [{...segment, text: before}, ...preceding.slice(0, end)]
+    .flatMap(other => other.text.split(',').reverse().map(part => ({city: parseCityAndState(part).city, segment: other})))
+    .filter(other => other.city && !isDistrict(other.city) && !street?.street.includes(other.city))
+    .filter(other => !streetTypes.has(splitTokens(other.city).at(-1)) && !hasLegalForm(other.city));
+  return candidates.find(other => cities.has(other.city)) ?? candidates[0] ?? {city};
 }
 
 /** Restores the accents and look-alike letters of a large city's name. */
@@ -122,13 +119,6 @@ function respellCity(city) {
   return isUpperCase(city) ? known.toUpperCase() : known;
 }
 
-/** Prefers the city to the county or district beside it: "Leeds, West Yorkshire LS1 4AP". */
-function preferKnownCity({city, before}) {
-  const previousPart = before.split(',').at(-1).trim();
-  return city && !cities.has(city) && cities.has(previousPart) && !states.has(previousPart)
-    ? previousPart
-    : city;
-}
 
 /**
  * Finds the postal address among `segments`.
@@ -138,9 +128,7 @@ export function extractAddress(segments) {
   const locality = findLocality(segments);
   const street =
     locality?.street ?? findLoneStreet(segments.filter(segment => segment !== locality?.segment));
-  const detachedCity =
-    locality && !locality.city ? findDetachedCity(locality, segments) : undefined;
-  const city = detachedCity?.city ?? (locality && preferKnownCity(locality));
+  const {city, segment: citySegment} = locality ? findCity(locality, segments) : {};
   const lastSegment = locality?.segment ?? street?.segment;
   const following = lastSegment ? listFollowing(lastSegment, segments) : [];
   const countrySegment = [
@@ -148,7 +136,7 @@ export function extractAddress(segments) {
     ...following.flatMap(other => listFollowing(other, segments)),
   ].find(other => countries.has(other.text));
 
-  const usedSegments = [locality?.segment, street?.segment, detachedCity?.segment, countrySegment];
+  const usedSegments = [locality?.segment, street?.segment, citySegment, countrySegment];
   // A company often opens a one-line address.
   const leadingText =
     street?.before && !addressUnits.occursIn(street.before)

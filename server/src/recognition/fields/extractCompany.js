@@ -21,6 +21,8 @@ import {
   legalForms,
   organizations,
 } from '../vocabulary/index.js';
+import {confirmSpelling} from './crossCheck.js';
+import {hasLegalForm} from './legalForms.js';
 import {findAbove, findBelow, getParts, joinBoxes} from './geometry.js';
 
 const MIN_SCORE = 2;
@@ -30,23 +32,6 @@ const AFFILIATION =
   /\b(member of|part of|division of|subsidiary of|partner of|unternehmen der|mitglied|teil der|membre d|filiale d)|^an? .* company$/i;
 const SUBUNIT =
   /^(dep(ar)?t|d[eé]part|dipart|division|faculty|fakultät|fachbereich|lehrstuhl|school of|college of|institut für)/i;
-
-/** Tells whether `text` has a legal form after at least one other word. */
-export function hasLegalForm(text) {
-  const tokens = splitTokens(text.replaceAll(',', ' '));
-  return tokens.some((token, start) =>
-    [1, 2, 3, 4].some(length => {
-      const form = tokens.slice(start, start + length).join(' ');
-      const isLast = start + length === tokens.length;
-      // Two-letter forms are also ordinary words, so they need their capitals or dots.
-      const isDistinct =
-        foldText(form).length > 2 || (isLast && /[A-Z].*[A-Z]|[./]|eG|Oy|Co/.test(form));
-      return (
-        start > 0 && isDistinct && legalForms.has(form) && (isLast || /mbh|ltd|inc|llc/i.test(form))
-      );
-    }),
-  );
-}
 
 /** Scores from 0 to 1 how well `text` explains the name of a domain. */
 function scoreDomainMatch(text, domainName) {
@@ -114,7 +99,7 @@ function listCandidates(segments) {
 
 const isGenericWord = word =>
   [organizations, industries, legalForms, connectors].some(
-    vocabulary => vocabulary.has(word) && (vocabulary.getSpelling(word) || word.length < 12),
+    vocabulary => vocabulary.getSpelling(word),
   );
 
 function scoreWording(text) {
@@ -237,7 +222,7 @@ export function extractCompany(segments, {domainNames, name, addressSegment, tex
   const best = findMaxBy(candidates, candidate => candidate.score);
   if (!(best?.score >= MIN_SCORE)) return deriveFromDomain(domainNames, name);
   return {
-    company: removeLogoMark(best.segment, domainNames).replace(/[ ,-]{1,5}$/, ''),
+    company: confirmSpelling(removeLogoMark(best.segment, domainNames), best.segment, domainNames).replace(/[ ,-]{1,5}$/, ''),
     segments: getParts(best.segment),
     isCertain: best.score >= CERTAIN_SCORE,
   };

@@ -24,8 +24,8 @@ import {
   streetTypes,
 } from '../vocabulary/index.js';
 import {countries} from './countries.js';
-import {isLookAlike} from './crossCheck.js';
-import {hasLegalForm} from './extractCompany.js';
+import {confirmSpelling, isLookAlike} from './crossCheck.js';
+import {hasLegalForm} from './legalForms.js';
 import {findAbove, findBelow, getParts, joinBoxes} from './geometry.js';
 import {parsePersonName} from './parsePersonName.js';
 
@@ -82,7 +82,8 @@ function scoreWording({firstName, lastName, hasHonorific}) {
   const hasMixedCase = /^\p{Lu}/u.test(firstName) !== /^\p{Lu}/u.test(splitTokens(lastName).at(-1));
   return (
     (isKnownFirstName ? 3 : 0) +
-    (hasHonorific ? 3 : 0) -
+    (hasHonorific ? 3 : 0) +
+    (/^\p{Lu}\p{Ll}{2,}( \p{Lu}\.)? \p{Lu}\p{Ll}{2,}(-\p{Lu}\p{Ll}+)?$/u.test(text) && otherWordCount === 0 ? 0.9 : 0) -
     (isKnownFirstName ? 2.5 : 3.5) * otherWordCount -
     (isPlace ? 2 : 0) -
     (hasMixedCase ? 2 : 0) -
@@ -174,7 +175,7 @@ export function extractName(segments, {localPart, domainNames, language}) {
     const isBrand =
       wordingScore < 3 &&
       domainNames.some(
-        domainName => getSimilarity(foldText(domainName), foldText(segment.text)) > 0.8,
+        domainName => getSimilarity(foldText(domainName), foldText(segment.text)) > 0.8 || (domainName.length > 4 && foldText(segment.text).includes(foldText(domainName)) && !foldText(name.lastName).includes(foldText(domainName))),
       );
     // A shop's mailbox spells the shop's name, which makes that no more a person's.
     const mailboxScore = roleMailboxes.has(localPart)
@@ -184,17 +185,16 @@ export function extractName(segments, {localPart, domainNames, language}) {
       {
         ...name,
         segment,
-        score: wordingScore + mailboxScore + scoreLayout(segment, segments) - (isBrand ? 1 : 0),
+        score: wordingScore + mailboxScore + scoreLayout(segment, segments) - (isBrand ? 2 : 0),
       },
     ];
   });
   const best = findMaxBy(candidates, candidate => candidate.score);
   if (!(best?.score >= MIN_SCORE)) return deriveFromMailbox(localPart);
+  const addresses = [localPart, ...domainNames];
   return {
-    firstName: repairCase(best.firstName).replace(/\p{L}+/gu, word =>
-      respellWord(word, splitWords(localPart)),
-    ),
-    lastName: repairCase(best.lastName),
+    firstName: repairCase(confirmSpelling(best.firstName, best.segment, addresses)).replace(/\p{L}+/gu, word => respellWord(word, splitWords(localPart))),
+    lastName: repairCase(confirmSpelling(best.lastName, best.segment, addresses)),
     segment: best.segment,
     segments: getParts(best.segment),
     isCertain: best.score >= CERTAIN_SCORE,

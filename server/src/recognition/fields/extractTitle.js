@@ -10,7 +10,7 @@ import {
   jobTitles,
   organizations,
 } from '../vocabulary/index.js';
-import {hasLegalForm} from './extractCompany.js';
+import {hasLegalForm} from './legalForms.js';
 import {
   findAbove,
   findBelow,

@@ -1,11 +1,11 @@
 import {findMaxBy} from '../statistics.js';
-import {countLetters, splitTokens} from '../text.js';
+import {countLetters, foldText, getEditDistance, splitTokens} from '../text.js';
 import {addressUnits, cities, identifierLabels, states, streetTypes} from '../vocabulary/index.js';
 import {countries} from './countries.js';
 
 const createPattern = source =>
   new RegExp(`(?<![\\p{L}\\d/#])(?<!\\d-)(?:${source})(?![\\p{L}\\d/]|-\\d)`, 'giu');
-const COUNTRY_PREFIX = '(?:[A-Z]{1,3} ?[-–] ?|C\\.?P\\.? ?|CEP:? ?)?';
+const COUNTRY_PREFIX = '(?:[A-Z][A-Z1]{0,2} ?[-–] ?|C\\.?P\\.? ?|CEP:? ?)?';
 // `score` is how rarely the format occurs outside an address.
 const POSTCODE_FORMATS = [
   {
@@ -75,12 +75,21 @@ function splitCity(text) {
   };
 }
 
+/** Splits off a state. After a comma, a misread one counts too. */
+function splitState(text) {
+  const [rest, state] = splitTail(text, states);
+  const [, head, tail] = /^(.+)[,.] ?([\p{L}\d ]{2,20})$/u.exec(rest) ?? [];
+  if (state || !tail) return [rest, state];
+  const isMisread = name => name.length > 5 && getEditDistance(foldText(name), foldText(tail)) === 1;
+  return /^[A-Z][A-Z\dl]$/.test(tail) || states.entries.some(isMisread) ? [head, tail] : [rest];
+}
+
 /** Reads "City, State" from the text before a postcode. */
 export function parseCityAndState(text) {
   const [withoutCountry, country] = states.has(splitTokens(text).at(-1) ?? '')
     ? [text]
     : splitTail(text, countries);
-  const [rest, state] = splitTail(withoutCountry, states);
+  const [rest, state] = splitState(withoutCountry);
   const parsed = splitCity(rest);
   // New York, Washington and Singapore are cities as well.
   const city = parsed.city ?? [state, country].find(name => name?.length > 3 && cities.has(name));
@@ -88,7 +97,7 @@ export function parseCityAndState(text) {
 }
 
 function parseCityAfterPostcode(text) {
-  const [rest, country] = splitTail(text, countries);
+  const [rest, country] = cities.has(text) ? [text] : splitTail(text, countries);
   const [firstPart, ...otherParts] = (rest || (cities.has(country ?? '') ? country : '')).split(
     /,| \/ | ?\(| c[eé]dex/i,
   );
@@ -107,7 +116,7 @@ function parseMatch(text, match, {side, score}) {
   )
     return [];
   const postcode =
-    side === 'before' ? match[0].replace(/^\D+/, '') : match[0].replace(/ ?[-–] ?/, '-');
+    side === 'before' ? match[0].replace(/^[A-Z]1 ?-|^\D+/, '') : match[0].replace(/ ?[-–] ?/, '-');
   if (side === 'before') {
     const {city, country, after: rest} = parseCityAfterPostcode(after);
     if (!city || (countries.has(city) && !cities.has(city))) return [];

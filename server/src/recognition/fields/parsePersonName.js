@@ -31,8 +31,12 @@ function removeHonorifics(tokens) {
 }
 
 function removeDegrees(tokens) {
+  // A misread "III", or an unlisted abbreviation after a name in mixed case.
+  const isSuffix = (token, index) =>
+    /^[Il1][Il1T]{1,2}$/.test(token) ||
+    (/^\p{Lu}{2,3}(\p{Lu}|\p{Ll}{1,3})?$/u.test(token) && !isUpperCase(tokens[index - 1]) && !firstNames.has(tokens[index - 1]) && !nameParticles.has(tokens[index - 1]) && !nameParticles.has(token));
   const end = tokens.findIndex(
-    (token, index) => index >= 2 && (isDegree(token) || /^(Dipl|Ph\.|Dr\.)/.test(token)),
+    (token, index) => index >= 2 && (isDegree(token) || isSuffix(token, index) || /^(Dipl|Ph\.|Dr\.)/.test(token)),
   );
   return end < 0 ? tokens : tokens.slice(0, end);
 }

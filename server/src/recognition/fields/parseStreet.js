@@ -44,21 +44,21 @@ function scoreStreet(text) {
   const words = splitWords(text.replace(/\d(st|nd|rd|th)\b/gi, ''));
   if (words.some(identifierLabels.has) || (!hasNumber && legalForms.has(words.at(-1) ?? '')))
     return 0;
-  const isUnit = addressUnits.occursIn(text) && !(hasNumber && words.some(streetTypes.has));
+  const isUnit = addressUnits.occursIn(text) && !(LEADING_NUMBER.test(text) && words.some(streetTypes.has)) && !(hasNumber && streetTypes.has(words.at(-2) ?? ''));
   return (
     (hasNumber ? 2.5 : 0) +
     (hasStreetType ? 2 : 0) +
     0.02 * Math.min(countLetters(text), 20) -
     (countLetters(text) < 3 ? 0.5 : 0) -
-    (isUnit ? 2 : 0)
+    (isUnit ? 3 : 0)
   );
 }
 
 /** Finds the part of `text` that looks most like a street, as {street, score, before}. */
 export function parseStreet(text) {
-  const parts = splitParts(text.replace(/(?<=\p{Ll}{3}\.? )S(?= ?[A-D]?$)/u, '5'));
+  const parts = splitParts(text.replace(/(?<=\p{Ll}{3}\.?) ?S(?= ?[A-D]?$)/u, ' 5'));
   const candidates = parts.map(removeUnit).map((street, index) => ({
-    street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d)\.$/, ''),
+    street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d[A-Z]?)\.$/, ''),
     score: scoreStreet(street),
     before: parts.slice(0, index).join(', '),
   }));

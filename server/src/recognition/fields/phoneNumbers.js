@@ -1,4 +1,4 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import {getCountryCallingCode, parsePhoneNumberFromString} from 'libphonenumber-js/max';
 import {countDigits, foldText, getEditDistance, splitWords} from '../text.js';
 import {
   faxLabels,
@@ -81,18 +81,21 @@ function repairDigits(text) {
     .replace(/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<![\p{L}])O(?=\d\d)/gu, '0')
     .replace(/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1')
     .replace(/(?<=^|[|] )[0O8B] (?=[0+(]|\d{3} ?\d\d ?\d\d ?\d\d$)(?!\()/g, '  ')
+    .replace(/(?<=(?:^|[| ]))[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O')
+    .replace(/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' ')
     .replace(/[{[](?=\d{1,5}[)}\]])/g, '(')
     .replace(/(?<=\(\d{1,5})[}\]]/g, ')');
 }
 
 function isPlausible({text, kind, before, after}) {
   const digitCount = countDigits(text);
+  if (/^(st|nd|rd|th)\b/i.test(after) || (/cep\W*$/i.test(before) && POSTCODE_SHAPE.test(text))) return false;
   if (kind === 'identifier' || digitCount > MAX_DIGIT_COUNT || DATE_OR_HOURS.test(text))
     return false;
   if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) return true;
   if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) return false;
   if (/^\(?\+/.test(text)) return true;
-  if (digitCount > 12 && !/^[(0]/.test(text)) return false;
+  if (digitCount > 13 && !/^[(0]/.test(text)) return false;
   const isInsideText = /\p{L}{3}[., ]{0,2}$/u.test(before) || /^[ ,]{0,2}\p{L}{3}/u.test(after);
   // A house number and a postcode in a row look like a phone number.
   const endsWithPostcode =
@@ -147,6 +150,15 @@ function getLabelLength(label, kind) {
   return firstLabelWord ? label.length - firstLabelWord.index : 0;
 }
 
+/** A plus sign that was lost or read as a 4 shows in a number that is valid only with it. */
+function restorePlusSign(text, region) {
+  if (!/^[1-9]/.test(text)) return text;
+  const callingCode = getCountryCallingCode(region);
+  const candidates = [text.replace(/^[14]/, '+'), `+${text}`].filter(other => other.startsWith(`+${callingCode}`));
+  const isNational = callingCode === '1' ? countDigits(text) <= 11 : countDigits(text) <= 10;
+  return (!isNational && candidates.find(other => parseNumber(other)?.isPossible())) || text;
+}
+
 /** Picks the phone and the mobile number from `numbers`, which are in reading order. */
 export function choosePhoneNumbers(numbers, region) {
   const voiceNumbers = numbers.filter(number => number.kind !== 'fax');
@@ -172,6 +184,6 @@ export function choosePhoneNumbers(numbers, region) {
     candidates.find(number => /dire|durchwahl/i.test(number.label)) ??
     candidates.find(number => number.kind === 'phone' && !SWITCHBOARD_LABEL.test(number.label)) ??
     candidates[0];
-  const format = number => number?.text.replace(/:/g, '-');
+  const format = number => number && restorePlusSign(number.text.replace(/:/g, '-'), region);
   return {phone: format(phone), mobile: format(mobile)};
 }

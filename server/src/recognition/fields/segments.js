@@ -1,6 +1,7 @@
 import {countLetters, foldText} from '../text.js';
 import {faxLabels, mobileLabels, otherLabels, phoneLabels} from '../vocabulary/index.js';
 import {findRight, sliceBox} from './geometry.js';
+import {repairLegalForms} from './legalForms.js';
 
 const MAX_LABEL_GAP = 9;
 // Bullets are read as any of these characters.
@@ -39,7 +40,7 @@ export function eraseSpans(line, spans) {
 
 function cleanText(text) {
   const [, label, value] = /^([\p{L} .-]{1,28}): ?(.+)$/u.exec(text.trim()) ?? [];
-  return (label && isLabel(label) ? value : text)
+  return repairLegalForms(label && isLabel(label) ? value : text)
     .replace(/[™®©]/g, '')
     .replace(/^[^\p{L}\p{N}(#]+/u, '')
     .replace(/[^\p{L}\p{N}.)+&,-]{1,20}$/u, '')

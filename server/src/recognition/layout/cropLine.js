@@ -1,6 +1,6 @@
 import {getQuantile} from '../statistics.js';
 import {findConnectedComponents} from './connectedComponents.js';
-import {closeImage, createImage, dilateImage, samplePixel} from './filters.js';
+import {closeImage, createImage, dilateImage, samplePixel, sharpenImage} from './filters.js';
 
 const MARGIN_X = 0.9;
 const MARGIN_TOP = 0.6;
@@ -46,15 +46,16 @@ function straightenLine(image, line, {textHeight, stretch}) {
 }
 
 /** Returns the ink density of `strip` from 0 to 255, free of shadows and gradients. */
-function extractInk(strip, textHeight, gamma) {
+function extractInk(strip, {textHeight, gamma, sharpening, radius = 2}) {
   const {width, height} = strip;
   const background = closeImage(strip, Math.round(textHeight * 0.25));
+  const sharpened = sharpening ? sharpenImage(strip, radius, sharpening) : strip;
   const ink = createImage(width, height);
   const columnPeaks = createImage(width, 1);
   for (let y = 0; y < height; y++) {
     const isInTextBand = y > MARGIN_TOP * textHeight && y < (1 + MARGIN_TOP) * textHeight;
     for (let x = 0; x < width; x++) {
-      const value = background.pixels[y * width + x] - strip.pixels[y * width + x];
+      const value = Math.max(0, background.pixels[y * width + x] - sharpened.pixels[y * width + x]);
       ink.pixels[y * width + x] = value;
       if (isInTextBand && value > columnPeaks.pixels[x]) columnPeaks.pixels[x] = value;
     }
@@ -174,7 +175,7 @@ function trimToInk({pixels, width, height}, {textHeight, paddingX, paddingY}) {
  */
 export function cropLine(image, line, rendering) {
   const {strip, left, stepX} = straightenLine(image, line, rendering);
-  const ink = extractInk(strip, rendering.textHeight, rendering.gamma);
+  const ink = extractInk(strip, rendering);
   const trimmed = trimToInk(eraseClutter(ink, rendering.textHeight), rendering);
   return trimmed && {crop: trimmed.crop, getLineX: x => left + trimmed.getSourceColumn(x) * stepX};
 }

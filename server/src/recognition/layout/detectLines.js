@@ -45,10 +45,14 @@ function isTexture(line, textContrast) {
   return (relativeContrast < 0.45 || !line.isOnCard) && line.score < MIN_FAINT_SCORE;
 }
 
-/** Extends `line` to the ends of `duplicate`, if that is the same text found at another scale. */
+/** Tells whether two overlapping lines are the same text, found at two scales or in two pieces. */
+function isSameText(first, second) {
+  const sharedWidth = Math.min(first.right, second.right) - Math.max(first.left, second.left);
+  const sharedHeight = getOverlapArea(first, second) / sharedWidth;
+  return first.isDark === second.isDark && sharedHeight > 0.68 * Math.max(getHeight(first), getHeight(second));
+}
+
 function extendLine(line, duplicate) {
-  const heightRatio = getHeight(duplicate) / getHeight(line);
-  if (duplicate.isDark !== line.isDark || heightRatio < 0.7 || heightRatio > 1.4) return line;
   const [left, right] = [
     Math.min(line.left, duplicate.left),
     Math.max(line.right, duplicate.right),
@@ -70,7 +74,7 @@ function selectLines(lines) {
   const textContrast = getMean(lines.slice(0, 4).map(line => line.contrast));
   for (const line of lines.filter(other => !isTexture(other, textContrast))) {
     const overlaps = selected.map(other => getOverlapArea(line, other) / getArea(line));
-    const mainIndex = overlaps.findIndex(overlap => overlap >= MAX_OVERLAP);
+    const mainIndex = selected.findIndex(other => isSameText(other, line));
     if (mainIndex >= 0) selected[mainIndex] = extendLine(selected[mainIndex], line);
     else if (getSum(overlaps) < MAX_OVERLAP) selected.push(line);
   }
@@ -88,6 +92,9 @@ function isCutOff(line, {width, height}) {
   });
 }
 
+/** Squaring favors a few long lines over the many short chains of a textured background. */
+export const scoreLines = lines => getSum(lines.map(line => line.score ** 2));
+
 function findBestLines(glyphs, coarseGlyphs) {
   const candidates = estimateTextAngles(glyphs).map(angle =>
     selectLines([
@@ -95,8 +102,7 @@ function findBestLines(glyphs, coarseGlyphs) {
       ...findLines(coarseGlyphs, angle).map(line => scaleLine(line, COARSE_FACTOR)),
     ]),
   );
-  // Squaring favors a few long lines over the many short chains of a textured background.
-  return findMaxBy(candidates, lines => getSum(lines.map(line => line.score ** 2)));
+  return findMaxBy(candidates, scoreLines);
 }
 
 /**

@@ -105,3 +105,17 @@ export function samplePixel({pixels, width, height}, x, y) {
     pixels[index + width] + (pixels[index + width + 1] - pixels[index + width]) * weightX;
   return upper + (lower - upper) * (clampedY - row);
 }
+
+/** Unsharp mask: adds `amount` times the difference from the mean of four pixels at `radius`. */
+export function sharpenImage(image, radius, amount) {
+  const {pixels, width, height} = image;
+  const sharpened = new Uint8ClampedArray(pixels);
+  for (let y = radius; y < height - radius; y++) {
+    for (let index = y * width + radius; index < (y + 1) * width - radius; index++) {
+      const horizontal = pixels[index - radius] + pixels[index + radius];
+      const vertical = pixels[index - radius * width] + pixels[index + radius * width];
+      sharpened[index] = pixels[index] + amount * (pixels[index] - (horizontal + vertical) / 4);
+    }
+  }
+  return {pixels: new Uint8Array(sharpened.buffer), width, height};
+}

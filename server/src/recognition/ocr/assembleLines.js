@@ -1,10 +1,11 @@
-import {getMedian} from '../statistics.js';
+import {getMedian, getSum} from '../statistics.js';
 import {foldText, getSimilarity} from '../text.js';
 import {getConfidence, joinWords, mergeReadings} from './mergeReadings.js';
 
 const MIN_LINE_CONFIDENCE = 35;
 const MAX_ICON_CONFIDENCE = 72;
 const COLUMN_GAP = 1.3;
+const COLUMN_GAP_IN_CHARACTERS = 2;
 const MAX_LINE_LENGTH = 200;
 
 /** Icons and logos beside the text come out as one or two characters of low confidence. */
@@ -25,7 +26,8 @@ function isGibberish({text, readings}) {
 /** Joins `words`, with a bar wherever the gap is wide enough to separate two values. */
 function joinColumns(words, height) {
   const gaps = words.slice(1).map((word, index) => word.left - words[index].right);
-  const minGap = Math.max(COLUMN_GAP * height, gaps.length > 2 ? 2 * getMedian(gaps) : 0);
+  const pitch = getSum(words.map(word => word.right - word.left)) / getSum(words.map(word => word.text.length));
+  const minGap = Math.max(COLUMN_GAP * height, COLUMN_GAP_IN_CHARACTERS * pitch, gaps.length > 2 ? 2 * getMedian(gaps) : 0);
   return words
     .map((word, index) => (gaps[index - 1] > minGap ? `| ${word.text}` : word.text))
     .join(' ');

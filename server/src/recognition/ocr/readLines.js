@@ -62,10 +62,11 @@ export async function readLines(detectedLines, readLine) {
   return Promise.all(
     textLines.map(async ({line, first}) => {
       // Several models lack the at sign, and addresses have no accents.
-      const lineLanguage = /\w@\w|www|http/i.test(joinWords(first)) ? 'eng' : language;
+      const isAddress = /\w ?@ ?\w|www|http/i.test(joinWords(first));
+      const lineLanguage = isAddress ? 'eng' : language;
       const read = rendering => readLine({line, rendering, language: lineLanguage});
       const second = await read(RENDERINGS[1]);
-      if (joinWords(first) === joinWords(second)) return {line, readings: [first, second]};
+      if (joinWords(first) === joinWords(second) && !joinWords(first).includes('@')) return {line, readings: [first, second]};
       return {line, readings: [first, second, await read(RENDERINGS[2])]};
     }),
   );

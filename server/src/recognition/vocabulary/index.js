@@ -52,6 +52,7 @@ export const connectors = loadVocabulary('connectors');
 export const countryAliases = loadVocabulary('countryAliases');
 export const degrees = loadVocabulary('degrees');
 export const departments = loadVocabulary('departments');
+export const districts = loadVocabulary('districts');
 export const faxLabels = loadVocabulary('faxLabels');
 export const firstNames = loadVocabulary('firstNames');
 export const honorifics = loadVocabulary('honorifics');
