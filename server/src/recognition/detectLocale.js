@@ -3,13 +3,17 @@ import metadata from 'libphonenumber-js/max/metadata';
 import {findMaxBy} from './statistics.js';
 import {splitWords} from './text.js';
 import {createVocabulary, languages} from './vocabulary/index.js';
+import {isEnglishWord} from './vocabulary/wordLists.js';
 
 const REGION_WEIGHT = 2.5;
+const ENGLISH_REGION_WEIGHT = 1.5;
 const NATIONAL_FORMATS = [
   {region: 'US', pattern: /(?<![\d/])[2-9]\d\d\)?[ .·-]{1,2}\d{3}[ .·-]\d{4}(?!\d)/},
   {region: 'FR', pattern: /(?<!\d ?)0[1-9]([ .]\d\d){4}(?! ?\d)/},
   {region: 'TR', pattern: /(?<!\d)0 \([2-5]\d\d\) \d{3} \d\d \d\d(?!\d)/},
   {region: 'GB', pattern: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\b07\d{3} \d{6}\b/},
+  {region: 'AT', pattern: /\bA-\d{4} /},
+  {region: 'CH', pattern: /\bCH-\d{4} |(?<!\d ?)0\d\d \d{3} \d\d \d\d(?! ?\d)/},
 ];
 const COUNTRY_CODES = new Set(getCountries());
 const LANGUAGES = languages.map(language => ({
@@ -36,13 +40,18 @@ function findDomainRegion(text) {
 export function detectLocale(text) {
   const printedRegion = findDialingRegion(text) ?? findDomainRegion(text);
   const words = [...new Set(splitWords(text))];
-  const likelyRegion = printedRegion ?? NATIONAL_FORMATS.find(({pattern}) => pattern.test(text))?.region;
-  const language = findMaxBy(
-    LANGUAGES,
-    ({code, regions, words: vocabulary}) =>
-      // English words say little: cards from everywhere use them, next to local names.
-      words.filter(vocabulary.has).length * (code === 'eng' ? 0.3 : 1) +
-      (regions.includes(likelyRegion) ? REGION_WEIGHT : 0),
-  );
+  const likelyRegion =
+    printedRegion ?? NATIONAL_FORMATS.find(({pattern}) => pattern.test(text))?.region;
+  const englishWordCount = words.filter(word => word.length > 4 && isEnglishWord(word)).length;
+  const language = findMaxBy(LANGUAGES, ({code, regions, words: vocabulary}) => {
+    const wordCount = words.filter(vocabulary.has).length;
+    const isLocal = regions.includes(likelyRegion);
+    // English says little: cards from everywhere use it, next to local names.
+    if (code === 'eng')
+      return (
+        Math.min(0.9, 0.3 * (wordCount + englishWordCount)) + (isLocal ? ENGLISH_REGION_WEIGHT : 0)
+      );
+    return wordCount + (isLocal ? REGION_WEIGHT : 0);
+  });
   return {language: language.code, region: likelyRegion ?? language.regions[0]};
 }

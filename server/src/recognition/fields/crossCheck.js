@@ -2,18 +2,17 @@
 // These functions use one reading to repair the other.
 import {findMaxBy} from '../statistics.js';
 import {
-  capitalizeWord,
-  findClosestSubstring,
   foldText,
   getEditDistance,
   getSimilarity,
   hasAccent,
-  isUpperCase,
   listAsciiSpellings,
   splitWords,
 } from '../text.js';
 import {firstNames, mailProviders, roleMailboxes} from '../vocabulary/index.js';
+import {isEnglishWord, isPersonName} from '../vocabulary/wordLists.js';
 import {isMailProvider, parseHost} from './hosts.js';
+import {matchCase} from './respell.js';
 
 const LOOK_ALIKES = [
   [/rn|nn/g, 'm'],
@@ -40,7 +39,7 @@ function getShapeKey(text) {
 export function isLookAlike(first, second) {
   return (
     getShapeKey(first) === getShapeKey(second) &&
-    getEditDistance(first.toLowerCase(), second.toLowerCase()) <= (first.length > 7 ? 3 : 2)
+    getEditDistance(first.toLowerCase(), second.toLowerCase()) <= (first.length > 4 ? 3 : 2)
   );
 }
 
@@ -54,17 +53,24 @@ function countSpelledCharacters(text, words) {
   return foldText(text).length - rest.replaceAll(' ', '').length;
 }
 
+/** Returns the part of `text` that looks like `spelling`, preferring one of the same length. */
+function findLookAlike(text, spelling) {
+  return [0, 1, -1]
+    .flatMap(extra =>
+      Array.from(text, (_, start) => text.slice(start, start + spelling.length + extra)),
+    )
+    .find(part => isLookAlike(part, spelling));
+}
+
 /** Replaces each part of `text` that is a misreading of one of `words` with that word. */
 function respell(text, words) {
   return words.reduce((result, word) => {
     const spellings = listAsciiSpellings(word).filter(spelling => spelling.length >= 4);
     if (spellings.some(spelling => result.toLowerCase().includes(spelling))) return result;
     for (const spelling of spellings) {
-      const {start, end, distance} = findClosestSubstring(result.toLowerCase(), spelling);
-      const part = result.slice(start, end);
-      if (distance <= 2 && isLookAlike(part, spelling) && !firstNames.has(part)) {
-        return result.slice(0, start) + spelling + result.slice(end);
-      }
+      const part = findLookAlike(result, spelling);
+      if (part && !firstNames.has(part) && (isPersonName(spelling) || !isPersonName(part)))
+        return result.replace(part, spelling);
     }
     return result;
   }, text);
@@ -75,17 +81,27 @@ function respell(text, words) {
  * reading of the line that agrees with them, or by their spelling if the readings all differ.
  */
 export function confirmSpelling(text, {readings = []}, addresses) {
-  const isConfirmed = word => addresses.some(address => listAsciiSpellings(word).some(spelling => foldText(address).includes(spelling)));
+  const isConfirmed = word =>
+    addresses.some(address =>
+      listAsciiSpellings(word).some(spelling => foldText(address).includes(spelling)),
+    );
   const readWords = readings.flatMap(splitWords);
   return text.replace(/[\p{L}\d]{4,40}/gu, word => {
     if (isConfirmed(word) || hasAccent(word)) return word;
-    const isClose = other => other.length >= word.length - 1 && getSimilarity(foldText(other), foldText(word)) >= 0.7;
+    const isClose = other =>
+      other.length >= word.length - 1 && getSimilarity(foldText(other), foldText(word)) >= 0.7;
     const confirmed = readWords.find(other => isClose(other) && isConfirmed(other));
     if (confirmed) return confirmed;
     const isStable = readWords.filter(other => other === word).length === readings.length;
-    const spelled = !isStable && addresses.flatMap(splitWords).find(other => isLookAlike(other, word));
-    if (!spelled) return word;
-    return isUpperCase(word) ? spelled.toUpperCase() : capitalizeWord(spelled);
+    const spelled = addresses
+      .map(address => findLookAlike(address.toLowerCase(), word))
+      .find(Boolean);
+    const isBetterName =
+      spelled && isPersonName(spelled) && !isPersonName(word) && !isEnglishWord(word);
+    const isWholeWord = addresses.flatMap(splitWords).includes(spelled);
+    return isBetterName || (isWholeWord && !isStable && !isPersonName(word))
+      ? matchCase(word, spelled)
+      : word;
   });
 }
 
@@ -123,12 +139,16 @@ export function reconcileHost(hosts, otherHosts, words) {
     ...words,
     ...mailProviders.entries,
   ]);
-  const isUnanimous = otherHosts.length > 0 && domains.length > hosts.length && domains.every(other => other === elected);
+  const isUnanimous =
+    otherHosts.length > 0 &&
+    domains.length > hosts.length &&
+    domains.every(other => other === elected);
   const wordPairs = words.slice(1).map((word, index) => words[index] + word);
   const repaired =
     isUnanimous || isMailProvider(elected)
       ? elected
-      : respell(elected, [...[...wordPairs, ...words].filter(word => word.length >= 5),
+      : respell(elected, [
+          ...[...wordPairs, ...words].filter(word => word.length >= 5),
           'gmail',
           'hotmail',
           'yahoo',

@@ -7,6 +7,7 @@ import {hasLegalForm} from './legalForms.js';
 import {findAbove, findBelow, findLeft, findRight} from './geometry.js';
 import {parseCityAndState, parseLocality} from './parseLocality.js';
 import {parseStreet} from './parseStreet.js';
+import {respellFromVocabulary} from './respell.js';
 
 const MIN_LOCALITY_SCORE = 2;
 const MIN_NEARBY_STREET_SCORE = 1;
@@ -27,6 +28,8 @@ function listPreceding(segment, segments) {
   }
   return preceding;
 }
+
+const getLastPart = segment => segment.text.split(',').at(-1).trim();
 
 const listFollowing = (segment, segments) =>
   [findRight(segment, segments), findBelow(segment, segments)].filter(Boolean);
@@ -76,6 +79,28 @@ function findLoneStreet(segments) {
   return best?.score >= MIN_LONE_STREET_SCORE ? best : undefined;
 }
 
+/** Joins a postcode that stands between bullets to the state or city on its left. */
+function joinLonePostcodes(segments) {
+  const pairs = segments
+    .filter(segment => /^\d{4,6}(-\d{4})?$/.test(segment.text))
+    .map(postcode => ({
+      postcode,
+      left: findLeft(postcode, segments),
+      right: findRight(postcode, segments, 2),
+    }))
+    .map(({postcode, left, right}) =>
+      left && !/\d/.test(left.text) ? [left, postcode] : [postcode, right],
+    )
+    .filter(([, second]) => second);
+  return segments.flatMap(segment => {
+    const [first, second] = pairs.find(pair => pair.includes(segment)) ?? [];
+    if (!first) return [segment];
+    return segment === first
+      ? [{...first, text: `${first.text} ${second.text}`, right: second.right}]
+      : [];
+  });
+}
+
 function findLocality(segments) {
   const candidates = segments.flatMap(segment =>
     [parseLocality(segment.text), parseBareCity(segment.text)].filter(Boolean).map(parsed => {
@@ -97,14 +122,31 @@ function findCity({segment, street, city, before}, segments) {
   const isDistrict = text => districts.has(splitWords(text).at(-1) ?? '') && !cities.has(text);
   if (city && !isDistrict(city) && !cities.has(before.split(',').at(-1))) return {city};
   if (city && cities.has(city)) return {city};
+  const next = !city && findRight(segment, segments, 2);
+  if (next && cities.has(next.text)) return {city: next.text, segment: next};
   const streetSegment = street?.segment;
   const preceding = listPreceding(segment, segments).slice(0, 3);
-  const end = streetSegment === segment ? 0 : preceding.indexOf(streetSegment) + 1 || 1;
+  const end = streetSegment === segment ? 0 : preceding.indexOf(streetSegment) + 1 || 2;
   const candidates = [{...segment, text: before}, ...preceding.slice(0, end)]
-    .flatMap(other => other.text.split(',').reverse().map(part => ({city: parseCityAndState(part).city, segment: other})))
+    .flatMap(other =>
+      other.text
+        .split(',')
+        .reverse()
+        .map(part => ({city: parseCityAndState(part).city, segment: other})),
+    )
     .filter(other => other.city && !isDistrict(other.city) && !street?.street.includes(other.city))
     .filter(other => !streetTypes.has(splitTokens(other.city).at(-1)) && !hasLegalForm(other.city));
   return candidates.find(other => cities.has(other.city)) ?? candidates[0] ?? {city};
+}
+
+/** Finds a country within three steps after `segment`, alone or after a comma. */
+function findCountry(segment, segments, stepCount = 3) {
+  if (stepCount === 0) return undefined;
+  const following = listFollowing(segment, segments);
+  return (
+    following.find(other => countries.has(getLastPart(other))) ??
+    following.map(other => findCountry(other, segments, stepCount - 1)).find(Boolean)
+  );
 }
 
 /** Restores the accents and look-alike letters of a large city's name. */
@@ -119,22 +161,18 @@ function respellCity(city) {
   return isUpperCase(city) ? known.toUpperCase() : known;
 }
 
-
 /**
- * Finds the postal address among `segments`.
+ * Finds the postal address among `allSegments`.
  * @returns {{fields: {street, city, postcode, country}, remainingSegments: object[]}}
  */
-export function extractAddress(segments) {
+export function extractAddress(allSegments) {
+  const segments = joinLonePostcodes(allSegments);
   const locality = findLocality(segments);
   const street =
     locality?.street ?? findLoneStreet(segments.filter(segment => segment !== locality?.segment));
   const {city, segment: citySegment} = locality ? findCity(locality, segments) : {};
   const lastSegment = locality?.segment ?? street?.segment;
-  const following = lastSegment ? listFollowing(lastSegment, segments) : [];
-  const countrySegment = [
-    ...following,
-    ...following.flatMap(other => listFollowing(other, segments)),
-  ].find(other => countries.has(other.text));
+  const countrySegment = lastSegment && findCountry(lastSegment, segments);
 
   const usedSegments = [locality?.segment, street?.segment, citySegment, countrySegment];
   // A company often opens a one-line address.
@@ -144,10 +182,14 @@ export function extractAddress(segments) {
       : [];
   return {
     fields: {
-      street: street?.street,
-      city: city && respellCity(city),
+      street:
+        street && respellFromVocabulary(street.street, street.segment.readings, [streetTypes]),
+      city: city && respellCity(respellFromVocabulary(city, locality.segment.readings, [cities])),
       postcode: locality?.postcode,
-      country: (locality?.country ?? countrySegment?.text)?.replace(/(?<=\p{L}{3})[.,]$/u, ''),
+      country: (locality?.country ?? (countrySegment && getLastPart(countrySegment)))?.replace(
+        /(?<=\p{L}{3})[.,]$/u,
+        '',
+      ),
     },
     firstSegment: street?.segment ?? locality?.segment,
     remainingSegments: [
@@ -160,6 +202,6 @@ export function extractAddress(segments) {
 /** Returns {street, city, postcode, country} of an address on one line. */
 export function parseAddressText(text) {
   return extractAddress([
-    {text: text.slice(0, 300), left: 0, right: 1, top: 0, bottom: 1, height: 1},
+    {text: text.slice(0, 300), readings: [], left: 0, right: 1, top: 0, bottom: 1, height: 1},
   ]).fields;
 }

@@ -3,9 +3,8 @@ import {
   capitalizeWord,
   countDigits,
   countLetters,
-  findClosestSubstring,
   foldText,
-  getSimilarity,
+  isUpperCase,
   listAsciiSpellings,
   splitTokens,
   splitWords,
@@ -21,48 +20,20 @@ import {
   legalForms,
   organizations,
 } from '../vocabulary/index.js';
-import {confirmSpelling} from './crossCheck.js';
+import {cleanCompanyName} from './cleanCompanyName.js';
 import {hasLegalForm} from './legalForms.js';
+import {scoreDomainMatch} from './scoreDomainMatch.js';
 import {findAbove, findBelow, getParts, joinBoxes} from './geometry.js';
 
 const MIN_SCORE = 2;
+// Without a domain to fall back on, a weaker candidate is still worth showing for review.
+const MIN_SCORE_WITHOUT_DOMAIN = 1.2;
 const CERTAIN_SCORE = 4;
 const MAX_LINE_COUNT = 3;
 const AFFILIATION =
   /\b(member of|part of|division of|subsidiary of|partner of|unternehmen der|mitglied|teil der|membre d|filiale d)|^an? .* company$/i;
 const SUBUNIT =
   /^(dep(ar)?t|d[eé]part|dipart|division|faculty|fakultät|fachbereich|lehrstuhl|school of|college of|institut für)/i;
-
-/** Scores from 0 to 1 how well `text` explains the name of a domain. */
-function scoreDomainMatch(text, domainName) {
-  const domain = foldText(domainName);
-  const words = splitWords(text).filter(word => !legalForms.has(word));
-  const initials = words
-    .filter(word => !connectors.has(word))
-    .map(word => foldText(word)[0])
-    .join('');
-  if (initials.length >= 2 && splitWords(domainName).includes(initials))
-    return initials.length > 2 ? 0.9 : 0.6;
-  const similarity = Math.max(
-    ...listAsciiSpellings(words.join('')).map(spelling => getSimilarity(spelling, domain)),
-  );
-  const spelledLength = words
-    .filter(word => word.length >= 3 && !connectors.has(word))
-    .filter(word =>
-      listAsciiSpellings(word).some(
-        spelling =>
-          findClosestSubstring(domain, spelling).distance <= Math.floor(spelling.length / 6),
-      ),
-    )
-    .join('').length;
-  const isContained =
-    domain.length >= 4 && listAsciiSpellings(text).some(spelling => spelling.includes(domain));
-  return Math.max(
-    similarity > 0.65 ? similarity : 0,
-    Math.min(1, spelledLength / domain.length),
-    isContained ? 0.9 : 0,
-  );
-}
 
 const endsOpen = text =>
   /[&-]$/.test(text) || (connectors.has(splitTokens(text).at(-1)) && /\p{L}{2}$/u.test(text));
@@ -98,9 +69,13 @@ function listCandidates(segments) {
 }
 
 const isGenericWord = word =>
-  [organizations, industries, legalForms, connectors].some(
-    vocabulary => vocabulary.getSpelling(word),
+  [organizations, industries, legalForms, connectors].some(vocabulary =>
+    vocabulary.getSpelling(word),
   );
+
+const isProperName = text =>
+  (/^\S+( \S+){1,4}$/.test(text) || isUpperCase(text)) &&
+  splitTokens(text).every(token => /^[\p{Lu}\d]/u.test(token) || connectors.has(token));
 
 function scoreWording(text) {
   const words = splitWords(text);
@@ -115,8 +90,11 @@ function scoreWording(text) {
     (/universi|hochschule/i.test(text) ? 1 : 0) -
     (isIncomplete ? 3 : 0) -
     (AFFILIATION.test(text) ? 6 : 0) -
-    (SUBUNIT.test(text) || (departments.occursIn(text) && !hasLegalForm(text)) ? 2 : 0) -
-    (jobTitles.occursIn(text) && !hasLegalForm(text) ? 1.5 : 0) -
+    (SUBUNIT.test(text) ||
+    (departments.occursIn(text) && !hasLegalForm(text) && !organizations.occursIn(text))
+      ? 1.5
+      : 0) -
+    (jobTitles.occursIn(text) && !hasLegalForm(text) ? 0.7 : 0) -
     (words.some(identifierLabels.has) ||
     (addressUnits.occursIn(text) && /\d/.test(text)) ||
     countDigits(text) > 3
@@ -129,7 +107,7 @@ function scoreWording(text) {
 }
 
 /** Joining lines pays only when the whole is better evidence than its best line. */
-function scoreJoin(candidate, segments) {
+function scoreJoin(candidate, segments, textHeight) {
   const parts = getParts(candidate);
   const above = findAbove(parts[0], segments, 1.1);
   const below = findBelow(parts.at(-1), segments, 1.1);
@@ -139,38 +117,17 @@ function scoreJoin(candidate, segments) {
     if (endsOpen(parts[index].text) || startsOpen(part.text)) return 0.3;
     const isStandalone = hasLegalForm(part.text) && splitTokens(part.text).length > 2;
     const isRepetition = foldText(part.text).includes(foldText(parts[index].text));
+    const isLogo = part.height > 1.25 * textHeight && part.confidence > 70;
     const isEvenlySet = Math.abs(Math.log(part.height / parts[index].height)) < 0.15;
     return isRepetition
       ? -4
       : isStandalone
         ? -1.5
-        : isEvenlySet && splitWords(part.text).every(isGenericWord)
+        : isEvenlySet && (isLogo || splitWords(part.text).every(isGenericWord))
           ? 0.1
           : -0.2;
   };
   return getSum(parts.slice(1).map(getJointScore)) - (isCutAbove || isCutBelow ? 1.5 : 0);
-}
-
-/** Removes what Tesseract made of a logo mark that stands before the name. */
-function removeLogoMark({text, readings = []}, domainNames) {
-  const [first, ...rest] = splitTokens(text);
-  const isUnstable = readings.some(reading => !reading.includes(`${first} `));
-  const isInDomain = domainNames.some(domainName =>
-    foldText(domainName).startsWith(foldText(first + rest[0]).slice(0, 4)),
-  );
-  const isMark =
-    rest.length > 0 &&
-    countLetters(first) <= 2 &&
-    !isInDomain &&
-    (isUnstable || /^\p{L}$|[^\p{L}\d.&]/u.test(first)) &&
-    !/^[&+]/.test(rest[0]);
-  if (isMark) return rest.join(' ');
-  const offset = Math.max(
-    ...domainNames
-      .filter(domainName => domainName.length >= 5)
-      .map(domainName => foldText(first).indexOf(foldText(domainName))),
-  );
-  return offset === 1 ? text.slice(1) : text;
 }
 
 function deriveFromDomain(domainNames, name) {
@@ -197,6 +154,7 @@ function deriveFromDomain(domainNames, name) {
  */
 export function extractCompany(segments, {domainNames, name, addressSegment, textHeight}) {
   const aboveAddress = addressSegment && findAbove(addressSegment, segments, 1.5);
+  const topmost = Math.min(...segments.map(segment => segment.top));
   const maxHeight = Math.max(
     ...segments.filter(segment => segment.confidence > 60).map(segment => segment.height),
   );
@@ -205,7 +163,9 @@ export function extractCompany(segments, {domainNames, name, addressSegment, tex
       4 * Math.max(0, ...domainNames.map(domainName => scoreDomainMatch(segment.text, domainName)));
     const sizeScore =
       segment.height > 1.25 * textHeight
-        ? 1 + 1.2 * Math.min(1, segment.height / maxHeight) ** 2
+        ? 1 +
+          1.2 * Math.min(1, segment.height / maxHeight) ** 2 +
+          Number(segment.height > 1.7 * textHeight) * 0.6
         : 0;
     const hasLastName =
       name && name.lastName.length > 3 && foldText(segment.text).includes(foldText(name.lastName));
@@ -213,16 +173,19 @@ export function extractCompany(segments, {domainNames, name, addressSegment, tex
       scoreWording(segment.text) +
       domainScore +
       sizeScore +
-      scoreJoin(segment, segments) +
+      scoreJoin(segment, segments, textHeight) +
       (hasLastName ? 1 : 0) +
       (getParts(segment).includes(aboveAddress) ? 0.7 : 0) +
+      (isProperName(segment.text) ? 0.6 : 0) +
+      (segment.top === topmost ? 0.3 : 0) +
       Math.min(0, (segment.confidence - 75) / 15);
     return {segment, score};
   });
   const best = findMaxBy(candidates, candidate => candidate.score);
-  if (!(best?.score >= MIN_SCORE)) return deriveFromDomain(domainNames, name);
+  if (!(best?.score >= (domainNames.length > 0 ? MIN_SCORE : MIN_SCORE_WITHOUT_DOMAIN)))
+    return deriveFromDomain(domainNames, name);
   return {
-    company: confirmSpelling(removeLogoMark(best.segment, domainNames), best.segment, domainNames).replace(/[ ,-]{1,5}$/, ''),
+    company: cleanCompanyName(best.segment, domainNames),
     segments: getParts(best.segment),
     isCertain: best.score >= CERTAIN_SCORE,
   };

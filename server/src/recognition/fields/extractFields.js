@@ -1,31 +1,43 @@
 import {detectLocale} from '../detectLocale.js';
 import {getMedian} from '../statistics.js';
-import {foldText, splitWords} from '../text.js';
 import {jobTitles} from '../vocabulary/index.js';
 import {extractContactDetails} from './contactDetails.js';
-import {reconcileHost, reconcileLocalPart} from './crossCheck.js';
 import {extractAddress} from './extractAddress.js';
 import {extractCompany} from './extractCompany.js';
+import {extractInternetFields, listDomainNames} from './extractInternetFields.js';
 import {extractName} from './extractName.js';
-import {extractTitle, splitTitleAndCompany} from './extractTitle.js';
-import {isMailProvider, parseHost} from './hosts.js';
-import {choosePhoneNumbers} from './phoneNumbers.js';
+import {extractTitle, splitAroundTitle} from './extractTitle.js';
+import {choosePhoneNumbers} from './choosePhoneNumbers.js';
 import {attachLabels, splitSegments} from './segments.js';
+import {isConfirmed} from './uncertainty.js';
 
-const MIN_CERTAIN_CONFIDENCE = 70;
+const ADDRESS_FIELDS = ['street', 'city', 'postcode'];
 
-/** A value is confirmed when two readings of a confident line contain it. */
-function isConfirmed(value, lines) {
-  const keys = value
-    .replace(/^https?:\/\//, '')
-    .split(' ')
-    .map(foldText);
-  return keys.every(key =>
-    lines.some(
-      line =>
-        line.confidence >= MIN_CERTAIN_CONFIDENCE &&
-        line.readings.filter(reading => foldText(reading).includes(key)).length >= 2,
-    ),
+/** Finds the name, the company and the title, each among what the earlier ones left. */
+function extractIdentity(segments, context) {
+  const omitSegments = (...results) =>
+    segments.filter(segment => !results.some(result => result?.segments.includes(segment)));
+  const name = extractName(segments, context);
+  // A line with a title word is kept from the company, but any other line goes to it first.
+  const titleSegments = omitSegments(name).filter(segment => jobTitles.occursIn(segment.text));
+  const company = extractCompany(omitSegments(name, extractTitle(titleSegments, name?.segment)), {
+    ...context,
+    name,
+  });
+  return {name, company, title: extractTitle(omitSegments(name, company), name?.segment)};
+}
+
+/** Fills the gaps of `address` from the single readings, which sometimes beat their merger. */
+function completeAddress(address, lines) {
+  if (ADDRESS_FIELDS.every(field => address[field])) return address;
+  const alternatives = [0, 1, 2].map(index => {
+    const readLines = lines.map(line => ({...line, text: line.readings[index] ?? line.text}));
+    return extractAddress(extractContactDetails(readLines).remainingLines.flatMap(splitSegments))
+      .fields;
+  });
+  const countValues = fields => ADDRESS_FIELDS.filter(field => fields[field]).length;
+  return (
+    alternatives.find(other => countValues(other) > Math.max(1, countValues(address))) ?? address
   );
 }
 
@@ -36,65 +48,37 @@ function isConfirmed(value, lines) {
  */
 export function extractFields(lines) {
   const {language, region} = detectLocale(lines.map(line => line.text).join('\n'));
-  const {email, website, numbers, remainingLines} = extractContactDetails(attachLabels(lines));
-  const [emailHosts, websiteHosts] = [email, website].map(
-    readings => readings?.map(({host}) => host) ?? [],
+  const details = extractContactDetails(attachLabels(lines));
+  const address = extractAddress(details.remainingLines.flatMap(splitSegments));
+  const {name, company, title} = extractIdentity(
+    address.remainingSegments.flatMap(splitAroundTitle),
+    {
+      language,
+      localPart: details.email?.[0].localPart ?? '',
+      domainNames: listDomainNames(details),
+      addressSegment: address.firstSegment,
+      textHeight: getMedian(lines.map(line => line.height)),
+    },
   );
-  const domainNames = [websiteHosts[0], emailHosts[0]]
-    .filter(host => host && !isMailProvider(host))
-    .map(host => parseHost(host).name);
+  const printedCompany = company?.segments.length > 0 ? company.company : '';
+  const printedText = [name?.firstName, name?.lastName, printedCompany, address.fields.city].join(
+    ' ',
+  );
 
-  const allSegments = remainingLines.flatMap(splitSegments);
-  const address = extractAddress(allSegments);
-  const segments = address.remainingSegments.flatMap(splitTitleAndCompany);
-  const omitSegments = (...results) =>
-    segments.filter(segment => !results.some(result => result?.segments.includes(segment)));
-  const name = extractName(segments, {
-    localPart: email?.[0].localPart ?? '',
-    domainNames,
-    language,
-  });
-  const likelyTitle = extractTitle(
-    omitSegments(name).filter(segment => jobTitles.occursIn(segment.text)),
-    name?.segment,
-  );
-  const company = extractCompany(omitSegments(name, likelyTitle), {
-    domainNames,
-    name,
-    addressSegment: address.firstSegment,
-    textHeight: getMedian(lines.map(line => line.height)),
-  });
-  const title = extractTitle(omitSegments(name, company), name?.segment);
-
-  const words = splitWords(
-    [
-      name?.firstName,
-      name?.lastName,
-      company?.segments.length ? company.company : '',
-      address.fields.city,
-    ].join(' '),
-  );
   const fields = {
     firstName: name?.firstName,
     lastName: name?.lastName,
     title: title?.title,
     company: company?.company,
-    email:
-      email &&
-      `${reconcileLocalPart(
-        email.map(({localPart}) => localPart),
-        name,
-      )}@${reconcileHost(emailHosts, websiteHosts, words)}`,
-    ...choosePhoneNumbers(numbers, region),
-    website:
-      website &&
-      website[0].scheme + reconcileHost(websiteHosts, emailHosts, words) + website[0].path,
-    ...address.fields,
+    ...extractInternetFields(details, {name, printedText}),
+    ...choosePhoneNumbers(details.numbers, region),
+    ...completeAddress(address.fields, lines),
   };
   const sources = {firstName: name, lastName: name, title, company};
-  const uncertainFields = Object.keys(fields).filter(
-    field =>
-      fields[field] && (sources[field]?.isCertain === false || !isConfirmed(fields[field], lines)),
-  );
-  return {fields, uncertainFields};
+  const isUncertain = field =>
+    sources[field]?.isCertain === false || !isConfirmed(field, fields[field], lines);
+  return {
+    fields,
+    uncertainFields: Object.keys(fields).filter(field => fields[field] && isUncertain(field)),
+  };
 }

@@ -1,6 +1,7 @@
 import {findMaxBy} from '../statistics.js';
 import {countDigits, countLetters, splitTokens} from '../text.js';
 import {
+  cities,
   commonWords,
   connectors,
   degrees,
@@ -19,7 +20,9 @@ import {
   isSameColumn,
   isSameRow,
   joinBoxes,
+  sliceBox,
 } from './geometry.js';
+import {respellFromVocabulary} from './respell.js';
 
 const QUALIFICATION = /^dipl|^\S*(betriebs|fach|volks)wirt(in)?( \(\w+\))?$/i;
 const MIN_SCORE = 2;
@@ -29,7 +32,6 @@ const isOrganization = text =>
   hasLegalForm(text) || (organizations.occursIn(text) && !jobTitles.occursIn(text));
 
 function scoreProximity(segment, nameSegment, segments) {
-  if (!nameSegment) return 0;
   if (
     segment === findBelow(nameSegment, segments, 3) ||
     (isSameRow(segment, nameSegment) &&
@@ -54,10 +56,17 @@ function scoreWording(text) {
     departments.occursIn(text) ||
     degrees.has(tokens[0]) ||
     firstNames.has(tokens[0]) ||
+    cities.has(text) ||
     industries.occursIn(text) ||
     tokens.some(token => commonWords.has(token) && !connectors.has(token));
-  return isOtherText || tokens.length > 5 || countLetters(text) < 6 ? -2 : 0;
+  return isOtherText || tokens.length > 5 || countLetters(text) < 5 || text.split(',').length > 2
+    ? -2
+    : 0;
 }
+
+/** A second member of the family often stands below the first. */
+const sharesLastWord = (first, second) =>
+  splitTokens(first.text).at(-1) === splitTokens(second.text).at(-1);
 
 /** Appends the next line when the title visibly continues there. */
 function extendTitle(segment, segments) {
@@ -76,20 +85,21 @@ function extendTitle(segment, segments) {
   return isContinued ? joinBoxes(segment, below) : segment;
 }
 
-/** Splits "Head Librarian, Probe School" and "Engineer at Probe" before the organization. */
-export function splitTitleAndCompany(segment) {
-  const [, title, company] =
-    /^(.{2,60}?)(?:, | at | @ | bei | \/ )(.{3,80})$/.exec(segment.text) ?? [];
-  if (
-    !title ||
-    !jobTitles.occursIn(title) ||
-    !isOrganization(company) ||
-    splitTokens(company).length < 2
-  )
-    return [segment];
+/** Splits "Librarian, Probe School", "Engineer at Probe" and "Alex Probe / Owner" in two. */
+export function splitAroundTitle(segment) {
+  const match = /^(.{2,60}?)(, | at | @ | bei | \/ )(.{3,80})$/.exec(segment.text);
+  if (!match) return [segment];
+  const [, head, separator, tail] = match;
+  const isEmployer = /at|@|bei/.test(separator)
+    ? /^\p{Lu}/u.test(tail) && !/^(law|large)$/i.test(tail)
+    : isOrganization(tail) && splitTokens(tail).length >= 2;
+  const isSplit = jobTitles.occursIn(head)
+    ? isEmployer
+    : separator === ' / ' && (jobTitles.occursIn(tail) || degrees.has(tail));
+  if (!isSplit) return [segment];
   return [
-    {...segment, text: title},
-    {...segment, text: company, left: segment.left + 1},
+    sliceBox(segment, 0, head.length),
+    ...splitAroundTitle(sliceBox(segment, head.length + separator.length, segment.text.length)),
   ];
 }
 
@@ -98,7 +108,8 @@ export function splitTitleAndCompany(segment) {
  * @returns {{title, segments: object[], isCertain} | undefined}
  */
 export function extractTitle(segments, nameSegment) {
-  const suffix = nameSegment?.text
+  if (!nameSegment) return undefined;
+  const suffix = nameSegment.text
     .split(',')
     .slice(1)
     .filter(part => !degrees.has(part))
@@ -107,18 +118,23 @@ export function extractTitle(segments, nameSegment) {
   const candidates = [
     ...(suffix && jobTitles.occursIn(suffix) ? [{...nameSegment, text: suffix}] : []),
     ...segments,
-  ].map(segment => ({
-    segment,
-    score:
-      scoreWording(segment.text) +
-      scoreProximity(segment, nameSegment, segments) +
-      Math.min(0, (segment.confidence - 60) / 20),
-  }));
+  ]
+    .filter(segment => jobTitles.occursIn(segment.text) || !sharesLastWord(segment, nameSegment))
+    .map(segment => ({
+      segment,
+      score:
+        scoreWording(segment.text) +
+        scoreProximity(segment, nameSegment, segments) +
+        Math.min(0, (segment.confidence - 60) / 20),
+    }));
   const best = findMaxBy(candidates, candidate => candidate.score);
-  if (!nameSegment || !(best?.score >= MIN_SCORE)) return undefined;
+  if (!(best?.score >= MIN_SCORE)) return undefined;
   const segment = extendTitle(best.segment, segments);
   return {
-    title: segment.text.replace(/[ ,&-]{1,5}$/, ''),
+    title: respellFromVocabulary(segment.text, segment.readings, [jobTitles, departments]).replace(
+      /[ ,&-]{1,5}$/,
+      '',
+    ),
     segments: getParts(segment),
     isCertain: best.score >= CERTAIN_SCORE,
   };

@@ -70,7 +70,9 @@ export function joinBoxes(upper, lower) {
   const separator = /\p{L}-$/u.test(upper.text) ? '' : ' ';
   return {
     text: upper.text + separator + lower.text,
-    readings: upper.readings,
+    readings: upper.readings.map(
+      (reading, index) => `${reading} ${lower.readings[index] ?? lower.text}`,
+    ),
     confidence: Math.min(upper.confidence, lower.confidence),
     left: Math.min(upper.left, lower.left),
     right: Math.max(upper.right, lower.right),

@@ -4,10 +4,11 @@ import {legalForms} from '../vocabulary/index.js';
 const MISREAD_FORMS = [
   [/(?<=[ ,.])L[il1]d\b/g, 'Ltd'],
   [/(?<=[ ,.])[l1|]nc\b/g, 'Inc'],
-  [/(?<= )[GC6](?:m|rn)[bh6]H\b/g, 'GmbH'],
+  [/(?<= )[GC6](?:m|rn)[bh6](?:H|ll|Il|II)\b/g, 'GmbH'],
 ];
 
-export const repairLegalForms = text => MISREAD_FORMS.reduce((result, [pattern, form]) => result.replace(pattern, form), text);
+export const repairLegalForms = text =>
+  MISREAD_FORMS.reduce((result, [pattern, form]) => result.replace(pattern, form), text);
 
 /** Tells whether `text` has a legal form after at least one other word. */
 export function hasLegalForm(text) {

@@ -5,7 +5,7 @@ import {countries} from './countries.js';
 
 const createPattern = source =>
   new RegExp(`(?<![\\p{L}\\d/#])(?<!\\d-)(?:${source})(?![\\p{L}\\d/]|-\\d)`, 'giu');
-const COUNTRY_PREFIX = '(?:[A-Z][A-Z1]{0,2} ?[-–] ?|C\\.?P\\.? ?|CEP:? ?)?';
+const COUNTRY_PREFIX = '(?:[A-Z][A-Z1]{0,2} ?[-–] ?|F[IL])?';
 // `score` is how rarely the format occurs outside an address.
 const POSTCODE_FORMATS = [
   {
@@ -15,7 +15,7 @@ const POSTCODE_FORMATS = [
   },
   {
     pattern: createPattern(
-      '[A-Z][\\dOI][A-Z] ?[\\dOI][A-Z]\\d|[A-Z]\\d[\\dW] [A-Z][A-Z\\d]\\d[A-Z\\d]',
+      '[A-Z][\\dOI][A-Z] ?[\\dOI][A-Z2]\\d|[A-Z]\\d[\\dW] [A-Z][A-Z\\d]\\d[A-Z\\d]',
     ),
     side: 'after',
     score: 4,
@@ -33,6 +33,7 @@ const POSTCODE_FORMATS = [
     score: 3,
   },
   {pattern: createPattern(`${COUNTRY_PREFIX}\\d{4,5}`), side: 'before', score: 2},
+  {pattern: /\([A-Z]?\d{4}(?:[A-Z]{3})?\)|\b[A-Z]\d{4}[A-Z]{3}\b/g, side: 'before', score: 3},
 ];
 
 const trimPunctuation = text => text.replace(/^[ ,.:;/–—-]{1,9}|[ ,:;/–—-]{1,9}$/g, '');
@@ -59,7 +60,11 @@ export const isPlaceName = text =>
 /** Splits "12 Main St Springfield" and "12 Main St, Springfield" before the city. */
 function splitCity(text) {
   const commaIndex = text.lastIndexOf(',');
-  const lastPart = text.slice(commaIndex + 1).trim();
+  // Dublin numbers its postal districts.
+  const lastPart = text
+    .slice(commaIndex + 1)
+    .trim()
+    .replace(/^(\p{L}+) \d\d?$/u, (part, name) => (cities.has(name) ? name : part));
   const tokens = splitTokens(lastPart);
   const isStreetEnd = token =>
     /\d/.test(token) ||
@@ -80,7 +85,8 @@ function splitState(text) {
   const [rest, state] = splitTail(text, states);
   const [, head, tail] = /^(.+)[,.] ?([\p{L}\d ]{2,20})$/u.exec(rest) ?? [];
   if (state || !tail) return [rest, state];
-  const isMisread = name => name.length > 5 && getEditDistance(foldText(name), foldText(tail)) === 1;
+  const isMisread = name =>
+    name.length > 5 && getEditDistance(foldText(name), foldText(tail)) === 1;
   return /^[A-Z][A-Z\dl]$/.test(tail) || states.entries.some(isMisread) ? [head, tail] : [rest];
 }
 
@@ -97,7 +103,7 @@ export function parseCityAndState(text) {
 }
 
 function parseCityAfterPostcode(text) {
-  const [rest, country] = cities.has(text) ? [text] : splitTail(text, countries);
+  const [rest, country] = cities.has(text) ? [trimPunctuation(text)] : splitTail(text, countries);
   const [firstPart, ...otherParts] = (rest || (cities.has(country ?? '') ? country : '')).split(
     /,| \/ | ?\(| c[eé]dex/i,
   );
@@ -108,15 +114,35 @@ function parseCityAfterPostcode(text) {
   return {city: isPlaceName(city) ? city : undefined, country, after: otherParts.join(',')};
 }
 
-function parseMatch(text, match, {side, score}) {
-  const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)];
+/** Restores the digits of a British or Canadian postcode, whose positions are fixed. */
+function repairPostcode(postcode) {
+  const toDigit = letter => ({O: '0', I: '1'})[letter.toUpperCase()] ?? letter;
+  return postcode
+    .replace(
+      /^([A-Z])([\dOI])([A-Z] ?)([\dOI])([A-Z2])(\d)$/i,
+      (match, first, second, third, fourth, fifth, sixth) =>
+        first + toDigit(second) + third + toDigit(fourth) + fifth.replace('2', 'Z') + sixth,
+    )
+    .replace(/(?<=^[A-Z]{1,2}\d[A-Z\d]? )O(?=[A-Z]{2}$)/i, '0')
+    .replace(/ ?[-–] ?/, '-');
+}
+
+function parseMatch(text, match, {side, score: formatScore}) {
+  const [, before, label] =
+    /^(.*?)((?:\b(?:P\.? ?C|C\.? ?P|CEP|zip(?: code)?|post(?:al)? ?code|pin)\.?:? ?)?)$/is.exec(
+      text.slice(0, match.index),
+    );
+  const after = text.slice(match.index + match[0].length);
+  const score = formatScore + (label ? 3 : 0);
   if (
     splitTokens(before).slice(-2).some(identifierLabels.has) ||
     /(box|postfach|bp|suite|room|since|seit|est)\W*$/i.test(before)
   )
     return [];
   const postcode =
-    side === 'before' ? match[0].replace(/^[A-Z]1 ?-|^\D+/, '') : match[0].replace(/ ?[-–] ?/, '-');
+    side === 'before'
+      ? match[0].replace(/^[A-Z][A-Z1]{0,2} ?[-–] ?|^F[IL]|[()]/gi, '')
+      : repairPostcode(match[0]);
   if (side === 'before') {
     const {city, country, after: rest} = parseCityAfterPostcode(after);
     if (!city || (countries.has(city) && !cities.has(city))) return [];

@@ -23,7 +23,7 @@ const isDegree = token =>
 function removeHonorifics(tokens) {
   // A dotted word ahead of two more words is an honorific, even if it is unlisted or misread.
   const isAbbreviation = (token, index) =>
-    /^\p{L}{3,8}\.$/u.test(token) && index < tokens.length - 2 && !firstNames.has(token);
+    /^\p{L}[\p{L}\d]{2,7}\.$/u.test(token) && index < tokens.length - 2 && !firstNames.has(token);
   const start = tokens.findIndex(
     (token, index) => !isHonorific(token) && !isAbbreviation(token, index),
   );
@@ -34,9 +34,14 @@ function removeDegrees(tokens) {
   // A misread "III", or an unlisted abbreviation after a name in mixed case.
   const isSuffix = (token, index) =>
     /^[Il1][Il1T]{1,2}$/.test(token) ||
-    (/^\p{Lu}{2,3}(\p{Lu}|\p{Ll}{1,3})?$/u.test(token) && !isUpperCase(tokens[index - 1]) && !firstNames.has(tokens[index - 1]) && !nameParticles.has(tokens[index - 1]) && !nameParticles.has(token));
+    (/^\p{Lu}{2,3}(\p{Lu}|\p{Ll}{1,3})?$/u.test(token) &&
+      !isUpperCase(tokens[index - 1]) &&
+      !firstNames.has(tokens[index - 1]) &&
+      !nameParticles.has(tokens[index - 1]) &&
+      !nameParticles.has(token));
   const end = tokens.findIndex(
-    (token, index) => index >= 2 && (isDegree(token) || isSuffix(token, index) || /^(Dipl|Ph\.|Dr\.)/.test(token)),
+    (token, index) =>
+      index >= 2 && (isDegree(token) || isSuffix(token, index) || /^(Dipl|Ph\.|Dr\.)/.test(token)),
   );
   return end < 0 ? tokens : tokens.slice(0, end);
 }
@@ -67,16 +72,22 @@ export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
     .replace(/\([^()]{0,30}\)|["“][^"“”]{0,20}["”]/g, ' ')
     .replace(/^(inhaber(in)?|inh\.|owner|proprietor):? /i, 'Inh. ')
     .replace(/\. (?=(P\.? ?E|Ph\.? ?D|M\.? ?[BDS]))/, '., ')
+    .replace(/^(call|ask for|contact) /i, '')
     .replace(/^i\. ?[AV]\. ?/, 'iA ')
     .replace(/\bh\. ?c\./g, 'hc')
     .replace(/(?<=\p{L}\.)(?=\p{Lu}\p{Ll}{2})/gu, ' ')
     .replace(/(?<=\p{L}) ?- ?(?=\p{L})/gu, '-')
     .split(',');
-  const allTokens = splitTokens(namePart);
+  // Stray marks at either end come from icons and card edges.
+  const allTokens = splitTokens(
+    namePart.replace(/^[^\p{L}]{0,2}\p{L}?[^\p{L}\d. '’-]{1,3} | [^\p{L}\d]{1,3}$/gu, ''),
+  );
   const tokens = removeDegrees(removeHonorifics(allTokens));
   const hasHonorific =
-    tokens.length < allTokens.length || suffixes.some(suffix => degrees.has(suffix));
-  if (tokens.length === 1 && firstNames.has(splitTokens(suffixes[0] ?? '')[0] ?? '')) {
+    isHonorific(allTokens[0] ?? '') ||
+    allTokens.slice(2).some(isDegree) ||
+    suffixes.some(degrees.has);
+  if (tokens.length === 1 && firstNames.has(splitWords(suffixes[0] ?? '')[0] ?? '')) {
     return parsePersonName(`${suffixes[0]} ${tokens[0]}`);
   }
   if (tokens.length < 2 || tokens.length > MAX_TOKEN_COUNT) return null;

@@ -3,9 +3,10 @@ import {countLetters, splitTokens, splitWords} from '../text.js';
 import {addressUnits, identifierLabels, legalForms, streetTypes} from '../vocabulary/index.js';
 
 const HOUSE_NUMBER =
-  /^(?:n[or°º]\.?:? ?)?\d{1,5} ?[a-z]?(?:[-/]\d{1,4}[a-z]?){0,3}(?: bis| ter)?$/i;
-const LEADING_NUMBER = /^(?:\d[\d/½%-]{0,9}[a-z]?,?|one|two) \S/i;
-const TRAILING_NUMBER = /[\p{L}.,:] ?\d{1,4} ?[a-z]?(?: ?[-–/] ?\d{1,4}[a-z]?){0,3}$/iu;
+  /^(?:n\.?[or°º]\.?:? ?)?\d{1,5} ?[a-z]?(?:[-/](?:\d{1,4}[a-z]?|[a-z])){0,3}(?: bis| ter)?$/i;
+const LEADING_NUMBER = /^(?:no\.? ?)?(?:\d[\d/½%-]{0,9}[a-z]?,?|one|two) \S/i;
+const TRAILING_NUMBER =
+  /[\p{L}.,:] ?\d{1,4} ?[a-z]?(?: ?[-–/] ?(?:\d{1,4}[a-z]?|[a-z]{1,3})){0,3}\.?$/iu;
 const POST_OFFICE_BOX = /^(p\.? ?o\.? ?box|postfach|postbus|case postale|b\.?p\.?) ?\d/i;
 
 /** Splits at commas, but keeps a house number with its street: "14, rue Haute", "Via Alta, 19". */
@@ -18,7 +19,10 @@ function splitParts(text) {
     const previous = joined.at(-1);
     const isContinuation =
       previous &&
-      (HOUSE_NUMBER.test(previous) || (HOUSE_NUMBER.test(part) && !/\d\d/.test(previous)));
+      ((HOUSE_NUMBER.test(previous) && !/^\d+F$/.test(previous)) ||
+        (HOUSE_NUMBER.test(part) &&
+          !/\d\d|^\d/.test(previous) &&
+          !addressUnits.occursIn(previous)));
     return isContinuation ? [...joined.slice(0, -1), `${previous}, ${part}`] : [...joined, part];
   }, []);
 }
@@ -37,17 +41,21 @@ function removeUnit(text) {
 }
 
 function scoreStreet(text) {
-  if (POST_OFFICE_BOX.test(text)) return 1.5;
+  if (POST_OFFICE_BOX.test(text)) return 2.2;
   if (countLetters(text) < 1 || splitTokens(text).length > 8) return 0;
   const hasNumber = LEADING_NUMBER.test(text) || TRAILING_NUMBER.test(text);
   const hasStreetType = streetTypes.occursIn(text);
   const words = splitWords(text.replace(/\d(st|nd|rd|th)\b/gi, ''));
   if (words.some(identifierLabels.has) || (!hasNumber && legalForms.has(words.at(-1) ?? '')))
     return 0;
-  const isUnit = addressUnits.occursIn(text) && !(LEADING_NUMBER.test(text) && words.some(streetTypes.has)) && !(hasNumber && streetTypes.has(words.at(-2) ?? ''));
+  const endsWithStreetType = streetTypes.has(words.at(-1) ?? '');
+  const isUnit =
+    addressUnits.occursIn(text) &&
+    !(LEADING_NUMBER.test(text) && words.some(streetTypes.has)) &&
+    !(hasNumber && streetTypes.has(words.at(-2) ?? ''));
   return (
     (hasNumber ? 2.5 : 0) +
-    (hasStreetType ? 2 : 0) +
+    (hasStreetType ? (hasNumber || endsWithStreetType ? 2 : 1.2) : 0) +
     0.02 * Math.min(countLetters(text), 20) -
     (countLetters(text) < 3 ? 0.5 : 0) -
     (isUnit ? 3 : 0)
@@ -56,7 +64,7 @@ function scoreStreet(text) {
 
 /** Finds the part of `text` that looks most like a street, as {street, score, before}. */
 export function parseStreet(text) {
-  const parts = splitParts(text.replace(/(?<=\p{Ll}{3}\.?) ?S(?= ?[A-D]?$)/u, ' 5'));
+  const parts = splitParts(text.replace(/(?<=\p{Ll}{3}\.?) ?[S$](?= ?[A-D]?$)/u, ' 5'));
   const candidates = parts.map(removeUnit).map((street, index) => ({
     street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d[A-Z]?)\.$/, ''),
     score: scoreStreet(street),

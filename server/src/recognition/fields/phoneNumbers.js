@@ -1,10 +1,8 @@
-import {getCountryCallingCode, parsePhoneNumberFromString} from 'libphonenumber-js/max';
 import {countDigits, foldText, getEditDistance, splitWords} from '../text.js';
 import {
   faxLabels,
   identifierLabels,
   mobileLabels,
-  mobilePrefixes,
   phoneLabels,
   addressUnits,
 } from '../vocabulary/index.js';
@@ -16,20 +14,6 @@ const EXTENSION = /^[ ,(]{0,3}(?:ext|x|poste|int|dw)\.?:? ?\d{1,5}\)?/i;
 const POSTCODE_SHAPE = /^(\d{5}-\d{3,4}|\d{4}-\d{3})$/;
 const DATE_OR_HOURS =
   /^\d\d?[.:]\d\d(\.\d{4}$| ?[-–—] ?\d\d?[.:]\d\d)|^(19|20)\d\d ?[-–] ?(19|20)\d\d$/;
-const SWITCHBOARD_LABEL = /main|switchboard|zentrale|hotline|standard|free|home|privat|pager/i;
-
-function parseNumber(text, region) {
-  return parsePhoneNumberFromString(text.replace(/^00/, '+').replace(/[^\d+]/g, ''), region);
-}
-
-export function isMobileNumber(text, region) {
-  const number = parseNumber(text, region);
-  if (!number) return false;
-  const prefix = mobilePrefixes[number.countryCallingCode];
-  return prefix
-    ? new RegExp(`^${prefix}`).test(number.nationalNumber)
-    : number.getType() === 'MOBILE';
-}
 
 function classifyWord(word) {
   if (identifierLabels.has(word) || (addressUnits.has(word) && !phoneLabels.has(word)))
@@ -83,15 +67,21 @@ function repairDigits(text) {
     .replace(/(?<=^|[|] )[0O8B] (?=[0+(]|\d{3} ?\d\d ?\d\d ?\d\d$)(?!\()/g, '  ')
     .replace(/(?<=(?:^|[| ]))[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O')
     .replace(/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' ')
+    .replace(/(?<=\d{2}[ .-]?)[S$](?=\d)|(?<=\d[ .-]?)[S$](?=\d\d)/g, '5')
+    .replace(/(?<=\d{2}[ .-]?)B(?=\d)/g, '8')
+    .replace(/(?<=\d \d{2,4}|\d\) \d{2,4}),(?=\d{2,4}(?: \d|$))/g, ' ')
+    .replace(/(?<=^|[ :])\*(?=[1-9]\d{1,2} \d)/g, '+')
     .replace(/[{[](?=\d{1,5}[)}\]])/g, '(')
     .replace(/(?<=\(\d{1,5})[}\]]/g, ')');
 }
 
 function isPlausible({text, kind, before, after}) {
   const digitCount = countDigits(text);
-  if (/^(st|nd|rd|th)\b/i.test(after) || (/cep\W*$/i.test(before) && POSTCODE_SHAPE.test(text))) return false;
+  if (/^(st|nd|rd|th)\b/i.test(after) || (/cep\W*$/i.test(before) && POSTCODE_SHAPE.test(text)))
+    return false;
   if (kind === 'identifier' || digitCount > MAX_DIGIT_COUNT || DATE_OR_HOURS.test(text))
     return false;
+  if (/\bP\.? ?C\W*$/.test(before)) return false;
   if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) return true;
   if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) return false;
   if (/^\(?\+/.test(text)) return true;
@@ -148,42 +138,4 @@ function getLabelLength(label, kind) {
   const firstLabelWord =
     kind && [...label.matchAll(/\p{L}+/gu)].find(match => classifyWord(match[0]));
   return firstLabelWord ? label.length - firstLabelWord.index : 0;
-}
-
-/** A plus sign that was lost or read as a 4 shows in a number that is valid only with it. */
-function restorePlusSign(text, region) {
-  if (!/^[1-9]/.test(text)) return text;
-  const callingCode = getCountryCallingCode(region);
-  const candidates = [text.replace(/^[14]/, '+'), `+${text}`].filter(other => other.startsWith(`+${callingCode}`));
-  const isNational = callingCode === '1' ? countDigits(text) <= 11 : countDigits(text) <= 10;
-  return (!isNational && candidates.find(other => parseNumber(other)?.isPossible())) || text;
-}
-
-/** Picks the phone and the mobile number from `numbers`, which are in reading order. */
-export function choosePhoneNumbers(numbers, region) {
-  const voiceNumbers = numbers.filter(number => number.kind !== 'fax');
-  const isMobile = number => {
-    // A single letter may be a misread icon, so the numbering plan overrules it.
-    const isLabelWeak =
-      number.kind === 'mobile' &&
-      /^\W*c\W*$/i.test(number.label) &&
-      region !== 'US' &&
-      region !== 'CA';
-    return (number.kind === 'mobile' && !isLabelWeak) || isMobileNumber(number.text, region);
-  };
-  const mobiles = voiceNumbers.filter(isMobile);
-  const landlines = voiceNumbers.filter(number => !isMobile(number));
-  const mobile =
-    mobiles.find(number => number.kind === 'mobile') ??
-    mobiles.find(number => number.kind !== 'phone' || landlines.length > 0);
-  const candidates = [
-    ...landlines,
-    ...mobiles.filter(number => number !== mobile && number.kind === 'phone'),
-  ];
-  const phone =
-    candidates.find(number => /dire|durchwahl/i.test(number.label)) ??
-    candidates.find(number => number.kind === 'phone' && !SWITCHBOARD_LABEL.test(number.label)) ??
-    candidates[0];
-  const format = number => number && restorePlusSign(number.text.replace(/:/g, '-'), region);
-  return {phone: format(phone), mobile: format(mobile)};
 }

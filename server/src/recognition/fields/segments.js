@@ -7,6 +7,10 @@ const MAX_LABEL_GAP = 9;
 // Bullets are read as any of these characters.
 const SEGMENT_SEPARATOR = /[|•·●■▪»«›]+| [*+=°©®¢~_:;!\\]+(?= )| [-–—.]+(?= )| \/\/(?= )/g;
 
+// German company law puts the register and the directors into the small print.
+const IMPRINT =
+  /^(amtsgericht|registergericht|handelsregister|sitz\b|(geschäftsführ\S+|vorstand|aufsichtsrat\S*): )/i;
+
 const isLabel = text =>
   [faxLabels, mobileLabels, otherLabels, phoneLabels].some(labels => labels.has(text));
 
@@ -55,7 +59,7 @@ export function splitSegments(line) {
   return starts
     .map((start, index) => sliceBox(line, start, ends[index]))
     .map(segment => ({...segment, text: cleanText(segment.text)}))
-    .filter(({text}) => foldText(text).length >= 2)
+    .filter(({text}) => foldText(text).length >= 2 && !IMPRINT.test(text))
     .filter(
       ({text}) => !isLabel(text) || countLetters(text) < foldText(text).length || text.length > 12,
     );

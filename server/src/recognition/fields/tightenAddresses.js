@@ -16,7 +16,7 @@ const SIGN_REPAIRS = [
     '@',
   ],
   [/(?<=[@.][\w-]{1,40})[—–](?=\w)|(?<=\w)[—–](?=[\w.-]{1,40}@)/g, '-'],
-  [/\bh[tlcei]{2}p(s?) ?[:;.]? ?[/Il|]{2} ?/gi, 'http$1://'],
+  [/\bh[tlcei]{2}p(s?) ?[:;.e]? ?[/Ilf|]{2} ?/gi, 'http$1://'],
   [/(?<![\w.@])(?:[wv]{3,5} ?[.,:] ?|ww\.|w{3} (?=\w)|w{3}(?=[a-vx-z][\w-]{2,60}\.))/gi, 'www.'],
   [/(?<=(?:@|www\.)[\w.-]{1,60}\.)[)\]}](?=[a-z]\b)/gi, 'j'],
   [/(?<=(?:@|www\.)[\w.-]{1,60}\.[a-z])[!|1I](?![\w.])/g, 'l'],
@@ -46,7 +46,8 @@ function startsMailbox(token, next) {
   if (next.startsWith('@')) return !otherLabels.has(token) && (next === '@' || next.includes('.'));
   return (
     (/^[a-z]+[._-]$/.test(token) && !otherLabels.has(token)) ||
-    (/^[a-z][a-z.]{2,40}$/.test(token) && firstNames.has(token.split('.')[0]))
+    (/^[a-z][a-z.]{2,40}$/.test(token) &&
+      (firstNames.has(token) || /^[a-z]+\.[a-z]{3}/.test(token)))
   );
 }
 

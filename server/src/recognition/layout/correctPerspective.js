@@ -44,17 +44,23 @@ function estimateShear(image, line) {
  * @returns {{angle, center, slope, convergence, shear} | null} Null when too weak to matter.
  */
 export function estimatePerspective(image, allLines) {
-  const lines = allLines.filter(line => line.score >= MIN_LINE_SCORE && line.right - line.left > MIN_ASPECT_RATIO * (line.bottom - line.top));
+  const lines = allLines.filter(
+    line =>
+      line.score >= MIN_LINE_SCORE &&
+      line.right - line.left > MIN_ASPECT_RATIO * (line.bottom - line.top),
+  );
   if (lines.length < 3) return null;
   const centers = lines.map(getCenter);
   const weights = lines.map(line => line.score ** 2);
-  const getMean = values => getSum(values.map((value, index) => value * weights[index])) / getSum(weights);
+  const getMean = values =>
+    getSum(values.map((value, index) => value * weights[index])) / getSum(weights);
   const center = {u: getMean(centers.map(({u}) => u)), v: getMean(centers.map(({v}) => v))};
   const slope = getMean(lines.map(line => line.slope));
   const offsets = centers.map(({u, v}) => v - center.v - slope * (u - center.u));
   // The constant keeps a few adjacent lines from giving a wild estimate.
   const variance = getMean(offsets.map(offset => offset ** 2)) + 40 ** 2;
-  const convergence = getMean(offsets.map((offset, index) => offset * (lines[index].slope - slope))) / variance;
+  const convergence =
+    getMean(offsets.map((offset, index) => offset * (lines[index].slope - slope))) / variance;
   const shear = getMedian(lines.slice(0, MAX_SAMPLE_SIZE).map(line => estimateShear(image, line)));
   const maxSlope = Math.max(...offsets.map(offset => Math.abs(slope + convergence * offset)));
   if (maxSlope < MIN_SLOPE && Math.abs(shear) < MIN_SHEAR) return null;
@@ -65,7 +71,12 @@ export function estimatePerspective(image, allLines) {
 export function correctPerspective(image, {angle, center, slope, convergence, shear}) {
   const sample = sampleRotated(image, angle);
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const corners = [[0, 0], [image.width, 0], [0, image.height], [image.width, image.height]].map(([x, y]) => {
+  const corners = [
+    [0, 0],
+    [image.width, 0],
+    [0, image.height],
+    [image.width, image.height],
+  ].map(([x, y]) => {
     const [u, v] = [x * cos + y * sin - center.u, y * cos - x * sin - center.v];
     const depth = Math.max(MIN_DEPTH, 1 + convergence * u);
     return {x: (u - shear * v) / depth, y: (v - slope * u) / depth};
@@ -84,7 +95,10 @@ export function correctPerspective(image, {angle, center, slope, convergence, sh
       const x = left + column;
       const y = top + row;
       const depth = Math.max(MIN_DEPTH, 1 - convergence * x);
-      pixels[row * width + column] = sample(center.u + (x + shear * y) / depth, center.v + (y + slope * x) / depth);
+      pixels[row * width + column] = sample(
+        center.u + (x + shear * y) / depth,
+        center.v + (y + slope * x) / depth,
+      );
     }
   }
   return {pixels, width, height};

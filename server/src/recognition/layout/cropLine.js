@@ -8,6 +8,7 @@ const MARGIN_BOTTOM = 0.55;
 const MAX_CROP_WIDTH = 2400;
 const MAX_LETTER_GAP = 0.27;
 const MIN_INK_SIZE = 8;
+const SHARPENING_RADIUS = 3;
 const INK_THRESHOLD = 100;
 const HAIRLINE_THRESHOLD = 30;
 
@@ -46,10 +47,10 @@ function straightenLine(image, line, {textHeight, stretch}) {
 }
 
 /** Returns the ink density of `strip` from 0 to 255, free of shadows and gradients. */
-function extractInk(strip, {textHeight, gamma, sharpening, radius = 2}) {
+function extractInk(strip, {textHeight, gamma, sharpening, backgroundRadius, noiseFactor}) {
   const {width, height} = strip;
-  const background = closeImage(strip, Math.round(textHeight * 0.25));
-  const sharpened = sharpening ? sharpenImage(strip, radius, sharpening) : strip;
+  const background = closeImage(strip, Math.round(textHeight * backgroundRadius));
+  const sharpened = sharpening ? sharpenImage(strip, SHARPENING_RADIUS, sharpening) : strip;
   const ink = createImage(width, height);
   const columnPeaks = createImage(width, 1);
   for (let y = 0; y < height; y++) {
@@ -69,7 +70,7 @@ function extractInk(strip, {textHeight, gamma, sharpening, radius = 2}) {
   const toneCurve = Uint8Array.from({length: 256}, (_, value) => 255 * (value / 255) ** gamma);
   for (let index = 0; index < ink.pixels.length; index++) {
     const peak = 0.92 * Math.max(minPeak, localPeaks[index % width]);
-    const floor = Math.min(1.3 * noiseLevel + 0.02 * peak, 0.5 * peak);
+    const floor = Math.min(noiseFactor * noiseLevel + 0.02 * peak, 0.5 * peak);
     const density = Math.max(0, Math.min(1, (ink.pixels[index] - floor) / (peak - floor)));
     ink.pixels[index] = toneCurve[Math.round(255 * density)];
   }
@@ -168,8 +169,7 @@ function trimToInk({pixels, width, height}, {textHeight, paddingX, paddingY}) {
 
 /**
  * Cuts `line` out of `image` as black text on white.
- * @param {{textHeight, stretch, gamma, paddingX, paddingY}} rendering The pixels from baseline to
- *   ascenders, the horizontal scale factor, the tone curve (above 1 thins strokes) and the margins.
+ * @param {object} rendering One of RENDERINGS.
  * @returns {{crop, getLineX: (x: number) => number} | null} `getLineX` converts a column of `crop`
  *   to the line's frame. Null when the line holds no ink.
  */

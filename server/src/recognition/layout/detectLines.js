@@ -1,5 +1,6 @@
 import {findMaxBy, getMean, getSum} from '../statistics.js';
 import {chainGlyphs} from './chainGlyphs.js';
+import {createCardFilter} from './createCardFilter.js';
 import {estimateTextAngles} from './estimateTextAngles.js';
 import {downsampleImage} from './filters.js';
 import {findCardArea} from './findCardArea.js';
@@ -12,8 +13,6 @@ const MIN_IMAGE_SIZE = 24;
 const MAX_LINE_COUNT = 36;
 const MIN_SCORE = 8;
 const MIN_ALIGNMENT = 0.4;
-const MIN_FOREIGN_LINE_COUNT = 3;
-const MIN_CARD_GLYPH_COUNT = 30;
 const MIN_FAINT_SCORE = 28;
 const MAX_OVERLAP = 0.45;
 
@@ -49,7 +48,10 @@ function isTexture(line, textContrast) {
 function isSameText(first, second) {
   const sharedWidth = Math.min(first.right, second.right) - Math.max(first.left, second.left);
   const sharedHeight = getOverlapArea(first, second) / sharedWidth;
-  return first.isDark === second.isDark && sharedHeight > 0.68 * Math.max(getHeight(first), getHeight(second));
+  return (
+    first.isDark === second.isDark &&
+    sharedHeight > 0.68 * Math.max(getHeight(first), getHeight(second))
+  );
 }
 
 function extendLine(line, duplicate) {
@@ -79,17 +81,6 @@ function selectLines(lines) {
     else if (getSum(overlaps) < MAX_OVERLAP) selected.push(line);
   }
   return selected.slice(0, MAX_LINE_COUNT);
-}
-
-/** Tells whether an end of `line` runs out of the image. */
-function isCutOff(line, {width, height}) {
-  const centerY = (line.top + line.bottom) / 2;
-  const margin = getHeight(line);
-  return [line.left, line.right].some(end => {
-    const x = end * Math.cos(line.angle) - centerY * Math.sin(line.angle);
-    const y = end * Math.sin(line.angle) + centerY * Math.cos(line.angle);
-    return Math.min(x, y, width - x, height - y) < margin;
-  });
 }
 
 /** Squaring favors a few long lines over the many short chains of a textured background. */
@@ -131,14 +122,10 @@ export function detectLines(image) {
     COARSE_FACTOR,
   );
   const lines = findBestLines(glyphs, coarseGlyphs);
-  // The card's outline can miss a part of the card, so it is trusted only when the card lies on
-  // something that has text or a strong pattern of its own.
-  const foreignLines = lines.filter(line => !line.isOnCard && isCutOff(line, image));
-  if (foreignLines.length < MIN_FOREIGN_LINE_COUNT) return lines;
-  const cardGlyphs = glyphs.filter(glyph => glyph.isOnCard);
-  if (cardGlyphs.length < MIN_CARD_GLYPH_COUNT) return lines;
+  const isCardGlyph = createCardFilter(lines, glyphs, image);
+  if (!isCardGlyph) return lines;
   return findBestLines(
-    cardGlyphs,
-    coarseGlyphs.filter(glyph => glyph.isOnCard),
+    glyphs.filter(glyph => isCardGlyph(glyph, 1)),
+    coarseGlyphs.filter(glyph => isCardGlyph(glyph, COARSE_FACTOR)),
   );
 }

@@ -26,8 +26,14 @@ function isGibberish({text, readings}) {
 /** Joins `words`, with a bar wherever the gap is wide enough to separate two values. */
 function joinColumns(words, height) {
   const gaps = words.slice(1).map((word, index) => word.left - words[index].right);
-  const pitch = getSum(words.map(word => word.right - word.left)) / getSum(words.map(word => word.text.length));
-  const minGap = Math.max(COLUMN_GAP * height, COLUMN_GAP_IN_CHARACTERS * pitch, gaps.length > 2 ? 2 * getMedian(gaps) : 0);
+  const pitch =
+    getSum(words.map(word => word.right - word.left)) / getSum(words.map(word => word.text.length));
+  const minGap = Math.max(
+    COLUMN_GAP * height,
+    COLUMN_GAP_IN_CHARACTERS * pitch,
+    gaps.length > 2 ? 2 * getMedian(gaps) : 0,
+    words.length === 2 ? 2 * height : 0,
+  );
   return words
     .map((word, index) => (gaps[index - 1] > minGap ? `| ${word.text}` : word.text))
     .join(' ');

@@ -71,7 +71,9 @@ export async function createOcrEngine({preloadedLanguages = []} = {}) {
       throw new Error(`Tesseract cannot load a crop of ${crop.width}×${crop.height} pixels`);
     }
     api.Recognize(null);
-    return parseWords(api.GetTSVText());
+    const tsv = api.GetTSVText();
+    // Some models know the Turkish dotless i, and read it wherever a dot is faint.
+    return parseWords(language === 'tur' ? tsv : tsv.replaceAll('ı', 'i'));
   }
 
   preloadedLanguages.forEach(getApi);

@@ -13,27 +13,43 @@ export function getConfidence(words) {
   return getSum(words.map(word => word.confidence * word.text.length)) / Math.max(1, length);
 }
 
+/** Cuts `text` into one piece per character of `pivot`: what stands in that character's position. */
+function alignCharacters(pivot, text) {
+  const matrix = computeEditMatrix(pivot, text);
+  const pieces = Array.from({length: pivot.length}, () => '');
+  let [row, column] = [pivot.length, text.length];
+  while (column > 0) {
+    const cost = pivot[row - 1] === text[column - 1] ? 0 : 1;
+    const isMatch = row > 0 && matrix[row][column] === matrix[row - 1][column - 1] + cost;
+    const isDeletion = !isMatch && row > 0 && matrix[row][column] === matrix[row - 1][column] + 1;
+    const index = Math.max(0, row - 1);
+    if (!isDeletion) pieces[index] = text[--column] + pieces[index];
+    if (isMatch || isDeletion) row--;
+  }
+  return pieces;
+}
+
 /** Maps each word boundary of `pivotWords` that `words` shares to its word index in `words`. */
 function alignBoundaries(pivotWords, words) {
-  const [pivot, text] = [joinWords(pivotWords), joinWords(words)];
-  const matrix = computeEditMatrix(pivot, text);
-  const countWords = (line, end) => line.slice(0, end).split(' ').length;
-  const boundaries = new Map([
-    [0, 0],
-    [pivotWords.length, words.length],
-  ]);
-  let [row, column] = [pivot.length, text.length];
-  while (row > 0 && column > 0) {
-    const cost = pivot[row - 1] === text[column - 1] ? 0 : 1;
-    if (matrix[row][column] === matrix[row - 1][column - 1] + cost) {
-      [row, column] = [row - 1, column - 1];
-      if (cost === 0 && pivot[row] === ' ') {
-        boundaries.set(countWords(pivot, row), countWords(text, column));
-      }
-    } else if (matrix[row][column] === matrix[row - 1][column] + 1) row--;
-    else column--;
-  }
-  return boundaries;
+  const pivot = joinWords(pivotWords);
+  const pieces = alignCharacters(pivot, joinWords(words));
+  const countWords = text => text.split(' ').length;
+  const sharedBoundaries = [...pivot.matchAll(/ /g)]
+    .filter(({index}) => pieces[index].startsWith(' '))
+    .map(({index}) => [
+      countWords(pivot.slice(0, index)),
+      countWords(pieces.slice(0, index).join('')),
+    ]);
+  return new Map([[0, 0], ...sharedBoundaries, [pivotWords.length, words.length]]);
+}
+
+/** Corrects each character of `word` on which both `otherTexts` agree against it. */
+function outvoteCharacters(word, otherTexts) {
+  const [first, second] = otherTexts.map(text => alignCharacters(word.text, text));
+  const text = first
+    .map((piece, index) => (piece === second[index] ? piece : word.text[index]))
+    .join('');
+  return text.trim() === '' ? word : {...word, text: text.trim()};
 }
 
 /** Picks one of several readings of the same words. */
@@ -57,7 +73,14 @@ function electWords(candidates) {
   const supporters = candidates.filter(other => foldText(joinWords(other)) === key);
   const agreement = supporters.length / candidates.length;
   const confidence = getMean([Math.max(...supporters.map(getConfidence)), 100 * agreement]);
-  return winner.map(word => ({...word, confidence}));
+  const otherTexts = candidates.filter(other => other !== winner).map(joinWords);
+  const isSplitVote =
+    supporters.length === 1 &&
+    otherTexts.length === 2 &&
+    winner.length === 1 &&
+    !hasAccent(winner[0].text);
+  const words = isSplitVote ? [outvoteCharacters(winner[0], otherTexts)] : winner;
+  return words.map(word => ({...word, confidence}));
 }
 
 /**

@@ -1,15 +1,10 @@
 import {detectLocale} from '../detectLocale.js';
 import {flipLine} from '../layout/fitLine.js';
+import {RENDERINGS} from '../layout/renderings.js';
 import {getSum} from '../statistics.js';
 import {foldText} from '../text.js';
 import {getConfidence, joinWords} from './mergeReadings.js';
 
-// Tesseract's errors change with small changes to its input, so each reading gets another crop.
-const RENDERINGS = [
-  {textHeight: 28, stretch: 1, gamma: 0.75, paddingX: 6, paddingY: 3},
-  {textHeight: 32, stretch: 1, gamma: 1, paddingX: 8, paddingY: 5},
-  {textHeight: 28, stretch: 1.15, gamma: 1.2, paddingX: 6, paddingY: 2},
-];
 const ORIENTATION_SAMPLE_SIZE = 2;
 const MAX_ORIENTATION_SAMPLE_SIZE = 6;
 const UPRIGHT_CONFIDENCE = 75;
@@ -43,6 +38,23 @@ function isLikelyText(line, words) {
   );
 }
 
+/** Returns a second reading of `line`, and a third to break a tie or to confirm an email. */
+async function rereadLine(line, first, cardLanguage, readLine) {
+  const firstText = joinWords(first);
+  // Several models lack the at sign. The German one has it, and is a second opinion on English.
+  const isEnglish = cardLanguage === 'eng' || /\w ?@ ?\w|www|http/i.test(firstText);
+  const second = await readLine({
+    line,
+    rendering: RENDERINGS[1],
+    language: isEnglish ? 'deu' : cardLanguage,
+  });
+  if (firstText === joinWords(second) && !firstText.includes('@')) return [second];
+  return [
+    second,
+    await readLine({line, rendering: RENDERINGS[2], language: isEnglish ? 'eng' : cardLanguage}),
+  ];
+}
+
 /**
  * Reads each line in English, then in the card's language, and a third time if the two differ.
  * @param {Function} readLine Takes {line, rendering, language} and resolves to its words.
@@ -60,14 +72,9 @@ export async function readLines(detectedLines, readLine) {
   const {language} = detectLocale(textLines.map(({first}) => joinWords(first)).join('\n'));
 
   return Promise.all(
-    textLines.map(async ({line, first}) => {
-      // Several models lack the at sign, and addresses have no accents.
-      const isAddress = /\w ?@ ?\w|www|http/i.test(joinWords(first));
-      const lineLanguage = isAddress ? 'eng' : language;
-      const read = rendering => readLine({line, rendering, language: lineLanguage});
-      const second = await read(RENDERINGS[1]);
-      if (joinWords(first) === joinWords(second) && !joinWords(first).includes('@')) return {line, readings: [first, second]};
-      return {line, readings: [first, second, await read(RENDERINGS[2])]};
-    }),
+    textLines.map(async ({line, first}) => ({
+      line,
+      readings: [first, ...(await rereadLine(line, first, language, readLine))],
+    })),
   );
 }

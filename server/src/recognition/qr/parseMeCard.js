@@ -1,6 +1,6 @@
 import {parseAddressText} from '../fields/extractAddress.js';
 import {parsePersonName} from '../fields/parsePersonName.js';
-import {isMobileNumber} from '../fields/phoneNumbers.js';
+import {isMobileNumber} from '../fields/choosePhoneNumbers.js';
 import {splitUnescaped, unescapeValue} from './escapes.js';
 
 const ADDRESS_COMPONENT_COUNT = 7;

@@ -41,6 +41,14 @@ function getRank({parameters}) {
   return 2 * hasParameter('WORK') + hasParameter('PREF') - 2 * hasParameter('HOME');
 }
 
+/** Some generators put the whole name into the first component of N, or write only FN. */
+function parseName([lastName, firstName] = [], formattedName, company) {
+  if (firstName) return {firstName, lastName};
+  const fullName = formattedName ?? lastName;
+  if (!fullName || fullName === company) return {};
+  return parsePersonName(fullName) ?? {lastName: lastName ?? fullName};
+}
+
 /** Returns the lead fields in a vCard 2.1, 3.0 or 4.0. Absent fields are undefined or empty. */
 export function parseVCard(text) {
   const [firstCard] = text.split(/^END:VCARD/im);
@@ -56,18 +64,13 @@ export function parseVCard(text) {
       types => !types.includes('FAX') && !types.includes('PAGER') && isMatch(types),
     )?.components[0];
 
-  const [lastName, firstName] = findProperty('N')?.components ?? [];
   const company = findProperty('ORG')?.components[0];
-  const fullName = findProperty('FN')?.value ?? lastName ?? '';
-  const hasStructuredName = firstName !== undefined;
-  const name = hasStructuredName
-    ? {firstName, lastName}
-    : fullName !== company && parsePersonName(fullName);
+  const name = parseName(findProperty('N')?.components, findProperty('FN')?.value, company);
   const [, extendedAddress, street, city, , postcode, country] =
     findProperty('ADR')?.components ?? [];
   return {
-    firstName: name?.firstName,
-    lastName: name?.lastName,
+    firstName: name.firstName,
+    lastName: name.lastName,
     title: (findProperty('TITLE') ?? findProperty('ROLE'))?.value,
     company,
     email: findProperty('EMAIL')?.value,

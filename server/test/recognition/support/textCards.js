@@ -11,7 +11,16 @@ export function createLines(texts) {
     const height = text === markedText ? 20 : 36;
     const top = bottom + 14;
     bottom = top + height;
-    return {text, readings: [text, text], confidence: 95, left: 0, right: 0.6 * height * text.length, top, bottom, height};
+    return {
+      text,
+      readings: [text, text],
+      confidence: 95,
+      left: 0,
+      right: 0.6 * height * text.length,
+      top,
+      bottom,
+      height,
+    };
   });
 }
 
@@ -25,14 +34,21 @@ export function extractFromText(...texts) {
  * `{field! printed~expected}` is printed differently from its value.
  */
 export function parseWordings(source) {
-  return source.trim().split('\n\n').slice(1).map(paragraph => {
-    const [name, ...lines] = paragraph.split('\n');
-    const expected = {};
-    const takeLabel = (label, field, modifier, content) => {
-      const values = content.split('~');
-      expected[field] = modifier === '+' ? [`${expected[field][0]} ${content}`] : values.slice(modifier === '!' ? 1 : 0);
-      return values[0];
-    };
-    return {name, texts: lines.map(line => line.replace(LABEL, takeLabel)), expected};
-  });
+  return source
+    .trim()
+    .split('\n\n')
+    .slice(1)
+    .map(paragraph => {
+      const [name, ...lines] = paragraph.split('\n');
+      const expected = {};
+      const takeLabel = (label, field, modifier, content) => {
+        const values = content.split('~');
+        expected[field] =
+          modifier === '+'
+            ? [`${expected[field][0]} ${content}`]
+            : values.slice(modifier === '!' ? 1 : 0);
+        return values[0];
+      };
+      return {name, texts: lines.map(line => line.replace(LABEL, takeLabel)), expected};
+    });
 }
