@@ -161,3 +161,36 @@ test('sketch, signature and permissions', async ({openDevice, team, saveScreensh
   await getButton('conversation:photos.pick').click();
   await saveScreenshot(page, 'photo-gallery-denied');
 });
+
+test('an edited question, a running upload and a long consent text', async ({
+  openDevice,
+  team,
+  saveScreenshot,
+}) => {
+  const {api} = team.admin;
+  await api.patch('/team', {consentText: Array(6).fill(team.consentText).join('\n\n')});
+  const device = await openVisitor(openDevice, team, lead =>
+    api.applyOperation(lead, 'answer.set', {
+      questionId: team.questions[0].id,
+      questionText: 'Type of visitor?',
+      questionType: 'single',
+      value: 'Distributor',
+    }),
+  );
+  const {page, getButton, getRow, getText} = device;
+
+  await getRow('Distributor').click();
+  await saveScreenshot(page, 'questionnaire-edited-question');
+  await getButton('close').click();
+
+  await getButton('conversation:actions.signature').click();
+  await saveScreenshot(page, 'signature-long-text');
+  await getButton('close').click();
+
+  // A route that is never answered holds the upload in progress.
+  await page.route('**/media', () => {});
+  await device.addPhoto();
+  await page.getByRole('progressbar', {name: device.t('conversation:file.uploading')}).waitFor();
+  await scrollToTop(getText('conversation:images.photo.title'));
+  await saveScreenshot(page, 'photo-uploading');
+});

@@ -14,8 +14,11 @@ function QuestionnaireScreen({lead, navigation, route}) {
   const {saveAnswer} = useConversationChanges(lead.id);
 
   function closeScreen() {
-    showSuccess(t('questionnaire.saved'));
-    navigation.goBack();
+    // A second tap on Finish during the last save must not close the lead too.
+    if (navigation.isFocused()) {
+      showSuccess(t('questionnaire.saved'));
+      navigation.goBack();
+    }
   }
 
   return (
