@@ -1,8 +1,18 @@
 import {writeFile} from 'node:fs/promises';
 import {LIMITS} from '../../domain/src/limits.js';
-import {CONTACT_CARDS, SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
-import {test} from '../support/fixtures.mjs';
+import {SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
+import {expect, test} from '../support/fixtures.mjs';
 import {createMailScreens} from '../support/mail.mjs';
+
+async function drawStartImage({context}) {
+  const page = await context.newPage();
+  const background = `radial-gradient(circle at 75% 45%, #FFE9A8 9%, transparent 30%),
+    linear-gradient(#1D3B6E, #E58F65)`;
+  await page.setContent(`<body style="margin: 0; height: 100vh; background: ${background}">`);
+  const buffer = await page.screenshot();
+  await page.close();
+  return {name: 'start.png', mimeType: 'image/png', buffer};
+}
 
 test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   const {api} = team.admin;
@@ -44,8 +54,13 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
 
   await screens.getButton('materials:menu', {title: 'Price list.pdf'}).click();
   await saveScreenshot(page, 'materials-menu');
+  await screens.getButton('materials:editLabels.document').click();
+  await screens.getInput('materials:form.title').fill('Prices');
+  await saveScreenshot(page, 'materials-rename');
+  await screens.getButton('common:save').click();
+  await screens.getButton('materials:menu', {title: 'Prices'}).click();
   await screens.getButton('common:remove').click();
-  await screens.getButton('common:cancel').hover();
+  await expect(screens.getButton('common:cancel')).toBeInViewport();
   await saveScreenshot(page, 'materials-removal');
   await screens.getButton('common:cancel').click();
 
@@ -74,7 +89,10 @@ test('branding', async ({team, openDevice, saveScreenshot}) => {
   await preview.scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'branding-yellow');
 
-  await device.pickFiles(screens.getButton('branding:startImage.pick'), CONTACT_CARDS[1].path);
+  await device.pickFiles(
+    screens.getButton('branding:startImage.pick'),
+    await drawStartImage(device),
+  );
   await screens.getButton('branding:startImage.remove').waitFor();
   await saveScreenshot(page, 'branding-images');
 });
