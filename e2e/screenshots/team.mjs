@@ -109,5 +109,6 @@ test('60 members and 14 days', async ({openDevice, saveScreenshot, stack}) => {
   await page.getByRole('button', {name: LONG_NAME}).click();
   await saveScreenshot(page, 'team-member-menu');
   await getButton('team:members.remove.action').click();
+  await getButton('team:members.remove.confirm').hover();
   await saveScreenshot(page, 'team-member-removal');
 });

@@ -1,3 +1,4 @@
+import {mixColors} from '@fairjot/domain';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line, Rect} from 'react-native-svg';
 import {MAX_COMPACT_FONT_SCALE, Row, spacing, Text, useTheme} from '../../../design-system';
@@ -18,6 +19,7 @@ function BarRow({bar, width, ticks, getX}) {
   const {colors} = useTheme();
   const {formatNumber} = useFormatters();
   const barWidth = bar.value > 0 ? Math.max(getX(bar.value) - PLOT_LEFT, MIN_BAR_WIDTH) : 0;
+  const color = bar.rank === null ? colors.iconMuted : colors.primaryText;
   const labelProps = {numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE};
   return (
     <Row accessible role="img" aria-label={bar.description} style={styles.row}>
@@ -42,8 +44,7 @@ function BarRow({bar, width, ticks, getX}) {
             width={barWidth}
             height={BAR_HEIGHT}
             rx={4}
-            fill={bar.rank === null ? colors.iconMuted : colors.primaryText}
-            fillOpacity={bar.isEmphasized ? 1 : 0.7}
+            fill={bar.isEmphasized ? color : mixColors(color, colors.surface, 0.3)}
           />
           <ChartText
             isStrong

@@ -10,23 +10,33 @@ const HEIGHT = 160;
 const PLOT_TOP = 24;
 const PLOT_BOTTOM = 132;
 const AXIS_LABEL_Y = 150;
-const VALUE_OFFSET = 15;
+const VALUE_OFFSET = 13;
 const TICK_STEP_COUNT = 4;
 const MAX_MARKER_RADIUS = 4.5;
 const MIN_MARKER_SPACING = 8;
 
 const formatCoordinates = points => points.map(({x, y}) => `${x},${y}`).join(' ');
 
+/** A label goes below its point where the line rises steeply beside it, if the plot has room. */
+function getValueLabelY(point, columns) {
+  const neighbors = [columns[point.index - 1], columns[point.index + 1]].filter(
+    neighbor => neighbor && neighbor.value !== null && !neighbor.isDetached && !point.isDetached,
+  );
+  const isBelow =
+    neighbors.some(({x, y}) => point.y - y > Math.abs(point.x - x)) &&
+    neighbors.every(({x, y}) => y - point.y < Math.abs(point.x - x)) &&
+    point.y + VALUE_OFFSET < PLOT_BOTTOM;
+  return point.y + (isBelow ? VALUE_OFFSET : -VALUE_OFFSET);
+}
+
 function Series({points, selectedIndex, columnWidth}) {
   const {colors} = useTheme();
   const color = colors.primaryText;
   const linePoints = points.filter(point => !point.isDetached);
   const baseline = [...linePoints].reverse().map(({x}) => ({x, y: PLOT_BOTTOM}));
-  const hasMarker = point =>
-    columnWidth >= MIN_MARKER_SPACING ||
-    linePoints.length === 1 ||
-    point.isDetached ||
-    point.index === selectedIndex;
+  const hasDropLine = point =>
+    linePoints.length === 1 || point.isDetached || point.index === selectedIndex;
+  const hasMarker = point => columnWidth >= MIN_MARKER_SPACING || hasDropLine(point);
   const markerRadius = Math.min(Math.max(columnWidth / 5, 3), MAX_MARKER_RADIUS);
   return (
     <G>
@@ -46,6 +56,17 @@ function Series({points, selectedIndex, columnWidth}) {
           />
         </G>
       )}
+      {points.filter(hasDropLine).map(({index, x, y}) => (
+        <Line
+          key={index}
+          x1={x}
+          x2={x}
+          y1={y}
+          y2={PLOT_BOTTOM}
+          stroke={colors.iconMuted}
+          strokeDasharray={[2, 3]}
+        />
+      ))}
       {points.filter(hasMarker).map(point => (
         <Circle
           key={point.index}
@@ -94,7 +115,7 @@ export default function LineChart({points, description, selectedIndex, onSelect}
     .map(point => ({...point, text: point.label, y: AXIS_LABEL_Y}));
   const valueLabels = [...valuePoints]
     .sort((first, second) => comparePriority(first, second) || second.value - first.value)
-    .map(point => ({...point, text: formatNumber(point.value), y: point.y - VALUE_OFFSET}));
+    .map(point => ({...point, text: formatNumber(point.value), y: getValueLabelY(point, columns)}));
 
   function selectTouchedPoint({nativeEvent}) {
     const index = Math.floor((nativeEvent.locationX - plotLeft) / columnWidth);

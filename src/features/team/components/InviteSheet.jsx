@@ -16,9 +16,9 @@ import {
   useTheme,
   useToast,
 } from '../../../design-system';
+import {RequestConfirmSheet} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
 import {regenerateInviteCode} from '../api';
-import RequestSheet from './RequestSheet';
 
 function InviteCode({code}) {
   const {t} = useTranslation('team');
@@ -42,7 +42,7 @@ export default function InviteSheet({isOpen, onClose}) {
   const {t} = useTranslation('team');
   const {share} = usePlatform();
   const session = useSession();
-  const {showError} = useToast();
+  const {showError, showSuccess} = useToast();
   const {name, inviteCode} = useSelector(selectTeam);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -52,6 +52,11 @@ export default function InviteSheet({isOpen, onClose}) {
     } catch {
       showError(t('invite.shareFailed'));
     }
+  }
+
+  async function replaceCode() {
+    await regenerateInviteCode(session);
+    showSuccess(t('invite.regenerated'));
   }
 
   if (inviteCode === null) {
@@ -75,13 +80,12 @@ export default function InviteSheet({isOpen, onClose}) {
           />
         </View>
       </Sheet>
-      <RequestSheet
+      <RequestConfirmSheet
         isOpen={isConfirming}
         title={t('invite.regenerateTitle')}
         message={t('invite.regenerateMessage')}
         confirmLabel={t('invite.regenerateConfirm')}
-        successMessage={t('invite.regenerated')}
-        sendRequest={() => regenerateInviteCode(session)}
+        onConfirm={replaceCode}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -4,12 +4,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {ActionSheet} from '../../../design-system';
+import {ActionSheet, useToast} from '../../../design-system';
+import {RequestConfirmSheet} from '../../../forms';
 import {useErrorMessage} from '../../../i18n';
 import {selectMemberId, useSession} from '../../../sync';
 import {changeMemberRole, removeMember} from '../api';
 import {selectAdminCount} from '../selectors';
-import RequestSheet from './RequestSheet';
 
 const ACTIONS = {
   promote: {
@@ -28,6 +28,7 @@ export default function MemberActionSheets({member, onClose}) {
   const {t} = useTranslation('team');
   const getErrorMessage = useErrorMessage();
   const session = useSession();
+  const {showSuccess} = useToast();
   const currentMemberId = useSelector(selectMemberId);
   const adminCount = useSelector(selectAdminCount);
   const [request, setRequest] = useState(null);
@@ -47,6 +48,11 @@ export default function MemberActionSheets({member, onClose}) {
   const getRequestText = key =>
     request && t(`members.${request.name}.${key}`, {name: request.member.displayName});
 
+  async function confirmRequest() {
+    await ACTIONS[request.name].sendRequest(session, request.member.id);
+    showSuccess(getRequestText('done'));
+  }
+
   return (
     <>
       <ActionSheet
@@ -59,14 +65,13 @@ export default function MemberActionSheets({member, onClose}) {
         ]}
         onClose={onClose}
       />
-      <RequestSheet
+      <RequestConfirmSheet
         isOpen={request !== null}
         isDestructive={ACTIONS[request?.name]?.isDestructive}
         title={getRequestText('title')}
         message={getRequestText('message')}
         confirmLabel={getRequestText('confirm')}
-        successMessage={getRequestText('done')}
-        sendRequest={() => ACTIONS[request.name].sendRequest(session, request.member.id)}
+        onConfirm={confirmRequest}
         onClose={() => setRequest(null)}
       />
     </>

@@ -6,7 +6,8 @@ import {goalSchema} from '../targetForm';
 
 const schema = object({goal: goalSchema.required('team:targets.invalidGoal')});
 
-function SharedGoalForm({metric, memberCount, onApply}) {
+/** Asks for one goal for every member. `onApply` receives its text, or '' to remove the goals. */
+export default function SharedGoalSheet({isOpen, metric, memberCount, onApply, onClose}) {
   const {t} = useTranslation('team');
   const form = useRequestForm({
     schema,
@@ -14,9 +15,13 @@ function SharedGoalForm({metric, memberCount, onApply}) {
     onSubmit: ({goal}) => onApply(goal),
   });
   return (
-    <>
+    <Sheet
+      isOpen={isOpen}
+      title={t('targets.setAllTitle')}
+      onOpened={() => form.setFocus('goal')}
+      onClose={onClose}>
       <FormTextField
-        autoFocus
+        selectTextOnFocus
         control={form.control}
         name="goal"
         type="number"
@@ -25,16 +30,6 @@ function SharedGoalForm({metric, memberCount, onApply}) {
       />
       <Button label={t('targets.applyToAll', {count: memberCount})} onPress={form.submitForm} />
       <Button variant="text" label={t('targets.clearAll')} onPress={() => onApply('')} />
-    </>
-  );
-}
-
-/** Asks for one goal for every member. `onApply` receives its text, or '' to remove the goals. */
-export default function SharedGoalSheet({isOpen, onClose, ...formProps}) {
-  const {t} = useTranslation('team');
-  return (
-    <Sheet isOpen={isOpen} title={t('targets.setAllTitle')} onClose={onClose}>
-      <SharedGoalForm {...formProps} />
     </Sheet>
   );
 }

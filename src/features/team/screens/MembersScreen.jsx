@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {
   Avatar,
-  Badge,
   Button,
   EmptyState,
   Header,
@@ -21,6 +20,9 @@ import MemberActionSheets from '../components/MemberActionSheets';
 import {selectMembersByName} from '../selectors';
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 10;
+
+const compareAdminsFirst = (first, second) =>
+  Number(second.role === 'admin') - Number(first.role === 'admin');
 
 function filterMembers(members, query) {
   const matchesQuery = createSearchMatcher(query);
@@ -37,7 +39,7 @@ export default function MembersScreen() {
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState(null);
   const [isInviteOpen, setIsInviteOpen] = useState(false);
-  const visibleMembers = filterMembers(members, query);
+  const visibleMembers = filterMembers(members, query).sort(compareAdminsFirst);
 
   const renderMember = ({id, displayName, email, role}) => (
     <ListRow
@@ -45,8 +47,7 @@ export default function MembersScreen() {
       leading={<Avatar name={displayName} size={40} />}
       title={id === currentMemberId ? t('members.ownName', {name: displayName}) : displayName}
       subtitle={email}
-      accessory={role === 'admin' && <Badge label={t('members.admin')} />}
-      hasChevron={isAdmin && role !== 'admin'}
+      value={role === 'admin' ? t('members.admin') : undefined}
       onPress={isAdmin ? () => setSelectedId(id) : undefined}
     />
   );

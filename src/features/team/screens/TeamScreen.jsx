@@ -7,12 +7,12 @@ import {useSelector} from 'react-redux';
 import {IconButton, LargeHeader, Screen} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentEvent, selectIsAdmin, selectIsEventPulled} from '../../../sync';
+import {useRefresh} from '../../leads';
 import {SyncBanner} from '../../syncStatus';
 import InviteSheet from '../components/InviteSheet';
 import MetricSwitch from '../components/MetricSwitch';
 import StatisticsPlaceholder from '../components/StatisticsPlaceholder';
 import TeamStatistics from '../components/TeamStatistics';
-import {useRefresh} from '../hooks/useRefresh';
 
 export default function TeamScreen({navigation}) {
   const {t} = useTranslation('team');
