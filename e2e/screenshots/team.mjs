@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {CONTACTS} from '../../dev/seed/contacts.mjs';
 import {createOperation} from '../../dev/stack/apiClient.mjs';
 import {createTeam, getRelativeDate} from '../../dev/stack/createTeam.mjs';
-import {test} from '../support/fixtures.mjs';
+import {expect, test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
 
 const LONG_NAME = 'Maximiliane Freifrau von Hohenstein-Wittgendorf';
@@ -109,6 +109,6 @@ test('60 members and 14 days', async ({openDevice, saveScreenshot, stack}) => {
   await page.getByRole('button', {name: LONG_NAME}).click();
   await saveScreenshot(page, 'team-member-menu');
   await getButton('team:members.remove.action').click();
-  await getButton('team:members.remove.confirm').hover();
+  await expect(getButton('common:cancel')).toBeInViewport({ratio: 1});
   await saveScreenshot(page, 'team-member-removal');
 });

@@ -4,19 +4,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  Header,
-  ListGroup,
-  ListRow,
-  Screen,
-  SearchBar,
-} from '../../../design-system';
+import {Button, EmptyState, Header, ListGroup, Screen, SearchBar} from '../../../design-system';
 import {selectIsAdmin, selectMemberId} from '../../../sync';
 import InviteSheet from '../components/InviteSheet';
 import MemberActionSheets from '../components/MemberActionSheets';
+import MemberRow from '../components/MemberRow';
 import {selectMembersByName} from '../selectors';
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 10;
@@ -41,14 +33,12 @@ export default function MembersScreen() {
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const visibleMembers = filterMembers(members, query).sort(compareAdminsFirst);
 
-  const renderMember = ({id, displayName, email, role}) => (
-    <ListRow
-      key={id}
-      leading={<Avatar name={displayName} size={40} />}
-      title={id === currentMemberId ? t('members.ownName', {name: displayName}) : displayName}
-      subtitle={email}
-      value={role === 'admin' ? t('members.admin') : undefined}
-      onPress={isAdmin ? () => setSelectedId(id) : undefined}
+  const renderMember = member => (
+    <MemberRow
+      key={member.id}
+      member={member}
+      isCurrentMember={member.id === currentMemberId}
+      onSelect={isAdmin ? setSelectedId : undefined}
     />
   );
 
