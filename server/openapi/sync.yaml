@@ -145,7 +145,7 @@ components:
           type: object
           required: [cardImageId]
           properties:
-            cardImageId: {$ref: './common.yaml#/components/schemas/Id'}
+            cardImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
     SetAnswer:
       type: object
       properties:
