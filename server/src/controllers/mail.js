@@ -4,7 +4,8 @@ import {TEXTS} from '../mail/texts.js';
 import {Material} from '../models/index.js';
 import {loadBrand} from '../services/mail/loadBrand.js';
 import {hashAddress, isOptedOut, recordOptOut} from '../services/mail/optOuts.js';
-import {findTeamMedia, readMedia} from '../services/media/mediaReader.js';
+import {readMediaForResponse} from '../services/media/mediaDownloads.js';
+import {findTeamMedia} from '../services/media/mediaReader.js';
 
 async function sendPage(res, {team, language}, page) {
   res.send(renderPage({brand: await loadBrand(team), language, ...page}));
@@ -46,7 +47,7 @@ export async function showDocument({mailLink, params}, res) {
 
 export async function downloadDocument({mailLink}, res) {
   const {team, claims} = mailLink;
-  const media = claims && (await readMedia(team.id, claims.mediaId));
+  const media = claims && (await readMediaForResponse(res, team.id, claims.mediaId));
   if (!media) {
     await sendExpiredPage(res, mailLink);
     return;

@@ -1,7 +1,7 @@
 import {isUuid} from '@fairjot/domain';
 import {createNotFoundError, createValidationError, HttpError} from '../errors/HttpError.js';
 import {MEDIA_KINDS} from '../services/media/mediaKinds.js';
-import {readMedia} from '../services/media/mediaReader.js';
+import {readMediaForResponse} from '../services/media/mediaDownloads.js';
 import {storeUpload} from '../services/media/mediaUpload.js';
 import {createMediaUrl, createMediaUrls, verifyMediaToken} from '../services/media/mediaUrls.js';
 
@@ -38,7 +38,7 @@ export async function issueMediaUrls(req, res) {
 
 export async function downloadMedia(req, res) {
   const {teamId, mediaId, variant} = verifyMediaToken(req.params.token);
-  const media = await readMedia(teamId, mediaId, variant);
+  const media = await readMediaForResponse(res, teamId, mediaId, variant);
   if (!media) {
     throw createNotFoundError('Media', mediaId);
   }
