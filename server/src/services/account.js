@@ -36,13 +36,18 @@ export async function changePassword({id, sessionId}, {currentPassword, newPassw
   });
 }
 
-/** Teams that removed this person earlier still hold the name and the address. */
-async function deleteEndedMemberships(email) {
+/**
+ * Teams that removed this person earlier still hold the name and the address. Addresses are
+ * unverified, so only the password proves that such a row is the same person's.
+ */
+async function deleteEndedMemberships(email, password) {
   const where = {email, active: false};
-  for (const {teamId} of await Member.findAll({where})) {
-    await changeTeam(teamId, ({transaction}) =>
-      Member.destroy({where: {...where, teamId}, transaction}),
-    );
+  for (const {id, teamId, passwordHash} of await Member.findAll({where})) {
+    if (await verifyPassword(password, passwordHash)) {
+      await changeTeam(teamId, ({transaction}) =>
+        Member.destroy({where: {...where, id}, transaction}),
+      );
+    }
   }
 }
 
@@ -59,5 +64,5 @@ export async function deleteAccount({id, teamId}, password) {
     }
     await disconnectMember(id, {transaction});
   });
-  await deleteEndedMemberships(member.email);
+  await deleteEndedMemberships(member.email, password);
 }

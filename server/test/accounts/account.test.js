@@ -2,6 +2,7 @@ import {existsSync} from 'node:fs';
 import {describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
 import {getTeamDirectory} from '../../src/services/media/mediaFiles.js';
+import {hashPassword} from '../../src/services/passwords.js';
 import {createSession} from '../../src/services/sessions.js';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
@@ -90,6 +91,21 @@ describe('account deletion', () => {
     await deleteAccount(admin).expect(204);
 
     expect(await findRowsContaining([admin.email])).toEqual([]);
+  });
+
+  test('keeps the record of a removed member with the same email and another password', async () => {
+    const {admin} = await createTeam();
+    const passwordHash = await hashPassword(NEW_PASSWORD);
+    const {team} = await createTeam();
+    const removedMember = await createMember(team, {
+      email: admin.email,
+      active: false,
+      passwordHash,
+    });
+
+    await deleteAccount(admin).expect(204);
+
+    expect((await logIn(removedMember, NEW_PASSWORD)).body.error.code).toBe('MEMBER_REMOVED');
   });
 
   test("keeps the member's leads and their files for the team", async () => {
