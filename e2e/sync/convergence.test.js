@@ -77,7 +77,15 @@ async function runScenario(seed) {
     await Promise.all(devices.map(device => device.drainOutbox()));
     const leads = await waitForSettledLeads(eventId);
     await Promise.all(devices.map(device => device.session.pullEvent(eventId)));
-    return {log, leads, devices, deliveredMailIds: await takeDeliveredMailIds()};
+    const deviceStates = devices.map(device => ({
+      leads: sortById(device.getLeads()),
+      items: device.getItems(),
+      sessionEndCodes: device.sessionEndCodes,
+    }));
+    await Promise.all(devices.map(device => device.replayOperations()));
+    const leadsAfterReplay = await waitForSettledLeads(eventId);
+    const deliveredMailIds = await takeDeliveredMailIds();
+    return {log, leads, deviceStates, leadsAfterReplay, deliveredMailIds};
   } finally {
     await stopDevices(devices);
   }
@@ -119,17 +127,16 @@ describe.each(SEEDS)('after random edits, faults and restarts with seed %i', see
   });
 
   test('every device equals the server and is still signed in', () => {
-    const states = result.devices.map(device => ({
-      leads: sortById(device.getLeads()),
-      items: device.getItems(),
-      sessionEndCodes: device.sessionEndCodes,
-    }));
     const expectedState = {leads: result.leads, items: [], sessionEndCodes: []};
-    expect(states).toEqual(Array(DEVICE_COUNT).fill(expectedState));
+    expect(result.deviceStates).toEqual(Array(DEVICE_COUNT).fill(expectedState));
   });
 
   test('every value that was overwritten unseen is in a conflict note', () => {
     expect(findLostWrites(result)).toEqual([]);
+  });
+
+  test('delivering every operation again changes nothing', () => {
+    expect(result.leadsAfterReplay).toEqual(result.leads);
   });
 
   test('every edit, lead, note, file and mail exists exactly once', () => {

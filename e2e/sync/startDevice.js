@@ -20,6 +20,7 @@ function observeStorageWrites(platform, onWrite) {
 /** Runs the app's own sync code for one member, on `disk` and behind a fault proxy. */
 export async function startDevice({apiUrl, memberId, eventId, disk}) {
   const proxy = await startFaultProxy(apiUrl);
+  const savedOperationsById = new Map();
   let onStorageWrite = () => {};
 
   async function launchApp(launchDisk) {
@@ -29,6 +30,10 @@ export async function startDevice({apiUrl, memberId, eventId, disk}) {
       platform: device.platform,
       memberId,
       onSessionEnd: code => device.sessionEndCodes.push(code),
+    });
+    device.session.store.subscribe(() => {
+      const items = device.getItems().filter(item => item.operation);
+      items.forEach(item => savedOperationsById.set(item.id, item.operation));
     });
     await device.session.changeEvent(eventId);
     await device.session.startSync();
@@ -65,6 +70,13 @@ export async function startDevice({apiUrl, memberId, eventId, disk}) {
         await device.session.syncNow();
         await device.session.waitForUploads();
       }
+    },
+
+    /** Delivers every operation once more, as requests that the network had held back. */
+    replayOperations() {
+      const {api, store} = device.session;
+      const {deviceId} = store.getState().session;
+      return api.post('/sync', {deviceId, items: [...savedOperationsById.values()]});
     },
 
     async stop() {
