@@ -23,16 +23,17 @@ export function useIsTopOverlay(isOpen) {
 export default function OverlayProvider({children}) {
   const [openIds, setOpenIds] = useState([]);
   const overlayStack = useMemo(() => ({openIds, setOpenIds}), [openIds]);
+  const isOverlayOpen = openIds.length > 0;
   return (
     <OverlayStackContext value={overlayStack}>
       <View style={styles.fill}>
         <PortalProvider>
-          <View style={styles.fill} aria-hidden={openIds.length > 0} collapsable={false}>
+          <View style={styles.fill} aria-hidden={isOverlayOpen} collapsable={false}>
             {children}
           </View>
         </PortalProvider>
       </View>
-      <ToastHost />
+      <ToastHost isOverlayOpen={isOverlayOpen} />
     </OverlayStackContext>
   );
 }

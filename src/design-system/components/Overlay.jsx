@@ -2,6 +2,7 @@ import {Portal} from '@gorhom/portal';
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
 import {useContext, useEffect, useId} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import Toast from 'react-native-toast-message';
 import {useBackHandler} from '../hooks/useBackHandler';
 import {useIsTopOverlay} from '../OverlayProvider';
 
@@ -18,8 +19,10 @@ export default function Overlay({isOpen, label, onClose, children}) {
   const isTop = useIsTopOverlay(isOpen);
   useBackHandler(isTop, onClose);
 
+  // Both would cover a sheet's buttons.
   useEffect(() => {
     Keyboard.dismiss();
+    Toast.hide();
   }, []);
 
   return (

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {darkPalette} from '../tokens/colors';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';
@@ -48,11 +49,15 @@ function renderToast({type, text1, isVisible, hide, props: {actionLabel, onActio
 
 const toastConfig = {success: renderToast, error: renderToast, info: renderToast};
 
-export default function ToastHost() {
+/** A new toast appears at the top while an overlay or the keyboard occupies the bottom. */
+export default function ToastHost({isOverlayOpen}) {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + FOOTER_CLEARANCE} />
-  );
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const placement =
+    isOverlayOpen || isKeyboardVisible
+      ? {position: 'top', topOffset: insets.top + spacing.sm}
+      : {position: 'bottom', bottomOffset: insets.bottom + FOOTER_CLEARANCE};
+  return <Toast config={toastConfig} {...placement} />;
 }
 
 const styles = StyleSheet.create({
