@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import {StyleSheet, View} from 'react-native';
+import {useIosAnnouncement} from '../hooks/useIosAnnouncement';
 import {useTheme} from '../ThemeProvider';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';
@@ -19,6 +20,7 @@ const ICONS_BY_TONE = {
 /** An inline notice with the role 'alert', or a button if `onPress` is set. */
 export default function Banner({message, tone = 'warning', icon, onPress, style}) {
   const {tint, text} = useTheme().tones[tone];
+  useIosAnnouncement(tone === 'danger' ? message : null);
   const Icon = icon ?? ICONS_BY_TONE[tone];
   const bannerStyle = [styles.banner, {backgroundColor: tint}, style];
   const content = (

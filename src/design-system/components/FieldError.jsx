@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View} from 'react-native';
+import {useIosAnnouncement} from '../hooks/useIosAnnouncement';
 import {useTheme} from '../ThemeProvider';
 import Text from './Text';
 
 export default function FieldError({message}) {
   const {colors} = useTheme();
+  useIosAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <CircleAlert size={16} color={colors.danger} style={styles.icon} />

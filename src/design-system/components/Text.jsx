@@ -7,6 +7,8 @@ export default function Text({variant = 'body', color = 'textPrimary', align, st
   const {colors} = useTheme();
   return (
     <NativeText
+      // Unlike View, React Native's Text ignores aria-live.
+      accessibilityLiveRegion={props['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], {color: colors[color] ?? color, textAlign: align}, style]}
       {...props}

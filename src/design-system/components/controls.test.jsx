@@ -1,7 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
+import {AccessibilityInfo} from 'react-native';
 import {
   Avatar,
+  Banner,
   Button,
   DateField,
   FormTextField,
@@ -89,4 +91,15 @@ test('a success toast appears with its haptic', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Save'}));
   expect(await screen.findByText('Lead saved')).toBeOnTheScreen();
   expect(platform.haptics.playHaptic).toHaveBeenCalledWith('success');
+});
+
+test.each([
+  ['a field error', <TextField label="Name" error="Name is missing" />, 'Name is missing'],
+  ['an error banner', <Banner tone="danger" message="Not saved" />, 'Not saved'],
+])('VoiceOver announces %s', (_, element, expectedMessage) => {
+  renderComponent(element);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expectedMessage,
+    {queue: true},
+  );
 });

@@ -36,7 +36,8 @@ export default function SeekBar({levels, positionMs, durationMs, isDisabled, onS
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" lacks the trait that enables VoiceOver's increment gestures.
+      accessibilityRole="adjustable"
       aria-label={t('voice.position')}
       aria-disabled={isDisabled}
       aria-valuemin={0}

@@ -38,7 +38,7 @@ test('resumes a paused memo', async () => {
 
 test('seeks to the touched position', async () => {
   const {player} = await renderOwnMemo();
-  const slider = screen.getByRole('slider');
+  const slider = screen.getByRole('adjustable');
   fireEvent(slider, 'layout', {nativeEvent: {layout: {width: 200}}});
   await act(async () => fireEvent(slider, 'responderRelease', {nativeEvent: {locationX: 150}}));
   expect(player.seekPlayback).toHaveBeenCalledWith(30_000);
