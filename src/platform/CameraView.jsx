@@ -8,6 +8,9 @@ import {lifecycle} from './lifecycle';
 // that distance. With a 26 mm equivalent lens, this zoom fills the frame from about 23 cm.
 const CARD_ZOOM = 1.6;
 
+// Android rejects a zoom or torch change that a newer change or a stop of the camera supersedes.
+const isCanceledOperation = error => error.message.includes('OperationCanceledException');
+
 export default function CameraView({
   ref,
   isActive,
@@ -43,6 +46,12 @@ export default function CameraView({
     onReady?.({hasTorch});
   }
 
+  function handleError(error) {
+    if (!isCanceledOperation(error)) {
+      onError?.(error);
+    }
+  }
+
   const isCard = purpose === 'card';
   const shouldRun = isActive && isForeground;
   const controls = shouldRun ? capabilities : null;
@@ -64,7 +73,7 @@ export default function CameraView({
       enableNativeTapToFocusGesture
       onStarted={handleStarted}
       onStopped={() => setCapabilities(null)}
-      onError={onError}
+      onError={handleError}
     />
   );
 }

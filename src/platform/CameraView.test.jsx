@@ -63,3 +63,19 @@ test('returns a photo as a file URI with its upright size', async () => {
     height: 4000,
   });
 });
+
+test('reports a camera failure', () => {
+  const onError = jest.fn();
+  const error = new Error('The camera is disabled');
+  renderCamera({onError});
+  fireEvent(getCamera(), 'error', error);
+  expect(onError).toHaveBeenCalledWith(error);
+});
+
+test('does not report a superseded torch change as a failure', () => {
+  const onError = jest.fn();
+  const error = new Error('androidx.camera.core.CameraControl$OperationCanceledException');
+  renderCamera({onError});
+  fireEvent(getCamera(), 'error', error);
+  expect(onError).not.toHaveBeenCalled();
+});
