@@ -1,6 +1,7 @@
 import {createContext, useCallback, useContext, useEffect, useMemo, useState} from 'react';
 import {i18n} from '../i18n';
 import {throwStorageError} from '../sync/storage/StorageError';
+import CrashScreen from './CrashScreen';
 import {usePlatform} from './PlatformContext';
 
 const STORAGE_NAME = 'device-v1';
@@ -31,21 +32,32 @@ async function loadPreferences(storage) {
 }
 
 export default function PreferencesProvider({children}) {
-  const {openStorage, locale} = usePlatform();
+  const {openStorage, locale, splash} = usePlatform();
   const storage = useMemo(() => openStorage(STORAGE_NAME), [openStorage]);
   const [preferences, setPreferences] = useState(null);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
   const applyLanguage = useCallback(
     language => i18n.changeLanguage(language === 'system' ? locale.getLanguage() : language),
     [locale],
   );
 
-  useEffect(() => {
-    loadPreferences(storage).then(async loadedPreferences => {
+  const restorePreferences = useCallback(async () => {
+    try {
+      const loadedPreferences = await loadPreferences(storage);
       await applyLanguage(loadedPreferences.language);
       setPreferences(loadedPreferences);
-    });
-  }, [storage, applyLanguage]);
+    } catch {
+      // The defaults are no substitute: without `memberId` the app would start signed out.
+      await applyLanguage(DEFAULT_PREFERENCES.language);
+      setHasLoadFailed(true);
+      splash.hideSplash();
+    }
+  }, [storage, applyLanguage, splash]);
+
+  useEffect(() => {
+    restorePreferences();
+  }, [restorePreferences]);
 
   const savePreference = useCallback(
     async (name, value) => {
@@ -59,9 +71,8 @@ export default function PreferencesProvider({children}) {
   );
 
   const value = useMemo(() => ({preferences, savePreference}), [preferences, savePreference]);
-  return (
-    preferences && (
-      <PreferencesContext.Provider value={value}>{children}</PreferencesContext.Provider>
-    )
-  );
+  if (preferences === null) {
+    return hasLoadFailed && <CrashScreen onRestart={restorePreferences} />;
+  }
+  return <PreferencesContext.Provider value={value}>{children}</PreferencesContext.Provider>;
 }
