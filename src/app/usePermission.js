@@ -12,13 +12,7 @@ export function usePermission(name) {
   const [status, setStatus] = useState(null);
 
   useEffect(() => {
-    // Android reports a refused permission as undetermined, so a known refusal stays.
-    const checkStatus = async () => {
-      const newStatus = await permissions.checkPermission(name);
-      setStatus(current =>
-        current === 'denied' && newStatus === 'undetermined' ? current : newStatus,
-      );
-    };
+    const checkStatus = () => permissions.checkPermission(name).then(setStatus);
     checkStatus();
     return lifecycle.subscribe(isForeground => isForeground && checkStatus());
   }, [permissions, lifecycle, name]);
