@@ -1,9 +1,18 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+// An older phone lacks renamed zones such as Europe/Kyiv, and then uses its own zone.
+function createDateFormat(timeZone) {
+  const options = {year: 'numeric', month: '2-digit', day: '2-digit'};
+  try {
+    return new Intl.DateTimeFormat('en-US', {...options, timeZone});
+  } catch {
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
 /** Returns a function that gives the calendar day (`YYYY-MM-DD`) of an instant in `timeZone`. */
 export function createDayFormatter(timeZone) {
-  const options = {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'};
-  const formatter = new Intl.DateTimeFormat('en-US', options);
+  const formatter = createDateFormat(timeZone);
   // Formatting is slow, and every UTC offset is a multiple of 15 minutes.
   const slotMs = 15 * 60 * 1000;
   const daysBySlot = new Map();

@@ -9,6 +9,11 @@ test.each([
   expect(createDayFormatter(timeZone)(instant)).toBe(expected);
 });
 
+test("uses the device's time zone in place of one that it does not know", () => {
+  const localMidnight = new Date(2027, 3, 20);
+  expect(createDayFormatter('Europe/Unknown')(localMidnight)).toBe('2027-04-20');
+});
+
 test('adds days across a month end', () => {
   expect(addDays('2027-03-27', 5)).toBe('2027-04-01');
 });
