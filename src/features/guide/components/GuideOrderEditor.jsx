@@ -9,6 +9,7 @@ import {
   ListGroup,
   Row,
   Screen,
+  useBackHandler,
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
@@ -27,6 +28,8 @@ export default function GuideOrderEditor({eventId, questions: savedQuestions, on
   const questions = orderQuestions(savedQuestions, orderedIds);
   const isDirty = questions.some(({id}, index) => id !== savedQuestions[index].id);
   const {guardSheet} = useUnsavedChangesGuard(isDirty);
+  const requestClose = isDirty ? () => setIsDiscardOpen(true) : onClose;
+  useBackHandler(true, requestClose);
 
   function swapWithNext(index) {
     const swappedQuestions = swapQuestions(questions, index);
@@ -64,13 +67,7 @@ export default function GuideOrderEditor({eventId, questions: savedQuestions, on
 
   return (
     <Screen
-      header={
-        <Header
-          leading="close"
-          title={t('order.title')}
-          onBack={isDirty ? () => setIsDiscardOpen(true) : onClose}
-        />
-      }
+      header={<Header leading="close" title={t('order.title')} onBack={requestClose} />}
       footer={
         <SaveFooter
           label={t('order.save')}

@@ -3,8 +3,11 @@ import LeadDetailScreen from './LeadDetailScreen';
 import LeadEditScreen from './LeadEditScreen';
 import RecentlyDeletedScreen from './RecentlyDeletedScreen';
 
+// iOS 26 goes back on a right swipe anywhere, which includes a drag on a voice memo's seek bar.
+const EDGE_BACK_GESTURE = {fullScreenGestureEnabled: false};
+
 export const leadsScreens = [
-  {name: ROUTES.LEAD_DETAIL, component: LeadDetailScreen},
+  {name: ROUTES.LEAD_DETAIL, component: LeadDetailScreen, options: EDGE_BACK_GESTURE},
   {name: ROUTES.LEAD_EDIT, component: LeadEditScreen},
   {name: ROUTES.RECENTLY_DELETED, component: RecentlyDeletedScreen},
 ];
