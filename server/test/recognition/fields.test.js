@@ -111,6 +111,22 @@ describe('addresses', () => {
     expect(extractFromText(text)).toMatchObject({postcode, city});
   });
 
+  test.each([' · ', ' / ', ' + ', ' I ', ' -', '. ', '-', ' '])(
+    'splits a one-line address at a bullet read as "%s"',
+    separator => {
+      const fields = extractFromText(
+        ['Probe GmbH', 'Hafenweg 12', '01067 Dresden'].join(separator),
+      );
+
+      expect(fields).toMatchObject({
+        company: expect.stringMatching(/^Probe GmbH\.?$/),
+        street: 'Hafenweg 12',
+        postcode: '01067',
+        city: 'Dresden',
+      });
+    },
+  );
+
   test('does not take a house number for a postcode', () => {
     expect(extractFromText('2150 Harbor Road')).toMatchObject({
       street: '2150 Harbor Road',

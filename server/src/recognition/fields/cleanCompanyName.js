@@ -24,7 +24,8 @@ function removeLogoMark({text, readings}, domainNames) {
   if (startsDomain(text) || organizations.getSpelling(first)) return text;
   const isUnstable = readings.some(reading => !reading.includes(`${first} `));
   const isMark =
-    countLetters(first) <= MAX_MARK_LENGTH && (isUnstable || /^[^A\d]$|[^\p{L}\d.&]/u.test(first));
+    countLetters(first) <= MAX_MARK_LENGTH &&
+    (isUnstable || startsDomain(rest.join('')) || /^[^A\d]$|[^\p{L}\d.&]/u.test(first));
   if (isMark && rest.length > 0 && !/^[&+]/.test(rest[0])) return rest.join(' ');
   const offset = [1, MAX_MARK_LENGTH].find(
     length =>

@@ -4,6 +4,7 @@ import {parseHost} from './hosts.js';
 import {findEmails, findWebsites} from './internetAddresses.js';
 import {findPhoneNumbers} from './phoneNumbers.js';
 import {eraseSpans} from './segments.js';
+import {separateAddressParts} from './separateAddressParts.js';
 import {tightenAddresses} from './tightenAddresses.js';
 
 const MIN_READING_SIMILARITY = 0.6;
@@ -35,12 +36,13 @@ function parseLine(line) {
       const others = readings.flatMap(reading => reading[kind]).filter(isSame);
       return others.length > 0 ? [address, ...others] : [address];
     });
-  const numbers = findPhoneNumbers(main.rest.text);
+  const rest = {...main.rest, text: separateAddressParts(main.rest.text)};
+  const numbers = findPhoneNumbers(rest.text);
   return {
     emails: collectReadings('emails'),
     websites: collectReadings('websites'),
     numbers,
-    rest: eraseSpans(main.rest, numbers),
+    rest: eraseSpans(rest, numbers),
   };
 }
 

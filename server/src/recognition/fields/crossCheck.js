@@ -14,6 +14,9 @@ import {isEnglishWord, isPersonName} from '../vocabulary/wordLists.js';
 import {isMailProvider, parseHost} from './hosts.js';
 import {matchCase} from './respell.js';
 
+const SPELLED_CHARACTER_VOTES = 0.8;
+// Tesseract drops dots far more often than it invents them.
+const SEPARATOR_VOTES = 2.2;
 const LOOK_ALIKES = [
   [/rn|nn/g, 'm'],
   [/vv/g, 'w'],
@@ -113,10 +116,12 @@ function electReading(readings, words) {
     const voteCount = readings.filter(
       other => other.toLowerCase() === reading.toLowerCase(),
     ).length;
-    const unexplainedCount = foldText(reading).length - countSpelledCharacters(reading, words);
-    // Tesseract drops dots far more often than it invents them.
     const separatorCount = reading.match(/[._-]/g)?.length ?? 0;
-    return voteCount - 0.8 * Math.min(unexplainedCount, 40) + 2.2 * separatorCount;
+    return (
+      voteCount +
+      SPELLED_CHARACTER_VOTES * countSpelledCharacters(reading, words) +
+      SEPARATOR_VOTES * separatorCount
+    );
   });
 }
 

@@ -1,6 +1,13 @@
 import {findMaxBy} from '../statistics.js';
 import {foldText, hasAccent, isUpperCase, splitTokens, splitWords} from '../text.js';
-import {addressUnits, cities, districts, legalForms, streetTypes} from '../vocabulary/index.js';
+import {
+  addressUnits,
+  cities,
+  districts,
+  firstNames,
+  legalForms,
+  streetTypes,
+} from '../vocabulary/index.js';
 import {countries} from './countries.js';
 import {isLookAlike} from './crossCheck.js';
 import {hasLegalForm} from './legalForms.js';
@@ -43,7 +50,7 @@ function parseBareCity(text) {
   const isStateCode = state?.length === 2 && !cities.has(city);
   const score =
     (hasRegion ? 1 : 0) + (cities.has(city) ? 1 : 0) + (hasRegion && !isStateCode ? 0.4 : 0);
-  return score > 0 && (before === '' || /\d/.test(before))
+  return score > 0 && (before === '' || /\d/.test(before) || score >= 2)
     ? {city, country, before, score: score - 0.6}
     : undefined;
 }
@@ -172,7 +179,10 @@ export function extractAddress(allSegments) {
     locality?.street ?? findLoneStreet(segments.filter(segment => segment !== locality?.segment));
   const {city, segment: citySegment} = locality ? findCity(locality, segments) : {};
   const lastSegment = locality?.segment ?? street?.segment;
-  const countrySegment = lastSegment && findCountry(lastSegment, segments);
+  // A badge prints the country without an address.
+  const countrySegment = lastSegment
+    ? findCountry(lastSegment, segments)
+    : segments.find(({text}) => text.length > 4 && countries.has(text) && !firstNames.has(text));
 
   const usedSegments = [locality?.segment, street?.segment, citySegment, countrySegment];
   // A company often opens a one-line address.

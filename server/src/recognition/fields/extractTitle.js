@@ -11,6 +11,8 @@ import {
   jobTitles,
   organizations,
 } from '../vocabulary/index.js';
+import {isPersonName} from '../vocabulary/wordLists.js';
+import {countries} from './countries.js';
 import {hasLegalForm} from './legalForms.js';
 import {
   findAbove,
@@ -57,6 +59,7 @@ function scoreWording(text) {
     degrees.has(tokens[0]) ||
     firstNames.has(tokens[0]) ||
     cities.has(text) ||
+    countries.has(text) ||
     industries.occursIn(text) ||
     tokens.some(token => commonWords.has(token) && !connectors.has(token));
   return isOtherText || tokens.length > 5 || countLetters(text) < 5 || text.split(',').length > 2
@@ -93,9 +96,10 @@ export function splitAroundTitle(segment) {
   const isEmployer = /at|@|bei/.test(separator)
     ? /^\p{Lu}/u.test(tail) && !/^(law|large)$/i.test(tail)
     : isOrganization(tail) && splitTokens(tail).length >= 2;
-  const isSplit = jobTitles.occursIn(head)
-    ? isEmployer
-    : separator === ' / ' && (jobTitles.occursIn(tail) || degrees.has(tail));
+  const isSplit =
+    jobTitles.occursIn(head) && !(separator === ', ' && isPersonName(head))
+      ? isEmployer
+      : separator === ' / ' && (jobTitles.occursIn(tail) || degrees.has(tail));
   if (!isSplit) return [segment];
   return [
     sliceBox(segment, 0, head.length),

@@ -21,11 +21,12 @@ export function findEmails(text) {
     .filter(email => email.host && email.localPart);
 }
 
-/** Tells a domain without "www" from an abbreviation such as "Co.Ltd" or "Dipl.-Ing". */
+/** Tells a domain without "www" from an abbreviation such as "Co.Ltd" or "Org.nr". */
 function isBareDomain(host) {
   const {name, hasKnownSuffix} = parseHost(host);
   return (
     hasKnownSuffix &&
+    !/\.nr$/i.test(host) &&
     name.length >= 3 &&
     /\p{L}/u.test(name) &&
     /\.([a-z]+|COM|NET|ORG|DE)$/.test(host)

@@ -5,7 +5,7 @@ import {countries} from './countries.js';
 
 const createPattern = source =>
   new RegExp(`(?<![\\p{L}\\d/#])(?<!\\d-)(?:${source})(?![\\p{L}\\d/]|-\\d)`, 'giu');
-const COUNTRY_PREFIX = '(?:[A-Z][A-Z1]{0,2} ?[-–] ?|F[IL])?';
+const COUNTRY_PREFIX = '(?:[A-Z][A-Z1]{0,2} ?[-–] ?|F[IL]|^(?:[AD]|CH) )?';
 // `score` is how rarely the format occurs outside an address.
 const POSTCODE_FORMATS = [
   {
@@ -28,7 +28,9 @@ const POSTCODE_FORMATS = [
     score: 3.5,
   },
   {
-    pattern: createPattern(`${COUNTRY_PREFIX}(?:\\d\\d-\\d{3}|\\d{4,5}-\\d{3}|\\d{3} \\d\\d)`),
+    pattern: createPattern(
+      `${COUNTRY_PREFIX}(?:\\d\\d-\\d{3}|\\d{4,5}-\\d{3}|\\d{3} \\d\\d|\\d\\d \\d{3})`,
+    ),
     side: 'before',
     score: 3,
   },
@@ -55,7 +57,7 @@ function splitTail(text, vocabulary) {
 }
 
 export const isPlaceName = text =>
-  countLetters(text) >= 3 && /^[\p{L} .'’/()-]{3,40}$/u.test(text) && splitTokens(text).length <= 5;
+  countLetters(text) >= 3 && /^[\p{L} .'’/()-]{3,40}$/u.test(text) && splitTokens(text).length <= 6;
 
 /** Splits "12 Main St Springfield" and "12 Main St, Springfield" before the city. */
 function splitCity(text) {
@@ -141,7 +143,7 @@ function parseMatch(text, match, {side, score: formatScore}) {
     return [];
   const postcode =
     side === 'before'
-      ? match[0].replace(/^[A-Z][A-Z1]{0,2} ?[-–] ?|^F[IL]|[()]/gi, '')
+      ? match[0].replace(/^[A-Z][A-Z1]{0,2} ?[-–] ?|^F[IL]|^[A-Z]+ |[()]/gi, '')
       : repairPostcode(match[0]);
   if (side === 'before') {
     const {city, country, after: rest} = parseCityAfterPostcode(after);

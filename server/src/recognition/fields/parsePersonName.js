@@ -2,7 +2,7 @@ import {countLetters, isUpperCase, splitTokens, splitWords} from '../text.js';
 import {degrees, firstNames, honorifics, nameParticles} from '../vocabulary/index.js';
 
 const MAX_TOKEN_COUNT = 6;
-const NAME_TOKEN = /^\p{L}[\p{L}'’.-]*$/u;
+const NAME_TOKEN = /^(\p{L}[\p{L}'’.-]*|['’][ts])$/u;
 
 const isInitial = token =>
   /^(\p{Lu}\.?-?){1,3}$/u.test(token) && (token.includes('.') || token.length === 1);
@@ -73,6 +73,7 @@ export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
     .replace(/^(inhaber(in)?|inh\.|owner|proprietor):? /i, 'Inh. ')
     .replace(/\. (?=(P\.? ?E|Ph\.? ?D|M\.? ?[BDS]))/, '., ')
     .replace(/^(call|ask for|contact) /i, '')
+    .replace(/(?<=\p{L}{2} \p{L}{3,30}) \p{Lu}\.$/u, '')
     .replace(/^i\. ?[AV]\. ?/, 'iA ')
     .replace(/\bh\. ?c\./g, 'hc')
     .replace(/(?<=\p{L}\.)(?=\p{Lu}\p{Ll}{2})/gu, ' ')

@@ -12,7 +12,7 @@ const POST_OFFICE_BOX = /^(p\.? ?o\.? ?box|postfach|postbus|case postale|b\.?p\.
 /** Splits at commas, but keeps a house number with its street: "14, rue Haute", "Via Alta, 19". */
 function splitParts(text) {
   const parts = text
-    .split(/[,;]/)
+    .split(/[,;]|(?<=\p{L} \d{1,3})\. (?!.*\d{2})/u)
     .map(part => part.trim())
     .filter(Boolean);
   return parts.reduce((joined, part) => {
@@ -57,7 +57,7 @@ function scoreStreet(text) {
     (hasNumber ? 2.5 : 0) +
     (hasStreetType ? (hasNumber || endsWithStreetType ? 2 : 1.2) : 0) +
     0.02 * Math.min(countLetters(text), 20) -
-    (countLetters(text) < 3 ? 0.5 : 0) -
+    (countLetters(text) < 3 ? 0.7 : 0) -
     (isUnit ? 3 : 0)
   );
 }
@@ -66,7 +66,7 @@ function scoreStreet(text) {
 export function parseStreet(text) {
   const parts = splitParts(text.replace(/(?<=\p{Ll}{3}\.?) ?[S$](?= ?[A-D]?$)/u, ' 5'));
   const candidates = parts.map(removeUnit).map((street, index) => ({
-    street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d[A-Z]?)\.$/, ''),
+    street: street.replace(/(?<=\d)%(?= )/, '½').replace(/(?<=\d ?[A-Z]?)\.$/i, ''),
     score: scoreStreet(street),
     before: parts.slice(0, index).join(', '),
   }));

@@ -38,7 +38,8 @@ function classifyLabel(label) {
   ];
   // One number for both, as in "Tel/Fax".
   if (kinds.includes('fax') && kinds.includes('phone') && /[/&+]/.test(label)) return 'phone';
-  return ['fax', 'mobile', 'identifier', 'phone'].find(kind => kinds.includes(kind));
+  // In "3rd Floor Tel" the last word decides, but in "Mobile Phone" the first does.
+  return ['fax', 'mobile'].find(kind => kinds.includes(kind)) ?? kinds.findLast(Boolean);
 }
 
 /** Splits a run of digits that is too long for one number at its most likely separator. */
@@ -59,29 +60,51 @@ function splitRun(text, start) {
   ];
 }
 
-/** Replaces letters that stand for digits, and blanks an icon read as a digit. Keeps all offsets. */
-function repairDigits(text) {
-  return text
-    .replace(/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<![\p{L}])O(?=\d\d)/gu, '0')
-    .replace(/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1')
-    .replace(/(?<=^|[|] )[0O8B] (?=[0+(]|\d{3} ?\d\d ?\d\d ?\d\d$)(?!\()/g, '  ')
-    .replace(/(?<=(?:^|[| ]))[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O')
-    .replace(/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' ')
-    .replace(/(?<=\d{2}[ .-]?)[S$](?=\d)|(?<=\d[ .-]?)[S$](?=\d\d)/g, '5')
-    .replace(/(?<=\d{2}[ .-]?)B(?=\d)/g, '8')
-    .replace(/(?<=\d \d{2,4}|\d\) \d{2,4}),(?=\d{2,4}(?: \d|$))/g, ' ')
-    .replace(/(?<=^|[ :])\*(?=[1-9]\d{1,2} \d)/g, '+')
-    .replace(/[{[](?=\d{1,5}[)}\]])/g, '(')
-    .replace(/(?<=\(\d{1,5})[}\]]/g, ')');
+// Each replacement has the length of its match, so that offsets into the line stay valid.
+const DIGIT_REPAIRS = [
+  // Letters inside a number.
+  [/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<!\p{L})O(?=\d\d)/gu, '0'],
+  [/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1'],
+  [/(?<=\d{2}[ .-]?)[S$](?=\d)|(?<=\d[ .-]?)[S$](?=\d\d)/g, '5'],
+  [/(?<=\d{2}[ .-]?)B(?=\d)/g, '8'],
+  // An icon, and the label "o." for office, read as digits.
+  [/(?<=^|[|] )[0O8B] (?=[0+]|\d{3} ?\d\d ?\d\d ?\d\d$)/g, '  '],
+  [/(?<=^|[| ])[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O'],
+  // Specks between groups of digits.
+  [/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' '],
+  [/(?<=\d \d{2,4}|\d\) \d{2,4}),(?=\d{2,4}(?: \d|$))/g, ' '],
+  // Misread signs.
+  [/(?<=\d{2})['‘’~=_](?=\d{2})/g, '-'],
+  [/(?<=^|[ :])\*(?=[1-9]\d{1,2} \d)/g, '+'],
+  [/[{[](?=\d{1,5}[)}\]])/g, '('],
+  [/(?<=\(\d{1,5})[}\]]/g, ')'],
+];
+
+const repairDigits = text =>
+  DIGIT_REPAIRS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+
+/** Tells whether the digits are an ordinal, a labelled postcode, a date or opening hours. */
+function isOtherNumber({text, kind, before, after}) {
+  const isLabelledPostcode =
+    /\bP\.? ?C\W*$/.test(before) || (/cep\W*$/i.test(before) && POSTCODE_SHAPE.test(text));
+  const isIdentifier =
+    kind === 'identifier' || (!kind && identifierLabels.occursIn(before.slice(-16)));
+  return (
+    isIdentifier ||
+    isLabelledPostcode ||
+    /^(st|nd|rd|th)\b/i.test(after) ||
+    DATE_OR_HOURS.test(text)
+  );
 }
 
-function isPlausible({text, kind, before, after}) {
+function isPlausible(number) {
+  const {text, kind, before, after} = number;
   const digitCount = countDigits(text);
-  if (/^(st|nd|rd|th)\b/i.test(after) || (/cep\W*$/i.test(before) && POSTCODE_SHAPE.test(text)))
-    return false;
-  if (kind === 'identifier' || digitCount > MAX_DIGIT_COUNT || DATE_OR_HOURS.test(text))
-    return false;
-  if (/\bP\.? ?C\W*$/.test(before)) return false;
+  // A row of dots or rings comes out as zeros.
+  if (isOtherNumber(number) || !/[1-9]/.test(text) || digitCount > MAX_DIGIT_COUNT) return false;
   if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) return true;
   if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) return false;
   if (/^\(?\+/.test(text)) return true;
@@ -136,6 +159,9 @@ export function findPhoneNumbers(lineText) {
 /** Returns the length of the end of `label` that consists of label words. */
 function getLabelLength(label, kind) {
   const firstLabelWord =
-    kind && [...label.matchAll(/\p{L}+/gu)].find(match => classifyWord(match[0]));
+    kind &&
+    [...label.matchAll(/\p{L}+/gu)].find(
+      match => ![undefined, 'identifier'].includes(classifyWord(match[0])),
+    );
   return firstLabelWord ? label.length - firstLabelWord.index : 0;
 }

@@ -4,8 +4,9 @@ import {findRight, sliceBox} from './geometry.js';
 import {repairLegalForms} from './legalForms.js';
 
 const MAX_LABEL_GAP = 9;
-// Bullets are read as any of these characters.
-const SEGMENT_SEPARATOR = /[|•·●■▪»«›]+| [*+=°©®¢~_:;!\\]+(?= )| [-–—.]+(?= )| \/\/(?= )/g;
+// Bullets and bars are read as any of these characters.
+const SEGMENT_SEPARATOR =
+  /[|•·●■▪»«›]+| [*=°©®¢~_:;!\\]+(?= )| [-–—.]+(?= )| \/\/(?= )| [Il](?= (?!d\b)[\p{L}\d]{2}| [TFM] )| \+(?= \d)|(?<=\d|\.) \+(?= )/gu;
 
 // German company law puts the register and the directors into the small print.
 const IMPRINT =

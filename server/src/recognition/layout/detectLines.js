@@ -11,6 +11,8 @@ import {fitLine, scaleLine} from './fitLine.js';
 const COARSE_FACTOR = 3;
 const MIN_IMAGE_SIZE = 24;
 const MAX_LINE_COUNT = 36;
+// In line heights. A crowded card has about 300.
+const MAX_TOTAL_LENGTH = 700;
 const MIN_SCORE = 8;
 const MIN_ALIGNMENT = 0.4;
 const MIN_FAINT_SCORE = 28;
@@ -69,6 +71,15 @@ function extendLine(line, duplicate) {
   return {...line, left, right, top, bottom, medianTop, medianBottom};
 }
 
+/** Bounds the reading time of a photo that is full of text, such as a page of a brochure. */
+function limitLines(lines) {
+  let totalLength = 0;
+  return lines.slice(0, MAX_LINE_COUNT).filter(line => {
+    totalLength += (line.right - line.left) / getHeight(line);
+    return totalLength <= MAX_TOTAL_LENGTH;
+  });
+}
+
 /** Keeps the best-scoring lines that no better line covers. */
 function selectLines(lines) {
   const selected = [];
@@ -80,7 +91,7 @@ function selectLines(lines) {
     if (mainIndex >= 0) selected[mainIndex] = extendLine(selected[mainIndex], line);
     else if (getSum(overlaps) < MAX_OVERLAP) selected.push(line);
   }
-  return selected.slice(0, MAX_LINE_COUNT);
+  return limitLines(selected);
 }
 
 /** Squaring favors a few long lines over the many short chains of a textured background. */
