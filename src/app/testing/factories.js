@@ -85,3 +85,33 @@ export function buildMaterial({kind = 'link', ...overrides} = {}) {
       : {title: 'Price list', url: null, mediaId: createUuid(), sizeBytes: 120_000};
   return {id: createUuid(), kind, ...source, ...overrides};
 }
+
+/** Returns an unreviewed scan whose card the server has yet to read. */
+export function buildScan(overrides) {
+  const cardImageId = createUuid();
+  return buildLead({
+    firstName: '',
+    lastName: '',
+    company: '',
+    isReviewed: false,
+    cardImageId,
+    uploadedMediaIds: [cardImageId],
+    ocrStatus: 'pending',
+    ...overrides,
+  });
+}
+
+/** Each item overrides a default question. The list's order is the guide's. */
+export function buildQuestions(...overrideList) {
+  return overrideList.map((overrides, order) => ({
+    id: createUuid(),
+    eventId: CURRENT_EVENT.id,
+    order,
+    text: `Question text ${order + 1}`,
+    type: 'yesno',
+    options: [],
+    required: false,
+    condition: null,
+    ...overrides,
+  }));
+}

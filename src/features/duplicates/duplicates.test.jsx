@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {buildLead, buildSnapshot, COLLEAGUE} from '../../app/testing/factories';
 import {buildErrorResponse} from '../../app/testing/mockHttp';
 import {renderScreen} from '../../app/testing/renderScreen';
+import {pressControl} from '../../app/testing/userActions';
 import {withLead} from '../leads';
-import {pressControl} from '../leads/testing/leadScreenHelpers';
 import {DuplicateCard} from '.';
 import MergeScreen from './screens/MergeScreen';
 

@@ -1,10 +1,11 @@
 import {addDays} from '@fairjot/domain';
 import {screen} from '@testing-library/react-native';
 import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_MEMBER} from '../../app/testing/factories';
+import {listOperations} from '../../app/testing/leadChanges';
 import {renderScreen} from '../../app/testing/renderScreen';
+import {pressControl, typeText} from '../../app/testing/userActions';
 import {selectLeadById} from '../../sync';
 import {withLead} from '../leads';
-import {listOperations, pressControl, typeText} from '../leads/testing/leadScreenHelpers';
 import {FollowUpBadge, FollowUpSection, FollowUpSummaryCard} from '.';
 import {getToday} from './getToday';
 

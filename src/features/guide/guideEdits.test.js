@@ -1,4 +1,4 @@
-import {buildQuestions} from '../conversation/testing/factories';
+import {buildQuestions} from '../../app/testing/factories';
 import {
   copyQuestions,
   getConditionSources,

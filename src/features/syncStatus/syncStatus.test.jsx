@@ -2,11 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {buildLead, COLLEAGUE} from '../../app/testing/factories';
 import {renderScreen} from '../../app/testing/renderScreen';
+import {pressControl} from '../../app/testing/userActions';
 import {selectLeadById, selectOutboxItems} from '../../sync';
 import {markFailed} from '../../sync/retryPolicy';
 import {itemsStored} from '../../sync/state/outboxSlice';
 import {withLead} from '../leads';
-import {pressControl} from '../leads/testing/leadScreenHelpers';
 import {ConflictSection, SyncBanner} from '.';
 import SyncStatusScreen from './screens/SyncStatusScreen';
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {renderSignedOut, TOKENS} from '../testing/renderSignedOut';
 import PasswordResetScreen from './PasswordResetScreen';
 

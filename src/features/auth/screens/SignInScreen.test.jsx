@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {renderSignedOut, TOKENS} from '../testing/renderSignedOut';
 import SignInScreen from './SignInScreen';

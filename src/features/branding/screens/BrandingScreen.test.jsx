@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
 import {buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import BrandingScreen from './BrandingScreen';
 
 async function renderEditor(options) {

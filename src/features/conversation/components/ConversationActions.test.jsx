@@ -1,7 +1,7 @@
 import {LIMITS} from '@fairjot/domain';
 import {act, screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {fillStorage, renderConversation} from '../testing/renderLeadScreen';
 

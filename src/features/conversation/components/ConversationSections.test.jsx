@@ -1,9 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {COLLEAGUE} from '../../../app/testing/factories';
-import {pressControl} from '../../../forms/testing/formActions';
+import {buildQuestions, COLLEAGUE} from '../../../app/testing/factories';
+import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
-import {buildAnswer, buildAttachment, buildQuestions, CREATED_AT} from '../testing/factories';
+import {buildAnswer, buildAttachment, CREATED_AT} from '../testing/factories';
 import {renderConversation} from '../testing/renderLeadScreen';
 
 describe('the rating', () => {

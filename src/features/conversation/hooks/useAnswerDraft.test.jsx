@@ -1,7 +1,8 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
 import {PlatformContext} from '../../../app/PlatformContext';
-import {buildAnswer, buildQuestions} from '../testing/factories';
+import {buildQuestions} from '../../../app/testing/factories';
+import {buildAnswer} from '../testing/factories';
 import {useAnswerDraft} from './useAnswerDraft';
 
 jest.useFakeTimers();

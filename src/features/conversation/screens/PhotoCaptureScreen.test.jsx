@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {renderLeadScreen} from '../testing/renderLeadScreen';
 import PhotoCaptureScreen from './PhotoCaptureScreen';
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {COLLEAGUE} from '../../../app/testing/factories';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {buildAttachment} from '../testing/factories';
 import {renderLeadScreen} from '../testing/renderLeadScreen';
 import PhotoViewerScreen from './PhotoViewerScreen';

@@ -1,9 +1,10 @@
 import {LIMITS} from '@fairjot/domain';
 import {act, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {buildQuestions} from '../../../app/testing/factories';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {selectOutboxItems} from '../../../sync';
-import {buildAnswer, buildQuestions} from '../testing/factories';
+import {buildAnswer} from '../testing/factories';
 import {fillStorage, renderLeadScreen} from '../testing/renderLeadScreen';
 import QuestionnaireScreen from './QuestionnaireScreen';
 

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildSnapshot} from '../../../app/testing/factories';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {fillStorage, renderLeadScreen} from '../testing/renderLeadScreen';
 import SignatureScreen from './SignatureScreen';
 

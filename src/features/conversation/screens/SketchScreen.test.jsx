@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {selectUploadItem} from '../../../sync';
 import {renderLeadScreen} from '../testing/renderLeadScreen';
 import SketchScreen from './SketchScreen';

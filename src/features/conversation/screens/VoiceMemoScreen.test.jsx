@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {fillStorage, renderLeadScreen} from '../testing/renderLeadScreen';
 import VoiceMemoScreen from './VoiceMemoScreen';
 

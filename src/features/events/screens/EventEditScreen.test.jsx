@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildSnapshot, CURRENT_EVENT} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import EventEditScreen from './EventEditScreen';
 
 const params = {eventId: CURRENT_EVENT.id};

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildSnapshot, CURRENT_EVENT} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {selectCurrentEvent} from '../../../sync';
 import EventPickerScreen from './EventPickerScreen';
 

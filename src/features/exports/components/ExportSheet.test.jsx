@@ -1,8 +1,9 @@
 import {LIMITS} from '@fairjot/domain';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {buildLead, buildSnapshot, CURRENT_EVENT} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../app/testing/userActions';
 import {eventPulled} from '../../../sync/state/leadsSlice';
 import {buildExport, listRequests, mockExportServer} from '../testing/mockExportServer';
 import ExportSheet from './ExportSheet';
@@ -23,14 +24,9 @@ async function renderSheet(options) {
   return {...result, leads, onClose};
 }
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
-}
-
 async function selectOtherEvent() {
-  await pressControl('button', /^Event/);
-  await pressControl('radio', OTHER_EVENT.name);
+  await pressControl(/^Event/);
+  await pressControl(OTHER_EVENT.name, 'radio');
 }
 
 function addUnsentNote(session, lead) {
@@ -46,20 +42,20 @@ describe('lead count', () => {
 
   test('counts the favorites', async () => {
     await renderSheet();
-    await pressControl('tab', 'Favorites');
+    await pressControl('Favorites', 'tab');
     expect(screen.getByRole('button', {name: 'Export 1 lead'})).toBeEnabled();
   });
 
   test('counts the leads that reach the minimum score', async () => {
     await renderSheet();
-    await pressControl('tab', 'Min. score');
-    await pressControl('radio', '50+');
+    await pressControl('Min. score', 'tab');
+    await pressControl('50+', 'radio');
     expect(screen.getByRole('button', {name: 'Export 2 leads'})).toBeEnabled();
   });
 
   test('disables the export when no lead matches', async () => {
     await renderSheet();
-    await pressControl('tab', 'Min. score');
+    await pressControl('Min. score', 'tab');
     expect(screen.getByText(/No lead matches this filter/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Export leads'})).toBeDisabled();
   });
@@ -79,13 +75,13 @@ describe('lead count', () => {
     const {session} = await renderSheet();
     jest.spyOn(session, 'pullEvent').mockResolvedValue(false);
     await selectOtherEvent();
-    await pressControl('button', /leads didn’t load/);
+    await pressControl(/leads didn’t load/);
     expect(session.pullEvent.mock.calls).toEqual([[OTHER_EVENT.id], [OTHER_EVENT.id]]);
   });
 
   test('refuses a PDF above the lead limit', async () => {
     await renderSheet({leads: Array.from({length: LIMITS.pdfExportLeads + 1}, () => buildLead())});
-    await pressControl('radio', 'PDF');
+    await pressControl('PDF', 'radio');
     expect(screen.getByText(/A PDF holds up to 2,000 leads/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Export 2,001 leads'})).toBeDisabled();
   });
@@ -94,9 +90,9 @@ describe('lead count', () => {
 describe('exporting', () => {
   test('requests the chosen event, format and filter', async () => {
     const {http} = await renderSheet();
-    await pressControl('radio', 'vCard');
-    await pressControl('tab', 'Favorites');
-    await pressControl('button', 'Export 1 lead');
+    await pressControl('vCard', 'radio');
+    await pressControl('Favorites', 'tab');
+    await pressControl('Export 1 lead');
     expect(listRequests(http, 'POST')[0].body).toMatchObject({
       eventId: CURRENT_EVENT.id,
       format: 'vcf',
@@ -107,7 +103,7 @@ describe('exporting', () => {
 
   test('closes after the share sheet', async () => {
     const {platform, onClose} = await renderSheet();
-    await pressControl('button', 'Export 3 leads');
+    await pressControl('Export 3 leads');
     await waitFor(() => expect(onClose).toHaveBeenCalled());
     expect(platform.share.shareFile).toHaveBeenCalledTimes(1);
   });
@@ -115,7 +111,7 @@ describe('exporting', () => {
   test('shows the progress of a long export', async () => {
     const {http} = await renderSheet();
     http.respondTo('POST', '/exports', {data: buildExport({status: 'running', progress: 0.4})});
-    await pressControl('button', 'Export 3 leads');
+    await pressControl('Export 3 leads');
     const progressBar = await screen.findByRole('progressbar', {name: 'Creating the file'});
     expect(progressBar).toHaveAccessibilityValue({now: 40});
   });
@@ -123,8 +119,8 @@ describe('exporting', () => {
   test('returns to the form on Cancel', async () => {
     const {http} = await renderSheet();
     http.respondTo('POST', '/exports', {data: buildExport({status: 'queued'})});
-    await pressControl('button', 'Export 3 leads');
-    await pressControl('button', 'Cancel');
+    await pressControl('Export 3 leads');
+    await pressControl('Cancel');
     expect(screen.getByRole('button', {name: 'Export 3 leads'})).toBeEnabled();
   });
 
@@ -132,7 +128,7 @@ describe('exporting', () => {
     const {http} = await renderSheet();
     const data = buildExport({status: 'failed', errorCode: 'EXPORT_INTERRUPTED'});
     http.respondTo('POST', '/exports', {data});
-    await pressControl('button', 'Export 3 leads');
+    await pressControl('Export 3 leads');
     expect(await screen.findByText(/The server was interrupted/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Try again'})).toBeEnabled();
   });
@@ -148,7 +144,7 @@ describe('unsent changes', () => {
   test('names the leads whose changes could not be sent, and requests nothing', async () => {
     const {session, leads, http} = await renderSheet();
     await addUnsentNote(session, leads[0]);
-    await pressControl('button', 'Export 3 leads');
+    await pressControl('Export 3 leads');
     expect(await screen.findByText(/missing from the file: Alex Probe\./)).toBeOnTheScreen();
     expect(listRequests(http, 'POST')).toEqual([]);
   });
@@ -156,8 +152,8 @@ describe('unsent changes', () => {
   test('exports without them on request', async () => {
     const {session, leads, platform} = await renderSheet();
     await addUnsentNote(session, leads[0]);
-    await pressControl('button', 'Export 3 leads');
-    await pressControl('button', 'Export without them');
+    await pressControl('Export 3 leads');
+    await pressControl('Export without them');
     await waitFor(() => expect(platform.share.shareFile).toHaveBeenCalled());
   });
 
@@ -165,7 +161,7 @@ describe('unsent changes', () => {
     const otherLead = buildLead({eventId: OTHER_EVENT.id});
     const {session, platform} = await renderSheet({leads: [buildLead(), otherLead]});
     await addUnsentNote(session, otherLead);
-    await pressControl('button', 'Export 1 lead');
+    await pressControl('Export 1 lead');
     await waitFor(() => expect(platform.share.shareFile).toHaveBeenCalled());
   });
 });

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {renderEditor} from '../testing/renderEditor';
 import ConsentEditorScreen from './ConsentEditorScreen';
 

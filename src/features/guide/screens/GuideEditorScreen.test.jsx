@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {CURRENT_EVENT} from '../../../app/testing/factories';
-import {pressControl} from '../../../forms/testing/formActions';
-import {buildQuestions} from '../../conversation/testing/factories';
+import {buildQuestions, CURRENT_EVENT} from '../../../app/testing/factories';
+import {pressControl} from '../../../app/testing/userActions';
 import {renderEditor} from '../testing/renderEditor';
 import GuideEditorScreen from './GuideEditorScreen';
 

@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {CURRENT_EVENT} from '../../../app/testing/factories';
-import {pressControl} from '../../../forms/testing/formActions';
+import {buildQuestions, CURRENT_EVENT} from '../../../app/testing/factories';
+import {pressControl} from '../../../app/testing/userActions';
 import {selectOutboxItems} from '../../../sync';
-import {buildQuestions} from '../../conversation/testing/factories';
 import {renderEditor} from '../testing/renderEditor';
 import GuidePreviewScreen from './GuidePreviewScreen';
 

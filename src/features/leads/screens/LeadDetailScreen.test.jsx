@@ -1,10 +1,11 @@
 import {createTombstone} from '@fairjot/domain';
 import {screen} from '@testing-library/react-native';
-import {buildLead, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {buildLead, buildScan, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById} from '../../../sync';
-import {buildScan, pressControl, receiveLead} from '../testing/leadScreenHelpers';
 import LeadDetailScreen from './LeadDetailScreen';
 
 const lead = buildLead({

@@ -1,16 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildLead, COLLEAGUE, CURRENT_EVENT} from '../../../app/testing/factories';
+import {buildLead, buildScan, COLLEAGUE, CURRENT_EVENT} from '../../../app/testing/factories';
+import {listOperations, receiveRecognition} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById} from '../../../sync';
 import {RECOGNITION_TIMEOUT_MS} from '../hooks/useRecognitionStatus';
-import {
-  buildScan,
-  listOperations,
-  pressControl,
-  receiveRecognition,
-  typeText,
-} from '../testing/leadScreenHelpers';
 import LeadEditScreen from './LeadEditScreen';
 
 const scan = buildScan();

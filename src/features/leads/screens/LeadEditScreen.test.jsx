@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {buildLead, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {listOperations, receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentLeads, selectLeadById} from '../../../sync';
-import {listOperations, pressControl, receiveLead, typeText} from '../testing/leadScreenHelpers';
 import LeadEditScreen from './LeadEditScreen';
 
 const renderForm = (lead, options) =>

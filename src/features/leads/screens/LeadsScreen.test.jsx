@@ -1,13 +1,20 @@
 import {act, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_EVENT} from '../../../app/testing/factories';
+import {
+  buildLead,
+  buildScan,
+  buildSnapshot,
+  COLLEAGUE,
+  CURRENT_EVENT,
+} from '../../../app/testing/factories';
+import {receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl, typeText} from '../../../app/testing/userActions';
 import {SwipeRow} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById} from '../../../sync';
 import {syncFailed} from '../../../sync/state/sessionSlice';
 import LeadSummary from '../components/LeadSummary';
-import {buildScan, pressControl, receiveLead, typeText} from '../testing/leadScreenHelpers';
 import LeadsScreen from './LeadsScreen';
 
 // Counts the renders of each row.

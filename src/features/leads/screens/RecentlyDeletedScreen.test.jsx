@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {subHours} from 'date-fns/subHours';
 import {buildLead, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../app/testing/userActions';
 import {selectCurrentLeads} from '../../../sync';
-import {pressControl} from '../testing/leadScreenHelpers';
 import RecentlyDeletedScreen from './RecentlyDeletedScreen';
 
 const deletedAt = subHours(Date.now(), 49).toISOString();

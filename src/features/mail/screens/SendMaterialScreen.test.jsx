@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildLead, buildMaterial, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
 import {mockHttp} from '../../../app/testing/mockHttp';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectOutboxItems} from '../../../sync';
 import {buildMail, buildTemplate} from '../testing/factories';

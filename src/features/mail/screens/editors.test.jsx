@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectTemplates} from '../../../sync';
 import {buildTemplate} from '../testing/factories';

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildMaterial, buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import MaterialViewerScreen from './MaterialViewerScreen';
 
 function renderViewer(material, options) {

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildMaterial, buildSnapshot} from '../../../app/testing/factories';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import MaterialsScreen from './MaterialsScreen';
 

@@ -1,6 +1,7 @@
+import {buildScan} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../app/testing/userActions';
 import {selectLeadById} from '../../../sync';
-import {buildScan, pressControl} from '../../leads/testing/leadScreenHelpers';
 import CardRetakeScreen from './CardRetakeScreen';
 
 const scan = buildScan({ocrStatus: 'failed', ocrError: 'CARD_UNREADABLE'});

@@ -1,9 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentLeads, selectUploadItem} from '../../../sync';
-import {pressControl} from '../../leads/testing/leadScreenHelpers';
 import ScanScreen from './ScanScreen';
 
 const getCameraView = () => screen.getByTestId('camera-view', {includeHiddenElements: true});

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_MEMBER} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {i18n} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import SettingsScreen from './SettingsScreen';

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {pressControl} from '../../../forms/testing/formActions';
+import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import TeamAdminScreen from './TeamAdminScreen';
 

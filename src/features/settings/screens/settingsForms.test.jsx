@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {buildSnapshot} from '../../../app/testing/factories';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import ChangePasswordScreen from './ChangePasswordScreen';
 import ProfileScreen from './ProfileScreen';
 import TeamNameScreen from './TeamNameScreen';

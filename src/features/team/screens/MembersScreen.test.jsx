@@ -7,7 +7,7 @@ import {
 } from '../../../app/testing/factories';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {buildMembers} from '../testing/factories';
 import MembersScreen from './MembersScreen';
 

@@ -6,7 +6,7 @@ import {
   CURRENT_MEMBER,
 } from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
-import {fillFields, pressControl} from '../../../forms/testing/formActions';
+import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {buildTarget} from '../testing/factories';
 import TargetsScreen from './TargetsScreen';
 

@@ -8,8 +8,8 @@ import {
   CURRENT_MEMBER,
 } from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {pressControl} from '../../../app/testing/userActions';
 import {createTheme} from '../../../design-system';
-import {pressControl} from '../../../forms/testing/formActions';
 import {ROUTES} from '../../../navigation/routes';
 import {buildLeads, buildMembers, buildTarget} from '../testing/factories';
 import TeamScreen from './TeamScreen';

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {pressControl} from '../../../../forms/testing/formActions';
+import {pressControl} from '../../../../app/testing/userActions';
 import {buildAttachment} from '../../testing/factories';
 import {renderConversation} from '../../testing/renderLeadScreen';
 
