@@ -52,6 +52,7 @@ export {default as ZoomableImage} from './components/ZoomableImage';
 export {createTheme} from './createTheme';
 export {useBackHandler} from './hooks/useBackHandler';
 export {useBottomInset} from './hooks/useBottomInset';
+export {useLeaveGuard} from './hooks/useLeaveGuard';
 export {useNavigationTheme} from './hooks/useNavigationTheme';
 export {useToast} from './hooks/useToast';
 export {useUnsavedChangesGuard} from './hooks/useUnsavedChangesGuard';

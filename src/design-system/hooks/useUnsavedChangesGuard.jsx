@@ -1,41 +1,21 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef, useState} from 'react';
 import DiscardChangesSheet from '../components/DiscardChangesSheet';
+import {useLeaveGuard} from './useLeaveGuard';
 
 /**
- * Asks before the screen is removed while `hasUnsavedChanges` is true.
+ * Asks before the screen is removed while `hasUnsavedChanges` is true. With `saveChanges`, it asks
+ * only if that resolves to false. `sheetProps` overrides the ConfirmSheet's text.
  * Render `guardSheet`, and call `allowLeave()` before navigating away after a save.
- * `sheetProps` overrides the ConfirmSheet's text.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges, sheetProps = {}) {
-  const navigation = useNavigation();
-  const isLeaveAllowedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(hasUnsavedChanges, ({data}) => {
-    if (isLeaveAllowedRef.current) {
-      navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
-    }
-  });
-
-  function allowLeave() {
-    isLeaveAllowedRef.current = true;
-  }
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
+export function useUnsavedChangesGuard(hasUnsavedChanges, {saveChanges, ...sheetProps} = {}) {
+  const guard = useLeaveGuard(hasUnsavedChanges, saveChanges);
 
   const guardSheet = (
     <DiscardChangesSheet
       {...sheetProps}
-      isOpen={blockedAction !== null}
-      onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
+      isOpen={guard.isBlocking}
+      onConfirm={guard.confirmLeave}
+      onClose={guard.cancelLeave}
     />
   );
-  return {guardSheet, allowLeave};
+  return {guardSheet, allowLeave: guard.allowLeave};
 }

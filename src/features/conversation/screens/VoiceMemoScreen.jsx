@@ -14,11 +14,11 @@ import {
   PermissionDeniedState,
   Screen,
   useToast,
+  useUnsavedChangesGuard,
 } from '../../../design-system';
 import {withLead} from '../../leads';
 import RecordingMeter from '../components/voice/RecordingMeter';
 import {useConversationChanges} from '../hooks/useConversationChanges';
-import {useSaveOnLeave} from '../hooks/useSaveOnLeave';
 import {useVoiceRecorder} from '../hooks/useVoiceRecorder';
 
 function VoiceMemoScreen({lead, navigation}) {
@@ -35,7 +35,9 @@ function VoiceMemoScreen({lead, navigation}) {
   });
   const {status} = recorder;
   const isDiscardable = status === 'recording' || status === 'unsaved';
-  const leaveSheet = useSaveOnLeave(isDiscardable || status === 'saving', recorder.saveRecording);
+  const {guardSheet} = useUnsavedChangesGuard(isDiscardable || status === 'saving', {
+    saveChanges: recorder.saveRecording,
+  });
 
   useEffect(() => {
     if (status === 'saved' && navigation.isFocused()) {
@@ -104,7 +106,7 @@ function VoiceMemoScreen({lead, navigation}) {
         onConfirm={confirmDiscard}
         onClose={() => setIsDiscardOpen(false)}
       />
-      {leaveSheet}
+      {guardSheet}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import {
   Row,
   Screen,
   spacing,
+  useLeaveGuard,
   useToast,
 } from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
@@ -22,7 +23,6 @@ import {selectActor} from '../../../sync';
 import {useLeadActions} from '../hooks/useLeadActions';
 import {useLeadForm} from '../hooks/useLeadForm';
 import {useLeadSaving} from '../hooks/useLeadSaving';
-import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import ContactFields from './ContactFields';
 import DuplicateWarningSheet from './DuplicateWarningSheet';
 import LeaveScanSheet from './LeaveScanSheet';

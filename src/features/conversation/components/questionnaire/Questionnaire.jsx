@@ -3,9 +3,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../../../app/PlatformContext';
-import {EmptyState, Header, Screen} from '../../../../design-system';
+import {EmptyState, Header, Screen, useUnsavedChangesGuard} from '../../../../design-system';
 import {useAnswerDraft} from '../../hooks/useAnswerDraft';
-import {useSaveOnLeave} from '../../hooks/useSaveOnLeave';
 import QuestionStep from './QuestionStep';
 import StepButtons from './StepButtons';
 import StepProgress from './StepProgress';
@@ -34,7 +33,7 @@ export default function Questionnaire({
     version,
     saveAnswer: onAnswer,
   });
-  const discardSheet = useSaveOnLeave(isUnsaved, closeDraft);
+  const {guardSheet} = useUnsavedChangesGuard(isUnsaved, {saveChanges: closeDraft});
 
   const steps = getVisibleQuestions(questions, answers);
   const missingQuestions = getMissingQuestions(questions, answers);
@@ -69,7 +68,7 @@ export default function Questionnaire({
           title={t('questionnaire.emptyTitle')}
           message={t('questionnaire.emptyMessage')}
         />
-        {discardSheet}
+        {guardSheet}
       </Screen>
     );
   }
@@ -102,7 +101,7 @@ export default function Questionnaire({
         isTooLong={isTooLong}
         onChange={input => changeInput(question, input)}
       />
-      {discardSheet}
+      {guardSheet}
     </Screen>
   );
 }
