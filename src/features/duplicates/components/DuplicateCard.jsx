@@ -9,9 +9,8 @@ import {Avatar, Button, Card, ListRow, Row, Text, useTheme} from '../../../desig
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
-import {useLeadName, useMemberName} from '../../leads';
+import {useLeadName, useMemberName, useSaveChange} from '../../leads';
 import {selectDuplicate} from '../selectors';
-import {useDismissDuplicate} from '../useDismissDuplicate';
 
 export default function DuplicateCard({lead}) {
   const {t} = useTranslation('duplicates');
@@ -20,7 +19,7 @@ export default function DuplicateCard({lead}) {
   const navigation = useNavigation();
   const getLeadName = useLeadName();
   const getMemberName = useMemberName();
-  const dismissDuplicate = useDismissDuplicate();
+  const saveChange = useSaveChange();
   const actor = useSelector(selectActor);
   const duplicate = useSelector(state => selectDuplicate(state, lead));
   if (!duplicate) {
@@ -29,6 +28,11 @@ export default function DuplicateCard({lead}) {
   const canMerge = chooseMergeRoles(lead, duplicate, actor) !== null;
   const openMerge = () =>
     navigation.navigate(ROUTES.MERGE, {leadId: lead.id, otherLeadId: duplicate.id});
+
+  function dismissDuplicate() {
+    const payload = {otherLeadId: duplicate.id};
+    saveChange({op: 'duplicate.dismiss', leadId: lead.id, payload}, t('dismissed'));
+  }
 
   return (
     <Card style={{borderColor: colors.warning}}>
@@ -63,7 +67,7 @@ export default function DuplicateCard({lead}) {
           size="small"
           variant="secondary"
           label={t('notDuplicate')}
-          onPress={() => dismissDuplicate(lead, duplicate)}
+          onPress={dismissDuplicate}
           style={styles.button}
         />
       </Row>

@@ -5,36 +5,23 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {
-  Badge,
-  Button,
-  Card,
-  OptionRow,
-  Row,
-  SectionHeader,
-  Text,
-  useToast,
-} from '../../../design-system';
-import {useErrorMessage, useFormatters} from '../../../i18n';
-import {selectMembers, useSession} from '../../../sync';
-import {useMemberName} from '../../leads';
+import {Badge, Button, Card, OptionRow, Row, SectionHeader, Text} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {selectMembers} from '../../../sync';
+import {useMemberName, useSaveChange} from '../../leads';
 import {getToday} from '../getToday';
 import FollowUpSheet from './FollowUpSheet';
 
 function FollowUpDetails({lead, status}) {
   const {t} = useTranslation('followUps');
   const {formatDate} = useFormatters();
-  const session = useSession();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const saveChange = useSaveChange();
   const getMemberName = useMemberName();
   const assignee = findAssignee(lead, useSelector(selectMembers));
 
   function toggleDone() {
     const payload = {fields: {isFollowUpDone: !lead.isFollowUpDone}};
-    session
-      .saveChanges([{op: 'lead.update', leadId: lead.id, payload}])
-      .catch(error => toast.showError(getErrorMessage(error)));
+    saveChange({op: 'lead.update', leadId: lead.id, payload});
   }
 
   return (

@@ -1,43 +1,27 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../design-system';
-import {useErrorMessage} from '../../../i18n';
-import {useSession} from '../../../sync';
+import {useSaveChange} from './useSaveChange';
 
 /** One-tap changes to a lead. Each resolves to true when saved, and shows a toast when not. */
 export function useLeadActions() {
   const {t} = useTranslation('leads');
-  const session = useSession();
-  const {showSuccess, showError} = useToast();
-  const getErrorMessage = useErrorMessage();
+  const saveChange = useSaveChange();
 
   return useMemo(() => {
-    async function saveChange(lead, op, payload, onSaved) {
-      try {
-        await session.saveChanges([{op, leadId: lead.id, payload}]);
-      } catch (error) {
-        showError(getErrorMessage(error));
-        return false;
-      }
-      onSaved?.();
-      return true;
-    }
-
-    const restoreLead = lead =>
-      saveChange(lead, 'lead.restore', {}, () => showSuccess(t('leadRestored')));
+    const createChange = (op, lead, payload = {}) => ({op, leadId: lead.id, payload});
+    const restoreLead = lead => saveChange(createChange('lead.restore', lead), t('leadRestored'));
 
     return {
       restoreLead,
       deleteLead: lead =>
-        saveChange(lead, 'lead.delete', {}, () =>
-          showSuccess(t('leadDeleted'), {
-            actionLabel: t('undo'),
-            onAction: () => restoreLead(lead),
-          }),
-        ),
-      discardScan: lead => saveChange(lead, 'lead.discard', {}),
-      retryRecognition: lead => saveChange(lead, 'recognition.retry', {}),
-      toggleFavorite: lead => saveChange(lead, 'lead.update', {fields: {favorite: !lead.favorite}}),
+        saveChange(createChange('lead.delete', lead), t('leadDeleted'), {
+          actionLabel: t('undo'),
+          onAction: () => restoreLead(lead),
+        }),
+      discardScan: lead => saveChange(createChange('lead.discard', lead)),
+      retryRecognition: lead => saveChange(createChange('recognition.retry', lead)),
+      toggleFavorite: lead =>
+        saveChange(createChange('lead.update', lead, {fields: {favorite: !lead.favorite}})),
     };
-  }, [session, showSuccess, showError, getErrorMessage, t]);
+  }, [saveChange, t]);
 }

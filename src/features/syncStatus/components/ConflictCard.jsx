@@ -2,19 +2,8 @@ import {getFieldValue} from '@fairjot/domain';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  Button,
-  Card,
-  IconTile,
-  Row,
-  spacing,
-  Text,
-  useTheme,
-  useToast,
-} from '../../../design-system';
-import {useErrorMessage} from '../../../i18n';
-import {useSession} from '../../../sync';
-import {useMemberName} from '../../leads';
+import {Button, Card, IconTile, Row, spacing, Text, useTheme} from '../../../design-system';
+import {useMemberName, useSaveChange} from '../../leads';
 import {useFieldFormatter} from '../hooks/useFieldFormatter';
 
 function ValueChoice({caption, value, actionLabel, onChoose}) {
@@ -35,19 +24,14 @@ function ValueChoice({caption, value, actionLabel, onChoose}) {
 export default function ConflictCard({lead, note}) {
   const {t} = useTranslation('sync');
   const {colors} = useTheme();
-  const session = useSession();
-  const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const saveChange = useSaveChange();
   const getMemberName = useMemberName();
   const {getFieldLabel, formatFieldValue} = useFieldFormatter();
   const {field, losingValue, winningValue} = note.conflict;
 
   function resolveConflict(resolution) {
     const payload = {noteId: note.id, resolution};
-    session.saveChanges([{op: 'conflict.resolve', leadId: lead.id, payload}]).then(
-      () => toast.showSuccess(t('saved')),
-      error => toast.showError(getErrorMessage(error)),
-    );
+    saveChange({op: 'conflict.resolve', leadId: lead.id, payload}, t('saved'));
   }
 
   return (
