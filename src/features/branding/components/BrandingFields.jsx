@@ -1,17 +1,14 @@
 import {isValidHexColor, normalizeHexColor} from '@fairjot/domain';
-import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePhotoPermission} from '../../../app/usePhotoPermission';
 import {
   Card,
   FormTextField,
   ListGroup,
-  PermissionDeniedState,
   SectionHeader,
-  Sheet,
   spacing,
   useToast,
 } from '../../../design-system';
@@ -28,10 +25,9 @@ function useImageUri(kind, mediaId, pickedImages) {
 
 export default function BrandingFields({form, pickedImages}) {
   const {t} = useTranslation('branding');
-  const {permissions} = usePlatform();
+  const {requestPhotoPermission, permissionSheet} = usePhotoPermission();
   const toast = useToast();
   const team = useSelector(selectTeam);
-  const [isDenialOpen, setIsDenialOpen] = useState(false);
   const values = useWatch({control: form.control});
   const logoUri = useImageUri('logo', values.logoId, pickedImages);
   const startImageUri = useImageUri('startImage', values.startImageId, pickedImages);
@@ -42,8 +38,7 @@ export default function BrandingFields({form, pickedImages}) {
   }
 
   async function pickImage(kind, name) {
-    if ((await permissions.requestPermission('photos')) !== 'granted') {
-      setIsDenialOpen(true);
+    if (!(await requestPhotoPermission())) {
       return;
     }
     try {
@@ -93,9 +88,7 @@ export default function BrandingFields({form, pickedImages}) {
           enterKeyHint="done"
         />
       </Card>
-      <Sheet isOpen={isDenialOpen} onClose={() => setIsDenialOpen(false)}>
-        <PermissionDeniedState permission="photos" />
-      </Sheet>
+      {permissionSheet}
     </>
   );
 }

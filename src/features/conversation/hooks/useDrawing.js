@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTemporaryFileCleanup} from '../../../app/useTemporaryFileCleanup';
 import {useToast} from '../../../design-system';
 import {useConversationChanges} from './useConversationChanges';
-import {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
 
 /** The state of a `DrawingSurface`, and the saving of its PNG as an attachment of the lead. */
 export function useDrawing(leadId) {

@@ -1,9 +1,9 @@
 import {LIMITS} from '@fairjot/domain';
 import {useRef, useState} from 'react';
 import {usePlatform} from '../../../app/PlatformContext';
+import {useTemporaryFileCleanup} from '../../../app/useTemporaryFileCleanup';
 import {resampleLevels} from '../levels';
 import {useBackgroundEffect, useUnmountEffect} from './useLifecycleEffects';
-import {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
 
 const METER_LEVEL_COUNT = 36;
 const MAX_DURATION_MS = LIMITS.voiceMemoSeconds * 1000;

@@ -1,7 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import Images from 'lucide-react-native/icons/images';
-import Zap from 'lucide-react-native/icons/zap';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,14 +8,13 @@ import {usePlatform} from '../../../app/PlatformContext';
 import {
   ErrorState,
   Header,
-  IconButton,
   PermissionDeniedState,
   Row,
   Screen,
   spacing,
 } from '../../../design-system';
 import {withLead} from '../../leads';
-import {CameraAction, ShutterButton, useCamera} from '../../scan';
+import {CameraAction, ShutterButton, TorchButton, useCamera} from '../../scan';
 import MediaScreen from '../components/images/MediaScreen';
 import {usePhotoImport} from '../hooks/usePhotoImport';
 
@@ -54,23 +52,10 @@ function PhotoCaptureScreen({lead, navigation}) {
     );
   }
 
-  const torchButton = camera.hasTorch && (
-    <IconButton
-      role="switch"
-      aria-checked={camera.isTorchOn}
-      variant="media"
-      icon={Zap}
-      isFilled={camera.isTorchOn}
-      color={camera.isTorchOn ? 'star' : undefined}
-      label={t('scan:torch')}
-      onPress={camera.toggleTorch}
-    />
-  );
-
   return (
     <MediaScreen
       title={addedCount > 0 ? t('photos.added', {count: addedCount}) : t('photos.add')}
-      action={torchButton}>
+      action={<TorchButton camera={camera} />}>
       <View style={styles.fill}>
         {camera.status === 'available' && (
           <CameraView

@@ -1,7 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import X from 'lucide-react-native/icons/x';
-import Zap from 'lucide-react-native/icons/zap';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -24,6 +23,7 @@ import CameraAction from './CameraAction';
 import CameraUnavailable from './CameraUnavailable';
 import CardFrame from './CardFrame';
 import ShutterButton from './ShutterButton';
+import TorchButton from './TorchButton';
 
 /**
  * A full-screen camera for cards, with the gallery as its alternative.
@@ -70,19 +70,6 @@ export default function CardScanner({
     );
   }
 
-  const torchButton = camera.hasTorch && (
-    <IconButton
-      role="switch"
-      aria-checked={camera.isTorchOn}
-      variant="media"
-      icon={Zap}
-      isFilled={camera.isTorchOn}
-      color={camera.isTorchOn ? 'star' : undefined}
-      label={t('torch')}
-      onPress={camera.toggleTorch}
-    />
-  );
-
   return (
     <Screen
       isScrollable={false}
@@ -118,7 +105,7 @@ export default function CardScanner({
             color={mediaColors.foreground}
             actions={
               <>
-                {torchButton}
+                <TorchButton camera={camera} />
                 {renderCloseButton('media')}
               </>
             }

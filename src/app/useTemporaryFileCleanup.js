@@ -1,4 +1,4 @@
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from './PlatformContext';
 
 /** Returns `deleteTemporaryFiles(uris)`. It never rejects: a leftover file does not fail a save. */
 export function useTemporaryFileCleanup() {
