@@ -100,6 +100,19 @@ test('check 10: a signature shows its time and consent text, and offers no edit'
   });
 });
 
+test('a signature that was erased completely is not saved', async ({team, openDetail}) => {
+  const {t, getButton, getChoice, getText, drawSignature} = await openDetail(team.admin);
+  await getButton('conversation:actions.signature').click();
+  await drawSignature();
+  await getChoice(t('conversation:drawing.eraser')).click();
+  await drawSignature();
+
+  await getButton('conversation:signature.save').click();
+
+  await expect(getText('conversation:drawing.empty')).toBeVisible();
+  await expect(getButton('conversation:signature.save')).toBeDisabled();
+});
+
 test('two offline devices both keep their notes, answers and photos', async ({
   team,
   openDetail,

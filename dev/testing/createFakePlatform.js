@@ -11,6 +11,7 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
   const {createTemporaryFile} = memoryPlatform.controls;
   const createImage = async () => ({uri: createTemporaryFile(), width: 1600, height: 1200});
   const takePhoto = jest.fn(createImage);
+  const exportDrawing = jest.fn(createImage);
 
   const permissionStatuses = {...permissions};
   const permissionRequestResults = {};
@@ -18,7 +19,7 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
 
   return {
     ...memoryPlatform,
-    ...createFakeViews({takePhoto, createTemporaryFile}),
+    ...createFakeViews({takePhoto, exportDrawing}),
     images: {resizeImage: jest.fn(createImage)},
     pickers: {
       pickImages: jest.fn(async () => [{uri: createTemporaryFile()}]),
@@ -61,6 +62,8 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
       ...memoryPlatform.controls,
       /** The mock behind `CameraView`'s `ref.current.takePhoto()`. */
       takePhoto,
+      /** The mock behind `DrawingPad`'s `ref.current.exportPng()`. */
+      exportDrawing,
       /** Changes a permission as the system settings do. */
       setPermission(name, status) {
         permissionStatuses[name] = status;

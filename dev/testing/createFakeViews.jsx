@@ -12,7 +12,7 @@ function useMountEffect(callback) {
  * The adapters that are components. Each renders a view with a test id and the props that it got,
  * so a test can call a handler: `fireEvent(screen.getByTestId('date-picker'), 'confirm', value)`.
  */
-export function createFakeViews({takePhoto, createTemporaryFile}) {
+export function createFakeViews({takePhoto, exportDrawing}) {
   function CameraView({ref, ...props}) {
     useImperativeHandle(ref, () => ({takePhoto}));
     useMountEffect(() => props.onReady?.({hasTorch: true}));
@@ -26,7 +26,7 @@ export function createFakeViews({takePhoto, createTemporaryFile}) {
   function DrawingPad({ref, ...props}) {
     useImperativeHandle(ref, () => ({
       clear() {},
-      exportPng: async () => ({uri: createTemporaryFile()}),
+      exportPng: exportDrawing,
     }));
     return <View testID="drawing-pad" {...props} />;
   }

@@ -20,8 +20,7 @@ async function saveOnWhite(dataUrl) {
   const path = createTemporaryPath('png');
   await writeFile(path, dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
   try {
-    const {uri} = await createOpaquePng(path);
-    return {uri};
+    return await createOpaquePng(path);
   } finally {
     await unlink(path);
   }
@@ -58,7 +57,7 @@ export default function DrawingPad({
   function readDataUrl() {
     let timer;
     return new Promise((resolve, reject) => {
-      pendingExportRef.current = {resolve, reject};
+      pendingExportRef.current = {resolve};
       timer = setTimeout(
         () => reject(new Error(`The canvas returned no image within ${EXPORT_TIMEOUT_MS} ms`)),
         EXPORT_TIMEOUT_MS,
@@ -69,7 +68,11 @@ export default function DrawingPad({
 
   useImperativeHandle(ref, () => ({
     clear: () => canvasRef.current.clearSignature(),
-    exportPng: async () => saveOnWhite(await readDataUrl()),
+    /** Resolves to `{uri}`, or to null if the pad is blank, also after erasing every stroke. */
+    async exportPng() {
+      const dataUrl = await readDataUrl();
+      return dataUrl && saveOnWhite(dataUrl);
+    },
   }));
 
   return (
@@ -87,7 +90,7 @@ export default function DrawingPad({
         onLoadEnd={() => setLoadCount(count => count + 1)}
         onEnd={onDraw}
         onOK={dataUrl => pendingExportRef.current?.resolve(dataUrl)}
-        onEmpty={() => pendingExportRef.current?.reject(new Error('The canvas is empty'))}
+        onEmpty={() => pendingExportRef.current?.resolve(null)}
       />
     </View>
   );

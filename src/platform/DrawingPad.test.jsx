@@ -42,8 +42,8 @@ test("exports the canvas's image on opaque white", async () => {
   expect(await exportPromise).toEqual({uri: 'opaque strokes'});
 });
 
-test('rejects the export of an empty canvas', async () => {
+test('exports null for an empty canvas', async () => {
   const exportPromise = renderPad().ref.current.exportPng();
   getCanvas().props.onEmpty();
-  await expect(exportPromise).rejects.toThrow('empty');
+  expect(await exportPromise).toBeNull();
 });

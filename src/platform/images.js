@@ -70,11 +70,21 @@ export function readUprightSize(uri) {
   });
 }
 
-/** Saves a copy of the PNG at `absolutePath` whose transparent pixels are white. */
+/** Compares whole 32-bit pixels, so the platform's channel order does not matter. */
+async function isSingleColor(image) {
+  const pixels = new Uint32Array((await image.toRawPixelDataAsync()).buffer);
+  return pixels.every(pixel => pixel === pixels[0]);
+}
+
+/**
+ * Saves a copy of the PNG at `absolutePath` whose transparent pixels are white. Resolves to null
+ * if that copy would be blank.
+ */
 export function createOpaquePng(absolutePath) {
   return runWithBitmaps(async track => {
     const image = await track(Images.loadFromFileAsync(absolutePath));
-    return saveImage(await flattenOnWhite(image, track), 'png');
+    const opaqueImage = await flattenOnWhite(image, track);
+    return (await isSingleColor(opaqueImage)) ? null : saveImage(opaqueImage, 'png');
   });
 }
 

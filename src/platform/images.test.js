@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {Images} from 'react-native-nitro-image';
-import {images} from './images';
+import {createOpaquePng, images} from './images';
 import {entries} from './testing/fileSystemMock';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./testing/fileSystemMock'));
@@ -12,6 +12,7 @@ jest.mock('react-native-quick-base64', () => ({
 const PHOTO_URI = 'file:///photo.jpg';
 let bitmaps;
 let savedOperations;
+let rawPixels;
 
 /** A bitmap that records the operations that produced it. */
 function createBitmap(width, height, operations = []) {
@@ -29,6 +30,7 @@ function createBitmap(width, height, operations = []) {
     cropAsync: (left, top, right, bottom) =>
       derive(right - left, bottom - top, `crop at ${left},${top}`),
     renderIntoAsync: async image => createBitmap(width, height, [...image.operations, 'flatten']),
+    toRawPixelDataAsync: async () => ({buffer: Uint32Array.from(rawPixels).buffer}),
     async saveToFileAsync(path, format) {
       savedOperations = [...operations, `save ${format}`];
     },
@@ -103,4 +105,20 @@ test('frees every bitmap after a failure', async () => {
   Images.createBlankImageAsync = () => Promise.reject(new Error('out of memory'));
   await images.resizeImage(PHOTO_URI, {maxDimension: 2000}).catch(() => {});
   expect(bitmaps.map(bitmap => bitmap.dispose.mock.calls.length)).toEqual([1, 1]);
+});
+
+describe('createOpaquePng', () => {
+  const WHITE_PIXEL = 0xffffffff;
+  const INK_PIXEL = 0xff1c1312;
+
+  test('saves a drawing on white', async () => {
+    rawPixels = [WHITE_PIXEL, INK_PIXEL, WHITE_PIXEL];
+    await createOpaquePng('/drawing.png');
+    expect(savedOperations).toEqual(['flatten', 'save png']);
+  });
+
+  test('resolves to null for a blank drawing', async () => {
+    rawPixels = [WHITE_PIXEL, WHITE_PIXEL, WHITE_PIXEL];
+    expect(await createOpaquePng('/drawing.png')).toBeNull();
+  });
 });

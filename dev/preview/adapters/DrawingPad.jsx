@@ -9,6 +9,11 @@ function getPoint({nativeEvent}) {
   return [nativeEvent.offsetX * PIXEL_RATIO, nativeEvent.offsetY * PIXEL_RATIO];
 }
 
+function isTransparent(canvas) {
+  const {data} = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return data.every(channel => channel === 0);
+}
+
 export default function DrawingPad({
   ref,
   tool = 'pen',
@@ -22,8 +27,11 @@ export default function DrawingPad({
 
   useImperativeHandle(ref, () => ({
     clear: () => canvasRef.current.getContext('2d').reset(),
-    exportPng() {
+    async exportPng() {
       const canvas = canvasRef.current;
+      if (isTransparent(canvas)) {
+        return null;
+      }
       return renderImage({width: canvas.width, height: canvas.height, format: 'png'}, context => {
         fillCanvas(context, 'white');
         context.drawImage(canvas, 0, 0);

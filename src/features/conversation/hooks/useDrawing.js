@@ -25,7 +25,13 @@ export function useDrawing(leadId) {
   async function saveDrawing(details) {
     setIsSaving(true);
     try {
-      const {uri} = await padRef.current.exportPng();
+      const image = await padRef.current.exportPng();
+      if (image === null) {
+        clearDrawing();
+        showError(t('drawing.empty'));
+        return false;
+      }
+      const {uri} = image;
       const isSaved = await addAttachment(details, {uri, mimeType: 'image/png'});
       await deleteTemporaryFiles([uri]);
       return isSaved;

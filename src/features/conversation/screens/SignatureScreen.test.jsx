@@ -53,6 +53,15 @@ test('does not count an eraser stroke as a signature', async () => {
   expect(getSaveButton()).toBeDisabled();
 });
 
+test('stores no consent for a signature that was erased completely', async () => {
+  const {platform, getLead} = await renderLeadScreen(SignatureScreen);
+  drawStroke();
+  platform.controls.exportDrawing.mockResolvedValue(null);
+  await pressControl('Save signature');
+  expect(screen.getByText(/nothing to save/)).toBeOnTheScreen();
+  expect(getLead().attachments).toEqual([]);
+});
+
 test('keeps the signature on the pad when storage is full', async () => {
   const {platform} = await renderLeadScreen(SignatureScreen);
   drawStroke();
