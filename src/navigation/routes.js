@@ -15,7 +15,7 @@ export const ROUTES = Object.freeze({
   SETTINGS: 'Settings',
 
   LEAD_DETAIL: 'LeadDetail', // {leadId}
-  LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?}
+  LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?, isReviewingBatch?}
   CARD_RETAKE: 'CardRetake', // {leadId}
   MERGE: 'Merge', // {leadId, otherLeadId}
   RECENTLY_DELETED: 'RecentlyDeleted',

@@ -23,6 +23,7 @@ import {selectActor} from '../../../sync';
 import {useLeadActions} from '../hooks/useLeadActions';
 import {useLeadForm} from '../hooks/useLeadForm';
 import {useLeadSaving} from '../hooks/useLeadSaving';
+import {useNextUnreviewedLeadId} from '../hooks/useNextUnreviewedLeadId';
 import ContactFields from './ContactFields';
 import DuplicateWarningSheet from './DuplicateWarningSheet';
 import LeaveScanSheet from './LeaveScanSheet';
@@ -43,6 +44,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
   // Saving marks the lead as reviewed, which must not change the screen while it closes.
   const [isFirstReview] = useState(!lead.isReviewed);
   const [warning, setWarning] = useState(null);
+  const nextLeadId = useNextUnreviewedLeadId(lead, route.params?.isReviewingBatch);
 
   const isOwnScan = !isNew && !lead.isReviewed && !lead.deleted && lead.ownerId === actor.memberId;
   const guard = useLeaveGuard(isOwnScan || form.formState.isDirty);
@@ -52,6 +54,8 @@ export default function LeadEditor({lead, isNew = false, route}) {
 
   const openRetake = () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id});
   const openScan = () => navigation.popTo(ROUTES.TABS, {screen: ROUTES.SCAN});
+  const openNextLead = () =>
+    navigation.replace(ROUTES.LEAD_EDIT, {leadId: nextLeadId, isReviewingBatch: true});
   const closeForm = () =>
     isFirstReview && !focusField
       ? navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: lead.id})
@@ -131,9 +135,9 @@ export default function LeadEditor({lead, isNew = false, route}) {
         {isFirstReview && (
           <Button
             variant="secondary"
-            label={t('form.saveAndScan')}
+            label={t(nextLeadId ? 'form.saveAndCheck' : 'form.saveAndScan')}
             isDisabled={saving.isSaving}
-            onPress={createSubmitHandler(openScan)}
+            onPress={createSubmitHandler(nextLeadId ? openNextLead : openScan)}
             style={styles.button}
           />
         )}

@@ -28,9 +28,9 @@ export default function LeadList({leads, now, ...listProps}) {
 
   const openLead = useCallback(
     lead =>
-      navigation.navigate(lead.isReviewed ? ROUTES.LEAD_DETAIL : ROUTES.LEAD_EDIT, {
-        leadId: lead.id,
-      }),
+      lead.isReviewed
+        ? navigation.navigate(ROUTES.LEAD_DETAIL, {leadId: lead.id})
+        : navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, isReviewingBatch: true}),
     [navigation],
   );
   const openFollowUpSheet = useCallback(lead => setSheet({name: 'followUp', leadId: lead.id}), []);

@@ -226,3 +226,30 @@ describe('duplicate warning', () => {
     expect(listOperations(getState())).toEqual([]);
   });
 });
+
+describe('a scan that was opened from the list', () => {
+  const scan = buildLead({isReviewed: false});
+  const renderWithLead = otherLead =>
+    renderScreen(LeadEditScreen, {
+      leads: [scan, otherLead],
+      params: {leadId: scan.id, isReviewingBatch: true},
+    });
+
+  test('opens the next unreviewed scan after "Save and check next"', async () => {
+    const nextScan = buildLead({lastName: 'Dubois', email: '', isReviewed: false});
+    const {getCurrentRoute} = await renderWithLead(nextScan);
+
+    await pressControl('Save and check next');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: ROUTES.LEAD_EDIT,
+      params: {leadId: nextScan.id},
+    });
+  });
+
+  test("does not continue with a colleague's scan", async () => {
+    await renderWithLead(buildLead({lastName: 'Dubois', isReviewed: false, ownerId: COLLEAGUE.id}));
+
+    expect(screen.queryByText('Save and check next')).not.toBeOnTheScreen();
+  });
+});
