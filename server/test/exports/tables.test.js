@@ -151,7 +151,7 @@ describe('columns', () => {
 
   test('counts only mails that were sent', async () => {
     const sentMails = [buildMail(), buildMail({status: 'failed', sentAt: null})];
-    expect((await exportExcelRow({sentMails}))['Mails sent']).toBe(1);
+    expect((await exportExcelRow({sentMails}))['Emails sent']).toBe(1);
   });
 
   test('translates headers and values', async () => {

@@ -102,7 +102,7 @@ export const de = {
   message: 'Nachricht',
   photos: 'Fotos',
   sketches: 'Skizzen',
-  voiceMemos: 'Sprachnotizen',
+  voiceMemos: 'Sprachmemos',
   voiceMemoLength: duration => `Aufnahme von ${duration} Min.`,
   optedOut: 'Von E-Mails abgemeldet',
 };

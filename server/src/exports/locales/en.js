@@ -59,8 +59,8 @@ export const en = {
   consent: 'Consent',
   consentSignedAt: 'Consent signed',
   consentText: 'Consent text',
-  mailsSent: 'Mails sent',
-  lastMailSentAt: 'Last mail sent',
+  mailsSent: 'Emails sent',
+  lastMailSentAt: 'Last email sent',
 
   reportTitle: 'Lead report',
   createdOn: (time, timeZone) => `As of ${time} (${timeZone})`,
@@ -86,7 +86,7 @@ export const en = {
   contact: 'Contact details',
   record: 'Record',
   businessCard: 'Business card',
-  mails: 'Mails',
+  mails: 'Emails',
   recipient: 'To',
   sender: 'From',
   status: 'Status',
@@ -98,5 +98,5 @@ export const en = {
   sketches: 'Sketches',
   voiceMemos: 'Voice memos',
   voiceMemoLength: duration => `Recording of ${duration} min`,
-  optedOut: 'Opted out of mails',
+  optedOut: 'Opted out of emails',
 };

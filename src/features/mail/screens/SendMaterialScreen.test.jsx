@@ -106,7 +106,7 @@ test('names the colleague who mailed the address through another lead', async ()
 
   await renderComposer({otherLeads: [buildLead({sentMails: [mail]})]});
 
-  expect(screen.getByText(/^Tom Berger already mailed this address/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Tom Berger already emailed this address/)).toBeOnTheScreen();
 });
 
 test('does not count a failed mail as an earlier one', async () => {
@@ -114,7 +114,7 @@ test('does not count a failed mail as an earlier one', async () => {
 
   await renderComposer({lead: buildLead({email: EMAIL, sentMails: [mail]})});
 
-  expect(screen.queryByText(/already mailed/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/already emailed/)).not.toBeOnTheScreen();
 });
 
 test('disables Send with the reason when the server reports an opt-out', async () => {

@@ -9,7 +9,7 @@ test.each([
   [/^Branding/, ROUTES.BRANDING],
   [/^Discussion guide/, ROUTES.GUIDE_EDITOR],
   [/^Rating criteria/, ROUTES.CRITERIA_EDITOR],
-  [/^Mail templates/, ROUTES.MAIL_TEMPLATES],
+  [/^Email templates/, ROUTES.MAIL_TEMPLATES],
   [/^Consent text/, ROUTES.CONSENT_EDITOR],
 ])('the row %s opens %s', async (name, expectedRoute) => {
   const {getCurrentRoute} = await renderScreen(TeamAdminScreen);

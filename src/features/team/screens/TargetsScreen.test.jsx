@@ -66,7 +66,7 @@ test('saves the edits of several metrics together', async () => {
   const {saveTargets} = await renderTargets();
 
   await fillFields({'Team target': '250'});
-  await pressControl('Mails sent', 'tab');
+  await pressControl('Emails sent', 'tab');
   await fillFields({'Team target': '90'});
 
   expect(await saveTargets()).toEqual([

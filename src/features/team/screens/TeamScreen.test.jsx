@@ -166,7 +166,7 @@ describe('admin actions', () => {
   test('opens the targets of the selected metric', async () => {
     const {getCurrentRoute} = await renderTeam();
 
-    await pressControl('Mails sent', 'tab');
+    await pressControl('Emails sent', 'tab');
     await pressControl('Set targets');
 
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.TARGETS, params: {metric: 'mailsSent'}});
