@@ -67,9 +67,11 @@ const DIGIT_REPAIRS = [
   [/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1'],
   [/(?<=\d{2}[ .-]?)[S$](?=\d)|(?<=\d[ .-]?)[S$](?=\d\d)/g, '5'],
   [/(?<=\d{2}[ .-]?)B(?=\d)/g, '8'],
-  // An icon, and the label "o." for office, read as digits.
+  // An icon, and the labels "o." and "c.", read as other characters.
   [/(?<=^|[|] )[0O8B] (?=[0+]|\d{3} ?\d\d ?\d\d ?\d\d$)/g, '  '],
   [/(?<=^|[| ])[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O'],
+  [/c¢|¢c/g, ' c'],
+  [/¢/g, 'c'],
   // Specks between groups of digits.
   [/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' '],
   [/(?<=\d \d{2,4}|\d\) \d{2,4}),(?=\d{2,4}(?: \d|$))/g, ' '],
