@@ -1,6 +1,7 @@
 import {LIMITS} from './limits.js';
 import {countCharacters} from './text.js';
 
+export const RESET_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
 /** Omits the look-alike characters 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

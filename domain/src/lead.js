@@ -72,6 +72,15 @@ export function updateSentMail(lead, mailId, changes) {
   };
 }
 
+/** Returns the attachments of one kind, oldest first. */
+export function listAttachments(lead, kind) {
+  return lead.attachments.filter(attachment => attachment.kind === kind);
+}
+
+export function listDeliveredMails(lead) {
+  return lead.sentMails.filter(mail => mail.status === 'sent');
+}
+
 export function getUnresolvedConflicts(lead) {
   return lead.notes.filter(note => note.kind === 'conflict' && !note.conflict.isResolved);
 }

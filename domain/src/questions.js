@@ -30,6 +30,24 @@ export function isValidAnswerValue(questionType, value) {
   return QUESTION_TYPES.includes(questionType) && ANSWER_VALIDATORS[questionType](value);
 }
 
+/** Returns the values that a member chooses from, which are also those that a condition can name. */
+export function getAnswerOptions({type, options}) {
+  if (type === 'yesno') {
+    return [true, false];
+  }
+  return CHOICE_QUESTION_TYPES.includes(type) ? options : [];
+}
+
+/** Gives each question an id from `createId`, and points the conditions at the copies. */
+export function copyQuestions(questions, createId) {
+  const newIds = new Map(questions.map(({id}) => [id, createId()]));
+  return questions.map(({id, condition, ...question}) => ({
+    ...question,
+    id: newIds.get(id),
+    condition: condition && {...condition, questionId: newIds.get(condition.questionId)},
+  }));
+}
+
 export function findAnswer(answers, questionId) {
   return answers.find(answer => answer.questionId === questionId) ?? null;
 }

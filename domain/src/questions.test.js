@@ -1,4 +1,9 @@
-import {getMissingQuestions, getVisibleQuestions} from './questions.js';
+import {
+  copyQuestions,
+  getAnswerOptions,
+  getMissingQuestions,
+  getVisibleQuestions,
+} from './questions.js';
 
 const GUIDE = [
   {id: 'products', required: true, condition: null},
@@ -25,4 +30,26 @@ test.each([
   [{products: ['Service'], hasContract: false}, []],
 ])('with the answers %j still requires %j', (values, expectedIds) => {
   expect(getMissingQuestions(GUIDE, createAnswers(values)).map(({id}) => id)).toEqual(expectedIds);
+});
+
+test('points the condition of a copied question at the copy of its source', () => {
+  const questions = [
+    {id: 'source', condition: null},
+    {id: 'dependent', condition: {questionId: 'source', values: [true]}},
+  ];
+  const newIds = ['source-copy', 'dependent-copy'];
+  expect(copyQuestions(questions, () => newIds.shift())).toEqual([
+    {id: 'source-copy', condition: null},
+    {id: 'dependent-copy', condition: {questionId: 'source-copy', values: [true]}},
+  ]);
+});
+
+test.each([
+  ['single', ['A', 'B']],
+  ['multi', ['A', 'B']],
+  ['yesno', [true, false]],
+  ['text', []],
+  ['scale', []],
+])('lists the answer options of a %s question', (type, expectedOptions) => {
+  expect(getAnswerOptions({type, options: ['A', 'B']})).toEqual(expectedOptions);
 });

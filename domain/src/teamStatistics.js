@@ -1,4 +1,5 @@
 import {addDays, countDaysBetween} from './dates.js';
+import {listDeliveredMails} from './lead.js';
 import {LIMITS} from './limits.js';
 
 export const TARGET_METRICS = Object.freeze(['leads', 'favorites', 'mailsSent']);
@@ -15,8 +16,7 @@ const GROUPED_INTEGER_PATTERN = /^(\d+|\d{1,3}([.,'’\s]\d{3})+)$/;
 export function listContributions(leads, metric) {
   if (metric === 'mailsSent') {
     return leads
-      .flatMap(lead => lead.sentMails)
-      .filter(mail => mail.status === 'sent')
+      .flatMap(listDeliveredMails)
       .map(mail => ({memberId: mail.sentBy, timestamp: mail.sentAt}));
   }
   const countedLeads = metric === 'favorites' ? leads.filter(lead => lead.favorite) : leads;

@@ -1,11 +1,3 @@
-export function listAttachments(lead, kind) {
-  return lead.attachments.filter(attachment => attachment.kind === kind);
-}
-
-export function listDeliveredMails(lead) {
-  return lead.sentMails.filter(mail => mail.status === 'sent');
-}
-
 /**
  * Returns `{id, label}` for each current item, then for each deleted one that a lead still refers
  * to. `references` is a list of `[id, name]` pairs.

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {copyQuestions} from '@fairjot/domain';
 import {Question} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {getTeamEvent} from './getTeamEvent.js';
@@ -32,13 +33,7 @@ export async function copyGuide(sourceEventId, targetEventId, transaction) {
     raw: true,
     transaction,
   });
-  const newIds = new Map(questions.map(question => [question.id, randomUUID()]));
-  const copies = questions.map(({id, condition, ...question}) => ({
-    ...question,
-    id: newIds.get(id),
-    condition: condition && {...condition, questionId: newIds.get(condition.questionId)},
-  }));
-  await insertQuestions(targetEventId, copies, transaction);
+  await insertQuestions(targetEventId, copyQuestions(questions, randomUUID), transaction);
 }
 
 /** Given answers are unaffected: each holds its own copy of the question's text and labels. */

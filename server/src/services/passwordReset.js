@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {RESET_CODE_LENGTH} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {config} from '../config/index.js';
@@ -11,7 +12,6 @@ import {countAttempt, limiters, limitFailures} from './rateLimits.js';
 import {createSession, endMemberSessions} from './sessions.js';
 import {computeHmac} from './tokens.js';
 
-const CODE_DIGIT_COUNT = 6;
 const CODE_LIFETIME_MINUTES = 30;
 const MAX_SEND_ATTEMPTS = 6;
 
@@ -49,7 +49,7 @@ export async function sendPasswordResetCode({memberId, language}) {
   if (!member) {
     return;
   }
-  const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+  const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
   await PasswordReset.upsert({
     memberId,
     codeHash: hashCode(member.email, code),

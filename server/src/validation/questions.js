@@ -1,4 +1,9 @@
-import {CHOICE_QUESTION_TYPES, CONDITION_QUESTION_TYPES, LIMITS} from '@fairjot/domain';
+import {
+  CHOICE_QUESTION_TYPES,
+  CONDITION_QUESTION_TYPES,
+  getAnswerOptions,
+  LIMITS,
+} from '@fairjot/domain';
 import {assertDistinct, assertField, assertItemCount, parseLine} from './fields.js';
 
 function parseOption(field, label) {
@@ -27,7 +32,7 @@ function parseCondition(field, condition, earlierQuestions) {
     `${field}.questionId`,
     'must be an earlier choice or yes/no question',
   );
-  const possibleValues = source.type === 'yesno' ? [true, false] : source.options;
+  const possibleValues = getAnswerOptions(source);
   const values = condition.values.map(value =>
     typeof value === 'string' ? parseOption(`${field}.values`, value) : value,
   );

@@ -1,8 +1,6 @@
-import {INVITE_CODE_LENGTH} from '@fairjot/domain';
+import {INVITE_CODE_LENGTH, RESET_CODE_LENGTH} from '@fairjot/domain';
 import {object, string} from 'yup';
 import {currentPasswordSchema, emailSchema, nameSchema, newPasswordSchema} from '../../forms';
-
-export const RESET_CODE_LENGTH = 6;
 
 const newAccountFields = {displayName: nameSchema, email: emailSchema, password: newPasswordSchema};
 

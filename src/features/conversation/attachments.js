@@ -1,4 +1,5 @@
-/** Returns the lead's attachments of one kind, newest first. */
-export function listAttachments(lead, kind) {
-  return lead.attachments.filter(attachment => attachment.kind === kind).reverse();
+import {listAttachments} from '@fairjot/domain';
+
+export function listAttachmentsByNewest(lead, kind) {
+  return listAttachments(lead, kind).reverse();
 }

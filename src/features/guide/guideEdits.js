@@ -1,20 +1,11 @@
 // Pure edits of an ordered guide. Each result has only conditions that the server accepts.
-import {CONDITION_QUESTION_TYPES} from '@fairjot/domain';
-import {v4 as createUuid} from 'uuid';
-
-/** Returns the answers to `question` that a condition can name. */
-export function getConditionValues(question) {
-  if (!CONDITION_QUESTION_TYPES.includes(question?.type)) {
-    return [];
-  }
-  return question.type === 'yesno' ? [true, false] : question.options;
-}
+import {getAnswerOptions} from '@fairjot/domain';
 
 /** Returns the earlier questions that `questionId` can depend on. A new question comes last. */
 export function getConditionSources(questions, questionId) {
   const index = questions.findIndex(({id}) => id === questionId);
   const earlierQuestions = index === -1 ? questions : questions.slice(0, index);
-  return earlierQuestions.filter(question => getConditionValues(question).length > 0);
+  return earlierQuestions.filter(question => getAnswerOptions(question).length > 0);
 }
 
 export function getDependents(questions, questionId) {
@@ -29,7 +20,8 @@ function repairConditions(questions) {
       return question;
     }
     const source = questions.slice(0, index).find(({id}) => id === condition.questionId);
-    const values = condition.values.filter(value => getConditionValues(source).includes(value));
+    const options = source ? getAnswerOptions(source) : [];
+    const values = condition.values.filter(value => options.includes(value));
     return {...question, condition: values.length > 0 ? {...condition, values} : null};
   });
 }
@@ -70,13 +62,4 @@ export function orderQuestions(questions, orderedIds) {
   const listedQuestions = orderedIds.flatMap(id => questions.filter(other => other.id === id));
   const unlistedQuestions = questions.filter(({id}) => !orderedIds.includes(id));
   return repairConditions([...listedQuestions, ...unlistedQuestions]);
-}
-
-export function copyQuestions(questions) {
-  const newIds = new Map(questions.map(({id}) => [id, createUuid()]));
-  return questions.map(({id, condition, ...question}) => ({
-    ...question,
-    id: newIds.get(id),
-    condition: condition && {...condition, questionId: newIds.get(condition.questionId)},
-  }));
 }

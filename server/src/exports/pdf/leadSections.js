@@ -1,7 +1,7 @@
 // The sections that the report and the single-lead record share. An empty section writes nothing.
-import {findAnswer, MAX_SCALE_VALUE, MAX_STARS} from '@fairjot/domain';
+import {findAnswer, listAttachments, MAX_SCALE_VALUE, MAX_STARS} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
-import {findRating, listAttachments, listCriteria, listQuestions} from '../leadRecords.js';
+import {findRating, listCriteria, listQuestions} from '../leadRecords.js';
 import {PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBesideImage} from './graphics.js';
 import {COLUMN_GAP, LABEL_WIDTH} from './PageWriter.js';

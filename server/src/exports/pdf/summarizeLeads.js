@@ -1,5 +1,12 @@
-import {calculateScore, findAnswer, MAX_SCALE_VALUE} from '@fairjot/domain';
-import {findRating, listAttachments, listDeliveredMails} from '../leadRecords.js';
+import {
+  calculateScore,
+  findAnswer,
+  getAnswerOptions,
+  listAttachments,
+  listDeliveredMails,
+  MAX_SCALE_VALUE,
+} from '@fairjot/domain';
+import {findRating} from '../leadRecords.js';
 
 /** @typedef {{title: string, bars: {label: string, count: number}[]}} Chart */
 
@@ -82,11 +89,11 @@ export function listOverviewCharts({leads, criteria}, formatter) {
   ];
 }
 
-function listPossibleValues({type, options}) {
-  if (type === 'scale') {
+function listPossibleValues(question) {
+  if (question.type === 'scale') {
     return Array.from({length: MAX_SCALE_VALUE}, (_, index) => MAX_SCALE_VALUE - index);
   }
-  return type === 'yesno' ? [true, false] : options;
+  return getAnswerOptions(question);
 }
 
 /** @returns {Chart[]} one per answered question that is not free text */

@@ -1,6 +1,5 @@
-import {calculateScore, CONTACT_FIELDS} from '@fairjot/domain';
+import {calculateScore, CONTACT_FIELDS, listAttachments} from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
-import {listAttachments} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawImage, loadImage, writeBanner} from './graphics.js';
 import {

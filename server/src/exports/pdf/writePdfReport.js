@@ -1,6 +1,5 @@
-import {calculateScore, getFullName} from '@fairjot/domain';
+import {calculateScore, getFullName, listDeliveredMails} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from '../createFormatter.js';
-import {listDeliveredMails} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBanner, writeBesideImage} from './graphics.js';
 import {

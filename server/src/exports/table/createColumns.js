@@ -1,12 +1,12 @@
-import {calculateScore, CONTACT_FIELDS, findAnswer} from '@fairjot/domain';
-import {joinNonEmpty} from '../createFormatter.js';
 import {
-  findRating,
+  calculateScore,
+  CONTACT_FIELDS,
+  findAnswer,
   listAttachments,
-  listCriteria,
   listDeliveredMails,
-  listQuestions,
-} from '../leadRecords.js';
+} from '@fairjot/domain';
+import {joinNonEmpty} from '../createFormatter.js';
+import {findRating, listCriteria, listQuestions} from '../leadRecords.js';
 
 /**
  * @typedef {object} Column

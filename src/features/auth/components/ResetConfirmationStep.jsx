@@ -1,4 +1,4 @@
-import {LIMITS} from '@fairjot/domain';
+import {LIMITS, RESET_CODE_LENGTH} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAuth} from '../../../app/AuthProvider';
@@ -15,7 +15,7 @@ import {
 import {useRequestForm} from '../../../forms';
 import {useErrorMessage} from '../../../i18n';
 import {confirmPasswordReset} from '../api';
-import {RESET_CODE_LENGTH, resetConfirmationSchema} from '../schemas';
+import {resetConfirmationSchema} from '../schemas';
 import FormCodeField from './FormCodeField';
 
 const removeNonDigits = text => text.replace(/\D/g, '');

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, Header, Screen, spacing} from '../../../design-system';
 import {withLead} from '../../leads';
-import {listAttachments} from '../attachments';
+import {listAttachmentsByNewest} from '../attachments';
 import Thumbnail, {THUMBNAIL_MARGIN} from '../components/images/Thumbnail';
 
 const COLUMN_COUNT = 3;
@@ -12,7 +12,7 @@ const COLUMN_COUNT = 3;
 function PhotoGridScreen({lead, navigation, route}) {
   const {t} = useTranslation('conversation');
   const {kind} = route.params;
-  const attachments = listAttachments(lead, kind);
+  const attachments = listAttachmentsByNewest(lead, kind);
   const count = attachments.length;
   const header = <Header title={`${t(`images.${kind}.title`)} · ${count}`} />;
 

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {IconButton, mediaColors, Row, spacing} from '../../../design-system';
 import {withLead} from '../../leads';
-import {listAttachments} from '../attachments';
+import {listAttachmentsByNewest} from '../attachments';
 import Byline from '../components/Byline';
 import DeleteAttachmentButton from '../components/DeleteAttachmentButton';
 import ImagePage from '../components/images/ImagePage';
@@ -19,7 +19,7 @@ function PhotoViewerScreen({lead, navigation, route}) {
   const [pageSize, setPageSize] = useState(null);
   // An image that a teammate adds meanwhile is left out, since it would shift every page.
   const [initialPages] = useState(() =>
-    listAttachments(lead, lead.attachments.find(({id}) => id === attachmentId)?.kind),
+    listAttachmentsByNewest(lead, lead.attachments.find(({id}) => id === attachmentId)?.kind),
   );
   const [scrollIndex, setScrollIndex] = useState(() =>
     initialPages.findIndex(({id}) => id === attachmentId),

@@ -1,4 +1,4 @@
-import {LIMITS} from '@fairjot/domain';
+import {HIGH_SCORE, LIMITS} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -11,7 +11,7 @@ import {useExportRun} from '../hooks/useExportRun';
 import ExportActions from './ExportActions';
 import ExportOptions from './ExportOptions';
 
-const DEFAULT_OPTIONS = {format: 'xls', filter: 'all', minScore: 75};
+const DEFAULT_OPTIONS = {format: 'xls', filter: 'all', minScore: HIGH_SCORE};
 
 export default function ExportForm({onShared}) {
   const {t, i18n} = useTranslation('exports');

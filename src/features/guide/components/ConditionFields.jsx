@@ -1,9 +1,9 @@
+import {getAnswerOptions} from '@fairjot/domain';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Field, OptionRow, SelectField} from '../../../design-system';
 import {useFieldErrorMessage} from '../../../i18n';
 import {formatAnswerValue} from '../../conversation';
-import {getConditionValues} from '../guideEdits';
 
 /** `sources` holds the earlier questions that this one can depend on. */
 export default function ConditionFields({control, sources}) {
@@ -43,7 +43,7 @@ export default function ConditionFields({control, sources}) {
           label={t('condition.values')}
           hint={t('condition.hint')}
           error={getFieldErrorMessage(fieldState.error)}>
-          {getConditionValues(source).map(value => (
+          {getAnswerOptions(source).map(value => (
             <OptionRow
               key={String(value)}
               role="checkbox"

@@ -1,12 +1,13 @@
+import {copyQuestions} from '@fairjot/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Copy from 'lucide-react-native/icons/copy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
+import {v4 as createUuid} from 'uuid';
 import {Button, ConfirmSheet, SelectSheet} from '../../../design-system';
 import {selectEventQuestions} from '../../../sync';
 import {selectEventsWithGuide} from '../../events';
-import {copyQuestions} from '../guideEdits';
 import {useGuideRequest} from '../useGuideRequest';
 
 /** Replaces the guide of `eventId` with a copy of another event's. Asks first if it has one. */
@@ -21,7 +22,8 @@ export default function CopyGuideButton({eventId, hasQuestions}) {
 
   function copyGuide(sourceId) {
     setPendingSourceId(null);
-    submitGuide(copyQuestions(selectEventQuestions(store.getState(), sourceId)), t('copy.done'));
+    const sourceQuestions = selectEventQuestions(store.getState(), sourceId);
+    submitGuide(copyQuestions(sourceQuestions, createUuid), t('copy.done'));
   }
 
   if (sourceEvents.length === 0) {

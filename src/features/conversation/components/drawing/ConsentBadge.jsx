@@ -1,10 +1,10 @@
 import Signature from 'lucide-react-native/icons/signature';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../../design-system';
-import {listAttachments} from '../../attachments';
+import {listAttachmentsByNewest} from '../../attachments';
 
 export default function ConsentBadge({lead}) {
   const {t} = useTranslation('conversation');
-  const isSigned = listAttachments(lead, 'signature').length > 0;
+  const isSigned = listAttachmentsByNewest(lead, 'signature').length > 0;
   return isSigned ? <Badge icon={Signature} label={t('signature.badge')} /> : null;
 }

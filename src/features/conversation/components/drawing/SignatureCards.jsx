@@ -13,7 +13,7 @@ import {
 } from '../../../../design-system';
 import {useFormatters} from '../../../../i18n';
 import {ROUTES} from '../../../../navigation/routes';
-import {listAttachments} from '../../attachments';
+import {listAttachmentsByNewest} from '../../attachments';
 import {useAttachmentFile} from '../../hooks/useAttachmentFile';
 import DeleteAttachmentButton from '../DeleteAttachmentButton';
 import FileNotice from '../FileNotice';
@@ -63,7 +63,7 @@ function SignatureCard({lead, signature}) {
 
 /** A signature is evidence of consent, so it can be viewed and deleted, but not edited. */
 export default function SignatureCards({lead}) {
-  return listAttachments(lead, 'signature').map(signature => (
+  return listAttachmentsByNewest(lead, 'signature').map(signature => (
     <SignatureCard key={signature.id} lead={lead} signature={signature} />
   ));
 }

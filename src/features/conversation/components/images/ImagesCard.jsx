@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, SectionHeader} from '../../../../design-system';
 import {ROUTES} from '../../../../navigation/routes';
-import {listAttachments} from '../../attachments';
+import {listAttachmentsByNewest} from '../../attachments';
 import Thumbnail, {THUMBNAIL_MARGIN} from './Thumbnail';
 
 const PREVIEW_COUNT = 6;
@@ -12,7 +12,7 @@ const PREVIEW_COUNT = 6;
 export default function ImagesCard({lead, kind}) {
   const {t} = useTranslation('conversation');
   const navigation = useNavigation();
-  const attachments = listAttachments(lead, kind);
+  const attachments = listAttachmentsByNewest(lead, kind);
   const count = attachments.length;
 
   if (count === 0) {

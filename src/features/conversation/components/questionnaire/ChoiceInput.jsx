@@ -1,3 +1,4 @@
+import {getAnswerOptions} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {OptionRow, spacing, Text} from '../../../../design-system';
@@ -7,7 +8,7 @@ import {formatAnswerValue} from '../../answers';
 export default function ChoiceInput({question, value, onChange}) {
   const {t} = useTranslation('conversation');
   const isMultiple = question.type === 'multi';
-  const guideOptions = question.type === 'yesno' ? [true, false] : question.options;
+  const guideOptions = getAnswerOptions(question);
   const selectedOptions = value === null ? [] : [value].flat();
   const retiredOptions = selectedOptions.filter(option => !guideOptions.includes(option));
   const options = [...guideOptions, ...retiredOptions];

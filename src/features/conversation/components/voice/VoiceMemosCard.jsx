@@ -1,13 +1,13 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, SectionHeader} from '../../../../design-system';
-import {listAttachments} from '../../attachments';
+import {listAttachmentsByNewest} from '../../attachments';
 import {useVoicePlayer} from '../../hooks/useVoicePlayer';
 import VoiceMemoRow from './VoiceMemoRow';
 
 export default function VoiceMemosCard({lead}) {
   const {t} = useTranslation('conversation');
-  const memos = listAttachments(lead, 'voice');
+  const memos = listAttachmentsByNewest(lead, 'voice');
   const {playback, togglePlayback, seekPlayback} = useVoicePlayer(memos);
 
   if (memos.length === 0) {
