@@ -1,30 +1,20 @@
-import {createSecretKey} from 'node:crypto';
-import jwt from 'jsonwebtoken';
-import {config} from '../../config/index.js';
-import {HttpError} from '../../errors/HttpError.js';
 import {Media} from '../../models/Media.js';
-import {deriveKey} from '../encryption.js';
+import {createUrlSigner} from '../createUrlSigner.js';
 import {hasVariant} from './mediaReader.js';
 
-const URL_LIFETIME = '10m';
-
-const signingKey = createSecretKey(deriveKey(config.tokenSecret, 'media-url'));
+const urlSigner = createUrlSigner({
+  resourceName: 'media',
+  routePath: '/media/files',
+  lifetime: '10m',
+});
 
 export function createMediaUrl(teamId, mediaId, variant = 'original') {
-  const token = jwt.sign({teamId, mediaId, variant}, signingKey, {
-    algorithm: 'HS256',
-    expiresIn: URL_LIFETIME,
-  });
-  return `${config.publicUrl}/api/v1/media/files/${token}`;
+  return urlSigner.createUrl({teamId, mediaId, variant});
 }
 
 /** Returns `{teamId, mediaId, variant}`. */
 export function verifyMediaToken(token) {
-  try {
-    return jwt.verify(token, signingKey, {algorithms: ['HS256']});
-  } catch {
-    throw new HttpError(403, 'FORBIDDEN', 'The media URL is invalid or has expired');
-  }
+  return urlSigner.verifyToken(token);
 }
 
 /** Leaves out the `items` for which the team has no file. */
