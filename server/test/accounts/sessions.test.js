@@ -1,15 +1,10 @@
 import {afterEach, describe, expect, test, vi} from 'vitest';
 import {requestAnonymously, requestAs} from '../support/api.js';
+import {advanceClock, MINUTE_MS} from '../support/clock.js';
 import {createEmail, createMember, createTeam, PASSWORD} from '../support/factories.js';
 import {findRowsContaining} from '../support/tables.js';
 
-const MINUTE_MS = 60_000;
-
 afterEach(() => vi.useRealTimers());
-
-function advanceClock(durationMs) {
-  vi.useFakeTimers({toFake: ['Date'], now: Date.now() + durationMs});
-}
 
 function logIn(email, password = PASSWORD, ipAddress = '192.0.2.1') {
   return requestAnonymously()

@@ -1,6 +1,7 @@
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
 import {requestAs} from '../support/api.js';
+import {DAY_MS} from '../support/clock.js';
 import {createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {
@@ -11,8 +12,6 @@ import {
   reloadLead,
 } from '../support/leads.js';
 import {addPhoto, countMedia, scanCard} from '../support/media.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let team, admin, event, lead;
 

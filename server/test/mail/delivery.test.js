@@ -10,6 +10,7 @@ import {MAX_ATTEMPT_COUNT} from '../../src/services/mail/mailQueue.js';
 import {failPendingMails} from '../../src/services/mail/mailRecovery.js';
 import {purgeDeletedLeads} from '../../src/services/leads/leadRemoval.js';
 import {requestAs} from '../support/api.js';
+import {advanceClock, DAY_MS, MINUTE_MS} from '../support/clock.js';
 import {createTeam, PASSWORD} from '../support/factories.js';
 import {listQueuedJobs, makeQueuedJobsDue} from '../support/jobs.js';
 import {
@@ -23,9 +24,6 @@ import {createLink, createSmtpError, queueMail, runMailJobs} from '../support/ma
 import {smtpListener} from '../support/smtp.js';
 import {findRowsContaining} from '../support/tables.js';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-
 let team, admin, event;
 
 beforeEach(async () => {
@@ -37,10 +35,6 @@ afterEach(async () => {
   vi.restoreAllMocks();
   await failPendingMails();
 });
-
-function advanceClock(durationMs) {
-  vi.useFakeTimers({toFake: ['Date'], now: Date.now() + durationMs});
-}
 
 async function runRetries() {
   await makeQueuedJobsDue();

@@ -1,6 +1,7 @@
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {deleteUnreferencedMedia} from '../../src/services/media/mediaCleanup.js';
 import {requestAs, requestPublicUrl} from '../support/api.js';
+import {advanceClock, DAY_MS} from '../support/clock.js';
 import {createTeam} from '../support/factories.js';
 import {
   createDocument,
@@ -14,7 +15,6 @@ import {PDF} from '../support/media.js';
 import {smtpListener} from '../support/smtp.js';
 import {findRowsContaining} from '../support/tables.js';
 
-const DAY_MS = 24 * 60 * 60_000;
 const ADDRESS = 'alex@müller-bau.example';
 
 let team, admin, event, lead, materialId, message, documentUrl, optOutUrl;
@@ -30,10 +30,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => vi.useRealTimers());
-
-function advanceClock(dayCount) {
-  vi.useFakeTimers({toFake: ['Date'], now: Date.now() + dayCount * DAY_MS});
-}
 
 async function isOptedOut(member, email) {
   const response = await requestAs(member).post('/mail/recipient-status').send({email}).expect(200);
@@ -55,14 +51,14 @@ describe('a document link', () => {
   });
 
   test('works on day 30', async () => {
-    advanceClock(29.9);
+    advanceClock(29.9 * DAY_MS);
 
     await requestPublicUrl(`${documentUrl}/file`).expect(200);
   });
 
   test.each(['', '/file'])("says in the team's brand that it has expired on day 31", async path => {
     await setLogo(admin);
-    advanceClock(30.1);
+    advanceClock(30.1 * DAY_MS);
 
     const {text} = await requestPublicUrl(documentUrl + path).expect(410);
 

@@ -8,6 +8,7 @@ import {
   scheduleTeamFileDeletion,
 } from '../../src/services/media/mediaDeletion.js';
 import {getTeamDirectory, writeMediaFiles} from '../../src/services/media/mediaFiles.js';
+import {HOUR_MS} from '../support/clock.js';
 import {createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {createOperation, pushOperations, saveLead} from '../support/leads.js';
@@ -15,7 +16,6 @@ import {addPhoto, countMedia, PDF, scanCard, uploadMedia} from '../support/media
 
 const NO_MEDIA = {rowCount: 0, fileCount: 0};
 const ONE_IMAGE = {rowCount: 1, fileCount: 2};
-const HOUR_MS = 60 * 60 * 1000;
 
 let team, admin, event;
 
