@@ -1,4 +1,5 @@
 // All people and companies are invented. Phone numbers come from ranges reserved for fiction.
+import {foldAccents} from '@fairjot/domain';
 const NAMES = `
   Katharina Brandl, Tomás Herrera, Annika Sjöberg, Felix Oberhauser, Priya Raman, Lukas Drechsler,
   Élodie Marchand, Marek Zieliński, Hannah Vogt, Emre Yıldırım, Sanne Verhoeven, Matteo Ferrante,
@@ -42,11 +43,7 @@ const TITLES = [
 ];
 
 function convertToAscii(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace('ı', 'i')
-    .replace(/[^a-z]/g, '');
+  return foldAccents(text).replace(/[^a-z]/g, '');
 }
 
 function createContact(name, index) {

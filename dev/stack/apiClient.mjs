@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
-
-const MAX_SYNC_ITEM_COUNT = 100;
+import {LIMITS} from '@fairjot/domain';
 
 export const EVENT_TIME_ZONE = 'Europe/Berlin';
 export const TEST_PASSWORD = 'fairjot-demo';
@@ -45,8 +44,8 @@ export function createApiClient({apiUrl, accessToken}) {
     /** Takes any number of operations, and returns the leads that they touched. */
     async sync(operations) {
       const leadsById = new Map();
-      for (let index = 0; index < operations.length; index += MAX_SYNC_ITEM_COUNT) {
-        const items = operations.slice(index, index + MAX_SYNC_ITEM_COUNT);
+      for (let index = 0; index < operations.length; index += LIMITS.operationsPerBatch) {
+        const items = operations.slice(index, index + LIMITS.operationsPerBatch);
         const {results, leads} = await client.post('/sync', {deviceId, items});
         const rejection = results.find(result => result.status === 'rejected');
         if (rejection) {

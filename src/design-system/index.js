@@ -59,6 +59,6 @@ export {useUnsavedChangesGuard} from './hooks/useUnsavedChangesGuard';
 export {default as OverlayProvider} from './OverlayProvider';
 export {default as ThemeProvider, useTheme} from './ThemeProvider';
 export {mediaColors} from './tokens/colors';
-export {radius, sizes, spacing} from './tokens/layout';
+export {CARD_ASPECT_RATIO, radius, sizes, spacing} from './tokens/layout';
 export {durations} from './tokens/motion';
 export {fonts, MAX_COMPACT_FONT_SCALE, typography} from './tokens/typography';

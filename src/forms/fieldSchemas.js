@@ -2,10 +2,12 @@ import {
   exceedsLength,
   getPasswordError,
   isValidEmail,
+  isValidUrl,
   LIMITS,
   normalizeEmail,
   normalizeLine,
   normalizeParagraphs,
+  normalizeUrl,
 } from '@fairjot/domain';
 import {string} from 'yup';
 
@@ -44,3 +46,8 @@ export const emailSchema = withErrorCode(string().transform(normalizeEmail), ema
 export const currentPasswordSchema = string().required('REQUIRED');
 
 export const newPasswordSchema = withErrorCode(string(), getPasswordError);
+
+/** A web address as people type it. It may be empty unless the caller adds `required`. */
+export const urlSchema = string()
+  .transform(normalizeUrl)
+  .test('url', 'INVALID_URL', url => !url || isValidUrl(url));

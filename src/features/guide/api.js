@@ -17,7 +17,3 @@ export function saveGuide(session, eventId, guide) {
 export function saveCriteria(session, criteria) {
   return session.saveTeamChange(session.api.put('/criteria', {criteria}));
 }
-
-export function saveConsentText(session, consentText) {
-  return session.saveTeamChange(session.api.patch('/team', {consentText}));
-}

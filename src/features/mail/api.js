@@ -9,10 +9,6 @@ export function deleteTemplate(session, id) {
   return session.saveTeamChange(session.api.delete(`/templates/${id}`));
 }
 
-export function saveMailFooter(session, {mailFooter, privacyUrl}) {
-  return session.saveTeamChange(session.api.patch('/team', {mailFooter, privacyUrl}));
-}
-
 export async function fetchIsOptedOut(session, email) {
   const {data} = await session.api.post('/mail/recipient-status', {email});
   return data.isOptedOut === true;

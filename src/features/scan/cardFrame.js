@@ -1,5 +1,4 @@
 export const FRAME_WIDTH_FRACTION = 0.88;
-export const CARD_ASPECT_RATIO = 85 / 55;
 
 // In frame widths. The region is taller than it is wide, for a QR code or an upright card.
 const CROP_WIDTH = 1.12;

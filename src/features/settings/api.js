@@ -1,11 +1,12 @@
 /** @typedef {import('../../api/schema').operations} Operations */
 
-export function saveDisplayName(session, displayName) {
-  return session.saveTeamChange(session.api.patch('/account', {displayName}));
+/** @param {Operations['updateTeam']['requestBody']['content']['application/json']} fields */
+export function saveTeamFields(session, fields) {
+  return session.saveTeamChange(session.api.patch('/team', fields));
 }
 
-export function saveTeamName(session, name) {
-  return session.saveTeamChange(session.api.patch('/team', {name}));
+export function saveDisplayName(session, displayName) {
+  return session.saveTeamChange(session.api.patch('/account', {displayName}));
 }
 
 /** @param {Operations['changePassword']['requestBody']['content']['application/json']} passwords */

@@ -1,2 +1,3 @@
+export {saveTeamFields} from './api';
 export {default as AccountMenuButton} from './components/AccountMenuButton';
 export {default as SettingsForm} from './components/SettingsForm';

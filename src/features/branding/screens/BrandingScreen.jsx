@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
 import {selectTeam, useSession} from '../../../sync';
-import {SettingsForm} from '../../settings';
-import {saveBranding} from '../api';
+import {saveTeamFields, SettingsForm} from '../../settings';
 import BrandingFields from '../components/BrandingFields';
 import {usePickedImages} from '../hooks/usePickedImages';
 
@@ -28,7 +27,7 @@ export default function BrandingScreen() {
       Object.entries(values).filter(([name, value]) => value !== initialValues[name]),
     );
     await pickedImages.uploadImages([changes.logoId, changes.startImageId]);
-    await saveBranding(session, changes);
+    await saveTeamFields(session, changes);
   }
 
   return (

@@ -12,8 +12,8 @@ import {StyleSheet, View} from 'react-native';
 import {ActionSheet, spacing} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import {usePhotoImport} from '../hooks/usePhotoImport';
+import ConversationButton from './ConversationButton';
 import NoteSheet from './notes/NoteSheet';
-import QuickAction from './QuickAction';
 
 export default function ConversationActions({lead}) {
   const {t} = useTranslation('conversation');
@@ -25,28 +25,28 @@ export default function ConversationActions({lead}) {
 
   return (
     <View style={styles.actions}>
-      <QuickAction
+      <ConversationButton
         icon={StickyNote}
         label={t('actions.note')}
         onPress={() => setOpenSheet('note')}
       />
-      <QuickAction
+      <ConversationButton
         icon={Mic}
         label={t('actions.voice')}
         onPress={() => openScreen(ROUTES.VOICE_MEMO)}
       />
-      <QuickAction
+      <ConversationButton
         icon={Camera}
         label={t('actions.photo')}
         isBusy={isImporting}
         onPress={() => setOpenSheet('photo')}
       />
-      <QuickAction
+      <ConversationButton
         icon={PenTool}
         label={t('actions.sketch')}
         onPress={() => openScreen(ROUTES.SKETCH)}
       />
-      <QuickAction
+      <ConversationButton
         icon={Signature}
         label={t('actions.signature')}
         onPress={() => openScreen(ROUTES.SIGNATURE)}

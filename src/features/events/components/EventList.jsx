@@ -2,9 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
-import {Fragment, useState} from 'react';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   Banner,
@@ -14,7 +13,6 @@ import {
   LargeHeader,
   Screen,
   SectionHeader,
-  useTheme,
   useToast,
 } from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
@@ -26,6 +24,7 @@ import {
   selectTeam,
   useSession,
 } from '../../../sync';
+import {useRefresh} from '../../leads';
 import {AccountMenuButton} from '../../settings';
 import {groupEvents} from '../groupEvents';
 import {selectEventsByNewest} from '../selectors';
@@ -33,7 +32,6 @@ import EventRow from './EventRow';
 
 export default function EventList() {
   const {t} = useTranslation('events');
-  const {colors} = useTheme();
   const navigation = useNavigation();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -43,7 +41,7 @@ export default function EventList() {
   const currentEvent = useSelector(selectCurrentEvent);
   const isAdmin = useSelector(selectIsAdmin);
   const isOnline = useSelector(selectIsOnline);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const {isRefreshing, refreshLeads: refreshEvents, refreshControl} = useRefresh();
   const openEditor = eventId => navigation.navigate(ROUTES.EVENT_EDIT, {eventId});
 
   async function selectEvent(eventId) {
@@ -56,12 +54,6 @@ export default function EventList() {
     } catch (error) {
       toast.showError(getErrorMessage(error));
     }
-  }
-
-  async function refreshEvents() {
-    setIsRefreshing(true);
-    await session.syncNow();
-    setIsRefreshing(false);
   }
 
   return (
@@ -78,14 +70,7 @@ export default function EventList() {
         )
       }
       footer={isAdmin && <Button icon={Plus} label={t('newEvent')} onPress={() => openEditor()} />}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshEvents}
-          tintColor={colors.primaryText}
-          colors={[colors.primary]}
-        />
-      }>
+      refreshControl={refreshControl}>
       {!isOnline && <Banner icon={CloudOff} message={t('offline')} />}
       {events.length === 0 && (
         <EmptyState

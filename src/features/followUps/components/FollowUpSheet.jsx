@@ -1,19 +1,17 @@
-import {exceedsLength, findAssignee, getDisplayName, hasFollowUp, LIMITS} from '@fairjot/domain';
+import {findAssignee, getDisplayName, hasFollowUp, LIMITS} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
 import {Banner, Button, DiscardChangesSheet, Sheet, useToast} from '../../../design-system';
-import {useRequestForm} from '../../../forms';
+import {createParagraphsSchema, useRequestForm} from '../../../forms';
 import {selectMemberId, selectMembers, useSession} from '../../../sync';
 import FollowUpFields from './FollowUpFields';
 
 const NO_FOLLOW_UP = {nextStep: '', assigneeId: null, dueDate: null};
 
 const schema = object({
-  nextStep: string()
-    .trim()
-    .test('length', 'TOO_LONG', text => !exceedsLength(text, LIMITS.nextStepLength)),
+  nextStep: createParagraphsSchema(LIMITS.nextStepLength, {isOptional: true}),
   assigneeId: string().nullable(),
   dueDate: string().nullable(),
 });

@@ -8,8 +8,7 @@ import {Banner, FormTextField, Text} from '../../../design-system';
 import {createParagraphsSchema} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
 import {CharacterCounter} from '../../conversation';
-import {SettingsForm} from '../../settings';
-import {saveConsentText} from '../api';
+import {saveTeamFields, SettingsForm} from '../../settings';
 
 const schema = object({consentText: createParagraphsSchema(LIMITS.consentTextLength)});
 
@@ -42,7 +41,7 @@ export default function ConsentEditorScreen() {
       savedMessage={t('consent.saved')}
       schema={schema}
       defaultValues={{consentText}}
-      onSave={values => saveConsentText(session, values.consentText)}
+      onSave={values => saveTeamFields(session, values)}
       renderFields={renderFields}
     />
   );

@@ -6,8 +6,7 @@ import {object} from 'yup';
 import {FormTextField} from '../../../design-system';
 import {createParagraphsSchema, urlSchema} from '../../../forms';
 import {selectTeam, selectTemplates, useSession} from '../../../sync';
-import {SettingsForm} from '../../settings';
-import {saveMailFooter} from '../api';
+import {saveTeamFields, SettingsForm} from '../../settings';
 import SamplePreview from '../components/SamplePreview';
 
 const schema = object({
@@ -51,7 +50,7 @@ export default function MailFooterScreen() {
       savedMessage={t('footer.saved')}
       schema={schema}
       defaultValues={{mailFooter, privacyUrl}}
-      onSave={values => saveMailFooter(session, values)}
+      onSave={values => saveTeamFields(session, values)}
       renderFields={form => <FooterFields form={form} />}
     />
   );

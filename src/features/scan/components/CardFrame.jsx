@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {mediaColors, radius, spacing} from '../../../design-system';
-import {CARD_ASPECT_RATIO, FRAME_WIDTH_FRACTION} from '../cardFrame';
+import {CARD_ASPECT_RATIO, mediaColors, radius, spacing} from '../../../design-system';
+import {FRAME_WIDTH_FRACTION} from '../cardFrame';
 
 /** Fills the camera view, with the frame at its center and `children` below the frame. */
 export default function CardFrame({children}) {

@@ -4,7 +4,7 @@ import {object} from 'yup';
 import {FormTextField} from '../../../design-system';
 import {nameSchema} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
-import {saveTeamName} from '../api';
+import {saveTeamFields} from '../api';
 import SettingsForm from '../components/SettingsForm';
 
 const schema = object({name: nameSchema});
@@ -19,7 +19,7 @@ export default function TeamNameScreen() {
       savedMessage={t('teamName.saved')}
       schema={schema}
       defaultValues={{name: team.name}}
-      onSave={({name}) => saveTeamName(session, name)}
+      onSave={values => saveTeamFields(session, values)}
       renderFields={form => (
         <FormTextField
           control={form.control}

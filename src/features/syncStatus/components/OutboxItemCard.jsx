@@ -1,4 +1,3 @@
-import {getDisplayName} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,6 +6,7 @@ import {Badge, Button, Card, ProgressBar, Row, spacing, Text} from '../../../des
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById, selectUploadProgress} from '../../../sync';
+import {useLeadName} from '../../leads';
 import {useFieldFormatter} from '../hooks/useFieldFormatter';
 
 const CORRECTABLE_OPERATIONS = ['lead.create', 'lead.update'];
@@ -22,6 +22,7 @@ export default function OutboxItemCard({item, onRetry, onDiscard}) {
   const {formatRelativeTime} = useFormatters();
   const {getFieldLabel} = useFieldFormatter();
   const getErrorMessage = useErrorMessage();
+  const getLeadName = useLeadName();
   const lead = useSelector(state => selectLeadById(state, item.leadId));
   const progress = useSelector(state => selectUploadProgress(state, item.id));
 
@@ -36,7 +37,7 @@ export default function OutboxItemCard({item, onRetry, onDiscard}) {
     <Card style={styles.card}>
       <Row>
         <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-          {(lead && getDisplayName(lead)) || t('unnamedLead')}
+          {lead ? getLeadName(lead) : t('unnamedLead')}
         </Text>
         <Badge
           tone={isFailed ? 'danger' : 'neutral'}

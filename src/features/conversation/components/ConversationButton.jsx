@@ -8,7 +8,7 @@ import {
   useTheme,
 } from '../../../design-system';
 
-export default function QuickAction({icon: Icon, label, isBusy = false, onPress}) {
+export default function ConversationButton({icon: Icon, label, isBusy = false, onPress}) {
   const {colors} = useTheme();
   return (
     <Pressable
