@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
-import {selectCurrentLeads, selectUnsentCount} from '.';
+import {selectCurrentLeads, selectOutboxItems} from '.';
 import {setUpDevices} from './testing/setUpDevices';
 import {createAuthController} from './createAuthController';
 
@@ -48,7 +48,10 @@ async function countStoredData() {
   harness.api.setSwitches({isOffline: true});
   await app.signIn();
   const state = app.state.session.store.getState();
-  return {leadCount: selectCurrentLeads(state).length, unsentCount: selectUnsentCount(state)};
+  return {
+    leadCount: selectCurrentLeads(state).length,
+    unsentCount: selectOutboxItems(state).length,
+  };
 }
 
 beforeEach(async () => {

@@ -1,12 +1,13 @@
 import {selectLeadById, selectLeadSyncState} from './state/leadSelectors';
-import {selectIsOnline, selectUnsentCount} from './state/outboxSelectors';
+import {selectIsOnline, selectOutboxItems} from './state/outboxSelectors';
 import {installFakeClock, setUpDevices, waitForState} from './testing/setUpDevices';
 
 const harness = setUpDevices();
 const {startDevice} = harness;
 
 const countRequests = request => harness.api.requests.filter(other => other === request).length;
-const waitUntilSent = device => waitForState(device, state => selectUnsentCount(state) === 0);
+const waitUntilSent = device =>
+  waitForState(device, state => selectOutboxItems(state).length === 0);
 
 test('shows a lead as local while offline', async () => {
   const device = await startDevice();

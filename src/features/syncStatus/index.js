@@ -3,3 +3,4 @@ export {default as ReplacedValuesSection} from './components/ReplacedValuesSecti
 export {default as SyncBadge} from './components/SyncBadge';
 export {default as SyncBanner} from './components/SyncBanner';
 export {useFieldFormatter} from './hooks/useFieldFormatter';
+export {selectUnsentCount} from './selectors';

@@ -14,6 +14,8 @@ export const selectChangeItems = createSelector([selectOutboxItems], items => {
   return items.filter(item => item.operation || !attachedIds.has(item.id));
 });
 
+export const selectUnsentCount = state => selectChangeItems(state).length;
+
 /** @returns {'failed' | 'offline' | 'error' | 'sending' | 'synced'} the most urgent state */
 export function selectOverallStatus(state) {
   if (selectFailedItems(state).length > 0) {
@@ -30,5 +32,5 @@ export function selectOverallStatus(state) {
 
 /** The number that the status's sentence names. */
 export function selectStatusCount(state) {
-  return selectFailedItems(state).length || selectChangeItems(state).length;
+  return selectFailedItems(state).length || selectUnsentCount(state);
 }

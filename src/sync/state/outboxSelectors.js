@@ -5,7 +5,6 @@ export const selectLastSyncedAt = state => state.session.lastSyncedAt;
 export const selectSyncErrorCode = state => state.session.syncErrorCode;
 
 export const selectOutboxItems = state => state.outbox.items;
-export const selectUnsentCount = state => selectOutboxItems(state).length;
 
 export const selectFailedItems = createSelector([selectOutboxItems], items =>
   items.filter(item => item.status === 'failed'),

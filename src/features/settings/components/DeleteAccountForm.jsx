@@ -5,7 +5,7 @@ import {object} from 'yup';
 import {useAuth} from '../../../app/AuthProvider';
 import {Banner, Button, FormTextField} from '../../../design-system';
 import {currentPasswordSchema, useRequestForm} from '../../../forms';
-import {selectUnsentCount} from '../../../sync';
+import {selectUnsentCount} from '../../syncStatus';
 
 const schema = object({password: currentPasswordSchema});
 

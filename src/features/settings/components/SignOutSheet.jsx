@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useAuth} from '../../../app/AuthProvider';
 import {Banner, ConfirmSheet} from '../../../design-system';
-import {selectUnsentCount} from '../../../sync';
+import {selectUnsentCount} from '../../syncStatus';
 
 export default function SignOutSheet({isOpen, onClose}) {
   const {t} = useTranslation('settings');

@@ -2,12 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListRow} from '../../../design-system';
-import {
-  selectFailedItems,
-  selectIsOnline,
-  selectSyncErrorCode,
-  selectUnsentCount,
-} from '../../../sync';
+import {selectFailedItems, selectIsOnline, selectSyncErrorCode} from '../../../sync';
+import {selectUnsentCount} from '../../syncStatus';
 
 export default function SyncStatusRow({onPress}) {
   const {t} = useTranslation('settings');
