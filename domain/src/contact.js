@@ -57,7 +57,7 @@ export function isValidEmail(value) {
 }
 
 /** Turns brackets, slashes and dots into spaces, and drops the `(0)` after a country code. */
-export function normalizePhone(value) {
+function normalizePhone(value) {
   return normalizeLine(value)
     .replace(/^tel: ?/i, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')

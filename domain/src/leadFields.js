@@ -23,7 +23,7 @@ export function getFieldValue(lead, field) {
   return lead[property].find(record => record[idProperty] === recordId) ?? null;
 }
 
-export function setFieldValue(lead, field, value) {
+function setFieldValue(lead, field, value) {
   const [property, recordId] = field.split('.');
   if (!recordId) {
     return {...lead, [property]: value};

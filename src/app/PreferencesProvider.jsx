@@ -16,7 +16,7 @@ const DEFAULT_PREFERENCES = {
   memberId: null,
 };
 
-export const PreferencesContext = createContext(null);
+const PreferencesContext = createContext(null);
 
 /** Returns `{preferences, savePreference}` for the settings that belong to the device. */
 export function usePreferences() {

@@ -1,5 +1,3 @@
-export {default as CardThumbnail} from './components/CardThumbnail';
-export {default as ScoreBadge} from './components/ScoreBadge';
 export {withLead} from './components/withLead';
 export {default as ZoomableCard} from './components/ZoomableCard';
 export {useFocusedSelector} from './hooks/useFocusedSelector';

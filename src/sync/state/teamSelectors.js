@@ -18,7 +18,7 @@ export const selectActiveMembers = createSelector([selectMembers], members =>
 );
 
 /** Returns null for a deleted account, which the app shows as "former member". */
-export function selectMemberById(state, memberId) {
+function selectMemberById(state, memberId) {
   return selectMembers(state).find(member => member.id === memberId) ?? null;
 }
 
