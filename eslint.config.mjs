@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import js from '@eslint/js';
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import {defineConfig, globalIgnores} from 'eslint/config';
@@ -41,6 +42,13 @@ const NATIVE_LIBRARY_IMPORTS = {
     'react-native-webview',
   ],
   message: 'Only src/platform imports native libraries. Use the adapter from usePlatform().',
+};
+
+const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url));
+
+const FEATURE_INTERNALS_IMPORTS = {
+  regex: `^(\\.\\./)+(features/)?(${FEATURE_NAMES.join('|')})/`,
+  message: 'Import another feature through its index.js.',
 };
 
 const HERMES_MESSAGE = 'Hermes does not implement it.';
@@ -108,6 +116,17 @@ export default defineConfig([
     files: APP_FILES,
     ignores: TEST_FILES,
     rules: restrictImports(DEV_IMPORTS, BARREL_IMPORTS, NATIVE_LIBRARY_IMPORTS),
+  },
+  {
+    name: 'Imports of the features',
+    files: ['src/features/**/*.{js,jsx}'],
+    ignores: TEST_FILES,
+    rules: restrictImports(
+      DEV_IMPORTS,
+      BARREL_IMPORTS,
+      NATIVE_LIBRARY_IMPORTS,
+      FEATURE_INTERNALS_IMPORTS,
+    ),
   },
   {
     name: 'Imports of the native adapters',
