@@ -1,10 +1,8 @@
-import {afterEach, describe, expect, test, vi} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {advanceClock, MINUTE_MS} from '../support/clock.js';
 import {createEmail, createMember, createTeam, PASSWORD} from '../support/factories.js';
 import {findRowsContaining} from '../support/tables.js';
-
-afterEach(() => vi.useRealTimers());
 
 function logIn(email, password = PASSWORD, ipAddress = '192.0.2.1') {
   return requestAnonymously()

@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@fairjot/domain';
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {Criterion, Question} from '../../src/models/index.js';
 import {MAX_UNFINISHED_EXPORTS_PER_TEAM} from '../../src/services/exports/exportRequests.js';
 import {hashAddress, recordOptOut} from '../../src/services/mail/optOuts.js';
 import {createMediaUrl} from '../../src/services/media/mediaUrls.js';
 import {requestAs} from '../support/api.js';
+import {advanceClock} from '../support/clock.js';
 import {completeExport, downloadExport, requestExport} from '../support/exports.js';
 import {createEvent, createTeam} from '../support/factories.js';
 import {createLeadOperation, createOperation, pushOperations, saveLead} from '../support/leads.js';
@@ -17,8 +18,6 @@ let team, admin, event;
 beforeEach(async () => {
   ({team, admin, event} = await createTeam());
 });
-
-afterEach(() => vi.useRealTimers());
 
 function runExport(options) {
   return completeExport(admin, requestExport(admin, event, options));
@@ -179,7 +178,7 @@ describe('access', () => {
   });
 
   test('rejects a download URL after two minutes', async () => {
-    vi.setSystemTime(Date.now() + 121_000);
+    advanceClock(121_000);
     expect((await downloadExport(exportState)).status).toBe(403);
   });
 

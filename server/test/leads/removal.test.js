@@ -1,7 +1,7 @@
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
 import {requestAs} from '../support/api.js';
-import {DAY_MS} from '../support/clock.js';
+import {advanceClock, DAY_MS} from '../support/clock.js';
 import {createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {
@@ -19,8 +19,6 @@ beforeEach(async () => {
   ({team, admin, event} = await createTeam());
   lead = await scanCard(admin, event, {fields: {lastName: 'Probe'}});
 });
-
-afterEach(() => vi.useRealTimers());
 
 function requestErasure(member = admin) {
   return requestAs(member).post(`/leads/${lead.id}/erasure`);
@@ -78,7 +76,7 @@ describe('the purge', () => {
   beforeEach(() => pushOperations(admin, [createOperation('lead.delete', lead.id)]));
 
   async function purgeAfterDays(dayCount) {
-    vi.setSystemTime(Date.now() + dayCount * DAY_MS);
+    advanceClock(dayCount * DAY_MS);
     await taskList.purgeDeletedLeads();
     vi.useRealTimers();
     await runQueuedJobs(taskList);

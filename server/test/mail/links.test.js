@@ -1,4 +1,4 @@
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {deleteUnreferencedMedia} from '../../src/services/media/mediaCleanup.js';
 import {requestAs, requestPublicUrl} from '../support/api.js';
 import {advanceClock, DAY_MS} from '../support/clock.js';
@@ -28,8 +28,6 @@ beforeEach(async () => {
   documentUrl = findLink(message, 'documents');
   optOutUrl = findLink(message, 'opt-out');
 });
-
-afterEach(() => vi.useRealTimers());
 
 async function isOptedOut(member, email) {
   const response = await requestAs(member).post('/mail/recipient-status').send({email}).expect(200);

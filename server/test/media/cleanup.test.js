@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
 import {Material} from '../../src/models/index.js';
 import {
@@ -8,7 +8,7 @@ import {
   scheduleTeamFileDeletion,
 } from '../../src/services/media/mediaDeletion.js';
 import {getTeamDirectory, writeMediaFiles} from '../../src/services/media/mediaFiles.js';
-import {HOUR_MS} from '../support/clock.js';
+import {advanceClock, HOUR_MS} from '../support/clock.js';
 import {createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {createOperation, pushOperations, saveLead} from '../support/leads.js';
@@ -22,8 +22,6 @@ let team, admin, event;
 beforeEach(async () => {
   ({team, admin, event} = await createTeam());
 });
-
-afterEach(() => vi.useRealTimers());
 
 async function countMediaAfterJobs() {
   await runQueuedJobs(taskList);
@@ -77,7 +75,7 @@ describe('team media', () => {
   });
 
   test('is deleted when nothing references it a day after its upload', async () => {
-    vi.setSystemTime(Date.now() - 25 * HOUR_MS);
+    advanceClock(-25 * HOUR_MS);
     await uploadLogo();
     vi.useRealTimers();
 
@@ -127,7 +125,7 @@ describe('a file without a row', () => {
   });
 
   test('is deleted after an hour, and stored files stay', async () => {
-    vi.setSystemTime(Date.now() + 2 * HOUR_MS);
+    advanceClock(2 * HOUR_MS);
 
     await taskList.deleteOrphanedFiles();
 

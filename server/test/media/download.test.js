@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+import {beforeEach, expect, test} from 'vitest';
 import {Member} from '../../src/models/index.js';
 import {requestAs, requestPublicUrl} from '../support/api.js';
+import {advanceClock, MINUTE_MS} from '../support/clock.js';
 import {createTeam} from '../support/factories.js';
 import {saveLead} from '../support/leads.js';
 import {addPhoto, PDF, uploadMedia} from '../support/media.js';
@@ -14,8 +15,6 @@ beforeEach(async () => {
   lead = await saveLead(admin, fixture.event);
   photoId = await addPhoto(admin, lead);
 });
-
-afterEach(() => vi.useRealTimers());
 
 function requestUrls(member, id, variant = 'original') {
   return requestAs(member)
@@ -61,7 +60,7 @@ test('gives a removed member no URL', async () => {
 
 test('refuses a URL after 10 minutes', async () => {
   const url = await getPhotoUrl();
-  vi.setSystemTime(Date.now() + 10 * 60_000);
+  advanceClock(10 * MINUTE_MS);
 
   expect((await requestPublicUrl(url)).status).toBe(403);
 });

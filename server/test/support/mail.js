@@ -1,13 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {taskList} from '../../src/jobs/mail.js';
 import {requestAs} from './api.js';
-import {runQueuedJobs} from './jobs.js';
+import {makeQueuedJobsDue, runQueuedJobs} from './jobs.js';
 import {createMailOperation, pushOperations, reloadLead, saveLead} from './leads.js';
 import {JPEG, PDF, uploadMedia} from './media.js';
 import {smtpListener} from './smtp.js';
 
 export function runMailJobs() {
   return runQueuedJobs(taskList);
+}
+
+export async function runMailRetries() {
+  await makeQueuedJobsDue();
+  await runMailJobs();
 }
 
 async function saveMaterial(admin, material) {
