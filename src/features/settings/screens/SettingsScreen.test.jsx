@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {v4 as createUuid} from 'uuid';
 import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_MEMBER} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
@@ -37,6 +38,16 @@ test('shows the chosen appearance', async () => {
 
 test('warns about unsent changes before signing out', async () => {
   await renderWithUnsentChange();
+  await pressControl('Sign out');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^1 change hasn’t reached your team/);
+});
+
+test('counts a photo and its file as one unsent change', async () => {
+  const lead = buildLead();
+  const {session, platform} = await renderScreen(SettingsScreen, {leads: [lead]});
+  const payload = {attachmentId: createUuid(), kind: 'photo'};
+  const file = {uri: platform.controls.createTemporaryFile(), mimeType: 'image/jpeg'};
+  await act(() => session.saveChanges([{op: 'attachment.add', leadId: lead.id, payload, file}]));
   await pressControl('Sign out');
   expect(screen.getByRole('alert')).toHaveTextContent(/^1 change hasn’t reached your team/);
 });
