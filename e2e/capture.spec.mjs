@@ -75,7 +75,7 @@ test('an offline scan survives a restart', async ({openDevice, team}) => {
   await expect(getRow(CARD_HOLDER)).toBeVisible(RECOGNITION_TIMEOUT);
 });
 
-test('stack mode collects cards under "To review" until each is saved', async ({
+test('batch capture collects cards under "To review" until each is saved', async ({
   openDevice,
   team,
 }) => {

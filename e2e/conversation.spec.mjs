@@ -220,9 +220,8 @@ test("an admin's new conditional question reaches a member's questionnaire", asy
 }) => {
   const admin = await openDevice(team.admin);
   const {page, t} = admin;
-  const {getButton, getChoice, getRow, openTab} = createConversationScreens(admin);
-  await openTab('settings');
-  await getRow(t('settings:admin.title')).click();
+  const {getButton, getChoice, getRow, openTeamAdmin} = createConversationScreens(admin);
+  await openTeamAdmin();
   await getRow(t('settings:admin.guide')).click();
   await getButton('guide:guide.add').click();
   await page.getByRole('textbox', {name: t('guide:question.text')}).fill('Which medium?');

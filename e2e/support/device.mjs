@@ -18,7 +18,7 @@ export async function createDevice({browser, previewUrl, onError}, options) {
     locale: LOCALES[language],
     timezoneId: EVENT_TIME_ZONE,
   });
-  // No test leaves this machine: a link in the web viewer shows its own address.
+  // No test contacts an external host: a link in the web viewer shows its own address.
   await context.route(EXTERNAL_URL_PATTERN, route =>
     route.fulfill({contentType: 'text/plain', body: route.request().url()}),
   );

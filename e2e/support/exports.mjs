@@ -11,9 +11,8 @@ async function waitForSheet(page, title, lastButtonName) {
 /** Opens Settings, Team admin and the export sheet, and returns the sheet. */
 export async function openExportSheet(device) {
   const {page, t} = device;
-  const {openTab, getButton} = createLeadScreens(device);
-  await openTab('settings');
-  await page.getByRole('button', {name: t('settings:admin.title')}).click();
+  const {openTeamAdmin, getButton} = createLeadScreens(device);
+  await openTeamAdmin();
   await getButton('settings:admin.export').click();
   return waitForSheet(page, t('exports:title'), /leads?\b/i);
 }

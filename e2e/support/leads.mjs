@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 
-// Recognition shares the machine with the browsers of the other tests.
+// Recognition shares the CPU with the browsers of the other tests.
 export const RECOGNITION_TIMEOUT = {timeout: 45_000};
 
 /** Locators and steps of the lead screens, for one device. */
@@ -8,13 +8,15 @@ export function createLeadScreens({page, t, setCameraImage}) {
   const getButton = (key, values) => page.getByRole('button', {name: t(key, values), exact: true});
   const getField = field =>
     page.getByRole('textbox', {name: t(`common:fields.${field}`), exact: true});
+  const getRow = name =>
+    page.getByRole('button').filter({has: page.getByText(name, {exact: true})});
   const openTab = name => page.getByRole('tab', {name: t(`common:tabs.${name}`)}).click();
 
   return {
     getButton,
     getField,
     openTab,
-    getRow: name => page.getByRole('button').filter({has: page.getByText(name, {exact: true})}),
+    getRow,
     getText: (key, values) => page.getByText(t(key, values), {exact: true}).filter({visible: true}),
 
     /** Presses the shutter in the open scanner. `image` is what `setCameraImage` takes. */
@@ -44,6 +46,11 @@ export function createLeadScreens({page, t, setCameraImage}) {
       await page.mouse.down();
       await page.mouse.move(x, y + height / 2, {steps: 8});
       await page.mouse.up();
+    },
+
+    async openTeamAdmin() {
+      await openTab('settings');
+      await getRow(t('settings:admin.title')).click();
     },
 
     async chooseMenuAction(key) {

@@ -25,10 +25,5 @@ export function createMailScreens(device) {
       await screens.getRow(leadName).click();
       await screens.getButton('mail:compose.title').click();
     },
-
-    async openTeamAdmin() {
-      await screens.openTab('settings');
-      await screens.getRow(t('settings:admin.title')).click();
-    },
   };
 }
