@@ -49,8 +49,6 @@ export default defineConfig(({command}) => ({
   build: {
     // The 'use client' directives of react-native-web have no meaning in a client-only bundle.
     rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
-    // Test failures show readable stack traces.
-    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
   },

@@ -4,12 +4,13 @@ import {fileURLToPath} from 'node:url';
 import {build} from 'vite';
 import {LOOPBACK_HOST} from './ports.mjs';
 
-export async function buildPreview({apiUrl, buildDirectory}) {
+/** Without `isMinified`, test failures show readable stack traces. */
+export async function buildPreview({apiUrl, buildDirectory, isMinified = false}) {
   await build({
     configFile: fileURLToPath(new URL('../preview/vite.config.mjs', import.meta.url)),
     define: {'import.meta.env.VITE_API_URL': JSON.stringify(apiUrl)},
     logLevel: 'warn',
-    build: {outDir: buildDirectory, emptyOutDir: true},
+    build: {outDir: buildDirectory, emptyOutDir: true, minify: isMinified},
   });
 }
 

@@ -12,11 +12,11 @@ import {
 import {findFreePort, getLoopbackUrl} from './ports.mjs';
 import {startBackend} from './startBackend.mjs';
 
-async function startBuiltPreview({apiUrl, dataDirectory, port}, cleanup) {
+async function startBuiltPreview({apiUrl, dataDirectory, port, isMinified}, cleanup) {
   // Loaded on demand, because the callers without a preview do not need Vite.
   const {buildPreview, servePreviewBuild} = await import('./preview.mjs');
   const buildDirectory = path.join(dataDirectory, 'preview');
-  await buildPreview({apiUrl, buildDirectory});
+  await buildPreview({apiUrl, buildDirectory, isMinified});
   cleanup.add(await servePreviewBuild({buildDirectory, port}));
   return {previewUrl: getLoopbackUrl(port), buildDirectory};
 }
@@ -27,11 +27,18 @@ async function startBuiltPreview({apiUrl, dataDirectory, port}, cleanup) {
  *
  * @param {object} [options]
  * @param {boolean} [options.hasPreview] also builds and serves the preview, at `previewUrl`
+ * @param {boolean} [options.isMinified] minifies the preview, like a release
  * @param {string[]} [options.jobGroups] the worker's groups: all by default, no worker when empty
  * @param {Record<string, string>} [options.environment] overrides the server's variables
  * @param {string} [options.logPath] a file that gets the server's output in place of the terminal
  */
-export async function startTestStack({hasPreview = false, jobGroups, environment, logPath} = {}) {
+export async function startTestStack({
+  hasPreview = false,
+  isMinified,
+  jobGroups,
+  environment,
+  logPath,
+} = {}) {
   const cleanup = createCleanup();
   try {
     const dataDirectory = await mkdtemp(path.join(tmpdir(), 'fairjot-test-'));
@@ -56,7 +63,7 @@ export async function startTestStack({hasPreview = false, jobGroups, environment
       },
       cleanup,
     );
-    const previewOptions = {apiUrl: backend.apiUrl, dataDirectory, port: previewPort};
+    const previewOptions = {apiUrl: backend.apiUrl, dataDirectory, port: previewPort, isMinified};
     const preview = hasPreview ? await startBuiltPreview(previewOptions, cleanup) : {};
     return {...backend, ...preview, stop: cleanup.run};
   } catch (error) {

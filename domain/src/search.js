@@ -6,14 +6,18 @@ export function getSearchText(lead) {
   const text = CONTACT_FIELDS.map(field => lead[field]).join(' ');
   const phoneDigits = `${lead.phone},${lead.mobile}`.replace(/[ -]/g, '');
   const spelledOutText = /[äöü]/i.test(text) ? foldUmlauts(text) : '';
-  return `${foldAccents(text)} ${spelledOutText} ${phoneDigits}`;
+  return [foldAccents(text), spelledOutText, phoneDigits].join(' ');
+}
+
+function createWordMatcher(word) {
+  const [foldedWord, spelledOutWord] = [foldAccents(word), foldUmlauts(word)];
+  const hasUmlaut = foldedWord !== spelledOutWord;
+  return searchText =>
+    searchText.includes(foldedWord) || (hasUmlaut && searchText.includes(spelledOutWord));
 }
 
 /** Returns a predicate on search texts: every word of `query` must occur, in any order. */
 export function createSearchMatcher(query) {
-  const wordSpellings = normalizeLine(query)
-    .split(/[ ,]+/)
-    .map(word => [...new Set([foldAccents(word), foldUmlauts(word)])]);
-  return searchText =>
-    wordSpellings.every(spellings => spellings.some(spelling => searchText.includes(spelling)));
+  const wordMatchers = normalizeLine(query).split(/[ ,]+/).map(createWordMatcher);
+  return searchText => wordMatchers.every(matchesWord => matchesWord(searchText));
 }

@@ -9,31 +9,14 @@ function importKey(key) {
     const usages = ['encrypt', 'decrypt'];
     importedKeys.set(
       key,
-      crypto.subtle.importKey('raw', decodeBase64(key), ALGORITHM, false, usages),
+      crypto.subtle.importKey('raw', Uint8Array.fromBase64(key), ALGORITHM, false, usages),
     );
   }
   return importedKeys.get(key);
 }
 
-function encodeBase64(bytes) {
-  let binary = '';
-  for (const byte of bytes) {
-    binary += String.fromCharCode(byte);
-  }
-  return btoa(binary);
-}
-
-function decodeBase64(text) {
-  const binary = atob(text);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index += 1) {
-    bytes[index] = binary.charCodeAt(index);
-  }
-  return bytes;
-}
-
 export const cipher = {
-  generateKey: async () => encodeBase64(crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT))),
+  generateKey: async () => crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT)).toBase64(),
 
   async encryptText(key, text) {
     const iv = crypto.getRandomValues(new Uint8Array(IV_BYTE_COUNT));
@@ -42,11 +25,11 @@ export const cipher = {
       await importKey(key),
       new TextEncoder().encode(text),
     );
-    return `${encodeBase64(iv)}.${encodeBase64(new Uint8Array(encrypted))}`;
+    return `${iv.toBase64()}.${new Uint8Array(encrypted).toBase64()}`;
   },
 
   async decryptText(key, ciphertext) {
-    const [iv, encrypted] = ciphertext.split('.').map(decodeBase64);
+    const [iv, encrypted] = ciphertext.split('.').map(part => Uint8Array.fromBase64(part));
     const bytes = await crypto.subtle.decrypt(
       {name: ALGORITHM, iv},
       await importKey(key),

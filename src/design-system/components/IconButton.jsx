@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../ThemeProvider';
 import {mediaColors} from '../tokens/colors';
@@ -29,6 +30,10 @@ export default function IconButton({
   const {colors} = useTheme();
   const {background, foreground} = getVariantColors(variant, colors);
   const iconColor = colors[color] ?? color ?? foreground;
+  const iconElement = useMemo(
+    () => <Icon size={20} color={iconColor} fill={isFilled ? iconColor : 'none'} />,
+    [Icon, iconColor, isFilled],
+  );
   return (
     <Pressable
       aria-label={label}
@@ -40,7 +45,7 @@ export default function IconButton({
         style,
       ]}
       {...props}>
-      <Icon size={20} color={iconColor} fill={isFilled ? iconColor : 'none'} />
+      {iconElement}
     </Pressable>
   );
 }

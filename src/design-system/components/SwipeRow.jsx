@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -24,7 +24,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.1;
  * `children` is a function of `isRevealed` that returns an opaque row; the row ignores presses
  * while that is true, as releasing a swipe is not a tap. In a recycling list, pass `itemId`.
  */
-export default function SwipeRow({actions, itemId, children}) {
+export default function SwipeRow({actions, itemId, style, children}) {
   const {tones} = useTheme();
   const [isRevealed, setIsRevealed] = useState(false);
   const offset = useSharedValue(0);
@@ -32,39 +32,49 @@ export default function SwipeRow({actions, itemId, children}) {
   const enabledActions = actions.filter(Boolean);
   const openOffset = -enabledActions.length * (ACTION_WIDTH + spacing.sm);
 
-  useEffect(() => {
-    offset.set(0);
-    setIsRevealed(false);
-  }, [itemId, offset]);
+  const resetOffset = useEffectEvent(() => {
+    if (isRevealed) {
+      offset.set(0);
+      setIsRevealed(false);
+    }
+  });
+  useEffect(() => resetOffset(), [itemId]);
 
-  function animateOffset(targetOffset) {
-    'worklet';
-    offset.set(
-      withTiming(targetOffset, {duration: durations.short}, isFinished => {
-        if (isFinished && targetOffset === 0) {
-          scheduleOnRN(setIsRevealed, false);
-        }
-      }),
-    );
-  }
+  const animateOffset = useCallback(
+    targetOffset => {
+      'worklet';
+      offset.set(
+        withTiming(targetOffset, {duration: durations.short}, isFinished => {
+          if (isFinished && targetOffset === 0) {
+            scheduleOnRN(setIsRevealed, false);
+          }
+        }),
+      );
+    },
+    [offset],
+  );
 
   function runAction(onPress) {
     animateOffset(0);
     onPress();
   }
 
-  const pan = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsRevealed, true))
-    .onChange(({changeX}) => offset.set(clamp(offset.get() + changeX, openOffset, 0)))
-    .onEnd(({velocityX}) => {
-      const projectedOffset = offset.get() + velocityX * VELOCITY_PROJECTION_SECONDS;
-      animateOffset(projectedOffset < openOffset / 2 ? openOffset : 0);
-    });
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(setIsRevealed, true))
+        .onChange(({changeX}) => offset.set(clamp(offset.get() + changeX, openOffset, 0)))
+        .onEnd(({velocityX}) => {
+          const projectedOffset = offset.get() + velocityX * VELOCITY_PROJECTION_SECONDS;
+          animateOffset(projectedOffset < openOffset / 2 ? openOffset : 0);
+        }),
+    [offset, openOffset, animateOffset],
+  );
 
   return (
-    <View>
+    <View style={style}>
       {isRevealed && (
         <View style={styles.actions}>
           {enabledActions.map(({label, icon: Icon, tone = 'primary', onPress}) => (

@@ -125,6 +125,9 @@ export const selectConfirmedEventLeads = createSelector(
 const selectEventLeadsWithDeleted = createSelector(
   [selectConfirmedEventLeads, selectPendingLeadsById, selectEventIdArgument],
   (confirmedLeads, pendingLeadsById, eventId) => {
+    if (pendingLeadsById.size === 0) {
+      return confirmedLeads;
+    }
     const pendingLeads = [...pendingLeadsById.values()].filter(
       lead => lead?.eventId === eventId && !lead.erased,
     );

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 
 /** Holds leads and tombstones as the server confirmed them. Pending changes are in the outbox. */
 const leadsSlice = createSlice({
@@ -6,10 +6,16 @@ const leadsSlice = createSlice({
   initialState: {byId: {}, pulledEventIds: []},
   reducers: {
     leadsStored(state, {payload: leads}) {
-      for (const lead of leads) {
-        // Immer does not descend into a frozen object, which keeps a large page cheap.
-        state.byId[lead.id] = Object.freeze(lead);
+      if (leads.length === 0) {
+        return;
       }
+      // Immer neither tracks a plain copy nor descends into a frozen object, which keeps this
+      // cheap with thousands of leads.
+      const leadsById = {...original(state).byId};
+      for (const lead of leads) {
+        leadsById[lead.id] = Object.freeze(lead);
+      }
+      state.byId = Object.freeze(leadsById);
     },
     eventPulled(state, {payload: eventId}) {
       if (!state.pulledEventIds.includes(eventId)) {

@@ -1,11 +1,20 @@
 import Copy from 'lucide-react-native/icons/copy';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../design-system';
 import {useFocusedSelector} from '../../leads';
 import {selectDuplicate} from '../selectors';
 
-export default function DuplicateBadge({lead}) {
+function DuplicateLabel() {
   const {t} = useTranslation('duplicates');
-  const hasDuplicate = useFocusedSelector(state => selectDuplicate(state, lead) !== null);
-  return hasDuplicate && <Badge tone="warning" icon={Copy} label={t('possibleDuplicate')} />;
+  return <Badge tone="warning" icon={Copy} label={t('possibleDuplicate')} />;
+}
+
+export default function DuplicateBadge({lead}) {
+  // The first lookup indexes every lead of the event, so it waits until the list is on screen.
+  const isListShown = useDeferredValue(true, false);
+  const hasDuplicate = useFocusedSelector(
+    state => isListShown && selectDuplicate(state, lead) !== null,
+  );
+  return hasDuplicate && <DuplicateLabel />;
 }

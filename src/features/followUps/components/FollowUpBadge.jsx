@@ -1,12 +1,11 @@
-import {getFollowUpStatus} from '@fairjot/domain';
+import {getFollowUpStatus, hasFollowUp} from '@fairjot/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
 import {getToday} from '../getToday';
 
-/** Marks a lead with an open follow-up. */
-export default function FollowUpBadge({lead}) {
+function StatusBadge({lead}) {
   const {t} = useTranslation('followUps');
   const {formatDayMonth} = useFormatters();
   const status = getFollowUpStatus(lead, getToday());
@@ -23,4 +22,9 @@ export default function FollowUpBadge({lead}) {
     );
   }
   return null;
+}
+
+/** Marks a lead with an open follow-up. Most rows have none, and skip the hooks and date math. */
+export default function FollowUpBadge({lead}) {
+  return hasFollowUp(lead) && <StatusBadge lead={lead} />;
 }

@@ -8,10 +8,50 @@ import {hasActiveFilter, NO_FILTERS} from '../listQuery';
 
 const MIN_SCORES = [90, 75, 50, 25];
 
+/** Memoized, so that a tap renders only the chip that it changes. A `count` follows the label. */
+const ToggleChip = memo(function ToggleChip({name, count, isSelected, icon, onChange}) {
+  const {t} = useTranslation('leads');
+  return (
+    <Chip
+      role="checkbox"
+      icon={icon}
+      label={[t(`filters.${name}`), count].filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      onPress={() => onChange(filters => ({...filters, [name]: !isSelected}))}
+    />
+  );
+});
+
+const ScoreChip = memo(function ScoreChip({minScore, onChange}) {
+  const {t} = useTranslation('leads');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        hasChevron
+        label={minScore > 0 ? t('filters.ratingFrom', {score: minScore}) : t('filters.rating')}
+        isSelected={minScore > 0}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <SelectSheet
+        isOpen={isSheetOpen}
+        title={t('filters.ratingTitle')}
+        options={[
+          {value: 0, label: t('filters.anyRating')},
+          ...MIN_SCORES.map(score => ({value: score, label: t('filters.ratingOption', {score})})),
+        ]}
+        value={minScore}
+        onSelect={score => onChange(filters => ({...filters, minScore: score}))}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+});
+
+/** `onChange` is the state setter of `filters`. */
 function LeadFilterBar({filters, unreviewedCount, onChange}) {
   const {t} = useTranslation('leads');
   const scrollRef = useRef(null);
-  const [isScoreSheetOpen, setIsScoreSheetOpen] = useState(false);
   const {minScore, toReview, myFollowUps, needsFollowUp} = filters;
 
   // Other screens switch on these chips, which can lie outside the viewport.
@@ -23,49 +63,22 @@ function LeadFilterBar({filters, unreviewedCount, onChange}) {
     }
   }, [toReview, myFollowUps, needsFollowUp]);
 
-  const getToggleProps = name => ({
-    role: 'checkbox',
-    label: t(`filters.${name}`),
-    isSelected: filters[name],
-    onPress: () => onChange({...filters, [name]: !filters[name]}),
-  });
+  const getToggleProps = name => ({name, isSelected: filters[name], onChange});
 
   return (
-    <>
-      <ChipRow ref={scrollRef}>
-        <Chip
-          label={t('all')}
-          isSelected={!hasActiveFilter(filters)}
-          onPress={() => onChange(NO_FILTERS)}
-        />
-        {filters.needsFollowUp && <Chip {...getToggleProps('needsFollowUp')} />}
-        <Chip {...getToggleProps('mine')} />
-        <Chip {...getToggleProps('favorites')} icon={Star} />
-        <Chip
-          hasChevron
-          label={minScore > 0 ? t('filters.ratingFrom', {score: minScore}) : t('filters.rating')}
-          isSelected={minScore > 0}
-          onPress={() => setIsScoreSheetOpen(true)}
-        />
-        <Chip
-          {...getToggleProps('toReview')}
-          icon={Eye}
-          label={[t('filters.toReview'), unreviewedCount].filter(Boolean).join(' · ')}
-        />
-        <Chip {...getToggleProps('myFollowUps')} icon={CalendarClock} />
-      </ChipRow>
-      <SelectSheet
-        isOpen={isScoreSheetOpen}
-        title={t('filters.ratingTitle')}
-        options={[
-          {value: 0, label: t('filters.anyRating')},
-          ...MIN_SCORES.map(score => ({value: score, label: t('filters.ratingOption', {score})})),
-        ]}
-        value={minScore}
-        onSelect={score => onChange({...filters, minScore: score})}
-        onClose={() => setIsScoreSheetOpen(false)}
+    <ChipRow ref={scrollRef}>
+      <Chip
+        label={t('all')}
+        isSelected={!hasActiveFilter(filters)}
+        onPress={() => onChange(NO_FILTERS)}
       />
-    </>
+      {needsFollowUp && <ToggleChip {...getToggleProps('needsFollowUp')} />}
+      <ToggleChip {...getToggleProps('mine')} />
+      <ToggleChip {...getToggleProps('favorites')} icon={Star} />
+      <ScoreChip minScore={minScore} onChange={onChange} />
+      <ToggleChip {...getToggleProps('toReview')} icon={Eye} count={unreviewedCount} />
+      <ToggleChip {...getToggleProps('myFollowUps')} icon={CalendarClock} />
+    </ChipRow>
   );
 }
 

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById} from '../../../sync';
 import {FollowUpSheet} from '../../followUps';
+import {useSwipeActions} from '../hooks/useSwipeActions';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import LeadRow from './LeadRow';
 
@@ -33,20 +34,14 @@ export default function LeadList({leads, now, ...listProps}) {
         : navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, isReviewingBatch: true}),
     [navigation],
   );
-  const openFollowUpSheet = useCallback(lead => setSheet({name: 'followUp', leadId: lead.id}), []);
-  const openDeleteSheet = useCallback(lead => setSheet({name: 'delete', leadId: lead.id}), []);
+  const openSheet = useCallback((name, lead) => setSheet({name, leadId: lead.id}), []);
+  const getSwipeActions = useSwipeActions(openSheet);
 
   const renderRow = useCallback(
     ({item}) => (
-      <LeadRow
-        lead={item}
-        now={now}
-        onOpen={openLead}
-        onFollowUp={openFollowUpSheet}
-        onDelete={openDeleteSheet}
-      />
+      <LeadRow lead={item} now={now} getSwipeActions={getSwipeActions} onOpen={openLead} />
     ),
-    [now, openLead, openFollowUpSheet, openDeleteSheet],
+    [now, getSwipeActions, openLead],
   );
 
   return (

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -19,9 +19,46 @@ import {useRefresh} from '../hooks/useRefresh';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
 
-function EventLeads({event, navigation, route}) {
+// The list header renders on every keystroke and filter change. These parts skip that render.
+const StatusCards = memo(function StatusCards() {
+  return (
+    <>
+      <SyncBanner />
+      <OwnTargetCard />
+    </>
+  );
+});
+
+const LeadSearchBar = memo(function LeadSearchBar({leadCount, query, onChange}) {
   const {t} = useTranslation('leads');
   const {formatNumber} = useFormatters();
+  return (
+    <SearchBar
+      label={t('list.search')}
+      placeholder={t('list.searchPlaceholder', {
+        count: leadCount,
+        formattedCount: formatNumber(leadCount),
+      })}
+      value={query}
+      onChangeText={onChange}
+    />
+  );
+});
+
+function NoResults({onReset}) {
+  const {t} = useTranslation('leads');
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('list.noResultsTitle')}
+      message={t('list.noResultsMessage')}
+      action={{label: t('list.showAll'), variant: 'secondary', onPress: onReset}}
+      style={styles.noResults}
+    />
+  );
+}
+
+function EventLeads({event, navigation, route}) {
   const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
   const now = useCurrentTime();
   const listRef = useRef(null);
@@ -80,18 +117,9 @@ function EventLeads({event, navigation, route}) {
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.controls}>
-            <SyncBanner />
-            <OwnTargetCard />
+            <StatusCards />
             <View style={styles.search}>
-              <SearchBar
-                label={t('list.search')}
-                placeholder={t('list.searchPlaceholder', {
-                  count: leads.length,
-                  formattedCount: formatNumber(leads.length),
-                })}
-                value={query}
-                onChangeText={setQuery}
-              />
+              <LeadSearchBar leadCount={leads.length} query={query} onChange={setQuery} />
               <LeadFilterBar
                 filters={filters}
                 unreviewedCount={unreviewedCount}
@@ -100,19 +128,7 @@ function EventLeads({event, navigation, route}) {
             </View>
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('list.noResultsTitle')}
-            message={t('list.noResultsMessage')}
-            action={{
-              label: t('list.showAll'),
-              variant: 'secondary',
-              onPress: () => resetList(NO_FILTERS),
-            }}
-            style={styles.noResults}
-          />
-        }
+        ListEmptyComponent={<NoResults onReset={() => resetList(NO_FILTERS)} />}
       />
     </Screen>
   );

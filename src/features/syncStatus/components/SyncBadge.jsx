@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -15,11 +16,10 @@ const APPEARANCES = {
   failed: {icon: CircleAlert, tone: 'danger'},
 };
 
-/** Without `hasLabel`, the usual state, synced, is only an icon. */
-export default function SyncBadge({lead, hasLabel = false}) {
+// A recycled list row usually gets a lead in the same state.
+const SyncStateBadge = memo(function SyncStateBadge({syncState, hasLabel}) {
   const {t} = useTranslation('sync');
   const {colors} = useTheme();
-  const syncState = useSelector(state => selectLeadSyncState(state, lead));
   const label = t(`badge.${syncState}`);
 
   return syncState === 'synced' && !hasLabel ? (
@@ -29,4 +29,10 @@ export default function SyncBadge({lead, hasLabel = false}) {
   ) : (
     <Badge label={label} {...APPEARANCES[syncState]} />
   );
+});
+
+/** Without `hasLabel`, the usual state, synced, is only an icon. */
+export default function SyncBadge({lead, hasLabel = false}) {
+  const syncState = useSelector(state => selectLeadSyncState(state, lead));
+  return <SyncStateBadge syncState={syncState} hasLabel={hasLabel} />;
 }
