@@ -47,6 +47,7 @@ export {default as Text} from './components/Text';
 export {default as TextField} from './components/TextField';
 export {default as TextInput} from './components/TextInput';
 export {default as ZoomableImage} from './components/ZoomableImage';
+export {default as withLazyMount} from './components/withLazyMount';
 export {createTheme} from './createTheme';
 export {useBackHandler} from './hooks/useBackHandler';
 export {useBottomInset} from './hooks/useBottomInset';

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {FormTextField, Row} from '../../../design-system';
@@ -18,9 +19,29 @@ const FIELD_ORDER = FIELD_ROWS.flat();
 const INPUT_TYPES = {email: 'email', phone: 'phone', mobile: 'phone', website: 'url'};
 const MIN_COLUMN_WIDTH = 130;
 
+// The editor renders several times during a save. The fields skip those renders.
+const ContactField = memo(function ContactField({name, flexBasis, setFocus, onEdit, ...props}) {
+  const {t} = useTranslation();
+  const nextField = FIELD_ORDER[FIELD_ORDER.indexOf(name) + 1];
+  return (
+    <FormTextField
+      name={name}
+      label={t(`fields.${name}`)}
+      type={INPUT_TYPES[name] ?? 'name'}
+      // Autofill would offer the user's own details.
+      autoComplete="off"
+      enterKeyHint={nextField ? 'next' : 'done'}
+      submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={() => nextField && setFocus(nextField)}
+      onChangeText={() => onEdit(name)}
+      style={[styles.field, {flexBasis}]}
+      {...props}
+    />
+  );
+});
+
 /** The twelve contact fields of a `useLeadForm` form. `focusField` opens with the keyboard. */
 export default function ContactFields({lead, form, focusField}) {
-  const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
 
   return FIELD_ROWS.map(fields => {
@@ -29,27 +50,18 @@ export default function ContactFields({lead, form, focusField}) {
     const flexBasis = hasMark ? '100%' : MIN_COLUMN_WIDTH * fontScale;
     return (
       <Row key={fields[0]} gap="md" align="flex-start" isWrapping>
-        {fields.map(field => {
-          const nextField = FIELD_ORDER[FIELD_ORDER.indexOf(field) + 1];
-          return (
-            <FormTextField
-              key={field}
-              control={form.control}
-              name={field}
-              label={t(`fields.${field}`)}
-              type={INPUT_TYPES[field] ?? 'name'}
-              isUncertain={form.uncertainFields.includes(field)}
-              autoFocus={field === focusField}
-              // Autofill would offer the user's own details.
-              autoComplete="off"
-              enterKeyHint={nextField ? 'next' : 'done'}
-              submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
-              onSubmitEditing={() => nextField && form.setFocus(nextField)}
-              onChangeText={() => form.markEdited(field)}
-              style={[styles.field, {flexBasis}]}
-            />
-          );
-        })}
+        {fields.map(field => (
+          <ContactField
+            key={field}
+            control={form.control}
+            name={field}
+            isUncertain={form.uncertainFields.includes(field)}
+            autoFocus={field === focusField}
+            flexBasis={flexBasis}
+            setFocus={form.setFocus}
+            onEdit={form.markEdited}
+          />
+        ))}
       </Row>
     );
   });

@@ -1,10 +1,10 @@
 import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../design-system';
+import {ConfirmSheet, withLazyMount} from '../../../design-system';
 import {useLeadActions} from '../hooks/useLeadActions';
 import {useLeadName} from '../hooks/useLeadName';
 
-export default function DeleteLeadSheet({lead, isOpen, onClose, onDeleted}) {
+function DeleteLeadSheet({lead, isOpen, onClose, onDeleted}) {
   const {t} = useTranslation('leads');
   const {deleteLead} = useLeadActions();
   const name = useLeadName()(lead);
@@ -28,3 +28,5 @@ export default function DeleteLeadSheet({lead, isOpen, onClose, onDeleted}) {
     />
   );
 }
+
+export default withLazyMount(DeleteLeadSheet);

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../design-system';
+import {useToast, withLazyMount} from '../../../design-system';
 import {RequestConfirmSheet} from '../../../forms';
 import {useSession} from '../../../sync';
 import {eraseLead} from '../api';
 import {useLeadName} from '../hooks/useLeadName';
 
 /** Erases the lead on the server, then leaves the lead's screen. */
-export default function EraseLeadSheet({lead, isOpen, onClose}) {
+function EraseLeadSheet({lead, isOpen, onClose}) {
   const {t} = useTranslation('leads');
   const navigation = useNavigation();
   const session = useSession();
@@ -38,3 +38,5 @@ export default function EraseLeadSheet({lead, isOpen, onClose}) {
     />
   );
 }
+
+export default withLazyMount(EraseLeadSheet);

@@ -1,6 +1,6 @@
 import {CONTACT_FIELDS} from '@fairjot/domain';
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {contactSchema, getChangedValues, getContactValues} from '../leadForm';
 
@@ -29,16 +29,19 @@ export function useLeadForm(lead) {
     }
   }, [lead, edits, getValues, resetField]);
 
-  function markEdited(field) {
-    setEdits(current =>
-      current.fields.includes(field)
-        ? current
-        : {fields: [...current.fields, field], origin: current.origin ?? lead},
-    );
-    if (field === 'company' && getFieldState('lastName').invalid) {
-      trigger('lastName');
-    }
-  }
+  const markEdited = useCallback(
+    field => {
+      setEdits(current =>
+        current.fields.includes(field)
+          ? current
+          : {fields: [...current.fields, field], origin: current.origin ?? lead},
+      );
+      if (field === 'company' && getFieldState('lastName').invalid) {
+        trigger('lastName');
+      }
+    },
+    [lead, getFieldState, trigger],
+  );
 
   return {
     ...form,

@@ -9,6 +9,7 @@ import {
   FormTextField,
   Sheet,
   useToast,
+  withLazyMount,
 } from '../../../../design-system';
 import {createParagraphsSchema, useRequestForm} from '../../../../forms';
 import {useConversationChanges} from '../../hooks/useConversationChanges';
@@ -22,7 +23,7 @@ function NoteCounter({control}) {
   return <CharacterCounter text={text} maxLength={LIMITS.noteLength} />;
 }
 
-export default function NoteSheet({leadId, isOpen, onClose}) {
+function NoteSheet({leadId, isOpen, onClose}) {
   const {t} = useTranslation('conversation');
   const {showSuccess} = useToast();
   const {addNote} = useConversationChanges(leadId);
@@ -73,3 +74,5 @@ export default function NoteSheet({leadId, isOpen, onClose}) {
     </>
   );
 }
+
+export default withLazyMount(NoteSheet);
