@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from '../ThemeProvider';
 import {mediaColors} from '../tokens/colors';
@@ -15,9 +15,14 @@ function getVariantColors(variant, colors) {
   }[variant];
 }
 
+// An icon is several SVG elements, and rarely changes when its button renders.
+const ButtonIcon = memo(function ButtonIcon({icon: Icon, color, isFilled}) {
+  return <Icon size={20} color={color} fill={isFilled ? color : 'none'} />;
+});
+
 /** `variant`: tinted, filled, plain, danger or media (on a camera image or photo). */
 export default function IconButton({
-  icon: Icon,
+  icon,
   label,
   variant = 'tinted',
   color,
@@ -30,10 +35,6 @@ export default function IconButton({
   const {colors} = useTheme();
   const {background, foreground} = getVariantColors(variant, colors);
   const iconColor = colors[color] ?? color ?? foreground;
-  const iconElement = useMemo(
-    () => <Icon size={20} color={iconColor} fill={isFilled ? iconColor : 'none'} />,
-    [Icon, iconColor, isFilled],
-  );
   return (
     <Pressable
       aria-label={label}
@@ -45,7 +46,7 @@ export default function IconButton({
         style,
       ]}
       {...props}>
-      {iconElement}
+      <ButtonIcon icon={icon} color={iconColor} isFilled={isFilled} />
     </Pressable>
   );
 }
