@@ -1,4 +1,5 @@
 export * from './fieldSchemas';
 export {default as RequestConfirmSheet} from './RequestConfirmSheet';
 export {default as SaveFooter} from './SaveFooter';
+export {default as SubmitButton} from './SubmitButton';
 export {useRequestForm} from './useRequestForm';

@@ -1,3 +1,4 @@
+export {getAttachedMediaId} from './operationRules';
 export {useSession} from './SessionContext';
 export * from './state/leadSelectors';
 export * from './state/outboxSelectors';

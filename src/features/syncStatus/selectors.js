@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  getAttachedMediaId,
   selectFailedItems,
   selectIsOnline,
   selectOutboxItems,
@@ -9,7 +10,7 @@ import {
 /** Counts a change and the file that it attaches once, as the user sees them. */
 export const selectChangeItems = createSelector([selectOutboxItems], items => {
   const attachedIds = new Set(
-    items.map(({operation}) => operation?.payload.attachmentId ?? operation?.payload.cardImageId),
+    items.map(({operation}) => operation && getAttachedMediaId(operation)),
   );
   return items.filter(item => item.operation || !attachedIds.has(item.id));
 });

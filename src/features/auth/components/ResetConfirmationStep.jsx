@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAuth} from '../../../app/AuthProvider';
 import {
-  Banner,
   Button,
   FormTextField,
   Header,
@@ -12,7 +11,7 @@ import {
   useBackHandler,
   useToast,
 } from '../../../design-system';
-import {useRequestForm} from '../../../forms';
+import {SubmitButton, useRequestForm} from '../../../forms';
 import {useErrorMessage} from '../../../i18n';
 import {confirmPasswordReset} from '../api';
 import {resetConfirmationSchema} from '../schemas';
@@ -48,16 +47,7 @@ export default function ResetConfirmationStep({email, onRequestCode, onBack}) {
   return (
     <Screen
       header={<Header title={t('reset.title')} onBack={onBack} />}
-      footer={
-        <>
-          {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
-          <Button
-            label={t('reset.confirm')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('reset.confirm')} />}>
       <Text role="heading" variant="heading">
         {t('reset.confirmHeading')}
       </Text>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, FormTextField, Header, Screen, Text} from '../../../design-system';
-import {useRequestForm} from '../../../forms';
+import {FormTextField, Header, Screen, Text} from '../../../design-system';
+import {SubmitButton, useRequestForm} from '../../../forms';
 import {resetRequestSchema} from '../schemas';
 
 export default function ResetRequestStep({initialEmail, onRequestCode}) {
@@ -13,16 +13,7 @@ export default function ResetRequestStep({initialEmail, onRequestCode}) {
   return (
     <Screen
       header={<Header title={t('reset.title')} />}
-      footer={
-        <>
-          {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
-          <Button
-            label={t('reset.sendCode')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('reset.sendCode')} />}>
       <Text role="heading" variant="heading">
         {t('reset.requestHeading')}
       </Text>

@@ -2,8 +2,8 @@ import {INVITE_CODE_LENGTH, LIMITS, normalizeInviteCode} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAuth} from '../../../app/AuthProvider';
-import {Banner, Button, FormTextField, SegmentedControl} from '../../../design-system';
-import {useRequestForm} from '../../../forms';
+import {Button, FormTextField, SegmentedControl} from '../../../design-system';
+import {SubmitButton, useRequestForm} from '../../../forms';
 import {logIn, registerAccount} from '../api';
 import {SCHEMAS_BY_MODE} from '../schemas';
 import FormCodeField from './FormCodeField';
@@ -96,12 +96,7 @@ export default function SignInForm({initialMode, onForgotPassword}) {
         autoComplete={isNewAccount ? 'new-password' : 'current-password'}
         {...form.submitProps}
       />
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
-      <Button
-        label={t(SUBMIT_LABEL_KEYS[mode])}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t(SUBMIT_LABEL_KEYS[mode])} />
       {!isNewAccount && (
         <Button
           variant="text"

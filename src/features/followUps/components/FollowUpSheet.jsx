@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
-import {Banner, Button, DiscardChangesSheet, Sheet, useToast} from '../../../design-system';
-import {createParagraphsSchema, useRequestForm} from '../../../forms';
+import {Button, DiscardChangesSheet, Sheet, useToast} from '../../../design-system';
+import {createParagraphsSchema, SubmitButton, useRequestForm} from '../../../forms';
 import {selectMemberId, selectMembers, useSession} from '../../../sync';
 import FollowUpFields from './FollowUpFields';
 
@@ -67,8 +67,7 @@ function FollowUpForm({lead, isOpen, onClose}) {
         message={getDisplayName(lead)}
         onClose={() => (form.isDirty ? setIsConfirmingDiscard(true) : onClose())}>
         <FollowUpFields control={form.control} eventId={lead.eventId} />
-        {form.submitError && <Banner tone="danger" message={form.submitError} />}
-        <Button label={t('save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+        <SubmitButton form={form} label={t('save')} />
         {hasFollowUp(lead) && (
           <Button variant="text" label={t('removeFollowUp')} onPress={removeFollowUp} />
         )}

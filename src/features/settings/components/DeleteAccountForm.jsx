@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import {useAuth} from '../../../app/AuthProvider';
-import {Banner, Button, FormTextField} from '../../../design-system';
-import {currentPasswordSchema, useRequestForm} from '../../../forms';
+import {Banner, FormTextField} from '../../../design-system';
+import {currentPasswordSchema, SubmitButton, useRequestForm} from '../../../forms';
 import {selectUnsentCount} from '../../syncStatus';
 
 const schema = object({password: currentPasswordSchema});
@@ -32,13 +32,7 @@ export default function DeleteAccountForm({confirmLabel}) {
         autoComplete="current-password"
         enterKeyHint="done"
       />
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
-      <Button
-        variant="danger"
-        label={confirmLabel}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} variant="danger" label={confirmLabel} />
     </>
   );
 }
