@@ -7,7 +7,7 @@ import {sequelize} from '../../src/config/database.js';
 import {WRITERS_BY_FORMAT} from '../../src/exports/writers.js';
 import {taskList} from '../../src/jobs/exports.js';
 import {taskList as maintenanceTaskList} from '../../src/jobs/maintenance.js';
-import {Export} from '../../src/models/Export.js';
+import {Export} from '../../src/models/index.js';
 import {
   BLOCK_BYTES,
   getExportDirectory,

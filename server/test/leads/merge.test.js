@@ -1,6 +1,6 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
-import {Media} from '../../src/models/Media.js';
+import {Media} from '../../src/models/index.js';
 import {requestAs} from '../support/api.js';
 import {createEvent, createMember, createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {Lead} from '../../src/models/Lead.js';
+import {Lead} from '../../src/models/index.js';
 import {requestAs} from '../support/api.js';
 import {createEvent, createMember, createTeam} from '../support/factories.js';
 import {listQueuedJobs} from '../support/jobs.js';

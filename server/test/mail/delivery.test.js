@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {afterEach, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 import {sequelize} from '../../src/config/database.js';
 import {taskList} from '../../src/jobs/mail.js';
-import {PendingMail} from '../../src/models/PendingMail.js';
+import {PendingMail} from '../../src/models/index.js';
 import {failPendingMails} from '../../src/services/mail/mailRecovery.js';
 import {purgeDeletedLeads} from '../../src/services/leads/leadRemoval.js';
 import {requestAs} from '../support/api.js';

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {readdir} from 'node:fs/promises';
 import sharp from 'sharp';
-import {Media} from '../../src/models/Media.js';
+import {Media} from '../../src/models/index.js';
 import {getMediaDirectory} from '../../src/services/media/mediaFiles.js';
 import {requestAs} from './api.js';
 import {createOperation, pushOperations, reloadLead, saveLead} from './leads.js';

@@ -2,7 +2,7 @@
 // A job deletes the file, so that a rollback keeps it and a disk error is retried.
 import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
-import {Export} from '../../models/Export.js';
+import {Export} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 import {deleteExportFilesModifiedBefore} from './exportFiles.js';
 import {EXPORT_LIFETIME_MS} from './exportRequests.js';

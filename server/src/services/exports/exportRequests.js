@@ -3,7 +3,7 @@ import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {createNotFoundError, HttpError} from '../../errors/HttpError.js';
 import {EXPORT_FORMATS} from '../../exports/formats.js';
-import {Export} from '../../models/Export.js';
+import {Export} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {enqueueJob} from '../jobQueue.js';
 import {findLead} from '../leads/leadReader.js';

@@ -1,7 +1,7 @@
 import {Op} from 'sequelize';
 import {logger} from '../../config/logger.js';
 import {WRITERS_BY_FORMAT} from '../../exports/writers.js';
-import {Export} from '../../models/Export.js';
+import {Export} from '../../models/index.js';
 import {readMedia} from '../media/mediaReader.js';
 import {deleteExportFile, writeExportFile} from './exportFiles.js';
 import {enqueueExport} from './exportRequests.js';

@@ -1,9 +1,7 @@
 import {LIMITS, matchesExportFilter} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
-import {Export} from '../../models/Export.js';
-import {Event} from '../../models/index.js';
-import {Lead} from '../../models/Lead.js';
+import {Event, Export, Lead} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {findLead, readEventLeads} from '../leads/leadReader.js';

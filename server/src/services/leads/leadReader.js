@@ -1,5 +1,5 @@
 import {createNotFoundError} from '../../errors/HttpError.js';
-import {Lead} from '../../models/Lead.js';
+import {Lead} from '../../models/index.js';
 import {prepareQuery} from '../preparedQueries.js';
 import {getTeamKey} from '../teamKeys.js';
 import {decryptLead, decryptLeadJson} from './leadDocuments.js';

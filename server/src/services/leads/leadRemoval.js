@@ -1,7 +1,7 @@
 import {createTombstone, LIMITS} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {createNotFoundError, HttpError} from '../../errors/HttpError.js';
-import {Lead} from '../../models/Lead.js';
+import {Lead} from '../../models/index.js';
 import {writeLeads} from './leadWriter.js';
 
 const RETENTION_MS = LIMITS.deletedLeadRetentionDays * 24 * 60 * 60 * 1000;

@@ -1,4 +1,4 @@
-import {PendingMail} from '../../models/PendingMail.js';
+import {PendingMail} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 
 const MINUTE_MS = 60_000;

@@ -1,5 +1,5 @@
 import {Op} from 'sequelize';
-import {PendingMail} from '../../models/PendingMail.js';
+import {PendingMail} from '../../models/index.js';
 import {enqueueMailJob} from './mailQueue.js';
 import {updateMail} from './updateMail.js';
 

@@ -1,7 +1,7 @@
 import {createHmac} from 'node:crypto';
 import {domainToASCII} from 'node:url';
 import {getEmailKey} from '@fairjot/domain';
-import {MailOptOut} from '../../models/MailOptOut.js';
+import {MailOptOut} from '../../models/index.js';
 import {deriveKey} from '../encryption.js';
 import {getTeamKey} from '../teamKeys.js';
 

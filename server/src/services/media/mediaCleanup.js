@@ -3,8 +3,7 @@ import {readdir, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
-import {Team} from '../../models/index.js';
-import {Media} from '../../models/Media.js';
+import {Media, Team} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 import {deleteMediaFiles, getFileId, getMediaDirectory} from './mediaFiles.js';
 

@@ -2,7 +2,7 @@
 // A job deletes the files, so that a rollback keeps them and a disk error is retried.
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
-import {Media} from '../../models/Media.js';
+import {Media} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 
 function getDroppedMediaIds({before, after}) {

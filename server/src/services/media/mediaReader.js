@@ -1,4 +1,4 @@
-import {Media} from '../../models/Media.js';
+import {Media} from '../../models/index.js';
 import {readMediaFile} from './mediaFiles.js';
 
 /** Returns the row, with `kind`, `mimeType` and `sizeBytes`, or null when the team has none. */

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {getMediaIds, markMediaUploaded} from '@fairjot/domain';
 import {createNotFoundError, createValidationError, HttpError} from '../../errors/HttpError.js';
-import {Media} from '../../models/Media.js';
+import {Media} from '../../models/index.js';
 import {writeLeads} from '../leads/leadWriter.js';
 import {deleteMediaFiles, writeMediaFiles} from './mediaFiles.js';
 import {MEDIA_KINDS} from './mediaKinds.js';

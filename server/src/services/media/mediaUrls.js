@@ -1,4 +1,4 @@
-import {Media} from '../../models/Media.js';
+import {Media} from '../../models/index.js';
 import {createUrlSigner} from '../createUrlSigner.js';
 import {hasVariant} from './mediaReader.js';
 
