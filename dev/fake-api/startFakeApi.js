@@ -50,7 +50,7 @@ function createSwitchMiddleware(fake) {
 }
 
 /**
- * Starts an in-memory stand-in for the API on a free loopback port. Requests and responses are
+ * Starts an in-memory fake of the API on a free loopback port. Requests and responses are
  * checked against the OpenAPI file, and each mismatch is added to `contractErrors`.
  * Run it from the repository's root.
  */

@@ -30,13 +30,13 @@ test.each([
 });
 
 test('counts follow-ups, and high scores without one', () => {
-  const rate = stars => [{criterionId: 'budget', stars}];
+  const buildRatings = stars => [{criterionId: 'budget', stars}];
   const leads = [
-    {nextStep: 'Call', ratings: rate(5)},
+    {nextStep: 'Call', ratings: buildRatings(5)},
     {dueDate: '2027-04-19'},
     {nextStep: 'Call', isFollowUpDone: true},
-    {ratings: rate(4)},
-    {ratings: rate(3)},
+    {ratings: buildRatings(4)},
+    {ratings: buildRatings(3)},
   ].map(buildLead);
   expect(countFollowUps(leads, [{id: 'budget', weight: 1}], TODAY)).toEqual({
     open: 2,

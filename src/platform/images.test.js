@@ -16,7 +16,7 @@ let rawPixels;
 
 /** A bitmap that records the operations that produced it. */
 function createBitmap(width, height, operations = []) {
-  const derive = async (newWidth, newHeight, operation) =>
+  const deriveImage = async (newWidth, newHeight, operation) =>
     createBitmap(newWidth, newHeight, [...operations, operation]);
   const bitmap = {
     width,
@@ -24,11 +24,11 @@ function createBitmap(width, height, operations = []) {
     operations,
     dispose: jest.fn(),
     rotateAsync: degrees =>
-      derive(...(degrees === 180 ? [width, height] : [height, width]), `rotate ${degrees}`),
-    mirrorHorizontallyAsync: () => derive(width, height, 'mirror'),
-    resizeAsync: (newWidth, newHeight) => derive(newWidth, newHeight, 'resize'),
+      deriveImage(...(degrees === 180 ? [width, height] : [height, width]), `rotate ${degrees}`),
+    mirrorHorizontallyAsync: () => deriveImage(width, height, 'mirror'),
+    resizeAsync: (newWidth, newHeight) => deriveImage(newWidth, newHeight, 'resize'),
     cropAsync: (left, top, right, bottom) =>
-      derive(right - left, bottom - top, `crop at ${left},${top}`),
+      deriveImage(right - left, bottom - top, `crop at ${left},${top}`),
     renderIntoAsync: async image => createBitmap(width, height, [...image.operations, 'flatten']),
     toRawPixelDataAsync: async () => ({buffer: Uint32Array.from(rawPixels).buffer}),
     async saveToFileAsync(path, format) {

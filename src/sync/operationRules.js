@@ -43,6 +43,6 @@ export function isFailedCreation(item) {
 
 /** Returns the ids of the files that `previousLead` references and `lead` does not. */
 export function getDroppedMediaIds(previousLead, lead) {
-  const keptIds = new Set(getMediaIds(lead));
-  return previousLead ? getMediaIds(previousLead).filter(id => !keptIds.has(id)) : [];
+  const referencedIds = new Set(getMediaIds(lead));
+  return previousLead ? getMediaIds(previousLead).filter(id => !referencedIds.has(id)) : [];
 }

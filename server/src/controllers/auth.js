@@ -4,7 +4,7 @@ import * as registration from '../services/registration.js';
 import * as sessions from '../services/sessions.js';
 import {assertField, parseAccountEmail, parseLine, parseNewPassword} from '../validation/fields.js';
 
-export async function register({body, ip}, res) {
+export async function registerAccount({body, ip}, res) {
   const account = {
     email: parseAccountEmail('email', body.email),
     password: parseNewPassword('password', body.password),

@@ -8,7 +8,7 @@ export function createContractValidator({validateResponses}) {
     apiSpec: OPENAPI_PATH,
     $refParser: {mode: 'dereference'},
     validateResponses,
-    // The authenticate middleware and the upload route's own multer instance do these two jobs.
+    // authenticateRequest and the upload route's own multer instance do these two jobs.
     validateSecurity: false,
     fileUploader: false,
   });

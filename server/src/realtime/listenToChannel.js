@@ -13,7 +13,7 @@ export async function listenToChannel(channel, {onMessage, onReconnect}) {
   let reconnectTimer;
   let isClosed = false;
 
-  async function connect() {
+  async function connectClient() {
     client = new pg.Client({
       connectionString: config.databaseUrl,
       application_name: channel,
@@ -30,7 +30,7 @@ export async function listenToChannel(channel, {onMessage, onReconnect}) {
 
   async function reconnect() {
     try {
-      await connect();
+      await connectClient();
       onReconnect();
     } catch (error) {
       logger.warn({err: error}, 'LISTEN reconnection failed');
@@ -46,7 +46,7 @@ export async function listenToChannel(channel, {onMessage, onReconnect}) {
     }
   }
 
-  await connect();
+  await connectClient();
   return async function stopListening() {
     isClosed = true;
     clearTimeout(reconnectTimer);

@@ -3,7 +3,7 @@ import * as controller from '../controllers/auth.js';
 
 export const authRouter = Router();
 
-authRouter.post('/auth/register', controller.register);
+authRouter.post('/auth/register', controller.registerAccount);
 authRouter.post('/auth/login', controller.logIn);
 authRouter.post('/auth/refresh', controller.refreshSession);
 authRouter.post('/auth/logout', controller.logOut);

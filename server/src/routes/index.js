@@ -1,6 +1,6 @@
 import {LIMITS} from '@fairjot/domain';
 import {json, Router} from 'express';
-import {authenticate} from '../middleware/authenticate.js';
+import {authenticateRequest} from '../middleware/authenticateRequest.js';
 import {createContractValidator} from '../middleware/createContractValidator.js';
 import {accountRouter} from './account.js';
 import {authRouter} from './auth.js';
@@ -26,7 +26,7 @@ export function createApiRouter({validateResponses}) {
   router.all('/auth/*operation', json({limit: MAX_AUTH_BODY_SIZE}), validateContract, authRouter);
 
   // Every route below requires a session, which is checked before the body is read.
-  router.use(authenticate);
+  router.use(authenticateRequest);
   router.use(mediaUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);

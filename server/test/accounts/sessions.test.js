@@ -11,7 +11,7 @@ function logIn(email, password = PASSWORD, ipAddress = '192.0.2.1') {
     .send({email, password});
 }
 
-function refresh({refreshToken}) {
+function postRefresh({refreshToken}) {
   return requestAnonymously().post('/auth/refresh').send({refreshToken});
 }
 
@@ -109,16 +109,16 @@ describe('tokens', () => {
     const {admin} = await createTeam();
     advanceClock(60 * MINUTE_MS);
 
-    const {body: tokens} = await refresh(admin);
+    const {body: tokens} = await postRefresh(admin);
 
     expect((await requestAs(tokens).get('/team')).status).toBe(200);
   });
 
   test('repeats the refresh token when a response was lost', async () => {
     const {admin} = await createTeam();
-    const {body: lostTokens} = await refresh(admin).expect(200);
+    const {body: lostTokens} = await postRefresh(admin).expect(200);
 
-    const {body: tokens} = await refresh(admin);
+    const {body: tokens} = await postRefresh(admin);
 
     expect(tokens.refreshToken).toBe(lostTokens.refreshToken);
   });
@@ -126,16 +126,18 @@ describe('tokens', () => {
   test('keeps the session through four simultaneous refreshes', async () => {
     const {admin} = await createTeam();
 
-    const responses = await Promise.all(Array.from({length: 4}, () => refresh(admin).expect(200)));
+    const responses = await Promise.all(
+      Array.from({length: 4}, () => postRefresh(admin).expect(200)),
+    );
 
-    expect((await refresh(responses[0].body)).status).toBe(200);
+    expect((await postRefresh(responses[0].body)).status).toBe(200);
   });
 
   test('rejects a refresh token once its successor was used', async () => {
     const {admin} = await createTeam();
-    await refresh((await refresh(admin)).body);
+    await postRefresh((await postRefresh(admin)).body);
 
-    expect((await refresh(admin)).body.error.code).toBe('SESSION_EXPIRED');
+    expect((await postRefresh(admin)).body.error.code).toBe('SESSION_EXPIRED');
   });
 
   test('expires a session after 90 days without use', async () => {
@@ -143,13 +145,13 @@ describe('tokens', () => {
 
     advanceClock(91 * 24 * 60 * MINUTE_MS);
 
-    expect((await refresh(admin)).body.error.code).toBe('SESSION_EXPIRED');
+    expect((await postRefresh(admin)).body.error.code).toBe('SESSION_EXPIRED');
   });
 
   test('stores no refresh token in plain text', async () => {
     const {admin} = await createTeam();
 
-    const {body: tokens} = await refresh(admin);
+    const {body: tokens} = await postRefresh(admin);
 
     expect(await findRowsContaining([admin.refreshToken, tokens.refreshToken])).toEqual([]);
   });

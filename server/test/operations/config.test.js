@@ -47,7 +47,10 @@ test.each([
 });
 
 test('keeps an invalid secret out of the error message', () => {
-  const parse = () => parseConfig(buildEnvironment({MASTER_KEY: 'almost-the-real-key'}));
+  const parseWithInvalidKey = () =>
+    parseConfig(buildEnvironment({MASTER_KEY: 'almost-the-real-key'}));
 
-  expect(parse).toThrow(/^Invalid configuration:\n- "MASTER_KEY" must be 32 bytes in base64$/);
+  expect(parseWithInvalidKey).toThrow(
+    /^Invalid configuration:\n- "MASTER_KEY" must be 32 bytes in base64$/,
+  );
 });

@@ -1,17 +1,17 @@
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../src/config/database.js';
 
-function select(sql, bind) {
+function selectRows(sql, bind) {
   return sequelize.query(sql, {bind, type: QueryTypes.SELECT});
 }
 
 /** Returns every row of every table, including the job queue, as `table: (values)` text. */
 export async function dumpRows() {
-  const tables = await select(
+  const tables = await selectRows(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
      WHERE schemaname IN ('public', 'graphile_worker')`,
   );
-  const rows = await select(
+  const rows = await selectRows(
     tables
       .map(({name}) => `SELECT '${name}: ' || stored_row::text AS text FROM ${name} stored_row`)
       .join(' UNION ALL '),

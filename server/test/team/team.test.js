@@ -8,7 +8,7 @@ describe('snapshot', () => {
     return (await requestAs(member).get('/team')).get('ETag');
   }
 
-  function revalidate(member, etag) {
+  function requestTeamWithEtag(member, etag) {
     return requestAs(member).get('/team').set({'If-None-Match': etag, 'Cache-Control': 'no-cache'});
   }
 
@@ -23,7 +23,7 @@ describe('snapshot', () => {
   test.each(['', 'W/'])('answers 304 to a current ETag with prefix "%s"', async prefix => {
     const {admin} = await createTeam();
 
-    const response = await revalidate(admin, prefix + (await getEtag(admin)));
+    const response = await requestTeamWithEtag(admin, prefix + (await getEtag(admin)));
 
     expect(response.status).toBe(304);
   });
@@ -36,13 +36,13 @@ describe('snapshot', () => {
       .post('/auth/register')
       .send(buildRegistration({inviteCode: team.inviteCode}));
 
-    expect((await revalidate(admin, etag)).body.members).toHaveLength(2);
+    expect((await requestTeamWithEtag(admin, etag)).body.members).toHaveLength(2);
   });
 
   test("answers in full to another member's ETag", async () => {
     const {team, admin} = await createTeam();
 
-    const response = await revalidate(await createMember(team), await getEtag(admin));
+    const response = await requestTeamWithEtag(await createMember(team), await getEtag(admin));
 
     expect(response.status).toBe(200);
   });

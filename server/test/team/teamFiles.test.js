@@ -9,7 +9,7 @@ import {countMedia, JPEG, PDF, uploadMedia} from '../support/media.js';
 
 const NO_MEDIA = {rowCount: 0, fileCount: 0};
 
-async function upload(admin, kind) {
+async function uploadTeamFile(admin, kind) {
   const {body} = await uploadMedia(admin, {kind, content: kind === 'document' ? PDF : JPEG}).expect(
     200,
   );
@@ -28,7 +28,7 @@ describe.each([
 
   test('deletes the file of a removed image', async () => {
     const {team, admin} = await createTeam();
-    await setImage(admin, await upload(admin, kind)).expect(200);
+    await setImage(admin, await uploadTeamFile(admin, kind)).expect(200);
 
     await setImage(admin, null);
     await runQueuedJobs(taskList);
@@ -38,10 +38,10 @@ describe.each([
 
   test('keeps only the files of the replacement', async () => {
     const {team, admin} = await createTeam();
-    await setImage(admin, await upload(admin, kind));
+    await setImage(admin, await uploadTeamFile(admin, kind));
     const countsOfOneImage = await countMedia(team);
 
-    await setImage(admin, await upload(admin, kind)).expect(200);
+    await setImage(admin, await uploadTeamFile(admin, kind)).expect(200);
     await runQueuedJobs(taskList);
 
     expect(await countMedia(team)).toEqual(countsOfOneImage);
@@ -51,7 +51,7 @@ describe.each([
     const {admin} = await createTeam();
     const {admin: foreignAdmin} = await createTeam();
 
-    const {body} = await setImage(admin, await upload(foreignAdmin, kind));
+    const {body} = await setImage(admin, await uploadTeamFile(foreignAdmin, kind));
 
     expect(body.error.field).toBe(field);
   });
@@ -59,7 +59,7 @@ describe.each([
   test('rejects an upload of another kind', async () => {
     const {admin} = await createTeam();
 
-    const {body} = await setImage(admin, await upload(admin, 'document'));
+    const {body} = await setImage(admin, await uploadTeamFile(admin, 'document'));
 
     expect(body.error.field).toBe(field);
   });
@@ -72,7 +72,7 @@ describe('materials', () => {
     const document = {
       kind: 'document',
       title: 'Übersicht 2027',
-      mediaId: await upload(admin, 'document'),
+      mediaId: await uploadTeamFile(admin, 'document'),
     };
     return (await requestAs(admin).put(path).send(document).expect(200)).body.materials[0];
   }

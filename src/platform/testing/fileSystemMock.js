@@ -1,4 +1,4 @@
-// Stands in for @dr.pogodin/react-native-fs, with iOS's refusal to overwrite a file.
+// A fake of @dr.pogodin/react-native-fs, with iOS's refusal to overwrite a file.
 
 /** Absolute path to content. Directories have the content null. */
 export const entries = new Map();

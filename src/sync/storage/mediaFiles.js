@@ -65,9 +65,9 @@ export function createMediaFiles(files, memberId) {
 
     /** A kill between a file operation and its outbox write leaves a file without an item. */
     async deleteQueuedFilesExcept(uploads) {
-      const keptNames = new Set(uploads.map(({id, kind}) => getFileName(id, kind)));
+      const referencedNames = new Set(uploads.map(({id, kind}) => getFileName(id, kind)));
       const names = (await files.listFileNames(queuedDirectory)).filter(
-        name => !keptNames.has(name),
+        name => !referencedNames.has(name),
       );
       await Promise.all(names.map(name => files.deleteFile(`${queuedDirectory}/${name}`)));
     },

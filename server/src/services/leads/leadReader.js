@@ -63,14 +63,14 @@ export async function readLeadPage(teamId, eventId, since) {
 /** Yields pages of the event's leads, without deleted leads and tombstones, in no fixed order. */
 export async function* readEventLeads(teamId, eventId) {
   // A lead that changes during the iteration appears again on a later page.
-  const seenLeadIds = new Set();
+  const yieldedLeadIds = new Set();
   let page = {hasMore: true};
   while (page.hasMore) {
     page = await readLeadPage(teamId, eventId, page.cursor);
     const leads = page.rows
       .map(row => JSON.parse(page.decryptRow(row)))
-      .filter(lead => !lead.erased && !lead.deleted && !seenLeadIds.has(lead.id));
-    leads.forEach(lead => seenLeadIds.add(lead.id));
+      .filter(lead => !lead.erased && !lead.deleted && !yieldedLeadIds.has(lead.id));
+    leads.forEach(lead => yieldedLeadIds.add(lead.id));
     yield leads;
   }
 }

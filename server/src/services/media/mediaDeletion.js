@@ -6,8 +6,8 @@ import {Media} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 
 function getDroppedMediaIds({before, after}) {
-  const keptIds = after.uploadedMediaIds ?? [];
-  return (before?.uploadedMediaIds ?? []).filter(mediaId => !keptIds.includes(mediaId));
+  const referencedIds = after.uploadedMediaIds ?? [];
+  return (before?.uploadedMediaIds ?? []).filter(mediaId => !referencedIds.includes(mediaId));
 }
 
 /** Moves the media of merged-away leads to their survivors, and deletes what a lead dropped. */
