@@ -29,12 +29,17 @@ test('sends the previewed text as HTML and as plain text', async () => {
   expect(message.html).toContain('Hello Alex,<br><br>Grüße aus Köln');
 });
 
-test('names the sender and the team, and directs replies to the sender', async () => {
+test('names the sender and the team', async () => {
   const message = await sendMail(admin, event);
 
   expect(message.from.value).toEqual([
     {name: 'Robin Beispiel | Acme', address: 'mail@fairjot.example'},
   ]);
+});
+
+test('directs replies to the sender', async () => {
+  const message = await sendMail(admin, event);
+
   expect(message.replyTo.value).toEqual([{name: 'Robin Beispiel', address: admin.email}]);
 });
 

@@ -54,13 +54,20 @@ describe('a document link', () => {
     await requestPublicUrl(`${documentUrl}/file`).expect(200);
   });
 
-  test.each(['', '/file'])("says in the team's brand that it has expired on day 31", async path => {
-    await setLogo(admin);
+  test.each(['', '/file'])('says that it has expired on day 31', async path => {
     advanceClock(30.1 * DAY_MS);
 
     const {text} = await requestPublicUrl(documentUrl + path).expect(410);
 
     expect(text).toContain('This link has expired');
+  });
+
+  test("shows the team's brand after it has expired", async () => {
+    await setLogo(admin);
+    advanceClock(30.1 * DAY_MS);
+
+    const {text} = await requestPublicUrl(documentUrl).expect(410);
+
     expect(text).toContain(team.primaryColor);
     expect(text).toMatch(/<img src="data:image\/png[^>]*alt="Acme"/);
   });

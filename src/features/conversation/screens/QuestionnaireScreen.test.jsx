@@ -107,13 +107,20 @@ test('keeps a selected option that the guide no longer has', async () => {
   expect(getValues()).toEqual([['Robots', 'Belts']]);
 });
 
-test('shows the earlier answer to a question whose type has changed, and leaves it', async () => {
+describe('an answer to a question whose type has changed', () => {
   const questions = buildQuestions(TEXT_QUESTION);
   const answer = buildAnswer({...questions[0], text: 'Any needs?', type: 'yesno'}, true);
-  const {getLead} = await renderQuestionnaire(questions, [answer]);
-  expect(screen.getByText(/The answer to “Any needs\?” was: Yes/)).toBeOnTheScreen();
-  await pressControl('Finish');
-  expect(getLead().answers).toEqual([answer]);
+
+  test('is shown with its earlier question', async () => {
+    await renderQuestionnaire(questions, [answer]);
+    expect(screen.getByText(/The answer to “Any needs\?” was: Yes/)).toBeOnTheScreen();
+  });
+
+  test('stays unchanged on Finish', async () => {
+    const {getLead} = await renderQuestionnaire(questions, [answer]);
+    await pressControl('Finish');
+    expect(getLead().answers).toEqual([answer]);
+  });
 });
 
 test('explains an empty guide', async () => {

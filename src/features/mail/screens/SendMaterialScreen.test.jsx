@@ -88,10 +88,15 @@ test('allows no material beyond the limit', async () => {
   expect(screen.getByRole('checkbox', {name: 'Price list'})).toBeDisabled();
 });
 
-test('disables Send and leads to the email field when there is no address', async () => {
+test('disables Send when there is no address', async () => {
+  await renderComposer({lead: buildLead()});
+
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('opens the email field when there is no address', async () => {
   const lead = buildLead();
   const {getCurrentRoute} = await renderComposer({lead});
-  expect(getSendButton()).toBeDisabled();
 
   await pressControl('Add an email address');
 
