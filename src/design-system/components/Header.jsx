@@ -11,7 +11,7 @@ import Row from './Row';
 import Text from './Text';
 
 /** The header of a pushed screen. `leading` is 'back', 'close' or 'none'; `onBack` defaults to goBack. */
-export default function Header({title, leading = 'back', onBack, actions}) {
+export default function Header({title, titleLineCount = 2, leading = 'back', onBack, actions}) {
   const {t} = useTranslation();
   const navigation = useContext(NavigationContext);
   return (
@@ -31,7 +31,7 @@ export default function Header({title, leading = 'back', onBack, actions}) {
             role="heading"
             variant="subheading"
             align="center"
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </Text>

@@ -3,12 +3,8 @@ import {spacing} from '../tokens/layout';
 
 /** Lays out `children` horizontally. `gap` is a key of `spacing`. */
 export default function Row({gap = 'sm', align = 'center', isWrapping = false, style, ...props}) {
-  return (
-    <View
-      style={[styles.row, isWrapping && styles.wrap, {gap: spacing[gap], alignItems: align}, style]}
-      {...props}
-    />
-  );
+  const layoutStyle = {columnGap: spacing[gap], rowGap: spacing[gap], alignItems: align};
+  return <View style={[styles.row, isWrapping && styles.wrap, layoutStyle, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import Text from './Text';
 /** A section title with a `detail` text, a text action or a `trailing` element on the right. */
 export default function SectionHeader({title, detail, actionLabel, onAction, trailing, style}) {
   return (
-    <Row style={style}>
+    <Row isWrapping style={style}>
       <Text role="heading" variant="subheading" style={styles.title}>
         {title}
       </Text>
@@ -29,11 +29,12 @@ export default function SectionHeader({title, detail, actionLabel, onAction, tra
 }
 
 const styles = StyleSheet.create({
-  title: {flex: 1},
+  // What does not fit beside the title wraps below it.
+  title: {flexGrow: 1, flexShrink: 1},
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '55%',
+    maxWidth: '100%',
     justifyContent: 'center',
     marginVertical: -spacing.sm,
   },

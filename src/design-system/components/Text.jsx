@@ -1,6 +1,9 @@
 import {Text as NativeText} from 'react-native';
 import {useTheme} from '../ThemeProvider';
-import {MAX_FONT_SCALE, typography} from '../tokens/typography';
+import {MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, typography} from '../tokens/typography';
+
+// At twice their size, one long word of these would be wider than the screen.
+const LARGE_VARIANTS = ['display', 'title'];
 
 /** `variant` is a key of `typography`. `color` is a key of `theme.colors` or a color value. */
 export default function Text({variant = 'body', color = 'textPrimary', align, style, ...props}) {
@@ -9,7 +12,9 @@ export default function Text({variant = 'body', color = 'textPrimary', align, st
     <NativeText
       // Unlike View, React Native's Text ignores aria-live.
       accessibilityLiveRegion={props['aria-live']}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[typography[variant], {color: colors[color] ?? color, textAlign: align}, style]}
       {...props}
     />

@@ -74,5 +74,10 @@ const styles = StyleSheet.create({
   inert: {pointerEvents: 'none'},
   icon: {flexShrink: 0},
   message: {flexShrink: 1, paddingVertical: 14},
-  action: {minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.sm},
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+  },
 });

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   GradientSurface,
-  MAX_COMPACT_FONT_SCALE,
   mediaColors,
   radius,
   spacing,
@@ -12,10 +11,14 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
+import Scrim from './Scrim';
 import StartImage from './StartImage';
 
 /** How far the panel below a BrandHero overlaps it. */
 export const HERO_OVERLAP = 36;
+
+// White text keeps a contrast of 4.5:1 under this scrim, even on a white image.
+const TEXT_SCRIM = {startOpacity: 0, endOpacity: 0.62, fadeHeight: 140};
 
 /** The team's logo and name on its start image or gradient. `children` render above the logo. */
 export default function BrandHero({teamName, logoUri, startImageUri, style, children}) {
@@ -31,26 +34,24 @@ export default function BrandHero({teamName, logoUri, startImageUri, style, chil
         <View style={[styles.ring, {borderColor: colors.onPrimary}]} />
       )}
       {children}
-      {logoUri ? (
-        <View style={[styles.tile, {backgroundColor: mediaColors.foreground}]}>
-          <TeamLogo uri={logoUri} label={t('logo', {teamName})} />
-        </View>
-      ) : (
-        <View style={[styles.tile, {backgroundColor: colors.onPrimary}]}>
-          <ScanLine size={28} color={colors.primary} />
-        </View>
-      )}
-      <Text
-        role="heading"
-        variant="display"
-        color={textColor}
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {teamName ?? t('appName')}
-      </Text>
-      <Text color={textColor} style={styles.tagline}>
-        {t('tagline')}
-      </Text>
+      <View style={styles.identity}>
+        {startImageUri && <Scrim {...TEXT_SCRIM} style={styles.scrim} />}
+        {logoUri ? (
+          <View style={[styles.tile, {backgroundColor: mediaColors.foreground}]}>
+            <TeamLogo uri={logoUri} label={t('logo', {teamName})} />
+          </View>
+        ) : (
+          <View style={[styles.tile, {backgroundColor: colors.onPrimary}]}>
+            <ScanLine size={28} color={colors.primary} />
+          </View>
+        )}
+        <Text role="heading" variant="display" color={textColor} numberOfLines={2}>
+          {teamName ?? t('appName')}
+        </Text>
+        <Text color={textColor} style={styles.tagline}>
+          {t('tagline')}
+        </Text>
+      </View>{' '}
     </GradientSurface>
   );
 }
@@ -63,6 +64,9 @@ const styles = StyleSheet.create({
     paddingBottom: HERO_OVERLAP + spacing.xxl,
     borderRadius: 0,
   },
+  identity: {gap: spacing.xxs},
+  // Fades in above and behind the logo, and extends to the hero's edges.
+  scrim: {top: -72, right: -spacing.xxl, bottom: -HERO_OVERLAP - spacing.xxl, left: -spacing.xxl},
   ring: {
     position: 'absolute',
     top: -40,

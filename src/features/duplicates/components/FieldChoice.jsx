@@ -1,7 +1,7 @@
 import {getFieldValue} from '@fairjot/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   Field,
   Pressable,
@@ -14,7 +14,10 @@ import {
 } from '../../../design-system';
 import {useFieldFormatter} from '../../syncStatus';
 
-function ValueOption({text, isSelected, onPress}) {
+// A longer word, such as an email address, would break inside a half-width option.
+const MAX_WORD_LENGTH_PER_POINT = 1 / 26;
+
+function ValueOption({text, isSelected, onPress, style}) {
   const {colors} = useTheme();
   const Indicator = isSelected ? CircleCheck : Circle;
   const colorStyle = {
@@ -28,7 +31,7 @@ function ValueOption({text, isSelected, onPress}) {
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
-      style={[styles.option, colorStyle]}>
+      style={[styles.option, colorStyle, style]}>
       <Indicator size={18} color={isSelected ? colors.primaryText : colors.iconMuted} />
       <Text variant="bodySmall" style={styles.value}>
         {text}
@@ -37,22 +40,33 @@ function ValueOption({text, isSelected, onPress}) {
   );
 }
 
-/** Shows one field's two values side by side. `onChange` gets true for the source's value. */
+/** Shows one field's two values, side by side if they fit. `onChange` gets true for the source's value. */
 export default function FieldChoice({field, survivor, source, isFromSource, onChange}) {
   const {getFieldLabel, formatFieldValue} = useFieldFormatter();
   const [survivorValue, sourceValue] = [survivor, source].map(lead => getFieldValue(lead, field));
   const label = getFieldLabel(field, survivorValue, sourceValue);
+  const [survivorText, sourceText] = [survivorValue, sourceValue].map(value =>
+    formatFieldValue(field, value),
+  );
+  const {width, fontScale} = useWindowDimensions();
+  const maxWordLength = (width / fontScale) * MAX_WORD_LENGTH_PER_POINT;
+  const isStacked = `${survivorText} ${sourceText}`
+    .split(/\s/)
+    .some(word => word.length > maxWordLength);
+  const optionStyle = isStacked ? styles.stacked : styles.column;
 
   return (
     <Field label={label}>
-      <Row role="radiogroup" aria-label={label} align="stretch">
+      <Row role="radiogroup" aria-label={label} align="stretch" isWrapping={isStacked}>
         <ValueOption
-          text={formatFieldValue(field, survivorValue)}
+          text={survivorText}
+          style={optionStyle}
           isSelected={!isFromSource}
           onPress={() => onChange(false)}
         />
         <ValueOption
-          text={formatFieldValue(field, sourceValue)}
+          text={sourceText}
+          style={optionStyle}
           isSelected={isFromSource}
           onPress={() => onChange(true)}
         />
@@ -62,8 +76,9 @@ export default function FieldChoice({field, survivor, source, isFromSource, onCh
 }
 
 const styles = StyleSheet.create({
+  column: {flex: 1},
+  stacked: {width: '100%'},
   option: {
-    flex: 1,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useDeferredValue} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Header, IconButton, Screen} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
@@ -16,12 +16,18 @@ import LeadHero from '../components/LeadHero';
 import LeadMenu from '../components/LeadMenu';
 import ReviewBanner from '../components/ReviewBanner';
 import {withLead} from '../components/withLead';
+import {useLeadName} from '../hooks/useLeadName';
+
+// From this offset on, the name in LeadHero is hidden and the header shows it.
+const NAME_SCROLL_OFFSET = 32;
 
 function LeadDetailScreen({lead, navigation, route}) {
   const {t} = useTranslation('leads');
   const openForm = () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id});
   // The sections follow in a second render, so that the screen opens without waiting for them.
   const hasSections = useDeferredValue(true, false);
+  const [isNameHidden, setIsNameHidden] = useState(false);
+  const name = useLeadName()(lead);
 
   if (lead.deleted) {
     return (
@@ -40,7 +46,10 @@ function LeadDetailScreen({lead, navigation, route}) {
   );
 
   return (
-    <Screen header={<Header actions={actions} />} footer={<SendMaterialButton lead={lead} />}>
+    <Screen
+      header={<Header title={isNameHidden && name} titleLineCount={1} actions={actions} />}
+      footer={<SendMaterialButton lead={lead} />}
+      onScroll={event => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}>
       <LeadHero lead={lead} />
       <ConversationActions lead={lead} />
       {lead.id !== route.params.leadId && (

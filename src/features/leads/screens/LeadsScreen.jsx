@@ -1,10 +1,9 @@
 import {useScrollToTop} from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {EmptyState, Screen, SearchBar, spacing} from '../../../design-system';
+import {Screen, SearchBar, spacing} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
 import {selectCurrentEvent, selectEventLeads} from '../../../sync';
 import {SyncBanner} from '../../syncStatus';
@@ -13,6 +12,7 @@ import LeadFilterBar from '../components/LeadFilterBar';
 import LeadList from '../components/LeadList';
 import LeadsHeader from '../components/LeadsHeader';
 import LeadsPlaceholder from '../components/LeadsPlaceholder';
+import NoMatchingLeads from '../components/NoMatchingLeads';
 import {useCurrentTime} from '../hooks/useCurrentTime';
 import {useFocusedSelector} from '../hooks/useFocusedSelector';
 import {useRefresh} from '../hooks/useRefresh';
@@ -44,19 +44,6 @@ const LeadSearchBar = memo(function LeadSearchBar({leadCount, query, onChange}) 
     />
   );
 });
-
-function NoResults({onReset}) {
-  const {t} = useTranslation('leads');
-  return (
-    <EmptyState
-      icon={SearchX}
-      title={t('list.noResultsTitle')}
-      message={t('list.noResultsMessage')}
-      action={{label: t('list.showAll'), variant: 'secondary', onPress: onReset}}
-      style={styles.noResults}
-    />
-  );
-}
 
 function EventLeads({event, navigation, route}) {
   const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
@@ -128,7 +115,12 @@ function EventLeads({event, navigation, route}) {
             </View>
           </View>
         }
-        ListEmptyComponent={<NoResults onReset={() => resetList(NO_FILTERS)} />}
+        ListEmptyComponent={
+          <NoMatchingLeads
+            isReviewDone={filters.toReview && unreviewedCount === 0}
+            onShowAll={() => resetList(NO_FILTERS)}
+          />
+        }
       />
     </Screen>
   );
@@ -143,5 +135,4 @@ export default function LeadsScreen(props) {
 const styles = StyleSheet.create({
   controls: {gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
   search: {gap: 6, paddingBottom: spacing.xxs},
-  noResults: {paddingTop: spacing.xxxl},
 });

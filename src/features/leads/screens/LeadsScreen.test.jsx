@@ -202,3 +202,9 @@ describe('header', () => {
     expect(screen.getByRole('button', {name: subtitle})).toBeOnTheScreen();
   });
 });
+
+test('says so when no scan is left to review', async () => {
+  await renderScreen(LeadsScreen, {leads: [buildLead()], params: {filter: 'toReview'}});
+
+  expect(await screen.findByText('Every scan is checked')).toBeOnTheScreen();
+});

@@ -95,7 +95,7 @@ export default function MailHistoryRow({lead, mail}) {
 }
 
 const styles = StyleSheet.create({
-  row: {gap: spacing.xs, paddingVertical: spacing.md},
+  row: {gap: spacing.xs, paddingVertical: spacing.xs},
   heading: {justifyContent: 'space-between', rowGap: spacing.xs},
   action: {alignSelf: 'flex-start', marginTop: spacing.xs},
 });

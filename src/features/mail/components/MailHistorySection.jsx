@@ -1,5 +1,6 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListGroup, SectionHeader} from '../../../design-system';
+import {Card, Divider, SectionHeader} from '../../../design-system';
 import MailHistoryRow from './MailHistoryRow';
 
 export default function MailHistorySection({lead}) {
@@ -8,13 +9,14 @@ export default function MailHistorySection({lead}) {
     return null;
   }
   return (
-    <>
+    <Card>
       <SectionHeader title={t('history.title')} />
-      <ListGroup>
-        {[...lead.sentMails].reverse().map(mail => (
-          <MailHistoryRow key={mail.id} lead={lead} mail={mail} />
-        ))}
-      </ListGroup>
-    </>
+      {[...lead.sentMails].reverse().map((mail, index) => (
+        <Fragment key={mail.id}>
+          {index > 0 && <Divider />}
+          <MailHistoryRow lead={lead} mail={mail} />
+        </Fragment>
+      ))}
+    </Card>
   );
 }

@@ -15,7 +15,13 @@ function ValueChoice({caption, value, actionLabel, onChoose}) {
         </Text>
         <Text variant="bodyStrong">{value}</Text>
       </View>
-      <Button size="small" variant="secondary" label={actionLabel} onPress={onChoose} />
+      <Button
+        size="small"
+        variant="secondary"
+        label={actionLabel}
+        onPress={onChoose}
+        style={styles.action}
+      />
     </Row>
   );
 }
@@ -66,4 +72,5 @@ export default function ConflictCard({lead, note}) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
   fill: {flex: 1},
+  action: {minWidth: 88},
 });

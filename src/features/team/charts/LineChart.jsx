@@ -95,7 +95,8 @@ export default function LineChart({points, description, selectedIndex, onSelect}
 
   const ticks = createTicks(Math.max(...points.map(point => point.value ?? 0)), TICK_STEP_COUNT);
   const maxTick = ticks[ticks.length - 1];
-  const tickWidth = estimateTextWidth(formatNumber(maxTick));
+  // Digits are wider than the average glyph of the estimate.
+  const tickWidth = estimateTextWidth(formatNumber(maxTick)) + spacing.xs;
   const plotLeft = tickWidth + spacing.sm;
   const columnWidth = (width - plotLeft) / points.length;
   const getY = value => PLOT_BOTTOM - (value / maxTick) * (PLOT_BOTTOM - PLOT_TOP);
@@ -142,7 +143,7 @@ export default function LineChart({points, description, selectedIndex, onSelect}
                 y2={getY(tick)}
                 stroke={colors.border}
               />
-              <ChartText x={tickWidth + 1} y={getY(tick)} anchor="end" text={formatNumber(tick)} />
+              <ChartText x={tickWidth} y={getY(tick)} anchor="end" text={formatNumber(tick)} />
             </G>
           ))}
           <Series points={valuePoints} selectedIndex={selectedIndex} columnWidth={columnWidth} />

@@ -1,7 +1,14 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FieldError, Row, spacing, Text, TextField} from '../../../design-system';
+import {
+  FieldError,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  spacing,
+  Text,
+  TextField,
+} from '../../../design-system';
 import {useFieldErrorMessage} from '../../../i18n';
 
 /** One goal field beside its owner's name. The error gets the row's full width. */
@@ -21,6 +28,7 @@ export default function GoalRow({control, name, leading, title, label}) {
           isLabelHidden
           selectTextOnFocus
           type="number"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           label={label}
           placeholder={t('targets.none')}
           aria-invalid={Boolean(errorMessage)}

@@ -1,14 +1,18 @@
 import {calculateProgress} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar, Card, ProgressBar, Row, SectionHeader, spacing, Text} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
 import {useRowName} from '../hooks/useRowName';
 import CollapsibleRows from './CollapsibleRows';
 
+// With large text, the figures wrap below the name.
+const MIN_NAME_WIDTH = 80;
+
 function MemberProgressRow({metric, name, row: {member, count, goal}, hasMissingGoalNote}) {
   const {t} = useTranslation('team');
   const {formatNumber} = useFormatters();
+  const {fontScale} = useWindowDimensions();
   const progress = goal === null ? null : calculateProgress(count, goal);
   const percentText = progress && t('percent', {value: progress.percent});
   const description = progress
@@ -21,7 +25,10 @@ function MemberProgressRow({metric, name, row: {member, count, goal}, hasMissing
       <Avatar name={member?.displayName} size={34} />
       <View style={styles.content}>
         <Row isWrapping style={styles.labels}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
             {name}
           </Text>
           <Row>
@@ -83,7 +90,6 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   content: {flex: 1, gap: spacing.xs},
   labels: {rowGap: 0},
-  // With large text, the figures wrap below the name.
-  name: {flexGrow: 1, flexBasis: 80},
+  name: {flexGrow: 1, flexShrink: 1},
   figure: {minWidth: 36},
 });

@@ -4,9 +4,14 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {IconButton, LargeHeader, Screen} from '../../../design-system';
+import {Banner, IconButton, LargeHeader, Screen} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
-import {selectCurrentEvent, selectIsAdmin, selectIsEventPulled} from '../../../sync';
+import {
+  selectActiveMembers,
+  selectCurrentEvent,
+  selectIsAdmin,
+  selectIsEventPulled,
+} from '../../../sync';
 import {useRefresh} from '../../leads';
 import {SyncBanner} from '../../syncStatus';
 import InviteSheet from '../components/InviteSheet';
@@ -18,6 +23,7 @@ export default function TeamScreen({navigation}) {
   const {t} = useTranslation('team');
   const event = useSelector(selectCurrentEvent);
   const isAdmin = useSelector(selectIsAdmin);
+  const isOnlyMember = useSelector(state => selectActiveMembers(state).length === 1);
   const isPulled = useSelector(state => selectIsEventPulled(state, event?.id));
   const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
   const [metric, setMetric] = useState('leads');
@@ -26,10 +32,11 @@ export default function TeamScreen({navigation}) {
   useScrollToTop(scrollRef);
 
   const openTargets = () => navigation.navigate(ROUTES.TARGETS, {metric});
+  const openInvite = () => setIsInviteOpen(true);
   const adminActions = (
     <>
       <IconButton icon={Target} label={t('targets.edit')} onPress={openTargets} />
-      <IconButton icon={UserPlus} label={t('invite.title')} onPress={() => setIsInviteOpen(true)} />
+      <IconButton icon={UserPlus} label={t('invite.title')} onPress={openInvite} />
     </>
   );
 
@@ -45,6 +52,9 @@ export default function TeamScreen({navigation}) {
       scrollRef={scrollRef}
       refreshControl={refreshControl}>
       <SyncBanner />
+      {isAdmin && isOnlyMember && (
+        <Banner tone="primary" icon={UserPlus} message={t('invite.prompt')} onPress={openInvite} />
+      )}
       {isPulled ? (
         <>
           <MetricSwitch value={metric} onChange={setMetric} />

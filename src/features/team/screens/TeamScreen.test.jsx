@@ -193,3 +193,11 @@ describe('admin actions', () => {
     expect(await screen.findByLabelText('Invite code: A B 2 3 C D')).toBeOnTheScreen();
   });
 });
+
+test('prompts an admin without colleagues to invite them', async () => {
+  await renderTeam({members: buildSnapshot().members.slice(0, 1)});
+
+  await pressControl(/^Just you so far/);
+
+  expect(await screen.findByRole('button', {name: 'Share code'})).toBeOnTheScreen();
+});
