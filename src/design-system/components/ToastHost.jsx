@@ -53,11 +53,14 @@ const toastConfig = {success: renderToast, error: renderToast, info: renderToast
 export default function ToastHost({isOverlayOpen}) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const placement =
-    isOverlayOpen || isKeyboardVisible
-      ? {position: 'top', topOffset: insets.top + spacing.sm}
-      : {position: 'bottom', bottomOffset: insets.bottom + FOOTER_CLEARANCE};
-  return <Toast config={toastConfig} {...placement} />;
+  return (
+    <Toast
+      config={toastConfig}
+      position={isOverlayOpen || isKeyboardVisible ? 'top' : 'bottom'}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,24 +6,25 @@ import {usePlatform} from '../../app/PlatformContext';
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 6000;
 
-/** Each function takes `(message, {actionLabel, onAction}?)` and plays the matching haptic. */
+/** Each function takes `(message, {actionLabel, onAction, isAtTop}?)` and plays the matching haptic. */
 export function useToast() {
   const {haptics} = usePlatform();
   return useMemo(() => {
-    function showToast(type, haptic, message, action) {
+    function showToast(type, haptic, message, {actionLabel, onAction, isAtTop} = {}) {
       haptics.playHaptic(haptic);
       AccessibilityInfo.announceForAccessibility(message);
       Toast.show({
         type,
         text1: message,
-        props: {...action},
-        visibilityTime: action || type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+        props: {actionLabel, onAction},
+        ...(isAtTop && {position: 'top'}),
+        visibilityTime: onAction || type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
       });
     }
     return {
-      showSuccess: (message, action) => showToast('success', 'success', message, action),
-      showError: (message, action) => showToast('error', 'error', message, action),
-      showInfo: (message, action) => showToast('info', 'selection', message, action),
+      showSuccess: (message, options) => showToast('success', 'success', message, options),
+      showError: (message, options) => showToast('error', 'error', message, options),
+      showInfo: (message, options) => showToast('info', 'selection', message, options),
     };
   }, [haptics]);
 }

@@ -64,7 +64,8 @@ export default function LeadEditor({lead, isNew = false, route}) {
   async function saveLead(onSaved) {
     setWarning(null);
     if (await saving.saveReviewed()) {
-      showSuccess(t('form.saved'));
+      // At the bottom, the toast would cover the shutter of the next scan.
+      showSuccess(t('form.saved'), {isAtTop: true});
       guard.allowLeave();
       onSaved();
     }
