@@ -87,3 +87,27 @@ test("start screen in the team's branding", async ({openDevice, demoTeam, saveSc
   await getButton(page, t('auth:signIn')).waitFor();
   await saveScreenshot(page, 'auth-start-branded');
 });
+
+test("a member's first start", async ({openDevice, team, saveScreenshot}) => {
+  const {email, password} = await team.addMember();
+  const {page, t} = await openDevice();
+  await getButton(page, t('auth:signIn')).click();
+  await getField(page, t('auth:email')).fill(email);
+  await getField(page, t('auth:password')).fill('wrong password');
+  await getButton(page, t('auth:signIn')).click();
+  await page.getByText(t('errors:INVALID_CREDENTIALS')).waitFor();
+  await saveScreenshot(page, 'auth-sign-in-error');
+
+  await getField(page, t('auth:password')).fill(password);
+  await getButton(page, t('auth:signIn')).click();
+  await getRow(page, team.event.name).waitFor();
+  await saveScreenshot(page, 'events-choose');
+
+  await getRow(page, team.event.name).click();
+  await page.getByRole('tab', {name: t('common:tabs.materials')}).click();
+  await saveScreenshot(page, 'materials-empty-member');
+  await page.getByRole('tab', {name: t('common:tabs.settings')}).click();
+  await saveScreenshot(page, 'settings-member');
+  await getRow(page, t('settings:password.title')).click();
+  await saveScreenshot(page, 'settings-password');
+});

@@ -48,4 +48,15 @@ test('guide, criteria and consent text', async ({openDevice, team, saveScreensho
   await page.getByRole('radio', {name: eventName}).click();
   await device.setOffline(true);
   await saveScreenshot(page, 'guide-empty-offline');
+
+  await device.setOffline(false);
+  const sourceOption = page.getByRole('dialog').getByText(team.event.name);
+  await getButton('guide:copy.action').click();
+  await saveScreenshot(page, 'guide-copy');
+  await sourceOption.click();
+  await getRow(team.questions[0].text).waitFor();
+  await getButton('guide:copy.action').click();
+  await sourceOption.click();
+  await getButton('guide:copy.replace').waitFor();
+  await saveScreenshot(page, 'guide-copy-replace');
 });

@@ -4,6 +4,7 @@ import {NEUTRAL_BRAND, renderPage} from '../../server/src/mail/renderPage.js';
 import {TEXTS} from '../../server/src/mail/texts.js';
 import {test} from '../support/fixtures.mjs';
 import {createMailScreens, createUniqueAddress, openMail} from '../support/mail.mjs';
+import {overrideLeads} from '../support/overrideLeads.mjs';
 
 const CONTACT = {firstName: 'Jana', lastName: 'Köhler', company: 'Nordwerk GmbH'};
 const LEAD_NAME = 'Jana Köhler';
@@ -132,4 +133,36 @@ test('templates and footer', async ({team, openDevice, saveScreenshot}) => {
   await saveScreenshot(page, 'mail-template-error');
   await screens.getButton('mail:editor.delete').click();
   await saveScreenshot(page, 'mail-template-deletion');
+});
+
+test('uncertain delivery and no templates', async ({team, openDevice, saveScreenshot}) => {
+  const {api} = team.admin;
+  await api.createLead({eventId: team.event.id, ...CONTACT, email: createUniqueAddress()});
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const screens = createMailScreens(device);
+  await overrideLeads(page, lead => ({
+    ...lead,
+    sentMails: lead.sentMails.map(mail => ({
+      ...mail,
+      ...(mail.status === 'sent' && {status: 'failed', error: 'DELIVERY_UNCERTAIN'}),
+    })),
+  }));
+
+  await screens.openComposer(LEAD_NAME);
+  await saveScreenshot(page, 'mail-send-no-materials');
+  await screens.getButton('common:send').click();
+  await screens.getText('mail:history.reasons.DELIVERY_UNCERTAIN').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'mail-history-uncertain');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+
+  await api.delete(`/templates/${team.templates[0].id}`);
+  await screens.getButton('mail:compose.title').click();
+  await screens.getText('mail:templates.emptyTitle').waitFor();
+  await saveScreenshot(page, 'mail-send-no-templates');
+  await screens.getButton('common:back').click();
+  await screens.getButton('common:back').click();
+  await screens.openTeamAdmin();
+  await screens.getRow(t('settings:admin.templates')).click();
+  await saveScreenshot(page, 'mail-templates-empty');
 });

@@ -55,8 +55,8 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await screens.getButton('materials:menu', {title: 'Price list.pdf'}).click();
   await saveScreenshot(page, 'materials-menu');
   await screens.getButton('materials:editLabels.document').click();
-  await screens.getInput('materials:form.title').fill('Prices');
   await saveScreenshot(page, 'materials-rename');
+  await screens.getInput('materials:form.title').fill('Prices');
   await screens.getButton('common:save').click();
   await screens.getButton('materials:menu', {title: 'Prices'}).click();
   await screens.getButton('common:remove').click();
@@ -72,6 +72,37 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await screens.getButton('common:back').click();
   await screens.getRow('Book a demo').click();
   await saveScreenshot(page, 'materials-link-offline');
+});
+
+test('viewer errors', async ({team, openDevice, saveScreenshot}) => {
+  const {api} = team.admin;
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const screens = createMailScreens(device);
+  const headers = {'Access-Control-Allow-Origin': '*'};
+  const error = {code: 'INTERNAL_ERROR', message: 'Injected failure', requestId: 'screenshot'};
+  await page.route('**/api/v1/media/**', route =>
+    route.fulfill({status: 500, headers, json: {error}}),
+  );
+  const material = await api.createMaterial({title: 'Price list', content: SAMPLE_PDF.content});
+  await screens.openTab('materials');
+  await screens.getRow('Price list').click();
+  await screens.getButton('common:retry').waitFor();
+  await saveScreenshot(page, 'materials-document-error');
+
+  await device.setOffline(true);
+  await screens.getText('materials:viewer.notCached').waitFor();
+  await saveScreenshot(page, 'materials-document-offline');
+
+  await page.unrouteAll();
+  await page.route('**/media/files/*', route => route.fulfill({headers, body: '%PDF'}));
+  await device.setOffline(false);
+  await screens.getText('materials:viewer.unreadableTitle').waitFor();
+  await saveScreenshot(page, 'materials-document-unreadable');
+
+  await api.delete(`/materials/${material.id}`);
+  await screens.getText('materials:viewer.removedTitle').waitFor();
+  await saveScreenshot(page, 'materials-removed');
 });
 
 test('branding', async ({team, openDevice, saveScreenshot}) => {

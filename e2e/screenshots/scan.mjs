@@ -1,15 +1,11 @@
 import {SAMPLE_CARDS} from '../../dev/stack/sampleCards.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {createLeadScreens, RECOGNITION_TIMEOUT} from '../support/leads.mjs';
+import {overrideLeads} from '../support/overrideLeads.mjs';
 
 /** Recognition is sure of the sample cards, so the pull response supplies a "Check" mark. */
-async function markEmailUncertain(route) {
-  const response = await route.fetch();
-  const json = await response.json();
-  const leads = json.leads.map(lead =>
-    lead.ocrStatus === 'done' ? {...lead, uncertainFields: ['email']} : lead,
-  );
-  await route.fulfill({response, json: {...json, leads}});
+function markEmailUncertain(lead) {
+  return lead.ocrStatus === 'done' ? {...lead, uncertainFields: ['email']} : lead;
 }
 
 test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
@@ -26,11 +22,12 @@ test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
   await page.route('**/api/v1/media', () => {}, {times: 1});
   await takePhoto('voltahorn');
   await getText('leads:recognition.reading.label').waitFor();
+  await getButton('leads:card.zoom').locator('img').waitFor({state: 'attached'});
   await saveScreenshot(page, 'lead-edit-reading');
   await getText('leads:recognition.delayed.label').waitFor(RECOGNITION_TIMEOUT);
   await saveScreenshot(page, 'lead-edit-timeout');
 
-  await page.route('**/api/v1/leads?*', markEmailUncertain);
+  await overrideLeads(page, markEmailUncertain);
   await device.restart();
   await page.getByText(`${firstName} ${lastName}`).nth(1).waitFor(RECOGNITION_TIMEOUT);
   await page.getByText(`${firstName} ${lastName}`).first().click();
@@ -76,6 +73,9 @@ test('unreadable and offline scans', async ({openDevice, team, saveScreenshot}) 
   await getButton('scan:batchCount', {count: 2}).click();
   await expect(getRow(t('leads:unnamedLead')).locator('img')).toHaveCount(3);
   await saveScreenshot(page, 'leads-to-review');
+  await getRow(t('leads:unnamedLead')).first().click();
+  await getButton('leads:form.saveAndCheck').waitFor();
+  await saveScreenshot(page, 'lead-edit-stack');
 });
 
 test('denied camera and manual entry', async ({openDevice, team, saveScreenshot}) => {

@@ -10,7 +10,12 @@ export function createLeadScreens({page, t, setCameraImage}) {
     page.getByRole('textbox', {name: t(`common:fields.${field}`), exact: true});
   const getRow = name =>
     page.getByRole('button').filter({has: page.getByText(name, {exact: true})});
-  const openTab = name => page.getByRole('tab', {name: t(`common:tabs.${name}`)}).click();
+  // The tab bar comes last. A segmented control on the screen may have a tab of the same name.
+  const openTab = name =>
+    page
+      .getByRole('tab', {name: t(`common:tabs.${name}`)})
+      .last()
+      .click();
 
   return {
     getButton,
