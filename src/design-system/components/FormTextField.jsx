@@ -1,29 +1,40 @@
+import {memo} from 'react';
 import {useController} from 'react-hook-form';
 import {useFieldErrorMessage} from '../../i18n';
 import TextField from './TextField';
 
-/** A TextField bound to react-hook-form. An error message that is an error code is translated. */
-export default function FormTextField({control, name, onChangeText, onBlur, ...props}) {
-  const {field, fieldState} = useController({control, name});
-  const getFieldErrorMessage = useFieldErrorMessage();
-
+// A submit renders the controller of every field. The input skips that render unless it changes.
+const BoundTextField = memo(function BoundTextField({
+  onFieldChange,
+  onFieldBlur,
+  onChangeText,
+  onBlur,
+  ...props
+}) {
   function handleChangeText(text) {
-    field.onChange(text);
+    onFieldChange(text);
     onChangeText?.(text);
   }
 
   function handleBlur(event) {
-    field.onBlur();
+    onFieldBlur();
     onBlur?.(event);
   }
 
+  return <TextField onChangeText={handleChangeText} onBlur={handleBlur} {...props} />;
+});
+
+/** A TextField bound to react-hook-form. An error message that is an error code is translated. */
+export default function FormTextField({control, name, ...props}) {
+  const {field, fieldState} = useController({control, name});
+  const getFieldErrorMessage = useFieldErrorMessage();
   return (
-    <TextField
+    <BoundTextField
       ref={field.ref}
       value={field.value ?? ''}
       error={getFieldErrorMessage(fieldState.error)}
-      onChangeText={handleChangeText}
-      onBlur={handleBlur}
+      onFieldChange={field.onChange}
+      onFieldBlur={field.onBlur}
       {...props}
     />
   );
