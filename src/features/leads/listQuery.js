@@ -50,12 +50,18 @@ export function filterLeads(leads, filters, {memberId, criteria}) {
   );
 }
 
+/** Sorts only the distinct ranks, which are few, and keeps the order of leads with equal rank. */
 function sortByRank(leads, getRank) {
-  // The index breaks ties, because Hermes does not promise a stable sort.
-  return leads
-    .map((lead, index) => ({lead, index, rank: getRank(lead)}))
-    .sort((first, second) => first.rank - second.rank || first.index - second.index)
-    .map(({lead}) => lead);
+  const leadsByRank = new Map();
+  for (const lead of leads) {
+    const rank = getRank(lead);
+    if (!leadsByRank.has(rank)) {
+      leadsByRank.set(rank, []);
+    }
+    leadsByRank.get(rank).push(lead);
+  }
+  const ranks = [...leadsByRank.keys()].sort((first, second) => first - second);
+  return ranks.flatMap(rank => leadsByRank.get(rank));
 }
 
 function getDueRank({dueDate, isFollowUpDone}) {
