@@ -1,8 +1,8 @@
+import {LIMITS} from '@fairjot/domain';
 import {fileTypeFromBuffer} from 'file-type';
 import sharp from 'sharp';
 
 const SUPPORTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_WORKING_SIZE = 1800;
 const MIN_WORKING_SIZE = 1000;
 const ENLARGEMENT_FACTOR = 1.6;
@@ -32,8 +32,8 @@ export async function prepareImage(imageBuffer) {
   await assertSupportedType(imageBuffer);
   const decoder = sharp(imageBuffer, {limitInputPixels: false, failOn: 'error'});
   const {width, height} = await decoder.metadata().catch(throwCorruptFileError);
-  if (width * height > MAX_PIXEL_COUNT) {
-    const message = `Image is ${width}×${height} pixels; the limit is ${MAX_PIXEL_COUNT} pixels`;
+  if (width * height > LIMITS.imagePixels) {
+    const message = `Image is ${width}×${height} pixels; the limit is ${LIMITS.imagePixels} pixels`;
     throw createImageError('IMAGE_TOO_LARGE', message);
   }
 

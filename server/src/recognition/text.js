@@ -68,3 +68,8 @@ export function findClosestSubstring(text, pattern) {
   }
   return closest;
 }
+
+/** Applies each [pattern, replacement] of `replacements` in turn. */
+export function applyReplacements(text, replacements) {
+  return replacements.reduce((result, [pattern, value]) => result.replace(pattern, value), text);
+}

@@ -2,6 +2,7 @@
 // These functions use one reading to repair the other.
 import {findMaxBy} from '../statistics.js';
 import {
+  applyReplacements,
   foldText,
   getEditDistance,
   getSimilarity,
@@ -33,10 +34,7 @@ const LOOK_ALIKES = [
 
 /** Returns a key that is equal for words which differ only in letters that look alike. */
 function getShapeKey(text) {
-  return LOOK_ALIKES.reduce(
-    (key, [pattern, letter]) => key.replace(pattern, letter),
-    text.toLowerCase(),
-  );
+  return applyReplacements(text.toLowerCase(), LOOK_ALIKES);
 }
 
 export function isLookAlike(first, second) {
@@ -66,7 +64,7 @@ function findLookAlike(text, spelling) {
 }
 
 /** Replaces each part of `text` that is a misreading of one of `words` with that word. */
-function respell(text, words) {
+function respellFromWords(text, words) {
   return words.reduce((result, word) => {
     const spellings = listAsciiSpellings(word).filter(spelling => spelling.length >= 4);
     if (spellings.some(spelling => result.toLowerCase().includes(spelling))) return result;
@@ -152,7 +150,7 @@ export function reconcileHost(hosts, otherHosts, words) {
   const repaired =
     isUnanimous || isMailProvider(elected)
       ? elected
-      : respell(elected, [
+      : respellFromWords(elected, [
           ...[...wordPairs, ...words].filter(word => word.length >= 5),
           'gmail',
           'hotmail',
@@ -172,7 +170,7 @@ export function reconcileLocalPart(localParts, name) {
     ...nameWords,
     ...roleMailboxes.entries,
   ]);
-  const respelled = respell(elected, [...nameWords, 'info']).toLowerCase();
+  const respelled = respellFromWords(elected, [...nameWords, 'info']).toLowerCase();
   const initial = foldText(name?.firstName ?? '').charAt(0);
   const hasMisreadInitial =
     /^.[._-]/.test(respelled) && initial && isLookAlike(respelled[0], initial);

@@ -1,4 +1,4 @@
-import {foldText, splitTokens} from '../text.js';
+import {applyReplacements, foldText, splitTokens} from '../text.js';
 import {legalForms} from '../vocabulary/index.js';
 
 const MISREAD_FORMS = [
@@ -7,8 +7,7 @@ const MISREAD_FORMS = [
   [/(?<= )[GC6](?:m|rn)[bh6](?:H|ll|Il|II)\b/g, 'GmbH'],
 ];
 
-export const repairLegalForms = text =>
-  MISREAD_FORMS.reduce((result, [pattern, form]) => result.replace(pattern, form), text);
+export const repairLegalForms = text => applyReplacements(text, MISREAD_FORMS);
 
 /** Tells whether `text` has a legal form after at least one other word. */
 export function hasLegalForm(text) {

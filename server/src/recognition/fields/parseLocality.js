@@ -56,7 +56,7 @@ function splitTail(text, vocabulary) {
   ];
 }
 
-export const isPlaceName = text =>
+const isPlaceName = text =>
   countLetters(text) >= 3 && /^[\p{L} .'’/()-]{3,40}$/u.test(text) && splitTokens(text).length <= 6;
 
 /** Splits "12 Main St Springfield" and "12 Main St, Springfield" before the city. */

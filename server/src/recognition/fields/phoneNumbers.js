@@ -1,4 +1,4 @@
-import {countDigits, foldText, getEditDistance, splitWords} from '../text.js';
+import {applyReplacements, countDigits, foldText, getEditDistance, splitWords} from '../text.js';
 import {
   faxLabels,
   identifierLabels,
@@ -82,11 +82,7 @@ const DIGIT_REPAIRS = [
   [/(?<=\(\d{1,5})[}\]]/g, ')'],
 ];
 
-const repairDigits = text =>
-  DIGIT_REPAIRS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+const repairDigits = text => applyReplacements(text, DIGIT_REPAIRS);
 
 /** Tells whether the digits are an ordinal, a labelled postcode, a date or opening hours. */
 function isOtherNumber({text, kind, before, after}) {

@@ -1,5 +1,5 @@
 // Tesseract reads email and web addresses as prose: it adds spaces and misreads the signs.
-import {splitTokens} from '../text.js';
+import {applyReplacements, splitTokens} from '../text.js';
 import {firstNames, otherLabels} from '../vocabulary/index.js';
 import {isTopLevelDomain, parseHost} from './hosts.js';
 
@@ -53,10 +53,7 @@ function startsMailbox(token, next) {
 
 /** Returns `text` with each email or web address as one word. */
 export function tightenAddresses(text) {
-  const repaired = SIGN_REPAIRS.reduce(
-    (result, [pattern, sign]) => result.replace(pattern, sign),
-    text,
-  );
+  const repaired = applyReplacements(text, SIGN_REPAIRS);
   const tokens = [];
   for (const next of splitTokens(repaired)) {
     const token = tokens.at(-1) ?? '';

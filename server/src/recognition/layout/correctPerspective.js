@@ -52,15 +52,19 @@ export function estimatePerspective(image, allLines) {
   if (lines.length < 3) return null;
   const centers = lines.map(getCenter);
   const weights = lines.map(line => line.score ** 2);
-  const getMean = values =>
+  const getWeightedMean = values =>
     getSum(values.map((value, index) => value * weights[index])) / getSum(weights);
-  const center = {u: getMean(centers.map(({u}) => u)), v: getMean(centers.map(({v}) => v))};
-  const slope = getMean(lines.map(line => line.slope));
+  const center = {
+    u: getWeightedMean(centers.map(({u}) => u)),
+    v: getWeightedMean(centers.map(({v}) => v)),
+  };
+  const slope = getWeightedMean(lines.map(line => line.slope));
   const offsets = centers.map(({u, v}) => v - center.v - slope * (u - center.u));
   // The constant keeps a few adjacent lines from giving a wild estimate.
-  const variance = getMean(offsets.map(offset => offset ** 2)) + 40 ** 2;
+  const variance = getWeightedMean(offsets.map(offset => offset ** 2)) + 40 ** 2;
   const convergence =
-    getMean(offsets.map((offset, index) => offset * (lines[index].slope - slope))) / variance;
+    getWeightedMean(offsets.map((offset, index) => offset * (lines[index].slope - slope))) /
+    variance;
   const shear = getMedian(lines.slice(0, MAX_SAMPLE_SIZE).map(line => estimateShear(image, line)));
   const maxSlope = Math.max(...offsets.map(offset => Math.abs(slope + convergence * offset)));
   if (maxSlope < MIN_SLOPE && Math.abs(shear) < MIN_SHEAR) return null;

@@ -81,7 +81,7 @@ export function dilateImage(image, radiusX, radiusY = radiusX) {
   return dilateRowsAndTranspose(dilateRowsAndTranspose(image, radiusX), radiusY);
 }
 
-export function invertImage({pixels, width, height}) {
+function invertImage({pixels, width, height}) {
   const output = createImage(width, height);
   for (let index = 0; index < pixels.length; index++) output.pixels[index] = 255 - pixels[index];
   return output;

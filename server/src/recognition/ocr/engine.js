@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {gunzipSync} from 'node:zlib';
 import createTesseractModule from 'tesseract.js-core/tesseract-core-simd-lstm.js';
+import {encodePgm} from '../encodePgm.js';
 
 const require = createRequire(import.meta.url);
 const MAX_LOADED_LANGUAGE_COUNT = 5;
@@ -11,10 +12,6 @@ const PARAMETERS = {
   tessedit_do_invert: '0',
   user_defined_dpi: '300',
 };
-
-function encodePgm({pixels, width, height}) {
-  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
-}
 
 function parseWords(tsv) {
   const WORD_LEVEL = '5';
