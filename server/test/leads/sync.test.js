@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {Lead} from '../../src/models/index.js';
+import {writeLeads} from '../../src/services/leads/leadWriter.js';
+import {syncOperations} from '../../src/services/leads/syncOperations.js';
 import {requestAs} from '../support/api.js';
 import {createEvent, createMember, createTeam} from '../support/factories.js';
 import {listQueuedJobs} from '../support/jobs.js';
@@ -201,19 +203,39 @@ describe('concurrent edits', () => {
     expect((await reloadLead(member, lead)).notes).toHaveLength(15);
   });
 
-  test('do not deadlock when batches name two events in opposite orders', async () => {
-    const events = [event, await createEvent(team)];
+  test("return only each device's own results and leads", async () => {
+    const operations = Array.from({length: 5}, () => createLeadOperation(event));
 
-    await Promise.all(
-      Array.from({length: 10}, () =>
-        pushOperations(
-          member,
-          events.reverse().map(batchEvent => createLeadOperation(batchEvent)),
-        ),
-      ),
+    const responses = await Promise.all(
+      operations.map(operation => syncOperations(member, randomUUID(), [operation])),
     );
 
-    expect((await pullLeads(member, event)).leads).toHaveLength(10);
+    expect(responses).toMatchObject(
+      operations.map(({id, leadId}) => ({results: [{id, status: 'ok'}], leads: [{id: leadId}]})),
+    );
+  });
+
+  test("apply each member's own permissions", async () => {
+    const lead = await saveLead(admin, event);
+
+    const responses = await Promise.all([
+      syncOperations(admin, 'first', [createNoteOperation(lead.id)]),
+      syncOperations(admin, 'second', [createNoteOperation(lead.id)]),
+      syncOperations(member, 'third', [createOperation('lead.delete', lead.id)]),
+    ]);
+
+    expect(responses[2].results).toMatchObject([{status: 'rejected', code: 'FORBIDDEN'}]);
+  });
+
+  // Calls the writer directly, because one process runs a team's pushes one after another.
+  test('do not deadlock when writes name two events in opposite orders', async () => {
+    const eventIds = [event.id, (await createEvent(team)).id];
+
+    const writes = Array.from({length: 10}, () =>
+      writeLeads({teamId: team.id, leadIds: [], eventIds: [...eventIds.reverse()]}, () => {}),
+    );
+
+    await expect(Promise.all(writes)).resolves.toHaveLength(10);
   });
 });
 

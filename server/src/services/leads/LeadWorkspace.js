@@ -64,6 +64,17 @@ export class LeadWorkspace {
     });
   }
 
+  /** Returns the existing leads among `leadIds`, and each lead along their chains of merges. */
+  listWithSurvivors(leadIds) {
+    const leads = new Set();
+    for (const leadId of leadIds) {
+      for (let lead = this.getLead(leadId); lead; lead = this.getLead(lead.mergedIntoId)) {
+        leads.add(lead);
+      }
+    }
+    return [...leads];
+  }
+
   /** Returns every lead and tombstone that was loaded or created. */
   listLeads() {
     return [...new Map([...this.#storedLeads, ...this.#changedLeads]).values()];

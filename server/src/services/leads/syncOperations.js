@@ -6,6 +6,7 @@ import {
   redirectOperation,
   validateOperation,
 } from '@fairjot/domain';
+import {createBatchingQueue} from '../createBatchingQueue.js';
 import {exceedsLeadSize} from './leadSize.js';
 import {writeLeads} from './leadWriter.js';
 import {assertReferences, loadReferences} from './operationReferences.js';
@@ -71,37 +72,60 @@ function createAcceptedResult(workspace, operation) {
     : {id: operation.id, status: 'ok'};
 }
 
+/** Returns one result for each of the push's operations. */
+function applyPush(workspace, {member, deviceId, operations, references}) {
+  const {timestamp} = workspace;
+  const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
+  return operations.map(operation => {
+    const rejection = catchRejection(operation, () => {
+      if (!workspace.getAppliedOperationIds(operation.leadId).includes(operation.id)) {
+        applyToWorkspace(workspace, operation, references, context);
+        workspace.recordOperation(operation);
+      }
+    });
+    return rejection ?? createAcceptedResult(workspace, operation);
+  });
+}
+
+async function commitPushes(teamId, pushes) {
+  const operations = pushes.flatMap(push => push.operations);
+  const creations = operations.filter(operation => operation.op === 'lead.create');
+  const scope = {
+    teamId,
+    leadIds: operations.map(operation => operation.leadId),
+    eventIds: creations.map(operation => operation.payload.eventId),
+  };
+  let resultLists;
+  const committedWorkspace = await writeLeads(scope, workspace => {
+    resultLists = pushes.map(push => applyPush(workspace, push));
+  });
+  return pushes.map((push, index) => ({
+    results: resultLists[index],
+    leads: committedWorkspace.listWithSurvivors(push.operations.map(({leadId}) => leadId)),
+  }));
+}
+
+// Writes to an event are serialized by its lock. With a transaction each, a team's pushes would
+// occupy the whole connection pool while they wait, and a slow process would never catch up.
+const enqueuePush = createBatchingQueue({
+  runTasks: commitPushes,
+  getSize: push => push.operations.length,
+  maxSize: LIMITS.operationsPerBatch,
+  stallTimeoutMs: 5000,
+});
+
 /**
  * Applies a device's outbox items in order, in one transaction. Returns one result per item and
  * the current state of each lead that a valid item names, with the survivors of merged leads.
  */
 export async function syncOperations(member, deviceId, items) {
-  const results = new Map(
+  const resultsByItem = new Map(
     items.map(item => [item, catchRejection(item, () => validateOperation(item))]),
   );
-  const operations = items.filter(item => results.get(item) === null);
+  const operations = items.filter(item => resultsByItem.get(item) === null);
   const references = await loadReferences(member.teamId, operations);
-
-  function applyOperations(workspace) {
-    const {timestamp} = workspace;
-    const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
-    for (const operation of operations) {
-      const rejection = catchRejection(operation, () => {
-        if (!workspace.getAppliedOperationIds(operation.leadId).includes(operation.id)) {
-          applyToWorkspace(workspace, operation, references, context);
-          workspace.recordOperation(operation);
-        }
-      });
-      results.set(operation, rejection ?? createAcceptedResult(workspace, operation));
-    }
-  }
-
-  const creations = operations.filter(operation => operation.op === 'lead.create');
-  const scope = {
-    teamId: member.teamId,
-    leadIds: operations.map(operation => operation.leadId),
-    eventIds: creations.map(operation => operation.payload.eventId),
-  };
-  const committedWorkspace = await writeLeads(scope, applyOperations);
-  return {results: [...results.values()], leads: committedWorkspace.listLeads()};
+  const push = {member, deviceId, operations, references};
+  const {results, leads} = await enqueuePush(member.teamId, push);
+  operations.forEach((operation, index) => resultsByItem.set(operation, results[index]));
+  return {results: [...resultsByItem.values()], leads};
 }
