@@ -104,8 +104,11 @@ export function createFakeState() {
         .filter(lead => lead.eventId === eventId && getNumber(lead) > firstNumber)
         .sort((first, second) => getNumber(first) - getNumber(second));
       const leads = changedLeads.slice(0, pageSize);
-      const cursor = `${state.epoch}.${leads.length > 0 ? getNumber(leads.at(-1)) : firstNumber}`;
-      return {leads, cursor, hasMore: changedLeads.length > pageSize, isReset};
+      const getCursor = lead => `${state.epoch}.${lead ? getNumber(lead) : firstNumber}`;
+      const cursor = getCursor(leads.at(-1));
+      const prefetchCursors =
+        changedLeads.length > 2 * pageSize ? [getCursor(changedLeads[2 * pageSize - 1])] : [];
+      return {leads, cursor, prefetchCursors, hasMore: changedLeads.length > pageSize, isReset};
     },
   };
   return state;

@@ -74,10 +74,17 @@ components:
   schemas:
     LeadPage:
       type: object
-      required: [leads, cursor, hasMore, isReset]
+      required: [leads, cursor, prefetchCursors, hasMore, isReset]
       properties:
         leads: {type: array, items: {$ref: '#/components/schemas/LeadOrTombstone'}}
         cursor: {type: string, description: Opaque.}
+        prefetchCursors:
+          description: >-
+            The expected `cursor` values of the following pages, so that a client can request
+            several pages at once. It must discard a page whose `since` is not the actual `cursor`
+            of the page before it.
+          type: array
+          items: {type: string}
         hasMore: {type: boolean}
         isReset:
           description: The cursor predates a backup restore, and the page starts at the beginning.

@@ -8,8 +8,8 @@ const COMMA = Buffer.from(',');
 const LEADS_PER_CHUNK = 100;
 
 /** Splices the stored JSON documents into the response body without parsing them. */
-function* serializePage({rows, decryptRow, cursor, hasMore, isReset}) {
-  yield Buffer.from(`{"cursor":"${cursor}","hasMore":${hasMore},"isReset":${isReset},"leads":[`);
+function* serializePage({rows, decryptRow, ...pageInfo}) {
+  yield Buffer.from(`${JSON.stringify(pageInfo).slice(0, -1)},"leads":[`);
   for (let index = 0; index < rows.length; index += LEADS_PER_CHUNK) {
     const chunkRows = rows.slice(index, index + LEADS_PER_CHUNK);
     const parts = chunkRows.flatMap(row => [COMMA, decryptRow(row)]);

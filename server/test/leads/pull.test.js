@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
 import {MAX_PAGE_LEAD_COUNT, readEventLeads} from '../../src/services/leads/leadReader.js';
+import {updateLead} from '../../src/services/leads/leadWriter.js';
 import {requestAs} from '../support/api.js';
 import {createTeam} from '../support/factories.js';
 import {
@@ -42,6 +43,7 @@ test('returns a lead exactly as POST /sync did', async () => {
   expect(await pullLeads(admin, event)).toEqual({
     leads: [lead],
     cursor: expect.any(String),
+    prefetchCursors: [],
     hasMore: false,
     isReset: false,
   });
@@ -53,7 +55,7 @@ test('returns no lead and the same cursor when nothing is new', async () => {
 
   const page = await pullLeads(admin, event, cursor);
 
-  expect(page).toEqual({leads: [], cursor, hasMore: false, isReset: false});
+  expect(page).toEqual({leads: [], cursor, prefetchCursors: [], hasMore: false, isReset: false});
 });
 
 test('returns only the lead that changed after the cursor', async () => {
@@ -77,12 +79,15 @@ test.each([
   expect((await pullLeads(admin, event, cursor)).leads).toHaveLength(1);
 });
 
-test('skips no lead while other devices are writing', async () => {
+test('skips no lead while concurrent transactions are writing', async () => {
+  const leads = await Promise.all(Array.from({length: 30}, () => saveLead(admin, event)));
+  const {cursor} = await pullLeads(admin, event);
+  const markFavorite = ({id}) => updateLead(team.id, id, lead => ({...lead, favorite: true}));
   let isWriting = true;
-  const writes = Promise.all(Array.from({length: 30}, () => saveLead(admin, event))).finally(() => {
+  const writes = Promise.all(leads.map(markFavorite)).finally(() => {
     isWriting = false;
   });
-  const pages = [await pullLeads(admin, event)];
+  const pages = [await pullLeads(admin, event, cursor)];
   while (isWriting) {
     pages.push(await pullLeads(admin, event, pages.at(-1).cursor));
   }
@@ -101,6 +106,17 @@ test('continues on a second page after the lead count limit', async () => {
 
   expect(firstPage).toMatchObject({hasMore: true, leads: {length: MAX_PAGE_LEAD_COUNT}});
   expect(secondPage).toMatchObject({hasMore: false, leads: [{id: lastLead.id}]});
+});
+
+test('announces the cursor of the second page when a third one follows', async () => {
+  await saveFullPage();
+  await saveFullPage();
+  await saveLead(admin, event);
+
+  const firstPage = await pullLeads(admin, event);
+  const secondPage = await pullLeads(admin, event, firstPage.cursor);
+
+  expect(firstPage.prefetchCursors).toEqual([secondPage.cursor]);
 });
 
 test('ends a page of large leads at the byte limit', async () => {

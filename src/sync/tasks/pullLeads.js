@@ -1,12 +1,13 @@
 import {fetchLeadPage} from '../api';
+import {pullPages} from '../pullPages';
 import {releaseRemovedData} from './releaseLocalData';
 
 /** Fetches the event's changes page by page. Each page is visible as soon as it is stored. */
-export async function pullLeads(context, eventId) {
+export function pullLeads(context, eventId) {
   const {api, leadCache} = context;
-  let page;
-  do {
-    page = await fetchLeadPage(api, eventId, leadCache.getCursor(eventId));
-    await releaseRemovedData(context, await leadCache.storePage(eventId, page));
-  } while (page.hasMore);
+  return pullPages({
+    since: leadCache.getCursor(eventId),
+    fetchPage: cursor => fetchLeadPage(api, eventId, cursor),
+    storePage: async page => releaseRemovedData(context, await leadCache.storePage(eventId, page)),
+  });
 }

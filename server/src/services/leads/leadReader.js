@@ -7,11 +7,23 @@ import {decryptLead, decryptLeadJson} from './leadDocuments.js';
 export const MAX_PAGE_LEAD_COUNT = 1000;
 // A page ends with the lead that crosses this size.
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+// With the next page, a device then has three requests in flight.
+const MAX_PREFETCH_CURSOR_COUNT = 2;
+
+// The limit is a subquery, which makes the planner read the index in order: with outdated
+// statistics and a constant limit it sorts all remaining leads for every page.
+function buildPageSql(eventIdSql, startSql) {
+  return `SELECT * FROM (
+            SELECT id, sequence_number, schema_version, document,
+                   sum(octet_length(document)) OVER (ORDER BY sequence_number ROWS UNBOUNDED PRECEDING)
+                     - octet_length(document) AS preceding_bytes
+            FROM leads WHERE event_id = ${eventIdSql} AND sequence_number > ${startSql}
+            ORDER BY sequence_number LIMIT (SELECT ${MAX_PAGE_LEAD_COUNT})
+          ) AS candidates WHERE preceding_bytes < ${MAX_PAGE_BYTES}`;
+}
 
 // One statement, so that the event and its leads come from the same snapshot. A cursor ahead of
-// the event's sequence number stems from a database state that a restore has replaced. The limit
-// is a subquery, which makes the planner read the index in order: with outdated statistics and a
-// constant limit it sorts all remaining leads for every page.
+// the event's sequence number stems from a database state that a restore has replaced.
 const queryPageRows = prepareQuery(
   'leadPage',
   `SELECT events.epoch, events.sequence_number AS "eventSequenceNumber", start.is_valid AS "isValid",
@@ -22,20 +34,38 @@ const queryPageRows = prepareQuery(
      SELECT events.epoch::text = $3 AND events.sequence_number >= $4 AS is_valid
    ) AS start
    LEFT JOIN LATERAL (
-     SELECT id, sequence_number, schema_version, document,
-            sum(octet_length(document)) OVER (ORDER BY sequence_number ROWS UNBOUNDED PRECEDING)
-              - octet_length(document) AS preceding_bytes
-     FROM leads
-     WHERE event_id = events.id AND sequence_number > CASE WHEN start.is_valid THEN $4 ELSE 0 END
-     ORDER BY sequence_number LIMIT (SELECT ${MAX_PAGE_LEAD_COUNT})
-   ) AS page ON page.preceding_bytes < ${MAX_PAGE_BYTES}
+     ${buildPageSql('events.id', 'CASE WHEN start.is_valid THEN $4 ELSE 0 END')}
+   ) AS page ON true
    WHERE events.team_id = $1 AND events.id = $2
    ORDER BY page.sequence_number`,
 );
 
+const queryPageEnd = prepareQuery(
+  'leadPageEnd',
+  `SELECT max(sequence_number) AS "sequenceNumber" FROM (${buildPageSql('$1', '$2')}) AS page`,
+);
+
+function formatCursor(epoch, sequenceNumber) {
+  return `${epoch}.${sequenceNumber}`;
+}
+
 function parseCursor(cursor) {
   const [epoch = '', sequenceNumber = 0] = cursor ? cursor.split('.') : [];
   return {epoch, sequenceNumber: Number(sequenceNumber)};
+}
+
+/** Returns the cursors at which the pages after `lastRow` end, except that of the final page. */
+async function listPrefetchCursors(eventId, lastRow) {
+  const cursors = [];
+  let {sequenceNumber} = lastRow;
+  while (cursors.length < MAX_PREFETCH_CURSOR_COUNT) {
+    [{sequenceNumber}] = await queryPageEnd(eventId, sequenceNumber);
+    if (sequenceNumber === null || sequenceNumber >= lastRow.eventSequenceNumber) {
+      break;
+    }
+    cursors.push(formatCursor(lastRow.epoch, sequenceNumber));
+  }
+  return cursors;
 }
 
 /**
@@ -50,12 +80,14 @@ export async function readLeadPage(teamId, eventId, since) {
   }
   const {epoch, eventSequenceNumber, isValid, sequenceNumber} = rows.at(-1);
   const lastSequenceNumber = sequenceNumber ?? eventSequenceNumber;
+  const hasMore = lastSequenceNumber < eventSequenceNumber;
   const teamKey = await getTeamKey(teamId);
   return {
     rows: rows.filter(row => row.id),
     decryptRow: row => decryptLeadJson(teamKey, row),
-    cursor: `${epoch}.${lastSequenceNumber}`,
-    hasMore: lastSequenceNumber < eventSequenceNumber,
+    cursor: formatCursor(epoch, lastSequenceNumber),
+    prefetchCursors: hasMore ? await listPrefetchCursors(eventId, rows.at(-1)) : [],
+    hasMore,
     isReset: Boolean(since) && !isValid,
   };
 }
