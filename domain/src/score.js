@@ -1,6 +1,8 @@
 export const MAX_STARS = 5;
 /** From this score on, a lead should have a follow-up. */
 export const HIGH_SCORE = 75;
+/** The minimum scores that the lead list and the export offer as filters. */
+export const MIN_SCORE_OPTIONS = Object.freeze([25, 50, HIGH_SCORE, 90]);
 
 /** Returns 0 to 100 from the current weights. Ratings of deleted criteria do not count. */
 export function calculateScore(ratings, criteria) {

@@ -24,14 +24,14 @@ function createFieldChange(field, value) {
 const LEAD_ACTIONS = {
   /** A sync can complete between opening the form and saving it. */
   async editField({device, lead, log, field, isSlow}) {
-    const seenValue = getEnteredValue(field, getFieldValue(lead, field));
+    const displayedValue = getEnteredValue(field, getFieldValue(lead, field));
     if (isSlow) {
       await device.session.syncNow();
     }
     const value = randomUUID();
     const change = {...createFieldChange(field, value), leadId: lead.id, version: lead.version};
     await device.session.saveChanges([change]);
-    log.writes.push({leadId: lead.id, field, value, seenValue});
+    log.writes.push({leadId: lead.id, field, value, displayedValue});
   },
   async addNote({device, lead, log}) {
     const payload = {noteId: randomUUID(), text: 'Wants a quote'};

@@ -105,7 +105,7 @@ function listPreservedValues(leads) {
 
 /** A value may disappear only when somebody who saw it has replaced it. */
 function findLostWrites({log, leads}) {
-  const values = [...listPreservedValues(leads), ...log.writes.map(write => write.seenValue)];
+  const values = [...listPreservedValues(leads), ...log.writes.map(write => write.displayedValue)];
   return log.writes.filter(write => !values.includes(write.value));
 }
 

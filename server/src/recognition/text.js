@@ -1,13 +1,10 @@
-const UNDECOMPOSED_LETTERS = {ß: 'ss', ł: 'l', ø: 'o', æ: 'ae', œ: 'oe', ı: 'i', đ: 'd'};
+import {foldAccents} from '@fairjot/domain';
+
 const SPELLED_OUT_LETTERS = {ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa'};
 
 /** Returns `text` in lowercase, without accents, spaces and punctuation. */
 export function foldText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[ßłøæœıđ]/g, letter => UNDECOMPOSED_LETTERS[letter])
-    .replace(/[^\p{L}\p{N}]/gu, '');
+  return foldAccents(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** Returns the ways in which `text` is written in an address: `muller` and `mueller`. */

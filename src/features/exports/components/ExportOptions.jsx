@@ -1,3 +1,4 @@
+import {MIN_SCORE_OPTIONS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -7,7 +8,6 @@ import {selectEvents} from '../../../sync';
 import FormatPicker from './FormatPicker';
 
 const FILTERS = ['all', 'favorites', 'minScore'];
-const MIN_SCORES = [25, 50, 75, 90];
 
 /** `onChange` receives the changed ones of `{eventId, format, filter, minScore}`. */
 export default function ExportOptions({options, isDisabled, onChange}) {
@@ -40,7 +40,7 @@ export default function ExportOptions({options, isDisabled, onChange}) {
       />
       {options.filter === 'minScore' && (
         <Row role="radiogroup" aria-label={t('filters.minScore')} isWrapping>
-          {MIN_SCORES.map(minScore => (
+          {MIN_SCORE_OPTIONS.map(minScore => (
             <Chip
               key={minScore}
               role="radio"

@@ -1,3 +1,4 @@
+import {MIN_SCORE_OPTIONS} from '@fairjot/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Eye from 'lucide-react-native/icons/eye';
 import Star from 'lucide-react-native/icons/star';
@@ -5,8 +6,6 @@ import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, SelectSheet} from '../../../design-system';
 import {hasActiveFilter, NO_FILTERS} from '../listQuery';
-
-const MIN_SCORES = [90, 75, 50, 25];
 
 /** Memoized, so that a tap renders only the chip that it changes. A `count` follows the label. */
 const ToggleChip = memo(function ToggleChip({name, count, isSelected, icon, onChange}) {
@@ -38,7 +37,10 @@ const ScoreChip = memo(function ScoreChip({minScore, onChange}) {
         title={t('filters.ratingTitle')}
         options={[
           {value: 0, label: t('filters.anyRating')},
-          ...MIN_SCORES.map(score => ({value: score, label: t('filters.ratingOption', {score})})),
+          ...MIN_SCORE_OPTIONS.map(score => ({
+            value: score,
+            label: t('filters.ratingOption', {score}),
+          })),
         ]}
         value={minScore}
         onSelect={score => onChange(filters => ({...filters, minScore: score}))}
