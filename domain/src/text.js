@@ -10,10 +10,10 @@ const UMLAUT_SPELLINGS = {ä: 'ae', ö: 'oe', ü: 'ue'};
 
 /** Returns `text` as one trimmed line without invisible characters. */
 export function normalizeLine(text) {
-  const visibleText = NON_ASCII_CHARACTER.test(text)
-    ? text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC')
-    : text;
-  return visibleText.replace(/\s+/g, ' ').trim();
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.replace(/ {2,}/g, ' ').trim();
+  }
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns `text` trimmed, with `\n` line ends and without invisible characters. */

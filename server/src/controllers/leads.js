@@ -11,8 +11,10 @@ const LEADS_PER_CHUNK = 100;
 function* serializePage({rows, decryptRow, ...pageInfo}) {
   yield Buffer.from(`${JSON.stringify(pageInfo).slice(0, -1)},"leads":[`);
   for (let index = 0; index < rows.length; index += LEADS_PER_CHUNK) {
-    const chunkRows = rows.slice(index, index + LEADS_PER_CHUNK);
-    const parts = chunkRows.flatMap(row => [COMMA, decryptRow(row)]);
+    const parts = [];
+    for (const row of rows.slice(index, index + LEADS_PER_CHUNK)) {
+      parts.push(COMMA, decryptRow(row));
+    }
     yield Buffer.concat(index === 0 ? parts.slice(1) : parts);
   }
   yield Buffer.from(']}');

@@ -36,11 +36,11 @@ export function selectLeadRows(leadIds, transaction) {
 export async function upsertLeadRows({teamId, event, rows, timestamp}, transaction) {
   // The documents travel as one binary parameter. As an array they would be encoded as hex text.
   let documentOffset = 0;
-  const rowValues = rows.map(({document, ...values}, index) => {
+  const rowValues = rows.map(({id, version, deletedAt, operationIds, document}, index) => {
     const start = documentOffset + 1;
     documentOffset += document.length;
     const sequenceNumber = event.sequenceNumber + index + 1;
-    return {...values, sequenceNumber, start, length: document.length};
+    return {id, version, deletedAt, operationIds, sequenceNumber, start, length: document.length};
   });
   const [, rowCount] = await sequelize.query(
     `WITH updated_event AS (UPDATE events SET sequence_number = $sequenceNumber WHERE id = $eventId)
