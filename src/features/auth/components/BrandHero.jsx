@@ -51,7 +51,7 @@ export default function BrandHero({teamName, logoUri, startImageUri, style, chil
         <Text color={textColor} style={styles.tagline}>
           {t('tagline')}
         </Text>
-      </View>{' '}
+      </View>
     </GradientSurface>
   );
 }
