@@ -112,6 +112,20 @@ export default defineConfig([
   },
 
   {
+    name: 'Text that the production preview renders, but a phone refuses',
+    files: ['src/**/*.jsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native accepts a string only inside a Text element.',
+        },
+      ],
+    },
+  },
+  {
     name: 'Imports of the app',
     files: APP_FILES,
     ignores: TEST_FILES,

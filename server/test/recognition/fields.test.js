@@ -38,6 +38,18 @@ describe('parsePersonName', () => {
   });
 });
 
+describe('names in capitals', () => {
+  test.each([
+    ['ALEX McPROBE', 'Alex', 'McProbe'],
+    ['HANS-PETER VON PRÜFER', 'Hans-Peter', 'von Prüfer'],
+    ['ALEX ŞAHİN', 'Alex', 'Şahin'],
+    ['Alex KLüVER', 'Alex', 'Klüver'],
+    ['Alex DiProbe', 'Alex', 'DiProbe'],
+  ])('writes "%s" in the usual case', (text, firstName, lastName) => {
+    expect(extractFromText(`^${text}`, 'Sales Manager')).toMatchObject({firstName, lastName});
+  });
+});
+
 describe('phone numbers', () => {
   test.each([
     {

@@ -40,13 +40,20 @@ function respellWord(word, mailboxWords) {
   return knownTwin ? matchCase(word, firstNames.getSpelling(knownTwin)) : word;
 }
 
-/** Small capitals come out in mixed case, such as "KLüVER" or "DöRTE". */
-const repairCase = text =>
-  text.replace(/\p{L}+/gu, word =>
-    /\p{Lu}{2}/u.test(word) && /(?!ß)\p{Ll}/u.test(word) && !/^Ma?c/.test(word)
-      ? capitalizeWord(word)
-      : word,
-  );
+const LOWERCASE_PARTICLES = ['von', 'van', 'den', 'der', 'zu'];
+
+/** Returns a word that is set in capitals or small capitals, such as "KLüVER", as it is written. */
+function repairWordCase(word) {
+  const [, prefix = '', stem] = /^(Ma?c(?=\p{Lu}))?(.*)$/u.exec(word);
+  const isInitials = /^[B-DF-HJ-NP-TV-XZ]+$/.test(stem);
+  if (isInitials || !/\p{Lu}{2}/u.test(stem)) return word;
+  if (LOWERCASE_PARTICLES.includes(word.toLowerCase())) return word.toLowerCase();
+  // The lowercase form of "İ" carries a combining dot.
+  return prefix + capitalizeWord(stem).replaceAll('i\u0307', 'i');
+}
+
+/** The name goes into the salutation of mails, where capitals would look like shouting. */
+const repairCase = text => text.replace(/\p{L}+/gu, repairWordCase);
 
 function deriveFromMailbox(localPart) {
   const [firstName, lastName, ...rest] = localPart.split(/[._]/);
