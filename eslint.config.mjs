@@ -85,6 +85,7 @@ export default defineConfig([
     extends: [js.configs.recommended],
     languageOptions: {globals: globals.node},
     rules: {
+      curly: 'error',
       eqeqeq: ['error', 'allow-null'],
       // Playwright requires a destructuring pattern in a fixture without dependencies.
       'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
@@ -96,7 +97,7 @@ export default defineConfig([
     name: 'React Native code',
     files: REACT_FILES,
     extends: [reactNativeConfig],
-    rules: {'prefer-const': 'error'},
+    rules: {curly: 'error', 'prefer-const': 'error'},
   },
   {
     name: 'Code that runs in the browser',

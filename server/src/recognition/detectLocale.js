@@ -47,10 +47,11 @@ export function detectLocale(text) {
     const wordCount = words.filter(vocabulary.has).length;
     const isLocal = regions.includes(likelyRegion);
     // English says little: cards from everywhere use it, next to local names.
-    if (code === 'eng')
+    if (code === 'eng') {
       return (
         Math.min(0.9, 0.3 * (wordCount + englishWordCount)) + (isLocal ? ENGLISH_REGION_WEIGHT : 0)
       );
+    }
     return wordCount + (isLocal ? REGION_WEIGHT : 0);
   });
   return {language: language.code, region: likelyRegion ?? language.regions[0]};

@@ -59,8 +59,9 @@ export function findClosestSubstring(text, pattern) {
     );
     distances.forEach((distance, length) => {
       const isBetterTie = distance === closest.distance && length === pattern.length;
-      if (distance < closest.distance || isBetterTie)
+      if (distance < closest.distance || isBetterTie) {
         closest = {start, end: start + length, distance};
+      }
     });
   }
   return closest;

@@ -10,7 +10,9 @@ const engine = await createOcrEngine({preloadedLanguages: ['eng', 'deu']});
 /** Returns the words of `line`, with `left` and `right` in the line's frame. */
 export function readLine({image, line, rendering, language}) {
   const cropped = cropLine(image, line, rendering);
-  if (!cropped) return [];
+  if (!cropped) {
+    return [];
+  }
   const {crop, getLineX} = cropped;
   return engine.readWords(crop, language).map(word => ({
     ...word,

@@ -10,7 +10,9 @@ function parseNumber(text, region) {
 
 export function isMobileNumber(text, region) {
   const number = parseNumber(text, region);
-  if (!number) return false;
+  if (!number) {
+    return false;
+  }
   const prefix = mobilePrefixes[number.countryCallingCode];
   return prefix
     ? new RegExp(`^${prefix}`).test(number.nationalNumber)
@@ -19,7 +21,9 @@ export function isMobileNumber(text, region) {
 
 /** A plus sign that was lost or read as a 4 shows in a number that is valid only with it. */
 function restorePlusSign(text, region) {
-  if (!/^[1-9]/.test(text)) return text;
+  if (!/^[1-9]/.test(text)) {
+    return text;
+  }
   const callingCode = getCountryCallingCode(region);
   const candidates = [text.replace(/^[14]/, '+'), `+${text}`].filter(other =>
     other.startsWith(`+${callingCode}`),

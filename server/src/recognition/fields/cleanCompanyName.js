@@ -21,12 +21,16 @@ function removeLogoMark({text, readings}, domainNames) {
   const startsDomain = start =>
     foldText(start).length >= 4 &&
     domainNames.some(domainName => foldText(domainName).startsWith(foldText(start).slice(0, 5)));
-  if (startsDomain(text) || organizations.getSpelling(first)) return text;
+  if (startsDomain(text) || organizations.getSpelling(first)) {
+    return text;
+  }
   const isUnstable = readings.some(reading => !reading.includes(`${first} `));
   const isMark =
     countLetters(first) <= MAX_MARK_LENGTH &&
     (isUnstable || startsDomain(rest.join('')) || /^[^A\d]$|[^\p{L}\d.&]/u.test(first));
-  if (isMark && rest.length > 0 && !/^[&+]/.test(rest[0])) return rest.join(' ');
+  if (isMark && rest.length > 0 && !/^[&+]/.test(rest[0])) {
+    return rest.join(' ');
+  }
   const offset = [1, MAX_MARK_LENGTH].find(
     length =>
       startsDomain(first.slice(length)) ||
@@ -44,8 +48,9 @@ function respellLogo(text, domainNames) {
       hasAccent(word) ||
       isEnglishWord(word) ||
       isPersonName(word)
-    )
+    ) {
       return word;
+    }
     const spelling = domainNames
       .flatMap(splitWords)
       .find(

@@ -67,11 +67,14 @@ function findLookAlike(text, spelling) {
 function respellFromWords(text, words) {
   return words.reduce((result, word) => {
     const spellings = listAsciiSpellings(word).filter(spelling => spelling.length >= 4);
-    if (spellings.some(spelling => result.toLowerCase().includes(spelling))) return result;
+    if (spellings.some(spelling => result.toLowerCase().includes(spelling))) {
+      return result;
+    }
     for (const spelling of spellings) {
       const part = findLookAlike(result, spelling);
-      if (part && !firstNames.has(part) && (isPersonName(spelling) || !isPersonName(part)))
+      if (part && !firstNames.has(part) && (isPersonName(spelling) || !isPersonName(part))) {
         return result.replace(part, spelling);
+      }
     }
     return result;
   }, text);
@@ -88,11 +91,15 @@ export function confirmSpelling(text, {readings = []}, addresses) {
     );
   const readWords = readings.flatMap(splitWords);
   return text.replace(/[\p{L}\d]{4,40}/gu, word => {
-    if (isConfirmed(word) || hasAccent(word)) return word;
+    if (isConfirmed(word) || hasAccent(word)) {
+      return word;
+    }
     const isClose = other =>
       other.length >= word.length - 1 && getSimilarity(foldText(other), foldText(word)) >= 0.7;
     const confirmed = readWords.find(other => isClose(other) && isConfirmed(other));
-    if (confirmed) return confirmed;
+    if (confirmed) {
+      return confirmed;
+    }
     const isStable = readWords.filter(other => other === word).length === readings.length;
     const spelled = addresses
       .map(address => findLookAlike(address.toLowerCase(), word))

@@ -31,7 +31,9 @@ function listPreceding(segment, segments) {
     current = [findLeft(current, segments, 1.5), rowEnd, above, findLeft(current, segments)].find(
       other => other && !preceding.includes(other),
     );
-    if (current) preceding.push(current);
+    if (current) {
+      preceding.push(current);
+    }
   }
   return preceding;
 }
@@ -44,7 +46,9 @@ const listFollowing = (segment, segments) =>
 /** Finds a city that is printed without a postcode, as in "Portland, Oregon". */
 function parseBareCity(text) {
   const {city, state, country, before} = parseCityAndState(text);
-  if (!city || (legalForms.has(state ?? '') && !cities.has(city))) return undefined;
+  if (!city || (legalForms.has(state ?? '') && !cities.has(city))) {
+    return undefined;
+  }
   const hasRegion =
     (state && text.includes(',') && /^\p{Lu}/u.test(state)) || (country && text.includes(','));
   const isStateCode = state?.length === 2 && !cities.has(city);
@@ -101,7 +105,9 @@ function joinLonePostcodes(segments) {
     .filter(([, second]) => second);
   return segments.flatMap(segment => {
     const [first, second] = pairs.find(pair => pair.includes(segment)) ?? [];
-    if (!first) return [segment];
+    if (!first) {
+      return [segment];
+    }
     return segment === first
       ? [{...first, text: `${first.text} ${second.text}`, right: second.right}]
       : [];
@@ -127,10 +133,16 @@ function findLocality(segments) {
 /** Looks further back when the postcode stands alone or beside a county: "Leeds, Yorkshire". */
 function findCity({segment, street, city, before}, segments) {
   const isDistrict = text => districts.has(splitWords(text).at(-1) ?? '') && !cities.has(text);
-  if (city && !isDistrict(city) && !cities.has(before.split(',').at(-1))) return {city};
-  if (city && cities.has(city)) return {city};
+  if (city && !isDistrict(city) && !cities.has(before.split(',').at(-1))) {
+    return {city};
+  }
+  if (city && cities.has(city)) {
+    return {city};
+  }
   const next = !city && findRight(segment, segments, 2);
-  if (next && cities.has(next.text)) return {city: next.text, segment: next};
+  if (next && cities.has(next.text)) {
+    return {city: next.text, segment: next};
+  }
   const streetSegment = street?.segment;
   const preceding = listPreceding(segment, segments).slice(0, 3);
   const end = streetSegment === segment ? 0 : preceding.indexOf(streetSegment) + 1 || 2;
@@ -148,7 +160,9 @@ function findCity({segment, street, city, before}, segments) {
 
 /** Finds a country within three steps after `segment`, alone or after a comma. */
 function findCountry(segment, segments, stepCount = 3) {
-  if (stepCount === 0) return undefined;
+  if (stepCount === 0) {
+    return undefined;
+  }
   const following = listFollowing(segment, segments);
   return (
     following.find(other => countries.has(getLastPart(other))) ??
@@ -164,7 +178,9 @@ function respellCity(city) {
     cities.entries.find(
       entry => key.length > 5 && hasAccent(entry) && isLookAlike(foldText(entry), key),
     );
-  if (!known || !hasAccent(known)) return city;
+  if (!known || !hasAccent(known)) {
+    return city;
+  }
   return isUpperCase(city) ? known.toUpperCase() : known;
 }
 

@@ -32,7 +32,9 @@ function listCandidates(segments) {
     const candidates = [segment];
     while (candidates.length < MAX_LINE_COUNT) {
       const below = findBelow(getParts(candidates.at(-1)).at(-1), segments, 1.1);
-      if (!below || !canContinue(candidates.at(-1), below)) break;
+      if (!below || !canContinue(candidates.at(-1), below)) {
+        break;
+      }
       candidates.push(joinBoxes(candidates.at(-1), below));
     }
     return candidates;
@@ -68,7 +70,9 @@ export function extractCompany(segments, context) {
     .map(segment => ({segment, score: scoreCompany(segment, segments, context)}))
     .filter(({score}) => score >= minScore);
   const best = findMaxBy(candidates, candidate => candidate.score);
-  if (!best) return deriveFromDomain(domainNames, name);
+  if (!best) {
+    return deriveFromDomain(domainNames, name);
+  }
   return {
     company: cleanCompanyName(best.segment, domainNames),
     segments: getParts(best.segment),

@@ -29,7 +29,9 @@ function extractIdentity(segments, context) {
 
 /** Fills the gaps of `address` from the single readings, which sometimes beat their merger. */
 function completeAddress(address, lines) {
-  if (ADDRESS_FIELDS.every(field => address[field])) return address;
+  if (ADDRESS_FIELDS.every(field => address[field])) {
+    return address;
+  }
   const alternatives = [0, 1, 2].map(index => {
     const readLines = lines.map(line => ({...line, text: line.readings[index] ?? line.text}));
     return extractAddress(extractContactDetails(readLines).remainingLines.flatMap(splitSegments))

@@ -33,7 +33,9 @@ function listCandidates(segments) {
 /** Repairs a word from the email address, where both agree on all but look-alike letters. */
 function respellWord(word, mailboxWords) {
   const known = firstNames.getSpelling(word);
-  if (known) return hasAccent(known) && !hasAccent(word) ? matchCase(word, known) : word;
+  if (known) {
+    return hasAccent(known) && !hasAccent(word) ? matchCase(word, known) : word;
+  }
   const knownTwin = mailboxWords.find(
     other => firstNames.has(other) && isLookAlike(other, foldText(word)),
   );
@@ -46,8 +48,12 @@ const LOWERCASE_PARTICLES = ['von', 'van', 'den', 'der', 'zu'];
 function repairWordCase(word) {
   const [, prefix = '', stem] = /^(Ma?c(?=\p{Lu}))?(.*)$/u.exec(word);
   const isInitials = /^[B-DF-HJ-NP-TV-XZ]+$/.test(stem);
-  if (isInitials || !/\p{Lu}{2}/u.test(stem)) return word;
-  if (LOWERCASE_PARTICLES.includes(word.toLowerCase())) return word.toLowerCase();
+  if (isInitials || !/\p{Lu}{2}/u.test(stem)) {
+    return word;
+  }
+  if (LOWERCASE_PARTICLES.includes(word.toLowerCase())) {
+    return word.toLowerCase();
+  }
   // The lowercase form of "İ" carries a combining dot.
   return prefix + capitalizeWord(stem).replaceAll('i\u0307', 'i');
 }
@@ -84,13 +90,17 @@ export function extractName(segments, {localPart, domainNames, language}) {
     const name = parsePersonName(segment.text, {hasTwoSurnames: language === 'spa'});
     const isCompany =
       hasLegalForm(segment.text.split(',')[0]) || /, (inc|ll[cp]|ltd)/i.test(segment.text);
-    if (!name || isCompany) return [];
+    if (!name || isCompany) {
+      return [];
+    }
     return [
       {...name, segment, score: scoreName(name, segment, segments, {localPart, domainNames})},
     ];
   });
   const best = findMaxBy(candidates, candidate => candidate.score);
-  if (!(best?.score >= MIN_SCORE)) return deriveFromMailbox(localPart);
+  if (!(best?.score >= MIN_SCORE)) {
+    return deriveFromMailbox(localPart);
+  }
   const addresses = [localPart, ...domainNames];
   return {
     firstName: repairCase(confirmSpelling(best.firstName, best.segment, addresses)).replace(

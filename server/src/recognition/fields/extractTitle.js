@@ -39,20 +39,30 @@ function scoreProximity(segment, nameSegment, segments) {
     (isSameRow(segment, nameSegment) &&
       segment.left - nameSegment.right < 3 * segment.height &&
       segment.left >= nameSegment.left)
-  )
+  ) {
     return 2.5;
-  if (segment === findAbove(nameSegment, segments)) return 1.5;
+  }
+  if (segment === findAbove(nameSegment, segments)) {
+    return 1.5;
+  }
   const gap = getRowGap(segment, nameSegment);
-  if (isSameColumn(segment, nameSegment) && gap < 6) return 1.5 - gap / 6;
+  if (isSameColumn(segment, nameSegment) && gap < 6) {
+    return 1.5 - gap / 6;
+  }
   return gap < 1.5 ? 0.5 : -0.5;
 }
 
 function scoreWording(text) {
   const tokens = splitTokens(text);
-  if (countDigits(text) > 2 || countLetters(text) < 2 || tokens.length > 10) return -Infinity;
-  if (QUALIFICATION.test(text)) return 0.5;
-  if (jobTitles.occursIn(text))
+  if (countDigits(text) > 2 || countLetters(text) < 2 || tokens.length > 10) {
+    return -Infinity;
+  }
+  if (QUALIFICATION.test(text)) {
+    return 0.5;
+  }
+  if (jobTitles.occursIn(text)) {
     return 3 - (hasLegalForm(text) ? 3 : 0) - (/^(your|ihr|the|we|wir)\b/i.test(text) ? 3 : 0);
+  }
   const isOtherText =
     isOrganization(text) ||
     departments.occursIn(text) ||
@@ -74,7 +84,9 @@ const sharesLastWord = (first, second) =>
 /** Appends the next line when the title visibly continues there. */
 function extendTitle(segment, segments) {
   const below = findBelow(segment, segments, 1.3);
-  if (!below || isOrganization(below.text)) return segment;
+  if (!below || isOrganization(below.text)) {
+    return segment;
+  }
   const lastToken = splitTokens(segment.text).at(-1);
   const firstToken = splitTokens(below.text)[0];
   const isContinued =
@@ -91,7 +103,9 @@ function extendTitle(segment, segments) {
 /** Splits "Librarian, Probe School", "Engineer at Probe" and "Alex Probe / Owner" in two. */
 export function splitAroundTitle(segment) {
   const match = /^(.{2,60}?)(, | at | @ | bei | \/ )(.{3,80})$/.exec(segment.text);
-  if (!match) return [segment];
+  if (!match) {
+    return [segment];
+  }
   const [, head, separator, tail] = match;
   const isEmployer = /at|@|bei/.test(separator)
     ? /^\p{Lu}/u.test(tail) && !/^(law|large)$/i.test(tail)
@@ -100,7 +114,9 @@ export function splitAroundTitle(segment) {
     jobTitles.occursIn(head) && !(separator === ', ' && isPersonName(head))
       ? isEmployer
       : separator === ' / ' && (jobTitles.occursIn(tail) || degrees.has(tail));
-  if (!isSplit) return [segment];
+  if (!isSplit) {
+    return [segment];
+  }
   return [
     sliceBox(segment, 0, head.length),
     ...splitAroundTitle(sliceBox(segment, head.length + separator.length, segment.text.length)),
@@ -112,7 +128,9 @@ export function splitAroundTitle(segment) {
  * @returns {{title, segments: object[], isCertain} | undefined}
  */
 export function extractTitle(segments, nameSegment) {
-  if (!nameSegment) return undefined;
+  if (!nameSegment) {
+    return undefined;
+  }
   const suffix = nameSegment.text
     .split(',')
     .slice(1)
@@ -132,7 +150,9 @@ export function extractTitle(segments, nameSegment) {
         Math.min(0, (segment.confidence - 60) / 20),
     }));
   const best = findMaxBy(candidates, candidate => candidate.score);
-  if (!(best?.score >= MIN_SCORE)) return undefined;
+  if (!(best?.score >= MIN_SCORE)) {
+    return undefined;
+  }
   const segment = extendTitle(best.segment, segments);
   return {
     title: respellFromVocabulary(segment.text, segment.readings, [jobTitles, departments]).replace(

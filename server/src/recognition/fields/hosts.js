@@ -32,7 +32,11 @@ export function repairHost(rawHost) {
     .replace(/[.-]{1,5}$/, '')
     .replace(MISREAD_COM, '.com')
     .replace(UNDOTTED_COUNTRY, '.$1.$2');
-  if (parseHost(host).hasKnownSuffix) return host;
-  if (UNDOTTED_SUFFIX.test(host)) return host.replace(UNDOTTED_SUFFIX, '$1.$2');
+  if (parseHost(host).hasKnownSuffix) {
+    return host;
+  }
+  if (UNDOTTED_SUFFIX.test(host)) {
+    return host.replace(UNDOTTED_SUFFIX, '$1.$2');
+  }
   return /\.[a-z]{2,12}$/i.test(host) && !/^www\.[^.]+$/i.test(host) ? host : undefined;
 }

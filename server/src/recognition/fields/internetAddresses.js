@@ -39,7 +39,9 @@ export function findWebsites(text) {
     const [, scheme = '', rawHost, path = ''] = match;
     const isExplicit = scheme !== '' || /^www\./i.test(rawHost);
     const host = isExplicit ? repairHost(rawHost) : rawHost;
-    if (!host || (!isExplicit && !isBareDomain(host))) return [];
+    if (!host || (!isExplicit && !isBareDomain(host))) {
+      return [];
+    }
     const isSocial = socialNetworks.has(parseHost(host).name);
     return [{scheme, host, path: path.replace(/\.$/, ''), isExplicit, isSocial, ...getSpan(match)}];
   });

@@ -46,7 +46,9 @@ function splitTail(text, vocabulary) {
   const start = tokens.findIndex(
     (token, index) => tokens.length - index <= 4 && vocabulary.has(tokens.slice(index).join(' ')),
   );
-  if (start < 0) return [trimPunctuation(text), undefined];
+  if (start < 0) {
+    return [trimPunctuation(text), undefined];
+  }
   return [
     trimPunctuation(tokens.slice(0, start).join(' ').replace(/ ?\($/, '')),
     tokens
@@ -73,7 +75,9 @@ function splitCity(text) {
     (/\d/.test(lastPart) && (streetTypes.has(token) || /^[NS][EW]$/.test(token)));
   const cityStart = tokens.findLastIndex(isStreetEnd) + 1;
   const city = tokens.slice(cityStart).join(' ');
-  if (!isPlaceName(city)) return {before: text};
+  if (!isPlaceName(city)) {
+    return {before: text};
+  }
   return {
     city,
     before: trimPunctuation(
@@ -86,7 +90,9 @@ function splitCity(text) {
 function splitState(text) {
   const [rest, state] = splitTail(text, states);
   const [, head, tail] = /^(.+)[,.] ?([\p{L}\d ]{2,20})$/u.exec(rest) ?? [];
-  if (state || !tail) return [rest, state];
+  if (state || !tail) {
+    return [rest, state];
+  }
   const isMisread = name =>
     name.length > 5 && getEditDistance(foldText(name), foldText(tail)) === 1;
   return /^[A-Z][A-Z\dl]$/.test(tail) || states.entries.some(isMisread) ? [head, tail] : [rest];
@@ -139,15 +145,18 @@ function parseMatch(text, match, {side, score: formatScore}) {
   if (
     splitTokens(before).slice(-2).some(identifierLabels.has) ||
     /(box|postfach|bp|suite|room|since|seit|est)\W*$/i.test(before)
-  )
+  ) {
     return [];
+  }
   const postcode =
     side === 'before'
       ? match[0].replace(/^[A-Z][A-Z1]{0,2} ?[-–] ?|^F[IL]|^[A-Z]+ |[()]/gi, '')
       : repairPostcode(match[0]);
   if (side === 'before') {
     const {city, country, after: rest} = parseCityAfterPostcode(after);
-    if (!city || (countries.has(city) && !cities.has(city))) return [];
+    if (!city || (countries.has(city) && !cities.has(city))) {
+      return [];
+    }
     const isStreet =
       (splitTokens(city).slice(1).some(streetTypes.has) && !/ (am|an|im|in) /.test(city)) ||
       /^(rue|avenue|route|chemin|boul\w*|av)\b/i.test(city);
@@ -160,7 +169,9 @@ function parseMatch(text, match, {side, score: formatScore}) {
     ];
   }
   // "DE-49401 Damme" has a country prefix, not a state.
-  if (/\p{L}-$/u.test(before) && /^ \p{L}/u.test(after)) return [];
+  if (/\p{L}-$/u.test(before) && /^ \p{L}/u.test(after)) {
+    return [];
+  }
   const {city, state, country, before: rest} = parseCityAndState(before);
   const [trailingText, trailingCountry] = splitTail(after, countries);
   const bonus =

@@ -8,9 +8,13 @@ const isInitial = token =>
   /^(\p{Lu}\.?-?){1,3}$/u.test(token) && (token.includes('.') || token.length === 1);
 
 function isHonorific(token) {
-  if (firstNames.has(token) && !token.includes('.')) return false;
+  if (firstNames.has(token) && !token.includes('.')) {
+    return false;
+  }
   const words = splitWords(token);
-  if (isInitial(token)) return false;
+  if (isInitial(token)) {
+    return false;
+  }
   return (
     honorifics.has(token) || (words.length > 1 && token.includes('.') && honorifics.has(words[0]))
   );
@@ -53,9 +57,13 @@ function findLastNameStart(tokens, hasTwoSurnames) {
     (token, index) =>
       index > 0 && index < lastIndex && nameParticles.has(token) && !isInitial(token),
   );
-  if (particleIndex > 0) return particleIndex;
+  if (particleIndex > 0) {
+    return particleIndex;
+  }
   const capitalsIndex = tokens.findIndex(token => isUpperCase(token) && !isInitial(token));
-  if (capitalsIndex > 0 && !isUpperCase(tokens[0])) return capitalsIndex;
+  if (capitalsIndex > 0 && !isUpperCase(tokens[0])) {
+    return capitalsIndex;
+  }
   const middle = tokens[lastIndex - 1];
   return hasTwoSurnames && lastIndex >= 2 && !firstNames.has(middle) && !isInitial(middle)
     ? lastIndex - 1
@@ -91,9 +99,12 @@ export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
   if (tokens.length === 1 && firstNames.has(splitWords(suffixes[0] ?? '')[0] ?? '')) {
     return parsePersonName(`${suffixes[0]} ${tokens[0]}`);
   }
-  if (tokens.length < 2 || tokens.length > MAX_TOKEN_COUNT) return null;
-  if (!tokens.every(token => NAME_TOKEN.test(token)) || countLetters(tokens.at(-1)) < 2)
+  if (tokens.length < 2 || tokens.length > MAX_TOKEN_COUNT) {
     return null;
+  }
+  if (!tokens.every(token => NAME_TOKEN.test(token)) || countLetters(tokens.at(-1)) < 2) {
+    return null;
+  }
 
   // "TANAKA Hiroshi" and "DUPONT Marie" print the last name first.
   const isLastNameFirst =

@@ -41,13 +41,18 @@ function removeUnit(text) {
 }
 
 function scoreStreet(text) {
-  if (POST_OFFICE_BOX.test(text)) return 2.2;
-  if (countLetters(text) < 1 || splitTokens(text).length > 8) return 0;
+  if (POST_OFFICE_BOX.test(text)) {
+    return 2.2;
+  }
+  if (countLetters(text) < 1 || splitTokens(text).length > 8) {
+    return 0;
+  }
   const hasNumber = LEADING_NUMBER.test(text) || TRAILING_NUMBER.test(text);
   const hasStreetType = streetTypes.occursIn(text);
   const words = splitWords(text.replace(/\d(st|nd|rd|th)\b/gi, ''));
-  if (words.some(identifierLabels.has) || (!hasNumber && legalForms.has(words.at(-1) ?? '')))
+  if (words.some(identifierLabels.has) || (!hasNumber && legalForms.has(words.at(-1) ?? ''))) {
     return 0;
+  }
   const endsWithStreetType = streetTypes.has(words.at(-1) ?? '');
   const isUnit =
     addressUnits.occursIn(text) &&

@@ -16,13 +16,22 @@ const DATE_OR_HOURS =
   /^\d\d?[.:]\d\d(\.\d{4}$| ?[-–—] ?\d\d?[.:]\d\d)|^(19|20)\d\d ?[-–] ?(19|20)\d\d$/;
 
 function classifyWord(word) {
-  if (identifierLabels.has(word) || (addressUnits.has(word) && !phoneLabels.has(word)))
+  if (identifierLabels.has(word) || (addressUnits.has(word) && !phoneLabels.has(word))) {
     return 'identifier';
-  if (faxLabels.has(word)) return 'fax';
-  if (mobileLabels.has(word)) return 'mobile';
-  if (phoneLabels.has(word)) return 'phone';
+  }
+  if (faxLabels.has(word)) {
+    return 'fax';
+  }
+  if (mobileLabels.has(word)) {
+    return 'mobile';
+  }
+  if (phoneLabels.has(word)) {
+    return 'phone';
+  }
   const isMisread = label => getEditDistance(foldText(word), label) === 1;
-  if (isMisread('telefax') || (word.length === 3 && isMisread('fax'))) return 'fax';
+  if (isMisread('telefax') || (word.length === 3 && isMisread('fax'))) {
+    return 'fax';
+  }
   return isMisread('mobil') || isMisread('mobile') ? 'mobile' : undefined;
 }
 
@@ -37,7 +46,9 @@ function classifyLabel(label) {
       : undefined,
   ];
   // One number for both, as in "Tel/Fax".
-  if (kinds.includes('fax') && kinds.includes('phone') && /[/&+]/.test(label)) return 'phone';
+  if (kinds.includes('fax') && kinds.includes('phone') && /[/&+]/.test(label)) {
+    return 'phone';
+  }
   // In "3rd Floor Tel" the last word decides, but in "Mobile Phone" the first does.
   return ['fax', 'mobile'].find(kind => kinds.includes(kind)) ?? kinds.findLast(Boolean);
 }
@@ -45,14 +56,18 @@ function classifyLabel(label) {
 /** Splits a run of digits that is too long for one number at its most likely separator. */
 function splitRun(text, start) {
   const whole = [{text, start, end: start + text.length}];
-  if (countDigits(text) <= MAX_DIGIT_COUNT - 2) return whole;
+  if (countDigits(text) <= MAX_DIGIT_COUNT - 2) {
+    return whole;
+  }
   const isBalanced = ({index}) =>
     Math.min(countDigits(text.slice(0, index)), countDigits(text.slice(index))) >= 8;
   const separator = [/ [·•/:–—.-] /g, /[·•/]/g, / (?=\(|0)/g, / /g]
     .slice(0, countDigits(text) > MAX_DIGIT_COUNT ? undefined : 1)
     .flatMap(pattern => [...text.matchAll(pattern)])
     .find(isBalanced);
-  if (!separator) return whole;
+  if (!separator) {
+    return whole;
+  }
   const restIndex = separator.index + separator[0].length;
   return [
     ...splitRun(text.slice(0, separator.index), start),
@@ -102,11 +117,21 @@ function isPlausible(number) {
   const {text, kind, before, after} = number;
   const digitCount = countDigits(text);
   // A row of dots or rings comes out as zeros.
-  if (isOtherNumber(number) || !/[1-9]/.test(text) || digitCount > MAX_DIGIT_COUNT) return false;
-  if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) return true;
-  if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) return false;
-  if (/^\(?\+/.test(text)) return true;
-  if (digitCount > 13 && !/^[(0]/.test(text)) return false;
+  if (isOtherNumber(number) || !/[1-9]/.test(text) || digitCount > MAX_DIGIT_COUNT) {
+    return false;
+  }
+  if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) {
+    return true;
+  }
+  if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) {
+    return false;
+  }
+  if (/^\(?\+/.test(text)) {
+    return true;
+  }
+  if (digitCount > 13 && !/^[(0]/.test(text)) {
+    return false;
+  }
   const isInsideText = /\p{L}{3}[., ]{0,2}$/u.test(before) || /^[ ,]{0,2}\p{L}{3}/u.test(after);
   // A house number and a postcode in a row look like a phone number.
   const endsWithPostcode =

@@ -3,7 +3,9 @@ import {isEnglishWord, isPersonName} from '../vocabulary/wordLists.js';
 
 /** Returns `spelling` in the letter case of `word`. */
 export function matchCase(word, spelling) {
-  if (isUpperCase(word)) return spelling.toUpperCase();
+  if (isUpperCase(word)) {
+    return spelling.toUpperCase();
+  }
   return /^\p{Ll}/u.test(word) ? spelling.toLowerCase() : capitalizeWord(spelling);
 }
 
@@ -24,8 +26,9 @@ export function respellFromVocabulary(text, readings, vocabularies) {
       isEnglishWord(word) ||
       isPersonName(word) ||
       vocabularies.some(vocabulary => vocabulary.has(word))
-    )
+    ) {
       return word;
+    }
     const entry = entries.find(
       other =>
         other.length >= word.length &&

@@ -83,10 +83,16 @@ function scoreWording(text) {
 }
 
 function scoreLineBreak(upper, lower, textHeight) {
-  if (endsOpen(upper.text) || startsOpen(lower.text)) return 0.3;
+  if (endsOpen(upper.text) || startsOpen(lower.text)) {
+    return 0.3;
+  }
   // The full name often stands right below its logo.
-  if (foldText(lower.text).includes(foldText(upper.text))) return -4;
-  if (hasLegalForm(lower.text) && splitTokens(lower.text).length > 2) return -1.5;
+  if (foldText(lower.text).includes(foldText(upper.text))) {
+    return -4;
+  }
+  if (hasLegalForm(lower.text) && splitTokens(lower.text).length > 2) {
+    return -1.5;
+  }
   const isLogo = lower.height > LOGO_HEIGHT_RATIO * textHeight && lower.confidence > 70;
   const isEvenlySet = Math.abs(Math.log(lower.height / upper.height)) < 0.15;
   return isEvenlySet && (isLogo || isGeneric(lower.text)) ? 0.1 : -0.2;
@@ -105,7 +111,9 @@ function scoreExtent(candidate, segments, textHeight) {
 }
 
 function scoreSize({height}, segments, textHeight) {
-  if (height <= LOGO_HEIGHT_RATIO * textHeight) return 0;
+  if (height <= LOGO_HEIGHT_RATIO * textHeight) {
+    return 0;
+  }
   const maxHeight = Math.max(
     height,
     ...segments.filter(other => other.confidence > 60).map(other => other.height),

@@ -15,8 +15,9 @@ export function scoreDomainMatch(text, domainName) {
     .filter(word => !connectors.has(word))
     .map(word => foldText(word)[0])
     .join('');
-  if (initials.length >= 2 && splitWords(domainName).includes(initials))
+  if (initials.length >= 2 && splitWords(domainName).includes(initials)) {
     return initials.length > 2 ? 0.9 : 0.6;
+  }
   const similarity = Math.max(
     ...listAsciiSpellings(words.join('')).map(spelling => getSimilarity(spelling, domain)),
   );

@@ -44,7 +44,9 @@ function occursInMailbox(word, mailbox) {
 
 /** Scores how well the part of an email address before the at sign fits the name. */
 function scoreMailbox({firstName, lastName}, localPart) {
-  if (roleMailboxes.has(localPart)) return 0;
+  if (roleMailboxes.has(localPart)) {
+    return 0;
+  }
   const mailbox = foldText(localPart);
   const isAbbreviated = word => word.length > 6 && mailbox.includes(foldText(word).slice(0, 5));
   const hasLastName = splitWords(lastName).some(
@@ -65,10 +67,16 @@ function scoreMailbox({firstName, lastName}, localPart) {
 }
 
 function scoreWord(word) {
-  if (firstNames.has(word)) return 0.5;
+  if (firstNames.has(word)) {
+    return 0.5;
+  }
   const isName = isPersonName(word);
-  if (NON_NAME_VOCABULARIES.some(vocabulary => vocabulary.has(word))) return isName ? -1.8 : -3.5;
-  if (isEnglishWord(word)) return isName ? -0.6 : -2;
+  if (NON_NAME_VOCABULARIES.some(vocabulary => vocabulary.has(word))) {
+    return isName ? -1.8 : -3.5;
+  }
+  if (isEnglishWord(word)) {
+    return isName ? -0.6 : -2;
+  }
   return isName ? 0.9 : 0.2;
 }
 
@@ -97,9 +105,12 @@ function scoreTitleProximity(segment, segments) {
   const isTitle = other => other && jobTitles.occursIn(other.text);
   const below = findBelow(segment, segments, 2.5);
   const suffix = segment.text.split(',').slice(1).join();
-  if (isTitle(below) || isTitle(findRight(segment, segments)) || jobTitles.occursIn(suffix))
+  if (isTitle(below) || isTitle(findRight(segment, segments)) || jobTitles.occursIn(suffix)) {
     return 2.2;
-  if (below && departments.occursIn(below.text)) return 1.2;
+  }
+  if (below && departments.occursIn(below.text)) {
+    return 1.2;
+  }
   return isTitle(findAbove(segment, segments)) ? 1 : 0;
 }
 

@@ -37,7 +37,9 @@ function separateCompany(text) {
       legalForms.has(head.split(' ').at(-1))
     );
   });
-  if (!gap) return text;
+  if (!gap) {
+    return text;
+  }
   const end = gap.index + gap[0].length - 1;
   return `${text.slice(0, end)} | ${text.slice(end + 1)}`;
 }
@@ -45,7 +47,9 @@ function separateCompany(text) {
 /** Puts a bar between the company, the street and the city of a line that has a postcode. */
 export function separateAddressParts(rawText) {
   const text = restoreSpaces(rawText);
-  if (!HAS_POSTCODE.test(text)) return text;
+  if (!HAS_POSTCODE.test(text)) {
+    return text;
+  }
   const separated = text.replace(STREET_AND_CITY, (match, street, houseNumber, postcode, city) =>
     isNumberLabel(street) || isNumberLabel(city) || countries.has(city)
       ? match

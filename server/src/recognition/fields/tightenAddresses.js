@@ -28,22 +28,33 @@ const getHost = token => /(?:@|www\.|:\/\/)([^@/]*)$/i.exec(token)?.[1];
 /** Tells whether `next` is the rest of the host that `token` ends with. */
 function continuesHost(token, next) {
   const host = getHost(token);
-  if (host === undefined || /@|^www|^http|:/i.test(next)) return false;
+  if (host === undefined || /@|^www|^http|:/i.test(next)) {
+    return false;
+  }
   const lastLabel = next
     .replace(/\/.*|[.,]$/, '')
     .split('.')
     .at(-1);
-  if (!isTopLevelDomain(lastLabel)) return /^[.-]$/.test(next) && !parseHost(host).hasKnownSuffix;
-  if (!parseHost(host.replace(/[.,]$/, '')).hasKnownSuffix) return true;
+  if (!isTopLevelDomain(lastLabel)) {
+    return /^[.-]$/.test(next) && !parseHost(host).hasKnownSuffix;
+  }
+  if (!parseHost(host.replace(/[.,]$/, '')).hasKnownSuffix) {
+    return true;
+  }
   return next.startsWith('.') || (/\.(co|ac|com)\.?$/i.test(host) && /^[a-z]{2}$/.test(next));
 }
 
 /** Tells whether `token` is the start of the mailbox that `next` continues. */
 function startsMailbox(token, next) {
-  if (!/^[\w.-]*@/.test(next) || !/^[\w.-]+$/.test(token) || getHost(token) !== undefined)
+  if (!/^[\w.-]*@/.test(next) || !/^[\w.-]+$/.test(token) || getHost(token) !== undefined) {
     return false;
-  if (/^[._-]/.test(next)) return true;
-  if (next.startsWith('@')) return !otherLabels.has(token) && (next === '@' || next.includes('.'));
+  }
+  if (/^[._-]/.test(next)) {
+    return true;
+  }
+  if (next.startsWith('@')) {
+    return !otherLabels.has(token) && (next === '@' || next.includes('.'));
+  }
   return (
     (/^[a-z]+[._-]$/.test(token) && !otherLabels.has(token)) ||
     (/^[a-z][a-z.]{2,40}$/.test(token) &&

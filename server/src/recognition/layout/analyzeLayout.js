@@ -10,7 +10,9 @@ const MIN_SCORE_RATIO = 0.7;
 export function analyzeLayout(image) {
   const lines = detectLines(image);
   const perspective = estimatePerspective(image, lines);
-  if (!perspective) return {image, lines};
+  if (!perspective) {
+    return {image, lines};
+  }
   const correctedImage = correctPerspective(image, perspective);
   const correctedLines = detectLines(correctedImage);
   return scoreLines(correctedLines) > MIN_SCORE_RATIO * scoreLines(lines)

@@ -56,7 +56,9 @@ function linkGroups(groups, maxGap) {
     let minCost = Infinity;
     for (const chain of openChains) {
       const cost = getLinkCost(chain.tail, head, left - chain.right, maxGap);
-      if (cost < minCost) [target, minCost] = [chain, cost];
+      if (cost < minCost) {
+        [target, minCost] = [chain, cost];
+      }
     }
     if (!target) {
       target = {boxes: [], right: -Infinity};
@@ -74,13 +76,15 @@ function linkGroups(groups, maxGap) {
 function isFragmentOf(fragment, chain) {
   const [first, last] = [fragment[0], fragment.at(-1)];
   const gap = Math.max(chain[0].left - last.right, first.left - chain.at(-1).right);
-  if (first.isDark !== chain[0].isDark || gap > 3 * chain[0].height + 3 * chain.at(-1).height)
+  if (first.isDark !== chain[0].isDark || gap > 3 * chain[0].height + 3 * chain.at(-1).height) {
     return false;
+  }
   if (
     Math.abs(first.top - chain[0].top) >
     3 * chain[0].height + 0.2 * Math.abs(first.left - chain[0].left)
-  )
+  ) {
     return false;
+  }
   const nextIndex = chain.findIndex(box => box.left >= first.left);
   const index = nextIndex < 0 ? chain.length : nextIndex;
   const nearby = chain.slice(Math.max(0, index - EDGE_GLYPH_COUNT), index + EDGE_GLYPH_COUNT);

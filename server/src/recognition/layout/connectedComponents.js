@@ -5,9 +5,13 @@ function listRuns({pixels, width, height}) {
     const offset = y * width;
     for (let x = 0; x < width; x++) {
       const value = pixels[offset + x];
-      if (value === 0) continue;
+      if (value === 0) {
+        continue;
+      }
       const start = x;
-      while (x + 1 < width && pixels[offset + x + 1] === value) x++;
+      while (x + 1 < width && pixels[offset + x + 1] === value) {
+        x++;
+      }
       runs.push({y, start, end: x + 1, value});
     }
   }
@@ -23,17 +27,25 @@ export function findConnectedComponents(mask) {
   const parents = Int32Array.from(runs, (run, index) => index);
   const findRoot = index => {
     let root = index;
-    while (parents[root] !== root) root = parents[root] = parents[parents[root]];
+    while (parents[root] !== root) {
+      root = parents[root] = parents[parents[root]];
+    }
     return root;
   };
 
   let firstCandidate = 0;
   runs.forEach((run, index) => {
     const isPassed = other => other.y < run.y - 1 || (other.y < run.y && other.end < run.start);
-    while (isPassed(runs[firstCandidate])) firstCandidate++;
+    while (isPassed(runs[firstCandidate])) {
+      firstCandidate++;
+    }
     for (let above = firstCandidate; runs[above].y < run.y; above++) {
-      if (runs[above].start > run.end) break;
-      if (runs[above].value === run.value) parents[findRoot(above)] = findRoot(index);
+      if (runs[above].start > run.end) {
+        break;
+      }
+      if (runs[above].value === run.value) {
+        parents[findRoot(above)] = findRoot(index);
+      }
     }
   });
 

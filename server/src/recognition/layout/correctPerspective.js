@@ -49,7 +49,9 @@ export function estimatePerspective(image, allLines) {
       line.score >= MIN_LINE_SCORE &&
       line.right - line.left > MIN_ASPECT_RATIO * (line.bottom - line.top),
   );
-  if (lines.length < 3) return null;
+  if (lines.length < 3) {
+    return null;
+  }
   const centers = lines.map(getCenter);
   const weights = lines.map(line => line.score ** 2);
   const getWeightedMean = values =>
@@ -67,7 +69,9 @@ export function estimatePerspective(image, allLines) {
     variance;
   const shear = getMedian(lines.slice(0, MAX_SAMPLE_SIZE).map(line => estimateShear(image, line)));
   const maxSlope = Math.max(...offsets.map(offset => Math.abs(slope + convergence * offset)));
-  if (maxSlope < MIN_SLOPE && Math.abs(shear) < MIN_SHEAR) return null;
+  if (maxSlope < MIN_SLOPE && Math.abs(shear) < MIN_SHEAR) {
+    return null;
+  }
   return {angle: lines[0].angle, center, slope, convergence, shear};
 }
 

@@ -44,6 +44,8 @@ export function createCardFilter(lines, glyphs, image) {
     cutLines.length >= MIN_PAGE_LINE_COUNT &&
     borders.size >= MIN_PAGE_BORDER_COUNT &&
     lines.length >= MAX_CARD_LINE_COUNT;
-  if (!isPage) return null;
+  if (!isPage) {
+    return null;
+  }
   return ({x, y}, scale) => !cutLines.some(line => isNearLine(x * scale, y * scale, line));
 }

@@ -58,7 +58,9 @@ function extractInk(strip, {textHeight, gamma, sharpening, backgroundRadius, noi
     for (let x = 0; x < width; x++) {
       const value = Math.max(0, background.pixels[y * width + x] - sharpened.pixels[y * width + x]);
       ink.pixels[y * width + x] = value;
-      if (isInTextBand && value > columnPeaks.pixels[x]) columnPeaks.pixels[x] = value;
+      if (isInTextBand && value > columnPeaks.pixels[x]) {
+        columnPeaks.pixels[x] = value;
+      }
     }
   }
   const noiseLevel = getQuantile(
@@ -80,7 +82,9 @@ function extractInk(strip, {textHeight, gamma, sharpening, backgroundRadius, noi
 function paintComponents(components, {width, height}) {
   const mask = createImage(width, height);
   for (const {runs} of components) {
-    for (const {y, start, end} of runs) mask.pixels.fill(1, y * width + start, y * width + end);
+    for (const {y, start, end} of runs) {
+      mask.pixels.fill(1, y * width + start, y * width + end);
+    }
   }
   return mask;
 }
@@ -91,10 +95,12 @@ function eraseClutter(ink, textHeight) {
   const [bandTop, baseline] = [MARGIN_TOP * textHeight, (1 + MARGIN_TOP) * textHeight];
   const isClutter = ({left, right, top, bottom}) => {
     const isWide = right - left > 1.2 * textHeight;
-    if (top > baseline - 0.05 * textHeight)
+    if (top > baseline - 0.05 * textHeight) {
       return isWide || bottom - top > 0.35 * textHeight || top > baseline + 0.25 * textHeight;
-    if (bottom < bandTop + 0.15 * textHeight)
+    }
+    if (bottom < bandTop + 0.15 * textHeight) {
       return isWide || top === 0 || bottom < bandTop - 0.35 * textHeight;
+    }
     return !isWide && ((top === 0 && bottom === height) || left === 0 || right === width);
   };
   const findBlobs = threshold =>
@@ -149,19 +155,24 @@ function trimToInk({pixels, width, height}, {textHeight, paddingX, paddingY}) {
   const hasInk = new Uint8Array(width);
   let [top, bottom] = [height, 0];
   for (let index = 0; index < pixels.length; index++) {
-    if (pixels[index] >= 255 - INK_THRESHOLD / 2) continue;
+    if (pixels[index] >= 255 - INK_THRESHOLD / 2) {
+      continue;
+    }
     hasInk[index % width] = 1;
     top = Math.min(top, Math.floor(index / width));
     bottom = Math.floor(index / width) + 1;
   }
   const columns = selectColumns(hasInk, textHeight);
-  if (columns.length < MIN_INK_SIZE || bottom - top < MIN_INK_SIZE) return null;
+  if (columns.length < MIN_INK_SIZE || bottom - top < MIN_INK_SIZE) {
+    return null;
+  }
   const crop = createImage(columns.length + 2 * paddingX, bottom - top + 2 * paddingY);
   crop.pixels.fill(255);
   for (let y = top; y < bottom; y++) {
     const offset = (y - top + paddingY) * crop.width + paddingX;
-    for (let x = 0; x < columns.length; x++)
+    for (let x = 0; x < columns.length; x++) {
       crop.pixels[offset + x] = pixels[y * width + columns[x]];
+    }
   }
   const getSourceColumn = x => columns[Math.max(0, Math.min(columns.length - 1, x - paddingX))];
   return {crop, getSourceColumn};

@@ -41,8 +41,9 @@ function findLines(glyphs, angle) {
 function isTexture(line, textContrast) {
   const relativeContrast = line.contrast / textContrast;
   const isRegular = line.alignment >= 0.8 && line.glyphCount >= 6;
-  if (relativeContrast < (line.isOnCard ? 0.25 : 0.5))
+  if (relativeContrast < (line.isOnCard ? 0.25 : 0.5)) {
     return !isRegular || line.score < MIN_FAINT_SCORE;
+  }
   return (relativeContrast < 0.45 || !line.isOnCard) && line.score < MIN_FAINT_SCORE;
 }
 
@@ -88,8 +89,11 @@ function selectLines(lines) {
   for (const line of lines.filter(other => !isTexture(other, textContrast))) {
     const overlaps = selected.map(other => getOverlapArea(line, other) / getArea(line));
     const mainIndex = selected.findIndex(other => isSameText(other, line));
-    if (mainIndex >= 0) selected[mainIndex] = extendLine(selected[mainIndex], line);
-    else if (getSum(overlaps) < MAX_OVERLAP) selected.push(line);
+    if (mainIndex >= 0) {
+      selected[mainIndex] = extendLine(selected[mainIndex], line);
+    } else if (getSum(overlaps) < MAX_OVERLAP) {
+      selected.push(line);
+    }
   }
   return limitLines(selected);
 }
@@ -112,7 +116,9 @@ function findBestLines(glyphs, coarseGlyphs) {
  * @returns {ReturnType<typeof fitLine>[]}
  */
 export function detectLines(image) {
-  if (Math.min(image.width, image.height) < MIN_IMAGE_SIZE) return [];
+  if (Math.min(image.width, image.height) < MIN_IMAGE_SIZE) {
+    return [];
+  }
   const background = estimateBackground(image);
   const isOnCard = findCardArea(background) ?? (() => true);
   const markGlyphs = (found, scale) =>
@@ -134,7 +140,9 @@ export function detectLines(image) {
   );
   const lines = findBestLines(glyphs, coarseGlyphs);
   const isCardGlyph = createCardFilter(lines, glyphs, image);
-  if (!isCardGlyph) return lines;
+  if (!isCardGlyph) {
+    return lines;
+  }
   return findBestLines(
     glyphs.filter(glyph => isCardGlyph(glyph, 1)),
     coarseGlyphs.filter(glyph => isCardGlyph(glyph, COARSE_FACTOR)),

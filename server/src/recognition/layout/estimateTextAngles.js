@@ -25,7 +25,9 @@ function findNearestNeighbor(glyphs, index) {
   for (const step of [-1, 1]) {
     for (let next = index + step; next >= 0 && next < glyphs.length; next += step) {
       const other = glyphs[next];
-      if (Math.abs(other.x - glyph.x) >= minDistance) break;
+      if (Math.abs(other.x - glyph.x) >= minDistance) {
+        break;
+      }
       const distance = Math.sqrt((other.x - glyph.x) ** 2 + (other.y - glyph.y) ** 2);
       if (distance < minDistance && isSimilarGlyph(glyph, other)) {
         nearest = other;
@@ -45,7 +47,9 @@ export function estimateTextAngles(glyphs) {
   const sorted = glyphs.toSorted((first, second) => first.x - second.x);
   for (const [index, glyph] of sorted.entries()) {
     const neighbor = findNearestNeighbor(sorted, index);
-    if (!neighbor) continue;
+    if (!neighbor) {
+      continue;
+    }
     const bin = Math.round(
       (Math.atan2(neighbor.y - glyph.y, neighbor.x - glyph.x) * 180) / Math.PI,
     );

@@ -12,7 +12,9 @@ export function downsampleImage({pixels, width, height}, factor) {
       let sum = 0;
       for (let row = y * factor; row < (y + 1) * factor; row++) {
         const start = row * width + x * factor;
-        for (let index = start; index < start + factor; index++) sum += pixels[index];
+        for (let index = start; index < start + factor; index++) {
+          sum += pixels[index];
+        }
       }
       output.pixels[y * output.width + x] = sum / (factor * factor) + 0.5;
     }
@@ -42,9 +44,15 @@ export function applyMedianFilter({pixels, width, height}, radius) {
         totalCount--;
         belowCount -= Number(pixels[index] < median);
       }
-      if (x < 0) continue;
-      while (belowCount > totalCount / 2) belowCount -= histogram[--median];
-      while (belowCount + histogram[median] <= totalCount / 2) belowCount += histogram[median++];
+      if (x < 0) {
+        continue;
+      }
+      while (belowCount > totalCount / 2) {
+        belowCount -= histogram[--median];
+      }
+      while (belowCount + histogram[median] <= totalCount / 2) {
+        belowCount += histogram[median++];
+      }
       output.pixels[y * width + x] = median;
     }
   }
@@ -83,7 +91,9 @@ export function dilateImage(image, radiusX, radiusY = radiusX) {
 
 function invertImage({pixels, width, height}) {
   const output = createImage(width, height);
-  for (let index = 0; index < pixels.length; index++) output.pixels[index] = 255 - pixels[index];
+  for (let index = 0; index < pixels.length; index++) {
+    output.pixels[index] = 255 - pixels[index];
+  }
   return output;
 }
 

@@ -32,7 +32,9 @@ export function findCardArea(background) {
         left > 1 && top > 1 && right < width - 1 && bottom < height - 1,
     )
     .filter(({area}) => area > MIN_PANEL_AREA * width * height);
-  if (getSum(panels.map(({area}) => area)) < MIN_CARD_AREA * width * height) return null;
+  if (getSum(panels.map(({area}) => area)) < MIN_CARD_AREA * width * height) {
+    return null;
+  }
 
   const starts = new Array(height).fill(Infinity);
   const ends = new Array(height).fill(-Infinity);

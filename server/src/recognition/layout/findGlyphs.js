@@ -69,8 +69,11 @@ function createInkMask(image, background) {
       const darkLevel = background.pixels[block] - darkThresholds[block];
       const lightLevel = background.pixels[block] + lightThresholds[block];
       for (let index = start; index < start + BLOCK_SIZE; index++) {
-        if (pixels[index] < darkLevel) mask.pixels[index] = DARK;
-        else if (pixels[index] > lightLevel) mask.pixels[index] = LIGHT;
+        if (pixels[index] < darkLevel) {
+          mask.pixels[index] = DARK;
+        } else if (pixels[index] > lightLevel) {
+          mask.pixels[index] = LIGHT;
+        }
       }
     }
   }

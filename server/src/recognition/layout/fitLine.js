@@ -13,7 +13,9 @@ function estimateSlope(boxes, width) {
   for (let first = 0; first < boxes.length; first += step) {
     for (let second = first + 1; second < boxes.length; second += step) {
       const distance = getCenterX(boxes[second]) - getCenterX(boxes[first]);
-      if (distance < width / 4) continue;
+      if (distance < width / 4) {
+        continue;
+      }
       const bottomSlope = (boxes[second].bottom - boxes[first].bottom) / distance;
       slopes.push(bottomSlope, (boxes[second].top - boxes[first].top) / distance);
     }

@@ -43,7 +43,9 @@ export async function createOcrEngine({preloadedLanguages = []} = {}) {
     const api = new tesseract.TessBaseAPI();
     const status = api.Init(null, language, tesseract.OEM_LSTM_ONLY);
     tesseract.FS.unlink(fileName);
-    if (status !== 0) throw new Error(`Tesseract cannot load language "${language}"`);
+    if (status !== 0) {
+      throw new Error(`Tesseract cannot load language "${language}"`);
+    }
     Object.entries(PARAMETERS).forEach(([name, value]) => api.SetVariable(name, value));
     return api;
   }

@@ -23,8 +23,12 @@ function alignCharacters(pivot, text) {
     const isMatch = row > 0 && matrix[row][column] === matrix[row - 1][column - 1] + cost;
     const isDeletion = !isMatch && row > 0 && matrix[row][column] === matrix[row - 1][column] + 1;
     const index = Math.max(0, row - 1);
-    if (!isDeletion) pieces[index] = text[--column] + pieces[index];
-    if (isMatch || isDeletion) row--;
+    if (!isDeletion) {
+      pieces[index] = text[--column] + pieces[index];
+    }
+    if (isMatch || isDeletion) {
+      row--;
+    }
   }
   return pieces;
 }
@@ -89,7 +93,9 @@ function electWords(candidates) {
  */
 export function mergeReadings(readings) {
   const usable = readings.filter(words => words.length > 0);
-  if (usable.length <= 1) return usable[0] ?? [];
+  if (usable.length <= 1) {
+    return usable[0] ?? [];
+  }
   const pivot = findMaxBy(usable, getConfidence);
   const alignments = usable.map(words => alignBoundaries(pivot, words));
   const cuts = [...pivot.keys(), pivot.length].filter(cut => alignments.every(map => map.has(cut)));

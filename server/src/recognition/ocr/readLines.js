@@ -20,10 +20,14 @@ async function orientLines(lines, readFirst) {
   while (upright.length < Math.min(lines.length, MAX_ORIENTATION_SAMPLE_SIZE)) {
     const sample = lines.slice(upright.length, upright.length + ORIENTATION_SAMPLE_SIZE);
     upright.push(...(await Promise.all(sample.map(readFirst))));
-    if (getConfidence(upright.flat()) >= UPRIGHT_CONFIDENCE) return {lines, readings: upright};
+    if (getConfidence(upright.flat()) >= UPRIGHT_CONFIDENCE) {
+      return {lines, readings: upright};
+    }
     flipped.push(...(await Promise.all(sample.map(flipLine).map(readFirst))));
     const ratio = getLegibility(flipped) / getLegibility(upright);
-    if (ratio > 3 || ratio < 1 / 3) break;
+    if (ratio > 3 || ratio < 1 / 3) {
+      break;
+    }
   }
   return getLegibility(flipped) > getLegibility(upright)
     ? {lines: lines.map(flipLine), readings: flipped}
@@ -48,7 +52,9 @@ async function rereadLine(line, first, cardLanguage, readLine) {
     rendering: RENDERINGS[1],
     language: isEnglish ? 'deu' : cardLanguage,
   });
-  if (firstText === joinWords(second) && !firstText.includes('@')) return [second];
+  if (firstText === joinWords(second) && !firstText.includes('@')) {
+    return [second];
+  }
   return [
     second,
     await readLine({line, rendering: RENDERINGS[2], language: isEnglish ? 'eng' : cardLanguage}),

@@ -2,8 +2,11 @@
 export function splitUnescaped(text, separator) {
   const parts = [''];
   for (const token of text.match(/\\.|./gs) ?? []) {
-    if (token === separator) parts.push('');
-    else parts[parts.length - 1] += token;
+    if (token === separator) {
+      parts.push('');
+    } else {
+      parts[parts.length - 1] += token;
+    }
   }
   return parts;
 }

@@ -15,7 +15,9 @@ function parseName(value = '') {
 /** The format has seven components, but most generators write the address as free text. */
 function parseAddress(value = '') {
   const components = splitUnescaped(value, ',').map(part => unescapeValue(part));
-  if (components.length !== ADDRESS_COMPONENT_COUNT) return parseAddressText(unescapeValue(value));
+  if (components.length !== ADDRESS_COMPONENT_COUNT) {
+    return parseAddressText(unescapeValue(value));
+  }
   const [, , street, city, , postcode, country] = components;
   return {street, city, postcode, country};
 }

@@ -28,7 +28,9 @@ function decodeQuotedPrintable(value, header) {
 
 function parseProperty(line) {
   const [, header, value] = /^((?:[^:"]|"[^"]*")+):(.*)$/s.exec(line) ?? [];
-  if (!header) return [];
+  if (!header) {
+    return [];
+  }
   const [name, ...parameters] = header.toUpperCase().split(/[;,="]/);
   const decode = part => (isQuotedPrintable(header) ? decodeQuotedPrintable(part, header) : part);
   const components = splitUnescaped(value, ';').map(part => unescapeValue(decode(part)));
@@ -43,9 +45,13 @@ function getRank({parameters}) {
 
 /** Some generators put the whole name into the first component of N, or write only FN. */
 function parseName([lastName, firstName] = [], formattedName, company) {
-  if (firstName) return {firstName, lastName};
+  if (firstName) {
+    return {firstName, lastName};
+  }
   const fullName = formattedName ?? lastName;
-  if (!fullName || fullName === company) return {};
+  if (!fullName || fullName === company) {
+    return {};
+  }
   return parsePersonName(fullName) ?? {lastName: lastName ?? fullName};
 }
 
