@@ -11,19 +11,19 @@ export class HttpRequestError extends Error {
     this.field = field;
   }
 
-  /** True when no answer from the Fairjot server arrived. */
+  /** True when no response from the API arrived. */
   get isUnreachable() {
     return this.code === 'NETWORK_UNREACHABLE' || this.code === 'TIMEOUT';
   }
 
-  /** True when the server refused the request, so that repeating it unchanged is pointless. */
+  /** True when the server refused the request, so that an unchanged retry would fail too. */
   get isRefusal() {
     return this.status >= 400 && this.status < 500 && !RETRYABLE_STATUSES.includes(this.status);
   }
 }
 
-/** For an answer that is not the API's, such as the login page of a captive portal. */
-export function createForeignResponseError(url) {
+/** For a response that is not from the API, such as the login page of a captive portal. */
+export function createNonApiResponseError(url) {
   return new HttpRequestError('NETWORK_UNREACHABLE', `The response to ${url} is not from the API`);
 }
 
@@ -43,5 +43,5 @@ export function convertAxiosError({code, message, config, response}) {
   if (status === 413) {
     return new HttpRequestError('PAYLOAD_TOO_LARGE', message, {status});
   }
-  return createForeignResponseError(config.url);
+  return createNonApiResponseError(config.url);
 }

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {convertAxiosError, createForeignResponseError} from './HttpRequestError';
+import {convertAxiosError, createNonApiResponseError} from './HttpRequestError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const BODYLESS_STATUSES = [204, 304];
@@ -8,7 +8,7 @@ const SESSION_END_CODES = ['SESSION_EXPIRED', 'MEMBER_REMOVED'];
 function checkResponse(response) {
   const hasJsonBody = typeof response.data === 'object' && response.data !== null;
   if (!hasJsonBody && !BODYLESS_STATUSES.includes(response.status)) {
-    throw createForeignResponseError(response.config.url);
+    throw createNonApiResponseError(response.config.url);
   }
   return response;
 }
@@ -39,7 +39,7 @@ export function createApiClient({apiUrl, tokenStore, onSessionEnd, signal}) {
     const {refreshToken} = tokenStore.getTokens();
     const {data} = await client.post('/auth/refresh', {refreshToken});
     if (!data.accessToken) {
-      throw createForeignResponseError('/auth/refresh');
+      throw createNonApiResponseError('/auth/refresh');
     }
     await tokenStore.saveTokens(data);
   }

@@ -1,14 +1,14 @@
-import {createForeignResponseError} from '../api/HttpRequestError';
+import {createNonApiResponseError} from '../api/HttpRequestError';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
 // The server's own request timeout.
 const MAX_UPLOAD_TIMEOUT_MS = 15 * 60_000;
 
-// Acting on a foreign JSON answer could remove unsent changes, so each answer is checked.
+// A JSON response that is not from the API must not remove outbox items, so each body is checked.
 function requireProperty({data, config}, property) {
   if (data[property] === undefined) {
-    throw createForeignResponseError(config.url);
+    throw createNonApiResponseError(config.url);
   }
   return data;
 }
@@ -35,7 +35,7 @@ export async function fetchTeam(api, etag) {
 }
 
 /**
- * Resolves to false when the lead no longer references the file, which the server then drops.
+ * Resolves to false when the lead no longer references the file, which the server then discards.
  * @param {(fraction: number) => void} [onProgress]
  */
 export async function postMedia(api, upload, onProgress) {

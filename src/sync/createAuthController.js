@@ -1,5 +1,5 @@
 import {createPublicApiClient} from '../api/createApiClient';
-import {createForeignResponseError} from '../api/HttpRequestError';
+import {createNonApiResponseError} from '../api/HttpRequestError';
 import {openSession} from './openSession';
 import {createSerialQueue} from './scheduling';
 import {storeTokens} from './tokenStore';
@@ -14,7 +14,7 @@ import {storeTokens} from './tokenStore';
 /** @type {AuthState} */
 export const LOADING_STATE = {status: 'loading', session: null, endReason: null};
 
-/** The tokens go last, so that a killed app learns of a removal again and repeats the wipe. */
+/** Deletes the tokens last, so that a killed app detects the removal again and repeats the deletion. */
 async function deleteSessionData(session, endReason) {
   try {
     if (endReason === 'ACCOUNT_DELETED') {
@@ -72,7 +72,7 @@ export function createAuthController({platform, savePreference, onChange}) {
     /** Takes the body of a register, login or password reset response. */
     async signIn({memberId, ...tokens}) {
       if (!memberId) {
-        throw createForeignResponseError('/auth');
+        throw createNonApiResponseError('/auth');
       }
       await storeTokens(platform.keychain, memberId, tokens);
       await savePreference('memberId', memberId);

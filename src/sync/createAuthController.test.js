@@ -59,24 +59,24 @@ beforeEach(async () => {
 });
 afterEach(() => app.controller.closeSession());
 
-test('wipes the cache and keeps unsent work on sign-out', async () => {
+test('deletes the cache and keeps unsent work on sign-out', async () => {
   await app.controller.signOut();
   expect(await countStoredData()).toEqual({leadCount: 1, unsentCount: 1});
 });
 
-test('signs a removed member out and says why', async () => {
+test('signs a removed member out and reports the reason', async () => {
   app.member.active = false;
   await syncUntilSignedOut();
   expect(app.state).toMatchObject({status: 'signedOut', endReason: 'MEMBER_REMOVED'});
 });
 
-test('wipes a removed member’s cache and keeps unsent work', async () => {
+test('deletes a removed member’s cache and keeps unsent work', async () => {
   app.member.active = false;
   await syncUntilSignedOut();
   expect(await countStoredData()).toEqual({leadCount: 1, unsentCount: 1});
 });
 
-test('wipes nothing when the session expires', async () => {
+test('deletes nothing when the session expires', async () => {
   harness.api.setSwitches({errorStatus: 401});
   await syncUntilSignedOut();
   expect(await countStoredData()).toEqual({leadCount: 2, unsentCount: 1});
@@ -88,7 +88,7 @@ test('stays signed out after a reinstall that kept the keychain', async () => {
   expect(app.state.status).toBe('signedOut');
 });
 
-test('stays signed out when the cache cannot be wiped', async () => {
+test('stays signed out when the cache cannot be deleted', async () => {
   app.platform.controls.setStorageWriteError(new Error('disk full'));
   await app.controller.signOut().catch(() => {});
   await app.controller.restoreSession(app.member.id);

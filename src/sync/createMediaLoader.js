@@ -73,7 +73,7 @@ export function createMediaLoader({api, mediaFiles, platform}) {
     return isAvailable ? loadMedia(original) : mediaFiles.getCachedUri(original);
   }
 
-  async function fillCache(media, onProgress) {
+  async function writeCacheFile(media, onProgress) {
     const sourceUri = await (media.variant === 'original'
       ? mediaFiles.getQueuedUri(media)
       : findLocalOriginal(media));
@@ -92,7 +92,7 @@ export function createMediaLoader({api, mediaFiles, platform}) {
     if (cachedUri) {
       return cachedUri;
     }
-    await mediaFiles.trackLoad(media, () => fillCache(media, onProgress));
+    await mediaFiles.trackLoad(media, () => writeCacheFile(media, onProgress));
     const uri = await mediaFiles.getCachedUri(media);
     if (!uri) {
       throw createMediaNotFoundError(media.id);

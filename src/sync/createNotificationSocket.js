@@ -2,7 +2,7 @@ import {io} from 'socket.io-client';
 
 /**
  * Listens for the server's change signals. They carry no data and may be missed, so each one only
- * prompts a pull, and the poll covers the rest.
+ * triggers a pull, and the poll is the fallback.
  */
 export function createNotificationSocket({apiUrl, tokenStore, handlers}) {
   const origin = apiUrl.match(/^https?:\/\/[^/]+/)[0];
@@ -16,14 +16,14 @@ export function createNotificationSocket({apiUrl, tokenStore, handlers}) {
   socket.on('leadsChanged', ({eventId}) => handlers.onLeadsChanged(eventId));
   socket.on('teamChanged', handlers.onTeamChanged);
   socket.on('disconnect', reason => {
-    // The server drops a removed member or an ended session. The next request tells which.
+    // The server disconnects a removed member or an ended session. The next request reports which.
     if (reason === 'io server disconnect') {
       handlers.onTeamChanged();
     }
   });
 
   return {
-    /** socket.io reconnects by itself, except after the server has refused or dropped it. */
+    /** socket.io reconnects by itself, except after the server has refused or disconnected it. */
     ensureConnected() {
       if (!socket.active) {
         socket.connect();

@@ -47,10 +47,10 @@ export function createSyncEngine(context) {
     });
   }
 
-  function recordServerReached() {
+  function recordServerReachable() {
     if (!selectIsOnline(store.getState())) {
       store.dispatch(onlineStateChanged(true));
-      retryAtOnce();
+      retryWithoutBackoff();
     }
     if (pollTimer !== null) {
       socket.ensureConnected();
@@ -60,12 +60,12 @@ export function createSyncEngine(context) {
   const requestUpload = createRequester(() => uploadFiles(context));
   const requestPush = createRequester(() =>
     pushOperations(context, () => {
-      recordServerReached();
+      recordServerReachable();
       requestUpload();
     }),
   );
   const requestTeamRefresh = createRequester(() =>
-    teamCache.refreshTeam().then(recordServerReached),
+    teamCache.refreshTeam().then(recordServerReachable),
   );
 
   function requestPull(eventId) {
@@ -73,7 +73,7 @@ export function createSyncEngine(context) {
       const pullEvent = async () => {
         await pullLeads(context, eventId);
         store.dispatch(syncSucceeded(new Date().toISOString()));
-        recordServerReached();
+        recordServerReachable();
         if (await recoverLostLeads(context, eventId)) {
           sendOutbox();
         }
@@ -103,7 +103,7 @@ export function createSyncEngine(context) {
     return requestPush();
   }
 
-  function retryAtOnce() {
+  function retryWithoutBackoff() {
     store.dispatch(backoffCleared());
     return sendOutbox();
   }
@@ -128,7 +128,11 @@ export function createSyncEngine(context) {
 
   /** Retries the outbox and pulls everything. Resolves without waiting for file uploads. */
   async function syncNow() {
-    const requests = [retryAtOnce(), requestTeamRefresh(), ...getKnownEventIds().map(requestPull)];
+    const requests = [
+      retryWithoutBackoff(),
+      requestTeamRefresh(),
+      ...getKnownEventIds().map(requestPull),
+    ];
     return (await Promise.all(requests)).every(Boolean);
   }
 

@@ -61,7 +61,7 @@ test('deletes the card of a lead that was merged and erased between two pulls', 
   expect(listFilePaths(device)).toEqual([]);
 });
 
-test('drops a failed change to a merged-away lead when its survivor is erased', async () => {
+test('removes a failed change to a merged-away lead when its survivor is erased', async () => {
   const device = await startDevice();
   const {survivorId, sourceId} = await createDuplicates(device);
   harness.api.setSwitches({errorStatus: 400, path: '/sync'});
@@ -131,7 +131,7 @@ test('reports a download as not found when its lead was erased meanwhile', async
   expect(error.code).toBe('NOT_FOUND');
 });
 
-test('keeps no download that finishes after the cache was wiped', async () => {
+test('keeps no download that finishes after the cache was deleted', async () => {
   const {device} = await downloadCard(async ({session}) => {
     await session.close();
     await session.deleteCache();

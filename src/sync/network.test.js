@@ -27,7 +27,7 @@ test('does not wait for a slow server to save', async () => {
 test.each([
   ['the network returns', controls => controls.setConnected(true)],
   ['the app returns to the foreground', controls => controls.setForeground(true)],
-])('sends at once when %s', async (name, triggerEvent) => {
+])('sends without backoff when %s', async (name, triggerEvent) => {
   installFakeClock();
   const device = await startDevice();
   harness.api.setSwitches({errorStatus: 500});
@@ -133,7 +133,7 @@ test('delivers a lead that was captured before a colleague’s last pull', async
   expect(colleague.getLead(leadId)).not.toBeNull();
 });
 
-test('keeps the order of changes when the clock jumps back a day', async () => {
+test('keeps the order of changes when the clock is set back a day', async () => {
   installFakeClock();
   const device = await startDevice();
   harness.api.setSwitches({isOffline: true});

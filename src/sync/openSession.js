@@ -10,7 +10,7 @@ import {createMediaFiles} from './storage/mediaFiles';
 import {createOutbox, isOutboxKey} from './storage/outbox';
 import {createTeamCache} from './storage/teamCache';
 import {discardItem, retryItems, saveChanges} from './tasks/editOutbox';
-import {storeServerLeads} from './tasks/releaseLocalData';
+import {storeServerLeads} from './tasks/deleteLocalData';
 import {uploadFile} from './tasks/uploadFiles';
 import {openTokenStore} from './tokenStore';
 
@@ -31,7 +31,7 @@ async function loadDeviceState(storage) {
   return {deviceId, preferences};
 }
 
-/** Builds the parts that the sync tasks work with, and loads what the first screen needs. */
+/** Creates the dependencies of the sync tasks, and loads the data of the first screen. */
 async function createContext({platform, memberId, tokenStore, api}) {
   const storage = await openEncryptedStorage(platform, memberId);
   const {deviceId, preferences} = await loadDeviceState(storage);
@@ -39,13 +39,13 @@ async function createContext({platform, memberId, tokenStore, api}) {
   store.dispatch(sessionOpened({memberId, deviceId, preferences}));
 
   const mediaFiles = createMediaFiles(platform.files, memberId);
-  const parts = {platform, tokenStore, api, storage, store, deviceId, mediaFiles};
+  const dependencies = {platform, tokenStore, api, storage, store, deviceId, mediaFiles};
   const context = {
-    ...parts,
-    loadMedia: createMediaLoader(parts),
-    outbox: createOutbox(parts),
-    leadCache: createLeadCache(parts),
-    teamCache: createTeamCache(parts),
+    ...dependencies,
+    loadMedia: createMediaLoader(dependencies),
+    outbox: createOutbox(dependencies),
+    leadCache: createLeadCache(dependencies),
+    teamCache: createTeamCache(dependencies),
   };
   const isCurrentEvent = eventId => eventId === preferences.currentEventId;
   await Promise.all([
@@ -76,7 +76,7 @@ export async function openSession({platform, memberId, onSessionEnd}) {
   const {store, storage, mediaFiles, teamCache} = context;
   const engine = createSyncEngine(context);
 
-  const sendAfter =
+  const withOutboxSend =
     editOutbox =>
     async (...parameters) => {
       await editOutbox(context, ...parameters);
@@ -96,9 +96,9 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     temporaryDirectory: mediaFiles.temporaryDirectory,
     getRefreshToken: () => tokenStore.getTokens().refreshToken,
 
-    saveChanges: sendAfter(saveChanges),
-    retryItems: sendAfter(retryItems),
-    discardItem: sendAfter(discardItem),
+    saveChanges: withOutboxSend(saveChanges),
+    retryItems: withOutboxSend(retryItems),
+    discardItem: withOutboxSend(discardItem),
     syncNow: engine.syncNow,
     pullEvent: engine.requestPull,
     waitForUploads: engine.requestUpload,
@@ -107,7 +107,7 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     uploadFile: (file, onProgress) => uploadFile(context, file, onProgress),
     savePreference,
 
-    /** Takes the request to a configuration route, and stores the snapshot in its answer. */
+    /** Takes the request to a configuration route, and stores the snapshot in its response. */
     async saveTeamChange(request) {
       const {data: snapshot} = await request;
       await teamCache.storeChangedTeam(snapshot);

@@ -5,7 +5,7 @@ export function getAttachedMediaId({op, payload}) {
   return (op === 'attachment.add' ? payload.attachmentId : payload.cardImageId) ?? null;
 }
 
-/** Names what an operation sets, so that a later operation can replace an earlier one. */
+/** Returns the key of the value that an operation sets, so that a later operation can replace an earlier one. */
 function getOperationTarget({op, payload}) {
   switch (op) {
     case 'lead.delete':
@@ -21,7 +21,7 @@ function getOperationTarget({op, payload}) {
 }
 
 /**
- * Returns what is left of `operation` after a later one on the same lead took effect, or null.
+ * Returns `operation` without the values that `laterOperation` overwrote, or null if none remains.
  * Without this, retrying a failed operation would undo the user's newer change.
  */
 export function removeSupersededValues(operation, laterOperation) {
@@ -42,7 +42,7 @@ export function isFailedCreation(item) {
 }
 
 /** Returns the ids of the files that `previousLead` references and `lead` does not. */
-export function getDroppedMediaIds(previousLead, lead) {
+export function getRemovedMediaIds(previousLead, lead) {
   const referencedIds = new Set(getMediaIds(lead));
   return previousLead ? getMediaIds(previousLead).filter(id => !referencedIds.has(id)) : [];
 }

@@ -29,7 +29,7 @@ test('refuses an invalid change before it is queued', async () => {
   });
 });
 
-test('holds back the later changes of a rejected lead', async () => {
+test('blocks the later changes of a rejected lead', async () => {
   const device = await startDevice();
   await createRejectedLead(device);
   expect(device.getItems()).toMatchObject([
@@ -38,7 +38,7 @@ test('holds back the later changes of a rejected lead', async () => {
   ]);
 });
 
-test('sends other leads past a rejected one', async () => {
+test('sends the leads queued after a rejected one', async () => {
   const device = await startDevice();
   await createRejectedLead(device);
   const leadId = await device.createLead();
@@ -46,7 +46,7 @@ test('sends other leads past a rejected one', async () => {
   expect([...harness.api.state.leadsById.keys()]).toEqual([leadId]);
 });
 
-test('discards a rejected lead with everything behind it', async () => {
+test('discards a rejected lead with its later operations', async () => {
   const device = await startDevice();
   await createRejectedLead(device);
   await device.session.discardItem(device.getItems()[0].id);
@@ -115,7 +115,7 @@ test('preserves a colleague’s value that an unconfirmed edit was hiding', asyn
   expect(device.getLead(leadId).notes).toMatchObject([{conflict: {losingValue: 'Köln'}}]);
 });
 
-test('drops the changes to a lead that was erased meanwhile', async () => {
+test('removes the changes to a lead that was erased meanwhile', async () => {
   const device = await startDevice();
   const leadId = await device.createLead();
   await device.synchronize();

@@ -210,7 +210,7 @@ describe('a team snapshot of 2 MB', () => {
     expect(snapshot).toEqual(harness.api.state.snapshot);
   });
 
-  test('leaves nothing behind when it shrinks', async () => {
+  test('keeps no stale chunk when it shrinks', async () => {
     const device = await startDevice();
     harness.api.state.snapshot.templates = [];
     await device.synchronize();

@@ -2,7 +2,7 @@ const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_FAILURE_COUNT = 10;
 
 /** The retry state of an outbox item or upload that has not been tried yet. */
-export const UNTRIED = Object.freeze({
+export const INITIAL_RETRY_STATE = Object.freeze({
   status: 'queued',
   tries: 0,
   failureCount: 0,
@@ -16,8 +16,8 @@ export function markFailed(item, {code, field}) {
 }
 
 /**
- * Returns `item` after a request for it failed. Only an answer from the server counts as a
- * failure: without a network the item just waits, and a timeout only delays it.
+ * Returns `item` after a request for it failed. Only a response from the server counts as a
+ * failure: without a network the item stays unchanged, and a timeout only delays it.
  */
 export function recordFailedAttempt(item, error) {
   if (error.code === 'NETWORK_UNREACHABLE' || error.status === 401) {

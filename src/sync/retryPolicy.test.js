@@ -1,10 +1,13 @@
 import {HttpRequestError} from '../api/HttpRequestError';
-import {isDue, recordFailedAttempt, UNTRIED} from './retryPolicy';
+import {isDue, recordFailedAttempt, INITIAL_RETRY_STATE} from './retryPolicy';
 
 const createError = (code, status) => new HttpRequestError(code, code, {status});
 
 function recordAttempts(error, count) {
-  return Array.from({length: count}).reduce(item => recordFailedAttempt(item, error), UNTRIED);
+  return Array.from({length: count}).reduce(
+    item => recordFailedAttempt(item, error),
+    INITIAL_RETRY_STATE,
+  );
 }
 
 beforeAll(() => jest.useFakeTimers({now: 0}));
@@ -45,9 +48,9 @@ test('backs off after a timeout', () => {
 });
 
 test('retries an item that was delayed before the clock was set back a day', () => {
-  expect(isDue({...UNTRIED, nextAt: 24 * 60 * 60 * 1000})).toBe(true);
+  expect(isDue({...INITIAL_RETRY_STATE, nextAt: 24 * 60 * 60 * 1000})).toBe(true);
 });
 
-test('waits out the longest backoff', () => {
+test('waits for the longest backoff delay', () => {
   expect(isDue(recordAttempts(createError('INTERNAL_ERROR', 500), 9))).toBe(false);
 });

@@ -3,7 +3,7 @@ export function createSerialQueue() {
   let lastTask = Promise.resolve();
   return function enqueueTask(task) {
     const result = lastTask.then(task);
-    // The caller handles the rejection through `result`; the queue only needs to go on.
+    // The caller handles the rejection through `result`; the queue continues regardless.
     lastTask = result.catch(() => {});
     return result;
   };

@@ -16,7 +16,7 @@ export async function openTokenStore(keychain, memberId) {
   return {
     getTokens: () => tokens,
     async saveTokens({accessToken, refreshToken}) {
-      // A token is used only once it is stored: its first use retires the previous one.
+      // A token is used only once it is stored: its first use invalidates the previous one.
       await storeTokens(keychain, memberId, {accessToken, refreshToken});
       tokens = {accessToken, refreshToken};
     },

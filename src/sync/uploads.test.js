@@ -27,7 +27,7 @@ test('does not upload a file before its lead is confirmed', async () => {
   expect(harness.api.requests).not.toContain('POST /media');
 });
 
-test('sends the lead and other files past a refused file', async () => {
+test('sends the lead and the files queued after a refused file', async () => {
   const device = await startDevice();
   const leadId = await device.createLead();
   await device.addPhoto(leadId, '');
@@ -39,7 +39,7 @@ test('sends the lead and other files past a refused file', async () => {
   ]);
 });
 
-test('takes a discarded card off its lead', async () => {
+test('removes a discarded card from its lead', async () => {
   const device = await startDevice();
   const {leadId, cardImageId} = await device.scanCard('');
   await device.synchronize();
@@ -90,7 +90,7 @@ test('opens a downloaded file again while offline', async () => {
   expect(await colleague.platform.controls.disk.blobs.get(uri).text()).toBe('card bytes');
 });
 
-test('asks for the URLs of many thumbnails in one request', async () => {
+test('requests the URLs of many thumbnails in one request', async () => {
   const [device, colleague] = [await startDevice(), await startDevice({memberIndex: 1})];
   const leadId = await device.createLead();
   const ids = await Promise.all([1, 2, 3].map(() => device.addPhoto(leadId)));
@@ -115,7 +115,7 @@ test('deletes the cached files of an erased lead', async () => {
 });
 
 // React Native on Android reports a request that exceeds its timeout as a network error.
-test('sends other files past one whose connection always drops', async () => {
+test('sends the files queued after one whose connection always fails', async () => {
   const device = await startDevice();
   const leadId = await device.createLead();
   const {droppedUploadIds} = harness.api.state;
@@ -130,7 +130,7 @@ test('sends other files past one whose connection always drops', async () => {
   expect(getUploadedIds()).toEqual([photoId]);
 });
 
-test('allows an upload more time after its connection dropped', async () => {
+test('increases the timeout of an upload after a connection failure', async () => {
   const device = await startDevice();
   const leadId = await device.createLead();
   await device.synchronize();

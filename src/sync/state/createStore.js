@@ -7,7 +7,7 @@ import team from './teamSlice';
 export function createStore() {
   return configureStore({
     reducer: {leads, outbox, session, team},
-    // Both development checks walk every cached lead on every action.
+    // Both development checks traverse every cached lead on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({immutableCheck: false, serializableCheck: false}),
     devTools: false,

@@ -9,7 +9,7 @@ export async function openEncryptedStorage({keychain, cipher, openStorage}, memb
   const secretName = `storageKey.${memberId}`;
   let encryptionKey = await keychain.getSecret(secretName);
   if (!encryptionKey) {
-    // Entries that outlived their key can never be read again.
+    // Entries whose key is missing cannot be decrypted.
     await storage.clear();
     encryptionKey = await cipher.generateKey();
     await keychain.setSecret(secretName, encryptionKey);

@@ -1,4 +1,4 @@
-import {getDroppedMediaIds} from '../operationRules';
+import {getRemovedMediaIds} from '../operationRules';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
 import {eventPulled, leadsStored} from '../state/leadsSlice';
@@ -44,11 +44,11 @@ export function createLeadCache({storage, store, mediaFiles}) {
   }
 
   /** The files of a merged-away lead stay only if its survivor is known to reference them. */
-  function deleteDroppedFiles(changes, leadsById) {
+  function deleteUnreferencedFiles(changes, leadsById) {
     const findLead = id => changes.find(({lead}) => lead.id === id)?.lead ?? leadsById[id];
     const mediaIds = changes.flatMap(({previousLead, lead}) => {
       const survivor = lead.mergedIntoId ? findLead(lead.mergedIntoId) : null;
-      return getDroppedMediaIds(previousLead, survivor ?? lead);
+      return getRemovedMediaIds(previousLead, survivor ?? lead);
     });
     return mediaFiles.deleteCachedFiles(mediaIds);
   }
@@ -59,7 +59,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
       .map(lead => ({previousLead: leadsById[lead.id] ?? null, lead}))
       .filter(({previousLead, lead}) => !previousLead || lead.version > previousLead.version);
     // The write replaces the only record of these files, so a kill after it must not leave them.
-    await deleteDroppedFiles(changes, leadsById);
+    await deleteUnreferencedFiles(changes, leadsById);
     await writeLeads(
       changes.map(change => change.lead),
       otherEntries,
@@ -68,7 +68,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
   }
 
   // After a backup restore the server's versions can be lower than the cached ones. Version 0
-  // lets every server version win, and stays on the leads that the backup does not hold.
+  // is lower than every server version, and stays on the leads that the backup does not hold.
   function resetVersions(eventId) {
     const leads = Object.values(selectConfirmedLeadsById(store.getState()))
       .filter(lead => lead.eventId === eventId)

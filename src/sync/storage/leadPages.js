@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 // Leads are stored in pages: one entry per lead makes a cold start slow, and one entry per event
-// outgrows what the device can read and is rewritten whole on every change.
+// exceeds the device's entry size limit and is rewritten whole on every change.
 const PAGE_KEY_PREFIX = 'leads:';
 const MAX_PAGE_LEAD_COUNT = 50;
 const MAX_PAGE_CHARACTERS = 256 * 1024;
@@ -14,7 +14,7 @@ function createPageKey(eventId) {
   return `${PAGE_KEY_PREFIX}${eventId}:${createUuid()}`;
 }
 
-/** Halves `leads` until each part is small enough. Returns `[key, leads]` pairs. */
+/** Halves `leads` until each page fits `MAX_PAGE_CHARACTERS`. Returns `[key, leads]` pairs. */
 function splitPage(key, leads) {
   if (leads.length === 1 || JSON.stringify(leads).length <= MAX_PAGE_CHARACTERS) {
     return [[key, leads]];
@@ -31,7 +31,7 @@ export function createLeadPageIndex() {
   const leadsByPageKey = new Map();
   const pageKeysByLeadId = new Map();
 
-  function findOpenPageKey(eventId) {
+  function findAppendablePageKey(eventId) {
     for (const [key, leads] of leadsByPageKey) {
       if (leads.length < MAX_PAGE_LEAD_COUNT && isPageKey(key, eventId)) {
         return key;
@@ -54,22 +54,23 @@ export function createLeadPageIndex() {
     /** Returns the pages to write so that `changedLeads`, which have distinct ids, are stored. */
     getChangedPages(changedLeads) {
       const pages = new Map();
-      const openKeysByEventId = new Map();
+      const appendableKeysByEventId = new Map();
       const getPage = key => {
         if (!pages.has(key)) {
           pages.set(key, new Map(leadsByPageKey.get(key)?.map(lead => [lead.id, lead])));
         }
         return pages.get(key);
       };
-      const getOpenKey = eventId => {
-        const key = openKeysByEventId.get(eventId) ?? findOpenPageKey(eventId);
-        const openKey = getPage(key).size < MAX_PAGE_LEAD_COUNT ? key : createPageKey(eventId);
-        openKeysByEventId.set(eventId, openKey);
-        return openKey;
+      const getAppendableKey = eventId => {
+        const key = appendableKeysByEventId.get(eventId) ?? findAppendablePageKey(eventId);
+        const appendableKey =
+          getPage(key).size < MAX_PAGE_LEAD_COUNT ? key : createPageKey(eventId);
+        appendableKeysByEventId.set(eventId, appendableKey);
+        return appendableKey;
       };
 
       for (const lead of changedLeads) {
-        getPage(pageKeysByLeadId.get(lead.id) ?? getOpenKey(lead.eventId)).set(lead.id, lead);
+        getPage(pageKeysByLeadId.get(lead.id) ?? getAppendableKey(lead.eventId)).set(lead.id, lead);
       }
       return Object.fromEntries(
         [...pages].flatMap(([key, leadsById]) => splitPage(key, [...leadsById.values()])),

@@ -13,8 +13,8 @@ const EXTENSIONS_BY_KIND = {
 };
 
 /**
- * Lays out one member's files. Unsent files have their own directory, so that wiping the cache
- * cannot touch them. Paths are relative, because iOS moves the app's directory on an update.
+ * Defines the paths of one member's files. Unsent files have their own directory, so that clearing the cache
+ * keeps them. Paths are relative, because iOS moves the app's directory on an update.
  */
 export function createMediaFiles(files, memberId) {
   const rootDirectory = `members/${memberId}`;
@@ -53,11 +53,11 @@ export function createMediaFiles(files, memberId) {
     cacheFile: (media, uri) => files.importFile(uri, getCachedPath(media)).catch(throwStorageError),
     queueFile: (media, uri) => files.importFile(uri, getQueuedPath(media)).catch(throwStorageError),
 
-    /** Runs `fillCache`, and deletes its file again if the media was deleted in the meantime. */
-    async trackLoad(media, fillCache) {
+    /** Runs `writeCacheFile`, and deletes its file again if the media was deleted in the meantime. */
+    async trackLoad(media, writeCacheFile) {
       const load = {mediaId: media.id, isCancelled: false};
       runningLoads.add(load);
-      await fillCache().finally(() => runningLoads.delete(load));
+      await writeCacheFile().finally(() => runningLoads.delete(load));
       if (load.isCancelled) {
         await files.deleteFile(getCachedPath(media));
       }

@@ -60,13 +60,13 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
     async refreshTeam() {
       const changeCountAtStart = changeCount;
       const result = await fetchTeam(api, etag);
-      // A change that was saved during the request is newer than the request's answer.
+      // A change that was saved during the request is newer than its response.
       if (result && changeCount === changeCountAtStart) {
         await enqueueTask(() => storeSnapshot(result.snapshot, result.etag));
       }
     },
 
-    /** Stores the snapshot that a configuration route answered with. */
+    /** Stores the snapshot that a configuration route returned. */
     storeChangedTeam(snapshot) {
       changeCount += 1;
       return enqueueTask(() => storeSnapshot(snapshot, null));

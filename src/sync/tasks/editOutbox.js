@@ -1,9 +1,9 @@
 import {validateOperation} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
 import {getAttachedMediaId, isFailedCreation} from '../operationRules';
-import {UNTRIED} from '../retryPolicy';
+import {INITIAL_RETRY_STATE} from '../retryPolicy';
 import {selectLeadById} from '../state/leadSelectors';
-import {releaseLeads, releaseMedia} from './releaseLocalData';
+import {deleteUnsentItems, deleteLocalMedia} from './deleteLocalData';
 
 /**
  * @typedef {object} Change
@@ -26,13 +26,13 @@ function createItems(state, {op, leadId, payload = {}, version, file, ...change}
     payload,
   };
   validateOperation(operation);
-  const operationItem = {...UNTRIED, id: operation.id, leadId, createdAt, operation};
+  const operationItem = {...INITIAL_RETRY_STATE, id: operation.id, leadId, createdAt, operation};
   if (!file) {
     return [operationItem];
   }
   const id = getAttachedMediaId(operation);
   const upload = {id, kind: payload.kind ?? 'card', mimeType: file.mimeType};
-  return [operationItem, {...UNTRIED, id, leadId, createdAt, upload}];
+  return [operationItem, {...INITIAL_RETRY_STATE, id, leadId, createdAt, upload}];
 }
 
 /** Editing a lead whose creation failed corrects that creation and sends it again. */
@@ -44,7 +44,11 @@ function correctFailedCreations(outbox, changes) {
     }
     const {payload} = item.operation;
     const fields = {...payload.fields, ...update.payload.fields};
-    return {...item, ...UNTRIED, operation: {...item.operation, payload: {...payload, fields}}};
+    return {
+      ...item,
+      ...INITIAL_RETRY_STATE,
+      operation: {...item.operation, payload: {...payload, fields}},
+    };
   });
 }
 
@@ -71,11 +75,13 @@ export async function saveChanges({store, outbox, mediaFiles}, changes) {
 }
 
 export function retryItems({outbox}, itemIds) {
-  return outbox.updateItems(item => (itemIds.includes(item.id) ? {...item, ...UNTRIED} : item));
+  return outbox.updateItems(item =>
+    itemIds.includes(item.id) ? {...item, ...INITIAL_RETRY_STATE} : item,
+  );
 }
 
-/** Returns the change that takes a file which will never arrive off its lead, or null. */
-function getDetachChange(state, {id, leadId}) {
+/** Returns the change that removes the file of a discarded upload from its lead, or null. */
+function createDetachChange(state, {id, leadId}) {
   const lead = selectLeadById(state, leadId);
   if (lead?.cardImageId === id) {
     return {op: 'cardImage.set', leadId: lead.id, payload: {cardImageId: null}};
@@ -83,7 +89,7 @@ function getDetachChange(state, {id, leadId}) {
   return lead ? {op: 'attachment.delete', leadId: lead.id, payload: {attachmentId: id}} : null;
 }
 
-/** Gives up an item, with whatever cannot be sent without it. */
+/** Removes the item `itemId`, and the items and files that depend on it. */
 export async function discardItem(context, itemId) {
   const {outbox, store} = context;
   const item = outbox.getItems().find(({id}) => id === itemId);
@@ -91,12 +97,12 @@ export async function discardItem(context, itemId) {
     return;
   }
   if (item.operation?.op === 'lead.create') {
-    await releaseLeads(context, new Set([item.leadId]));
+    await deleteUnsentItems(context, new Set([item.leadId]));
   } else if (item.operation) {
-    await releaseMedia(context, [getAttachedMediaId(item.operation)].filter(Boolean));
+    await deleteLocalMedia(context, [getAttachedMediaId(item.operation)].filter(Boolean));
     await outbox.removeItems(({id}) => id === itemId);
   } else {
-    await saveChanges(context, [getDetachChange(store.getState(), item)].filter(Boolean));
-    await releaseMedia(context, [itemId]);
+    await saveChanges(context, [createDetachChange(store.getState(), item)].filter(Boolean));
+    await deleteLocalMedia(context, [itemId]);
   }
 }

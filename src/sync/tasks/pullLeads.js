@@ -1,6 +1,6 @@
 import {fetchLeadPage} from '../api';
 import {pullPages} from '../pullPages';
-import {releaseRemovedData} from './releaseLocalData';
+import {deleteOrphanedItems} from './deleteLocalData';
 
 /** Fetches the event's changes page by page. Each page is visible as soon as it is stored. */
 export function pullLeads(context, eventId) {
@@ -8,6 +8,6 @@ export function pullLeads(context, eventId) {
   return pullPages({
     since: leadCache.getCursor(eventId),
     fetchPage: cursor => fetchLeadPage(api, eventId, cursor),
-    storePage: async page => releaseRemovedData(context, await leadCache.storePage(eventId, page)),
+    storePage: async page => deleteOrphanedItems(context, await leadCache.storePage(eventId, page)),
   });
 }

@@ -2,12 +2,12 @@ import {getMediaIds} from '@fairjot/domain';
 import {postOperations} from '../api';
 import {getAttachedMediaId, isFailedCreation, removeSupersededValues} from '../operationRules';
 import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
-import {releaseLeads, releaseMedia, storeServerLeads} from './releaseLocalData';
+import {deleteUnsentItems, deleteLocalMedia, storeServerLeads} from './deleteLocalData';
 
 const MAX_BATCH_ITEM_COUNT = 50;
-// A small request is more likely to get through on a weak connection.
+// A small request is more likely to complete on a slow connection.
 const MAX_BATCH_CHARACTERS = 128 * 1024;
-// From then on an item is sent alone, so that one which the server cannot process fails no other.
+// At this `failureCount` an item is sent alone, so that one which the server cannot process fails no other.
 const MAX_BATCHED_FAILURE_COUNT = 2;
 
 /** Returns the next items in order. The whole queue waits while its first item backs off. */
@@ -55,9 +55,9 @@ function recordRejections(outbox, rejections) {
   );
 }
 
-/** Trims the failed items that the applied ones have overtaken. Returns those with nothing left. */
-async function trimSupersededItems(outbox, appliedItems) {
-  const emptiedItems = [];
+/** Removes the values that `appliedItems` supersede from failed items. Returns the emptied items. */
+async function removeSupersededChanges(outbox, appliedItems) {
+  const supersededItems = [];
   await outbox.updateItems(item => {
     if (item.status !== 'failed' || !item.operation) {
       return item;
@@ -65,15 +65,15 @@ async function trimSupersededItems(outbox, appliedItems) {
     const operation = appliedItems
       .filter(later => later.leadId === item.leadId && later.sequenceNumber > item.sequenceNumber)
       .reduce(
-        (rest, later) => rest && removeSupersededValues(rest, later.operation),
+        (remainder, later) => remainder && removeSupersededValues(remainder, later.operation),
         item.operation,
       );
     if (!operation) {
-      emptiedItems.push(item);
+      supersededItems.push(item);
     }
     return operation && operation !== item.operation ? {...item, operation} : item;
   });
-  return emptiedItems;
+  return supersededItems;
 }
 
 async function recordResults(context, batch, {results, leads}) {
@@ -89,19 +89,22 @@ async function recordResults(context, batch, {results, leads}) {
 
   // The leads are stored first, so a change is never in neither the cache nor the outbox.
   await storeServerLeads(context, leads);
-  await releaseLeads(context, new Set(erasedLeadIds));
+  await deleteUnsentItems(context, new Set(erasedLeadIds));
   await recordRejections(outbox, rejections);
-  const finishedItems = [...appliedItems, ...(await trimSupersededItems(outbox, appliedItems))];
+  const completedItems = [
+    ...appliedItems,
+    ...(await removeSupersededChanges(outbox, appliedItems)),
+  ];
 
-  // A file that was attached and removed again before it was sent has no lead to go to.
+  // A file that was attached and removed again before its upload is referenced by no lead.
   const referencedMediaIds = new Set(leads.flatMap(getMediaIds));
-  const unreferencedMediaIds = finishedItems
+  const unreferencedMediaIds = completedItems
     .map(item => getAttachedMediaId(item.operation))
     .filter(id => id && !referencedMediaIds.has(id));
-  await releaseMedia(context, unreferencedMediaIds);
+  await deleteLocalMedia(context, unreferencedMediaIds);
 
-  const finishedIds = new Set(finishedItems.map(item => item.id));
-  await outbox.removeItems(item => finishedIds.has(item.id));
+  const completedIds = new Set(completedItems.map(item => item.id));
+  await outbox.removeItems(item => completedIds.has(item.id));
 }
 
 /** Sends the outbox's operations in order until none is due. Throws when a request fails. */

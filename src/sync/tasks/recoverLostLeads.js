@@ -1,5 +1,5 @@
 import {CONTACT_FIELDS, FOLLOW_UP_FIELDS} from '@fairjot/domain';
-import {UNTRIED} from '../retryPolicy';
+import {INITIAL_RETRY_STATE} from '../retryPolicy';
 import {selectConfirmedEventLeads} from '../state/leadSelectors';
 import {selectMemberId} from '../state/teamSelectors';
 import {saveChanges} from './editOutbox';
@@ -10,7 +10,7 @@ async function findLocalFile({mediaFiles, loadMedia}, id, kind) {
   const media = {id, kind};
   const isQueued = id && (await mediaFiles.getQueuedUri(media));
   const uri = id && (await (isQueued ? loadMedia(media) : mediaFiles.getCachedUri(media)));
-  // The server judges a file by its content, so the exact type is not needed.
+  // The server detects a file's type from its content, so the exact type is not needed.
   return uri ? {uri, mimeType: 'application/octet-stream'} : undefined;
 }
 
@@ -48,13 +48,13 @@ async function createRecoveryChanges(context, lead) {
   ].map(change => ({...change, leadId: lead.id}));
 }
 
-/** The lead's unsent operations are newer than the recovered state, so they move behind it. */
+/** The lead's unsent operations are newer than the recovered state, so they are queued after it. */
 async function recoverLead(context, lead) {
   const {outbox} = context;
   const changes = await createRecoveryChanges(context, lead);
   const unsentItems = outbox.getItems().filter(item => item.operation && item.leadId === lead.id);
   await saveChanges(context, changes);
-  await outbox.addItems(unsentItems.map(item => ({...item, ...UNTRIED})));
+  await outbox.addItems(unsentItems.map(item => ({...item, ...INITIAL_RETRY_STATE})));
 }
 
 /**

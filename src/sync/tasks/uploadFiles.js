@@ -3,21 +3,21 @@ import {getAttachedMediaId} from '../operationRules';
 import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
 import {selectIsOnline} from '../state/outboxSelectors';
 import {uploadProgressed} from '../state/outboxSlice';
-import {releaseMedia} from './releaseLocalData';
+import {deleteLocalMedia} from './deleteLocalData';
 
 const NEWEST_CARD_WINDOW_MS = 15_000;
-// Each try gets this much longer, so that a large file gets through a slow connection eventually.
+// The timeout grows by this much per try, so that a large upload completes on a slow connection.
 const TIMEOUT_PER_TRY_MS = 180_000;
 
-/** Keeps a file that never gets through from holding back the others. */
-function keepLeastTried(items) {
+/** Returns the items with the lowest `tries`, so that a failing upload does not block the others. */
+function filterByMinimumTries(items) {
   const minTries = items.reduce((minimum, item) => Math.min(minimum, item.tries), Infinity);
   return items.filter(item => item.tries === minTries);
 }
 
 /**
- * A file waits until the server has the operation that attaches it. Cards go first, and a card
- * that was just scanned goes ahead of a backlog, because the user is waiting for its fields.
+ * A file waits until the server has the operation that attaches it. Cards have priority, and a card
+ * that was just scanned precedes a backlog, because the user is waiting for its fields.
  */
 function findNextUpload(items) {
   const unconfirmedMediaIds = new Set(
@@ -26,15 +26,15 @@ function findNextUpload(items) {
   const readyItems = items.filter(
     item => item.upload && isDue(item) && !unconfirmedMediaIds.has(item.id),
   );
-  const cardItems = keepLeastTried(readyItems.filter(item => item.upload.kind === 'card'));
+  const cardItems = filterByMinimumTries(readyItems.filter(item => item.upload.kind === 'card'));
   const newestCardItem = cardItems.at(-1);
   if (newestCardItem && Date.now() - Date.parse(newestCardItem.createdAt) < NEWEST_CARD_WINDOW_MS) {
     return newestCardItem;
   }
-  return cardItems[0] ?? keepLeastTried(readyItems)[0];
+  return cardItems[0] ?? filterByMinimumTries(readyItems)[0];
 }
 
-/** Uploads one local file at once, without the queue. Resolves to whether the server keeps it. */
+/** Uploads one local file immediately, without the queue. Resolves to whether the server keeps it. */
 export async function uploadFile({api, platform, mediaFiles}, file, onProgress) {
   const {id, kind, leadId, uri, mimeType, timeoutMs} = file;
   const name = mediaFiles.getFileName(id, kind);
@@ -68,7 +68,7 @@ async function uploadItem(context, {id, leadId, upload, tries}) {
     isStored = await uploadFile(context, {...upload, leadId, uri, timeoutMs}, reportProgress);
   } catch (error) {
     await updateItem(item => recordFailedUpload(item, error, wasOnline));
-    // A refusal concerns this file only. Any other failure would hit the next file too.
+    // A refusal concerns this file only. Any other failure would affect the next file too.
     if (!error.isRefusal || error.status === 401) {
       throw error;
     }
@@ -78,7 +78,7 @@ async function uploadItem(context, {id, leadId, upload, tries}) {
   }
 
   if (!isStored) {
-    await releaseMedia(context, [id]);
+    await deleteLocalMedia(context, [id]);
   } else if (outbox.getItems().some(item => item.id === id)) {
     // The cached copy is optional: without one, the file is downloaded when it is opened.
     await loadMedia(upload).catch(() => {});
