@@ -9,15 +9,11 @@ import {
 
 const CREATED_AT = '2027-04-19T08:00:00.000Z';
 
+function createMember(displayName, email, role) {
+  return {id: randomUUID(), displayName, email, role, active: true, joinedAt: CREATED_AT};
+}
+
 function createSnapshot() {
-  const createMember = (displayName, email, role) => ({
-    id: randomUUID(),
-    displayName,
-    email,
-    role,
-    active: true,
-    joinedAt: CREATED_AT,
-  });
   const createEvent = name => ({
     id: randomUUID(),
     name,
@@ -67,6 +63,12 @@ export function createFakeState() {
     droppedUploadIds: new Set(),
     /** A new epoch forces a full pull, as after a backup restore. */
     epoch: randomUUID(),
+
+    addMember({displayName, email}, role) {
+      const member = createMember(displayName, email, role);
+      state.snapshot.members.push(member);
+      return member;
+    },
 
     writeLead(lead) {
       state.leadsById.set(lead.id, {...lead, version: lead.version + 1});

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {getMediaIds, markMediaUploaded} from '@fairjot/domain';
 import express from 'express';
+import {createFakeState} from './createFakeState.js';
 
 const PAGE_SIZE = 100;
 
@@ -22,6 +23,22 @@ export function createRouter(fake) {
   }
 
   router.get('/health', (request, response) => response.json({status: 'ok'}));
+  router.post('/auth/register', ({body}, response) => {
+    const {snapshot, addMember} = fake.state;
+    if (findMember(member => member.email === body.email)) {
+      return sendError(response, 409, 'EMAIL_TAKEN');
+    }
+    if (body.companyName) {
+      // The fake holds one team, so a new one replaces it.
+      fake.state = createFakeState();
+      fake.state.snapshot.team.name = body.companyName;
+      Object.assign(fake.state.snapshot, {members: [], events: []});
+      return sendTokens(response, fake.state.addMember(body, 'admin'));
+    }
+    return body.inviteCode === snapshot.team.inviteCode
+      ? sendTokens(response, addMember(body, 'member'))
+      : sendError(response, 422, 'INVITE_CODE_INVALID');
+  });
   router.post('/auth/login', ({body}, response) =>
     sendTokens(
       response,
