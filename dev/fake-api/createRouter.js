@@ -37,7 +37,7 @@ export function createRouter(fake) {
     }
     return body.inviteCode === snapshot.team.inviteCode
       ? sendTokens(response, addMember(body, 'member'))
-      : sendError(response, 422, 'INVITE_CODE_INVALID');
+      : sendError(response, 400, 'INVITE_CODE_INVALID');
   });
   router.post('/auth/login', ({body}, response) =>
     sendTokens(
