@@ -1,22 +1,115 @@
-import {CONTACT_FIELDS, getContactFieldError, normalizeContactField} from '@fairjot/domain';
+import {
+  CONTACT_FIELDS,
+  getContactFieldError,
+  getFullName,
+  normalizeContactField,
+} from '@fairjot/domain';
+import {foldText, getSimilarity, hasAccent, listAsciiSpellings} from './text.js';
+import {firstNames} from './vocabulary/index.js';
 
-function getValidValue(field, value = '') {
-  return getContactFieldError(field, value) ? '' : normalizeContactField(field, value);
+const REPLACEMENT_CHARACTER = '\ufffd';
+const MIN_SIMILARITY = 0.7;
+// The national and the international notation of a number end in the same digits.
+const COMPARED_DIGIT_COUNT = 7;
+// A single character changes what these mean.
+const EXACT_FIELDS = ['email', 'phone', 'mobile', 'postcode'];
+const NUMBER_FIELDS = ['phone', 'mobile'];
+// Each group describes one person or one office, so two that differ must not be mixed.
+const FIELD_GROUPS = [
+  ['firstName', 'lastName'],
+  ['street', 'postcode', 'city', 'country'],
+];
+
+/** Returns every lead field, normalized, with '' for an absent, invalid or undecodable value. */
+function getValidValues(values) {
+  const getValidValue = (field, value = '') =>
+    getContactFieldError(field, value) || value.includes(REPLACEMENT_CHARACTER)
+      ? ''
+      : normalizeContactField(field, value);
+  return Object.fromEntries(
+    CONTACT_FIELDS.map(field => [field, getValidValue(field, values[field])]),
+  );
+}
+
+/** Tells whether the name in a code is that of the company: `Nordlicht Systeme`. */
+function isCompanyName(code, print) {
+  const nameKey = foldText(getFullName(code));
+  return (
+    !firstNames.has(code.firstName) &&
+    nameKey !== foldText(getFullName(print)) &&
+    [code.company, print.company].some(company => foldText(company).startsWith(nameKey))
+  );
+}
+
+function getComparisonKey(field, value) {
+  if (NUMBER_FIELDS.includes(field)) {
+    return foldText(value).slice(-COMPARED_DIGIT_COUNT);
+  }
+  if (field === 'email') {
+    return value.toLowerCase();
+  }
+  return foldText(field === 'website' ? value.replace(/^https?:\/\/(www\.)?/i, '') : value);
+}
+
+/** Tells whether two values differ by more than their notation or a doubtful reading. */
+function isDisagreement(field, codeValue, printedValue, isPrintUncertain) {
+  // A code and a card often name the country in different languages.
+  if (!codeValue || !printedValue || field === 'country') {
+    return false;
+  }
+  const codeKey = getComparisonKey(field, codeValue);
+  const printedKey = getComparisonKey(field, printedValue);
+  const isSimilar = getSimilarity(codeKey, printedKey) >= MIN_SIMILARITY;
+  if (EXACT_FIELDS.includes(field)) {
+    return codeKey !== printedKey && !(isSimilar && isPrintUncertain);
+  }
+  return !isSimilar && !codeKey.includes(printedKey) && !printedKey.includes(codeKey);
+}
+
+/** Tells whether the code only spells the printed value without its accents: `Mueller`. */
+function isAsciiSpelling(codeValue, printedValue) {
+  return (
+    hasAccent(printedValue) &&
+    !hasAccent(codeValue) &&
+    listAsciiSpellings(printedValue).includes(foldText(codeValue))
+  );
+}
+
+/** Returns the code's values that are plausible for their field. */
+function getCodeValues(codeFields, print) {
+  const code = getValidValues(codeFields ?? {});
+  return isCompanyName(code, print) ? {...code, firstName: '', lastName: ''} : code;
 }
 
 /**
- * Returns the 12 lead fields, normalized and valid. A QR code's values win, and printed text
- * fills the gaps.
+ * Returns the 12 lead fields, normalized and valid. A code's plausible values win, printed text
+ * fills the gaps, and a value on which the two disagree is uncertain.
  */
 export function combineFields(printed, codeFields) {
-  const fields = {};
-  const uncertainFields = [];
-  for (const field of CONTACT_FIELDS) {
-    const codeValue = getValidValue(field, codeFields?.[field]);
-    fields[field] = codeValue || getValidValue(field, printed.fields[field]);
-    if (fields[field] && !codeValue && printed.uncertainFields.includes(field)) {
-      uncertainFields.push(field);
+  const print = getValidValues(printed.fields);
+  const code = getCodeValues(codeFields, print);
+  const isPrintUncertain = field => printed.uncertainFields.includes(field);
+  const disputedFields = CONTACT_FIELDS.filter(field =>
+    isDisagreement(field, code[field], print[field], isPrintUncertain(field)),
+  );
+  const codeNumberKeys = NUMBER_FIELDS.map(field => getComparisonKey(field, code[field]));
+
+  function isPrintPreferred(field) {
+    if (code[field]) {
+      return !isPrintUncertain(field) && isAsciiSpelling(code[field], print[field]);
     }
+    if (NUMBER_FIELDS.includes(field)) {
+      return !codeNumberKeys.includes(getComparisonKey(field, print[field]));
+    }
+    const group = FIELD_GROUPS.find(fields => fields.includes(field)) ?? [];
+    return !group.some(groupField => disputedFields.includes(groupField));
   }
+
+  const fields = Object.fromEntries(
+    CONTACT_FIELDS.map(field => [field, isPrintPreferred(field) ? print[field] : code[field]]),
+  );
+  const uncertainFields = CONTACT_FIELDS.filter(field =>
+    code[field] ? disputedFields.includes(field) : fields[field] && isPrintUncertain(field),
+  );
   return {fields, uncertainFields};
 }

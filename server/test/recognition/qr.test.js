@@ -1,5 +1,4 @@
 import {describe, expect, test} from 'vitest';
-import {combineFields} from '../../src/recognition/combineFields.js';
 import {parseContactCode} from '../../src/recognition/qr/parseContactCode.js';
 
 const parseVCardLines = (version, ...lines) =>
@@ -58,7 +57,7 @@ describe('vCard', () => {
       name: 'reads a tel URI with quoted types',
       version: '4.0',
       lines: ['TEL;VALUE=uri;TYPE="voice,cell":tel:+49-171-5550123;ext=1'],
-      expected: {mobile: 'tel:+49-171-5550123'},
+      expected: {mobile: '+49-171-5550123'},
     },
     {
       name: 'skips a fax',
@@ -103,10 +102,10 @@ describe('vCard', () => {
       expected: {lastName: 'Probe'},
     },
     {
-      name: 'takes no name from a company card',
+      name: 'reads the company of a company card',
       version: '3.0',
       lines: ['N:;;;;', 'FN:Nordlicht GmbH', 'ORG:Nordlicht GmbH'],
-      expected: {lastName: undefined},
+      expected: {company: 'Nordlicht GmbH'},
     },
   ])('$name', ({version, lines, expected}) => {
     expect(parseVCardLines(version, ...lines)).toMatchObject(expected);
@@ -136,24 +135,81 @@ test.each(['https://probe.example/alex', '00412345', ''])('"%s" is not a contact
   expect(parseContactCode(text)).toBeNull();
 });
 
-describe('combineFields', () => {
-  const printed = {
-    fields: {lastName: 'Prohe', email: 'alex@probe.example'},
-    uncertainFields: ['lastName'],
-  };
+describe('vCards as generators write them', () => {
+  test.each([
+    ['N:;Alex Brandt;;;', {firstName: 'Alex', lastName: 'Brandt'}],
+    ['FN:Prueba Rivas\\, Elena', {firstName: 'Elena', lastName: 'Prueba Rivas'}],
+    ['FN:Probe Jr.\\, Alex', {firstName: 'Alex', lastName: 'Probe'}],
+    ['FN:Alex Probe\\, PhD', {firstName: 'Alex', lastName: 'Probe'}],
+    ['N:Probe;Dr. Alex', {firstName: 'Alex', lastName: 'Probe'}],
+    ['FN:Nordlicht Systeme GmbH', {company: 'Nordlicht Systeme GmbH'}],
+    ['N;ENCODING=QUOTED-PRINTABLE:Pr=FCfer;Alex', {lastName: 'Prüfer'}],
+    ['N;CHARSET=ISO-8859-9;ENCODING=QUOTED-PRINTABLE:Pr=FCfer=FD;Alex', {lastName: 'Prüferı'}],
+    ['N;CHARSET=windows-1252;ENCODING=QUOTED-PRINTABLE:=8Aimek;Alex', {lastName: 'Šimek'}],
+    ['N;ENCODING=QUOTED-PRINTABLE:Pr=C3=\n =BCfer;Alex', {lastName: 'Prüfer'}],
+    ['ORG;ENCODING=QUOTED-PRINTABLE:S=C3=BCd=\n AG', {company: 'Süd AG'}],
+    ['ADR:;12 Harbor Road;Suite 4;Salem;OR;97301;USA', {street: '12 Harbor Road, Suite 4'}],
+    ['ADR:;Suite 4;12 Harbor Road;Salem;OR;97301;USA', {street: '12 Harbor Road, Suite 4'}],
+    ['ADR:Postfach 1234;;;Dresden;;01067;', {street: 'Postfach 1234', city: 'Dresden'}],
+    ['TEL:+49 170 5550123', {phone: undefined, mobile: '+49 170 5550123'}],
+    ['TEL;TYPE=MOBILE:202 555 0142', {phone: undefined, mobile: '202 555 0142'}],
+    ['TEL;TYPE=workfax:+49 351 555099', {phone: undefined, mobile: undefined}],
+    ['item1.TEL:202 555 0142\nitem1.X-ABLabel:Mobile', {phone: undefined, mobile: '202 555 0142'}],
+    ['ORG:Nordlicht\n EMAIL:a@probe.example', {company: 'Nordlicht', email: 'a@probe.example'}],
+    ['URL:https://de.linkedin.com/in/a\nURL:probe.example', {website: 'probe.example'}],
+  ])('reads %j', (lines, expected) => {
+    expect(parseVCardLines('3.0', lines)).toMatchObject(expected);
+  });
 
-  test("takes the code's value and clears the doubt", () => {
-    expect(combineFields(printed, {lastName: 'Probe'})).toMatchObject({
-      fields: {lastName: 'Probe'},
-      uncertainFields: [],
+  test.each([
+    'ADR:Hafenweg 12 01067 Dresden',
+    'ADR:;;Hafenweg 12\\, 01067 Dresden',
+    'ADR:;;Hafenweg 12;01067;Dresden;;Germany',
+    'ADR:;;Hafenweg 12;01067;;Dresden;Germany',
+    'ADR:;;Hafenweg 12;01067 Dresden;;;',
+    'ADR:;;Hafenweg 12;;;01067 Dresden;',
+  ])('finds street, postcode and city in %s', line => {
+    expect(parseVCardLines('3.0', line)).toMatchObject({
+      street: 'Hafenweg 12',
+      postcode: '01067',
+      city: 'Dresden',
     });
   });
 
-  test("keeps the printed value when the code's is invalid", () => {
-    expect(combineFields(printed, {email: 'none'}).fields.email).toBe('alex@probe.example');
-  });
+  test.each(['FN:alex@probe.example', 'FN:Nordlicht Systeme GmbH', 'N:GmbH;Nordlicht'])(
+    'takes no name from %s',
+    line => {
+      expect(parseVCardLines('3.0', line).lastName).toBeUndefined();
+    },
+  );
 
-  test('drops a website that is not http', () => {
-    expect(combineFields(printed, {website: 'ftp://probe.example'}).fields.website).toBe('');
+  test.each([
+    'BEGIN: vcard\nN:Probe;Alex\nORG:Nordlicht AG\nEND: vcard',
+    'BEGIN:VCARD VERSION:3.0 N:Probe;Alex ORG:Nordlicht AG TEL;TYPE=WORK:030 555012 END:VCARD',
+    'BEGIN:VCARD\\nN:Probe;Alex\\nORG:Nordlicht AG\\nEND:VCARD',
+  ])('separates the fields of %j', text => {
+    expect(parseContactCode(text)).toMatchObject({
+      firstName: 'Alex',
+      lastName: 'Probe',
+      company: 'Nordlicht AG',
+    });
+  });
+});
+
+test('reads a BIZCARD', () => {
+  const text =
+    'BIZCARD:N:Alex;X:Probe;T:Buyer;C:Nordlicht;A:Hafenweg 12, 01067 Dresden;' +
+    'B:+49351555012;M:+491715550123;F:+49351555099;E:alex@probe.example;;';
+  expect(parseContactCode(text)).toEqual({
+    firstName: 'Alex',
+    lastName: 'Probe',
+    title: 'Buyer',
+    company: 'Nordlicht',
+    email: 'alex@probe.example',
+    phone: '+49351555012',
+    mobile: '+491715550123',
+    street: 'Hafenweg 12',
+    postcode: '01067',
+    city: 'Dresden',
   });
 });

@@ -1,14 +1,19 @@
-import {parseMeCard} from './parseMeCard.js';
+import {detectLocale} from '../detectLocale.js';
+import {parseBizCard, parseMeCard} from './parseDocomoCodes.js';
 import {parseVCard} from './parseVCard.js';
 
-/** Returns the lead fields in the text of a QR code, or null when it holds no contact. */
+const FORMATS = [
+  {prefix: /^BEGIN ?: ?VCARD/i, parse: parseVCard},
+  {prefix: /^MECARD:/i, parse: parseMeCard},
+  {prefix: /^BIZCARD:/i, parse: parseBizCard},
+];
+
+/**
+ * Returns the lead fields in the text of a code, or null when it holds no contact. Absent fields
+ * are undefined or empty.
+ */
 export function parseContactCode(text) {
   const content = text.trim();
-  if (/^BEGIN:VCARD/i.test(content)) {
-    return parseVCard(content);
-  }
-  if (/^MECARD:/i.test(content)) {
-    return parseMeCard(content);
-  }
-  return null;
+  const format = FORMATS.find(({prefix}) => prefix.test(content));
+  return format ? format.parse(content, detectLocale(content).region) : null;
 }

@@ -1,0 +1,113 @@
+// Turns the values of a code's properties into lead fields, for every format alike.
+import {choosePhoneNumbers} from '../fields/choosePhoneNumbers.js';
+import {parseAddressText} from '../fields/extractAddress.js';
+import {parseHost} from '../fields/hosts.js';
+import {hasLegalForm} from '../fields/legalForms.js';
+import {parsePersonName} from '../fields/parsePersonName.js';
+import {splitTokens} from '../text.js';
+import {addressUnits, degrees, honorifics, socialNetworks} from '../vocabulary/index.js';
+
+// `alex@probe.example`, `https://probe.example`, `Stand 12`
+const NON_NAME_CHARACTER = /[@/:\d]/;
+// `https://de.linkedin.com/in/alex` has the host `de.linkedin.com`.
+const URL_HOST = /^(?:\w+:\/\/)?([^/?#]*)/;
+const MOBILE_TYPE = /cell|mobil|handy|iphone/i;
+const NON_VOICE_TYPE = /fax|pager/i;
+
+const hasDigit = text => /\d/.test(text);
+const joinNonEmpty = (texts, separator) => texts.filter(Boolean).join(separator);
+
+/** Returns `Probe` for `Probe Jr.`, but keeps `Ma`, which is a name as well as a degree. */
+function removeNameSuffix(text) {
+  const tokens = splitTokens(text);
+  return tokens.length > 1 && isNameSuffix(tokens.at(-1)) ? tokens.slice(0, -1).join(' ') : text;
+}
+
+function isNameSuffix(text) {
+  return degrees.has(text) && !/^(?!Jr|Sr)\p{Lu}\p{Ll}+$/u.test(text);
+}
+
+function removeHonorifics(text) {
+  const isHonorific = token => token.endsWith('.') && honorifics.has(token);
+  return splitTokens(text)
+    .filter(token => !isHonorific(token))
+    .join(' ');
+}
+
+/** Splits `Alex Probe`, `Alex Probe, PhD` or `Prueba Rivas, Elena`. */
+function splitFullName(fullName) {
+  const [firstSegment, secondSegment] = fullName
+    .split(',')
+    .map(segment => segment.trim())
+    .filter(segment => !isNameSuffix(segment));
+  if (secondSegment) {
+    return {firstName: removeHonorifics(secondSegment), lastName: removeNameSuffix(firstSegment)};
+  }
+  return parsePersonName(fullName) ?? {lastName: firstSegment};
+}
+
+/**
+ * Generators put the whole name into either component, and a company or an address into both.
+ * @returns {{firstName?: string, lastName?: string, company?: string}}
+ */
+export function interpretName({firstName, lastName, fullName}) {
+  const text =
+    firstName && lastName ? `${firstName} ${lastName}` : fullName || firstName || lastName;
+  if (!text || NON_NAME_CHARACTER.test(text)) {
+    return {};
+  }
+  if (hasLegalForm(text)) {
+    return {company: text};
+  }
+  if (firstName && lastName) {
+    return {firstName: removeHonorifics(firstName), lastName};
+  }
+  if (text === firstName && splitTokens(text).length === 1) {
+    return {firstName};
+  }
+  const name = splitFullName(text);
+  return {firstName: name.firstName, lastName: name.lastName};
+}
+
+/** Puts `Suite 4` behind the street, in whichever component it stands. */
+function joinStreet(street, extendedAddress) {
+  const isSwapped = addressUnits.has(splitTokens(street)[0] ?? '');
+  return joinNonEmpty(isSwapped ? [extendedAddress, street] : [street, extendedAddress], ', ');
+}
+
+/** Takes the seven components of a vCard or MeCard address. Misplaced ones are read as text. */
+export function interpretAddress(components) {
+  const [box = '', extendedAddress = '', street = '', city = '', region, postcode = '', country] =
+    components;
+  const fullStreet = joinStreet(street, extendedAddress) || box;
+  const isCityInPlace = city !== '' && !/^\d|\d{4}/.test(city);
+  if (isCityInPlace && (postcode === '' || hasDigit(postcode))) {
+    return {street: fullStreet, city, postcode, country};
+  }
+  const locality = hasDigit(city) ? [city, postcode, region] : [postcode, city];
+  const address = parseAddressText(joinNonEmpty([fullStreet, joinNonEmpty(locality, ' ')], ', '));
+  const hasLocality = locality.some(Boolean);
+  return {
+    street: hasLocality ? fullStreet : address.street,
+    city: address.city,
+    postcode: address.postcode ?? (hasDigit(postcode) ? postcode : undefined),
+    country: country || address.country,
+  };
+}
+
+/** @param {{text: string, type?: string}[]} numbers `type` holds the code's types and label */
+export function interpretNumbers(numbers, region) {
+  const voiceNumbers = numbers
+    .filter(({text, type = ''}) => text && !NON_VOICE_TYPE.test(type))
+    .map(({text, type = ''}) => ({
+      text: text.replace(/^tel:/i, ''),
+      kind: MOBILE_TYPE.test(type) ? 'mobile' : undefined,
+      label: type,
+    }));
+  return choosePhoneNumbers(voiceNumbers, region);
+}
+
+/** A profile on a social network is not the company's site. */
+export function chooseWebsite(urls) {
+  return urls.find(url => !socialNetworks.has(parseHost(URL_HOST.exec(url)[1]).name));
+}

@@ -1,0 +1,65 @@
+import {expect, test} from 'vitest';
+import {combineFields} from '../../src/recognition/combineFields.js';
+
+const combineWithPrint = (fields, codeFields, uncertainFields = []) =>
+  combineFields({fields, uncertainFields}, codeFields);
+
+test("replaces a doubtful reading with the code's value, and clears the doubt", () => {
+  expect(combineWithPrint({lastName: 'Prohe'}, {lastName: 'Probe'}, ['lastName'])).toMatchObject({
+    fields: {lastName: 'Probe'},
+    uncertainFields: [],
+  });
+});
+
+test.each([
+  ['is invalid', 'email', 'alex@probe.example', 'none'],
+  ['has a replacement character', 'lastName', 'Prüfer', 'Pr\ufffdfer'],
+  ['only lacks its accents', 'lastName', 'Prüfer', 'Pruefer'],
+])("keeps the printed value when the code's %s", (_, field, printedValue, codeValue) => {
+  const {fields} = combineWithPrint({[field]: printedValue}, {[field]: codeValue});
+  expect(fields[field]).toBe(printedValue);
+});
+
+test('drops a website that is not http', () => {
+  expect(combineWithPrint({}, {website: 'ftp://probe.example'}).fields.website).toBe('');
+});
+
+test("keeps the printed person when the code's name is the company", () => {
+  const print = {firstName: 'Alex', lastName: 'Probe', company: 'Nordlicht Systeme GmbH'};
+  const {fields} = combineWithPrint(print, {firstName: 'Nordlicht', lastName: 'Systeme'});
+  expect(fields).toMatchObject(print);
+});
+
+test('keeps the name of a person whose company bears it', () => {
+  const code = {firstName: 'Alex', lastName: 'Probe', company: 'Alex Probe Consulting'};
+  expect(combineWithPrint({}, code).fields).toMatchObject(code);
+});
+
+test.each([
+  ['lastName', 'Probe', 'Brandt'],
+  ['email', 'a.probe@probe.example', 'aprobe@probe.example'],
+  ['phone', '+49 351 555012', '+49 351 555013'],
+])('marks the %s when the card says %s and the code %s', (field, printedValue, codeValue) => {
+  const {uncertainFields} = combineWithPrint({[field]: printedValue}, {[field]: codeValue});
+  expect(uncertainFields).toEqual([field]);
+});
+
+test.each([
+  ['phone', '0351 555012', '+49351555012'],
+  ['company', 'Nordlicht', 'Nordlicht Systeme GmbH'],
+  ['website', 'www.probe.example', 'http://probe.example/'],
+  ['country', 'Deutschland', 'Germany'],
+])('does not mark the %s for the notations %s and %s', (field, printedValue, codeValue) => {
+  const {uncertainFields} = combineWithPrint({[field]: printedValue}, {[field]: codeValue});
+  expect(uncertainFields).toEqual([]);
+});
+
+test("does not put the printed street into the code's other city", () => {
+  const {fields} = combineWithPrint({street: 'Hafenweg 12', city: 'Dresden'}, {city: 'Hamburg'});
+  expect(fields).toMatchObject({street: '', city: 'Hamburg'});
+});
+
+test('does not repeat a number that the code files under the other field', () => {
+  const {fields} = combineWithPrint({phone: '202 555 0142'}, {mobile: '+1 202 555 0142'});
+  expect(fields).toMatchObject({phone: '', mobile: '+1 202 555 0142'});
+});
