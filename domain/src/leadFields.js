@@ -1,3 +1,5 @@
+import {getSelectedOptions} from './answers.js';
+
 // A field key names one value that is written, and conflicts, as a unit: a property such as
 // `email`, or a record as `answers.<questionId>` or `ratings.<criterionId>`.
 const RECORD_LISTS = {
@@ -39,10 +41,15 @@ export function getEnteredValue(field, value) {
   return recordList && value ? value[recordList.valueProperty] : value;
 }
 
-/** Ignores who gave an answer and when, and the order of a multiple choice. */
+function getComparedValue(field, value) {
+  const options = value?.questionType ? getSelectedOptions(value) : [];
+  return options.length > 0 ? options.map(({id}) => id) : getEnteredValue(field, value);
+}
+
+/** Ignores who gave an answer and when, and the order and wording of the selected options. */
 export function isSameFieldValue(field, firstValue, secondValue) {
-  const first = getEnteredValue(field, firstValue);
-  const second = getEnteredValue(field, secondValue);
+  const first = getComparedValue(field, firstValue);
+  const second = getComparedValue(field, secondValue);
   if (Array.isArray(first) && Array.isArray(second)) {
     return first.length === second.length && first.every(option => second.includes(option));
   }

@@ -1,3 +1,4 @@
+import {normalizeAnswer} from '../answers.js';
 import {getAnswerField, getRatingField} from '../leadFields.js';
 import {canDeleteAttachment, canDeleteNote} from '../permissions.js';
 import {normalizeLine, normalizeParagraphs} from '../text.js';
@@ -9,15 +10,15 @@ function findRecord(records, id) {
 }
 
 export function setAnswer(lead, operation, context) {
-  const {questionId, questionText, questionType, value} = operation.payload;
+  const {questionId, value} = operation.payload;
   const {memberId: answeredBy, actionTime: at} = context;
-  const answer =
-    value === null ? null : {questionId, questionText, questionType, value, answeredBy, at};
+  const answer = value === null ? null : {...normalizeAnswer(operation.payload), answeredBy, at};
   return writeFieldWithConflictCheck(lead, getAnswerField(questionId), answer, operation, context);
 }
 
 export function setRating(lead, operation, context) {
-  const {criterionId, criterionName, stars} = operation.payload;
+  const {criterionId, stars} = operation.payload;
+  const criterionName = normalizeLine(operation.payload.criterionName);
   const rating = stars === null ? null : {criterionId, criterionName, stars};
   return writeFieldWithConflictCheck(lead, getRatingField(criterionId), rating, operation, context);
 }
@@ -52,7 +53,8 @@ function createAttachment(payload, context) {
     return {...attachment, durationSec: payload.durationSec, levels: payload.levels};
   }
   if (kind === 'signature') {
-    const {signerName, consentTextSnapshot} = payload;
+    const signerName = normalizeLine(payload.signerName);
+    const consentTextSnapshot = normalizeParagraphs(payload.consentTextSnapshot);
     return {...attachment, signedAt: context.actionTime, signerName, consentTextSnapshot};
   }
   return attachment;

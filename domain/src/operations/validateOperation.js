@@ -1,8 +1,9 @@
+import {isValidAnswerCondition, isValidAnswerValue, isValidOptionIdList} from '../answers.js';
 import {CONTACT_FIELDS, getContactFieldError, isValidEmail} from '../contact.js';
 import {isDate, isIntegerBetween, isTimestamp, isUuid} from '../formats.js';
 import {ATTACHMENT_KINDS} from '../lead.js';
 import {LIMITS} from '../limits.js';
-import {isValidAnswerValue, QUESTION_TYPES} from '../questions.js';
+import {QUESTION_TYPES} from '../questions.js';
 import {MAX_STARS} from '../score.js';
 import {exceedsLength} from '../text.js';
 import {OperationError} from './OperationError.js';
@@ -75,9 +76,9 @@ const PAYLOAD_RULES = new Map(
       questionId: ID,
       questionText: createRequiredTextRule(LIMITS.questionLength),
       questionType: createEnumRule(QUESTION_TYPES),
-      value: allowNull(
-        createRule((value, payload) => isValidAnswerValue(payload.questionType, value)),
-      ),
+      value: allowNull(createRule(isValidAnswerValue)),
+      optionIds: allowAbsent(createRule(isValidOptionIdList)),
+      condition: allowAbsent(createRule(isValidAnswerCondition)),
     },
     'rating.set': {
       criterionId: ID,
