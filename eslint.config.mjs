@@ -1,7 +1,9 @@
 import {readdirSync} from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import {defineConfig, globalIgnores} from 'eslint/config';
+import {createNodeResolver, importX} from 'eslint-plugin-import-x';
 import globals from 'globals';
 
 const APP_FILES = ['index.js', 'src/**/*.{js,jsx}'];
@@ -14,8 +16,13 @@ const DEV_IMPORTS = {
 };
 
 const BARREL_IMPORTS = {
-  regex: '^(lucide-react-native|date-fns|date-fns/locale)$',
+  regex: '^(lucide-react-native|lucide-react-native/icons|date-fns|date-fns/locale)$',
   message: 'Import one file, such as date-fns/format: the barrel doubles the module count.',
+};
+
+const ICON_IMPORTS = {
+  regex: '^lucide-react-native/icons/',
+  message: 'Import the icon from src/design-system/icons.js, and add it there if it is new.',
 };
 
 const NATIVE_LIBRARY_IMPORTS = {
@@ -44,12 +51,40 @@ const NATIVE_LIBRARY_IMPORTS = {
   message: 'Only src/platform imports native libraries. Use the adapter from usePlatform().',
 };
 
-const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url));
+// The directories of src/, lowest first. Each imports only those before it.
+const LAYER_ORDER = [
+  'api',
+  'platform',
+  'sync',
+  'contexts',
+  'i18n',
+  'design-system',
+  'hooks',
+  'forms',
+  'components',
+  'features',
+  'navigation',
+  'app',
+];
 
-const FEATURE_INTERNALS_IMPORTS = {
-  regex: `^(\\.\\./)+(features/)?(${FEATURE_NAMES.join('|')})/`,
-  message: 'Import another feature through its index.js.',
-};
+// The directories of src/features/, lowest first. Each imports only those before it.
+const FEATURE_ORDER = [
+  'auth',
+  'syncStatus',
+  'materials',
+  'exports',
+  'followUps',
+  'duplicates',
+  'conversation',
+  'scan',
+  'mail',
+  'branding',
+  'settings',
+  'events',
+  'guide',
+  'team',
+  'leads',
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement it.';
 const MISSING_INTL_APIS = [
@@ -62,6 +97,36 @@ const MISSING_INTL_APIS = [
 
 function restrictImports(...patterns) {
   return {'no-restricted-imports': ['error', {patterns}]};
+}
+
+/** Returns the zones that forbid each directory of `order` to import a later one. */
+function createOrderZones(parentDirectory, order) {
+  const unlistedNames = readdirSync(path.join(import.meta.dirname, parentDirectory), {
+    withFileTypes: true,
+  })
+    .filter(entry => entry.isDirectory() && !order.includes(entry.name))
+    .map(entry => entry.name);
+  if (unlistedNames.length > 0) {
+    throw new Error(`Add ${unlistedNames.join(', ')} to the import order of ${parentDirectory}/`);
+  }
+  return order.flatMap((name, index) =>
+    order.slice(0, index).map(lowerName => ({
+      target: `${parentDirectory}/${lowerName}`,
+      from: `${parentDirectory}/${name}`,
+      // The route names import nothing, so every layer may use them.
+      except: name === 'navigation' ? ['routes.js'] : [],
+      message: `${lowerName} is below ${name} in the import order of eslint.config.mjs.`,
+    })),
+  );
+}
+
+function createFeatureIndexZones() {
+  return FEATURE_ORDER.map(name => ({
+    target: FEATURE_ORDER.filter(other => other !== name).map(other => `src/features/${other}`),
+    from: `src/features/${name}`,
+    except: ['index.js'],
+    message: 'Import another feature through its index.js.',
+  }));
 }
 
 export default defineConfig([
@@ -127,27 +192,47 @@ export default defineConfig([
     },
   },
   {
+    name: 'Relative imports of the app',
+    files: APP_FILES,
+    plugins: {'import-x': importX},
+    settings: {'import-x/resolver-next': [createNodeResolver({extensions: ['.js', '.jsx']})]},
+    // no-restricted-paths skips an import that does not resolve.
+    rules: {'import-x/no-unresolved': ['error', {ignore: ['^[^.]']}]},
+  },
+  {
+    name: 'Import direction of the app',
+    files: APP_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...createOrderZones('src', LAYER_ORDER),
+            ...createOrderZones('src/features', FEATURE_ORDER),
+            ...createFeatureIndexZones(),
+          ],
+        },
+      ],
+    },
+  },
+  {
     name: 'Imports of the app',
     files: APP_FILES,
     ignores: TEST_FILES,
-    rules: restrictImports(DEV_IMPORTS, BARREL_IMPORTS, NATIVE_LIBRARY_IMPORTS),
+    rules: restrictImports(DEV_IMPORTS, BARREL_IMPORTS, ICON_IMPORTS, NATIVE_LIBRARY_IMPORTS),
   },
   {
-    name: 'Imports of the features',
-    files: ['src/features/**/*.{js,jsx}'],
-    ignores: TEST_FILES,
-    rules: restrictImports(
-      DEV_IMPORTS,
-      BARREL_IMPORTS,
-      NATIVE_LIBRARY_IMPORTS,
-      FEATURE_INTERNALS_IMPORTS,
-    ),
+    name: 'Imports of the icon module',
+    files: ['src/design-system/icons.js'],
+    rules: restrictImports(BARREL_IMPORTS),
   },
   {
     name: 'Imports of the native adapters',
     files: ['index.js', 'src/platform/**/*.{js,jsx}'],
     ignores: TEST_FILES,
-    rules: restrictImports(DEV_IMPORTS, BARREL_IMPORTS),
+    rules: restrictImports(DEV_IMPORTS, BARREL_IMPORTS, ICON_IMPORTS),
   },
   {
     name: 'Imports of the server and the domain package',

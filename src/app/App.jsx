@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {PlatformContext} from '../contexts';
 import AppContent from './AppContent';
 import AuthProvider from './AuthProvider';
-import {PlatformContext} from './PlatformContext';
 import PreferencesProvider from './PreferencesProvider';
 
 /** `platform` holds one adapter per device capability; see `src/platform/index.js`. */

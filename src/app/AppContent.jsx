@@ -1,13 +1,11 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
+import {useAuth, usePlatform, usePreferences} from '../contexts';
 import {OverlayProvider, ThemeProvider, useNavigationTheme} from '../design-system';
 import RootNavigator from '../navigation/RootNavigator';
 import {selectHasTeam, selectTeam} from '../sync';
-import {useAuth} from './AuthProvider';
 import BrandingCache from './BrandingCache';
 import ErrorBoundary from './ErrorBoundary';
-import {usePlatform} from './PlatformContext';
-import {usePreferences} from './PreferencesProvider';
 
 const subscribeToNothing = () => () => {};
 

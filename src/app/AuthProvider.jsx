@@ -1,16 +1,8 @@
-import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {Provider as StoreProvider} from 'react-redux';
+import {AuthContext, usePlatform, usePreferences} from '../contexts';
 import {SessionContext} from '../sync/SessionContext';
 import {createAuthController, LOADING_STATE} from '../sync/createAuthController';
-import {usePlatform} from './PlatformContext';
-import {usePreferences} from './PreferencesProvider';
-
-export const AuthContext = createContext(null);
-
-/** Returns the `AuthState` with the functions of `createAuthController`. */
-export function useAuth() {
-  return useContext(AuthContext);
-}
 
 /** Provides the sign-in state, and a signed-in member's session and store. */
 export default function AuthProvider({children}) {

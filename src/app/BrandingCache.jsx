@@ -1,9 +1,7 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
+import {useAuth, usePlatform, usePreferences} from '../contexts';
 import {selectTeam, useMediaUri} from '../sync';
-import {useAuth} from './AuthProvider';
-import {usePlatform} from './PlatformContext';
-import {usePreferences} from './PreferencesProvider';
 
 const BRANDING_DIRECTORY = 'branding';
 

@@ -1,8 +1,8 @@
-import {createContext, useCallback, useContext, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {PreferencesContext, usePlatform} from '../contexts';
 import {i18n} from '../i18n';
 import {throwStorageError} from '../sync/storage/StorageError';
 import CrashScreen from './CrashScreen';
-import {usePlatform} from './PlatformContext';
 
 const STORAGE_NAME = 'device-v1';
 const DEFAULT_PREFERENCES = {
@@ -15,13 +15,6 @@ const DEFAULT_PREFERENCES = {
   /** The signed-in member. Unlike the keychain, this storage does not survive a reinstall. */
   memberId: null,
 };
-
-const PreferencesContext = createContext(null);
-
-/** Returns `{preferences, savePreference}` for the settings that belong to the device. */
-export function usePreferences() {
-  return useContext(PreferencesContext);
-}
 
 async function loadPreferences(storage) {
   const entries = Object.entries(await storage.getMany(Object.keys(DEFAULT_PREFERENCES)));

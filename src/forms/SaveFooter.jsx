@@ -1,7 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, Button} from '../design-system';
+import {CloudOff} from '../design-system/icons';
 import {selectIsOnline} from '../sync';
 
 /** The Screen footer of a `useRequestForm` form that needs a connection. */

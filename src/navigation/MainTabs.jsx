@@ -1,11 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import Contact from 'lucide-react-native/icons/contact';
-import Files from 'lucide-react-native/icons/files';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Settings2 from 'lucide-react-native/icons/settings-2';
 import {useTranslation} from 'react-i18next';
 import {TabBar} from '../design-system';
+import {ChartNoAxesColumn, Contact, Files, ScanLine, Settings2} from '../design-system/icons';
 import LeadsScreen from '../features/leads/screens/LeadsScreen';
 import {useDocumentPrefetch} from '../features/materials';
 import MaterialsScreen from '../features/materials/screens/MaterialsScreen';

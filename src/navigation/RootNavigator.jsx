@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
-import {useAuth} from '../app/AuthProvider';
+import {useAuth} from '../contexts';
 import {signedOutScreens, startScreens, teamLoadingScreens} from '../features/auth/screens';
 import {eventScreens} from '../features/events/screens';
 import {selectCurrentEvent} from '../sync';

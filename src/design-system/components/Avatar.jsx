@@ -1,5 +1,5 @@
-import User from 'lucide-react-native/icons/user';
 import {StyleSheet, View} from 'react-native';
+import {User} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {radius} from '../tokens/layout';
 import {fonts} from '../tokens/typography';

@@ -1,9 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import {StyleSheet, View} from 'react-native';
 import {useIosAnnouncement} from '../hooks/useIosAnnouncement';
+import {ChevronRight, CircleAlert, CircleCheck, Info} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';

@@ -1,5 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet, View} from 'react-native';
+import {ChevronDown} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';

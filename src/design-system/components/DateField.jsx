@@ -1,9 +1,9 @@
 import {format} from 'date-fns/format';
-import Calendar from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../app/PlatformContext';
+import {usePlatform} from '../../contexts';
 import {useFormatters} from '../../i18n';
+import {Calendar} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import PickerField from './PickerField';
 

@@ -1,6 +1,5 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
+import {RefreshCw, TriangleAlert} from '../icons';
 import EmptyState from './EmptyState';
 
 export default function ErrorState({title, onRetry, isRetrying = false, ...props}) {

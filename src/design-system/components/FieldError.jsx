@@ -1,6 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View} from 'react-native';
 import {useIosAnnouncement} from '../hooks/useIosAnnouncement';
+import {CircleAlert} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import Text from './Text';
 

@@ -1,9 +1,8 @@
 import {NavigationContext} from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import X from 'lucide-react-native/icons/x';
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ArrowLeft, X} from '../icons';
 import {sizes, spacing} from '../tokens/layout';
 import {MAX_COMPACT_FONT_SCALE} from '../tokens/typography';
 import IconButton from './IconButton';

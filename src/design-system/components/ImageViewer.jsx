@@ -1,7 +1,7 @@
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {X} from '../icons';
 import {mediaColors} from '../tokens/colors';
 import {spacing} from '../tokens/layout';
 import IconButton from './IconButton';

@@ -1,5 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet, View} from 'react-native';
+import {ChevronDown} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {sizes, spacing} from '../tokens/layout';
 import {MAX_COMPACT_FONT_SCALE, typography} from '../tokens/typography';

@@ -1,5 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
+import {ChevronRight} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {spacing} from '../tokens/layout';
 import IconTile from './IconTile';

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
+import {Check} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';

@@ -1,8 +1,6 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import MicOff from 'lucide-react-native/icons/mic-off';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../app/PlatformContext';
+import {usePlatform} from '../../contexts';
+import {CameraOff, ImageOff, MicOff} from '../icons';
 import EmptyState from './EmptyState';
 
 const ICONS_BY_PERMISSION = {camera: CameraOff, microphone: MicOff, photos: ImageOff};

@@ -1,6 +1,6 @@
 import {Pressable as NativePressable} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
-import {usePlatform} from '../../app/PlatformContext';
+import {usePlatform} from '../../contexts';
 import {pressSpring} from '../tokens/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);

@@ -1,8 +1,7 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Search, X} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {spacing} from '../tokens/layout';
 import FieldBox from './FieldBox';

@@ -1,6 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ChevronDown} from '../icons';
 import PickerField from './PickerField';
 import SelectSheet from './SelectSheet';
 

@@ -1,6 +1,6 @@
-import Star from 'lucide-react-native/icons/star';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Star} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {sizes} from '../tokens/layout';
 import Pressable from './Pressable';

@@ -1,8 +1,7 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Eye, EyeOff} from '../icons';
 import {spacing} from '../tokens/layout';
 import Badge from './Badge';
 import Field from './Field';

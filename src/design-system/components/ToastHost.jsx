@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
+import {CircleAlert, CircleCheck, Info} from '../icons';
 import {darkPalette} from '../tokens/colors';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
-import {usePlatform} from '../../app/PlatformContext';
+import {usePlatform} from '../../contexts';
 
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 6000;

@@ -1,7 +1,7 @@
 import {render} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {createFakePlatform} from '../../../dev/testing/createFakePlatform';
-import {PlatformContext} from '../../app/PlatformContext';
+import {PlatformContext} from '../../contexts';
 import {OverlayProvider} from '..';
 
 /** Renders `element` with the providers that design-system components need. */

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
-import {usePlatform} from '../../app/PlatformContext';
-import {usePreferences} from '../../app/PreferencesProvider';
+import {usePlatform, usePreferences} from '../../contexts';
 
 function useFileUri(path) {
   const {files} = usePlatform();

@@ -1,5 +1,4 @@
 export {formatAnswerValue} from './answers';
-export {default as CharacterCounter} from './components/CharacterCounter';
 export {default as ConversationActions} from './components/ConversationActions';
 export {default as ConversationSections} from './components/ConversationSections';
 export {default as ConsentBadge} from './components/drawing/ConsentBadge';

@@ -3,7 +3,7 @@ import {buildLead, buildSnapshot, COLLEAGUE} from '../../app/testing/factories';
 import {buildErrorResponse} from '../../app/testing/mockHttp';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl} from '../../app/testing/userActions';
-import {withLead} from '../leads';
+import {withLead} from '../../components';
 import {DuplicateCard} from '.';
 import MergeScreen from './screens/MergeScreen';
 

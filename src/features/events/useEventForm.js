@@ -1,7 +1,7 @@
 import {addDays, createDayFormatter} from '@fairjot/domain';
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
-import {usePlatform} from '../../app/PlatformContext';
+import {usePlatform} from '../../contexts';
 import {useRequestForm} from '../../forms';
 import {useSession} from '../../sync';
 import {saveEvent} from './api';

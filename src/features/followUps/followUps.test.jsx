@@ -4,8 +4,8 @@ import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_MEMBER} from '../../app/tes
 import {listOperations} from '../../app/testing/leadChanges';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../app/testing/userActions';
+import {withLead} from '../../components';
 import {selectLeadById} from '../../sync';
-import {withLead} from '../leads';
 import {FollowUpBadge, FollowUpSection, FollowUpSummaryCard} from '.';
 import {getToday} from './getToday';
 

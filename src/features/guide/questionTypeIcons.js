@@ -1,8 +1,4 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Gauge from 'lucide-react-native/icons/gauge';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import ToggleLeft from 'lucide-react-native/icons/toggle-left';
-import Type from 'lucide-react-native/icons/type';
+import {CircleDot, Gauge, ListChecks, ToggleLeft, Type} from '../../design-system/icons';
 
 export const QUESTION_TYPE_ICONS = {
   single: CircleDot,

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import Link from 'lucide-react-native/icons/link';
+import {FileText, Link} from '../../design-system/icons';
 
 export const MATERIAL_ICONS = {document: FileText, link: Link};

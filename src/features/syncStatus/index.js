@@ -2,5 +2,4 @@ export {default as ConflictSection} from './components/ConflictSection';
 export {default as ReplacedValuesSection} from './components/ReplacedValuesSection';
 export {default as SyncBadge} from './components/SyncBadge';
 export {default as SyncBanner} from './components/SyncBanner';
-export {useFieldFormatter} from './hooks/useFieldFormatter';
 export {selectUnsentCount} from './selectors';

@@ -1,8 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import {
+  CircleAlert,
+  CloudAlert,
+  CloudCheck,
+  CloudOff,
+  CloudUpload,
+} from '../../design-system/icons';
 
 export const STATUS_APPEARANCES = {
   failed: {icon: CircleAlert, tone: 'danger'},

@@ -3,10 +3,10 @@ import {v4 as createUuid} from 'uuid';
 import {buildLead, COLLEAGUE} from '../../app/testing/factories';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl} from '../../app/testing/userActions';
+import {withLead} from '../../components';
 import {selectLeadById, selectOutboxItems} from '../../sync';
 import {markFailed} from '../../sync/retryPolicy';
 import {itemsStored} from '../../sync/state/outboxSlice';
-import {withLead} from '../leads';
 import {ConflictSection, SyncBanner} from '.';
 import SyncStatusScreen from './screens/SyncStatusScreen';
 

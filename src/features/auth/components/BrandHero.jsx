@@ -1,4 +1,3 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
+import {ScanLine} from '../../../design-system/icons';
 import Scrim from './Scrim';
 import StartImage from './StartImage';
 

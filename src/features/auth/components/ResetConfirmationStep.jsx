@@ -1,7 +1,7 @@
 import {LIMITS, RESET_CODE_LENGTH} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../../app/AuthProvider';
+import {useAuth} from '../../../contexts';
 import {
   Button,
   FormTextField,

@@ -1,7 +1,7 @@
 import {INVITE_CODE_LENGTH, LIMITS, normalizeInviteCode} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../../app/AuthProvider';
+import {useAuth} from '../../../contexts';
 import {Button, FormTextField, SegmentedControl} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {logIn, registerAccount} from '../api';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../../app/AuthProvider';
+import {useAuth} from '../../../contexts';
 import {requestPasswordReset} from '../api';
 import ResetConfirmationStep from '../components/ResetConfirmationStep';
 import ResetRequestStep from '../components/ResetRequestStep';

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useAuth} from '../../../app/AuthProvider';
-import {usePreferences} from '../../../app/PreferencesProvider';
+import {useAuth, usePreferences} from '../../../contexts';
 import {Banner, Button, Row} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import LoadingNotice from '../components/LoadingNotice';

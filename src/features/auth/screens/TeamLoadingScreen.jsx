@@ -1,9 +1,9 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {useAuth} from '../../../app/AuthProvider';
+import {useAuth} from '../../../contexts';
 import {Banner, Button} from '../../../design-system';
+import {CloudOff} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {selectIsOnline, selectSyncErrorCode, useSession} from '../../../sync';
 import LoadingNotice from '../components/LoadingNotice';

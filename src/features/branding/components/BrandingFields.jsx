@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {usePhotoPermission} from '../../../app/usePhotoPermission';
 import {
   Card,
   FormTextField,
@@ -12,6 +11,7 @@ import {
   spacing,
   useToast,
 } from '../../../design-system';
+import {usePhotoPermission} from '../../../hooks';
 import {selectTeam, useMediaUri} from '../../../sync';
 import BrandPreview from './BrandPreview';
 import ColorSwatches from './ColorSwatches';

@@ -1,8 +1,8 @@
 import {DEFAULT_PRIMARY_COLOR, getTextColorOn} from '@fairjot/domain';
-import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Pressable, radius, sizes, spacing, useTheme} from '../../../design-system';
+import {Check} from '../../../design-system/icons';
 
 const COLORS_BY_NAME = {
   indigo: DEFAULT_PRIMARY_COLOR,

@@ -1,8 +1,7 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 import {IconButton, IconTile, ListRow, mediaColors, radius, useTheme} from '../../../design-system';
+import {ImagePlus, Trash2} from '../../../design-system/icons';
 
 const THUMBNAIL_SIZE = 48;
 

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {useSession} from '../../../sync';
 
 // PNG keeps a logo's transparency.

@@ -3,8 +3,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
+import {saveTeamFields} from '../../../api/saveTeamFields';
+import {SettingsForm} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
-import {saveTeamFields, SettingsForm} from '../../settings';
 import BrandingFields from '../components/BrandingFields';
 import {usePickedImages} from '../hooks/usePickedImages';
 

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Text} from '../../../design-system';
+import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
-import {useMemberName} from '../../leads';
 
 export default function Byline({memberId, createdAt, color = 'textSecondary', align}) {
   const getMemberName = useMemberName();

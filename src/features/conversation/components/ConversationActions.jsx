@@ -1,15 +1,10 @@
 import {LIMITS} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-import Mic from 'lucide-react-native/icons/mic';
-import PenTool from 'lucide-react-native/icons/pen-tool';
-import Signature from 'lucide-react-native/icons/signature';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, spacing} from '../../../design-system';
+import {Camera, Images, Mic, PenTool, Signature, StickyNote} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {usePhotoImport} from '../hooks/usePhotoImport';
 import ConversationButton from './ConversationButton';

@@ -1,8 +1,8 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ConfirmSheet, IconButton, spacing, useToast} from '../../../design-system';
+import {Trash2} from '../../../design-system/icons';
 
 /** `kind` is 'answer', 'note' or an attachment kind. `onDelete` resolves to true on success. */
 export default function DeleteButton({kind, variant = 'plain', onDelete}) {

@@ -1,8 +1,6 @@
-import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../design-system';
+import {Clock, CloudOff, RefreshCw} from '../../../design-system/icons';
 import {useUpload} from '../hooks/useUpload';
 
 /** Explains a failed upload or an unavailable file. `file` comes from `useAttachmentFile`. */

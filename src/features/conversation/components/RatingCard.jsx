@@ -2,6 +2,7 @@ import {calculateScore} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {getScoreTone} from '../../../components';
 import {
   Card,
   Divider,
@@ -13,7 +14,6 @@ import {
   useTheme,
 } from '../../../design-system';
 import {selectCriteria} from '../../../sync';
-import {getScoreTone} from '../../leads';
 import {useConversationChanges} from '../hooks/useConversationChanges';
 
 // Five 44-point stars leave about 110 points for a name on a common device.

@@ -1,7 +1,7 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
-import {PlatformContext} from '../../../app/PlatformContext';
 import {buildQuestions} from '../../../app/testing/factories';
+import {PlatformContext} from '../../../contexts';
 import {buildAnswer} from '../testing/factories';
 import {useAnswerDraft} from './useAnswerDraft';
 

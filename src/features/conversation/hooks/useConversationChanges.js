@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {useSaveChange} from '../../leads';
+import {useSaveChange} from '../../../hooks';
 
 /** Changes one lead. Each function resolves to true when saved, and shows a toast when not. */
 export function useConversationChanges(leadId) {

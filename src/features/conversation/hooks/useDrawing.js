@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTemporaryFileCleanup} from '../../../app/useTemporaryFileCleanup';
 import {useToast} from '../../../design-system';
+import {useTemporaryFileCleanup} from '../../../hooks';
 import {useConversationChanges} from './useConversationChanges';
 
 /** The state of a `DrawingSurface`, and the saving of its PNG as an attachment of the lead. */

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 
 /** Calls the latest `callback` whenever the app moves to the background. */
 export function useBackgroundEffect(callback) {

@@ -1,10 +1,9 @@
 import {LIMITS} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../../app/PlatformContext';
-import {usePhotoPermission} from '../../../app/usePhotoPermission';
+import {usePlatform} from '../../../contexts';
 import {useToast} from '../../../design-system';
-import {useImageCapture} from '../../scan';
+import {useImageCapture, usePhotoPermission} from '../../../hooks';
 import {useConversationChanges} from './useConversationChanges';
 
 // Keeps a photographed document legible, at about half a megabyte.

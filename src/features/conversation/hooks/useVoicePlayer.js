@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {useToast} from '../../../design-system';
 import {useBackgroundEffect} from './useLifecycleEffects';
 

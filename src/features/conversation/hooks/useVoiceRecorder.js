@@ -1,7 +1,7 @@
 import {LIMITS} from '@fairjot/domain';
 import {useRef, useState} from 'react';
-import {usePlatform} from '../../../app/PlatformContext';
-import {useTemporaryFileCleanup} from '../../../app/useTemporaryFileCleanup';
+import {usePlatform} from '../../../contexts';
+import {useTemporaryFileCleanup} from '../../../hooks';
 import {resampleLevels} from '../levels';
 import {useBackgroundEffect, useUnmountEffect} from './useLifecycleEffects';
 

@@ -1,10 +1,8 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import Check from 'lucide-react-native/icons/check';
-import Images from 'lucide-react-native/icons/images';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../../app/PlatformContext';
+import {CameraAction, ShutterButton, TorchButton, withLead} from '../../../components';
+import {usePlatform} from '../../../contexts';
 import {
   ErrorState,
   Header,
@@ -13,8 +11,8 @@ import {
   Screen,
   spacing,
 } from '../../../design-system';
-import {withLead} from '../../leads';
-import {CameraAction, ShutterButton, TorchButton, useCamera} from '../../scan';
+import {CameraOff, Check, Images} from '../../../design-system/icons';
+import {useCamera} from '../../../hooks';
 import MediaScreen from '../components/images/MediaScreen';
 import {usePhotoImport} from '../hooks/usePhotoImport';
 

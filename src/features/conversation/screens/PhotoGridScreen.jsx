@@ -1,9 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
-import Images from 'lucide-react-native/icons/images';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {withLead} from '../../../components';
 import {EmptyState, Header, Screen, spacing} from '../../../design-system';
-import {withLead} from '../../leads';
+import {Images} from '../../../design-system/icons';
 import {listAttachmentsByNewest} from '../attachments';
 import Thumbnail, {THUMBNAIL_MARGIN} from '../components/images/Thumbnail';
 

@@ -1,10 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {withLead} from '../../../components';
 import {IconButton, mediaColors, Row, spacing} from '../../../design-system';
-import {withLead} from '../../leads';
+import {ChevronLeft, ChevronRight} from '../../../design-system/icons';
 import {listAttachmentsByNewest} from '../attachments';
 import Byline from '../components/Byline';
 import DeleteAttachmentButton from '../components/DeleteAttachmentButton';

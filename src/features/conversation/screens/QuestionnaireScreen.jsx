@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {withLead} from '../../../components';
 import {useToast} from '../../../design-system';
+import {useLeadName} from '../../../hooks';
 import {selectEventQuestions} from '../../../sync';
-import {useLeadName, withLead} from '../../leads';
 import Questionnaire from '../components/questionnaire/Questionnaire';
 import {useConversationChanges} from '../hooks/useConversationChanges';
 

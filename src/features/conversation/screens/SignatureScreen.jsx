@@ -1,12 +1,12 @@
 import {getFullName} from '@fairjot/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../app/PlatformContext';
+import {withLead} from '../../../components';
+import {usePlatform} from '../../../contexts';
 import {Button, EmptyState, Header, Screen, useUnsavedChangesGuard} from '../../../design-system';
+import {CircleCheck} from '../../../design-system/icons';
 import {selectTeam} from '../../../sync';
-import {withLead} from '../../leads';
 import ConsentCard from '../components/drawing/ConsentCard';
 import DrawingSurface from '../components/drawing/DrawingSurface';
 import SignerCaption from '../components/drawing/SignerCaption';

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {withLead} from '../../../components';
 import {
   Button,
   ConfirmSheet,
@@ -8,7 +9,6 @@ import {
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
-import {withLead} from '../../leads';
 import DrawingSurface from '../components/drawing/DrawingSurface';
 import {useDrawing} from '../hooks/useDrawing';
 

@@ -1,10 +1,7 @@
 import {LIMITS} from '@fairjot/domain';
-import Check from 'lucide-react-native/icons/check';
-import Mic from 'lucide-react-native/icons/mic';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePermission} from '../../../app/usePermission';
+import {withLead} from '../../../components';
 import {
   Banner,
   Button,
@@ -16,7 +13,8 @@ import {
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
-import {withLead} from '../../leads';
+import {Check, Mic, Trash2} from '../../../design-system/icons';
+import {usePermission} from '../../../hooks';
 import RecordingMeter from '../components/voice/RecordingMeter';
 import {useConversationChanges} from '../hooks/useConversationChanges';
 import {useVoiceRecorder} from '../hooks/useVoiceRecorder';

@@ -1,7 +1,7 @@
 import {buildLead, buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
+import {withLead} from '../../../components';
 import {selectLeadById} from '../../../sync';
-import {withLead} from '../../leads';
 import ConversationActions from '../components/ConversationActions';
 import ConversationSections from '../components/ConversationSections';
 

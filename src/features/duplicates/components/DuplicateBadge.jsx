@@ -1,8 +1,8 @@
-import Copy from 'lucide-react-native/icons/copy';
 import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../design-system';
-import {useFocusedSelector} from '../../leads';
+import {Copy} from '../../../design-system/icons';
+import {useFocusedSelector} from '../../../hooks';
 import {selectDuplicate} from '../selectors';
 
 function DuplicateLabel() {

@@ -1,15 +1,14 @@
 import {chooseMergeRoles} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
-import Copy from 'lucide-react-native/icons/copy';
-import GitMerge from 'lucide-react-native/icons/git-merge';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Avatar, Button, Card, ListRow, Row, Text, useTheme} from '../../../design-system';
+import {Copy, GitMerge} from '../../../design-system/icons';
+import {useLeadName, useMemberName, useSaveChange} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
-import {useLeadName, useMemberName, useSaveChange} from '../../leads';
 import {selectDuplicate} from '../selectors';
 
 export default function DuplicateCard({lead}) {

@@ -1,6 +1,4 @@
 import {getFieldValue} from '@fairjot/domain';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   Field,
@@ -12,7 +10,8 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
-import {useFieldFormatter} from '../../syncStatus';
+import {Circle, CircleCheck} from '../../../design-system/icons';
+import {useFieldFormatter} from '../../../hooks';
 
 // A longer word, such as an email address, would break inside a half-width option.
 const MAX_WORD_LENGTH_PER_POINT = 1 / 26;

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {ZoomableCard} from '../../../components';
 import {Avatar, Badge, Card, spacing, Text} from '../../../design-system';
+import {useLeadName, useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
-import {useLeadName, useMemberName, ZoomableCard} from '../../leads';
 
 const MAX_CARD_WIDTH = 140;
 

@@ -1,6 +1,4 @@
 import {chooseMergeRoles, getDifferingFields} from '@fairjot/domain';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import GitMerge from 'lucide-react-native/icons/git-merge';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -15,6 +13,7 @@ import {
   Text,
   useToast,
 } from '../../../design-system';
+import {CloudOff, GitMerge} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {selectActor, selectIsOnline, selectLeadById, useSession} from '../../../sync';
 import {postMerge} from '../api';

@@ -1,7 +1,7 @@
 import {addDays, countDaysBetween} from '@fairjot/domain';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {DateField, FormTextField, SelectField} from '../../../design-system';
 import {useFieldErrorMessage} from '../../../i18n';
 import {listTimeZoneOptions} from '../timeZones';

@@ -1,7 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Plus from 'lucide-react-native/icons/plus';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -15,6 +12,8 @@ import {
   SectionHeader,
   useToast,
 } from '../../../design-system';
+import {CalendarClock, CloudOff, Plus} from '../../../design-system/icons';
+import {useRefresh} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {
@@ -24,7 +23,6 @@ import {
   selectTeam,
   useSession,
 } from '../../../sync';
-import {useRefresh} from '../../leads';
 import {AccountMenuButton} from '../../settings';
 import {groupEvents} from '../groupEvents';
 import {selectEventsByNewest} from '../selectors';

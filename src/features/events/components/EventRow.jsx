@@ -1,10 +1,7 @@
-import Archive from 'lucide-react-native/icons/archive';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card, IconButton, ListRow, spacing, useTheme} from '../../../design-system';
+import {Archive, CalendarDays, Check, Pencil} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 
 /** `onEdit` is set for admins only. */

@@ -1,8 +1,8 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {GradientSurface, LargeHeader, Row, Screen, Text, useTheme} from '../../../design-system';
+import {CalendarPlus} from '../../../design-system/icons';
 import {SaveFooter} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
 import {AccountMenuButton} from '../../settings';

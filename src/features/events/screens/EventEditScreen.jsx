@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -10,6 +9,7 @@ import {
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
+import {Archive} from '../../../design-system/icons';
 import {SaveFooter} from '../../../forms';
 import {selectEventById} from '../../../sync';
 import EventFields from '../components/EventFields';

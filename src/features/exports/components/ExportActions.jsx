@@ -1,12 +1,11 @@
 import {LIMITS} from '@fairjot/domain';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, Button} from '../../../design-system';
+import {CloudOff, Share} from '../../../design-system/icons';
+import {useLeadName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {selectIsOnline} from '../../../sync';
-import {useLeadName} from '../../leads';
 import ExportProgress from './ExportProgress';
 
 const MAX_NAMED_LEAD_COUNT = 3;

@@ -1,7 +1,3 @@
-import ContactIcon from 'lucide-react-native/icons/contact';
-import Database from 'lucide-react-native/icons/database';
-import FileText from 'lucide-react-native/icons/file-text';
-import Table from 'lucide-react-native/icons/table';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -14,8 +10,9 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
+import {Contact, Database, FileText, Table} from '../../../design-system/icons';
 
-const ICONS_BY_FORMAT = {xls: Table, pdf: FileText, vcf: ContactIcon, csv: Database};
+const ICONS_BY_FORMAT = {xls: Table, pdf: FileText, vcf: Contact, csv: Database};
 
 export default function FormatPicker({value, onChange}) {
   const {t} = useTranslation('exports');

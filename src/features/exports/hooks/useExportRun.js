@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {useSession} from '../../../sync';
 import {selectUnsentLeads} from '../selectors';
 import {shareExport} from '../shareExport';

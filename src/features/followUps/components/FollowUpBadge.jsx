@@ -1,7 +1,7 @@
 import {getFollowUpStatus, hasFollowUp} from '@fairjot/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../design-system';
+import {CalendarClock} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {getToday} from '../getToday';
 

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Chip, DateField, FormTextField, Row, SelectField} from '../../../design-system';
+import {useMemberName} from '../../../hooks';
 import {selectActiveMembers, selectEventById, selectMemberId} from '../../../sync';
-import {useMemberName} from '../../leads';
 import {getToday} from '../getToday';
 
 const STEP_SUGGESTIONS = ['call', 'quote', 'meeting'];

@@ -1,14 +1,12 @@
 import {findAssignee, getFollowUpStatus} from '@fairjot/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Badge, Button, Card, OptionRow, Row, SectionHeader, Text} from '../../../design-system';
+import {CalendarClock, CalendarPlus, UserRound} from '../../../design-system/icons';
+import {useMemberName, useSaveChange} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectMembers} from '../../../sync';
-import {useMemberName, useSaveChange} from '../../leads';
 import {getToday} from '../getToday';
 import FollowUpSheet from './FollowUpSheet';
 

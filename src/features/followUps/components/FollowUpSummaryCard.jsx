@@ -13,9 +13,9 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
+import {useFocusedSelector} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCriteria, selectCurrentLeads} from '../../../sync';
-import {useFocusedSelector} from '../../leads';
 import {getToday} from '../getToday';
 
 const selectFollowUpCounts = createSelector(

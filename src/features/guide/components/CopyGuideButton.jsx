@@ -1,11 +1,10 @@
 import {copyQuestions} from '@fairjot/domain';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Copy from 'lucide-react-native/icons/copy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {Button, ConfirmSheet, SelectSheet} from '../../../design-system';
+import {CalendarDays, Copy} from '../../../design-system/icons';
 import {selectEventQuestions} from '../../../sync';
 import {selectEventsWithGuide} from '../../events';
 import {useGuideRequest} from '../useGuideRequest';

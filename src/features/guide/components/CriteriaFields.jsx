@@ -1,10 +1,9 @@
 import {LIMITS} from '@fairjot/domain';
-import Plus from 'lucide-react-native/icons/plus';
-import Star from 'lucide-react-native/icons/star';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {Banner, Button, EmptyState, Text} from '../../../design-system';
+import {Plus, Star} from '../../../design-system/icons';
 import CriterionCard from './CriterionCard';
 
 export default function CriteriaFields({control}) {

@@ -1,11 +1,9 @@
 import {LIMITS} from '@fairjot/domain';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, FormTextField, IconButton, Row, spacing, Text} from '../../../design-system';
+import {Minus, Plus, Trash2} from '../../../design-system/icons';
 
 export default function CriterionCard({control, index, totalWeight, onRemove}) {
   const {t} = useTranslation('guide');

@@ -1,7 +1,7 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, IconButton, useToast} from '../../../design-system';
+import {Trash2} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
 import {useSession} from '../../../sync';
 import {saveGuide} from '../api';

@@ -1,5 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -13,6 +11,7 @@ import {
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
+import {ArrowDown, ArrowUp} from '../../../design-system/icons';
 import {SaveFooter} from '../../../forms';
 import {orderQuestions, swapQuestions} from '../guideEdits';
 import {useGuideRequest} from '../useGuideRequest';

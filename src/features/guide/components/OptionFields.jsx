@@ -1,10 +1,8 @@
 import {LIMITS} from '@fairjot/domain';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, Field, FormTextField, IconButton} from '../../../design-system';
+import {ArrowUp, Plus, X} from '../../../design-system/icons';
 import {EMPTY_OPTION} from '../questionForm';
 
 export default function OptionFields({form}) {

@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge, IconTile, Pressable, Row, spacing, Text, useTheme} from '../../../design-system';
+import {ChevronRight, CornerDownRight} from '../../../design-system/icons';
 import {formatAnswerValue} from '../../conversation';
 import {QUESTION_TYPE_ICONS} from '../questionTypeIcons';
 

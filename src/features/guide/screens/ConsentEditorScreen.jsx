@@ -1,14 +1,14 @@
 import {LIMITS} from '@fairjot/domain';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
+import {saveTeamFields} from '../../../api/saveTeamFields';
+import {CharacterCounter} from '../../../components';
 import {Banner, FormTextField, Text} from '../../../design-system';
-import {createParagraphsSchema} from '../../../forms';
+import {ShieldCheck} from '../../../design-system/icons';
+import {createParagraphsSchema, SettingsForm} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
-import {CharacterCounter} from '../../conversation';
-import {saveTeamFields, SettingsForm} from '../../settings';
 
 const schema = object({consentText: createParagraphsSchema(LIMITS.consentTextLength)});
 

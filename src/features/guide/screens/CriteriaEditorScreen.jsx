@@ -2,9 +2,8 @@ import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {array, object} from 'yup';
-import {nameSchema} from '../../../forms';
+import {nameSchema, SettingsForm} from '../../../forms';
 import {selectCriteria, useSession} from '../../../sync';
-import {SettingsForm} from '../../settings';
 import {saveCriteria} from '../api';
 import CriteriaFields from '../components/CriteriaFields';
 

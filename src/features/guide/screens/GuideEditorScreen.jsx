@@ -1,8 +1,4 @@
 import {LIMITS} from '@fairjot/domain';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Eye from 'lucide-react-native/icons/eye';
-import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -18,6 +14,7 @@ import {
   SelectField,
   Text,
 } from '../../../design-system';
+import {ClipboardList, CloudOff, Eye, Plus} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {
   selectCurrentEventId,

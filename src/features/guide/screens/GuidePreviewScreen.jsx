@@ -1,8 +1,8 @@
-import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../../design-system';
+import {Eye} from '../../../design-system/icons';
 import {selectEventQuestions} from '../../../sync';
 import {Questionnaire} from '../../conversation';
 

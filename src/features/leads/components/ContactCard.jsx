@@ -1,13 +1,9 @@
 import {getDialNumber} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
-import Globe from 'lucide-react-native/icons/globe';
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
-import Plus from 'lucide-react-native/icons/plus';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../../app/PlatformContext';
+import {ZoomableCard} from '../../../components';
+import {usePlatform} from '../../../contexts';
 import {
   Card,
   Divider,
@@ -19,11 +15,11 @@ import {
   useTheme,
   useToast,
 } from '../../../design-system';
+import {Globe, Mail, Phone, Plus, Smartphone} from '../../../design-system/icons';
+import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {useMemberName} from '../hooks/useMemberName';
 import {getAddressText} from '../leadText';
-import ZoomableCard from './ZoomableCard';
 
 const getPhoneUrl = phone => `tel:${getDialNumber(phone)}`;
 // An address may contain `?` and `&`, which would otherwise add headers to the mail.

@@ -1,8 +1,8 @@
 import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, withLazyMount} from '../../../design-system';
+import {useLeadName} from '../../../hooks';
 import {useLeadActions} from '../hooks/useLeadActions';
-import {useLeadName} from '../hooks/useLeadName';
 
 function DeleteLeadSheet({lead, isOpen, onClose, onDeleted}) {
   const {t} = useTranslation('leads');

@@ -1,12 +1,11 @@
 import {canDeleteLead} from '@fairjot/domain';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState} from '../../../design-system';
+import {RotateCcw, Trash2} from '../../../design-system/icons';
+import {useLeadName} from '../../../hooks';
 import {selectActor} from '../../../sync';
 import {useLeadActions} from '../hooks/useLeadActions';
-import {useLeadName} from '../hooks/useLeadName';
 import {countRetentionDays} from '../leadText';
 
 export default function DeletedLeadState({lead}) {

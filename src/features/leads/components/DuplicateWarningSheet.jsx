@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, Sheet, spacing, Text} from '../../../design-system';
+import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
-import {useMemberName} from '../hooks/useMemberName';
 import LeadSummary from './LeadSummary';
 
 /** Open while `duplicate` is a lead. `isTransferable` says whether the entry moves into it. */

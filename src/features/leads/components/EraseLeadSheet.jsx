@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useToast, withLazyMount} from '../../../design-system';
 import {RequestConfirmSheet} from '../../../forms';
+import {useLeadName} from '../../../hooks';
 import {useSession} from '../../../sync';
 import {eraseLead} from '../api';
-import {useLeadName} from '../hooks/useLeadName';
 
 /** Erases the lead on the server, then leaves the lead's screen. */
 function EraseLeadSheet({lead, isOpen, onClose}) {

@@ -1,5 +1,5 @@
-import Star from 'lucide-react-native/icons/star';
 import {IconButton} from '../../../design-system';
+import {Star} from '../../../design-system/icons';
 import {useLeadActions} from '../hooks/useLeadActions';
 
 /** `color` is the empty star's. Other props go to the IconButton. */

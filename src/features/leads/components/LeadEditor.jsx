@@ -1,6 +1,5 @@
 import {canDeleteLead, getContactFieldError, hasConversation, hasFollowUp} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -17,6 +16,7 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../../design-system';
+import {Camera} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';

@@ -1,10 +1,8 @@
 import {MIN_SCORE_OPTIONS} from '@fairjot/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Eye from 'lucide-react-native/icons/eye';
-import Star from 'lucide-react-native/icons/star';
 import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, SelectSheet} from '../../../design-system';
+import {CalendarClock, Eye, Star} from '../../../design-system/icons';
 import {hasActiveFilter, NO_FILTERS} from '../listQuery';
 
 /** Memoized, so that a tap renders only the chip that it changes. A `count` follows the label. */

@@ -1,9 +1,9 @@
 import {getDisplayName} from '@fairjot/domain';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Row, spacing, Text} from '../../../design-system';
+import {useLeadName} from '../../../hooks';
 import {ConsentBadge} from '../../conversation';
 import {SyncBadge} from '../../syncStatus';
-import {useLeadName} from '../hooks/useLeadName';
 import {getPositionParts} from '../leadText';
 
 export default function LeadHero({lead}) {

@@ -1,18 +1,14 @@
 import {canDeleteLead, LIMITS} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileDown from 'lucide-react-native/icons/file-down';
-import ShieldX from 'lucide-react-native/icons/shield-x';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ActionSheet, IconButton} from '../../../design-system';
+import {Camera, Ellipsis, FileDown, ShieldX, Trash2} from '../../../design-system/icons';
+import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
 import {useLeadDataExport} from '../../exports';
-import {useLeadName} from '../hooks/useLeadName';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import EraseLeadSheet from './EraseLeadSheet';
 

@@ -1,14 +1,13 @@
-import Eye from 'lucide-react-native/icons/eye';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Badge, Card, Pressable, Row, spacing, SwipeRow, Text} from '../../../design-system';
+import {Eye} from '../../../design-system/icons';
+import {useLeadName, useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {DuplicateBadge} from '../../duplicates';
 import {FollowUpBadge} from '../../followUps';
 import {SyncBadge} from '../../syncStatus';
-import {useLeadName} from '../hooks/useLeadName';
-import {useMemberName} from '../hooks/useMemberName';
 import FavoriteButton from './FavoriteButton';
 import LeadSummary from './LeadSummary';
 

@@ -1,10 +1,10 @@
 import {getDisplayName} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {CardThumbnail} from '../../../components';
 import {Avatar, Row, sizes, spacing, Text} from '../../../design-system';
-import {useLeadName} from '../hooks/useLeadName';
+import {useLeadName} from '../../../hooks';
 import {getPositionParts} from '../leadText';
-import CardThumbnail from './CardThumbnail';
 import ScoreBadge from './ScoreBadge';
 
 const THUMBNAIL_WIDTH = 68;

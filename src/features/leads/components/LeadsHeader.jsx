@@ -1,10 +1,9 @@
 import {countDaysBetween, createDayFormatter} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Plus from 'lucide-react-native/icons/plus';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, LargeHeader, SelectSheet} from '../../../design-system';
+import {ArrowUpDown, Plus} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {SORT_ORDERS} from '../listQuery';
 

@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import IdCard from 'lucide-react-native/icons/id-card';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState, ErrorState, SkeletonList} from '../../../design-system';
+import {CloudOff, IdCard, ScanLine} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsEventPulled, selectIsOnline, selectSyncErrorCode} from '../../../sync';

@@ -1,8 +1,7 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, spacing} from '../../../design-system';
+import {CircleCheck, SearchX} from '../../../design-system/icons';
 
 /** An empty list is a success if `isReviewDone`: the "To review" filter has run out of scans. */
 export default function NoMatchingLeads({isReviewDone, onShowAll}) {

@@ -1,13 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ZoomableCard} from '../../../components';
 import {Badge, Button, Card, Row, spacing, Text} from '../../../design-system';
+import {Check, CircleAlert, Clock, CloudOff} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {useRecognitionStatus} from '../hooks/useRecognitionStatus';
-import ZoomableCard from './ZoomableCard';
 
 const THUMBNAIL_WIDTH_FRACTION = 0.37;
 const MAX_THUMBNAIL_WIDTH = 180;

@@ -1,8 +1,7 @@
 import {hasIdentity} from '@fairjot/domain';
-import Clock from 'lucide-react-native/icons/clock';
-import Eye from 'lucide-react-native/icons/eye';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../design-system';
+import {Clock, Eye} from '../../../design-system/icons';
 
 /** Says what is still open about a scanned card, which may have been saved before it was read. */
 export default function ReviewBanner({lead, onPress}) {

@@ -1,9 +1,9 @@
 import {calculateScore} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {getScoreTone} from '../../../components';
 import {Badge} from '../../../design-system';
 import {selectCriteria} from '../../../sync';
-import {getScoreTone} from '../scoreTone';
 
 /** Renders nothing for a lead without a rating. */
 export default function ScoreBadge({lead}) {

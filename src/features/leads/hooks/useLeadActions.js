@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSaveChange} from './useSaveChange';
+import {useSaveChange} from '../../../hooks';
 
 /** One-tap changes to a lead. Each resolves to true when saved, and shows a toast when not. */
 export function useLeadActions() {

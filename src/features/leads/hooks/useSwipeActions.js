@@ -1,11 +1,8 @@
 import {canDeleteLead} from '@fairjot/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Star from 'lucide-react-native/icons/star';
-import StarOff from 'lucide-react-native/icons/star-off';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {CalendarClock, Star, StarOff, Trash2} from '../../../design-system/icons';
 import {selectActor} from '../../../sync';
 import {useLeadActions} from './useLeadActions';
 

@@ -1,8 +1,9 @@
-import GitMerge from 'lucide-react-native/icons/git-merge';
-import Pencil from 'lucide-react-native/icons/pencil';
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {withLead} from '../../../components';
 import {Banner, Header, IconButton, Screen} from '../../../design-system';
+import {GitMerge, Pencil} from '../../../design-system/icons';
+import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
@@ -15,8 +16,6 @@ import FavoriteButton from '../components/FavoriteButton';
 import LeadHero from '../components/LeadHero';
 import LeadMenu from '../components/LeadMenu';
 import ReviewBanner from '../components/ReviewBanner';
-import {withLead} from '../components/withLead';
-import {useLeadName} from '../hooks/useLeadName';
 
 // From this offset on, the name in LeadHero is hidden and the header shows it.
 const NAME_SCROLL_OFFSET = 32;

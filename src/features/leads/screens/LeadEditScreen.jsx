@@ -2,9 +2,9 @@ import {createLead} from '@fairjot/domain';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
+import {withLead} from '../../../components';
 import {selectCurrentEventId, selectMemberId} from '../../../sync';
 import LeadEditor from '../components/LeadEditor';
-import {withLead} from '../components/withLead';
 
 const StoredLeadEditor = withLead(LeadEditor);
 

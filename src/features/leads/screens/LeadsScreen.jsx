@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Screen, SearchBar, spacing} from '../../../design-system';
+import {useFocusedSelector, useRefresh} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectCurrentEvent, selectEventLeads} from '../../../sync';
 import {SyncBanner} from '../../syncStatus';
@@ -14,8 +15,6 @@ import LeadsHeader from '../components/LeadsHeader';
 import LeadsPlaceholder from '../components/LeadsPlaceholder';
 import NoMatchingLeads from '../components/NoMatchingLeads';
 import {useCurrentTime} from '../hooks/useCurrentTime';
-import {useFocusedSelector} from '../hooks/useFocusedSelector';
-import {useRefresh} from '../hooks/useRefresh';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
 

@@ -1,8 +1,6 @@
 import {canDeleteLead, LIMITS} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -17,12 +15,12 @@ import {
   spacing,
   Text,
 } from '../../../design-system';
+import {RotateCcw, Trash2} from '../../../design-system/icons';
+import {useLeadName, useMemberName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor, selectCurrentEvent, selectDeletedEventLeads} from '../../../sync';
 import LeadSummary from '../components/LeadSummary';
 import {useLeadActions} from '../hooks/useLeadActions';
-import {useLeadName} from '../hooks/useLeadName';
-import {useMemberName} from '../hooks/useMemberName';
 import {countRetentionDays} from '../leadText';
 
 const URGENT_DAY_COUNT = 3;

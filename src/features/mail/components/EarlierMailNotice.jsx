@@ -1,10 +1,10 @@
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../../design-system';
+import {MailCheck} from '../../../design-system/icons';
+import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectMemberId} from '../../../sync';
-import {useMemberName} from '../../leads';
 import {selectMailsToAddress} from '../selectors';
 
 /** Says who has already mailed the lead's address at this event, also through another lead. */

@@ -1,17 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, Button, Row, spacing, Text} from '../../../design-system';
+import {Check, CircleAlert, Clock, RefreshCw, Send} from '../../../design-system/icons';
+import {useMemberName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsOnline, selectMaterials} from '../../../sync';
-import {useMemberName} from '../../leads';
 import {selectMailOutboxItem} from '../selectors';
 
 const APPEARANCES_BY_STATUS = {

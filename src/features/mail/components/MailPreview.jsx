@@ -1,11 +1,10 @@
-import Download from 'lucide-react-native/icons/download';
-import Link from 'lucide-react-native/icons/link';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {TeamMark} from '../../../components';
 import {Card, Divider, radius, Row, spacing, Text, useTheme} from '../../../design-system';
+import {Download, Link} from '../../../design-system/icons';
 import {selectTeam} from '../../../sync';
-import {TeamMark} from '../../branding';
 
 const ICONS_BY_KIND = {document: Download, link: Link};
 

@@ -1,11 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MailPlus from 'lucide-react-native/icons/mail-plus';
-import MailX from 'lucide-react-native/icons/mail-x';
-import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, Button} from '../../../design-system';
+import {CloudOff, MailPlus, MailX, Send} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsOnline} from '../../../sync';

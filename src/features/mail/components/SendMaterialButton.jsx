@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../design-system';
+import {Send} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 
 export default function SendMaterialButton({lead}) {

@@ -3,10 +3,10 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
+import {saveTeamFields} from '../../../api/saveTeamFields';
 import {FormTextField} from '../../../design-system';
-import {createParagraphsSchema, urlSchema} from '../../../forms';
+import {createParagraphsSchema, SettingsForm, urlSchema} from '../../../forms';
 import {selectTeam, selectTemplates, useSession} from '../../../sync';
-import {saveTeamFields, SettingsForm} from '../../settings';
 import SamplePreview from '../components/SamplePreview';
 
 const schema = object({

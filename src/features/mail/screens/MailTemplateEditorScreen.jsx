@@ -1,6 +1,4 @@
 import {PLACEHOLDERS} from '@fairjot/domain';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +15,7 @@ import {
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
+import {Plus, Trash2} from '../../../design-system/icons';
 import {RequestConfirmSheet, SaveFooter, useRequestForm} from '../../../forms';
 import {selectTemplates, useSession} from '../../../sync';
 import {deleteTemplate, saveTemplate} from '../api';

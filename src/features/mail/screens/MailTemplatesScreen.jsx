@@ -1,8 +1,7 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button, EmptyState, Header, ListGroup, ListRow, Screen, Text} from '../../../design-system';
+import {Mail, Plus} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {selectTemplates} from '../../../sync';
 

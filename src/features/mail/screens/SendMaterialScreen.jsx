@@ -1,8 +1,8 @@
-import Mail from 'lucide-react-native/icons/mail';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
+import {withLead} from '../../../components';
 import {
   Chip,
   ChipRow,
@@ -12,6 +12,7 @@ import {
   SectionHeader,
   useToast,
 } from '../../../design-system';
+import {Mail} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {
   selectCurrentMember,
@@ -20,7 +21,6 @@ import {
   selectTemplates,
   useSession,
 } from '../../../sync';
-import {withLead} from '../../leads';
 import EarlierMailNotice from '../components/EarlierMailNotice';
 import MailPreview from '../components/MailPreview';
 import MaterialPicker from '../components/MaterialPicker';

@@ -1,11 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {EmptyState, ErrorState, Header, IconButton, Screen, useToast} from '../../../design-system';
+import {CloudOff, Share} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {selectIsOnline, useMediaUri} from '../../../sync';
 import ViewerSpinner from './ViewerSpinner';

@@ -1,11 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {EmptyState, ErrorState, Header, IconButton, Screen} from '../../../design-system';
+import {CloudOff, ExternalLink} from '../../../design-system/icons';
 import {selectIsOnline} from '../../../sync';
 import {useOpenMaterial} from '../hooks/useOpenMaterial';
 import ViewerSpinner from './ViewerSpinner';

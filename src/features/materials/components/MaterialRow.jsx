@@ -1,10 +1,8 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, IconButton, IconTile, Pressable, Row, spacing, Text} from '../../../design-system';
+import {CircleCheck, CloudDownload, Ellipsis} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {MATERIAL_ICONS} from '../materialIcons';
 import {selectCachedDocumentIds} from '../selectors';

@@ -1,8 +1,7 @@
 import {LIMITS} from '@fairjot/domain';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet, useToast} from '../../../design-system';
+import {Pencil, Trash2} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
 import {useSession} from '../../../sync';
 import {deleteMaterial} from '../api';

@@ -1,5 +1,4 @@
 import {LIMITS} from '@fairjot/domain';
-import FileUp from 'lucide-react-native/icons/file-up';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -12,6 +11,7 @@ import {
   spacing,
   Text,
 } from '../../../design-system';
+import {FileUp} from '../../../design-system/icons';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 
 // These concern the file itself, so another attempt cannot succeed.

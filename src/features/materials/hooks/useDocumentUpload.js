@@ -2,7 +2,7 @@ import {LIMITS, normalizeLine} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {useToast} from '../../../design-system';
 import {useSession} from '../../../sync';
 import {uploadDocument} from '../api';

@@ -1,7 +1,7 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState, Header, Screen} from '../../../design-system';
+import {FileX} from '../../../design-system/icons';
 import DocumentViewer from '../components/DocumentViewer';
 import LinkViewer from '../components/LinkViewer';
 import {selectMaterialById} from '../selectors';

@@ -1,9 +1,4 @@
 import {LIMITS} from '@fairjot/domain';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Files from 'lucide-react-native/icons/files';
-import Link from 'lucide-react-native/icons/link';
-import Plus from 'lucide-react-native/icons/plus';
 import {Fragment, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -18,6 +13,7 @@ import {
   Screen,
   SectionHeader,
 } from '../../../design-system';
+import {CloudOff, Files, FileUp, Link, Plus} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {selectIsAdmin, selectIsOnline, selectMaterials, selectTeam} from '../../../sync';
 import MaterialRow from '../components/MaterialRow';

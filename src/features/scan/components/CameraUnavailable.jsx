@@ -1,9 +1,7 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import ImageIcon from 'lucide-react-native/icons/image';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, ErrorState, PermissionDeniedState, Row, Screen} from '../../../design-system';
+import {CameraOff, ImageIcon, Keyboard} from '../../../design-system/icons';
 
 /** Explains why `camera` does not run, and offers the other ways to capture a card. */
 export default function CameraUnavailable({

@@ -1,11 +1,9 @@
-import ImageIcon from 'lucide-react-native/icons/image';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import X from 'lucide-react-native/icons/x';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePlatform} from '../../../app/PlatformContext';
+import {CameraAction, ShutterButton, TorchButton} from '../../../components';
+import {usePlatform} from '../../../contexts';
 import {
   IconButton,
   LargeHeader,
@@ -17,13 +15,11 @@ import {
   Text,
   useBottomInset,
 } from '../../../design-system';
-import {useCamera} from '../hooks/useCamera';
+import {ImageIcon, Keyboard, X} from '../../../design-system/icons';
+import {useCamera} from '../../../hooks';
 import {useCardCapture} from '../hooks/useCardCapture';
-import CameraAction from './CameraAction';
 import CameraUnavailable from './CameraUnavailable';
 import CardFrame from './CardFrame';
-import ShutterButton from './ShutterButton';
-import TorchButton from './TorchButton';
 
 /**
  * A full-screen camera for cards, with the gallery as its alternative.

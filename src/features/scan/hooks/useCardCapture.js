@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
+import {useImageCapture} from '../../../hooks';
 import {getCardCrop} from '../cardFrame';
-import {useImageCapture} from './useImageCapture';
 
 // Keeps 6-point print legible for recognition, at a few hundred kilobytes.
 const MAX_IMAGE_DIMENSION = 2000;

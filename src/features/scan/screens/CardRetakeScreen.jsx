@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
+import {withLead} from '../../../components';
+import {useLeadName} from '../../../hooks';
 import {useSession} from '../../../sync';
-import {useLeadName, withLead} from '../../leads';
 import CardScanner from '../components/CardScanner';
 
 function CardRetakeScreen({lead, navigation}) {

@@ -1,12 +1,12 @@
 import {LIMITS} from '@fairjot/domain';
-import Layers from 'lucide-react-native/icons/layers';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {Button, SegmentedControl} from '../../../design-system';
+import {Layers} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentEvent, selectLeadById, useSession} from '../../../sync';
 import CardScanner from '../components/CardScanner';

@@ -1,10 +1,8 @@
-import CircleUser from 'lucide-react-native/icons/circle-user';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ActionSheet, IconButton} from '../../../design-system';
+import {CircleUser, LogOut, Trash2} from '../../../design-system/icons';
 import {selectCurrentMember} from '../../../sync';
 import DeleteAccountSheet from './DeleteAccountSheet';
 import SignOutSheet from './SignOutSheet';

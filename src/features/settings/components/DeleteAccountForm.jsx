@@ -1,9 +1,9 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
-import {useAuth} from '../../../app/AuthProvider';
+import {useAuth} from '../../../contexts';
 import {Banner, FormTextField} from '../../../design-system';
+import {CloudUpload} from '../../../design-system/icons';
 import {currentPasswordSchema, SubmitButton, useRequestForm} from '../../../forms';
 import {selectUnsentCount} from '../../syncStatus';
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePreferences} from '../../../app/PreferencesProvider';
+import {usePreferences} from '../../../contexts';
 import {ListRow, SelectSheet, useToast} from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
 

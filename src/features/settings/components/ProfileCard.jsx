@@ -1,7 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Badge, Card, spacing, Text, useTheme} from '../../../design-system';
+import {ChevronRight} from '../../../design-system/icons';
 
 export default function ProfileCard({member, onPress}) {
   const {t} = useTranslation('settings');

@@ -1,9 +1,9 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {useAuth} from '../../../app/AuthProvider';
+import {useAuth} from '../../../contexts';
 import {Banner, ConfirmSheet} from '../../../design-system';
+import {CloudUpload} from '../../../design-system/icons';
 import {selectUnsentCount} from '../../syncStatus';
 
 export default function SignOutSheet({isOpen, onClose}) {

@@ -1,7 +1,7 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListRow} from '../../../design-system';
+import {RefreshCw} from '../../../design-system/icons';
 import {selectFailedItems, selectIsOnline, selectSyncErrorCode} from '../../../sync';
 import {selectUnsentCount} from '../../syncStatus';
 

@@ -2,10 +2,9 @@ import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {FormTextField, Text} from '../../../design-system';
-import {currentPasswordSchema, newPasswordSchema} from '../../../forms';
+import {currentPasswordSchema, newPasswordSchema, SettingsForm} from '../../../forms';
 import {useSession} from '../../../sync';
 import {changePassword} from '../api';
-import SettingsForm from '../components/SettingsForm';
 
 const schema = object({currentPassword: currentPasswordSchema, newPassword: newPasswordSchema});
 

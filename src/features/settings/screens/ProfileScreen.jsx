@@ -3,10 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import {Avatar, FormTextField, spacing, Text} from '../../../design-system';
-import {nameSchema} from '../../../forms';
+import {nameSchema, SettingsForm} from '../../../forms';
 import {selectCurrentMember, useSession} from '../../../sync';
 import {saveDisplayName} from '../api';
-import SettingsForm from '../components/SettingsForm';
 
 const schema = object({displayName: nameSchema});
 

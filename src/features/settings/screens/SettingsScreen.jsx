@@ -1,16 +1,18 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Languages from 'lucide-react-native/icons/languages';
-import LogOut from 'lucide-react-native/icons/log-out';
-import ShieldUser from 'lucide-react-native/icons/shield-user';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {LargeHeader, ListGroup, ListRow, Screen, SectionHeader, Text} from '../../../design-system';
+import {
+  ArchiveRestore,
+  CalendarDays,
+  KeyRound,
+  Languages,
+  LogOut,
+  ShieldUser,
+  SunMoon,
+  Trash2,
+} from '../../../design-system/icons';
 import {LANGUAGES} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentEvent, selectCurrentMember, selectIsAdmin, selectTeam} from '../../../sync';

@@ -1,15 +1,3 @@
-import Building2 from 'lucide-react-native/icons/building-2';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
-import Palette from 'lucide-react-native/icons/palette';
-import PanelBottom from 'lucide-react-native/icons/panel-bottom';
-import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Star from 'lucide-react-native/icons/star';
-import Target from 'lucide-react-native/icons/target';
-import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -21,6 +9,20 @@ import {
   Screen,
   SectionHeader,
 } from '../../../design-system';
+import {
+  Building2,
+  CalendarDays,
+  ListChecks,
+  Lock,
+  Mail,
+  Palette,
+  PanelBottom,
+  Share,
+  ShieldCheck,
+  Star,
+  Target,
+  Users,
+} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {
   selectActiveMembers,

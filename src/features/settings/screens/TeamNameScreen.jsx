@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
+import {saveTeamFields} from '../../../api/saveTeamFields';
 import {FormTextField} from '../../../design-system';
-import {nameSchema} from '../../../forms';
+import {nameSchema, SettingsForm} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
-import {saveTeamFields} from '../api';
-import SettingsForm from '../components/SettingsForm';
 
 const schema = object({name: nameSchema});
 

@@ -1,10 +1,9 @@
 import {getFieldValue} from '@fairjot/domain';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, IconTile, Row, spacing, Text, useTheme} from '../../../design-system';
-import {useMemberName, useSaveChange} from '../../leads';
-import {useFieldFormatter} from '../hooks/useFieldFormatter';
+import {GitCompareArrows} from '../../../design-system/icons';
+import {useFieldFormatter, useMemberName, useSaveChange} from '../../../hooks';
 
 function ValueChoice({caption, value, actionLabel, onChoose}) {
   return (

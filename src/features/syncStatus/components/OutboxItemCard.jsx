@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, Button, Card, ProgressBar, Row, spacing, Text} from '../../../design-system';
+import {useFieldFormatter, useLeadName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById, selectUploadProgress} from '../../../sync';
-import {useLeadName} from '../../leads';
-import {useFieldFormatter} from '../hooks/useFieldFormatter';
 
 const CORRECTABLE_OPERATIONS = ['lead.create', 'lead.update'];
 

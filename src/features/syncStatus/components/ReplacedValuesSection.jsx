@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, SectionHeader, Text} from '../../../design-system';
+import {useFieldFormatter} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
-import {useFieldFormatter} from '../hooks/useFieldFormatter';
 
 function getReplacedValues(note) {
   if (note.kind === 'merge') {

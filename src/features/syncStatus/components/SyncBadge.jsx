@@ -1,12 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, useTheme} from '../../../design-system';
+import {CircleAlert, CloudCheck, GitCompareArrows, Smartphone} from '../../../design-system/icons';
 import {selectLeadSyncState} from '../../../sync';
 
 const APPEARANCES = {

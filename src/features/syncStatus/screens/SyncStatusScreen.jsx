@@ -1,10 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, ConfirmSheet, Header, Screen, spacing, useToast} from '../../../design-system';
+import {RefreshCw} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {selectFailedItems, useSession} from '../../../sync';
 import OutboxItemCard from '../components/OutboxItemCard';

@@ -1,10 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, spacing} from '../../../design-system';
+import {ChevronDown, ChevronUp} from '../../../design-system/icons';
 import {selectMemberId} from '../../../sync';
 
 const MAX_UNCOLLAPSED_ROW_COUNT = 8;

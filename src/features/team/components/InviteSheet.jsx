@@ -1,10 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../app/PlatformContext';
+import {usePlatform} from '../../../contexts';
 import {
   Button,
   MAX_COMPACT_FONT_SCALE,
@@ -16,6 +14,7 @@ import {
   useTheme,
   useToast,
 } from '../../../design-system';
+import {RefreshCw, Share} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
 import {regenerateInviteCode} from '../api';

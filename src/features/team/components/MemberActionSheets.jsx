@@ -1,10 +1,8 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ActionSheet, useToast} from '../../../design-system';
+import {ShieldCheck, ShieldOff, UserMinus} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
 import {useErrorMessage} from '../../../i18n';
 import {selectMemberId, useSession} from '../../../sync';

@@ -1,8 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Badge, Pressable, Row, spacing, Text, useTheme} from '../../../design-system';
+import {ChevronRight} from '../../../design-system/icons';
 
 /** With `onSelect(memberId)` the row is a button. */
 function MemberRow({member: {id, displayName, email, role}, isCurrentMember, onSelect}) {

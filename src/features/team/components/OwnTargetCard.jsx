@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Pressable, ProgressBar, Row, spacing, Text} from '../../../design-system';
+import {useFocusedSelector} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
-import {useFocusedSelector} from '../../leads';
 import {selectOwnCount, selectOwnTarget} from '../selectors';
 import TargetSurface from './TargetSurface';
 

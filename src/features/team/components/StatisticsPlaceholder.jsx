@@ -1,8 +1,8 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {EmptyState, ErrorState, radius, Skeleton, spacing} from '../../../design-system';
+import {CloudOff} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {selectIsOnline, selectSyncErrorCode} from '../../../sync';
 

@@ -1,10 +1,10 @@
 import {parseGoal} from '@fairjot/domain';
-import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Avatar, IconTile, ListGroup, SectionHeader, spacing, Text} from '../../../design-system';
+import {Users} from '../../../design-system/icons';
 import {getGoalFieldName} from '../targetForm';
 import GoalRow from './GoalRow';
 import SharedGoalSheet from './SharedGoalSheet';

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Card, EmptyState} from '../../../design-system';
+import {ChartLine, ScanLine} from '../../../design-system/icons';
+import {useFocusedSelector} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsAdmin} from '../../../sync';
 import {FollowUpSummaryCard} from '../../followUps';
-import {useFocusedSelector} from '../../leads';
 import {selectTeamStatistics} from '../selectors';
 import DailyChartCard from './DailyChartCard';
 import MemberProgressCard from './MemberProgressCard';

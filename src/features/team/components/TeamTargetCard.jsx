@@ -1,8 +1,8 @@
 import {calculateProgress} from '@fairjot/domain';
-import Target from 'lucide-react-native/icons/target';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Pressable, Row, spacing, Text, useTheme} from '../../../design-system';
+import {Target} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import ProgressRing from '../charts/ProgressRing';
 import TargetSurface from './TargetSurface';

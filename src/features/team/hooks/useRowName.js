@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useMemberName} from '../../leads';
+import {useMemberName} from '../../../hooks';
 
 /** Returns `getRowName(row)` for the rows of `rankMembers`. */
 export function useRowName() {

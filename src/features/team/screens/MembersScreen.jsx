@@ -1,10 +1,9 @@
 import {createSearchMatcher, foldAccents, foldUmlauts} from '@fairjot/domain';
-import SearchX from 'lucide-react-native/icons/search-x';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button, EmptyState, Header, ListGroup, Screen, SearchBar} from '../../../design-system';
+import {SearchX, UserPlus} from '../../../design-system/icons';
 import {selectIsAdmin, selectMemberId} from '../../../sync';
 import InviteSheet from '../components/InviteSheet';
 import MemberActionSheets from '../components/MemberActionSheets';

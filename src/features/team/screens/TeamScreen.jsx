@@ -1,10 +1,10 @@
 import {useScrollToTop} from '@react-navigation/native';
-import Target from 'lucide-react-native/icons/target';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, IconButton, LargeHeader, Screen} from '../../../design-system';
+import {Target, UserPlus} from '../../../design-system/icons';
+import {useRefresh} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {
   selectActiveMembers,
@@ -12,7 +12,6 @@ import {
   selectIsAdmin,
   selectIsEventPulled,
 } from '../../../sync';
-import {useRefresh} from '../../leads';
 import {SyncBanner} from '../../syncStatus';
 import InviteSheet from '../components/InviteSheet';
 import MetricSwitch from '../components/MetricSwitch';

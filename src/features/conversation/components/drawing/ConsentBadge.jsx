@@ -1,6 +1,6 @@
-import Signature from 'lucide-react-native/icons/signature';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../../design-system';
+import {Signature} from '../../../../design-system/icons';
 import {listAttachmentsByNewest} from '../../attachments';
 
 export default function ConsentBadge({lead}) {

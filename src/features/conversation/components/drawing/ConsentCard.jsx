@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {TeamMark} from '../../../../components';
 import {Card, spacing, Text} from '../../../../design-system';
-import {TeamMark} from '../../../branding';
 
 /** A long text scrolls, so that the pad keeps its share of the screen. */
 export default function ConsentCard({text}) {

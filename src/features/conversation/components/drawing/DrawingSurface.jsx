@@ -1,11 +1,9 @@
-import Eraser from 'lucide-react-native/icons/eraser';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../../../app/PlatformContext';
+import {usePlatform} from '../../../../contexts';
 import {Card, Chip, Row, spacing, Text} from '../../../../design-system';
+import {Eraser, Pencil, RotateCcw} from '../../../../design-system/icons';
 
 // The pad is white in both themes, as the saved PNG is.
 const INK_COLOR = '#12131C';

@@ -1,7 +1,7 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Divider, Pressable, sizes, spacing, Text, useTheme} from '../../../../design-system';
+import {Pencil} from '../../../../design-system/icons';
 import {useFormatters} from '../../../../i18n';
 
 export default function SignerCaption({name, onPress}) {

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -12,6 +11,7 @@ import {
   spacing,
   Text,
 } from '../../../../design-system';
+import {X} from '../../../../design-system/icons';
 
 /** A screen that is dark in both themes, for a camera image or a photo. */
 export default function MediaScreen({title, action, children}) {

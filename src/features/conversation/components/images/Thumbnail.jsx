@@ -1,11 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ImageIcon from 'lucide-react-native/icons/image';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {Pressable, radius, spacing, useTheme} from '../../../../design-system';
+import {Clock, CloudOff, ImageIcon, ImageOff} from '../../../../design-system/icons';
 import {ROUTES} from '../../../../navigation/routes';
 import {useAttachmentFile} from '../../hooks/useAttachmentFile';
 import UploadOverlay from './UploadOverlay';

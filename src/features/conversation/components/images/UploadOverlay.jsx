@@ -1,5 +1,3 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -10,6 +8,7 @@ import {
   spacing,
   useTheme,
 } from '../../../../design-system';
+import {CloudUpload, RefreshCw} from '../../../../design-system/icons';
 import {useUpload} from '../../hooks/useUpload';
 
 /** Shows the upload state of one file on top of its thumbnail. */

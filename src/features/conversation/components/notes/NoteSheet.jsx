@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
+import {CharacterCounter} from '../../../../components';
 import {
   Button,
   DiscardChangesSheet,
@@ -14,7 +15,6 @@ import {
 import {createParagraphsSchema, useRequestForm} from '../../../../forms';
 import {useConversationChanges} from '../../hooks/useConversationChanges';
 import {useUnmountEffect} from '../../hooks/useLifecycleEffects';
-import CharacterCounter from '../CharacterCounter';
 
 const schema = object({text: createParagraphsSchema(LIMITS.noteLength)});
 

@@ -1,10 +1,10 @@
 import {LIMITS} from '@fairjot/domain';
-import History from 'lucide-react-native/icons/history';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {CharacterCounter} from '../../../../components';
 import {Badge, Banner, FieldError, Row, Text, TextField} from '../../../../design-system';
+import {History} from '../../../../design-system/icons';
 import {formatAnswerValue} from '../../answers';
-import CharacterCounter from '../CharacterCounter';
 import ChoiceInput from './ChoiceInput';
 import ScaleInput from './ScaleInput';
 

@@ -1,9 +1,9 @@
 import {findAnswer, getMissingQuestions, getVisibleQuestions} from '@fairjot/domain';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../../../app/PlatformContext';
+import {usePlatform} from '../../../../contexts';
 import {EmptyState, Header, Screen, useUnsavedChangesGuard} from '../../../../design-system';
+import {ClipboardList} from '../../../../design-system/icons';
 import {useAnswerDraft} from '../../hooks/useAnswerDraft';
 import QuestionStep from './QuestionStep';
 import StepButtons from './StepButtons';

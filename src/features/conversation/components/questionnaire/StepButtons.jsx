@@ -1,7 +1,7 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton, Row, sizes} from '../../../../design-system';
+import {ArrowLeft} from '../../../../design-system/icons';
 
 /** `onBack` is null on the first step and `onNext` on the last. Finish is always available. */
 export default function StepButtons({isFinishPrimary, onBack, onNext, onFinish}) {

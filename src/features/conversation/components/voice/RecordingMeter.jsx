@@ -1,8 +1,8 @@
 import {LIMITS} from '@fairjot/domain';
-import Mic from 'lucide-react-native/icons/mic';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, spacing, Text, useTheme} from '../../../../design-system';
+import {Mic} from '../../../../design-system/icons';
 import {useFormatters} from '../../../../i18n';
 import Waveform from './Waveform';
 

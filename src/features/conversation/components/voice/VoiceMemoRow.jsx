@@ -1,8 +1,7 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {IconButton, Row, sizes, Text, useTheme} from '../../../../design-system';
+import {Pause, Play} from '../../../../design-system/icons';
 import {useFormatters} from '../../../../i18n';
 import {useAttachmentFile} from '../../hooks/useAttachmentFile';
 import Byline from '../Byline';

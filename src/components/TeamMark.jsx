@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {mediaColors, radius, spacing, TeamLogo, Text, useTheme} from '../../../design-system';
-import {selectTeam, useMediaUri} from '../../../sync';
+import {mediaColors, radius, spacing, TeamLogo, Text, useTheme} from '../design-system';
+import {selectTeam, useMediaUri} from '../sync';
 
 /** The team's logo, or its name when it has none or the file is not on this device. */
 export default function TeamMark() {

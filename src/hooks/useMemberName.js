@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectMemberId, selectMembers} from '../../../sync';
+import {selectMemberId, selectMembers} from '../sync';
 
 /** Returns `getMemberName(memberId)`: the display name, "You" or "Former member". */
 export function useMemberName() {

@@ -1,9 +1,9 @@
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {EmptyState, Header, Screen} from '../../../design-system';
-import {ROUTES} from '../../../navigation/routes';
-import {selectLeadById} from '../../../sync';
+import {EmptyState, Header, Screen} from '../design-system';
+import {UserRoundX} from '../design-system/icons';
+import {ROUTES} from '../navigation/routes';
+import {selectLeadById} from '../sync';
 
 function ErasedLeadScreen({navigation}) {
   const {t} = useTranslation('leads');

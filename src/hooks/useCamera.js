@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {usePlatform} from '../../../app/PlatformContext';
-import {usePermission} from '../../../app/usePermission';
+import {usePlatform} from '../contexts';
+import {usePermission} from './usePermission';
 
 /**
  * Asks for the camera when the screen first shows, and runs it only while the screen is visible.

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ImageViewer, Pressable, useToast} from '../../../design-system';
-import {useCardImage} from '../hooks/useCardImage';
+import {ImageViewer, Pressable, useToast} from '../design-system';
+import {useCardImage} from '../hooks';
 import CardThumbnail from './CardThumbnail';
 
 function CardViewer({lead, onClose}) {

@@ -1,4 +1,4 @@
-import {useMediaUri} from '../../../sync';
+import {useMediaUri} from '../sync';
 
 /** Loads the lead's card image. `variant` is 'original' or 'thumbnail'. */
 export function useCardImage({cardImageId, uploadedMediaIds}, variant) {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {Header, Screen, useToast, useUnsavedChangesGuard} from '../../../design-system';
-import {SaveFooter, useRequestForm} from '../../../forms';
+import {Header, Screen, useToast, useUnsavedChangesGuard} from '../design-system';
+import SaveFooter from './SaveFooter';
+import {useRequestForm} from './useRequestForm';
 
 /**
  * A screen that saves one form, confirms with `savedMessage` and goes back.

@@ -1,7 +1,7 @@
-import IdCard from 'lucide-react-native/icons/id-card';
 import {Image, StyleSheet, View} from 'react-native';
-import {CARD_ASPECT_RATIO, radius, useTheme} from '../../../design-system';
-import {useCardImage} from '../hooks/useCardImage';
+import {CARD_ASPECT_RATIO, radius, useTheme} from '../design-system';
+import {IdCard} from '../design-system/icons';
+import {useCardImage} from '../hooks';
 
 /** Shows the lead's card, and a card icon while the image is not on this device. */
 export default function CardThumbnail({lead, width = 112, height = width / CARD_ASPECT_RATIO}) {

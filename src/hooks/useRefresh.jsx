@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
-import {useTheme, useToast} from '../../../design-system';
-import {useSession} from '../../../sync';
+import {useTheme, useToast} from '../design-system';
+import {useSession} from '../sync';
 
 /** Pull to refresh: syncs at once, and says so when that fails. */
 export function useRefresh() {

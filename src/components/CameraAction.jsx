@@ -7,7 +7,7 @@ import {
   sizes,
   spacing,
   Text,
-} from '../../../design-system';
+} from '../design-system';
 
 /** A labelled button beside the shutter. */
 export default function CameraAction({icon: Icon, label, ...props}) {

@@ -1,6 +1,6 @@
 import {countCharacters, normalizeParagraphs} from '@fairjot/domain';
-import {Text} from '../../../design-system';
-import {useFormatters} from '../../../i18n';
+import {Text} from '../design-system';
+import {useFormatters} from '../i18n';
 
 /** Counts `text` as it will be stored. Inputs set no `maxLength`, which would cut pasted text. */
 export default function CharacterCounter({text, maxLength}) {

@@ -1,6 +1,6 @@
-import Zap from 'lucide-react-native/icons/zap';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../design-system';
+import {IconButton} from '../design-system';
+import {Zap} from '../design-system/icons';
 
 /** `camera` comes from `useCamera`. Renders nothing for a camera without a torch. */
 export default function TorchButton({camera: {hasTorch, isTorchOn, toggleTorch}}) {

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {usePlatform} from './PlatformContext';
+import {usePlatform} from '../contexts';
 
 /**
  * Tracks one permission without asking for it, and checks again when the user returns from the

@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
-import {usePlatform} from '../../../app/PlatformContext';
-import {useTemporaryFileCleanup} from '../../../app/useTemporaryFileCleanup';
-import {useToast} from '../../../design-system';
-import {useErrorMessage} from '../../../i18n';
+import {usePlatform} from '../contexts';
+import {useToast} from '../design-system';
+import {useErrorMessage} from '../i18n';
+import {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
 
 /** The steps that capturing a card and capturing a photo share. */
 export function useImageCapture() {

@@ -1,8 +1,8 @@
 import {CONTACT_FIELDS, getEnteredValue} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {useFormatters} from '../../../i18n';
-import {selectMembers} from '../../../sync';
+import {useFormatters} from '../i18n';
+import {selectMembers} from '../sync';
 
 /** Shows the field keys of `@fairjot/domain`, and their values, in the user's words. */
 export function useFieldFormatter() {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {mediaColors, Pressable, radius, spacing} from '../../../design-system';
+import {mediaColors, Pressable, radius, spacing} from '../design-system';
 
 export default function ShutterButton({isCapturing, isDisabled, onPress}) {
   const {t} = useTranslation('scan');

@@ -1,4 +1,4 @@
-import {usePlatform} from './PlatformContext';
+import {usePlatform} from '../contexts';
 
 /** Returns `deleteTemporaryFiles(uris)`. It never rejects: a leftover file does not fail a save. */
 export function useTemporaryFileCleanup() {

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
-import {useToast} from '../../../design-system';
-import {useErrorMessage} from '../../../i18n';
-import {useSession} from '../../../sync';
+import {useToast} from '../design-system';
+import {useErrorMessage} from '../i18n';
+import {useSession} from '../sync';
 
 /**
  * Returns `saveChange(change, successMessage?, toastAction?)` for one entry of

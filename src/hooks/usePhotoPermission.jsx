@@ -1,6 +1,6 @@
 import {useState} from 'react';
+import {usePlatform} from '../contexts';
 import {PermissionDeniedState, Sheet} from '../design-system';
-import {usePlatform} from './PlatformContext';
 
 /** `requestPhotoPermission` resolves to true when granted, and otherwise opens `permissionSheet`. */
 export function usePhotoPermission() {

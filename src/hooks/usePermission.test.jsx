@@ -1,6 +1,6 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../dev/testing/createFakePlatform';
-import {PlatformContext} from './PlatformContext';
+import {PlatformContext} from '../contexts';
 import {usePermission} from './usePermission';
 
 test.each(['granted', 'undetermined'])(

@@ -1,0 +1,3 @@
+export {AuthContext, useAuth} from './AuthContext';
+export {PlatformContext, usePlatform} from './PlatformContext';
+export {PreferencesContext, usePreferences} from './PreferencesContext';

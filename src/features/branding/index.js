@@ -1,1 +1,0 @@
-export {default as TeamMark} from './components/TeamMark';
