@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   applyOperation,
+  compactLead,
   DEFAULT_PRIMARY_COLOR,
   getConflictValues,
   OperationError,
@@ -105,7 +106,7 @@ export function createFakeState() {
       const changedLeads = [...state.leadsById.values()]
         .filter(lead => lead.eventId === eventId && getNumber(lead) > firstNumber)
         .sort((first, second) => getNumber(first) - getNumber(second));
-      const leads = changedLeads.slice(0, pageSize);
+      const leads = changedLeads.slice(0, pageSize).map(compactLead);
       const getCursor = lead => `${state.epoch}.${lead ? getNumber(lead) : firstNumber}`;
       const cursor = getCursor(leads.at(-1));
       const prefetchCursors =

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {getMediaIds, markMediaUploaded} from '@fairjot/domain';
+import {compactLead, getMediaIds, markMediaUploaded} from '@fairjot/domain';
 import express from 'express';
 import {createFakeState} from './createFakeState.js';
 
@@ -78,7 +78,8 @@ export function createRouter(fake) {
     const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
     const results = items.map(item => applyItem(item, context));
     const leadIds = [...new Set(items.map(item => item.leadId))];
-    response.json({results, leads: leadIds.map(id => leadsById.get(id)).filter(Boolean)});
+    const leads = leadIds.map(id => leadsById.get(id)).filter(Boolean);
+    response.json({results, leads: leads.map(compactLead)});
   });
 
   router.post('/media', ({body: {id, leadId}, files: [file]}, response) => {

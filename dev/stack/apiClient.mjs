@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {LIMITS} from '@fairjot/domain';
+import {expandLead, LIMITS} from '@fairjot/domain';
 
 export const EVENT_TIME_ZONE = 'Europe/Berlin';
 export const TEST_PASSWORD = 'fairjot-demo';
@@ -51,7 +51,7 @@ export function createApiClient({apiUrl, accessToken}) {
         if (rejection) {
           throw new Error(`POST /sync rejected an operation: ${JSON.stringify(rejection)}`);
         }
-        leads.forEach(lead => leadsById.set(lead.id, lead));
+        leads.forEach(lead => leadsById.set(lead.id, expandLead(lead)));
       }
       return [...leadsById.values()];
     },
@@ -125,7 +125,7 @@ export function createApiClient({apiUrl, accessToken}) {
       while (page.hasMore) {
         const query = new URLSearchParams({eventId, ...(page.cursor && {since: page.cursor})});
         page = await client.get(`/leads?${query}`);
-        leads.push(...page.leads);
+        leads.push(...page.leads.map(expandLead));
       }
       return leads;
     },

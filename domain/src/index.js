@@ -1,5 +1,6 @@
 export * from './account.js';
 export * from './color.js';
+export * from './compactLead.js';
 export * from './contact.js';
 export * from './dates.js';
 export * from './duplicates.js';
@@ -22,3 +23,4 @@ export * from './score.js';
 export * from './search.js';
 export * from './teamStatistics.js';
 export * from './text.js';
+export * from './upgrade/upgradeLead.js';

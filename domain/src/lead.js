@@ -10,7 +10,10 @@ export const ATTACHMENT_KINDS = Object.freeze(['photo', 'voice', 'sketch', 'sign
 
 const EMPTY_CONTACT = Object.fromEntries(CONTACT_FIELDS.map(field => [field, '']));
 
-/** Returns an empty lead. Version 0 means that the server has not stored it. */
+/**
+ * Returns an empty lead. Version 0 means that the server has not stored it. `compactLead` omits
+ * these values, so changing one changes what stored leads mean.
+ */
 export function createLead({id, eventId, ownerId, createdAt}) {
   return {
     id,

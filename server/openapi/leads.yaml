@@ -109,54 +109,21 @@ components:
         version: {type: integer}
         erased: {type: boolean, enum: [true]}
         mergedIntoId: {$ref: './common.yaml#/components/schemas/NullableId'}
+    MemberIndex:
+      description: An index into the lead's `memberIds`.
+      type: integer
+      minimum: 0
     Lead:
+      description: >-
+        The compact form. An omitted property has its empty value: '', [], null, false, or `none`
+        for `ocrStatus`.
       type: object
-      required:
-        [
-          id,
-          eventId,
-          ownerId,
-          firstName,
-          lastName,
-          title,
-          company,
-          email,
-          phone,
-          mobile,
-          website,
-          street,
-          city,
-          postcode,
-          country,
-          cardImageId,
-          ocrStatus,
-          ocrError,
-          recognizedFields,
-          uncertainFields,
-          isReviewed,
-          favorite,
-          nextStep,
-          assigneeId,
-          dueDate,
-          isFollowUpDone,
-          answers,
-          ratings,
-          notes,
-          attachments,
-          sentMails,
-          uploadedMediaIds,
-          distinctLeadIds,
-          fieldWrites,
-          createdAt,
-          updatedAt,
-          version,
-          deleted,
-          deletedAt,
-        ]
+      required: [id, eventId, memberIds, ownerId, createdAt, updatedAt, version]
       properties:
         id: {$ref: './common.yaml#/components/schemas/Id'}
         eventId: {$ref: './common.yaml#/components/schemas/Id'}
-        ownerId: {$ref: './common.yaml#/components/schemas/Id'}
+        memberIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
+        ownerId: {$ref: '#/components/schemas/MemberIndex'}
         firstName: {type: string}
         lastName: {type: string}
         title: {type: string, description: The job title.}
@@ -169,12 +136,11 @@ components:
         city: {type: string}
         postcode: {type: string}
         country: {type: string}
-        cardImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
-        ocrStatus: {type: string, enum: [none, pending, done, failed]}
+        cardImageId: {$ref: './common.yaml#/components/schemas/Id'}
+        ocrStatus: {type: string, enum: [pending, done, failed]}
         ocrError:
           description: CARD_UNREADABLE or RECOGNITION_FAILED.
           type: string
-          nullable: true
         recognizedFields:
           description: The fields that recognition filled and nobody has edited.
           type: array
@@ -183,8 +149,8 @@ components:
         isReviewed: {type: boolean}
         favorite: {type: boolean}
         nextStep: {type: string}
-        assigneeId: {$ref: './common.yaml#/components/schemas/NullableId'}
-        dueDate: {type: string, format: date, nullable: true}
+        assigneeId: {$ref: '#/components/schemas/MemberIndex'}
+        dueDate: {type: string, format: date}
         isFollowUpDone: {type: boolean}
         answers: {type: array, items: {$ref: '#/components/schemas/Answer'}}
         ratings: {type: array, items: {$ref: '#/components/schemas/Rating'}}
@@ -199,21 +165,26 @@ components:
           description: The leads that a member marked as not being duplicates of this one.
           type: array
           items: {$ref: './common.yaml#/components/schemas/Id'}
-        fieldWrites:
-          description: The last write of each field key, for conflict detection.
-          type: object
-          additionalProperties:
+        writers:
+          description: Who last wrote each field, for conflict detection.
+          type: array
+          items:
             type: object
-            required: [version, deviceId, memberId]
+            required: [memberId, deviceId, versions]
             properties:
-              version: {type: integer}
+              memberId: {$ref: '#/components/schemas/MemberIndex'}
               deviceId: {type: string, nullable: true}
-              memberId: {$ref: './common.yaml#/components/schemas/Id'}
+              versions:
+                description: >-
+                  The lead version of each write, by field key. An answer or rating that the lead
+                  holds has its index as the key, such as `answers[0]`.
+                type: object
+                additionalProperties: {type: integer}
         createdAt: {type: string, format: date-time, description: The capture time.}
         updatedAt: {type: string, format: date-time}
         version: {type: integer}
         deleted: {type: boolean}
-        deletedAt: {type: string, format: date-time, nullable: true}
+        deletedAt: {type: string, format: date-time}
     FieldKey:
       description: A property name, `answers.<questionId>` or `ratings.<criterionId>`.
       type: string
@@ -234,7 +205,7 @@ components:
         questionText: {type: string}
         questionType: {$ref: './events.yaml#/components/schemas/QuestionType'}
         value: {$ref: '#/components/schemas/AnswerValue'}
-        answeredBy: {$ref: './common.yaml#/components/schemas/Id'}
+        answeredBy: {$ref: '#/components/schemas/MemberIndex'}
         at: {type: string, format: date-time}
     Rating:
       type: object
@@ -250,7 +221,7 @@ components:
         id: {type: string}
         kind: {type: string, enum: [text, conflict, merge]}
         text: {type: string}
-        authorId: {$ref: './common.yaml#/components/schemas/Id'}
+        authorId: {$ref: '#/components/schemas/MemberIndex'}
         createdAt: {type: string, format: date-time}
         conflict:
           type: object
@@ -278,7 +249,7 @@ components:
       properties:
         id: {$ref: './common.yaml#/components/schemas/Id'}
         kind: {$ref: '#/components/schemas/AttachmentKind'}
-        createdBy: {$ref: './common.yaml#/components/schemas/Id'}
+        createdBy: {$ref: '#/components/schemas/MemberIndex'}
         createdAt: {type: string, format: date-time}
         durationSec: {type: integer}
         levels: {type: array, items: {type: integer}}
@@ -321,5 +292,5 @@ components:
           nullable: true
         providerId: {type: string, nullable: true}
         sentAt: {type: string, format: date-time, nullable: true}
-        sentBy: {$ref: './common.yaml#/components/schemas/Id'}
+        sentBy: {$ref: '#/components/schemas/MemberIndex'}
         createdAt: {type: string, format: date-time}

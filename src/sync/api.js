@@ -1,3 +1,4 @@
+import {expandLead} from '@fairjot/domain';
 import {createNonApiResponseError} from '../api/HttpRequestError';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
@@ -13,14 +14,21 @@ function requireProperty({data, config}, property) {
   return data;
 }
 
-/** @returns {Promise<Schemas['SyncResponse']>} */
-export async function postOperations(api, deviceId, operations) {
-  return requireProperty(await api.post('/sync', {deviceId, items: operations}), 'results');
+/** @param {Schemas['LeadList']} body */
+function expandLeads(body) {
+  return {...body, leads: body.leads.map(expandLead)};
 }
 
-/** @returns {Promise<Schemas['LeadPage']>} */
+/** Resolves to a `SyncResponse` with whole leads. */
+export async function postOperations(api, deviceId, operations) {
+  const response = await api.post('/sync', {deviceId, items: operations});
+  return expandLeads(requireProperty(response, 'results'));
+}
+
+/** Resolves to a `LeadPage` with whole leads. */
 export async function fetchLeadPage(api, eventId, since) {
-  return requireProperty(await api.get('/leads', {params: {eventId, since}}), 'leads');
+  const response = await api.get('/leads', {params: {eventId, since}});
+  return expandLeads(requireProperty(response, 'leads'));
 }
 
 /** @returns {Promise<{snapshot: Schemas['TeamSnapshot'], etag: string} | null>} null if unchanged */

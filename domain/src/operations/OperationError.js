@@ -10,6 +10,9 @@ export class OperationError extends Error {
 
 export function assertPermitted(isPermitted, operation) {
   if (!isPermitted) {
-    throw new OperationError('FORBIDDEN', `The member may not apply ${operation.op} to this lead`);
+    throw new OperationError(
+      'FORBIDDEN',
+      `The member may not apply ${operation.op} to lead ${operation.leadId}`,
+    );
   }
 }

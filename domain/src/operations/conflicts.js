@@ -59,7 +59,7 @@ function replaceConflict(lead, noteId, conflict) {
   };
 }
 
-/** Restoring swaps the note's two values, so the note still holds the one that was given up. */
+/** Restoring swaps the note's two values, so the note still holds the replaced one. */
 export function resolveConflict(lead, operation, context) {
   const {noteId, resolution} = operation.payload;
   const conflict = lead.notes.find(note => note.id === noteId)?.conflict;

@@ -16,7 +16,11 @@ function normalizeField(field, value) {
 // can fail before that save reaches the server.
 function assertIdentity(lead) {
   if (!lead.cardImageId && !hasIdentity(lead)) {
-    throw new OperationError('NAME_REQUIRED', 'A lead needs a lastName or a company', 'lastName');
+    throw new OperationError(
+      'NAME_REQUIRED',
+      `Lead ${lead.id} needs a lastName or a company`,
+      'lastName',
+    );
   }
 }
 
@@ -65,10 +69,10 @@ export function restoreLead(lead, operation, context) {
 /** Erases an unreviewed scan. One that somebody has worked on stays restorable instead. */
 export function discardLead(lead, operation, context) {
   assertPermitted(canDeleteLead(lead, context), operation);
-  const hasForeignWrite = Object.values(lead.fieldWrites).some(
+  const hasWriteFromOtherDevice = Object.values(lead.fieldWrites).some(
     write => write.deviceId !== context.deviceId,
   );
-  return lead.isReviewed || hasForeignWrite || hasConversation(lead)
+  return lead.isReviewed || hasWriteFromOtherDevice || hasConversation(lead)
     ? deleteLead(lead, operation, context)
     : createTombstone(lead);
 }

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {compactLead, expandLead} from '../compactLead.js';
 import {createLead} from '../lead.js';
 import {applyOperation} from '../operations/applyOperation.js';
 
@@ -27,9 +28,10 @@ export function buildOperation(op, payload = {}, overrides = {}) {
   return {...envelope, op, payload, ...overrides};
 }
 
-/** Applies an operation and raises the version, as the server does. */
+/** Applies an operation, raises the version and passes the compact form, as the server does. */
 export function commitOperation(lead, operation, context = OWNER) {
-  return {...applyOperation(lead, operation, context), version: lead.version + 1};
+  const changedLead = {...applyOperation(lead, operation, context), version: lead.version + 1};
+  return expandLead(compactLead(changedLead));
 }
 
 /** Commits a `lead.update` by a user who saw `version`. */

@@ -1,5 +1,6 @@
 import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
+import {compactLead} from '@fairjot/domain';
 import {mergeLeadPair} from '../services/leads/leadMerge.js';
 import {readLeadPage} from '../services/leads/leadReader.js';
 import {eraseLead} from '../services/leads/leadRemoval.js';
@@ -45,5 +46,6 @@ export async function createErasure(req, res) {
 export async function createMerge(req, res) {
   const {sourceLeadId, sourceFields} = req.body;
   const merge = {survivorId: req.params.id, sourceLeadId, sourceFields};
-  res.json({leads: await mergeLeadPair(req.member, merge)});
+  const leads = await mergeLeadPair(req.member, merge);
+  res.json({leads: leads.map(compactLead)});
 }

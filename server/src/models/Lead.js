@@ -14,7 +14,7 @@ export const Lead = sequelize.define(
     // Set while the lead is soft-deleted, and null for a tombstone.
     deletedAt: DataTypes.DATE,
     schemaVersion: DataTypes.SMALLINT,
-    // The encrypted JSON of the lead or tombstone, exactly as the API returns it.
+    // The encrypted JSON of the compact lead or tombstone, exactly as the API returns it.
     document: DataTypes.BLOB,
     appliedOperationIds: DataTypes.ARRAY(DataTypes.UUID),
   },

@@ -95,9 +95,9 @@ describe('is refused', () => {
 
   test("for another team's lead", async () => {
     const otherTeam = await createTeam();
-    const foreignLead = await saveLead(otherTeam.admin, otherTeam.event);
+    const otherTeamLead = await saveLead(otherTeam.admin, otherTeam.event);
 
-    const response = await requestMerge(admin, survivor, foreignLead);
+    const response = await requestMerge(admin, survivor, otherTeamLead);
 
     expect(response.status).toBe(404);
   });
@@ -120,7 +120,7 @@ describe('is refused', () => {
 });
 
 describe('after the merge', () => {
-  test('a late note lands on the survivor, which is returned with the tombstone', async () => {
+  test('a late note is applied to the survivor, which is returned with the tombstone', async () => {
     await requestMerge(member, survivor, source).expect(200);
 
     const {leads} = await pushOperations(member, [createNoteOperation(source.id, 'Late')]);
@@ -166,7 +166,7 @@ describe('after the merge', () => {
     expect((await reloadLead(admin, survivor)).city).toBe('Bonn');
   });
 
-  test('a late upload lands on the survivor', async () => {
+  test('a late upload is attached to the survivor', async () => {
     const upload = await addAttachment(member, source);
     await requestMerge(member, survivor, source).expect(200);
 

@@ -171,7 +171,7 @@ describe('the queue', () => {
     expect((await reloadLead(admin, lead)).ocrStatus).toBe('done');
   });
 
-  test('gives up on a card that repeatedly kills the worker', async () => {
+  test('fails recognition of a card that repeatedly crashes the worker', async () => {
     const lead = await scanCard(admin, event);
     for (let attemptIndex = 0; attemptIndex < MAX_RECOGNITION_ATTEMPTS; attemptIndex++) {
       await abandonRecognition();

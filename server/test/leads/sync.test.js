@@ -275,13 +275,13 @@ describe("another team's id", () => {
   });
 
   test.each(['lead.create', 'lead.update', 'lead.delete'])('is refused for %s', async op => {
-    const foreignLead = await saveLead(otherTeam.admin, otherTeam.event);
+    const otherTeamLead = await saveLead(otherTeam.admin, otherTeam.event);
     const payload = {eventId: event.id, fields: {lastName: 'Overwritten'}};
 
-    const response = await pushOperations(admin, [createOperation(op, foreignLead.id, payload)]);
+    const response = await pushOperations(admin, [createOperation(op, otherTeamLead.id, payload)]);
 
     expect(response).toMatchObject({results: [{code: 'LEAD_NOT_FOUND'}], leads: []});
-    expect(await reloadLead(otherTeam.admin, foreignLead)).toEqual(foreignLead);
+    expect(await reloadLead(otherTeam.admin, otherTeamLead)).toEqual(otherTeamLead);
   });
 
   test('is refused as an assignee', async () => {

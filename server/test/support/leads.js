@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {expandLead} from '@fairjot/domain';
 import {expect} from 'vitest';
 import {findLead} from '../../src/services/leads/leadReader.js';
 import {requestAs} from './api.js';
@@ -29,11 +30,15 @@ export function createMailOperation(leadId, payload = {}) {
   });
 }
 
-/** Posts a batch from the member's device and returns the response body. */
+function expandLeads(body) {
+  return {...body, leads: body.leads.map(expandLead)};
+}
+
+/** Posts a batch from the member's device and returns the response body, with whole leads. */
 export async function pushOperations(member, items, deviceId = member.id) {
   const response = await requestAs(member).post('/sync').send({deviceId, items});
   expect(response.status, JSON.stringify(response.body)).toBe(200);
-  return response.body;
+  return expandLeads(response.body);
 }
 
 /** Creates a lead through POST /sync and returns it. */
@@ -45,7 +50,7 @@ export async function saveLead(member, event, fields, payload) {
 export async function pullLeads(member, event, since) {
   const response = await requestAs(member).get('/leads').query({eventId: event.id, since});
   expect(response.status).toBe(200);
-  return response.body;
+  return expandLeads(response.body);
 }
 
 export function reloadLead(member, lead) {

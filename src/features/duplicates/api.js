@@ -1,7 +1,7 @@
-/** @typedef {import('../../api/schema').components['schemas']['LeadOrTombstone']} LeadOrTombstone */
+import {expandLead} from '@fairjot/domain';
 
-/** @returns {Promise<LeadOrTombstone[]>} the survivor and the source's tombstone */
+/** Resolves to the survivor and the source's tombstone. */
 export async function postMerge(api, survivorId, sourceLeadId, sourceFields) {
   const {data} = await api.post(`/leads/${survivorId}/merge`, {sourceLeadId, sourceFields});
-  return data.leads;
+  return data.leads.map(expandLead);
 }

@@ -1,3 +1,4 @@
+import {compactLead, expandLead} from '@fairjot/domain';
 import {getRemovedMediaIds} from '../operationRules';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
@@ -25,7 +26,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
     );
     const pages = Object.fromEntries(Object.entries(entries).filter(([key]) => isPageKey(key)));
     pageIndex.recordPages(pages);
-    store.dispatch(leadsStored(Object.values(pages).flat()));
+    store.dispatch(leadsStored(Object.values(pages).flat().map(expandLead)));
     for (const [key, cursor] of Object.entries(entries)) {
       if (!isPageKey(key)) {
         recordCursor(key.slice(CURSOR_KEY_PREFIX.length), cursor);
@@ -34,7 +35,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
   }
 
   async function writeLeads(leads, otherEntries) {
-    const pages = pageIndex.getChangedPages(leads);
+    const pages = pageIndex.getChangedPages(leads.map(compactLead));
     const entries = {...pages, ...otherEntries};
     if (Object.keys(entries).length > 0) {
       await storage.writeEntries(entries);

@@ -26,7 +26,7 @@ function splitPage(key, leads) {
   ];
 }
 
-/** Tracks which storage entry holds which lead. */
+/** Tracks which storage entry holds which compact lead. */
 export function createLeadPageIndex() {
   const leadsByPageKey = new Map();
   const pageKeysByLeadId = new Map();

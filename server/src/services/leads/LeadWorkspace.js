@@ -4,13 +4,13 @@ export class LeadWorkspace {
   #changedLeads = new Map();
   #operationIdsByLeadId;
   #eventIds;
-  #foreignLeadIds;
+  #outOfScopeLeadIds;
 
-  constructor({storedLeads, operationIdsByLeadId, eventIds, foreignLeadIds, transaction}) {
+  constructor({storedLeads, operationIdsByLeadId, eventIds, outOfScopeLeadIds, transaction}) {
     this.#storedLeads = storedLeads;
     this.#operationIdsByLeadId = operationIdsByLeadId;
     this.#eventIds = eventIds;
-    this.#foreignLeadIds = foreignLeadIds;
+    this.#outOfScopeLeadIds = outOfScopeLeadIds;
     this.transaction = transaction;
     this.timestamp = new Date().toISOString();
   }
@@ -47,8 +47,8 @@ export class LeadWorkspace {
   }
 
   /** Tells whether the id belongs to a row that this transaction may neither read nor write. */
-  isForeignLead(leadId) {
-    return this.#foreignLeadIds.has(leadId);
+  isOutOfScope(leadId) {
+    return this.#outOfScopeLeadIds.has(leadId);
   }
 
   /** Gives each changed lead its next version, and returns `{before, after}` for each. */

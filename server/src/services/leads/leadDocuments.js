@@ -1,13 +1,14 @@
+import {compactLead, expandLead} from '@fairjot/domain';
 import {decryptBuffer, encryptBuffer} from '../encryption.js';
 
-/** Raise it with a change to the lead's shape, and upgrade older documents when they are read. */
-export const SCHEMA_VERSION = 1;
+/** The migrate command upgrades the documents of an earlier version. */
+export const SCHEMA_VERSION = 2;
 
 export function encryptLead(teamKey, lead) {
-  return encryptBuffer(teamKey, Buffer.from(JSON.stringify(lead)), lead.id);
+  return encryptBuffer(teamKey, Buffer.from(JSON.stringify(compactLead(lead))), lead.id);
 }
 
-/** Returns the UTF-8 JSON of the row's lead or tombstone. */
+/** Returns the UTF-8 JSON of the row's compact lead or tombstone. */
 export function decryptLeadJson(teamKey, {id, schemaVersion, document}) {
   if (schemaVersion !== SCHEMA_VERSION) {
     throw new Error(`Lead ${id} has schemaVersion ${schemaVersion}; expected ${SCHEMA_VERSION}`);
@@ -16,5 +17,5 @@ export function decryptLeadJson(teamKey, {id, schemaVersion, document}) {
 }
 
 export function decryptLead(teamKey, row) {
-  return JSON.parse(decryptLeadJson(teamKey, row));
+  return expandLead(JSON.parse(decryptLeadJson(teamKey, row)));
 }

@@ -15,14 +15,16 @@ function assertMergeable(survivor, source, member) {
   if (survivor.eventId !== source.eventId) {
     throw createValidationError('sourceLeadId', 'must name a lead of the same event');
   }
-  if (survivor.erased || source.erased) {
-    throw new HttpError(409, 'LEAD_ERASED', 'One of the leads has been erased or merged away');
+  const erasedLead = [survivor, source].find(lead => lead.erased);
+  if (erasedLead) {
+    throw new HttpError(409, 'LEAD_ERASED', `Lead ${erasedLead.id} has been erased or merged`);
   }
-  if (survivor.deleted || source.deleted) {
-    throw new HttpError(409, 'LEAD_DELETED', 'One of the leads has been deleted');
+  const deletedLead = [survivor, source].find(lead => lead.deleted);
+  if (deletedLead) {
+    throw new HttpError(409, 'LEAD_DELETED', `Lead ${deletedLead.id} has been deleted`);
   }
   if (!canDeleteLead(source, {memberId: member.id, isAdmin: member.role === 'admin'})) {
-    throw new HttpError(403, 'FORBIDDEN', `The member may not delete lead ${source.id}`);
+    throw new HttpError(403, 'FORBIDDEN', `Member ${member.id} may not delete lead ${source.id}`);
   }
 }
 
@@ -43,7 +45,11 @@ export async function mergeLeadPair(member, {survivorId, sourceLeadId, sourceFie
     const context = {memberId: member.id, timestamp: workspace.timestamp};
     const mergedLead = mergeLeads(survivor, source, sourceFields, context);
     if (exceedsLeadSize(mergedLead)) {
-      throw new HttpError(409, 'LEAD_TOO_LARGE', `The lead would exceed ${LIMITS.leadBytes} bytes`);
+      throw new HttpError(
+        409,
+        'LEAD_TOO_LARGE',
+        `Lead ${survivorId} would exceed ${LIMITS.leadBytes} bytes`,
+      );
     }
     workspace.setLead(mergedLead);
     workspace.setLead(createTombstone(source, survivorId));

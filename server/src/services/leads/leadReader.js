@@ -1,3 +1,4 @@
+import {expandLead} from '@fairjot/domain';
 import {createNotFoundError} from '../../errors/HttpError.js';
 import {Lead} from '../../models/index.js';
 import {prepareQuery} from '../preparedQueries.js';
@@ -100,7 +101,7 @@ export async function* readEventLeads(teamId, eventId) {
   while (page.hasMore) {
     page = await readLeadPage(teamId, eventId, page.cursor);
     const leads = page.rows
-      .map(row => JSON.parse(page.decryptRow(row)))
+      .map(row => expandLead(JSON.parse(page.decryptRow(row))))
       .filter(lead => !lead.erased && !lead.deleted && !yieldedLeadIds.has(lead.id));
     leads.forEach(lead => yieldedLeadIds.add(lead.id));
     yield leads;

@@ -10,7 +10,7 @@ import {LeadWorkspace} from './LeadWorkspace.js';
 async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
   const storedLeads = new Map();
   const operationIdsByLeadId = new Map();
-  const foreignLeadIds = new Set();
+  const outOfScopeLeadIds = new Set();
   let pendingLeadIds = leadIds;
   while (pendingLeadIds.length > 0) {
     const rows = await selectLeadRows(pendingLeadIds, transaction);
@@ -19,7 +19,7 @@ async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
         storedLeads.set(row.id, decryptLead(teamKey, row));
         operationIdsByLeadId.set(row.id, row.appliedOperationIds);
       } else {
-        foreignLeadIds.add(row.id);
+        outOfScopeLeadIds.add(row.id);
       }
     }
     pendingLeadIds = rows
@@ -30,7 +30,7 @@ async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
     storedLeads,
     operationIdsByLeadId,
     eventIds,
-    foreignLeadIds,
+    outOfScopeLeadIds,
     transaction,
   });
 }

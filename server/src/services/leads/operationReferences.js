@@ -21,7 +21,9 @@ export async function loadReferences(teamId, operations) {
 
 /** Another team's id gets the same error as an id that does not exist. */
 export function assertReferences(operation, {memberIds}) {
-  if (!getAssigneeIds(operation).every(id => memberIds.has(id))) {
-    throw new OperationError('MEMBER_NOT_FOUND', 'assigneeId is not a team member', 'assigneeId');
+  const unknownId = getAssigneeIds(operation).find(id => !memberIds.has(id));
+  if (unknownId) {
+    const message = `assigneeId ${unknownId} is not a member of the team`;
+    throw new OperationError('MEMBER_NOT_FOUND', message, 'assigneeId');
   }
 }

@@ -39,7 +39,7 @@ function assertCreatable(workspace, {leadId, payload}) {
   if (!workspace.hasEvent(payload.eventId)) {
     throw new OperationError('EVENT_NOT_FOUND', `Event ${payload.eventId} is unknown`, 'eventId');
   }
-  if (workspace.isForeignLead(leadId)) {
+  if (workspace.isOutOfScope(leadId)) {
     throw new OperationError('LEAD_NOT_FOUND', `Lead ${leadId} does not exist`);
   }
 }
@@ -59,7 +59,10 @@ function applyToWorkspace(workspace, requestedOperation, references, context) {
   const changedLead = applyOperation(lead, operation, context);
   assertReferences(operation, references);
   if (!OPERATIONS_WITHOUT_SIZE_LIMIT.includes(operation.op) && exceedsLeadSize(changedLead)) {
-    throw new OperationError('LEAD_TOO_LARGE', `The lead would exceed ${LIMITS.leadBytes} bytes`);
+    throw new OperationError(
+      'LEAD_TOO_LARGE',
+      `Lead ${operation.leadId} would exceed ${LIMITS.leadBytes} bytes`,
+    );
   }
   workspace.setLead(changedLead);
 }

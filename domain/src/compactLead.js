@@ -1,0 +1,118 @@
+// The form of a lead in API responses, in the database and in the device's storage:
+//
+//   {
+//     id, eventId, createdAt, updatedAt, version: 3,
+//     lastName: 'Probe',                        // Properties with an empty value are omitted.
+//     memberIds: ['<uuid>', '<uuid>'],
+//     ownerId: 0,                               // A member is an index into memberIds.
+//     answers: [{questionId, value: true, answeredBy: 1, …}],
+//     writers: [{memberId: 1, deviceId, versions: {lastName: 2, 'answers[0]': 3}}],
+//   }
+//
+// All other code handles whole leads, as `createLead` builds them.
+import {createLead} from './lead.js';
+import {getAnswerField, getRatingField} from './leadFields.js';
+
+const EMPTY_LEAD = createLead({});
+const MEMBER_PROPERTIES = ['ownerId', 'assigneeId'];
+const MEMBER_PROPERTY_BY_LIST = Object.entries({
+  answers: 'answeredBy',
+  notes: 'authorId',
+  attachments: 'createdBy',
+  sentMails: 'sentBy',
+  writers: 'memberId',
+});
+
+function isEmptyValue(property, value) {
+  const emptyValue = EMPTY_LEAD[property];
+  return Array.isArray(emptyValue) ? value.length === 0 : value === emptyValue;
+}
+
+/** Returns a copy of a compact lead with each member reference replaced by `convertMember`. */
+function mapMembers(compact, convertMember) {
+  const result = {...compact};
+  for (const property of MEMBER_PROPERTIES) {
+    if (property in compact) {
+      result[property] = convertMember(compact[property]);
+    }
+  }
+  for (const [list, property] of MEMBER_PROPERTY_BY_LIST) {
+    if (list in compact) {
+      result[list] = compact[list].map(record => ({
+        ...record,
+        [property]: convertMember(record[property]),
+      }));
+    }
+  }
+  return result;
+}
+
+/** Returns `[field, alias]` pairs. An alias such as `answers[0]` avoids repeating a record's id. */
+function listFieldAliases({answers, ratings}) {
+  return [
+    ...answers.map(({questionId}, index) => [getAnswerField(questionId), `answers[${index}]`]),
+    ...ratings.map(({criterionId}, index) => [getRatingField(criterionId), `ratings[${index}]`]),
+  ];
+}
+
+function groupWritesByWriter(lead) {
+  const aliasesByField = new Map(listFieldAliases(lead));
+  const writers = [];
+  for (const [field, {version, memberId, deviceId}] of Object.entries(lead.fieldWrites)) {
+    let writer = writers.find(other => other.memberId === memberId && other.deviceId === deviceId);
+    if (!writer) {
+      writer = {memberId, deviceId, versions: {}};
+      writers.push(writer);
+    }
+    writer.versions[aliasesByField.get(field) ?? field] = version;
+  }
+  return writers;
+}
+
+function indexWritesByField(writers, lead) {
+  const fieldsByAlias = new Map(listFieldAliases(lead).map(([field, alias]) => [alias, field]));
+  const fieldWrites = {};
+  for (const {memberId, deviceId, versions} of writers) {
+    for (const [key, version] of Object.entries(versions)) {
+      fieldWrites[fieldsByAlias.get(key) ?? key] = {version, deviceId, memberId};
+    }
+  }
+  return fieldWrites;
+}
+
+/** Returns the compact form of a whole lead. A tombstone has only one form. */
+export function compactLead(lead) {
+  if (lead.erased) {
+    return lead;
+  }
+  const memberIds = [];
+  const compact = {memberIds};
+  for (const property of Object.keys(lead)) {
+    if (property !== 'fieldWrites' && !isEmptyValue(property, lead[property])) {
+      compact[property] = lead[property];
+    }
+  }
+  const writers = groupWritesByWriter(lead);
+  if (writers.length > 0) {
+    compact.writers = writers;
+  }
+  return mapMembers(compact, memberId => {
+    if (!memberIds.includes(memberId)) {
+      memberIds.push(memberId);
+    }
+    return memberIds.indexOf(memberId);
+  });
+}
+
+/** Reverses `compactLead`. */
+export function expandLead(compact) {
+  if (compact.erased) {
+    return compact;
+  }
+  const {memberIds, writers, ...values} = mapMembers(compact, index => compact.memberIds[index]);
+  const lead = Object.assign(createLead(values), values);
+  if (writers) {
+    lead.fieldWrites = indexWritesByField(writers, lead);
+  }
+  return lead;
+}

@@ -1,0 +1,9 @@
+import {createLead} from '../lead.js';
+
+/**
+ * Converts a lead or tombstone of format version 1 to a whole one of version 2. A property that
+ * version 1 lacks gets its empty value.
+ */
+export function upgradeLead(version1Lead) {
+  return version1Lead.erased ? version1Lead : {...createLead(version1Lead), ...version1Lead};
+}
