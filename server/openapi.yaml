@@ -3,7 +3,8 @@ info:
   title: Fairjot API
   version: 1.0.0
   description: >-
-    Each operation states who may call it in `x-access`: `public`, `member` or `admin`.
+    Each operation states who may call it in `x-access`: `public`, `member`, `admin`, or
+    `removed` for a removed member who has signed in again.
     Members and admins reach only their own team's data.
 servers:
   - url: /api/v1
@@ -46,10 +47,18 @@ paths:
     $ref: './openapi/templates.yaml#/paths/~1templates~1{id}'
   /members/{id}:
     $ref: './openapi/members.yaml#/paths/~1members~1{id}'
+  /members/{id}/anonymization:
+    $ref: './openapi/members.yaml#/paths/~1members~1{id}~1anonymization'
   /account:
     $ref: './openapi/account.yaml#/paths/~1account'
   /account/password:
     $ref: './openapi/account.yaml#/paths/~1account~1password'
+  /account/email:
+    $ref: './openapi/account.yaml#/paths/~1account~1email'
+  /account/email/confirm:
+    $ref: './openapi/account.yaml#/paths/~1account~1email~1confirm'
+  /account/membership:
+    $ref: './openapi/account.yaml#/paths/~1account~1membership'
   /account/deletion:
     $ref: './openapi/account.yaml#/paths/~1account~1deletion'
 

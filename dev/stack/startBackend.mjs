@@ -86,6 +86,8 @@ export async function startBackend(
     MEDIA_DIRECTORY: mediaDirectory,
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'mail@fairjot.example',
+    // Every test and benchmark creates its teams from this one address.
+    DAILY_TEAM_LIMIT: '100000',
     LOG_LEVEL: process.env.LOG_LEVEL || 'error',
     ...environment,
   };

@@ -1,14 +1,21 @@
 import {LIMITS} from './limits.js';
 import {countCharacters} from './text.js';
 
+/** The digits of a password reset or email confirmation code. */
 export const RESET_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
 /** Omits the look-alike characters 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-/** Drops separators and letter case: `k7m-4qx` becomes `K7M4QX`. */
+const INVITE_CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
+
+/**
+ * Drops separators and letter case: `k7m-4qx` becomes `K7M4QX`. From a pasted invitation it takes
+ * the last word that is a code, because the team's name comes first and may look like one.
+ */
 export function normalizeInviteCode(value) {
-  return value.toUpperCase().replace(/[^A-Z0-9]/g, '');
+  const codes = value.split(/[^A-Za-z0-9]/).filter(word => INVITE_CODE_PATTERN.test(word));
+  return codes.at(-1) ?? value.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
 /** @returns {'PASSWORD_TOO_SHORT' | 'PASSWORD_TOO_LONG' | null} */

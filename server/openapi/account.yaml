@@ -21,7 +21,7 @@ paths:
       operationId: changePassword
       summary: Change the caller's password
       description: >-
-        Ends the caller's other sessions. Errors: WRONG_PASSWORD, RATE_LIMITED.
+        Ends the caller's other sessions. A repeated request succeeds. Errors: WRONG_PASSWORD, RATE_LIMITED.
       x-access: member
       requestBody:
         required: true
@@ -36,12 +36,12 @@ paths:
       responses:
         '204': {description: The password is changed.}
         default: {$ref: './common.yaml#/components/responses/Error'}
-  /account/deletion:
+  /account/email:
     post:
-      operationId: deleteAccount
-      summary: Delete the caller's account
+      operationId: requestEmailConfirmation
+      summary: Mail a code that confirms an address
       description: >-
-        The caller's leads stay with the team. If no other member remains, the team is deleted with all its data. Errors: WRONG_PASSWORD, LAST_ADMIN, RATE_LIMITED.
+        An address other than the caller's needs the password, and replaces the caller's once it is confirmed. Errors: WRONG_PASSWORD, EMAIL_TAKEN, RATE_LIMITED.
       x-access: member
       requestBody:
         required: true
@@ -49,9 +49,73 @@ paths:
           application/json:
             schema:
               type: object
-              required: [password]
+              required: [email, language]
+              properties:
+                email: {type: string}
+                password: {type: string}
+                language: {$ref: './common.yaml#/components/schemas/Language'}
+      responses:
+        '204': {description: The mail is queued.}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /account/email/confirm:
+    post:
+      operationId: confirmEmail
+      summary: Confirm the address with the mailed code
+      description: >-
+        Errors: CONFIRMATION_CODE_INVALID, EMAIL_TAKEN, RATE_LIMITED.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [code]
+              properties:
+                code: {type: string, description: Six digits.}
+      responses:
+        '200': {$ref: './team.yaml#/components/responses/Snapshot'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /account/membership:
+    post:
+      operationId: rejoinTeam
+      summary: Join a team as a removed member
+      description: >-
+        In the same team the member keeps the id, and is never an admin. Errors: INVITE_CODE_INVALID, RATE_LIMITED, and EMAIL_TAKEN if the account already belongs to a team.
+      x-access: removed
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [inviteCode]
+              properties:
+                inviteCode: {type: string}
+      responses:
+        '200': {$ref: './auth.yaml#/components/responses/Tokens'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /account/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Delete the caller's account
+      description: >-
+        A removed member can call it too. Afterwards the account's sessions answer ACCOUNT_DELETED. Errors: WRONG_PASSWORD, DELETION_SCOPE_CHANGED, LAST_ADMIN, RATE_LIMITED.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [password, scope]
               properties:
                 password: {type: string}
+                scope:
+                  description: >-
+                    What the user confirmed. With `account` the caller's leads stay with the team. The only active member must send `team`, which deletes the team with all its data.
+                  type: string
+                  enum: [account, team]
       responses:
         '204': {description: The account is deleted.}
         default: {$ref: './common.yaml#/components/responses/Error'}

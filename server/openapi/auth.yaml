@@ -4,7 +4,7 @@ paths:
       operationId: register
       summary: Create a team, or join one
       description: >-
-        Takes either companyName or inviteCode. A removed member who joins the same team with the same email and password keeps the member id. Errors: EMAIL_TAKEN, INVITE_CODE_INVALID, RATE_LIMITED.
+        Takes either companyName or inviteCode. A removed member's email needs that account's password, and keeps the member id in the same team. Errors: EMAIL_TAKEN, INVITE_CODE_INVALID, TEAM_CREATION_CLOSED, TEAM_LIMIT_REACHED, RATE_LIMITED.
       x-access: public
       security: []
       requestBody:
@@ -29,7 +29,7 @@ paths:
       operationId: logIn
       summary: Start a session
       description: >-
-        Errors: INVALID_CREDENTIALS, MEMBER_REMOVED, RATE_LIMITED.
+        Errors: INVALID_CREDENTIALS, RATE_LIMITED.
       x-access: public
       security: []
       requestBody:
@@ -50,7 +50,7 @@ paths:
       operationId: refreshSession
       summary: Rotate the tokens
       description: >-
-        A refresh token stays valid until its successor is used, so a lost response is harmless. Errors: SESSION_EXPIRED, MEMBER_REMOVED.
+        A refresh token stays valid until its successor is used, so a lost response is harmless. Errors: SESSION_EXPIRED, MEMBER_REMOVED, ACCOUNT_DELETED.
       x-access: public
       security: []
       requestBody:
@@ -111,7 +111,7 @@ paths:
       operationId: confirmPasswordReset
       summary: Set a new password with the mailed code
       description: >-
-        Ends all other sessions. Errors: RESET_CODE_INVALID, RATE_LIMITED.
+        Ends all other sessions, lifts sign-in locks and confirms the address. Errors: RESET_CODE_INVALID, RATE_LIMITED.
       x-access: public
       security: []
       requestBody:
@@ -144,3 +144,6 @@ components:
         accessToken: {type: string, description: Valid for 15 minutes.}
         refreshToken: {type: string, description: Expires after 90 days without use.}
         memberId: {$ref: './common.yaml#/components/schemas/Id'}
+        isRemoved:
+          type: boolean
+          description: If true, the session can only join a team or delete the account.

@@ -34,7 +34,7 @@ components:
             code:
               description: >-
                 Stable. With status 401 it is ACCESS_TOKEN_INVALID (refresh and retry),
-                SESSION_EXPIRED, MEMBER_REMOVED or INVALID_CREDENTIALS.
+                SESSION_EXPIRED, MEMBER_REMOVED, ACCOUNT_DELETED or INVALID_CREDENTIALS.
               type: string
               example: VALIDATION_FAILED
             message: {type: string, description: For developers. It is not translated.}

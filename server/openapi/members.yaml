@@ -29,16 +29,33 @@ paths:
       responses:
         '200': {$ref: './team.yaml#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /members/{id}/anonymization:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/Id'
+    post:
+      operationId: anonymizeMember
+      summary: Delete a removed member's name and address
+      description: >-
+        Their leads stay with the team. A repeated request succeeds. Errors: MEMBER_ACTIVE.
+      x-access: admin
+      responses:
+        '200': {$ref: './team.yaml#/components/responses/Snapshot'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
 components:
   schemas:
     Member:
       type: object
       additionalProperties: false
-      required: [id, displayName, email, role, active, joinedAt]
+      required: [id, previousIds, displayName, email, isEmailConfirmed, role, active, joinedAt]
       properties:
         id: {$ref: './common.yaml#/components/schemas/Id'}
+        previousIds:
+          description: Earlier ids of this member, under which a device may hold unsent work.
+          type: array
+          items: {$ref: './common.yaml#/components/schemas/Id'}
         displayName: {type: string}
-        email: {type: string}
+        email: {type: string, nullable: true, description: Null after removal.}
+        isEmailConfirmed: {type: boolean}
         role: {$ref: '#/components/schemas/Role'}
         active: {type: boolean, description: False after removal.}
         joinedAt: {type: string, format: date-time}

@@ -3,7 +3,7 @@ import {convertAxiosError, createNonApiResponseError} from './HttpRequestError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const BODYLESS_STATUSES = [204, 304];
-const SESSION_END_CODES = ['SESSION_EXPIRED', 'MEMBER_REMOVED'];
+const SESSION_END_CODES = ['SESSION_EXPIRED', 'MEMBER_REMOVED', 'ACCOUNT_DELETED'];
 
 function checkResponse(response) {
   const hasJsonBody = typeof response.data === 'object' && response.data !== null;
@@ -28,7 +28,7 @@ export function createPublicApiClient(apiUrl, signal) {
  *
  * @param {object} options
  * @param {{getTokens: Function, saveTokens: Function}} options.tokenStore
- * @param {(code: 'SESSION_EXPIRED' | 'MEMBER_REMOVED') => void} options.onSessionEnd
+ * @param {(code: 'SESSION_EXPIRED' | 'MEMBER_REMOVED' | 'ACCOUNT_DELETED') => void} options.onSessionEnd
  * @param {AbortSignal} options.signal aborts every request when the session closes
  */
 export function createApiClient({apiUrl, tokenStore, onSessionEnd, signal}) {

@@ -2,6 +2,7 @@ import {createPublicApiClient} from '../api/createApiClient';
 import {createNonApiResponseError} from '../api/HttpRequestError';
 import {openSession} from './openSession';
 import {createSerialQueue} from './scheduling';
+import {selectActiveMembers} from './state/teamSelectors';
 import {storeTokens} from './tokenStore';
 
 /**
@@ -90,7 +91,8 @@ export function createAuthController({platform, savePreference, onChange}) {
     async deleteAccount(password) {
       isDeletingAccount = true;
       try {
-        await session.api.post('/account/deletion', {password});
+        const scope = selectActiveMembers(session.store.getState()).length > 1 ? 'account' : 'team';
+        await session.api.post('/account/deletion', {password, scope});
         await endSession('ACCOUNT_DELETED');
       } finally {
         isDeletingAccount = false;

@@ -62,7 +62,7 @@ async function createContext({platform, memberId, tokenStore, api}) {
  * Opens everything that belongs to one member on this device: store, storage, files and API
  * client. Needs no network. Returns null when the keychain has no tokens for the member.
  *
- * @param {(code: 'SESSION_EXPIRED' | 'MEMBER_REMOVED') => void} options.onSessionEnd
+ * @param {(code: 'SESSION_EXPIRED' | 'MEMBER_REMOVED' | 'ACCOUNT_DELETED') => void} options.onSessionEnd
  */
 export async function openSession({platform, memberId, onSessionEnd}) {
   const tokenStore = await openTokenStore(platform.keychain, memberId);

@@ -30,6 +30,8 @@ const environmentSchema = Joi.object({
     .uri({scheme: ['smtp', 'smtps']})
     .required(),
   MAIL_FROM: Joi.string().email({tlds: false, minDomainSegments: 1}).required(),
+  TEAM_CREATION: Joi.string().valid('open', 'closed').default('open'),
+  DAILY_TEAM_LIMIT: Joi.number().integer().min(1).default(5),
   DAILY_MAIL_LIMIT: Joi.number().integer().min(1).default(5000),
   LOG_LEVEL: Joi.string()
     .valid('fatal', 'error', 'warn', 'info', 'debug', 'silent')
@@ -100,6 +102,8 @@ export function parseConfig(environment) {
     smtpUrl: variables.SMTP_URL,
     isSmtpTlsRequired: isProduction && !isLoopbackUrl(variables.SMTP_URL),
     mailFrom: variables.MAIL_FROM,
+    isTeamCreationOpen: variables.TEAM_CREATION === 'open',
+    dailyTeamLimit: variables.DAILY_TEAM_LIMIT,
     dailyMailLimit: variables.DAILY_MAIL_LIMIT,
     logLevel: variables.LOG_LEVEL,
   });

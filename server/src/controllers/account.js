@@ -1,5 +1,7 @@
 import * as account from '../services/account.js';
-import {parseLine, parseNewPassword} from '../validation/fields.js';
+import * as emailConfirmation from '../services/emailConfirmation.js';
+import * as registration from '../services/registration.js';
+import {parseAccountEmail, parseLine, parseNewPassword} from '../validation/fields.js';
 import {sendTeamSnapshot} from './sendTeamSnapshot.js';
 
 export async function updateAccount({member, body}, res) {
@@ -13,7 +15,23 @@ export async function changePassword({member, body}, res) {
   res.status(204).end();
 }
 
+export async function requestEmailConfirmation({member, body}, res) {
+  const {password, language} = body;
+  const email = parseAccountEmail('email', body.email);
+  await emailConfirmation.requestEmailConfirmation(member, {email, password, language});
+  res.status(204).end();
+}
+
+export async function confirmEmail({member, body}, res) {
+  await emailConfirmation.confirmEmail(member, body.code);
+  await sendTeamSnapshot(member, res);
+}
+
+export async function rejoinTeam({member, body, ip}, res) {
+  res.json(await registration.rejoinTeam(member, {inviteCode: body.inviteCode, ipAddress: ip}));
+}
+
 export async function deleteAccount({member, body}, res) {
-  await account.deleteAccount(member, body.password);
+  await account.deleteAccount(member, {password: body.password, scope: body.scope});
   res.status(204).end();
 }

@@ -9,10 +9,11 @@ export async function registerAccount({body, ip}, res) {
     email: parseAccountEmail('email', body.email),
     password: parseNewPassword('password', body.password),
     displayName: parseLine('displayName', body.displayName),
+    ipAddress: ip,
   };
   if (body.inviteCode) {
     assertField(!body.companyName, 'companyName', 'must be omitted when inviteCode is given');
-    res.json(await registration.joinTeam({...account, inviteCode: body.inviteCode, ipAddress: ip}));
+    res.json(await registration.joinTeam({...account, inviteCode: body.inviteCode}));
   } else {
     const companyName = parseLine('companyName', body.companyName ?? '');
     res.json(await registration.registerTeam({...account, companyName, language: body.language}));

@@ -10,3 +10,8 @@ export async function removeMember({member, params}, res) {
   await members.removeMember(member.teamId, params.id);
   await sendTeamSnapshot(member, res);
 }
+
+export async function anonymizeMember({member, params}, res) {
+  await members.anonymizeMember(member.teamId, params.id);
+  await sendTeamSnapshot(member, res);
+}

@@ -1,13 +1,19 @@
 import {Op} from 'sequelize';
-import {PasswordReset, Session} from '../models/index.js';
+import {EmailConfirmation, PasswordReset, Session} from '../models/index.js';
+import {sendEmailConfirmationCode} from '../services/emailConfirmation.js';
 import {sendPasswordResetCode} from '../services/passwordReset.js';
 
 async function deleteExpiredCredentials() {
   const where = {expiresAt: {[Op.lt]: new Date()}};
   await Session.destroy({where});
   await PasswordReset.destroy({where});
+  await EmailConfirmation.destroy({where});
 }
 
 export const concurrency = 2;
-export const taskList = {sendPasswordResetCode, deleteExpiredCredentials};
+export const taskList = {
+  sendPasswordResetCode,
+  sendEmailConfirmationCode,
+  deleteExpiredCredentials,
+};
 export const cronItems = [{task: 'deleteExpiredCredentials', match: '17 * * * *'}];

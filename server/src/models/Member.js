@@ -7,7 +7,11 @@ export const Member = sequelize.define(
     id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
     teamId: DataTypes.UUID,
     email: DataTypes.TEXT,
+    isEmailConfirmed: {type: DataTypes.BOOLEAN, defaultValue: false},
     displayName: DataTypes.TEXT,
+    previousNames: {type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: []},
+    // The duplicate members that the upgrade to format version 2 merged into this one.
+    previousIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},
     passwordHash: DataTypes.TEXT,
     role: DataTypes.TEXT,
     // False after an admin removed the member. Deleting an account deletes the row.

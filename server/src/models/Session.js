@@ -8,6 +8,8 @@ export const Session = sequelize.define(
     memberId: DataTypes.UUID,
     refreshTokenHash: DataTypes.TEXT,
     previousRefreshTokenHash: DataTypes.TEXT,
+    // Null while the session is valid.
+    endReason: DataTypes.TEXT,
     expiresAt: DataTypes.DATE,
   },
   {tableName: 'sessions'},

@@ -1,4 +1,5 @@
 export {Criterion} from './Criterion.js';
+export {EmailConfirmation} from './EmailConfirmation.js';
 export {Event} from './Event.js';
 export {Export} from './Export.js';
 export {Lead} from './Lead.js';

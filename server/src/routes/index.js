@@ -1,8 +1,11 @@
 import {LIMITS} from '@fairjot/domain';
 import {json, Router} from 'express';
-import {authenticateRequest} from '../middleware/authenticateRequest.js';
+import {
+  authenticateAccountRequest,
+  authenticateRequest,
+} from '../middleware/authenticateRequest.js';
 import {createContractValidator} from '../middleware/createContractValidator.js';
-import {accountRouter} from './account.js';
+import {accountRouter, removedMemberRouter} from './account.js';
 import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
@@ -20,12 +23,20 @@ const MAX_AUTH_BODY_SIZE = '16kb';
 
 export function createApiRouter({validateResponses}) {
   const validateContract = createContractValidator({validateResponses});
+  const parseAuthBody = json({limit: MAX_AUTH_BODY_SIZE});
   const router = Router();
 
   router.use(healthRouter, publicMediaRouter, publicExportsRouter, publicMailRouter);
-  router.all('/auth/*operation', json({limit: MAX_AUTH_BODY_SIZE}), validateContract, authRouter);
+  router.all('/auth/*operation', parseAuthBody, validateContract, authRouter);
+  router.post(
+    ['/account/deletion', '/account/membership'],
+    authenticateAccountRequest,
+    parseAuthBody,
+    validateContract,
+    removedMemberRouter,
+  );
 
-  // Every route below requires a session, which is checked before the body is read.
+  // Every route below requires an active member's session, which is checked before the body is read.
   router.use(authenticateRequest);
   router.use(mediaUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);

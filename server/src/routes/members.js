@@ -6,3 +6,4 @@ export const membersRouter = Router();
 
 membersRouter.patch('/members/:id', requireAdmin, controller.changeRole);
 membersRouter.delete('/members/:id', requireAdmin, controller.removeMember);
+membersRouter.post('/members/:id/anonymization', requireAdmin, controller.anonymizeMember);

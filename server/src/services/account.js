@@ -1,68 +1,71 @@
 import {sequelize} from '../config/database.js';
 import {HttpError} from '../errors/HttpError.js';
-import {Member, PasswordReset} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
+import {
+  confirmPassword,
+  findAccountMember,
+  listAccountMembers,
+  replacePassword,
+} from './credentials.js';
 import {scheduleTeamFileDeletion} from './media/mediaDeletion.js';
-import {assertAnotherAdminRemains, countOtherActiveMembers} from './members.js';
-import {disconnectMember} from './notifications.js';
-import {hashPassword, verifyPassword} from './passwords.js';
-import {limiters, limitFailures} from './rateLimits.js';
-import {endMemberSessions} from './sessions.js';
+import {
+  assertAnotherAdminRemains,
+  countOtherActiveMembers,
+  deleteMember,
+  getMember,
+  setDisplayName,
+} from './members.js';
+import {hashPassword} from './passwords.js';
+import {revokeMemberSessions} from './sessions.js';
 
-/** Returns the member's row if `password` is theirs. */
-function confirmPassword(memberId, field, password) {
-  return limitFailures(limiters.passwordChecksByMember, memberId, async () => {
-    const member = await Member.findByPk(memberId);
-    if (!(await verifyPassword(password, member?.passwordHash))) {
-      throw new HttpError(403, 'WRONG_PASSWORD', `${field} is incorrect`, {field});
-    }
-    return member;
+export function changeDisplayName({id, teamId}, displayName) {
+  return changeTeam(teamId, async ({transaction}) => {
+    const member = await getMember({id}, transaction);
+    setDisplayName(member, displayName);
+    await member.save({transaction});
   });
 }
 
-export function changeDisplayName({id, teamId}, displayName) {
-  return changeTeam(teamId, ({transaction}) =>
-    Member.update({displayName}, {where: {id}, transaction}),
+export async function changePassword({id, sessionId}, {currentPassword, newPassword}) {
+  const member = await getMember({id});
+  // A device that repeats the request after a lost response finds `newPassword` already set.
+  await confirmPassword(member, 'currentPassword', [currentPassword, newPassword]);
+  const passwordHash = await hashPassword(newPassword);
+  await sequelize.transaction(transaction =>
+    replacePassword(member.email, passwordHash, {exceptSessionId: sessionId, transaction}),
   );
 }
 
-export async function changePassword({id, sessionId}, {currentPassword, newPassword}) {
-  const member = await confirmPassword(id, 'currentPassword', currentPassword);
-  const passwordHash = await hashPassword(newPassword);
-  await sequelize.transaction(async transaction => {
-    await member.update({passwordHash}, {transaction});
-    await PasswordReset.destroy({where: {memberId: id}, transaction});
-    await endMemberSessions(id, {exceptSessionId: sessionId, transaction});
+function deleteAccountMember(member, confirmedScope) {
+  return changeTeam(member.teamId, async ({team, transaction}) => {
+    const isOnlyMember = (await countOtherActiveMembers(member, {transaction})) === 0;
+    const scope = isOnlyMember ? 'team' : 'account';
+    if (scope !== confirmedScope) {
+      const message = `scope is "${confirmedScope}", but the deletion's scope is now "${scope}"`;
+      throw new HttpError(409, 'DELETION_SCOPE_CHANGED', message);
+    }
+    await revokeMemberSessions(member.id, 'ACCOUNT_DELETED', {transaction});
+    if (isOnlyMember) {
+      await scheduleTeamFileDeletion(team.id, {transaction});
+      await team.destroy({transaction});
+    } else {
+      await assertAnotherAdminRemains(member, transaction);
+      await deleteMember(member, transaction);
+    }
   });
 }
 
 /**
- * Teams that removed this person earlier still hold the name and the address. Addresses are
- * unverified, so only the password proves that such a row is the same person's.
+ * With the scope `account`, the member's leads stay with the team. The only active member's
+ * deletion has the scope `team`, and deletes the team too.
  */
-async function deleteEndedMemberships(email, password) {
-  const where = {email, active: false};
-  for (const {id, teamId, passwordHash} of await Member.findAll({where})) {
-    if (await verifyPassword(password, passwordHash)) {
-      await changeTeam(teamId, ({transaction}) =>
-        Member.destroy({where: {...where, id}, transaction}),
-      );
-    }
+export async function deleteAccount({id}, {password, scope}) {
+  // A removed member's session can outlive the account's joining of another team.
+  const member = await findAccountMember((await getMember({id})).email);
+  await confirmPassword(member, 'password', [password]);
+  await deleteAccountMember(member, scope);
+  // Teams that removed this person earlier still hold the name and the address.
+  for (const removedMember of await listAccountMembers(member.email)) {
+    await deleteAccountMember(removedMember, 'account');
   }
-}
-
-/** The member's leads stay with the team. The only member's deletion deletes the team. */
-export async function deleteAccount({id, teamId}, password) {
-  const member = await confirmPassword(id, 'password', password);
-  await changeTeam(teamId, async ({team, transaction}) => {
-    if ((await countOtherActiveMembers(member, {transaction})) === 0) {
-      await scheduleTeamFileDeletion(teamId, {transaction});
-      await team.destroy({transaction});
-    } else {
-      await assertAnotherAdminRemains(member, transaction);
-      await member.destroy({transaction});
-    }
-    await disconnectMember(id, {transaction});
-  });
-  await deleteEndedMemberships(member.email, password);
 }

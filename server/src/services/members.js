@@ -1,9 +1,9 @@
 import {Op} from 'sequelize';
 import {createNotFoundError, HttpError} from '../errors/HttpError.js';
-import {Member, PasswordReset, Target} from '../models/index.js';
+import {EmailConfirmation, Member, Target} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {generateInviteCode} from './inviteCodes.js';
-import {disconnectMember} from './notifications.js';
+import {revokeMemberSessions} from './sessions.js';
 
 export function countOtherActiveMembers({id, teamId}, {role, transaction}) {
   return Member.count({
@@ -19,12 +19,19 @@ export async function assertAnotherAdminRemains(member, transaction) {
   }
 }
 
-async function getMember(where, transaction) {
+export async function getMember(where, transaction) {
   const member = await Member.findOne({where, transaction});
   if (!member) {
     throw createNotFoundError('Member', where.id);
   }
   return member;
+}
+
+/** Keeps the replaced name, which `deleteMember` must also remove from the member's mails. */
+export function setDisplayName(member, displayName) {
+  const names = new Set([...member.previousNames, member.displayName]);
+  names.delete(displayName);
+  member.set({displayName, previousNames: [...names]});
 }
 
 export function changeRole(teamId, id, role) {
@@ -37,7 +44,6 @@ export function changeRole(teamId, id, role) {
   });
 }
 
-/** The sessions stay, so that the member's devices get MEMBER_REMOVED and wipe their caches. */
 export function removeMember(teamId, id) {
   return changeTeam(teamId, async ({team, transaction}) => {
     const member = await getMember({teamId, id}, transaction);
@@ -47,9 +53,28 @@ export function removeMember(teamId, id) {
     await assertAnotherAdminRemains(member, transaction);
     await member.update({active: false, role: 'member'}, {transaction});
     await Target.destroy({where: {memberId: id}, transaction});
-    await PasswordReset.destroy({where: {memberId: id}, transaction});
+    await EmailConfirmation.destroy({where: {memberId: id}, transaction});
     // The removed member knows the current code.
     await team.update({inviteCode: await generateInviteCode({transaction})}, {transaction});
-    await disconnectMember(id, {transaction});
+    await revokeMemberSessions(id, 'MEMBER_REMOVED', {transaction});
+  });
+}
+
+/** Deletes the member's name and address. Their leads stay. Call it inside `changeTeam`. */
+export async function deleteMember(member, transaction) {
+  await member.destroy({transaction});
+}
+
+/** Deletes a removed member. A repeated call changes nothing. */
+export function anonymizeMember(teamId, id) {
+  return changeTeam(teamId, async ({transaction}) => {
+    const member = await Member.findOne({where: {teamId, id}, transaction});
+    if (member?.active) {
+      throw new HttpError(409, 'MEMBER_ACTIVE', `Member ${id} belongs to the team`);
+    }
+    if (member) {
+      await revokeMemberSessions(id, 'MEMBER_REMOVED', {transaction});
+      await deleteMember(member, transaction);
+    }
   });
 }

@@ -1,11 +1,13 @@
-// A whole stand shares one IP address, so these limits count failed attempts and not traffic.
+// A whole stand shares one IP address, so no limit here counts all of an address's requests.
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {sequelize} from '../config/database.js';
+import {config} from '../config/index.js';
 import {HttpError} from '../errors/HttpError.js';
 import {computeHmac} from './tokens.js';
 
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 function createLimiter(keyPrefix, points, duration) {
   return new RateLimiterPostgres({
@@ -23,10 +25,16 @@ export const limiters = {
   // The low limit includes the IP address, so that a stranger cannot easily lock an account.
   loginsByEmailAndIp: createLimiter('login-email-ip', 10, 15 * MINUTE_SECONDS),
   loginsByEmail: createLimiter('login-email', 100, HOUR_SECONDS),
-  passwordChecksByMember: createLimiter('password-member', 10, 15 * MINUTE_SECONDS),
+  passwordChecksByAccount: createLimiter('password-account', 10, 15 * MINUTE_SECONDS),
   inviteCodesByIp: createLimiter('invite-ip', 100, 15 * MINUTE_SECONDS),
+  teamsByNetwork: createLimiter('team-network', config.dailyTeamLimit, DAY_SECONDS),
   resetRequestsByEmail: createLimiter('reset-request', 5, HOUR_SECONDS),
-  resetCodesByEmail: createLimiter('reset-code', 10, 24 * HOUR_SECONDS),
+  resetCodesByEmail: createLimiter('reset-code', 10, DAY_SECONDS),
+  confirmationMailsByMember: createLimiter('confirmation-member', 5, HOUR_SECONDS),
+  confirmationMailsByRecipient: createLimiter('confirmation-recipient', 5, HOUR_SECONDS),
+  // Joining has no limit, so a limit per member alone would not bound a team's mails.
+  confirmationMailsByTeam: createLimiter('confirmation-team', 100, DAY_SECONDS),
+  confirmationCodesByMember: createLimiter('confirmation-code', 10, DAY_SECONDS),
 };
 
 // Keys hold email and IP addresses, which are not stored in plain text.
@@ -34,35 +42,55 @@ function hashKey(key) {
   return computeHmac('rate-limit', key);
 }
 
-export async function countAttempt(limiter, key) {
+export async function countAttempt(limiter, key, errorCode = 'RATE_LIMITED') {
   try {
     await limiter.consume(hashKey(key));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) {
       throw rejection;
     }
+    await refundAttempt(limiter, key);
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-    throw new HttpError(429, 'RATE_LIMITED', `Too many attempts; retry in ${retryAfterSeconds} s`, {
+    throw new HttpError(429, errorCode, `Too many attempts; retry in ${retryAfterSeconds} s`, {
       retryAfterSeconds,
     });
   }
 }
 
-/**
- * Runs `attempt`, which counts against the limit only if it throws an HttpError. It is counted
- * first and refunded afterwards, so that parallel attempts cannot exceed the limit.
- */
-export async function limitFailures(limiter, key, attempt) {
-  await countAttempt(limiter, key);
-  let isRefused = false;
-  try {
-    return await attempt();
-  } catch (error) {
-    isRefused = error instanceof HttpError;
-    throw error;
-  } finally {
-    if (!isRefused) {
-      await limiter.reward(hashKey(key));
+export async function refundAttempt(limiter, key) {
+  await limiter.reward(hashKey(key));
+}
+
+const lastAttemptsByKey = new Map();
+
+function runAfterEarlierAttempts(key, attempt) {
+  const result = (lastAttemptsByKey.get(key) ?? Promise.resolve()).then(attempt, attempt);
+  lastAttemptsByKey.set(key, result);
+  return result.finally(() => {
+    if (lastAttemptsByKey.get(key) === result) {
+      lastAttemptsByKey.delete(key);
     }
-  }
+  });
+}
+
+/**
+ * Runs `attempt`, which counts against the limit only if it throws an HttpError other than 429.
+ * It is counted first and refunded afterwards, so that parallel attempts cannot exceed the limit.
+ * A process runs one attempt per key at a time, so that pending correct ones cannot fill it.
+ */
+export function limitFailures(limiter, key, attempt) {
+  return runAfterEarlierAttempts(`${limiter.keyPrefix} ${key}`, async () => {
+    await countAttempt(limiter, key);
+    let isFailure = false;
+    try {
+      return await attempt();
+    } catch (error) {
+      isFailure = error instanceof HttpError && error.status !== 429;
+      throw error;
+    } finally {
+      if (!isFailure) {
+        await refundAttempt(limiter, key);
+      }
+    }
+  });
 }

@@ -1,28 +1,46 @@
 import {randomUUID} from 'node:crypto';
 import {DEFAULT_PRIMARY_COLOR} from '@fairjot/domain';
 import {sequelize} from '../config/database.js';
+import {config} from '../config/index.js';
 import {HttpError} from '../errors/HttpError.js';
-import {Criterion, MailTemplate, Member, Team} from '../models/index.js';
+import {Criterion, MailTemplate, Member, Session, Team} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
+import {
+  createEmailTakenError,
+  findAccountMember,
+  listAccountMembers,
+  throwOnEmailConflict,
+  verifyCredentials,
+} from './credentials.js';
 import {generateInviteCode, getTeamByInviteCode} from './inviteCodes.js';
-import {hashPassword, verifyPassword} from './passwords.js';
-import {limiters, limitFailures} from './rateLimits.js';
-import {createSession, endMemberSessions} from './sessions.js';
+import {getMember, setDisplayName} from './members.js';
+import {hashPassword} from './passwords.js';
+import {
+  countAttempt,
+  getClientNetwork,
+  limiters,
+  limitFailures,
+  refundAttempt,
+} from './rateLimits.js';
+import {createSession} from './sessions.js';
 import {TEAM_DEFAULTS} from './teamDefaults.js';
 import {createWrappedDataKey} from './teamKeys.js';
 
-/** The unique index decides, so that two simultaneous registrations cannot both succeed. */
-async function saveMember(member, transaction) {
-  try {
-    await member.save({transaction});
-  } catch (error) {
-    if (error.original?.constraint === 'members_active_email') {
-      throw new HttpError(409, 'EMAIL_TAKEN', 'email belongs to an existing account', {
-        field: 'email',
-      });
-    }
-    throw error;
+/** Returns the attributes that the members of an account share. */
+function getAccount({email, passwordHash, isEmailConfirmed}) {
+  return {email, passwordHash, isEmailConfirmed};
+}
+
+/** A removed member's address registers again only with that account's password. */
+async function getOrCreateAccount({email, password, ipAddress}) {
+  const member = await findAccountMember(email);
+  if (!member) {
+    return {email, passwordHash: await hashPassword(password)};
   }
+  if (member.active) {
+    throw createEmailTakenError();
+  }
+  return getAccount(await verifyCredentials({email, password, ipAddress}, createEmailTakenError()));
 }
 
 async function createTeamWithDefaults({name, language}, transaction) {
@@ -48,40 +66,65 @@ async function createTeamWithDefaults({name, language}, transaction) {
   return teamId;
 }
 
-export async function registerTeam({email, password, displayName, companyName, language}) {
-  const passwordHash = await hashPassword(password);
+/** Restores the account's member in this team if it has one, and returns a new session. */
+async function activateMember({account, teamId, displayName, role}, transaction) {
+  const accountMembers = await listAccountMembers(account.email, {transaction});
+  if (accountMembers.some(({active}) => active)) {
+    throw createEmailTakenError();
+  }
+  const member =
+    accountMembers.find(accountMember => accountMember.teamId === teamId) ??
+    Member.build({...account, teamId, displayName});
+  setDisplayName(member, displayName);
+  member.set({role, active: true});
+  await member.save({transaction}).catch(throwOnEmailConflict);
+  // A device from before the removal signs in again, and keeps its data for that.
+  await Session.destroy({where: {memberId: member.id}, transaction});
+  return createSession(member.id, {transaction});
+}
+
+async function createTeamWithAdmin({displayName, companyName, language, ...credentials}) {
+  const account = await getOrCreateAccount(credentials);
   return sequelize.transaction(async transaction => {
     const teamId = await createTeamWithDefaults({name: companyName, language}, transaction);
-    const admin = Member.build({teamId, email, displayName, passwordHash, role: 'admin'});
-    await saveMember(admin, transaction);
-    return createSession(admin.id, {transaction});
+    return activateMember({account, teamId, displayName, role: 'admin'}, transaction);
   });
 }
 
-/** Addresses are unverified, so only the password proves that a removed member is returning. */
-async function findRemovedMember({teamId, email, password}) {
-  const member = await Member.findOne({
-    where: {teamId, email, active: false},
-    order: [['joinedAt', 'DESC']],
-  });
-  return member && (await verifyPassword(password, member.passwordHash)) ? member : null;
+export async function registerTeam(registration) {
+  if (!config.isTeamCreationOpen) {
+    throw new HttpError(403, 'TEAM_CREATION_CLOSED', 'This server accepts no new teams');
+  }
+  const network = getClientNetwork(registration.ipAddress);
+  await countAttempt(limiters.teamsByNetwork, network, 'TEAM_LIMIT_REACHED');
+  try {
+    return await createTeamWithAdmin(registration);
+  } catch (error) {
+    await refundAttempt(limiters.teamsByNetwork, network);
+    throw error;
+  }
 }
 
-export async function joinTeam({email, password, displayName, inviteCode, ipAddress}) {
-  const {id: teamId} = await limitFailures(limiters.inviteCodesByIp, ipAddress, () =>
-    getTeamByInviteCode(inviteCode),
-  );
-  const member =
-    (await findRemovedMember({teamId, email, password})) ??
-    Member.build({teamId, email, passwordHash: await hashPassword(password)});
-  member.set({displayName, role: 'member', active: true});
+function getInvitingTeam({inviteCode, ipAddress}) {
+  return limitFailures(limiters.inviteCodesByIp, ipAddress, () => getTeamByInviteCode(inviteCode));
+}
 
+function addMember({id: teamId, inviteCode}, {account, displayName}) {
   return changeTeam(teamId, async ({transaction}) => {
-    // An admin may have replaced the code while the password was being hashed.
+    // An admin may have replaced the code since it was checked.
     await getTeamByInviteCode(inviteCode, {transaction});
-    await saveMember(member, transaction);
-    // Sessions from before a removal must not become valid again.
-    await endMemberSessions(member.id, {transaction});
-    return createSession(member.id, {transaction});
+    return activateMember({account, teamId, displayName, role: 'member'}, transaction);
   });
+}
+
+export async function joinTeam({displayName, inviteCode, ...credentials}) {
+  const team = await getInvitingTeam({inviteCode, ipAddress: credentials.ipAddress});
+  return addMember(team, {account: await getOrCreateAccount(credentials), displayName});
+}
+
+/** For a removed member who has signed in. `inviteCode` may belong to any team. */
+export async function rejoinTeam({id}, {inviteCode, ipAddress}) {
+  const team = await getInvitingTeam({inviteCode, ipAddress});
+  const member = await getMember({id});
+  return addMember(team, {account: getAccount(member), displayName: member.displayName});
 }

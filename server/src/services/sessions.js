@@ -14,12 +14,14 @@ import {
 
 const SESSION_IDLE_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 
-export function createMemberRemovedError() {
-  return new HttpError(401, 'MEMBER_REMOVED', 'The member no longer belongs to the team');
-}
+const MESSAGES_BY_END_REASON = {
+  SESSION_EXPIRED: 'The session has ended',
+  MEMBER_REMOVED: 'The member no longer belongs to the team',
+  ACCOUNT_DELETED: 'The account is deleted',
+};
 
-function createSessionExpiredError() {
-  return new HttpError(401, 'SESSION_EXPIRED', 'The session has ended');
+function createSessionEndError(endReason) {
+  return new HttpError(401, endReason, MESSAGES_BY_END_REASON[endReason]);
 }
 
 function getSessionExpiry() {
@@ -55,15 +57,12 @@ export function refreshSession(refreshToken) {
       lock: true,
       transaction,
     });
-    if (!session) {
-      throw createSessionExpiredError();
+    if (session?.endReason) {
+      throw createSessionEndError(session.endReason);
     }
-    const member = await Member.findByPk(session.memberId, {transaction});
-    if (!member?.active) {
-      throw createMemberRemovedError();
-    }
-    if (session.expiresAt < new Date()) {
-      throw createSessionExpiredError();
+    // A removed member's session loses its member when the team is deleted.
+    if (!session?.memberId || session.expiresAt < new Date()) {
+      throw createSessionEndError('SESSION_EXPIRED');
     }
     const nextRefreshToken = deriveNextRefreshToken(refreshToken);
     await session.update(
@@ -80,23 +79,35 @@ export function refreshSession(refreshToken) {
 
 const querySessionMember = prepareQuery(
   'sessionMember',
-  `SELECT members.id, members.team_id AS "teamId", members.role,
+  `SELECT members.id, members.team_id AS "teamId", members.role, members.active,
           sessions.id AS "sessionId", teams.revision AS "teamRevision"
    FROM members
    JOIN teams ON teams.id = members.team_id
-   LEFT JOIN sessions ON sessions.id = $2 AND sessions.member_id = members.id
-   WHERE members.id = $1 AND members.active`,
+   JOIN sessions ON sessions.member_id = members.id
+   WHERE members.id = $1 AND sessions.id = $2 AND sessions.end_reason IS NULL`,
 );
+
+async function getEndReason({memberId, sessionId}) {
+  const session = await Session.findByPk(sessionId);
+  const member = await Member.findByPk(memberId);
+  return session?.endReason ?? (member ? 'SESSION_EXPIRED' : 'MEMBER_REMOVED');
+}
+
+/** Also accepts the session that a removed member started after the removal. */
+export async function authenticateAccount(accessToken) {
+  const claims = verifyAccessToken(accessToken);
+  const [member] = await querySessionMember(claims.memberId, claims.sessionId);
+  if (!member) {
+    throw createSessionEndError(await getEndReason(claims));
+  }
+  return member;
+}
 
 /** Reads membership, role and session on every call, so that a change applies at once. */
 export async function authenticateAccessToken(accessToken) {
-  const {memberId, sessionId} = verifyAccessToken(accessToken);
-  const [member] = await querySessionMember(memberId, sessionId);
-  if (!member) {
-    throw createMemberRemovedError();
-  }
-  if (!member.sessionId) {
-    throw createSessionExpiredError();
+  const member = await authenticateAccount(accessToken);
+  if (!member.active) {
+    throw createSessionEndError('MEMBER_REMOVED');
   }
   return member;
 }
@@ -111,8 +122,17 @@ export async function endSession(refreshToken) {
 
 export async function endMemberSessions(memberId, {exceptSessionId, transaction}) {
   await Session.destroy({
-    where: {memberId, ...(exceptSessionId && {id: {[Op.ne]: exceptSessionId}})},
+    where: {memberId, endReason: null, ...(exceptSessionId && {id: {[Op.ne]: exceptSessionId}})},
     transaction,
   });
   await disconnectMember(memberId, {exceptSessionId, transaction});
+}
+
+/**
+ * Keeps the sessions with their `endReason`, so that the member's devices learn what to delete.
+ * @param {'MEMBER_REMOVED' | 'ACCOUNT_DELETED'} endReason
+ */
+export async function revokeMemberSessions(memberId, endReason, {transaction}) {
+  await Session.update({endReason}, {where: {memberId}, transaction});
+  await disconnectMember(memberId, {transaction});
 }

@@ -28,7 +28,16 @@ const TEAM_ATTRIBUTES = [
 const TEAM_COLLECTIONS = {
   members: {
     model: Member,
-    attributes: ['id', 'displayName', 'email', 'role', 'active', 'joinedAt'],
+    attributes: [
+      'id',
+      'previousIds',
+      'displayName',
+      'email',
+      'isEmailConfirmed',
+      'role',
+      'active',
+      'joinedAt',
+    ],
     order: ['joinedAt', 'id'],
   },
   events: {
@@ -87,6 +96,9 @@ export function readTeamSnapshot({id: memberId, teamId}) {
     // The request may just have changed the member's own role.
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
     const inviteCode = isAdmin ? team.inviteCode : null;
-    return {revision, snapshot: {team: {...team, inviteCode}, ...teamRows, ...eventRows}};
+    const members = teamRows.members.map(member =>
+      member.active ? member : {...member, email: null},
+    );
+    return {revision, snapshot: {team: {...team, inviteCode}, ...teamRows, members, ...eventRows}};
   });
 }

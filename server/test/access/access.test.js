@@ -39,7 +39,7 @@ test('openapi.yaml lists exactly the routes that the server handles', () => {
 });
 
 test('every operation has an access rule', () => {
-  expect(selectOperations('public', 'member', 'admin')).toEqual(operations);
+  expect(selectOperations('public', 'removed', 'member', 'admin')).toEqual(operations);
 });
 
 test('exactly the public operations declare no security', () => {
@@ -71,6 +71,16 @@ describe.each(selectOperations('member', 'admin'))('$route', ({operationId, acce
 
     expect(body.error.code).toBe('MEMBER_REMOVED');
   });
+
+  if (operationId !== 'deleteAccount') {
+    test('refuses a removed member who signed in again', async () => {
+      const {send, team} = await prepareRequest(operationId);
+
+      const {body} = await send(requestAs(await createMember(team, {active: false}))).expect(401);
+
+      expect(body.error.code).toBe('MEMBER_REMOVED');
+    });
+  }
 
   if (access === 'member') {
     test('accepts a member', async () => {

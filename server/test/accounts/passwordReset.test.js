@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/accounts.js';
 import {PasswordReset} from '../../src/models/index.js';
-import {requestAnonymously} from '../support/api.js';
-import {createEmail, createTeam} from '../support/factories.js';
+import {requestAnonymously, requestAs} from '../support/api.js';
+import {createEmail, createMember, createTeam} from '../support/factories.js';
 import {listQueuedJobs, runQueuedJobs} from '../support/jobs.js';
 import {smtpListener} from '../support/smtp.js';
 
@@ -110,6 +110,35 @@ test('rejects the correct code after ten incorrect ones', async () => {
   const {body} = await confirmReset(admin.email, code);
 
   expect(body.error.code).toBe('RATE_LIMITED');
+});
+
+test('says that the lock after ten incorrect codes lasts 24 hours', async () => {
+  const email = createEmail();
+  await Promise.all(Array.from({length: 10}, () => confirmReset(email, '1').expect(400)));
+
+  const response = await confirmReset(email, '1');
+
+  expect(Math.ceil(response.get('Retry-After') / 3600)).toBe(24);
+});
+
+test('lifts the sign-in lock', async () => {
+  const {admin} = await createTeam();
+  const logIn = password =>
+    requestAnonymously().post('/auth/login').send({email: admin.email, password});
+  await Promise.all(Array.from({length: 10}, () => logIn('incorrect')));
+  await logIn('incorrect').expect(429);
+
+  await confirmReset(admin.email, await receiveCode(admin.email)).expect(200);
+
+  expect((await logIn(NEW_PASSWORD)).status).toBe(200);
+});
+
+test('confirms the address', async () => {
+  const member = await createMember((await createTeam()).team, {isEmailConfirmed: false});
+
+  const {body: tokens} = await confirmReset(member.email, await receiveCode(member.email));
+
+  expect((await requestAs(tokens).get('/team')).body.members[1].isEmailConfirmed).toBe(true);
 });
 
 test('limits the requests for one address to five an hour', async () => {

@@ -114,7 +114,11 @@ describe('removal', () => {
     ],
     [
       'the team is deleted',
-      () => requestAs(admin).post('/account/deletion').send({password: PASSWORD}).expect(204),
+      () =>
+        requestAs(admin)
+          .post('/account/deletion')
+          .send({password: PASSWORD, scope: 'team'})
+          .expect(204),
     ],
   ])('deletes row and file when %s', async (_cause, causeRemoval) => {
     await causeRemoval(await runExport());

@@ -103,7 +103,10 @@ describe('no mail is sent', () => {
 
   test('for a team that was deleted meanwhile', async () => {
     await queueMail(admin, event);
-    await requestAs(admin).post('/account/deletion').send({password: PASSWORD}).expect(204);
+    await requestAs(admin)
+      .post('/account/deletion')
+      .send({password: PASSWORD, scope: 'team'})
+      .expect(204);
 
     await runMailJobs();
 

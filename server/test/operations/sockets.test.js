@@ -92,7 +92,8 @@ test.each([
   ],
   [
     'account deletion',
-    ({member}) => requestAs(member).post('/account/deletion').send({password: PASSWORD}),
+    ({member}) =>
+      requestAs(member).post('/account/deletion').send({password: PASSWORD, scope: 'account'}),
   ],
 ])('disconnects a socket on %s', async (_description, endAccess) => {
   const {team, admin} = await createTeam();

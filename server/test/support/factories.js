@@ -20,6 +20,7 @@ export async function createMember(team, attributes = {}) {
     teamId: team.id,
     email: createEmail(),
     displayName: 'Sam Muster',
+    isEmailConfirmed: true,
     role: 'member',
     passwordHash,
     ...attributes,

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {Criterion, MailTemplate, Material} from '../../../src/models/index.js';
-import {buildEventInput, createMember, PASSWORD} from '../../support/factories.js';
+import {Criterion, EmailConfirmation, MailTemplate, Material} from '../../../src/models/index.js';
+import {getCodeExpiry, hashCode} from '../../../src/services/mailedCodes.js';
+import {buildEventInput, createEmail, createMember, PASSWORD} from '../../support/factories.js';
 
 const TEMPLATE = {name: 'Thanks', subject: 'Thank you', body: 'Hello'};
 const LINK = {kind: 'link', title: 'Website', url: 'https://probe.example'};
@@ -60,6 +61,10 @@ export default {
     const {id} = await createMember(team);
     return {send: api => api.delete(`/members/${id}`)};
   },
+  async anonymizeMember({team}) {
+    const {id} = await createMember(team, {active: false});
+    return {send: api => api.post(`/members/${id}/anonymization`), foreignStatus: 200};
+  },
 
   updateAccount: () => ({
     send: api => api.patch('/account').send({displayName: 'Renamed'}),
@@ -69,8 +74,19 @@ export default {
     const body = {currentPassword: PASSWORD, newPassword: 'a different password'};
     return {send: api => api.post('/account/password').send(body), foreignStatus: 204};
   },
+  requestEmailConfirmation() {
+    const body = {email: createEmail(), password: PASSWORD, language: 'en'};
+    return {send: api => api.post('/account/email').send(body), foreignStatus: 204};
+  },
+  async confirmEmail({member: {id: memberId, email}}) {
+    const code = '123456';
+    const codeHash = hashCode({purpose: 'email-confirmation', email, code});
+    await EmailConfirmation.create({memberId, email, codeHash, expiresAt: getCodeExpiry()});
+    return {send: api => api.post('/account/email/confirm').send({code}), foreignStatus: 400};
+  },
+  // The other team's admin is its only member, for whom the scope `account` is refused.
   deleteAccount: () => ({
-    send: api => api.post('/account/deletion').send({password: PASSWORD}),
-    foreignStatus: 204,
+    send: api => api.post('/account/deletion').send({password: PASSWORD, scope: 'account'}),
+    foreignStatus: 409,
   }),
 };
