@@ -5,6 +5,7 @@ export * from './contact.js';
 export * from './dates.js';
 export * from './duplicates.js';
 export * from './exportFilter.js';
+export * from './fieldFormatter.js';
 export * from './followUps.js';
 export * from './formats.js';
 export * from './lead.js';

@@ -1,8 +1,8 @@
 import {
   createDayFormatter,
+  createFieldFormatter,
   findAssignee,
   getDisplayName,
-  getEnteredValue,
   getFollowUpStatus,
   hasFollowUp,
 } from '@fairjot/domain';
@@ -52,33 +52,22 @@ export function createFormatter({language, event, members, createdAt}) {
   const getMemberName = memberId => namesByMemberId.get(memberId) ?? labels.formerMember;
   const getFollowUpStatusToday = lead => getFollowUpStatus(lead, today);
 
-  function formatValue(value) {
-    if (typeof value === 'boolean') {
-      return value ? labels.yes : labels.no;
-    }
-    return Array.isArray(value) ? value.join('; ') : String(value);
-  }
-
-  function formatFieldValue(field, value) {
-    if (value === null || value === '') {
-      return labels.emptyValue;
-    }
-    if (field === 'assigneeId') {
-      return getMemberName(value);
-    }
-    return field === 'dueDate' ? formatDay(value) : formatValue(getEnteredValue(field, value));
-  }
-
-  /** An answer or rating record carries its own label, which outlives the question or criterion. */
-  function getFieldLabel(field, record) {
-    return labels.fields[field] ?? record.questionText ?? record.criterionName;
-  }
+  const {formatFieldValue, formatValue, getFieldLabel} = createFieldFormatter({
+    emptyValue: labels.emptyValue,
+    yes: labels.yes,
+    no: labels.no,
+    listSeparator: '; ',
+    formatDay,
+    formatStars: String,
+    getMemberName,
+    getPropertyLabel: property => labels.fields[property],
+  });
 
   function formatNote(note) {
     if (note.kind === 'conflict') {
       const {field, winningValue, losingValue} = note.conflict;
       return labels.conflictNote(
-        getFieldLabel(field, winningValue ?? losingValue),
+        getFieldLabel(field, winningValue, losingValue),
         formatFieldValue(field, winningValue),
         formatFieldValue(field, losingValue),
       );

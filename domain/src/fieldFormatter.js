@@ -1,0 +1,48 @@
+import {getEnteredValue} from './leadFields.js';
+
+/**
+ * Returns the functions that turn field keys and their values into text. The app and the exports
+ * each pass their own wording.
+ *
+ * @param {object} wording
+ * @param {string} wording.emptyValue
+ * @param {string} wording.yes
+ * @param {string} wording.no
+ * @param {string} wording.listSeparator Joins the options of a multiple choice.
+ * @param {(day: string) => string} wording.formatDay Receives `YYYY-MM-DD`.
+ * @param {(starCount: number) => string} wording.formatStars
+ * @param {(memberId: string) => string} wording.getMemberName
+ * @param {(property: string) => string} wording.getPropertyLabel
+ */
+export function createFieldFormatter(wording) {
+  /** An answer or rating carries its own label, which outlives the question or criterion. */
+  function getFieldLabel(field, ...fieldValues) {
+    const recordLabel = fieldValues
+      .map(fieldValue => fieldValue?.questionText ?? fieldValue?.criterionName)
+      .find(Boolean);
+    return recordLabel ?? wording.getPropertyLabel(field);
+  }
+
+  function formatValue(value) {
+    if (typeof value === 'boolean') {
+      return value ? wording.yes : wording.no;
+    }
+    return Array.isArray(value) ? value.join(wording.listSeparator) : String(value);
+  }
+
+  function formatFieldValue(field, fieldValue) {
+    const value = getEnteredValue(field, fieldValue);
+    if (value === null || value === '') {
+      return wording.emptyValue;
+    }
+    if (field === 'assigneeId') {
+      return wording.getMemberName(value);
+    }
+    if (field === 'dueDate') {
+      return wording.formatDay(value);
+    }
+    return field.startsWith('ratings.') ? wording.formatStars(value) : formatValue(value);
+  }
+
+  return {formatFieldValue, formatValue, getFieldLabel};
+}
