@@ -3,13 +3,13 @@ import {
   deleteExpiredExports,
   deleteOrphanedExportFiles,
 } from '../services/exports/exportRemoval.js';
-import {generateExport, recoverStalledExports} from '../services/exports/generateExport.js';
+import {generateNextExport, recoverStalledExports} from '../services/exports/generateExport.js';
 
 // A long PDF report does not hold up another team's export or the file deletion of an erasure.
 export const concurrency = 2;
 
 export const taskList = {
-  generateExport,
+  generateExport: (_payload, {abortSignal}) => generateNextExport(abortSignal),
   deleteExportFile,
   recoverStalledExports,
   deleteExpiredExports,

@@ -1,7 +1,7 @@
 import {recoverStaleMails} from '../services/mail/mailRecovery.js';
-import {sendMail} from '../services/mail/sendMail.js';
+import {sendNextMail} from '../services/mail/sendMail.js';
 
 // SMTP servers limit the connections per client, often to five or ten.
 export const concurrency = 4;
-export const taskList = {sendMail, recoverStaleMails};
-export const cronItems = [{task: 'recoverStaleMails', match: '* * * * *'}];
+export const taskList = {sendMail: sendNextMail, recoverStaleMails};
+export const cronItems = [{task: 'recoverStaleMails', match: '* * * * *', options: {priority: -1}}];

@@ -10,6 +10,8 @@ export const PendingMail = sequelize.define(
     teamId: DataTypes.UUID,
     status: DataTypes.TEXT,
     attemptCount: DataTypes.INTEGER,
+    // No job claims a queued mail before this time.
+    availableAt: DataTypes.DATE,
     // If the status has not changed by this time, the mail's worker has died.
     staleAt: DataTypes.DATE,
   },

@@ -187,6 +187,14 @@ describe('access', () => {
     expect((await downloadExport({url})).status).toBe(403);
   });
 
+  test('keeps the limit of unfinished exports under concurrent requests', async () => {
+    const responses = await Promise.all(
+      Array.from({length: 30}, () => requestExport(admin, event)),
+    );
+    const acceptedResponses = responses.filter(({status}) => status === 202);
+    expect(acceptedResponses).toHaveLength(MAX_UNFINISHED_EXPORTS_PER_TEAM);
+  });
+
   test('limits the unfinished exports of a team', async () => {
     for (let count = 0; count < MAX_UNFINISHED_EXPORTS_PER_TEAM; count++) {
       await requestExport(admin, event).expect(202);

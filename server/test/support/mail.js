@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {sequelize} from '../../src/config/database.js';
 import {taskList} from '../../src/jobs/mail.js';
 import {requestAs} from './api.js';
 import {makeQueuedJobsDue, runQueuedJobs} from './jobs.js';
@@ -11,6 +12,7 @@ export function runMailJobs() {
 }
 
 export async function runMailRetries() {
+  await sequelize.query('UPDATE pending_mails SET available_at = now()');
   await makeQueuedJobsDue();
   await runMailJobs();
 }

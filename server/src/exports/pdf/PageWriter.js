@@ -1,6 +1,5 @@
 import PDFDocument from 'pdfkit';
 import {CONTENT_WIDTH, createTheme, PAGE} from './createTheme.js';
-import {PRIMARY_FAMILY} from './fonts.js';
 import {drawText, getLineHeight, truncateText, wrapText} from './text.js';
 
 export const LABEL_WIDTH = 160;
@@ -22,7 +21,8 @@ export class PageWriter {
       size: 'A4',
       margin: 0,
       autoFirstPage: false,
-      font: PRIMARY_FAMILY.regularPath,
+      fontLayoutCache: false,
+      font: null,
       lang: language,
       displayTitle: true,
       info: {Title: title, Author: team.name, Creator: 'Fairjot'},

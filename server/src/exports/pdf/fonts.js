@@ -17,7 +17,7 @@ const FAMILIES = [
     require.resolve(`@expo-google-fonts/${packageName}/${weight}/${fileName}_${weight}.ttf`);
   return {regularPath: resolvePath('400Regular'), boldPath: resolvePath('600SemiBold'), ...options};
 });
-export const PRIMARY_FAMILY = FAMILIES[0];
+const PRIMARY_FAMILY = FAMILIES[0];
 
 const LATIN_TEXT = /^[\u0020-\u007e\u00a0-\u017f\u2013\u2014\u2018-\u201e\u2026\u20ac]*$/;
 const IGNORABLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/u;

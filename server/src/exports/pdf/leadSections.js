@@ -1,4 +1,5 @@
 // The sections that the report and the single-lead record share. An empty section writes nothing.
+// A section that can be long is a generator, which yields the document's bytes after each row.
 import {findAnswer, listAttachments, MAX_SCALE_VALUE, MAX_STARS} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
 import {findRating, listCriteria, listQuestions} from '../leadRecords.js';
@@ -10,10 +11,13 @@ const VALUE_X = PAGE.left + LABEL_WIDTH + COLUMN_GAP;
 const SIGNATURE_BOX = {width: LABEL_WIDTH, height: 64};
 const STAR_SIZE = 10;
 
-export function writeRows(writer, heading, rows) {
+export function* writeRows(writer, heading, rows) {
   if (rows.length > 0) {
     writer.writeHeading(heading, 40);
-    rows.forEach(([label, value]) => writer.writeRow(label, value));
+  }
+  for (const [label, value] of rows) {
+    writer.writeRow(label, value);
+    yield writer.takeBytes();
   }
 }
 
@@ -43,28 +47,28 @@ export function writeRatings(writer, lead, {criteria}) {
   }
 }
 
-export function writeAnswers(writer, lead, {questions}, formatter) {
+export function* writeAnswers(writer, lead, {questions}, formatter) {
   const rows = listQuestions([lead], questions, writer.labels).flatMap(({id, label}) => {
     const answer = findAnswer(lead.answers, id);
     const suffix = answer?.questionType === 'scale' ? `/${MAX_SCALE_VALUE}` : '';
     return answer ? [[label, formatter.formatValue(answer.value) + suffix]] : [];
   });
-  writeRows(writer, writer.labels.answers, rows);
+  yield* writeRows(writer, writer.labels.answers, rows);
 }
 
-export function writeFollowUp(writer, lead, formatter) {
-  writeRows(writer, writer.labels.followUp, formatter.listFollowUpFields(lead));
+export function* writeFollowUp(writer, lead, formatter) {
+  yield* writeRows(writer, writer.labels.followUp, formatter.listFollowUpFields(lead));
 }
 
-export function writeNotes(writer, lead, formatter) {
+export function* writeNotes(writer, lead, formatter) {
   const rows = lead.notes.map(note => [
     formatAuthor(formatter, note.authorId, note.createdAt),
     formatter.formatNote(note),
   ]);
-  writeRows(writer, writer.labels.notes, rows);
+  yield* writeRows(writer, writer.labels.notes, rows);
 }
 
-export async function writeSignatures(writer, lead, formatter, readMedia) {
+export async function* writeSignatures(writer, lead, formatter, readMedia) {
   const signatures = listAttachments(lead, 'signature');
   if (signatures.length > 0) {
     writer.writeHeading(writer.labels.consent, SIGNATURE_BOX.height + 2);
@@ -77,5 +81,6 @@ export async function writeSignatures(writer, lead, formatter, readMedia) {
       writer.writeParagraph(caption, writer.styles.strong, {x: VALUE_X});
       writer.writeParagraph(consentTextSnapshot, writer.styles.body, {x: VALUE_X});
     });
+    yield writer.takeBytes();
   }
 }

@@ -1,5 +1,6 @@
 // pdfkit draws and wraps text in one font at a time, so text in several scripts is wrapped here.
 import {LineBreaker} from 'linebreak';
+import {getDocumentFont} from './documentFonts.js';
 import {splitIntoFontRuns, splitIntoGraphemes} from './fonts.js';
 
 /** @typedef {{size: number, color: string, isBold?: boolean}} TextStyle */
@@ -17,7 +18,7 @@ export function getLineHeight(style) {
 /** Selects the run's font and returns its text options. */
 function selectFont(document, {family}, style) {
   const fontPath = style.isBold ? family.boldPath : family.regularPath;
-  document.font(fontPath).fontSize(style.size);
+  document.font(getDocumentFont(document, fontPath)).fontSize(style.size);
   // With `features`, pdfkit shapes the run as a whole instead of word by word.
   return family.isRightToLeft ? {features: []} : {};
 }

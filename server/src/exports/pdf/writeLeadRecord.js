@@ -31,7 +31,7 @@ function listRecordRows(lead, {event, criteria, optedOutAddresses}, formatter) {
   ].filter(([, value]) => value);
 }
 
-function writeMails(writer, lead, {materials}, formatter) {
+function* writeMails(writer, lead, {materials}, formatter) {
   const {labels} = writer;
   const getMaterialTitle = id =>
     materials.find(material => material.id === id)?.title ?? labels.removedMaterial;
@@ -50,6 +50,7 @@ function writeMails(writer, lead, {materials}, formatter) {
     ];
     rows.filter(([, value]) => value).forEach(([label, value]) => writer.writeRow(label, value));
     writer.y += 8;
+    yield writer.takeBytes();
   }
 }
 
@@ -111,15 +112,15 @@ export async function* writeLeadRecord(report, {readMedia}) {
 
   await writeBanner(writer, banner, readMedia);
   writer.continuationTitle = name;
-  writeRows(writer, labels.contact, contactRows);
-  writeRows(writer, labels.record, listRecordRows(lead, report, formatter));
-  writeFollowUp(writer, lead, formatter);
+  yield* writeRows(writer, labels.contact, contactRows);
+  yield* writeRows(writer, labels.record, listRecordRows(lead, report, formatter));
+  yield* writeFollowUp(writer, lead, formatter);
   writeRatings(writer, lead, report);
-  writeAnswers(writer, lead, report, formatter);
-  writeNotes(writer, lead, formatter);
-  writeMails(writer, lead, report, formatter);
-  writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
-  await writeSignatures(writer, lead, formatter, readMedia);
+  yield* writeAnswers(writer, lead, report, formatter);
+  yield* writeNotes(writer, lead, formatter);
+  yield* writeMails(writer, lead, report, formatter);
+  yield* writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
+  yield* writeSignatures(writer, lead, formatter, readMedia);
   yield* writeImages(writer, labels.businessCard, cards, formatter, readMedia);
   yield* writeImages(writer, labels.photos, listAttachments(lead, 'photo'), formatter, readMedia);
   const sketches = listAttachments(lead, 'sketch');

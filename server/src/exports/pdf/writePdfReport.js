@@ -91,23 +91,23 @@ async function writeContact(writer, lead, readMedia) {
   writeBesideImage(writer, card, cardX, () => writeContactRows(cardX - COLUMN_GAP));
 }
 
-async function writeLead(writer, lead, report, formatter, readMedia) {
+async function* writeLead(writer, lead, report, formatter, readMedia) {
   const name = formatter.getLeadName(lead);
   writeLeadHeader(writer, lead, report, formatter);
   writer.document.outline.addItem(name);
   writer.continuationTitle = name;
 
   await writeContact(writer, lead, readMedia);
-  writeFollowUp(writer, lead, formatter);
+  yield* writeFollowUp(writer, lead, formatter);
   writeRatings(writer, lead, report);
-  writeAnswers(writer, lead, report, formatter);
-  writeNotes(writer, lead, formatter);
+  yield* writeAnswers(writer, lead, report, formatter);
+  yield* writeNotes(writer, lead, formatter);
   const mailRows = listDeliveredMails(lead).map(mail => [
     formatAuthor(formatter, mail.sentBy, mail.sentAt),
     mail.subject,
   ]);
-  writeRows(writer, writer.labels.mailsSent, mailRows);
-  await writeSignatures(writer, lead, formatter, readMedia);
+  yield* writeRows(writer, writer.labels.mailsSent, mailRows);
+  yield* writeSignatures(writer, lead, formatter, readMedia);
 
   writer.continuationTitle = null;
   writer.y += 22;
@@ -139,7 +139,7 @@ export async function* writePdfReport(report, {onProgress, readMedia}) {
   writeSummary(writer, report, rankedLeads, formatter);
   writeTitle(writer, labels.leadsByScore, FIRST_LEAD_HEIGHT);
   for (const [index, lead] of rankedLeads.entries()) {
-    await writeLead(writer, lead, report, formatter, readMedia);
+    yield* writeLead(writer, lead, report, formatter, readMedia);
     onProgress((index + 1) / rankedLeads.length);
     yield writer.takeBytes();
   }

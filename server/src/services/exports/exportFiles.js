@@ -3,6 +3,7 @@
 import {existsSync} from 'node:fs';
 import {mkdir, open, readdir, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 import {config} from '../../config/index.js';
 import {decryptBuffer, encryptBuffer, ENCRYPTION_OVERHEAD_BYTES} from '../encryption.js';
 import {getTeamDirectory} from '../media/mediaFiles.js';
@@ -26,6 +27,8 @@ function getAssociatedData({id}, blockIndex) {
 async function* splitIntoBlocks(chunks, signal) {
   let pendingBytes = Buffer.alloc(0);
   for await (const chunk of chunks) {
+    // A writer is CPU-bound. This lets the heartbeat and the other running export proceed.
+    await setImmediate();
     signal.throwIfAborted();
     pendingBytes = Buffer.concat([pendingBytes, Buffer.from(chunk)]);
     while (pendingBytes.length >= BLOCK_BYTES) {

@@ -3,18 +3,16 @@ import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {createNotFoundError, HttpError} from '../../errors/HttpError.js';
 import {EXPORT_FORMATS} from '../../exports/formats.js';
-import {Export} from '../../models/index.js';
+import {Export, Team} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
-import {enqueueJob} from '../jobQueue.js';
 import {findLead} from '../leads/leadReader.js';
+import {enqueueExportJob} from './exportQueue.js';
 
 export const EXPORT_LIFETIME_MS = 60 * 60 * 1000;
 /** Keeps one team from filling the queue that all teams share. */
 export const MAX_UNFINISHED_EXPORTS_PER_TEAM = 5;
 
 const MAX_FILE_NAME_LABEL_LENGTH = 60;
-// Lower runs first. The formats that take seconds overtake waiting PDF reports.
-const PDF_REPORT_PRIORITY = 1;
 
 /** ASCII only, so that the name is valid on every file system and in every mail client. */
 function createFileName(label, format, {timeZone}) {
@@ -24,15 +22,11 @@ function createFileName(label, format, {timeZone}) {
   return `${baseName}.${EXPORT_FORMATS[format].extension}`;
 }
 
-export function enqueueExport({id, format}, transaction) {
-  const priority = format === 'pdf' ? PDF_REPORT_PRIORITY : 0;
-  const options = {jobKey: `export:${id}`, priority, transaction};
-  return enqueueJob('generateExport', {exportId: id}, options);
-}
-
 function createExport(event, fileNameLabel, attributes) {
   const {teamId} = event;
   return sequelize.transaction(async transaction => {
+    // Concurrent requests would otherwise all count before any of them has inserted.
+    await Team.findByPk(teamId, {lock: transaction.LOCK.NO_KEY_UPDATE, transaction});
     const where = {teamId, status: ['queued', 'running']};
     if ((await Export.count({where, transaction})) >= MAX_UNFINISHED_EXPORTS_PER_TEAM) {
       const message = `A team can have at most ${MAX_UNFINISHED_EXPORTS_PER_TEAM} unfinished exports`;
@@ -48,7 +42,7 @@ function createExport(event, fileNameLabel, attributes) {
       },
       {transaction},
     );
-    await enqueueExport(exportRow, transaction);
+    await enqueueExportJob({transaction});
     return exportRow;
   });
 }

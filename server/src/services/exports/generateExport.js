@@ -4,7 +4,7 @@ import {WRITERS_BY_FORMAT} from '../../exports/writers.js';
 import {Export} from '../../models/index.js';
 import {readMedia} from '../media/mediaReader.js';
 import {deleteExportFile, writeExportFile} from './exportFiles.js';
-import {enqueueExport} from './exportRequests.js';
+import {claimExport, enqueueQueuedExports} from './exportQueue.js';
 import {ExportRefusal, loadReport} from './loadReport.js';
 
 const HEARTBEAT_INTERVAL_MS = 500;
@@ -57,15 +57,8 @@ function getErrorCode(error, signal) {
   return signal.aborted ? 'EXPORT_INTERRUPTED' : 'EXPORT_FAILED';
 }
 
-/** Runs an export at most once. `abortSignal` aborts when the worker shuts down. */
-export async function generateExport({exportId}, {abortSignal}) {
-  const [, [exportRow]] = await Export.update(
-    {status: 'running', heartbeatAt: new Date()},
-    {where: {id: exportId, status: 'queued'}, returning: true},
-  );
-  if (!exportRow) {
-    return;
-  }
+async function generateExport(exportRow, abortSignal) {
+  const exportId = exportRow.id;
   const heartbeat = startHeartbeat(exportId);
   const signal = AbortSignal.any([heartbeat.signal, abortSignal]);
   try {
@@ -85,6 +78,16 @@ export async function generateExport({exportId}, {abortSignal}) {
   }
 }
 
+/** Runs an export at most once. `abortSignal` aborts when the worker shuts down. */
+export async function generateNextExport(abortSignal) {
+  const exportRow = await claimExport();
+  if (exportRow) {
+    await generateExport(exportRow, abortSignal);
+    // The jobs of the exports that waited for this one have found nothing to claim.
+    await enqueueQueuedExports({teamId: exportRow.teamId, format: exportRow.format});
+  }
+}
+
 /**
  * graphile-worker keeps a killed worker's jobs locked for 4 hours. An export that had started
  * fails instead of running again, because it may be what killed the worker.
@@ -96,12 +99,5 @@ export async function recoverStalledExports() {
     {where: {status: 'running', heartbeatAt}, returning: true},
   );
   await Promise.all(interruptedRows.map(deleteExportFile));
-
-  const queuedRows = await Export.findAll({
-    where: {status: 'queued', heartbeatAt},
-    order: ['createdAt'],
-  });
-  for (const exportRow of queuedRows) {
-    await enqueueExport(exportRow);
-  }
+  await enqueueQueuedExports({heartbeatAt});
 }

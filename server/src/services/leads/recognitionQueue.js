@@ -1,12 +1,19 @@
-// graphile-worker fixes a job's priority when it is added. The fair order of cards changes with
-// every scan, so a job names no card: it claims the request that is most urgent when it starts.
 import {isAwaitingRecognition} from '@fairjot/domain';
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
+import {claimForNextTeam} from '../claimForNextTeam.js';
 import {enqueueJob} from '../jobQueue.js';
 
 // A request whose worker was killed becomes available again after this time.
 const CLAIM_DURATION = '60 seconds';
+// Someone usually waits for the newest scan. Every fourth turn of a team goes to its oldest request
+// instead, so that continuous scanning cannot starve a backlog.
+export const OLDEST_REQUEST_TURN_INTERVAL = 4;
+
+const RECOGNITION_QUEUE = {
+  name: 'recognition',
+  availableItemsSql: 'SELECT team_id FROM recognition_requests WHERE available_at <= now()',
+};
 
 function getAwaitedCardId(lead) {
   return lead && isAwaitingRecognition(lead) ? lead.cardImageId : null;
@@ -41,8 +48,8 @@ export async function updateRecognitionRequests({teamId, changes, transaction}) 
   }
 }
 
-/** Claims the newest scan of the member with the fewest waiting cards, or returns null. */
-export function claimRecognitionRequest() {
+function claimTeamRequest({teamId, turnCount, transaction}) {
+  const isOldestRequestTurn = turnCount % OLDEST_REQUEST_TURN_INTERVAL === 0;
   return sequelize.query(
     `UPDATE recognition_requests
      SET available_at = now() + interval '${CLAIM_DURATION}', attempt_count = attempt_count + 1
@@ -50,14 +57,19 @@ export function claimRecognitionRequest() {
        SELECT lead_id FROM recognition_requests
        JOIN (SELECT owner_id, count(*) FROM recognition_requests GROUP BY owner_id) AS backlogs
          USING (owner_id)
-       WHERE available_at <= now()
-       ORDER BY backlogs.count, captured_at DESC
+       WHERE team_id = $1 AND available_at <= now()
+       ORDER BY ${isOldestRequestTurn ? 'available_at' : 'backlogs.count, captured_at DESC'}
        LIMIT 1 FOR UPDATE OF recognition_requests SKIP LOCKED
      )
      RETURNING lead_id AS "leadId", team_id AS "teamId", card_image_id AS "cardImageId",
                attempt_count AS "attemptCount"`,
-    {type: QueryTypes.SELECT, plain: true},
+    {bind: [teamId], type: QueryTypes.SELECT, plain: true, transaction},
   );
+}
+
+/** Claims the newest scan of the next team's member with the fewest waiting cards, or null. */
+export function claimRecognitionRequest() {
+  return claimForNextTeam(RECOGNITION_QUEUE, claimTeamRequest);
 }
 
 /** Adds a job for each available request, in case the job that was meant for it is lost. */

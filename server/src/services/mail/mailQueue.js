@@ -1,4 +1,7 @@
+import {QueryTypes} from 'sequelize';
+import {sequelize} from '../../config/database.js';
 import {PendingMail} from '../../models/index.js';
+import {claimForNextTeam} from '../claimForNextTeam.js';
 import {enqueueJob} from '../jobQueue.js';
 
 const MINUTE_MS = 60_000;
@@ -18,6 +21,15 @@ const ATTEMPT_DELAYS_MS = [
 export const MAX_ATTEMPT_COUNT = ATTEMPT_DELAYS_MS.length;
 export const ATTEMPT_TIMEOUT_MS = 2 * MINUTE_MS;
 const STALE_AFTER_MS = ATTEMPT_TIMEOUT_MS + MINUTE_MS;
+// A mail whose worker was killed before it changed to `sending` is available again after this time.
+const RESERVATION_DURATION = '60 seconds';
+
+const MAIL_QUEUE = {
+  name: 'mail',
+  availableItemsSql: `
+    SELECT team_id, lead_id, mail_id FROM pending_mails
+    WHERE status = 'queued' AND available_at <= now()`,
+};
 
 function getPendingStatuses(lead) {
   const mails = (lead?.sentMails ?? []).filter(({status}) =>
@@ -31,18 +43,36 @@ export async function getAttemptCount({leadId, mailId}, transaction) {
   return pendingMail?.attemptCount ?? 0;
 }
 
-export function enqueueMailJob({teamId, leadId, mailId}, options = {}) {
-  const jobKey = `sendMail:${leadId}:${mailId}`;
-  return enqueueJob('sendMail', {teamId, leadId, mailId}, {...options, jobKey});
+export function enqueueMailJob(options) {
+  return enqueueJob('sendMail', {}, options);
+}
+
+/** Reserves the longest-waiting mail of the next team. Resolves to its ids, or to null. */
+export function reserveNextMail() {
+  return claimForNextTeam(MAIL_QUEUE, ({teamId, transaction}) =>
+    sequelize.query(
+      `UPDATE pending_mails SET available_at = now() + interval '${RESERVATION_DURATION}'
+       WHERE (team_id, lead_id, mail_id) = (
+         ${MAIL_QUEUE.availableItemsSql} AND team_id = $1
+         ORDER BY available_at LIMIT 1 FOR UPDATE SKIP LOCKED
+       )
+       RETURNING team_id AS "teamId", lead_id AS "leadId", mail_id AS "mailId"`,
+      {bind: [teamId], type: QueryTypes.SELECT, plain: true, transaction},
+    ),
+  );
 }
 
 async function recordQueuedMail(ids, transaction) {
   const attemptCount = await getAttemptCount(ids, transaction);
   const delayMs = ATTEMPT_DELAYS_MS[attemptCount];
   const staleAt = new Date(Date.now() + delayMs + STALE_AFTER_MS);
-  await PendingMail.upsert({...ids, status: 'queued', attemptCount, staleAt}, {transaction});
   const runAt = delayMs === 0 ? null : new Date(Date.now() + delayMs);
-  await enqueueMailJob(ids, {runAt, transaction});
+  const availableAt = runAt ?? sequelize.fn('now');
+  await PendingMail.upsert(
+    {...ids, status: 'queued', attemptCount, availableAt, staleAt},
+    {transaction},
+  );
+  await enqueueMailJob({runAt, transaction});
 }
 
 async function recordSendingMail(ids, transaction) {

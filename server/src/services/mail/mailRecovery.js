@@ -16,7 +16,7 @@ export async function recoverStaleMails() {
     if (pendingMail.status === 'sending') {
       await markUncertain(pendingMail);
     } else {
-      await enqueueMailJob(pendingMail);
+      await enqueueMailJob({jobKey: `sendMail:${pendingMail.leadId}:${pendingMail.mailId}`});
     }
   }
 }

@@ -1,11 +1,11 @@
 // A mail goes to SMTP only after its change from `queued` to `sending` has committed. Only proof
 // that SMTP did not accept it makes it `queued` again, so no replay, crash or merge sends it twice.
 import {logger} from '../../config/logger.js';
-import {Material, Team} from '../../models/index.js';
+import {Material} from '../../models/index.js';
 import {composeMessage} from './composeMessage.js';
 import {consumeDailyQuota} from './dailyQuota.js';
 import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
-import {getAttemptCount, MAX_ATTEMPT_COUNT} from './mailQueue.js';
+import {getAttemptCount, MAX_ATTEMPT_COUNT, reserveNextMail} from './mailQueue.js';
 import {hashAddress, isOptedOut} from './optOuts.js';
 import {updateMail} from './updateMail.js';
 
@@ -72,10 +72,9 @@ function recordOutcome(ids, {providerId, error}) {
   });
 }
 
-/** @param {{teamId: string, leadId: string, mailId: string}} ids */
-export async function sendMail(ids) {
-  const isTeamDeleted = (await Team.count({where: {id: ids.teamId}})) === 0;
-  const claim = isTeamDeleted ? null : await claimMail(ids);
+export async function sendNextMail() {
+  const ids = await reserveNextMail();
+  const claim = ids && (await claimMail(ids));
   if (claim) {
     await recordOutcome(ids, await attemptDelivery(ids.teamId, claim));
   }
