@@ -11,7 +11,16 @@ import {
 const CREATED_AT = '2027-04-19T08:00:00.000Z';
 
 function createMember(displayName, email, role) {
-  return {id: randomUUID(), displayName, email, role, active: true, joinedAt: CREATED_AT};
+  return {
+    id: randomUUID(),
+    previousIds: [],
+    displayName,
+    email,
+    isEmailConfirmed: true,
+    role,
+    active: true,
+    joinedAt: CREATED_AT,
+  };
 }
 
 function createSnapshot() {

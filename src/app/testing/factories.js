@@ -6,8 +6,10 @@ const CREATED_AT = '2027-04-19T08:00:00.000Z';
 export function buildMember(overrides) {
   return {
     id: createUuid(),
+    previousIds: [],
     displayName: 'Tom Berger',
     email: 'tom@acme.example',
+    isEmailConfirmed: true,
     role: 'member',
     active: true,
     joinedAt: CREATED_AT,
