@@ -15,7 +15,16 @@ paths:
               type: object
               required: [deviceId, items]
               properties:
-                deviceId: {type: string, minLength: 1, maxLength: 64}
+                deviceId: {type: string, pattern: '^[\w-]{1,64}$'}
+                otherOperationIds:
+                  description: >-
+                    The operations that the device holds besides `items`, or null if there are too
+                    many to list. Unless it is null, the server then keeps only these and the
+                    newest 1,000 of the device's applied operation ids.
+                  type: array
+                  nullable: true
+                  maxItems: 100
+                  items: {$ref: './common.yaml#/components/schemas/Id'}
                 items:
                   type: array
                   maxItems: 100

@@ -20,8 +20,8 @@ function expandLeads(body) {
 }
 
 /** Resolves to a `SyncResponse` with whole leads. */
-export async function postOperations(api, deviceId, operations) {
-  const response = await api.post('/sync', {deviceId, items: operations});
+export async function postOperations(api, {deviceId, operations, otherOperationIds}) {
+  const response = await api.post('/sync', {deviceId, items: operations, otherOperationIds});
   return expandLeads(requireProperty(response, 'results'));
 }
 

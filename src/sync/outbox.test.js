@@ -150,3 +150,30 @@ test('fails only the first item of a batch that keeps causing a server error', a
 
   expect(device.getItems().map(item => item.status)).toEqual(['failed', 'queued']);
 });
+
+test('names the failed operations in a push, so that the server keeps their ids', async () => {
+  const device = await startDevice();
+  const leadId = await device.createLead();
+  await device.synchronize();
+  await failUpdate(device, leadId, {city: 'Köln'});
+  const [failedItem] = device.getItems();
+  const post = jest.spyOn(device.session.api, 'post');
+
+  await device.addNote(leadId, 'Wants a quote');
+  await device.synchronize();
+
+  expect(post.mock.calls[0][1].otherOperationIds).toEqual([failedItem.id]);
+});
+
+test('names no operations in a push while more than a batch of them remains', async () => {
+  const device = await startDevice();
+  const leadId = await device.createLead();
+  await device.synchronize();
+  const post = jest.spyOn(device.session.api, 'post');
+  const change = {op: 'lead.update', leadId, payload: {fields: {city: 'Köln'}}};
+
+  await device.session.saveChanges(Array(101).fill(change));
+  await device.synchronize();
+
+  expect(post.mock.calls[0][1].otherOperationIds).toBeNull();
+});

@@ -2,6 +2,7 @@ import {compactLead} from '@fairjot/domain';
 import {syncOperations} from '../services/leads/syncOperations.js';
 
 export async function pushOperations(req, res) {
-  const {results, leads} = await syncOperations(req.member, req.body.deviceId, req.body.items);
+  const {deviceId, items, otherOperationIds} = req.body;
+  const {results, leads} = await syncOperations(req.member, deviceId, items, otherOperationIds);
   res.json({results, leads: leads.map(compactLead)});
 }

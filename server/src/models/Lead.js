@@ -16,7 +16,6 @@ export const Lead = sequelize.define(
     schemaVersion: DataTypes.SMALLINT,
     // The encrypted JSON of the compact lead or tombstone, exactly as the API returns it.
     document: DataTypes.BLOB,
-    appliedOperationIds: DataTypes.ARRAY(DataTypes.UUID),
   },
   {tableName: 'leads'},
 );

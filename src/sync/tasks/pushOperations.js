@@ -29,10 +29,17 @@ function getNextBatch(items) {
   });
 }
 
+/** The server keeps the ids of these operations, if applied. Null makes it keep all ids. */
+function listOtherOperationIds(items, batch) {
+  const otherItems = items.filter(item => item.operation && !batch.includes(item));
+  return otherItems.length > MAX_BATCH_ITEM_COUNT ? null : otherItems.map(item => item.id);
+}
+
 async function sendBatch({api, outbox, deviceId}, batch) {
   const operations = batch.map(item => item.operation);
+  const otherOperationIds = listOtherOperationIds(outbox.getItems(), batch);
   try {
-    return await postOperations(api, deviceId, operations);
+    return await postOperations(api, {deviceId, operations, otherOperationIds});
   } catch (error) {
     const ids = new Set(batch.map(item => item.id));
     await outbox.updateItems(item => (ids.has(item.id) ? recordFailedAttempt(item, error) : item));

@@ -2,13 +2,12 @@
 export class LeadWorkspace {
   #storedLeads;
   #changedLeads = new Map();
-  #operationIdsByLeadId;
+  #appliedOperations = [];
   #eventIds;
   #outOfScopeLeadIds;
 
-  constructor({storedLeads, operationIdsByLeadId, eventIds, outOfScopeLeadIds, transaction}) {
+  constructor({storedLeads, eventIds, outOfScopeLeadIds, transaction}) {
     this.#storedLeads = storedLeads;
-    this.#operationIdsByLeadId = operationIdsByLeadId;
     this.#eventIds = eventIds;
     this.#outOfScopeLeadIds = outOfScopeLeadIds;
     this.transaction = transaction;
@@ -32,14 +31,17 @@ export class LeadWorkspace {
     }
   }
 
-  getAppliedOperationIds(leadId) {
-    return this.#operationIdsByLeadId.get(leadId) ?? [];
+  /** @param {{id: string, leadId: string, memberId: string, deviceId: string}} record */
+  recordOperation(record) {
+    this.#appliedOperations.push(record);
   }
 
-  /** The id is stored in the lead's row, so this counts as a change of the lead. */
-  recordOperation({id, leadId}) {
-    this.#operationIdsByLeadId.set(leadId, [...this.getAppliedOperationIds(leadId), id]);
-    this.#changedLeads.set(leadId, this.getLead(leadId));
+  /** Returns the recorded operations under their surviving leads, without those of erased leads. */
+  listAppliedOperations() {
+    return this.#appliedOperations.flatMap(record => {
+      const survivor = this.getSurvivor(record.leadId);
+      return survivor.erased ? [] : [{...record, leadId: survivor.id}];
+    });
   }
 
   hasEvent(eventId) {

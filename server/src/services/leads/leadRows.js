@@ -24,8 +24,7 @@ export function lockEvents({teamId, leadIds, eventIds}, transaction) {
 
 export function selectLeadRows(leadIds, transaction) {
   return selectRows(
-    `SELECT id, event_id AS "eventId", schema_version AS "schemaVersion", document,
-            applied_operation_ids AS "appliedOperationIds"
+    `SELECT id, event_id AS "eventId", schema_version AS "schemaVersion", document
      FROM leads WHERE id = ANY($1::uuid[])`,
     [[...new Set(leadIds)]],
     transaction,
@@ -36,26 +35,25 @@ export function selectLeadRows(leadIds, transaction) {
 export async function upsertLeadRows({teamId, event, rows, timestamp}, transaction) {
   // The documents travel as one binary parameter. As an array they would be encoded as hex text.
   let documentOffset = 0;
-  const rowValues = rows.map(({id, version, deletedAt, operationIds, document}, index) => {
+  const rowValues = rows.map(({id, version, deletedAt, document}, index) => {
     const start = documentOffset + 1;
     documentOffset += document.length;
     const sequenceNumber = event.sequenceNumber + index + 1;
-    return {id, version, deletedAt, operationIds, sequenceNumber, start, length: document.length};
+    return {id, version, deletedAt, sequenceNumber, start, length: document.length};
   });
   const [, rowCount] = await sequelize.query(
     `WITH updated_event AS (UPDATE events SET sequence_number = $sequenceNumber WHERE id = $eventId)
      INSERT INTO leads (id, team_id, event_id, sequence_number, version, updated_at, deleted_at,
-                        schema_version, document, applied_operation_ids)
+                        schema_version, document)
      SELECT id, $teamId, $eventId, "sequenceNumber", version, $timestamp, "deletedAt",
-            ${SCHEMA_VERSION}, substring($documents::bytea FROM start FOR length), "operationIds"
+            ${SCHEMA_VERSION}, substring($documents::bytea FROM start FOR length)
      FROM json_to_recordset($rowValues) AS row_values (
        id uuid, "sequenceNumber" integer, version integer, "deletedAt" timestamptz,
-       start integer, length integer, "operationIds" uuid[])
+       start integer, length integer)
      ON CONFLICT (id) DO UPDATE SET
        sequence_number = excluded.sequence_number, version = excluded.version,
        updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
-       schema_version = excluded.schema_version, document = excluded.document,
-       applied_operation_ids = excluded.applied_operation_ids
+       schema_version = excluded.schema_version, document = excluded.document
      WHERE leads.event_id = excluded.event_id`,
     {
       bind: {

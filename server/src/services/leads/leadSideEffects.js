@@ -1,13 +1,14 @@
 import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
 import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
+import {reassignAppliedOperations} from './appliedOperations.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
 
 /**
  * Derives every consequence of a lead write from `changes`, a list of `{before, after}`, so that
  * no caller of the writer can omit one. `before` is null for a new lead.
  */
-export async function applySideEffects({teamId, changes, transaction}) {
+export async function applySideEffects({teamId, changes, workspace, transaction}) {
   await updateLeadMedia({teamId, changes, transaction});
   await updateRecognitionRequests({teamId, changes, transaction});
   await updatePendingMails({teamId, changes, transaction});
@@ -15,6 +16,9 @@ export async function applySideEffects({teamId, changes, transaction}) {
   const tombstones = changes
     .filter(({before, after}) => before && !before.erased && after.erased)
     .map(({after}) => after);
+  for (const {id} of tombstones) {
+    await reassignAppliedOperations(id, workspace.getSurvivor(id), transaction);
+  }
   if (tombstones.length > 0) {
     await deleteExportsOfLeads({teamId, tombstones, transaction});
   }

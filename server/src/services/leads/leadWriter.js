@@ -1,6 +1,7 @@
 import {sequelize} from '../../config/database.js';
 import {notifyTeam} from '../notifications.js';
 import {getTeamKey} from '../teamKeys.js';
+import {insertAppliedOperations} from './appliedOperations.js';
 import {decryptLead, encryptLead} from './leadDocuments.js';
 import {lockEvents, selectLeadRows, upsertLeadRows} from './leadRows.js';
 import {applySideEffects} from './leadSideEffects.js';
@@ -9,7 +10,6 @@ import {LeadWorkspace} from './LeadWorkspace.js';
 /** Also loads the survivors of merged-away leads, which belong to the same events. */
 async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
   const storedLeads = new Map();
-  const operationIdsByLeadId = new Map();
   const outOfScopeLeadIds = new Set();
   let pendingLeadIds = leadIds;
   while (pendingLeadIds.length > 0) {
@@ -17,7 +17,6 @@ async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
     for (const row of rows) {
       if (eventIds.includes(row.eventId)) {
         storedLeads.set(row.id, decryptLead(teamKey, row));
-        operationIdsByLeadId.set(row.id, row.appliedOperationIds);
       } else {
         outOfScopeLeadIds.add(row.id);
       }
@@ -26,21 +25,14 @@ async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
       .map(row => storedLeads.get(row.id)?.mergedIntoId)
       .filter(survivorId => survivorId && !storedLeads.has(survivorId));
   }
-  return new LeadWorkspace({
-    storedLeads,
-    operationIdsByLeadId,
-    eventIds,
-    outOfScopeLeadIds,
-    transaction,
-  });
+  return new LeadWorkspace({storedLeads, eventIds, outOfScopeLeadIds, transaction});
 }
 
-function createRow(teamKey, workspace, lead) {
+function createRow(teamKey, lead) {
   return {
     id: lead.id,
     version: lead.version,
     deletedAt: lead.deletedAt ?? null,
-    operationIds: workspace.getAppliedOperationIds(lead.id),
     document: encryptLead(teamKey, lead),
   };
 }
@@ -69,13 +61,14 @@ export async function writeLeads({teamId, leadIds, eventIds = []}, changeLeads) 
     for (const event of events) {
       const rows = changes
         .filter(({after}) => after.eventId === event.id)
-        .map(({after}) => createRow(teamKey, workspace, after));
+        .map(({after}) => createRow(teamKey, after));
       if (rows.length > 0) {
         await upsertLeadRows({teamId, event, rows, timestamp: workspace.timestamp}, transaction);
         await notifyTeam(teamId, 'leadsChanged', {eventId: event.id}, {transaction});
       }
     }
-    await applySideEffects({teamId, changes, transaction});
+    await insertAppliedOperations(workspace.listAppliedOperations(), transaction);
+    await applySideEffects({teamId, changes, workspace, transaction});
     return workspace;
   });
 }

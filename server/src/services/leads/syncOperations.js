@@ -7,6 +7,7 @@ import {
   validateOperation,
 } from '@fairjot/domain';
 import {createBatchingQueue} from '../createBatchingQueue.js';
+import {findAppliedOperations, pruneAppliedOperations} from './appliedOperations.js';
 import {exceedsLeadSize} from './leadSize.js';
 import {writeLeads} from './leadWriter.js';
 import {assertReferences, loadReferences} from './operationReferences.js';
@@ -75,15 +76,36 @@ function createAcceptedResult(workspace, operation) {
     : {id: operation.id, status: 'ok'};
 }
 
+/** The lead's own row proves that its creation was applied. */
+function needsAppliedRecord(operation) {
+  return operation.op !== 'lead.create';
+}
+
+function isApplied(workspace, operation, leadIdsByAppliedId) {
+  const lead = workspace.getSurvivor(operation.leadId);
+  if (!lead || lead.erased) {
+    return false;
+  }
+  return (
+    !needsAppliedRecord(operation) ||
+    workspace.getSurvivor(leadIdsByAppliedId.get(operation.id)) === lead
+  );
+}
+
 /** Returns one result for each of the push's operations. */
-function applyPush(workspace, {member, deviceId, operations, references}) {
+function applyPush(workspace, {member, deviceId, operations, references}, leadIdsByAppliedId) {
   const {timestamp} = workspace;
   const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
   return operations.map(operation => {
     const rejection = catchRejection(operation, () => {
-      if (!workspace.getAppliedOperationIds(operation.leadId).includes(operation.id)) {
-        applyToWorkspace(workspace, operation, references, context);
-        workspace.recordOperation(operation);
+      if (isApplied(workspace, operation, leadIdsByAppliedId)) {
+        return;
+      }
+      applyToWorkspace(workspace, operation, references, context);
+      if (needsAppliedRecord(operation)) {
+        const {id, leadId} = operation;
+        leadIdsByAppliedId.set(id, leadId);
+        workspace.recordOperation({id, leadId, memberId: member.id, deviceId});
       }
     });
     return rejection ?? createAcceptedResult(workspace, operation);
@@ -99,8 +121,10 @@ async function commitPushes(teamId, pushes) {
     eventIds: creations.map(operation => operation.payload.eventId),
   };
   let resultLists;
-  const committedWorkspace = await writeLeads(scope, workspace => {
-    resultLists = pushes.map(push => applyPush(workspace, push));
+  const committedWorkspace = await writeLeads(scope, async workspace => {
+    const operationIds = operations.filter(needsAppliedRecord).map(operation => operation.id);
+    const leadIdsByAppliedId = await findAppliedOperations(operationIds, workspace.transaction);
+    resultLists = pushes.map(push => applyPush(workspace, push, leadIdsByAppliedId));
   });
   return pushes.map((push, index) => ({
     results: resultLists[index],
@@ -120,8 +144,10 @@ const enqueuePush = createBatchingQueue({
 /**
  * Applies a device's outbox items in order, in one transaction. Returns one result per item and
  * the current state of each lead that a valid item names, with the survivors of merged leads.
+ *
+ * @param {string[] | null} [otherOperationIds] the rest of the device's outbox; null if unknown
  */
-export async function syncOperations(member, deviceId, items) {
+export async function syncOperations(member, deviceId, items, otherOperationIds = []) {
   const resultsByItem = new Map(
     items.map(item => [item, catchRejection(item, () => validateOperation(item))]),
   );
@@ -129,6 +155,10 @@ export async function syncOperations(member, deviceId, items) {
   const references = await loadReferences(member.teamId, operations);
   const push = {member, deviceId, operations, references};
   const {results, leads} = await enqueuePush(member.teamId, push);
+  if (otherOperationIds && operations.some(needsAppliedRecord)) {
+    const outboxIds = [...operations.map(operation => operation.id), ...otherOperationIds];
+    await pruneAppliedOperations({memberId: member.id, deviceId, outboxIds});
+  }
   operations.forEach((operation, index) => resultsByItem.set(operation, results[index]));
   return {results: [...resultsByItem.values()], leads};
 }
