@@ -75,6 +75,8 @@ paths:
     $ref: './openapi/media.yaml#/paths/~1media'
   /media/urls:
     $ref: './openapi/media.yaml#/paths/~1media~1urls'
+  /media/missing:
+    $ref: './openapi/media.yaml#/paths/~1media~1missing'
   /media/files/{token}:
     $ref: './openapi/media.yaml#/paths/~1media~1files~1{token}'
 

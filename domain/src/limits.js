@@ -36,6 +36,7 @@ export const LIMITS = Object.freeze({
   documentBytes: 20 * MEGABYTE,
   imageBytes: 10 * MEGABYTE,
   imagePixels: 50_000_000,
+  imageSidePixels: 16_384,
   voiceBytes: 10 * MEGABYTE,
 
   operationsPerBatch: 100,

@@ -5,15 +5,26 @@ const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const OVERLONG_MARK_RUN = /(?:^|\P{M})\p{M}{40}/u;
 const UNDECOMPOSED_LETTERS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', '’': "'"};
 const UMLAUT_SPELLINGS = {ä: 'ae', ö: 'oe', ü: 'ue'};
+
+/**
+ * Like `String#normalize`, which sorts each run of combining marks in quadratic time. No script
+ * needs a run of 40 marks, so text that has one is returned unchanged.
+ * @param {'NFC' | 'NFD'} form
+ */
+export function normalizeUnicode(text, form) {
+  return OVERLONG_MARK_RUN.test(text) ? text : text.normalize(form);
+}
 
 /** Returns `text` as one trimmed line without invisible characters. */
 export function normalizeLine(text) {
   if (!NON_ASCII_CHARACTER.test(text)) {
     return text.replace(/ {2,}/g, ' ').trim();
   }
-  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  const visibleText = text.replace(INVISIBLE_CHARACTERS, '');
+  return normalizeUnicode(visibleText, 'NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns `text` trimmed, with `\n` line ends and without invisible characters. */
@@ -36,8 +47,7 @@ export function foldAccents(text) {
   if (!NON_ASCII_CHARACTER.test(lowercaseText)) {
     return lowercaseText;
   }
-  return lowercaseText
-    .normalize('NFD')
+  return normalizeUnicode(lowercaseText, 'NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/[ßæœøłđı’]/g, letter => UNDECOMPOSED_LETTERS[letter]);
 }

@@ -2,7 +2,8 @@ paths:
   /health:
     get:
       operationId: getHealth
-      summary: Check that the API and its database answer
+      summary: Check that the API and its database answer, and that an upload fits on the disk
+      description: 503 without the database, and 507 DISK_FULL.
       x-access: public
       security: []
       responses:

@@ -7,7 +7,9 @@ paths:
         Idempotent by `id`. A lead must reference the id before its file is uploaded. The kinds
         `document`, `logo` and `startImage` are for admins. A file is judged by its content:
         413 FILE_TOO_LARGE or IMAGE_TOO_LARGE, 415 UNSUPPORTED_FILE_TYPE, 422 FILE_CORRUPT.
-        Images (JPEG, PNG or WebP) are stored upright and without metadata.
+        Images (JPEG, PNG or WebP) are stored upright and without metadata. After 507
+        STORAGE_FULL (the team's quota) or DISK_FULL, the upload succeeds once there is room.
+        A further upload of an id replaces only a missing file.
       x-access: member
       requestBody:
         required: true
@@ -76,6 +78,37 @@ paths:
                         id: {$ref: './common.yaml#/components/schemas/Id'}
                         variant: {$ref: '#/components/schemas/MediaVariant'}
                         url: {type: string}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+  /media/missing:
+    get:
+      operationId: listMissingMedia
+      summary: List the files that the server has lost, for devices to upload again
+      description: Only admins receive the kinds `document`, `logo` and `startImage`.
+      x-access: member
+      parameters:
+        - name: after
+          in: query
+          description: The last id of the previous page.
+          schema: {$ref: './common.yaml#/components/schemas/Id'}
+      responses:
+        '200':
+          description: Up to 1,000 files, ordered by id.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, hasMore]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required: [id, kind, leadId]
+                      properties:
+                        id: {$ref: './common.yaml#/components/schemas/Id'}
+                        kind: {$ref: '#/components/schemas/MediaKind'}
+                        leadId: {$ref: './common.yaml#/components/schemas/NullableId'}
+                  hasMore: {type: boolean}
         default: {$ref: './common.yaml#/components/responses/Error'}
   /media/files/{token}:
     get:

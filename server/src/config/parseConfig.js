@@ -24,6 +24,7 @@ const environmentSchema = Joi.object({
     .required(),
   DATABASE_POOL_SIZE: Joi.number().integer().min(2).default(10),
   MEDIA_DIRECTORY: Joi.string().required(),
+  TEAM_STORAGE_LIMIT_MB: Joi.number().integer().min(1).default(10_240),
   MASTER_KEY: masterKeySchema,
   TOKEN_SECRET: Joi.string().min(32).required(),
   SMTP_URL: Joi.string()
@@ -97,6 +98,7 @@ export function parseConfig(environment) {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
     mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),
+    teamStorageLimitBytes: variables.TEAM_STORAGE_LIMIT_MB * 1024 * 1024,
     masterKey: Buffer.from(variables.MASTER_KEY, 'base64'),
     tokenSecret: variables.TOKEN_SECRET,
     smtpUrl: variables.SMTP_URL,

@@ -1,7 +1,7 @@
 import {pipeline} from 'node:stream/promises';
-import {createValidationError} from '../errors/HttpError.js';
+import {createNotFoundError, createValidationError} from '../errors/HttpError.js';
 import {EXPORT_FORMATS} from '../exports/formats.js';
-import {readExportFile} from '../services/exports/exportFiles.js';
+import {hasExportFile, readExportFile} from '../services/exports/exportFiles.js';
 import {deleteExport} from '../services/exports/exportRemoval.js';
 import {
   getExport,
@@ -49,6 +49,9 @@ export async function removeExport(req, res) {
 export async function downloadExport(req, res) {
   const {teamId, exportId} = verifyExportToken(req.params.token);
   const exportRow = await getExport(teamId, exportId);
+  if (!hasExportFile(exportRow)) {
+    throw createNotFoundError('The file of export', exportId);
+  }
   res.attachment(exportRow.fileName).type(EXPORT_FORMATS[exportRow.format].mimeType);
   // `no-transform` turns compression off, which would drop the length that download progress needs.
   res.set({'Content-Length': exportRow.sizeBytes, 'Cache-Control': 'no-store, no-transform'});

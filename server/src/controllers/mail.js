@@ -16,6 +16,11 @@ function sendExpiredPage(res, mailLink) {
   return sendPage(res.status(410), mailLink, {icon: 'clock', ...content});
 }
 
+function sendUnavailablePage(res, mailLink) {
+  const content = TEXTS[mailLink.language].pages.unavailable(mailLink.team.name);
+  return sendPage(res.status(404), mailLink, {icon: 'document', ...content});
+}
+
 function sendOptOutDonePage(res, mailLink) {
   const content = TEXTS[mailLink.language].pages.optOutDone(mailLink.team.name);
   return sendPage(res, mailLink, {icon: 'check', ...content});
@@ -47,9 +52,13 @@ export async function showDocument({mailLink, params}, res) {
 
 export async function downloadDocument({mailLink}, res) {
   const {team, claims} = mailLink;
-  const media = claims && (await readMediaForResponse(res, team.id, claims.mediaId));
-  if (!media) {
+  if (!claims || !(await findTeamMedia(team.id, claims.mediaId))) {
     await sendExpiredPage(res, mailLink);
+    return;
+  }
+  const media = await readMediaForResponse(res, team.id, claims.mediaId);
+  if (!media) {
+    await sendUnavailablePage(res, mailLink);
     return;
   }
   // Express would cut the name at a path separator.

@@ -4,6 +4,9 @@ import {MEDIA_KINDS} from '../services/media/mediaKinds.js';
 import {readMediaForResponse} from '../services/media/mediaDownloads.js';
 import {storeUpload} from '../services/media/mediaUpload.js';
 import {createMediaUrl, createMediaUrls, verifyMediaToken} from '../services/media/mediaUrls.js';
+import {listMissingMedia} from '../services/media/missingMedia.js';
+import {processUpload} from '../services/media/processUpload.js';
+import {reloadSessionMember} from '../services/sessions.js';
 
 /** The contract validator does not see multipart bodies. */
 function parseUploadFields({id, kind, leadId}, member) {
@@ -27,13 +30,20 @@ function parseUploadFields({id, kind, leadId}, member) {
 
 export async function uploadMedia(req, res) {
   const {teamId} = req.member;
-  const fields = parseUploadFields(req.body, req.member);
-  const isStored = await storeUpload(teamId, {...fields, content: req.file.buffer});
+  const {kind} = parseUploadFields(req.body, req.member);
+  const file = await processUpload(teamId, req.file.buffer, MEDIA_KINDS.get(kind));
+  // Receiving and decoding can take minutes, in which the member may lose the role or the team.
+  const fields = parseUploadFields(req.body, await reloadSessionMember(req.member));
+  const isStored = await storeUpload(teamId, {...fields, ...file});
   res.json({id: fields.id, url: isStored ? createMediaUrl(teamId, fields.id) : null});
 }
 
 export async function issueMediaUrls(req, res) {
   res.json({urls: await createMediaUrls(req.member.teamId, req.body.items)});
+}
+
+export async function sendMissingMedia(req, res) {
+  res.json(await listMissingMedia(req.member, req.query.after));
 }
 
 export async function downloadMedia(req, res) {

@@ -1,6 +1,8 @@
 import {purgeDeletedLeads} from '../services/leads/leadRemoval.js';
 import {deleteOrphanedFiles, deleteUnreferencedMedia} from '../services/media/mediaCleanup.js';
 import {deleteMediaFiles, deleteTeamFiles} from '../services/media/mediaFiles.js';
+import {detectMissingFiles} from '../services/media/missingMedia.js';
+import {recheckFullTeams} from '../services/media/storageQuota.js';
 
 // A long purge does not delay the file deletion of an erasure.
 export const concurrency = 2;
@@ -11,10 +13,14 @@ export const taskList = {
   purgeDeletedLeads,
   deleteUnreferencedMedia,
   deleteOrphanedFiles,
+  detectMissingFiles,
+  recheckFullTeams,
 };
 
 export const cronItems = [
   {task: 'purgeDeletedLeads', match: '10 * * * *'},
   {task: 'deleteUnreferencedMedia', match: '20 * * * *'},
   {task: 'deleteOrphanedFiles', match: '30 * * * *'},
+  {task: 'detectMissingFiles', match: '50 * * * *'},
+  {task: 'recheckFullTeams', match: '* * * * *'},
 ];

@@ -14,6 +14,10 @@ const ENGLISH_TEXTS = {
       title: 'This link has expired',
       message: `Document links work for ${DAY_COUNT} days. Reply to the email, and ${teamName} will gladly send you a new one.`,
     }),
+    unavailable: teamName => ({
+      title: 'This document is not available right now',
+      message: `Try again later, or reply to the email, and ${teamName} will gladly send it to you.`,
+    }),
     optOutConfirmation: teamName => ({
       title: 'No more emails?',
       message: `If you unsubscribe, the trade fair team of ${teamName} will send no more material to your address.`,
@@ -40,6 +44,10 @@ const GERMAN_TEXTS = {
     expired: teamName => ({
       title: 'Dieser Link ist abgelaufen',
       message: `Links zu Dokumenten sind ${DAY_COUNT} Tage gültig. Antworten Sie auf die E-Mail, und ${teamName} sendet Ihnen gern einen neuen.`,
+    }),
+    unavailable: teamName => ({
+      title: 'Dieses Dokument ist gerade nicht verfügbar',
+      message: `Versuchen Sie es später noch einmal, oder antworten Sie auf die E-Mail, und ${teamName} sendet es Ihnen gern zu.`,
     }),
     optOutConfirmation: teamName => ({
       title: 'Keine E-Mails mehr?',

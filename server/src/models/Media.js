@@ -14,6 +14,8 @@ export const Media = sequelize.define(
     // Names the files. Each upload attempt has its own, so no attempt overwrites a stored file.
     fileId: DataTypes.UUID,
     hasThumbnail: DataTypes.BOOLEAN,
+    // The file was found absent or damaged, so devices are asked for their copies.
+    isMissing: {type: DataTypes.BOOLEAN, defaultValue: false},
     // Team media is deleted after this time unless the team configuration references it.
     retainUntil: DataTypes.DATE,
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},

@@ -17,6 +17,9 @@ export const Team = sequelize.define(
     consentText: DataTypes.TEXT,
     mailFooter: {type: DataTypes.TEXT, defaultValue: ''},
     privacyUrl: {type: DataTypes.TEXT, defaultValue: ''},
+    isStorageFull: {type: DataTypes.BOOLEAN, defaultValue: false},
+    // When a media file was last found missing.
+    mediaMissingAt: DataTypes.DATE,
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
   },
   {tableName: 'teams'},

@@ -3,13 +3,20 @@ import {logger} from '../config/logger.js';
 import {HttpError} from '../errors/HttpError.js';
 import {NOTIFICATION_CHANNEL} from '../services/notifications.js';
 import {authenticateAccessToken} from '../services/sessions.js';
+import {createSocketLimiter} from './createSocketLimiter.js';
 import {createThrottledEmitter} from './createThrottledEmitter.js';
 import {listenToChannel} from './listenToChannel.js';
 
 // Devices send nothing but their access token.
 const MAX_MESSAGE_BYTES = 4096;
+// Closes a connection that has sent no token, or that stays open after its refusal.
+const CONNECT_TIMEOUT_MS = 10_000;
 
-/** A refused device receives `connect_error` with the API's error code as `data.code`. */
+/** A refused device receives `connect_error` with `code` as `data.code`. */
+function createRefusal(code) {
+  return Object.assign(new Error(code), {data: {code}});
+}
+
 async function authenticateSocket(socket, next) {
   try {
     socket.data.member = await authenticateAccessToken(socket.handshake.auth.accessToken);
@@ -19,8 +26,7 @@ async function authenticateSocket(socket, next) {
     if (!isRefusal) {
       logger.error({err: error}, 'Socket authentication failed');
     }
-    const code = isRefusal ? error.code : 'INTERNAL_ERROR';
-    next(Object.assign(new Error(code), {data: {code}}));
+    next(createRefusal(isRefusal ? error.code : 'INTERNAL_ERROR'));
   }
 }
 
@@ -30,8 +36,13 @@ export async function attachSocketServer(httpServer) {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: CONNECT_TIMEOUT_MS,
   });
+  const reserveSocket = createSocketLimiter();
   io.use(authenticateSocket);
+  io.use(({data, conn}, next) =>
+    next(reserveSocket(data.member, conn) ? undefined : createRefusal('TOO_MANY_SOCKETS')),
+  );
   io.on('connection', socket => {
     const {id, teamId, sessionId} = socket.data.member;
     socket.join([teamId, id, sessionId]);

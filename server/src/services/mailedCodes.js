@@ -2,7 +2,7 @@ import {randomInt} from 'node:crypto';
 import {RESET_CODE_LENGTH} from '@fairjot/domain';
 import {config} from '../config/index.js';
 import {enqueueJob} from './jobQueue.js';
-import {mailTransport} from './mailTransport.js';
+import {describeSmtpError, mailTransport} from './mailTransport.js';
 import {computeHmac} from './tokens.js';
 
 const CODE_LIFETIME_MINUTES = 30;
@@ -53,6 +53,6 @@ export async function sendCodeMail({purpose, email, code, language}) {
     });
   } catch (error) {
     // The queue stores and logs this message, and an SMTP reply usually quotes the recipient.
-    throw new Error(`SMTP failed with code ${error.responseCode ?? error.code}`, {cause: error});
+    throw new Error(`SMTP failed with code ${describeSmtpError(error)}`, {cause: error});
   }
 }

@@ -1,4 +1,4 @@
-import {getPasswordError} from '@fairjot/domain';
+import {getPasswordError, normalizeUnicode} from '@fairjot/domain';
 import bcrypt from 'bcrypt';
 
 const BCRYPT_COST = 11;
@@ -8,7 +8,7 @@ const PLACEHOLDER_HASH = `${bcrypt.genSaltSync(BCRYPT_COST)}${'.'.repeat(31)}`;
 
 // Keyboards differ in whether they send `ü` as one code point or two.
 function normalizePassword(password) {
-  return password.normalize('NFC');
+  return normalizeUnicode(password, 'NFC');
 }
 
 export function hashPassword(password) {

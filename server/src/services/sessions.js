@@ -93,9 +93,7 @@ async function getEndReason({memberId, sessionId}) {
   return session?.endReason ?? (member ? 'SESSION_EXPIRED' : 'MEMBER_REMOVED');
 }
 
-/** Also accepts the session that a removed member started after the removal. */
-export async function authenticateAccount(accessToken) {
-  const claims = verifyAccessToken(accessToken);
+async function getSessionMember(claims) {
   const [member] = await querySessionMember(claims.memberId, claims.sessionId);
   if (!member) {
     throw createSessionEndError(await getEndReason(claims));
@@ -103,13 +101,26 @@ export async function authenticateAccount(accessToken) {
   return member;
 }
 
-/** Reads membership, role and session on every call, so that a change applies at once. */
-export async function authenticateAccessToken(accessToken) {
-  const member = await authenticateAccount(accessToken);
+function requireActiveMember(member) {
   if (!member.active) {
     throw createSessionEndError('MEMBER_REMOVED');
   }
   return member;
+}
+
+/** Also accepts the session that a removed member started after the removal. */
+export async function authenticateAccount(accessToken) {
+  return getSessionMember(verifyAccessToken(accessToken));
+}
+
+/** Reads membership, role and session on every call, so that a change applies at once. */
+export async function authenticateAccessToken(accessToken) {
+  return requireActiveMember(await authenticateAccount(accessToken));
+}
+
+/** Repeats that check during a long request, whose access token may have expired meanwhile. */
+export async function reloadSessionMember({id: memberId, sessionId}) {
+  return requireActiveMember(await getSessionMember({memberId, sessionId}));
 }
 
 export async function endSession(refreshToken) {

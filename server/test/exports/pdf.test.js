@@ -76,7 +76,7 @@ describe('report', () => {
 
   test('says so when a card image has not been uploaded', async () => {
     const text = await exportText(writePdfReport, {cardImageId: 'card'});
-    expect(text).toContain('Image not uploaded yet');
+    expect(text).toContain('Image not on the server');
   });
 
   test('is written in German on request', async () => {

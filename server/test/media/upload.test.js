@@ -149,6 +149,19 @@ describe('an image', () => {
     expect([...(await image.raw().toBuffer()).subarray(0, 3)]).toEqual([255, 255, 255]);
   });
 
+  test('that grows as a PNG is scaled down to the size limit', async () => {
+    const sketch = await addAttachment(admin, lead, 'sketch');
+    const noise = {type: 'gaussian', mean: 128, sigma: 60};
+    const content = await sharp({create: {width: 2200, height: 2200, channels: 3, noise}})
+      .jpeg({quality: 60})
+      .toBuffer();
+
+    await uploadMedia(admin, {...sketch, content}).expect(200);
+
+    const {content: storedContent} = await readMedia(team.id, sketch.id);
+    expect(storedContent.length).toBeLessThanOrEqual(LIMITS.imageBytes);
+  });
+
   test('of a logo is stored as a PNG with its transparency', async () => {
     const content = await createImage({background: 'transparent'}).webp().toBuffer();
 
@@ -160,6 +173,7 @@ describe('an image', () => {
 });
 
 describe('a refusal', () => {
+  const createWideImage = () => createImage({width: 20_000, height: 9}).png().toBuffer();
   const createHugeImage = () =>
     createImage({width: 8000, height: 7000}).png({compressionLevel: 1}).toBuffer();
 
@@ -176,6 +190,7 @@ describe('a refusal', () => {
     ['a truncated JPEG', () => JPEG.subarray(0, JPEG.length / 2), 'FILE_CORRUPT', 'incomplete'],
     ['a truncated JPEG header', () => JPEG.subarray(0, 30), 'FILE_CORRUPT', 'incomplete'],
     ['56 megapixels', createHugeImage, 'IMAGE_TOO_LARGE', '8000×7000'],
+    ['a very wide image', createWideImage, 'IMAGE_TOO_LARGE', '20000×9'],
     ['too many bytes', () => Buffer.alloc(LIMITS.imageBytes + 1), 'FILE_TOO_LARGE', 'bytes'],
   ])('of %s names the cause', async (_name, createContent, code, cause) => {
     const response = await uploadMedia(admin, {...photo, content: await createContent()});

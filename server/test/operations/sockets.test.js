@@ -1,28 +1,14 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {io} from 'socket.io-client';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {sequelize} from '../../src/config/database.js';
-import {attachSocketServer} from '../../src/realtime/attachSocketServer.js';
 import {NOTIFICATION_CHANNEL, notifyTeam} from '../../src/services/notifications.js';
 import {createSession} from '../../src/services/sessions.js';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
+import {createClientSocket, startSocketServer} from '../support/sockets.js';
 
 // Each socket gets its own server, which learns of changes only through PostgreSQL.
-async function openSocket({accessToken}) {
-  const httpServer = createServer();
-  const closeServer = await attachSocketServer(httpServer);
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
-  const socket = io(`http://127.0.0.1:${httpServer.address().port}`, {
-    transports: ['websocket'],
-    auth: {accessToken},
-  });
-  onTestFinished(async () => {
-    socket.close();
-    await closeServer();
-  });
-  return socket;
+async function openSocket(member) {
+  return createClientSocket(await startSocketServer(), member);
 }
 
 function waitForEvent(socket, event) {

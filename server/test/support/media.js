@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {readdir} from 'node:fs/promises';
+import {readdir, rm} from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 import {Media} from '../../src/models/index.js';
 import {getMediaDirectory} from '../../src/services/media/mediaFiles.js';
@@ -49,6 +50,16 @@ export async function scanCard(member, event, {fields = {}, content} = {}) {
 export async function listMediaFiles(team) {
   const directoryPath = getMediaDirectory(team.id);
   return existsSync(directoryPath) ? readdir(directoryPath) : [];
+}
+
+export async function getMediaFilePath(teamId, id, variant = 'original') {
+  const {fileId} = await Media.findOne({where: {teamId, id}});
+  return path.join(getMediaDirectory(teamId), `${fileId}.${variant}`);
+}
+
+/** Deletes the file and leaves its row, as a backup that lacks the file does. */
+export async function deleteMediaFile(teamId, id, variant) {
+  await rm(await getMediaFilePath(teamId, id, variant));
 }
 
 export async function countMedia(team) {

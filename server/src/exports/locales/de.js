@@ -86,7 +86,7 @@ export const de = {
   topLeads: 'Top-Leads',
   guideResults: 'Das haben Besucher geantwortet',
   leadsByScore: 'Die Leads, nach Score sortiert',
-  imageMissing: 'Bild noch nicht hochgeladen',
+  imageMissing: 'Bild nicht auf dem Server',
 
   recordTitle: 'Gespeicherte personenbezogene Daten',
   contact: 'Kontaktdaten',

@@ -80,7 +80,7 @@ export const en = {
   topLeads: 'Top leads',
   guideResults: 'What visitors answered',
   leadsByScore: 'The leads, highest score first',
-  imageMissing: 'Image not uploaded yet',
+  imageMissing: 'Image not on the server',
 
   recordTitle: 'Stored personal data',
   contact: 'Contact details',

@@ -14,7 +14,7 @@ sharp.cache(false);
 
 /**
  * Returns the image as a JPEG on white, with the size in points at which it fits `box`. An image
- * that the phone has not uploaded yet has no `data`.
+ * that is not uploaded yet, or whose file is missing, has no `data`.
  */
 export async function loadImage(readMedia, mediaId, box, {quality = 72} = {}) {
   const original = await readMedia(mediaId);

@@ -60,6 +60,10 @@ export async function writeExportFile(exportRow, chunks, signal) {
   }
 }
 
+export function hasExportFile(exportRow) {
+  return existsSync(getExportPath(exportRow));
+}
+
 /** Yields the decrypted blocks. A truncated or modified file fails authentication. */
 export async function* readExportFile(exportRow) {
   const teamKey = await getTeamKey(exportRow.teamId);

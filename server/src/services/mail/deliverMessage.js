@@ -1,5 +1,5 @@
 import {logger} from '../../config/logger.js';
-import {mailTransport} from '../mailTransport.js';
+import {describeSmtpError, mailTransport} from '../mailTransport.js';
 import {ATTEMPT_TIMEOUT_MS} from './mailQueue.js';
 
 /** SMTP has certainly not accepted the mail, and may do so later. */
@@ -41,9 +41,8 @@ export async function deliverMessage(message) {
     });
     return {providerId: messageId};
   } catch (error) {
-    // The error's message is the SMTP reply, which usually quotes the recipient.
-    const {code, command, responseCode} = error;
-    logger.warn({code, command, responseCode, messageId: message.messageId}, 'SMTP attempt failed');
+    const details = {command: error.command, reason: describeSmtpError(error)};
+    logger.warn({...details, messageId: message.messageId}, 'SMTP attempt failed');
     return {error: getFailureCode(error, hasDataStarted)};
   }
 }

@@ -1,11 +1,10 @@
-import {existsSync} from 'node:fs';
-import {readdir, stat} from 'node:fs/promises';
+import {stat} from 'node:fs/promises';
 import path from 'node:path';
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {Media, Team} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
-import {deleteMediaFiles, getFileId, getMediaDirectory} from './mediaFiles.js';
+import {deleteMediaFiles, getFileId, getMediaDirectory, listMediaFileNames} from './mediaFiles.js';
 
 // A younger file without a row can belong to an upload that has not committed yet.
 const MIN_ORPHAN_AGE_MS = 60 * 60 * 1000;
@@ -33,7 +32,7 @@ export function deleteUnreferencedMedia() {
 
 async function deleteOrphanedTeamFiles(teamId) {
   const directoryPath = getMediaDirectory(teamId);
-  const fileNames = existsSync(directoryPath) ? await readdir(directoryPath) : [];
+  const fileNames = await listMediaFileNames(teamId);
   const rows = await Media.findAll({attributes: ['fileId'], where: {teamId}, raw: true});
   const storedFileIds = new Set(rows.map(row => row.fileId));
 

@@ -1,15 +1,14 @@
 // Every device of a team fetches a new document at once, and a response holds its body until the
 // client has received it. Open responses share one buffer, so memory does not grow with them.
 import {finished} from 'node:stream';
-import {readMediaFile} from './mediaFiles.js';
-import {findTeamMedia, hasVariant} from './mediaReader.js';
+import {findTeamMedia, hasVariant, readMediaContent} from './mediaReader.js';
 
 const downloadsByKey = new Map();
 
-function readSharedFile(res, teamId, fileId, variant) {
-  const key = `${fileId}.${variant}`;
+function readSharedFile(res, media, variant) {
+  const key = `${media.fileId}.${variant}`;
   if (!downloadsByKey.has(key)) {
-    downloadsByKey.set(key, {content: readMediaFile(teamId, fileId, variant), responseCount: 0});
+    downloadsByKey.set(key, {content: readMediaContent(media, variant), responseCount: 0});
   }
   const download = downloadsByKey.get(key);
   download.responseCount += 1;
@@ -29,6 +28,6 @@ export async function readMediaForResponse(res, teamId, mediaId, variant = 'orig
   if (!media || !hasVariant(media, variant)) {
     return null;
   }
-  const content = await readSharedFile(res, teamId, media.fileId, variant);
-  return {content, mimeType: media.mimeType};
+  const content = await readSharedFile(res, media, variant);
+  return content && {content, mimeType: media.mimeType};
 }

@@ -1,8 +1,10 @@
-import {mkdir, open, readFile, rm} from 'node:fs/promises';
+import {existsSync} from 'node:fs';
+import {mkdir, open, readdir, readFile, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {config} from '../../config/index.js';
 import {decryptBuffer, encryptBuffer} from '../encryption.js';
 import {getTeamKey} from '../teamKeys.js';
+import {createDiskFullError, isDiskFullError} from './diskSpace.js';
 
 const VARIANTS = ['original', 'thumbnail'];
 
@@ -20,6 +22,19 @@ function getFileName(fileId, variant) {
 
 export function getFileId(fileName) {
   return path.parse(fileName).name;
+}
+
+export function listVariants({hasThumbnail}) {
+  return hasThumbnail ? VARIANTS : ['original'];
+}
+
+export function listVariantFileNames(media) {
+  return listVariants(media).map(variant => getFileName(media.fileId, variant));
+}
+
+export async function listMediaFileNames(teamId) {
+  const directoryPath = getMediaDirectory(teamId);
+  return existsSync(directoryPath) ? readdir(directoryPath) : [];
 }
 
 async function writeDurably(filePath, content) {
@@ -42,28 +57,50 @@ async function syncDirectory(directoryPath) {
   }
 }
 
-/** Encrypts and stores `contents`, a buffer for each variant. Resolves when they are on disk. */
-export async function writeMediaFiles(teamId, fileId, contents) {
+async function writeVariants(teamId, fileId, contents) {
   const teamKey = await getTeamKey(teamId);
   const directoryPath = getMediaDirectory(teamId);
-  if (await mkdir(directoryPath, {recursive: true, mode: 0o700})) {
-    await syncDirectory(getTeamDirectory(teamId));
-    await syncDirectory(config.mediaDirectory);
+  for (const [variant, content] of Object.entries(contents)) {
+    const fileName = getFileName(fileId, variant);
+    const ciphertext = encryptBuffer(teamKey, content, fileName);
+    await writeDurably(path.join(directoryPath, fileName), ciphertext);
   }
-  await Promise.all(
-    Object.entries(contents).map(([variant, content]) => {
-      const fileName = getFileName(fileId, variant);
-      const ciphertext = encryptBuffer(teamKey, content, fileName);
-      return writeDurably(path.join(directoryPath, fileName), ciphertext);
-    }),
-  );
   await syncDirectory(directoryPath);
 }
 
+async function createMediaDirectory(teamId) {
+  if (await mkdir(getMediaDirectory(teamId), {recursive: true, mode: 0o700})) {
+    await syncDirectory(getTeamDirectory(teamId));
+    await syncDirectory(config.mediaDirectory);
+  }
+}
+
+/**
+ * Encrypts and stores `contents`, a buffer for each variant. Resolves when they are on disk, and
+ * leaves no partial file when it rejects.
+ */
+export async function writeMediaFiles(teamId, fileId, contents) {
+  try {
+    await createMediaDirectory(teamId);
+    await writeVariants(teamId, fileId, contents);
+  } catch (error) {
+    await deleteMediaFiles(teamId, [fileId]);
+    throw isDiskFullError(error) ? createDiskFullError() : error;
+  }
+}
+
+/** Resolves to null when the file is absent or fails authentication. */
 export async function readMediaFile(teamId, fileId, variant) {
+  const teamKey = await getTeamKey(teamId);
   const fileName = getFileName(fileId, variant);
-  const ciphertext = await readFile(path.join(getMediaDirectory(teamId), fileName));
-  return decryptBuffer(await getTeamKey(teamId), ciphertext, fileName);
+  const ciphertext = await readFile(path.join(getMediaDirectory(teamId), fileName)).catch(error =>
+    error.code === 'ENOENT' ? null : Promise.reject(error),
+  );
+  try {
+    return ciphertext && decryptBuffer(teamKey, ciphertext, fileName);
+  } catch {
+    return null;
+  }
 }
 
 /** Succeeds when a file is already absent. */

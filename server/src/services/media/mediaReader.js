@@ -1,5 +1,6 @@
 import {Media} from '../../models/index.js';
-import {readMediaFile} from './mediaFiles.js';
+import {listVariants, readMediaFile} from './mediaFiles.js';
+import {recordMissingFiles} from './missingMedia.js';
 
 /** Returns the row, with `kind`, `mimeType` and `sizeBytes`, or null when the team has none. */
 export function findTeamMedia(teamId, mediaId, {transaction} = {}) {
@@ -7,7 +8,16 @@ export function findTeamMedia(teamId, mediaId, {transaction} = {}) {
 }
 
 export function hasVariant(media, variant) {
-  return variant === 'original' || media.hasThumbnail;
+  return listVariants(media).includes(variant);
+}
+
+/** Resolves to the decrypted content of a row's file, or to null when the file is missing. */
+export async function readMediaContent({teamId, fileId}, variant) {
+  const content = await readMediaFile(teamId, fileId, variant);
+  if (!content) {
+    await recordMissingFiles(teamId, [fileId]);
+  }
+  return content;
 }
 
 /** Returns the decrypted `{content, mimeType}`, or null when the team has no such file. */
@@ -16,5 +26,6 @@ export async function readMedia(teamId, mediaId, variant = 'original') {
   if (!media || !hasVariant(media, variant)) {
     return null;
   }
-  return {content: await readMediaFile(teamId, media.fileId, variant), mimeType: media.mimeType};
+  const content = await readMediaContent(media, variant);
+  return content && {content, mimeType: media.mimeType};
 }

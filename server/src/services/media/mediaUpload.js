@@ -3,10 +3,11 @@ import {getMediaIds, markMediaUploaded} from '@fairjot/domain';
 import {createNotFoundError, createValidationError, HttpError} from '../../errors/HttpError.js';
 import {Media} from '../../models/index.js';
 import {writeLeads} from '../leads/leadWriter.js';
-import {deleteMediaFiles, writeMediaFiles} from './mediaFiles.js';
+import {deleteMediaFiles, listVariants, readMediaFile, writeMediaFiles} from './mediaFiles.js';
 import {MEDIA_KINDS} from './mediaKinds.js';
 import {findTeamMedia} from './mediaReader.js';
-import {processUpload} from './processUpload.js';
+import {markMediaPresent, replaceMissingFile} from './missingMedia.js';
+import {assertStorageAvailable} from './storageQuota.js';
 
 // The time that an admin has to save the form that references an upload.
 const TEAM_MEDIA_RETENTION_MS = 24 * 60 * 60 * 1000;
@@ -53,12 +54,31 @@ function attachToTeam(media) {
   return insertMedia({...media, leadId: null, retainUntil});
 }
 
+async function isFileIntact(media) {
+  const contents = await Promise.all(
+    listVariants(media).map(variant => readMediaFile(media.teamId, media.fileId, variant)),
+  );
+  return !contents.includes(null);
+}
+
+/** Handles a further upload of a stored id. Resolves to whether the row now names its files. */
+async function repairMedia(storedMedia, upload) {
+  if (await isFileIntact(storedMedia)) {
+    await markMediaPresent(storedMedia);
+    return false;
+  }
+  return upload.kind === storedMedia.kind && replaceMissingFile(storedMedia, upload);
+}
+
 /**
  * Stores an upload and resolves, once it is durable, to whether the server holds a file with this
  * id. The first upload of an id wins, so a retry changes nothing and a signature stays as signed.
+ * Only a missing file is replaced. `mimeType` and `contents` come from `processUpload`.
  */
-export async function storeUpload(teamId, {id, kind, leadId, content}) {
-  const {mimeType, contents} = await processUpload(content, MEDIA_KINDS.get(kind));
+export async function storeUpload(teamId, {id, kind, leadId, mimeType, contents}) {
+  if (!(await findTeamMedia(teamId, id))) {
+    await assertStorageAvailable(teamId);
+  }
   const media = {
     teamId,
     id,
@@ -80,7 +100,9 @@ export async function storeUpload(teamId, {id, kind, leadId, content}) {
     }
     throw error;
   }
-  if (storedMedia?.fileId !== media.fileId) {
+  const isFileReferenced =
+    storedMedia && (storedMedia.fileId === media.fileId || (await repairMedia(storedMedia, media)));
+  if (!isFileReferenced) {
     await deleteMediaFiles(teamId, [media.fileId]);
   }
   return storedMedia !== null;

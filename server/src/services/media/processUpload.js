@@ -2,9 +2,13 @@ import {LIMITS} from '@fairjot/domain';
 import {fileTypeFromBuffer} from 'file-type';
 import sharp from 'sharp';
 import {HttpError} from '../../errors/HttpError.js';
+import {runDecodeTask} from './decodeQueue.js';
 
 const THUMBNAIL_DIMENSION = 400;
 const ORIGINAL_JPEG_QUALITY = 90;
+// sharp's errors have no code. These are the messages of libvips and its codecs.
+const RESOURCE_ERROR_MESSAGE =
+  /out of memory|insufficient memory|bad_alloc|allocat|creat(e|ing) thread/i;
 
 // Maps the MIME types that file-type detects to the ones that downloads are served with. It
 // names a container by its brand, and Android's and Chromium's audio files carry video brands.
@@ -30,7 +34,10 @@ export function createFileTooLargeError(maxBytes) {
   return createFileError(413, 'FILE_TOO_LARGE', `file exceeds ${maxBytes} bytes`);
 }
 
-function throwCorruptImageError(error) {
+function throwImageError(error) {
+  if (RESOURCE_ERROR_MESSAGE.test(error.message)) {
+    throw new HttpError(503, 'INTERNAL_ERROR', `Decoding file failed: ${error.message}`);
+  }
   throw createFileError(422, 'FILE_CORRUPT', `file is damaged or incomplete: ${error.message}`);
 }
 
@@ -45,15 +52,20 @@ async function detectMimeType(content, type) {
   return acceptedTypes[detectedType];
 }
 
-/** Reads only the header, so a decompression bomb is refused before it is decoded. */
-async function assertPixelCount(content) {
-  const {width, height} = await sharp(content, {limitInputPixels: false})
+/**
+ * Returns the image's uncompressed size in bytes. Reads only the header, so a decompression bomb is
+ * refused before it is decoded. libvips buffers whole rows, so a very wide image is one too.
+ */
+async function measureImage(content) {
+  const {width, height, channels, depth} = await sharp(content, {limitInputPixels: false})
     .metadata()
-    .catch(throwCorruptImageError);
-  if (width * height > LIMITS.imagePixels) {
-    const message = `file has ${width}×${height} pixels; the limit is ${LIMITS.imagePixels}`;
+    .catch(throwImageError);
+  if (width * height > LIMITS.imagePixels || Math.max(width, height) > LIMITS.imageSidePixels) {
+    const limits = `${LIMITS.imagePixels} in total and ${LIMITS.imageSidePixels} per side`;
+    const message = `file has ${width}×${height} pixels; the limits are ${limits}`;
     throw createFileError(413, 'IMAGE_TOO_LARGE', message);
   }
+  return width * height * channels * (depth === 'ushort' ? 2 : 1);
 }
 
 /** sharp writes no metadata, which removes the location along with the rest of the EXIF data. */
@@ -63,12 +75,20 @@ function encodeImage(content, {format, maxDimension, keepsTransparency, jpegQual
     .resize(maxDimension, maxDimension, {fit: 'inside', withoutEnlargement: true})
     .flatten(keepsTransparency ? false : {background: 'white'});
   const encoder = format === 'png' ? image.png() : image.jpeg({quality: jpegQuality});
-  return encoder.toBuffer().catch(throwCorruptImageError);
+  return encoder.toBuffer().catch(throwImageError);
 }
 
 async function processImage(content, kind) {
-  await assertPixelCount(content);
-  const original = await encodeImage(content, {...kind, jpegQuality: ORIGINAL_JPEG_QUALITY});
+  const options = {...kind, jpegQuality: ORIGINAL_JPEG_QUALITY};
+  let original = await encodeImage(content, options);
+  // Encoding can enlarge a file several times, above all a photo that is stored as a PNG.
+  for (
+    let maxDimension = kind.maxDimension / 2;
+    original.length > kind.maxBytes;
+    maxDimension /= 2
+  ) {
+    original = await encodeImage(original, {...options, maxDimension});
+  }
   const thumbnail = await encodeImage(original, {...kind, maxDimension: THUMBNAIL_DIMENSION});
   return {mimeType: `image/${kind.format}`, contents: {original, thumbnail}};
 }
@@ -78,13 +98,14 @@ async function processImage(content, kind) {
  * @param {object} kind an entry of MEDIA_KINDS
  * @returns {Promise<{mimeType: string, contents: {original: Buffer, thumbnail?: Buffer}}>}
  */
-export async function processUpload(content, kind) {
+export async function processUpload(teamId, content, kind) {
   if (content.length > kind.maxBytes) {
     throw createFileTooLargeError(kind.maxBytes);
   }
   const mimeType = await detectMimeType(content, kind.type);
   if (kind.type === 'image') {
-    return processImage(content, kind);
+    const decodedBytes = await measureImage(content);
+    return runDecodeTask({teamId, decodedBytes}, () => processImage(content, kind));
   }
   if (kind.type === 'pdf' && !content.includes('%%EOF')) {
     throw createFileError(422, 'FILE_CORRUPT', 'file is an incomplete PDF: it has no %%EOF marker');

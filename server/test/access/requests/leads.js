@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {readMedia} from '../../../src/services/media/mediaReader.js';
 import {
   createLeadOperation,
   createMailOperation,
@@ -6,7 +7,7 @@ import {
   createOperation,
   saveLead,
 } from '../../support/leads.js';
-import {addAttachment, addPhoto, JPEG} from '../../support/media.js';
+import {addAttachment, addPhoto, deleteMediaFile, JPEG} from '../../support/media.js';
 
 export default {
   async pushOperations({member, event, marker}) {
@@ -44,6 +45,12 @@ export default {
   async uploadMedia({member, event}) {
     const fields = await addAttachment(member, await saveLead(member, event));
     return {send: api => api.post('/media').field(fields).attach('file', JPEG, 'photo.jpg')};
+  },
+  async listMissingMedia({member, event}) {
+    const id = await addPhoto(member, await saveLead(member, event));
+    await deleteMediaFile(member.teamId, id);
+    await readMedia(member.teamId, id);
+    return {send: api => api.get('/media/missing'), foreignStatus: 200, secrets: [id]};
   },
   async createMediaUrls({member, event}) {
     const id = await addPhoto(member, await saveLead(member, event));

@@ -26,8 +26,8 @@ function sumBytes(reservationList) {
   return reservationList.reduce((total, reservation) => total + reservation.byteCount, 0);
 }
 
-/** Counts the body against the memory budget until the response closes. */
-function reserveMemory(req, res) {
+/** Counts the body against the memory budget until the returned function is called. */
+function reserveMemory(req) {
   const byteCount = Number(req.get('Content-Length') ?? MAX_BODY_BYTES);
   if (byteCount > MAX_BODY_BYTES) {
     throw createFileTooLargeError(MAX_UPLOAD_BYTES);
@@ -44,16 +44,10 @@ function reserveMemory(req, res) {
     });
   }
   reservations.add(reservation);
-  res.once('close', () => reservations.delete(reservation));
+  return () => reservations.delete(reservation);
 }
 
-/** Sets `req.body` to the text fields and `req.file` to the part named `file`. */
-export async function parseUpload(req, res, next) {
-  // A connection that closed during authentication would never release its reservation.
-  if (res.closed) {
-    return;
-  }
-  reserveMemory(req, res);
+async function parseUpload(req, res) {
   req.setTimeout(IDLE_TIMEOUT_MS);
   try {
     await parseMultipartBody(req, res);
@@ -65,5 +59,26 @@ export async function parseUpload(req, res, next) {
   if (!req.file) {
     throw createValidationError('file', 'is required');
   }
-  next();
+  // The device sends nothing while its image waits to be decoded.
+  req.setTimeout(0);
+}
+
+/**
+ * Calls `handleUpload` with the text fields in `req.body` and the part named `file` in `req.file`.
+ * The body counts against the memory budget until then, even if the device has disconnected.
+ */
+export function withUpload(handleUpload) {
+  return async function receiveUpload(req, res) {
+    // A connection that closed during authentication would never release its reservation.
+    if (res.closed) {
+      return;
+    }
+    const releaseMemory = reserveMemory(req);
+    try {
+      await parseUpload(req, res);
+      await handleUpload(req, res);
+    } finally {
+      releaseMemory();
+    }
+  };
 }

@@ -1,0 +1,42 @@
+import {beforeEach, expect, test} from 'vitest';
+import {config} from '../../src/config/index.js';
+import {Media} from '../../src/models/index.js';
+import {createTeam} from '../support/factories.js';
+import {saveLead} from '../support/leads.js';
+import {addAttachment, addPhoto, countMedia, uploadMedia} from '../support/media.js';
+
+const FILE_COUNT = 10;
+
+let team, admin, fullLead, storedIds, nextPhoto;
+
+beforeEach(async () => {
+  let event;
+  ({team, admin, event} = await createTeam());
+  fullLead = await saveLead(admin, event);
+  storedIds = [];
+  while (storedIds.length < FILE_COUNT) {
+    storedIds.push(await addPhoto(admin, fullLead));
+  }
+  const sizeBytes = config.teamStorageLimitBytes / FILE_COUNT;
+  await Media.update({sizeBytes}, {where: {teamId: team.id}});
+  nextPhoto = await addAttachment(admin, await saveLead(admin, event));
+});
+
+test('stores no file past the quota', async () => {
+  const response = await uploadMedia(admin, nextPhoto).expect(507);
+
+  expect(response.body.error.code).toBe('STORAGE_FULL');
+  expect(await countMedia(team)).toEqual({rowCount: FILE_COUNT, fileCount: 2 * FILE_COUNT});
+});
+
+test('confirms the retry of a stored file', async () => {
+  const response = await uploadMedia(admin, {id: storedIds[0], kind: 'photo', leadId: fullLead.id});
+
+  expect(response.status).toBe(200);
+});
+
+test("accepts another team's upload", async () => {
+  const otherTeam = await createTeam();
+
+  expect((await uploadMedia(otherTeam.admin, {kind: 'logo'})).status).toBe(200);
+});
