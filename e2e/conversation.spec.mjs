@@ -173,7 +173,7 @@ test('a voice memo plays and seeks on a second device', async ({team, openDetail
 test('a failed photo upload succeeds on a retry', async ({team, openDetail, fetchLead}) => {
   const {page, addPhoto, getButton} = await openDetail(team.admin);
   const error = {code: 'FILE_CORRUPT', message: 'The image is truncated', requestId: 'test'};
-  await page.route('**/media', route => route.fulfill({status: 422, json: {error}}), {times: 1});
+  await page.route('**/media?*', route => route.fulfill({status: 422, json: {error}}), {times: 1});
 
   await addPhoto();
   await getButton('conversation:file.retryUpload').click();

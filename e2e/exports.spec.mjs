@@ -31,7 +31,7 @@ test('an export first sends the changes that wait on the device', async ({team, 
   const {page, t} = device;
   // After a server error, the change waits for its backoff while the device stays online.
   const error = {code: 'INTERNAL_ERROR', message: 'Simulated failure', requestId: 'test'};
-  await page.route('**/sync', route => route.fulfill({status: 500, json: {error}}));
+  await page.route('**/sync?*', route => route.fulfill({status: 500, json: {error}}));
   await page.getByRole('checkbox', {name: 'Favorite: Alex Köhler'}).click();
   const sheet = await openExportSheet(device);
   await sheet.getByRole('radio', {name: 'vCard'}).click();
@@ -39,7 +39,7 @@ test('an export first sends the changes that wait on the device', async ({team, 
   await sheet.getByRole('button', {name: 'Export 1 lead'}).click();
   await expect(sheet.getByText(/missing from the file: Alex Köhler/)).toBeVisible();
 
-  await page.unroute('**/sync');
+  await page.unroute('**/sync?*');
   const file = await device.receiveSharedFile(sheet.getByRole('button', {name: t('common:retry')}));
 
   expect(file.content.toString()).toContain('FN:Alex Köhler');

@@ -6,6 +6,9 @@ info:
     Each operation states who may call it in `x-access`: `public`, `member`, `admin`, or
     `removed` for a removed member who has signed in again.
     Members and admins reach only their own team's data.
+    Every request of an app has the query parameter `formatVersion=2`. With a lower value or none,
+    the response is 401 APP_OUTDATED, and with a higher one 400 SERVER_OUTDATED. Only /health,
+    signed links, /auth/refresh and /auth/logout accept any value.
 servers:
   - url: /api/v1
 security:

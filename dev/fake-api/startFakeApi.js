@@ -21,6 +21,8 @@ const DEFAULT_SWITCHES = {
   isCaptivePortal: false,
   /** Answers each request with this status, such as 401 or 500. */
   errorStatus: null,
+  /** Answers each request with this error object and status 400, as a server of another version. */
+  formatError: null,
   /** Limits the switches to the requests whose path starts with this. */
   path: '/',
 };
@@ -37,6 +39,9 @@ function createSwitchMiddleware(fake) {
     }
     if (switches.isCaptivePortal) {
       return response.type('html').send('<h1>Sign in to the hall Wi-Fi</h1>');
+    }
+    if (switches.formatError) {
+      return response.status(400).json({error: {...switches.formatError, requestId: randomUUID()}});
     }
     if (switches.errorStatus) {
       const code = switches.errorStatus === 401 ? 'SESSION_EXPIRED' : 'INTERNAL_ERROR';
@@ -81,7 +86,13 @@ export async function startFakeApi() {
 
   const app = express();
   app.use(BASE_PATH, createSwitchMiddleware(fake), express.json({limit: '4mb'}));
-  app.use(createValidator({apiSpec: contract.parsed, validateResponses: true}));
+  app.use(
+    createValidator({
+      apiSpec: contract.parsed,
+      validateRequests: {allowUnknownQueryParameters: true},
+      validateResponses: true,
+    }),
+  );
   app.use(BASE_PATH, createRouter(fake));
   app.use((error, request, response, _next) => {
     fake.contractErrors.push(`${request.method} ${request.path}: ${error.message}`);

@@ -1,12 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {expandLead, LIMITS} from '@fairjot/domain';
+import {expandLead, FORMAT_VERSION, LIMITS} from '@fairjot/domain';
 
 export const EVENT_TIME_ZONE = 'Europe/Berlin';
 export const TEST_PASSWORD = 'fairjot-demo';
 
 async function sendRequest({apiUrl, accessToken}, method, path, body) {
   const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(apiUrl + path, {
+  const url = new URL(apiUrl + path);
+  url.searchParams.set('formatVersion', FORMAT_VERSION);
+  const response = await fetch(url, {
     method,
     headers: {
       ...(accessToken && {Authorization: `Bearer ${accessToken}`}),

@@ -25,8 +25,7 @@ function assertServerPackagesInstalled() {
   }
 }
 
-async function migrateDatabase(databaseUrl) {
-  const env = {...process.env, DATABASE_URL: databaseUrl};
+async function migrateDatabase(env) {
   try {
     await promisify(execFile)(process.execPath, ['src/cli/migrate.js'], {
       cwd: SERVER_DIRECTORY,
@@ -56,7 +55,7 @@ async function startInbox({inboxPort, mailDirectory}, cleanup) {
 }
 
 /**
- * Creates and migrates the database, then starts the mail inbox, the API and the job worker.
+ * Creates and migrates the database, and starts the mail inbox, the API and the job worker.
  * `cleanup.run()` stops them, also after a failed start.
  *
  * @param {object} options
@@ -70,7 +69,6 @@ export async function startBackend(
 ) {
   assertServerPackagesInstalled();
   await createDatabaseIfMissing(databaseUrl);
-  await migrateDatabase(databaseUrl);
   const mailDirectory = path.join(dataDirectory, 'mail');
   const {smtpUrl, inboxUrl} = await startInbox({inboxPort, mailDirectory}, cleanup);
 
@@ -91,6 +89,8 @@ export async function startBackend(
     LOG_LEVEL: process.env.LOG_LEVEL || 'error',
     ...environment,
   };
+  await migrateDatabase(env);
+
   const logFile = logPath ? await open(logPath, 'a') : null;
   cleanup.add(() => logFile?.close());
   const processOptions = {cwd: SERVER_DIRECTORY, env, output: logFile?.fd, onCrash};

@@ -30,6 +30,7 @@ async function startBuiltPreview({apiUrl, dataDirectory, port, isMinified}, clea
  * @param {boolean} [options.isMinified] minifies the preview, like a release
  * @param {string[]} [options.jobGroups] the worker's groups: all by default, no worker when empty
  * @param {Record<string, string>} [options.environment] overrides the server's variables
+ * @param {Function} [options.restoreData] fills `{databaseUrl, mediaDirectory}` before the migration
  * @param {string} [options.logPath] a file that gets the server's output in place of the terminal
  */
 export async function startTestStack({
@@ -37,6 +38,7 @@ export async function startTestStack({
   isMinified,
   jobGroups,
   environment,
+  restoreData,
   logPath,
 } = {}) {
   const cleanup = createCleanup();
@@ -48,6 +50,7 @@ export async function startTestStack({
     const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
     await createDatabaseIfMissing(databaseUrl);
     cleanup.add(() => dropDatabase(databaseUrl));
+    await restoreData?.({databaseUrl, mediaDirectory: path.join(dataDirectory, 'media')});
 
     const previewPort = await findFreePort();
     const backend = await startBackend(

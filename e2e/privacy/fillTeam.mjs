@@ -105,7 +105,7 @@ async function sendRefusedRequests({apiUrl}, {admin: {api, tokens}}, lead) {
     api.post('/auth/login', {email: lead.email, password: marker}),
   ).rejects.toMatchObject({status: 401});
 
-  const response = await fetch(`${apiUrl}/sync`, {
+  const response = await fetch(`${apiUrl}/sync?formatVersion=2`, {
     method: 'POST',
     headers: {Authorization: `Bearer ${tokens.accessToken}`, 'Content-Type': 'application/json'},
     body: `{"lastName": ${marker}`,

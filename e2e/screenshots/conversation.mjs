@@ -106,7 +106,7 @@ test('voice memos and photos', async ({openDevice, team, saveScreenshot}) => {
   await getButton('back').click();
 
   const error = {code: 'FILE_CORRUPT', message: 'The image is truncated', requestId: 'screenshot'};
-  await page.route('**/media', route => route.fulfill({status: 422, json: {error}}));
+  await page.route('**/media?*', route => route.fulfill({status: 422, json: {error}}));
   await device.addPhoto(12);
   await getButton('conversation:file.retryUpload').waitFor();
   await device.setOffline(true);
@@ -188,7 +188,7 @@ test('an edited question, a running upload and a long consent text', async ({
   await getButton('close').click();
 
   // A route that is never answered holds the upload in progress.
-  await page.route('**/media', () => {});
+  await page.route('**/media?*', () => {});
   await device.addPhoto();
   await page.getByRole('progressbar', {name: device.t('conversation:file.uploading')}).waitFor();
   await scrollToTop(getText('conversation:images.photo.title'));

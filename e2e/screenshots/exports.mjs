@@ -15,7 +15,7 @@ test('export sheet', async ({demoTeam, openDevice, saveScreenshot}) => {
 
   // The demo team's export ends too quickly for a picture of its progress.
   let serverExport = {id: randomUUID(), status: 'running', progress: 0.62};
-  await page.route('**/api/v1/exports{,/*}', route => route.fulfill({json: serverExport}));
+  await page.route('**/api/v1/exports{,/*}?*', route => route.fulfill({json: serverExport}));
   await sheet.getByRole('button', {name: /\d+ leads/i}).click();
   await sheet.getByText(t('exports:steps.running')).waitFor();
   await saveScreenshot(page, 'exports-progress');

@@ -42,7 +42,7 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await device.pickFiles(screens.getButton('materials:addDocument'), largeFilePath);
   await saveScreenshot(page, 'materials-too-large');
 
-  const uploadRoute = new Promise(resolve => page.route('**/api/v1/media', resolve));
+  const uploadRoute = new Promise(resolve => page.route('**/api/v1/media?*', resolve));
   await device.pickFiles(screens.getButton('materials:upload.pickAnother'), {
     name: 'Price list.pdf',
     mimeType: 'application/pdf',

@@ -19,7 +19,7 @@ test('scan and Lead edit', async ({openDevice, team, saveScreenshot}) => {
   await device.setCameraImage('voltahorn');
   await saveScreenshot(page, 'scan');
 
-  await page.route('**/api/v1/media', () => {}, {times: 1});
+  await page.route('**/api/v1/media?*', () => {}, {times: 1});
   await takePhoto('voltahorn');
   await getText('leads:recognition.reading.label').waitFor();
   await getButton('leads:card.zoom').locator('img').waitFor({state: 'attached'});

@@ -14,7 +14,7 @@ test('sync status', async ({openDevice, saveScreenshot, team}) => {
 
   const error = {code: 'FORBIDDEN', message: 'Refused', requestId: 'screenshot'};
   const headers = {'Access-Control-Allow-Origin': '*'};
-  await page.route('**/sync', route => route.fulfill({status: 403, headers, json: {error}}));
+  await page.route('**/sync?*', route => route.fulfill({status: 403, headers, json: {error}}));
   await device.setOffline(false);
   await getButton('sync:retryAll').waitFor();
   await saveScreenshot(page, 'sync-failed');
@@ -23,7 +23,7 @@ test('sync status', async ({openDevice, saveScreenshot, team}) => {
   await saveScreenshot(page, 'sync-discard');
   await getButton('common:cancel').click();
 
-  await page.unroute('**/sync');
+  await page.unroute('**/sync?*');
   await getButton('sync:retryAll').click();
   await page.getByText(t('sync:status.synced.message')).waitFor();
   await saveScreenshot(page, 'sync-done');

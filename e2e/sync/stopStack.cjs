@@ -1,3 +1,3 @@
 module.exports = function stopStack() {
-  return globalThis.testStack.stop();
+  return Promise.all([globalThis.testStack.stop(), globalThis.upgradedStack.stop()]);
 };

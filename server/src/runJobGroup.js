@@ -5,6 +5,7 @@ import {config} from './config/index.js';
 import {createJobLogger} from './config/jobLogger.js';
 import {registerShutdown} from './registerShutdown.js';
 import {assertMasterKeyMatchesDatabase} from './services/teamKeys.js';
+import {assertDatabaseMigrated} from './upgrade/assertDatabaseMigrated.js';
 
 const group = process.argv[2];
 
@@ -16,6 +17,7 @@ if (!process.connected) {
 }
 
 const {taskList, cronItems, concurrency, releaseResources} = await import(`./jobs/${group}.js`);
+await assertDatabaseMigrated();
 await assertMasterKeyMatchesDatabase();
 
 const runner = await run({

@@ -7,6 +7,7 @@ import {logger} from './config/logger.js';
 import {attachSocketServer} from './realtime/attachSocketServer.js';
 import {registerShutdown} from './registerShutdown.js';
 import {assertMasterKeyMatchesDatabase} from './services/teamKeys.js';
+import {assertDatabaseMigrated} from './upgrade/assertDatabaseMigrated.js';
 
 // Longer than the 10 s poll interval and than a reverse proxy's usual 60 s idle timeout.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -14,6 +15,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
+await assertDatabaseMigrated();
 await assertMasterKeyMatchesDatabase();
 
 const httpServer = createServer(

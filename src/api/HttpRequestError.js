@@ -1,3 +1,5 @@
+import {FORMAT_MISMATCH_CODES} from '@fairjot/domain';
+
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 const RETRYABLE_STATUSES = [408, 429];
 
@@ -16,9 +18,15 @@ export class HttpRequestError extends Error {
     return this.code === 'NETWORK_UNREACHABLE' || this.code === 'TIMEOUT';
   }
 
+  /** True when the app or the server needs an update. The server has not processed the request. */
+  get isFormatMismatch() {
+    return FORMAT_MISMATCH_CODES.includes(this.code);
+  }
+
   /** True when the server refused the request, so that an unchanged retry would fail too. */
   get isRefusal() {
-    return this.status >= 400 && this.status < 500 && !RETRYABLE_STATUSES.includes(this.status);
+    const isClientError = this.status >= 400 && this.status < 500;
+    return isClientError && !RETRYABLE_STATUSES.includes(this.status) && !this.isFormatMismatch;
   }
 }
 
@@ -33,6 +41,10 @@ export function convertAxiosError({code, message, config, response}) {
     return new HttpRequestError(isTimeout ? 'TIMEOUT' : 'NETWORK_UNREACHABLE', message);
   }
   const {status, data} = response;
+  // A server of format version 1 refuses the query parameter as unknown.
+  if (data?.error?.field === 'formatVersion') {
+    return new HttpRequestError('SERVER_OUTDATED', data.error.message, {status});
+  }
   if (data?.error?.code && data.error.requestId) {
     return new HttpRequestError(data.error.code, data.error.message, {
       status,

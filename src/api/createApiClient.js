@@ -1,9 +1,10 @@
+import {FORMAT_VERSION} from '@fairjot/domain';
 import axios from 'axios';
 import {convertAxiosError, createNonApiResponseError} from './HttpRequestError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const BODYLESS_STATUSES = [204, 304];
-const SESSION_END_CODES = ['SESSION_EXPIRED', 'MEMBER_REMOVED', 'ACCOUNT_DELETED'];
+export const SESSION_END_CODES = ['SESSION_EXPIRED', 'MEMBER_REMOVED', 'ACCOUNT_DELETED'];
 
 function checkResponse(response) {
   const hasJsonBody = typeof response.data === 'object' && response.data !== null;
@@ -15,7 +16,13 @@ function checkResponse(response) {
 
 /** Returns an axios instance without credentials. It rejects with `HttpRequestError` only. */
 export function createPublicApiClient(apiUrl, signal) {
-  const client = axios.create({baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, signal});
+  const client = axios.create({
+    baseURL: apiUrl,
+    // A server of format version 1 would ignore a header, but refuses an unknown query parameter.
+    params: {formatVersion: FORMAT_VERSION},
+    timeout: REQUEST_TIMEOUT_MS,
+    signal,
+  });
   client.interceptors.response.use(checkResponse, error => {
     throw convertAxiosError(error);
   });

@@ -86,6 +86,7 @@ export {default as ScanLine} from 'lucide-react-native/icons/scan-line';
 export {default as Search} from 'lucide-react-native/icons/search';
 export {default as SearchX} from 'lucide-react-native/icons/search-x';
 export {default as Send} from 'lucide-react-native/icons/send';
+export {default as Server} from 'lucide-react-native/icons/server';
 export {default as Settings2} from 'lucide-react-native/icons/settings-2';
 export {default as Share} from 'lucide-react-native/icons/share';
 export {default as ShieldCheck} from 'lucide-react-native/icons/shield-check';

@@ -1,5 +1,5 @@
-import {createPublicApiClient} from '../api/createApiClient';
-import {createNonApiResponseError} from '../api/HttpRequestError';
+import {createPublicApiClient, SESSION_END_CODES} from '../api/createApiClient';
+import {createNonApiResponseError, HttpRequestError} from '../api/HttpRequestError';
 import {openSession} from './openSession';
 import {createSerialQueue} from './scheduling';
 import {selectActiveMembers} from './state/teamSelectors';
@@ -9,13 +9,23 @@ import {storeTokens} from './tokenStore';
  * @typedef {object} AuthState
  * @property {'loading' | 'failed' | 'signedOut' | 'signedIn'} status
  * @property {object | null} session
+ * @property {HttpRequestError} [requestError] with `failed`, unless the storage is the cause
  * @property {'SIGNED_OUT' | 'SESSION_EXPIRED' | 'MEMBER_REMOVED' | 'ACCOUNT_DELETED' | null} endReason
  */
 
 /** @type {AuthState} */
 export const LOADING_STATE = {status: 'loading', session: null, endReason: null};
 
-/** Deletes the tokens last, so that a killed app detects the removal again and repeats the deletion. */
+/** Returns the `AuthState` after `openSession` has rejected with `error`. */
+function createFailedState(error) {
+  if (SESSION_END_CODES.includes(error.code)) {
+    return {status: 'signedOut', session: null, endReason: error.code};
+  }
+  const requestError = error instanceof HttpRequestError ? error : undefined;
+  return {...LOADING_STATE, status: 'failed', requestError};
+}
+
+/** Deletes the tokens last, so that a killed app detects a removal again and repeats this. */
 async function deleteSessionData(session, endReason) {
   try {
     if (endReason === 'ACCOUNT_DELETED') {
@@ -65,8 +75,8 @@ export function createAuthController({platform, savePreference, onChange}) {
     /** Opens the stored session of `memberId`, which is null when nobody is signed in. */
     async restoreSession(memberId) {
       onChange(LOADING_STATE);
-      await enqueueTask(() => startSession(memberId)).catch(() =>
-        onChange({...LOADING_STATE, status: 'failed'}),
+      await enqueueTask(() => startSession(memberId)).catch(error =>
+        onChange(createFailedState(error)),
       );
     },
 

@@ -1,6 +1,6 @@
 import {createNotificationSocket} from './createNotificationSocket';
 import {createCoalescedTask} from './scheduling';
-import {selectIsOnline} from './state/outboxSelectors';
+import {selectFormatMismatchCode, selectIsOnline} from './state/outboxSelectors';
 import {backoffCleared} from './state/outboxSlice';
 import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlice';
 import {selectCurrentEventId, selectEventById, selectHasTeam} from './state/teamSelectors';
@@ -25,6 +25,9 @@ export function createSyncEngine(context) {
   let backoffTimer = null;
 
   function recordError(error) {
+    if (error.isFormatMismatch) {
+      store.dispatch(onlineStateChanged(true));
+    }
     if (error.isUnreachable) {
       store.dispatch(onlineStateChanged(false));
     } else {
@@ -57,7 +60,12 @@ export function createSyncEngine(context) {
     }
   }
 
-  const requestUpload = createRequester(() => uploadFiles(context));
+  // A mismatch can last for days, and each poll would transmit a file only to have it refused.
+  const requestUpload = createRequester(async () => {
+    if (!selectFormatMismatchCode(store.getState())) {
+      await uploadFiles(context);
+    }
+  });
   const requestPush = createRequester(() =>
     pushOperations(context, () => {
       recordServerReachable();

@@ -13,6 +13,7 @@ import {discardItem, retryItems, saveChanges} from './tasks/editOutbox';
 import {storeServerLeads} from './tasks/deleteLocalData';
 import {uploadFile} from './tasks/uploadFiles';
 import {openTokenStore} from './tokenStore';
+import {upgradeStorage} from './upgrade/upgradeStorage';
 
 const DEVICE_ID_KEY = 'deviceId';
 const PREFERENCE_KEY_PREFIX = 'preference:';
@@ -33,7 +34,8 @@ async function loadDeviceState(storage) {
 
 /** Creates the dependencies of the sync tasks, and loads the data of the first screen. */
 async function createContext({platform, memberId, tokenStore, api}) {
-  const storage = await openEncryptedStorage(platform, memberId);
+  const {storage, version1Storage} = await openEncryptedStorage(platform, memberId);
+  await upgradeStorage({version1Storage, storage, api, memberId});
   const {deviceId, preferences} = await loadDeviceState(storage);
   const store = createStore();
   store.dispatch(sessionOpened({memberId, deviceId, preferences}));
@@ -60,7 +62,8 @@ async function createContext({platform, memberId, tokenStore, api}) {
 
 /**
  * Opens everything that belongs to one member on this device: store, storage, files and API
- * client. Needs no network. Returns null when the keychain has no tokens for the member.
+ * client. Needs no network, except as `upgradeStorage` states. Returns null when the keychain has
+ * no tokens for the member.
  *
  * @param {(code: 'SESSION_EXPIRED' | 'MEMBER_REMOVED' | 'ACCOUNT_DELETED') => void} options.onSessionEnd
  */

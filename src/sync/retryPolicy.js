@@ -17,10 +17,11 @@ export function markFailed(item, {code, field}) {
 
 /**
  * Returns `item` after a request for it failed. Only a response from the server counts as a
- * failure: without a network the item stays unchanged, and a timeout only delays it.
+ * failure: without a network or a matching server the item stays unchanged, and a timeout only
+ * delays it.
  */
 export function recordFailedAttempt(item, error) {
-  if (error.code === 'NETWORK_UNREACHABLE' || error.status === 401) {
+  if (error.code === 'NETWORK_UNREACHABLE' || error.status === 401 || error.isFormatMismatch) {
     return item;
   }
   const failureCount = item.failureCount + (error.isUnreachable ? 0 : 1);

@@ -3,7 +3,9 @@ import {sequelize} from '../config/database.js';
 import {Event, Session} from '../models/index.js';
 import {failPendingMails} from '../services/mail/mailRecovery.js';
 import {assertMasterKeyMatchesDatabase} from '../services/teamKeys.js';
+import {assertDatabaseMigrated} from '../upgrade/assertDatabaseMigrated.js';
 
+await assertDatabaseMigrated();
 await assertMasterKeyMatchesDatabase();
 await failPendingMails();
 const eventCount = await sequelize.transaction(async transaction => {

@@ -7,6 +7,8 @@ export function createContractValidator({validateResponses}) {
   return createOpenApiMiddleware({
     apiSpec: OPENAPI_PATH,
     $refParser: {mode: 'dereference'},
+    // Every route takes formatVersion, which requireFormatVersion checks.
+    validateRequests: {allowUnknownQueryParameters: true},
     validateResponses,
     // authenticateRequest and the upload route's own multer instance do these two jobs.
     validateSecurity: false,

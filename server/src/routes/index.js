@@ -5,6 +5,7 @@ import {
   authenticateRequest,
 } from '../middleware/authenticateRequest.js';
 import {createContractValidator} from '../middleware/createContractValidator.js';
+import {requireFormatVersion} from '../middleware/requireFormatVersion.js';
 import {accountRouter, removedMemberRouter} from './account.js';
 import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
@@ -27,17 +28,21 @@ export function createApiRouter({validateResponses}) {
   const router = Router();
 
   router.use(healthRouter, publicMediaRouter, publicExportsRouter, publicMailRouter);
+  // An app of another format version cannot sign in. It can refresh and end its session, and the
+  // session check precedes the version check, so that it still learns of its member's removal.
+  router.use(['/auth/register', '/auth/login', '/auth/password-reset'], requireFormatVersion);
   router.all('/auth/*operation', parseAuthBody, validateContract, authRouter);
   router.post(
     ['/account/deletion', '/account/membership'],
     authenticateAccountRequest,
+    requireFormatVersion,
     parseAuthBody,
     validateContract,
     removedMemberRouter,
   );
 
   // Every route below requires an active member's session, which is checked before the body is read.
-  router.use(authenticateRequest);
+  router.use(authenticateRequest, requireFormatVersion);
   router.use(mediaUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);

@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 function pushTo(api, items) {
   return supertest(api.origin)
-    .post('/api/v1/sync')
+    .post('/api/v1/sync?formatVersion=2')
     .auth(admin.accessToken, {type: 'bearer'})
     .send({deviceId: 'device', items})
     .expect(200);

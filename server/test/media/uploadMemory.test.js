@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 /** Announces a body of `byteCount` bytes and sends none of it. */
 function startStalledUpload(byteCount) {
-  const upload = request(`http://127.0.0.1:${port}/api/v1/media`, {
+  const upload = request(`http://127.0.0.1:${port}/api/v1/media?formatVersion=2`, {
     method: 'POST',
     headers: {
       Authorization: `Bearer ${admin.accessToken}`,

@@ -17,7 +17,7 @@ describe('API process', () => {
   test('finishes a request in progress before it exits on SIGTERM', async () => {
     const {admin} = await createTeam();
     const api = await startApiProcess();
-    const loginRequest = request(`${api.origin}/api/v1/auth/login`, {
+    const loginRequest = request(`${api.origin}/api/v1/auth/login?formatVersion=2`, {
       method: 'POST',
       headers: {'Content-Type': 'application/json', Expect: '100-continue'},
     });

@@ -2,10 +2,13 @@ import {createSelector} from '@reduxjs/toolkit';
 import {
   getAttachedMediaId,
   selectFailedItems,
+  selectFormatMismatchCode,
   selectIsOnline,
   selectOutboxItems,
   selectSyncErrorCode,
 } from '../../sync';
+
+const STATUSES_BY_MISMATCH_CODE = {APP_OUTDATED: 'appOutdated', SERVER_OUTDATED: 'serverOutdated'};
 
 /** Counts a change and the file that it attaches once, as the user sees them. */
 export const selectChangeItems = createSelector([selectOutboxItems], items => {
@@ -17,8 +20,12 @@ export const selectChangeItems = createSelector([selectOutboxItems], items => {
 
 export const selectUnsentCount = state => selectChangeItems(state).length;
 
-/** @returns {'failed' | 'offline' | 'error' | 'sending' | 'synced'} the most urgent state */
+/** Returns the most urgent state, as a key of `STATUS_APPEARANCES`. */
 export function selectOverallStatus(state) {
+  const mismatchCode = selectFormatMismatchCode(state);
+  if (mismatchCode) {
+    return STATUSES_BY_MISMATCH_CODE[mismatchCode];
+  }
   if (selectFailedItems(state).length > 0) {
     return 'failed';
   }
@@ -33,5 +40,7 @@ export function selectOverallStatus(state) {
 
 /** The number that the status's sentence names. */
 export function selectStatusCount(state) {
-  return selectFailedItems(state).length || selectUnsentCount(state);
+  return selectOverallStatus(state) === 'failed'
+    ? selectFailedItems(state).length
+    : selectUnsentCount(state);
 }

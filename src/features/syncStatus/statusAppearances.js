@@ -4,9 +4,13 @@ import {
   CloudCheck,
   CloudOff,
   CloudUpload,
+  Server,
+  Smartphone,
 } from '../../design-system/icons';
 
 export const STATUS_APPEARANCES = {
+  appOutdated: {icon: Smartphone, tone: 'warning'},
+  serverOutdated: {icon: Server, tone: 'warning'},
   failed: {icon: CircleAlert, tone: 'danger'},
   offline: {icon: CloudOff, tone: 'warning'},
   error: {icon: CloudAlert, tone: 'warning'},

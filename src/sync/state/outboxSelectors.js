@@ -1,8 +1,15 @@
+import {FORMAT_MISMATCH_CODES} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 
 export const selectIsOnline = state => state.session.isOnline;
 export const selectLastSyncedAt = state => state.session.lastSyncedAt;
 export const selectSyncErrorCode = state => state.session.syncErrorCode;
+
+/** @returns {'APP_OUTDATED' | 'SERVER_OUTDATED' | null} until the next successful pull */
+export function selectFormatMismatchCode(state) {
+  const errorCode = selectSyncErrorCode(state);
+  return FORMAT_MISMATCH_CODES.includes(errorCode) ? errorCode : null;
+}
 
 export const selectOutboxItems = state => state.outbox.items;
 

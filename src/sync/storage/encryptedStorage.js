@@ -1,20 +1,8 @@
+import {FORMAT_VERSION} from '@fairjot/domain';
 import {throwStorageError} from './StorageError';
 
-/** The prefix names the format, so that a later format can migrate from this one. */
-const STORAGE_NAME_PREFIX = 'member-v1-';
-
-/** Opens one member's key-value storage. Values are JSON, encrypted with a key from the keychain. */
-export async function openEncryptedStorage({keychain, cipher, openStorage}, memberId) {
-  const storage = openStorage(`${STORAGE_NAME_PREFIX}${memberId}`);
-  const secretName = `storageKey.${memberId}`;
-  let encryptionKey = await keychain.getSecret(secretName);
-  if (!encryptionKey) {
-    // Entries whose key is missing cannot be decrypted.
-    await storage.clear();
-    encryptionKey = await cipher.generateKey();
-    await keychain.setSecret(secretName, encryptionKey);
-  }
-
+/** Wraps a key-value storage. Values are JSON, encrypted with `encryptionKey`. */
+function createEncryptedStorage(storage, cipher, encryptionKey) {
   async function mapValues(entries, convertValue) {
     const pairs = Object.entries(entries).map(async ([key, value]) => [
       key,
@@ -24,6 +12,8 @@ export async function openEncryptedStorage({keychain, cipher, openStorage}, memb
   }
 
   return {
+    listKeys: () => storage.getAllKeys(),
+
     /** Returns the entries whose key satisfies `matchesKey`, as an object. */
     async readEntries(matchesKey) {
       const keys = (await storage.getAllKeys()).filter(matchesKey);
@@ -47,9 +37,30 @@ export async function openEncryptedStorage({keychain, cipher, openStorage}, memb
       await storage.removeMany(keys.filter(key => !matchesKey(key)));
     },
 
-    async destroyStorage() {
-      await storage.clear();
-      await keychain.deleteSecret(secretName);
-    },
+    clearEntries: () => storage.clear(),
+  };
+}
+
+/** Opens one member's storage, and that of format version 1. Both use one key from the keychain. */
+export async function openEncryptedStorage({keychain, cipher, openStorage}, memberId) {
+  const currentStorage = openStorage(`member-v${FORMAT_VERSION}-${memberId}`);
+  const version1Storage = openStorage(`member-v1-${memberId}`);
+  const secretName = `storageKey.${memberId}`;
+  let encryptionKey = await keychain.getSecret(secretName);
+  if (!encryptionKey) {
+    // Entries whose key is missing cannot be decrypted.
+    await Promise.all([currentStorage.clear(), version1Storage.clear()]);
+    encryptionKey = await cipher.generateKey();
+    await keychain.setSecret(secretName, encryptionKey);
+  }
+
+  async function destroyStorage() {
+    await currentStorage.clear();
+    await keychain.deleteSecret(secretName);
+  }
+
+  return {
+    storage: {...createEncryptedStorage(currentStorage, cipher, encryptionKey), destroyStorage},
+    version1Storage: createEncryptedStorage(version1Storage, cipher, encryptionKey),
   };
 }

@@ -7,6 +7,18 @@ const CHUNK_KEY_PREFIX = 'teamChunk:';
 const CHUNK_CHARACTERS = 256 * 1024;
 const ETAG_KEY = 'teamEtag';
 
+function getChunkKeys(chunkCount) {
+  return Array.from({length: chunkCount}, (_, index) => `${CHUNK_KEY_PREFIX}${index}`);
+}
+
+/** Pads with empty chunks to `minChunkCount`, which overwrite those of a longer snapshot. */
+export function createChunkEntries(snapshot, minChunkCount = 0) {
+  const json = JSON.stringify(snapshot);
+  const keys = getChunkKeys(Math.max(minChunkCount, Math.ceil(json.length / CHUNK_CHARACTERS)));
+  const getChunk = index => json.slice(index * CHUNK_CHARACTERS, (index + 1) * CHUNK_CHARACTERS);
+  return Object.fromEntries(keys.map((key, index) => [key, getChunk(index)]));
+}
+
 /** Keeps the team configuration, as JSON text that is split over bounded entries. */
 export function createTeamCache({storage, store, api, mediaFiles}) {
   const enqueueTask = createSerialQueue();
@@ -20,21 +32,11 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
     return ids.filter(Boolean);
   }
 
-  function getChunkKeys() {
-    return Array.from({length: chunkCount}, (_, index) => `${CHUNK_KEY_PREFIX}${index}`);
-  }
-
-  /** The surplus chunks of a longer earlier snapshot become empty in the same atomic write. */
-  function createChunkEntries(snapshot) {
-    const json = JSON.stringify(snapshot);
-    chunkCount = Math.max(chunkCount, Math.ceil(json.length / CHUNK_CHARACTERS));
-    const getChunk = index => json.slice(index * CHUNK_CHARACTERS, (index + 1) * CHUNK_CHARACTERS);
-    return Object.fromEntries(getChunkKeys().map((key, index) => [key, getChunk(index)]));
-  }
-
   async function storeSnapshot(snapshot, newEtag) {
     const previousMediaIds = getTeamMediaIds(store.getState().team.snapshot);
-    await storage.writeEntries({...createChunkEntries(snapshot), [ETAG_KEY]: newEtag});
+    const chunks = createChunkEntries(snapshot, chunkCount);
+    await storage.writeEntries({...chunks, [ETAG_KEY]: newEtag});
+    chunkCount = Object.keys(chunks).length;
     etag = newEtag;
     store.dispatch(snapshotStored(snapshot));
 
@@ -49,7 +51,7 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
       );
       chunkCount = Object.keys(chunks).length;
       if (chunkCount > 0) {
-        const json = getChunkKeys()
+        const json = getChunkKeys(chunkCount)
           .map(key => chunks[key])
           .join('');
         etag = storedEtag;

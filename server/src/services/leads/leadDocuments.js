@@ -1,8 +1,8 @@
-import {compactLead, expandLead} from '@fairjot/domain';
+import {compactLead, expandLead, FORMAT_VERSION} from '@fairjot/domain';
 import {decryptBuffer, encryptBuffer} from '../encryption.js';
 
 /** The migrate command upgrades the documents of an earlier version. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = FORMAT_VERSION;
 
 export function encryptLead(teamKey, lead) {
   return encryptBuffer(teamKey, Buffer.from(JSON.stringify(compactLead(lead))), lead.id);

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAuth, usePreferences} from '../../../contexts';
 import {Banner, Button, Row} from '../../../design-system';
+import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import LoadingNotice from '../components/LoadingNotice';
 import StartLayout from '../components/StartLayout';
@@ -14,7 +15,8 @@ const NOTICE_TONES_BY_END_REASON = {
 
 export default function StartScreen({navigation}) {
   const {t} = useTranslation('auth');
-  const {status, endReason, restoreSession} = useAuth();
+  const getErrorMessage = useErrorMessage();
+  const {status, endReason, requestError, restoreSession} = useAuth();
   const {memberId} = usePreferences().preferences;
   const noticeTone = NOTICE_TONES_BY_END_REASON[endReason];
   const openSignIn = mode => navigation.navigate(ROUTES.SIGN_IN, {mode});
@@ -24,7 +26,10 @@ export default function StartScreen({navigation}) {
       {status === 'loading' && <LoadingNotice message={t('loading')} />}
       {status === 'failed' && (
         <>
-          <Banner tone="danger" message={t('restoreFailed')} />
+          <Banner
+            tone="danger"
+            message={requestError ? getErrorMessage(requestError) : t('restoreFailed')}
+          />
           <Button label={t('retry')} onPress={() => restoreSession(memberId)} />
         </>
       )}

@@ -2,7 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListRow} from '../../../design-system';
 import {RefreshCw} from '../../../design-system/icons';
-import {selectFailedItems, selectIsOnline, selectSyncErrorCode} from '../../../sync';
+import {
+  selectFailedItems,
+  selectFormatMismatchCode,
+  selectIsOnline,
+  selectSyncErrorCode,
+} from '../../../sync';
 import {selectUnsentCount} from '../../syncStatus';
 
 export default function SyncStatusRow({onPress}) {
@@ -11,8 +16,12 @@ export default function SyncStatusRow({onPress}) {
   const unsentCount = useSelector(selectUnsentCount);
   const isOnline = useSelector(selectIsOnline);
   const errorCode = useSelector(selectSyncErrorCode);
+  const mismatchCode = useSelector(selectFormatMismatchCode);
 
   function getSummary() {
+    if (mismatchCode) {
+      return t(`sync.${mismatchCode}`);
+    }
     if (failedCount > 0) {
       return t('sync.failed', {count: failedCount});
     }

@@ -1,0 +1,40 @@
+/**
+ * The team configuration that upgrades of leads and operations may read, already in version 2.
+ * The server takes it from its database and a device from its snapshot, which can be older. The
+ * server's upgraded lead therefore has a higher `version`, and replaces the device's.
+ *
+ * @typedef {object} UpgradeContext
+ * @property {object[]} questions includes those of the lead's event
+ * @property {{id: string, displayName: string}[]} members without deleted accounts
+ */
+
+function compareByPrecedence(first, second) {
+  return (
+    Number(second.active) - Number(first.active) || second.joinedAt.localeCompare(first.joinedAt)
+  );
+}
+
+/** The members with one address become one: the active member, or else the most recent one. */
+function upgradeMembers(members) {
+  const rankedMembers = [...members].sort(compareByPrecedence);
+  return members.flatMap(member => {
+    const [current, ...previous] = rankedMembers.filter(({email}) => email === member.email);
+    if (member !== current) {
+      return [];
+    }
+    return {
+      ...member,
+      previousIds: previous.map(({id}) => id),
+      email: member.active ? member.email : null,
+      isEmailConfirmed: false,
+    };
+  });
+}
+
+/**
+ * Converts a device's cached team snapshot of format version 1 to version 2. The result must equal
+ * what `GET /team` returns after the SQL migrations.
+ */
+export function upgradeTeamSnapshot(version1Snapshot) {
+  return {...version1Snapshot, members: upgradeMembers(version1Snapshot.members)};
+}

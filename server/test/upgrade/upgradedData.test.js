@@ -1,0 +1,167 @@
+import {recording, restoreVersion1Server} from './support.js';
+import {createHash} from 'node:crypto';
+import {beforeAll, describe, expect, test} from 'vitest';
+import {taskList as accountTasks} from '../../src/jobs/accounts.js';
+import {taskList as exportTasks} from '../../src/jobs/exports.js';
+import {taskList as mailTasks} from '../../src/jobs/mail.js';
+import {recognizeNextCard} from '../../src/services/leads/cardRecognition.js';
+import {getExpectedLead} from '../fixtures/format-1/getExpectedLead.js';
+import {requestAnonymously, requestAs, requestPublicUrl} from '../support/api.js';
+import {runQueuedJobs} from '../support/jobs.js';
+import {pullLeads} from '../support/leads.js';
+import {runScript} from '../support/processes.js';
+import {smtpListener} from '../support/smtp.js';
+
+const {accounts, eventIds, leadIds} = recording;
+const getRecordedLead = name => recording.leads.find(lead => lead.id === leadIds[name]);
+const RECORDED_LEAD_NAMES = Object.keys(leadIds).filter(getRecordedLead);
+
+let admin;
+let upgradedLeads;
+
+function refreshSession({refreshToken}) {
+  return requestAnonymously().post('/auth/refresh').send({refreshToken});
+}
+
+async function pullEventLeads(member, eventId, since) {
+  return (await pullLeads(member, {id: eventId}, since)).leads;
+}
+
+async function pullLead(name) {
+  return (await pullEventLeads(admin, eventIds.current)).find(({id}) => id === leadIds[name]);
+}
+
+async function hashDownload(url) {
+  const {body} = await requestPublicUrl(url).responseType('blob').expect(200);
+  return createHash('sha256').update(body).digest('hex');
+}
+
+beforeAll(async () => {
+  await restoreVersion1Server();
+  await runScript('cli/migrate.js');
+  admin = (await refreshSession(accounts.admin).expect(200)).body;
+  upgradedLeads = [
+    ...(await pullEventLeads(admin, eventIds.current)),
+    ...(await pullEventLeads(admin, eventIds.archived)),
+  ];
+});
+
+describe('leads', () => {
+  test.each(RECORDED_LEAD_NAMES)('keeps everything of the lead "%s"', name => {
+    const lead = upgradedLeads.find(({id}) => id === leadIds[name]);
+
+    expect(lead).toMatchObject(getExpectedLead(getRecordedLead(name)));
+  });
+
+  test("opens another team's leads with that team's key", async () => {
+    const {body: otherAdmin} = await refreshSession(accounts.otherTeamAdmin);
+
+    const leads = await pullEventLeads(otherAdmin, eventIds.otherTeam);
+
+    expect(leads).toMatchObject(recording.otherTeamLeads.map(getExpectedLead));
+  });
+
+  test('sends the next version of each lead to a device with a cursor of version 1', async () => {
+    const page = await pullLeads(admin, {id: eventIds.current}, recording.cursor);
+
+    expect(page).toMatchObject({
+      isReset: false,
+      leads: recording.leads
+        .filter(lead => lead.eventId === eventIds.current)
+        .map(({id, version}) => ({id, version: version + 1})),
+    });
+  });
+});
+
+describe('team', () => {
+  test('keeps the configuration', async () => {
+    const {body} = await requestAs(admin).get('/team').expect(200);
+
+    const members = recording.snapshot.members.map(member =>
+      member.active ? member : {...member, email: null},
+    );
+    expect(body).toMatchObject({...recording.snapshot, members});
+  });
+
+  test('accepts a password of version 1', async () => {
+    const {email, password} = accounts.member;
+
+    const {body} = await requestAnonymously().post('/auth/login').send({email, password});
+
+    expect(body.memberId).toBe(accounts.member.id);
+  });
+
+  test.each(['removedMember', 'deletedAccount'])('gives the %s no access', async name => {
+    const {body: tokens} = await refreshSession(accounts[name]);
+
+    const {status} = await requestAs(tokens).get('/team');
+
+    expect(status).toBe(401);
+  });
+});
+
+describe('files and links', () => {
+  test('serves every media file unchanged', async () => {
+    const items = Object.keys(recording.mediaHashesById).map(id => ({id, variant: 'original'}));
+
+    const {body} = await requestAs(admin).post('/media/urls').send({items}).expect(200);
+
+    const hashes = await Promise.all(
+      body.urls.map(async ({id, url}) => [id, await hashDownload(url)]),
+    );
+    expect(Object.fromEntries(hashes)).toEqual(recording.mediaHashesById);
+  });
+
+  test('serves a finished export unchanged', async () => {
+    const {body} = await requestAs(admin).get(`/exports/${recording.exports.doneId}`).expect(200);
+
+    expect(await hashDownload(body.url)).toBe(recording.exports.doneHash);
+  });
+
+  test('accepts the unsubscribe link of a delivered mail', async () => {
+    const {status} = await requestPublicUrl(recording.optOutPath, 'post');
+
+    expect(status).toBe(200);
+  });
+
+  test('keeps an opt-out', async () => {
+    const {email} = getRecordedLead('optedOut');
+
+    const {body} = await requestAs(admin).post('/mail/recipient-status').send({email});
+
+    expect(body.isOptedOut).toBe(true);
+  });
+});
+
+describe('queued jobs', () => {
+  test("sends the queued mail once, with its sender's name", async () => {
+    const [{toEmail, body}] = getRecordedLead('queuedMail').sentMails;
+
+    await runQueuedJobs(mailTasks);
+
+    expect(smtpListener.messages).toMatchObject([
+      {to: {text: toEmail}, text: expect.stringContaining(body)},
+    ]);
+  });
+
+  test('reads the waiting card', async () => {
+    const recognizeCard = async () => ({fields: {lastName: 'Probe'}, uncertainFields: []});
+
+    await runQueuedJobs({recognizeNextCard: () => recognizeNextCard(recognizeCard)});
+
+    expect(await pullLead('awaitingRecognition')).toMatchObject({lastName: 'Probe'});
+  });
+
+  test('generates the queued export', async () => {
+    await runQueuedJobs(exportTasks);
+
+    const {body} = await requestAs(admin).get(`/exports/${recording.exports.queuedId}`);
+    expect(body).toMatchObject({status: 'done', leadCount: 1});
+  });
+
+  test('sends the requested password reset code', async () => {
+    await runQueuedJobs(accountTasks);
+
+    expect(smtpListener.messages).toMatchObject([{to: {text: accounts.signedOutMember.email}}]);
+  });
+});
