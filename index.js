@@ -4,7 +4,7 @@ import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import App from './src/app/App';
-import {createNativePlatform} from './src/platform';
+import {createNativePlatform, waitForBackgroundWork} from './src/platform';
 
 const platform = createNativePlatform();
 
@@ -13,3 +13,4 @@ function NativeApp() {
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);
+AppRegistry.registerHeadlessTask('BackgroundWork', () => waitForBackgroundWork);

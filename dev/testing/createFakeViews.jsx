@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useImperativeHandle} from 'react';
 import {View} from 'react-native';
+import {useFakeCameraSession} from './useFakeCameraSession';
 
 function useMountEffect(callback) {
   const handleMount = useEffectEvent(callback);
@@ -14,7 +15,7 @@ function useMountEffect(callback) {
  */
 export function createFakeViews({takePhoto, exportDrawing}) {
   function CameraView({ref, ...props}) {
-    useImperativeHandle(ref, () => ({takePhoto}));
+    useFakeCameraSession(ref, takePhoto);
     useMountEffect(() => props.onReady?.({hasTorch: true}));
     return <View testID="camera-view" {...props} />;
   }

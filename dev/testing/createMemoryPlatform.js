@@ -48,6 +48,9 @@ export function createMemoryPlatform({
       },
     },
     lifecycle: {
+      keepRunningUntil(work) {
+        state.backgroundWork = work;
+      },
       subscribe(listener) {
         lifecycleListeners.add(listener);
         return () => lifecycleListeners.delete(listener);
@@ -63,6 +66,7 @@ export function createMemoryPlatform({
         state.isConnected = nextIsConnected;
         connectivityListeners.forEach(listener => listener(nextIsConnected));
       },
+      waitForBackgroundWork: () => state.backgroundWork,
       setForeground(isForeground) {
         lifecycleListeners.forEach(listener => listener(isForeground));
       },

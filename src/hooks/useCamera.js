@@ -5,7 +5,8 @@ import {usePermission} from './usePermission';
 
 /**
  * Asks for the camera when the screen first shows, and runs it only while the screen is visible.
- * `status` is 'pending' until the user has answered, then 'denied', 'failed' or 'available'.
+ * `status` is 'pending' until the user has answered, then 'denied', 'failed', 'paused' or
+ * 'available'. Mount the `CameraView` only while it is 'available'.
  */
 export function useCamera() {
   const {lifecycle} = usePlatform();
@@ -30,14 +31,19 @@ export function useCamera() {
     if (isActive) {
       setIsTorchOn(false);
       setIsFailed(false);
+    } else {
+      setCapabilities(null);
     }
   }, [isActive]);
 
   function getStatus() {
-    if (permissionStatus === 'granted') {
-      return isFailed ? 'failed' : 'available';
+    if (permissionStatus !== 'granted') {
+      return permissionStatus === 'denied' ? 'denied' : 'pending';
     }
-    return permissionStatus === 'denied' ? 'denied' : 'pending';
+    if (isFailed) {
+      return 'failed';
+    }
+    return isActive ? 'available' : 'paused';
   }
 
   function handleError() {
@@ -47,11 +53,16 @@ export function useCamera() {
 
   return {
     status: getStatus(),
-    isReady: capabilities !== null,
+    isReady: isActive && capabilities !== null,
     hasTorch: capabilities?.hasTorch ?? false,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
     restart: () => setIsFailed(false),
-    viewProps: {isActive, isTorchOn, onReady: setCapabilities, onError: handleError},
+    viewProps: {
+      isTorchOn,
+      onReady: setCapabilities,
+      onStop: () => setCapabilities(null),
+      onError: handleError,
+    },
   };
 }

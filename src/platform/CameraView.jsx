@@ -1,8 +1,6 @@
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {Camera, usePhotoOutput} from 'react-native-vision-camera';
 import {convertPathToUri} from './fileUris';
-import {readUprightSize} from './images';
-import {lifecycle} from './lifecycle';
 
 // Main cameras with large sensors cannot focus closer than 20 cm, and the library does not expose
 // that distance. With a 26 mm equivalent lens, this zoom fills the frame from about 23 cm.
@@ -11,30 +9,31 @@ const CARD_ZOOM = 1.6;
 // Android rejects a zoom or torch change that a newer change or a stop of the camera supersedes.
 const isCanceledOperation = error => error.message.includes('OperationCanceledException');
 
+/**
+ * Runs while it is mounted. Only one may be mounted at a time: on Android each one that mounts or
+ * unmounts unbinds every other, for good. `onStop` reports that no photo can be taken until the
+ * next `onReady`.
+ */
 export default function CameraView({
   ref,
-  isActive,
   isTorchOn = false,
   purpose = 'photo',
   onReady,
+  onStop,
   onError,
   style,
 }) {
   const cameraRef = useRef(null);
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
-  const [isForeground, setIsForeground] = useState(true);
   // Null unless the session runs: Android rejects zoom and torch changes on a stopped camera.
   const [capabilities, setCapabilities] = useState(null);
-
-  useEffect(() => lifecycle.subscribe(setIsForeground), []);
 
   useImperativeHandle(
     ref,
     () => ({
       async takePhoto() {
         const {filePath} = await photoOutput.capturePhotoToFile({enableShutterSound: false}, {});
-        const uri = convertPathToUri(filePath);
-        return {uri, ...(await readUprightSize(uri))};
+        return {uri: convertPathToUri(filePath)};
       },
     }),
     [photoOutput],
@@ -46,6 +45,17 @@ export default function CameraView({
     onReady?.({hasTorch});
   }
 
+  function handleStopped() {
+    setCapabilities(null);
+    onStop?.();
+  }
+
+  function handleInterruptionEnded() {
+    if (capabilities) {
+      onReady?.({hasTorch: capabilities.hasTorch});
+    }
+  }
+
   function handleError(error) {
     if (!isCanceledOperation(error)) {
       onError?.(error);
@@ -53,8 +63,6 @@ export default function CameraView({
   }
 
   const isCard = purpose === 'card';
-  const shouldRun = isActive && isForeground;
-  const controls = shouldRun ? capabilities : null;
   const torchMode = isTorchOn ? 'on' : 'off';
 
   return (
@@ -63,16 +71,18 @@ export default function CameraView({
       style={style}
       device="back"
       outputs={[photoOutput]}
-      isActive={shouldRun}
+      isActive
       resizeMode="cover"
       // A phone held flat over a card has no reliable physical orientation, and the crop to the
       // card frame needs the photo to match the preview.
       orientationSource={isCard ? 'interface' : 'device'}
-      zoom={isCard && controls ? Math.min(CARD_ZOOM, controls.maxZoom) : undefined}
-      torchMode={controls?.hasTorch ? torchMode : undefined}
+      zoom={isCard && capabilities ? Math.min(CARD_ZOOM, capabilities.maxZoom) : undefined}
+      torchMode={capabilities?.hasTorch ? torchMode : undefined}
       enableNativeTapToFocusGesture
       onStarted={handleStarted}
-      onStopped={() => setCapabilities(null)}
+      onStopped={handleStopped}
+      onInterruptionStarted={() => onStop?.()}
+      onInterruptionEnded={handleInterruptionEnded}
       onError={handleError}
     />
   );

@@ -1,29 +1,41 @@
-import {Buffer, createCipheriv, createDecipheriv, randomBytes} from 'react-native-quick-crypto';
+import {
+  Buffer,
+  bufferToString,
+  createCipheriv,
+  createDecipheriv,
+  randomBytes,
+  stringToBuffer,
+  toArrayBuffer,
+} from 'react-native-quick-crypto';
 
 const ALGORITHM = 'aes-256-gcm';
 const KEY_BYTES = 32;
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
+// These convert natively. Buffer's own conversions loop over each byte in JavaScript.
+const decodeBase64 = text => Buffer.from(stringToBuffer(text, 'base64'));
+const formatBytes = (chunks, encoding) =>
+  bufferToString(toArrayBuffer(Buffer.concat(chunks)), encoding);
+
 /** Keys are base64. A ciphertext is the base64 of IV, encrypted bytes and authentication tag. */
 export const cipher = {
   async generateKey() {
-    return randomBytes(KEY_BYTES).toString('base64');
+    return formatBytes([randomBytes(KEY_BYTES)], 'base64');
   },
 
   async encryptText(key, text) {
     const iv = randomBytes(IV_BYTES);
-    const encryptor = createCipheriv(ALGORITHM, Buffer.from(key, 'base64'), iv);
-    const parts = [iv, encryptor.update(text, 'utf8'), encryptor.final(), encryptor.getAuthTag()];
-    return Buffer.concat(parts).toString('base64');
+    const encryptor = createCipheriv(ALGORITHM, decodeBase64(key), iv);
+    const chunks = [iv, encryptor.update(text, 'utf8'), encryptor.final(), encryptor.getAuthTag()];
+    return formatBytes(chunks, 'base64');
   },
 
   async decryptText(key, ciphertext) {
-    const bytes = Buffer.from(ciphertext, 'base64');
-    const iv = bytes.subarray(0, IV_BYTES);
-    const decryptor = createDecipheriv(ALGORITHM, Buffer.from(key, 'base64'), iv);
+    const bytes = decodeBase64(ciphertext);
+    const decryptor = createDecipheriv(ALGORITHM, decodeBase64(key), bytes.subarray(0, IV_BYTES));
     decryptor.setAuthTag(bytes.subarray(-TAG_BYTES));
-    const parts = [decryptor.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decryptor.final()];
-    return Buffer.concat(parts).toString('utf8');
+    const chunks = [decryptor.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decryptor.final()];
+    return formatBytes(chunks, 'utf8');
   },
 };

@@ -1,10 +1,17 @@
 import {cipher} from './cipher';
 
-// The library implements the node:crypto API.
-jest.mock('react-native-quick-crypto', () => ({
-  ...require('node:crypto'),
-  Buffer: require('node:buffer').Buffer,
-}));
+// The library implements the node:crypto API, and adds conversions of an ArrayBuffer.
+jest.mock('react-native-quick-crypto', () => {
+  const {Buffer} = require('node:buffer');
+  const toArrayBuffer = bytes => new Uint8Array(bytes).buffer;
+  return {
+    ...require('node:crypto'),
+    Buffer,
+    toArrayBuffer,
+    stringToBuffer: (text, encoding) => toArrayBuffer(Buffer.from(text, encoding)),
+    bufferToString: (arrayBuffer, encoding) => Buffer.from(arrayBuffer).toString(encoding),
+  };
+});
 
 test.each(['', 'Müller 東京 🤝'])('decrypts %p to the same text', async text => {
   const key = await cipher.generateKey();

@@ -63,13 +63,6 @@ async function saveImage(image, format) {
   return {uri: convertPathToUri(path), width: image.width, height: image.height};
 }
 
-export function readUprightSize(uri) {
-  return runWithBitmaps(async track => {
-    const {width, height} = await loadUprightImage(uri, track);
-    return {width, height};
-  });
-}
-
 /** Compares whole 32-bit pixels, so the platform's channel order does not matter. */
 async function isSingleColor(image) {
   const pixels = new Uint32Array((await image.toRawPixelDataAsync()).buffer);
@@ -89,10 +82,14 @@ export function createOpaquePng(absolutePath) {
 }
 
 export const images = {
-  /** Saves an upright copy without metadata. `crop` is in fractions of the upright image. */
-  resizeImage(uri, {maxDimension, format = 'jpeg', crop}) {
+  /**
+   * Saves an upright copy without metadata. `getCrop({width, height})` receives the upright size,
+   * and returns a region in fractions of it.
+   */
+  resizeImage(uri, {maxDimension, format = 'jpeg', getCrop}) {
     return runWithBitmaps(async track => {
       const source = await loadUprightImage(uri, track);
+      const crop = getCrop?.(source);
       const region = crop ?? FULL_IMAGE;
       const longestSide = Math.max(source.width * region.width, source.height * region.height);
       const scale = Math.min(1, maxDimension / longestSide);

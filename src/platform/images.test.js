@@ -86,13 +86,20 @@ test('leaves the Exif orientation to UIImage on iOS', async () => {
 test('applies maxDimension to the cropped region of the upright image', async () => {
   setPhoto({orientation: 6});
   const crop = {x: 0.1, y: 0.3, width: 0.8, height: 0.4};
-  const result = await images.resizeImage(PHOTO_URI, {maxDimension: 1200, crop});
+  const result = await images.resizeImage(PHOTO_URI, {maxDimension: 1200, getCrop: () => crop});
   expect(result).toMatchObject({width: 1200, height: 800});
+});
+
+test('passes the upright size to getCrop', async () => {
+  setPhoto({orientation: 6});
+  const getCrop = jest.fn();
+  await images.resizeImage(PHOTO_URI, {maxDimension: 1200, getCrop});
+  expect(getCrop).toHaveBeenCalledWith(expect.objectContaining({width: 3000, height: 4000}));
 });
 
 test('clamps a crop that exceeds the image', async () => {
   const crop = {x: -0.1, y: 0.5, width: 1.2, height: 0.6};
-  const result = await images.resizeImage(PHOTO_URI, {maxDimension: 9000, crop});
+  const result = await images.resizeImage(PHOTO_URI, {maxDimension: 9000, getCrop: () => crop});
   expect(result).toMatchObject({width: 4000, height: 1500});
 });
 

@@ -22,6 +22,8 @@ import {openStorage} from './storage';
 import {deleteStaleTemporaryFiles} from './temporaryFiles';
 import WebViewer from './WebViewer';
 
+export {waitForBackgroundWork} from './lifecycle';
+
 /** Creates the device adapters that `<App platform={...}>` receives on Android and iOS. */
 export function createNativePlatform() {
   const apiUrl = getApiUrl();

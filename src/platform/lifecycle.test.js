@@ -1,4 +1,4 @@
-import {lifecycle} from './lifecycle';
+import {lifecycle, waitForBackgroundWork} from './lifecycle';
 import {mockAppState} from './testing/appState';
 
 test.each([
@@ -13,4 +13,10 @@ test.each([
   lifecycle.subscribe(value => values.push(value));
   states.forEach(state => emitAppState(state));
   expect(values).toEqual(expected);
+});
+
+test("ends Android's background task with the latest work", async () => {
+  lifecycle.keepRunningUntil(Promise.resolve('first'));
+  lifecycle.keepRunningUntil(Promise.resolve('second'));
+  expect(await waitForBackgroundWork()).toBe('second');
 });

@@ -1,12 +1,12 @@
 import {stat} from '@dr.pogodin/react-native-fs';
 import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {convertUriToPath} from './fileUris';
 
-// Bounds the memory that decoding a picked photo takes later.
-const MAX_PICKED_DIMENSION = 4096;
-// A quality below 1 makes the picker re-encode, which turns HEIC into JPEG. PNG stays PNG.
-const PICKED_QUALITY = 0.95;
+// Android re-encodes one photo after the other, which bounds the memory of decoding it later and
+// turns HEIC into JPEG. iOS would re-encode all at once, so it hands over the files as they are.
+const ANDROID_ENCODING = {maxWidth: 4096, maxHeight: 4096, quality: 0.95};
 const DEFAULT_PDF_NAME = 'document.pdf';
 
 async function pickPdfDocument() {
@@ -27,9 +27,7 @@ export const pickers = {
       mediaType: 'photo',
       selectionLimit: limit,
       assetRepresentationMode: 'compatible',
-      maxWidth: MAX_PICKED_DIMENSION,
-      maxHeight: MAX_PICKED_DIMENSION,
-      quality: PICKED_QUALITY,
+      ...(Platform.OS === 'android' && ANDROID_ENCODING),
     });
     if (response.didCancel) {
       return [];

@@ -1,4 +1,5 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {pickers} from './pickers';
 import {entries} from './testing/fileSystemMock';
@@ -17,7 +18,19 @@ test('resolves a cancelled image selection to an empty list', async () => {
   expect(await pickers.pickImages({limit: 20})).toEqual([]);
 });
 
-test('asks the image picker to re-encode, which converts HEIC to JPEG', async () => {
+test('leaves all resizing and re-encoding to the app on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  launchImageLibrary.mockResolvedValue({didCancel: true});
+  await pickers.pickImages({limit: 20});
+  expect(launchImageLibrary).toHaveBeenLastCalledWith({
+    mediaType: 'photo',
+    selectionLimit: 20,
+    assetRepresentationMode: 'compatible',
+  });
+});
+
+test('has the picker re-encode on Android, which converts HEIC to JPEG', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   launchImageLibrary.mockResolvedValue({didCancel: true});
   await pickers.pickImages({limit: 1});
   expect(launchImageLibrary.mock.lastCall[0].quality).toBeLessThan(1);

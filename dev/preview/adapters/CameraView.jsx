@@ -1,6 +1,7 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {createPortal} from 'react-dom';
 import {Image, StyleSheet, View} from 'react-native';
+import {useFakeCameraSession} from '../../testing/useFakeCameraSession';
 import {fillCanvas, readBitmap, renderImage} from './blobs';
 import {getCameraImageUri, SAMPLE_NAMES, setCameraImage, useCameraImage} from './cameraImage';
 import {pickers} from './pickers';
@@ -52,23 +53,21 @@ function CameraControls({cameraImage}) {
   );
 }
 
-export default function CameraView({ref, isActive, isTorchOn, onReady, style}) {
+export default function CameraView({ref, isTorchOn, onReady, style}) {
   const viewRef = useRef(null);
   const cameraImage = useCameraImage();
   const notifyReady = useEffectEvent(() => onReady?.({hasTorch: true}));
 
-  useImperativeHandle(ref, () => ({takePhoto: () => renderPhoto(viewRef.current)}));
+  useFakeCameraSession(ref, () => renderPhoto(viewRef.current));
 
   useEffect(() => {
-    if (isActive) {
-      notifyReady();
-    }
-  }, [isActive]);
+    notifyReady();
+  }, []);
 
   return (
     <View ref={viewRef} style={[styles.view, isTorchOn && styles.lit, style, styles.background]}>
       <Image source={{uri: getCameraImageUri()}} resizeMode="contain" style={styles.card} />
-      {isActive && <CameraControls cameraImage={cameraImage} />}
+      <CameraControls cameraImage={cameraImage} />
     </View>
   );
 }

@@ -34,6 +34,8 @@ export const connectivity = {
 };
 
 export const lifecycle = {
+  // A hidden tab keeps running.
+  keepRunningUntil() {},
   subscribe: listener => subscribeToChanges(['visibilitychange'], isForeground, listener),
 };
 

@@ -4,6 +4,7 @@
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.RECORD_AUDIO" />
+  <uses-permission android:name="android.permission.WAKE_LOCK" />
 
   <!-- Libraries declare these for features that Fairjot does not use. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -54,7 +55,15 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="fairjot" />
+      </intent-filter>
     </activity>
+
+    <service android:name=".BackgroundWorkService" android:exported="false" />
 
     <!-- Android's WebView otherwise sends usage metrics to Google. -->
     <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />

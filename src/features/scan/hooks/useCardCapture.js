@@ -12,8 +12,8 @@ export function useCardCapture(onCard) {
   const {pickers} = usePlatform();
   const {isCapturing, runCapture, storeImage, showFailure} = useImageCapture();
 
-  const storeCard = (uri, crop) =>
-    storeImage(uri, {maxDimension: MAX_IMAGE_DIMENSION, crop}, onCard);
+  const storeCard = (uri, getCrop) =>
+    storeImage(uri, {maxDimension: MAX_IMAGE_DIMENSION, getCrop}, onCard);
 
   return {
     isCapturing,
@@ -21,7 +21,7 @@ export function useCardCapture(onCard) {
     capturePhoto: (cameraView, viewSize) =>
       runCapture(t('captureFailed'), async () => {
         const photo = await cameraView.takePhoto();
-        await storeCard(photo.uri, getCardCrop(viewSize, photo));
+        await storeCard(photo.uri, photoSize => getCardCrop(viewSize, photoSize));
       }),
 
     pickImages: limit =>
