@@ -1,5 +1,8 @@
 import {io} from 'socket.io-client';
 
+// Past the server's socket limit the device polls, and asks for a socket only this often.
+const SOCKET_LIMIT_RETRY_MS = 5 * 60_000;
+
 /**
  * Listens for the server's change signals. They carry no data and may be missed, so each one only
  * triggers a pull, and the poll is the fallback.
@@ -11,6 +14,12 @@ export function createNotificationSocket({apiUrl, tokenStore, handlers}) {
     forceNew: true,
     transports: ['websocket'],
     auth: sendAuth => sendAuth({accessToken: tokenStore.getTokens().accessToken}),
+  });
+  let nextConnectAt = 0;
+  socket.on('connect_error', error => {
+    if (error.data?.code === 'TOO_MANY_SOCKETS') {
+      nextConnectAt = Date.now() + SOCKET_LIMIT_RETRY_MS;
+    }
   });
   socket.on('connect', handlers.onConnect);
   socket.on('leadsChanged', ({eventId}) => handlers.onLeadsChanged(eventId));
@@ -25,7 +34,7 @@ export function createNotificationSocket({apiUrl, tokenStore, handlers}) {
   return {
     /** socket.io reconnects by itself, except after the server has refused or disconnected it. */
     ensureConnected() {
-      if (!socket.active) {
+      if (!socket.active && Date.now() >= nextConnectAt) {
         socket.connect();
       }
     },

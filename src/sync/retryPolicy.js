@@ -1,5 +1,6 @@
 const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_FAILURE_COUNT = 10;
+const INSUFFICIENT_STORAGE_STATUS = 507;
 
 /** The retry state of an outbox item or upload that has not been tried yet. */
 export const INITIAL_RETRY_STATE = Object.freeze({
@@ -17,14 +18,15 @@ export function markFailed(item, {code, field}) {
 
 /**
  * Returns `item` after a request for it failed. Only a response from the server counts as a
- * failure: without a network or a matching server the item stays unchanged, and a timeout only
- * delays it.
+ * failure: without a network or a matching server the item stays unchanged, and a timeout or a
+ * full storage only delays it.
  */
 export function recordFailedAttempt(item, error) {
   if (error.code === 'NETWORK_UNREACHABLE' || error.status === 401 || error.isFormatMismatch) {
     return item;
   }
-  const failureCount = item.failureCount + (error.isUnreachable ? 0 : 1);
+  const isFailure = !error.isUnreachable && error.status !== INSUFFICIENT_STORAGE_STATUS;
+  const failureCount = item.failureCount + (isFailure ? 1 : 0);
   if (error.isRefusal || failureCount >= MAX_FAILURE_COUNT) {
     return markFailed({...item, failureCount}, error);
   }

@@ -54,3 +54,10 @@ test('retries an item that was delayed before the clock was set back a day', () 
 test('waits for the longest backoff delay', () => {
   expect(isDue(recordAttempts(createError('INTERNAL_ERROR', 500), 9))).toBe(false);
 });
+
+test.each(['STORAGE_FULL', 'DISK_FULL'])('uses up no retry on %s', code => {
+  expect(recordAttempts(createError(code, 507), 20)).toMatchObject({
+    status: 'queued',
+    failureCount: 0,
+  });
+});

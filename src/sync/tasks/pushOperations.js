@@ -11,7 +11,7 @@ const MAX_BATCH_CHARACTERS = 128 * 1024;
 const MAX_BATCHED_FAILURE_COUNT = 2;
 
 /** Returns the next items in order. The whole queue waits while its first item backs off. */
-function getNextBatch(items) {
+function getNextBatch(items, maxItemCount = MAX_BATCH_ITEM_COUNT) {
   const blockedLeadIds = new Set(items.filter(isFailedCreation).map(item => item.leadId));
   const queuedItems = items.filter(
     item => item.operation && item.status === 'queued' && !blockedLeadIds.has(item.leadId),
@@ -23,7 +23,7 @@ function getNextBatch(items) {
     return [queuedItems[0]];
   }
   let characterCount = 0;
-  return queuedItems.slice(0, MAX_BATCH_ITEM_COUNT).filter((item, index) => {
+  return queuedItems.slice(0, maxItemCount).filter((item, index) => {
     characterCount += JSON.stringify(item.operation).length;
     return index === 0 || characterCount <= MAX_BATCH_CHARACTERS;
   });
@@ -118,8 +118,12 @@ async function recordResults(context, batch, {results, leads}) {
 export async function pushOperations(context, onBatchSent) {
   let batch = getNextBatch(context.outbox.getItems());
   while (batch.length > 0) {
-    await recordResults(context, batch, await sendBatch(context, batch));
+    const response = await sendBatch(context, batch);
+    // When the leads are large, the server answers only the first items. The rest are sent again.
+    const resultCount = response.results.length;
+    await recordResults(context, batch.slice(0, resultCount), response);
     onBatchSent();
-    batch = getNextBatch(context.outbox.getItems());
+    const maxItemCount = resultCount < batch.length ? resultCount : MAX_BATCH_ITEM_COUNT;
+    batch = getNextBatch(context.outbox.getItems(), maxItemCount);
   }
 }
