@@ -26,6 +26,8 @@ export default function AndroidDateDialog({
       negativeButton: {label: cancelLabel},
       onValueChange: (event, date) => callbacksRef.current.onConfirm(formatCalendarDate(date)),
       onDismiss: () => callbacksRef.current.onCancel(),
+      // Without it, a dialog that fails to open would count as open, and ignore the next tap.
+      onError: () => callbacksRef.current.onCancel(),
     });
     return () => {
       DateTimePickerAndroid.dismiss('date');

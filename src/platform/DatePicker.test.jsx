@@ -31,6 +31,13 @@ test('confirms the local calendar day on Android', () => {
   expect(onConfirm).toHaveBeenCalledWith('2027-03-05');
 });
 
+test('cancels when the Android dialog fails to open', () => {
+  const onCancel = jest.fn();
+  renderPicker('android', {onCancel});
+  DateTimePickerAndroid.open.mock.lastCall[0].onError(new Error('No activity'));
+  expect(onCancel).toHaveBeenCalled();
+});
+
 test('does not reopen the Android dialog when its parent renders', () => {
   renderPicker('android');
   screen.rerender(<DatePicker {...defaultProps} onConfirm={jest.fn()} />);

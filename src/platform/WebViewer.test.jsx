@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {WebView} from 'react-native-webview';
 import WebViewer from './WebViewer';
 
@@ -18,5 +18,12 @@ test('reports an error instead of loading a first URL that is not HTTP', () => {
   const onError = jest.fn();
   render(<WebViewer url="file:///app/Documents/media/1.jpg" onError={onError} />);
   expect(screen.toJSON()).toBeNull();
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test.each(['renderProcessGone', 'contentProcessDidTerminate'])('reports %s as an error', name => {
+  const onError = jest.fn();
+  render(<WebViewer url="https://probe.example" onError={onError} />);
+  fireEvent(screen.UNSAFE_getByType(WebView), name);
   expect(onError).toHaveBeenCalledTimes(1);
 });

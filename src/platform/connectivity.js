@@ -1,13 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export function createConnectivity(apiUrl) {
+export function createConnectivity() {
   // By default the library polls a Google host. Sync requests already show whether the API is
-  // reachable, so the probe is off; its URL is replaced too, so that nothing can reach that host.
-  NetInfo.configure({
-    reachabilityShouldRun: () => false,
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.status === 200,
-  });
+  // reachable, so the probe is off. A second `configure` would drop all listeners.
+  NetInfo.configure({reachabilityShouldRun: () => false});
 
   return {
     /** Calls `listener(isConnected)` with the current value and then on each change. */

@@ -6,18 +6,16 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
 }));
 
-const API_URL = 'https://fairjot.example/api/v1';
-
 function collectValues(nativeValues) {
   const values = [];
-  createConnectivity(API_URL).subscribe(value => values.push(value));
+  createConnectivity().subscribe(value => values.push(value));
   nativeValues.forEach(isConnected => NetInfo.addEventListener.mock.lastCall[0]({isConnected}));
   return values;
 }
 
-test("replaces the library's default reachability host", () => {
-  createConnectivity(API_URL);
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(`${API_URL}/health`);
+test("turns the library's reachability probe off", () => {
+  createConnectivity();
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
 test('reports the first value and then only changes', () => {

@@ -49,7 +49,7 @@ export function createNativePlatform() {
     WebViewer,
     share,
     permissions: createPermissions(),
-    connectivity: createConnectivity(apiUrl),
+    connectivity: createConnectivity(),
     lifecycle,
     locale,
     splash,
