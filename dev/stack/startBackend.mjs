@@ -86,6 +86,9 @@ export async function startBackend(
     MAIL_FROM: 'mail@fairjot.example',
     // Every test and benchmark creates its teams from this one address.
     DAILY_TEAM_LIMIT: '100000',
+    // The local inbox delivers nothing, and these teams confirm no address.
+    DAILY_MAIL_LIMIT: '100000',
+    UNCONFIRMED_MAIL_LIMIT: '100000',
     LOG_LEVEL: process.env.LOG_LEVEL || 'error',
     ...environment,
   };

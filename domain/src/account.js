@@ -2,7 +2,7 @@ import {LIMITS} from './limits.js';
 import {countCharacters} from './text.js';
 
 /** The digits of a password reset or email confirmation code. */
-export const RESET_CODE_LENGTH = 6;
+export const MAILED_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
 /** Omits the look-alike characters 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -25,4 +25,17 @@ export function getPasswordError(password) {
   }
   const byteCount = new TextEncoder().encode(password).length;
   return byteCount > LIMITS.passwordMaxBytes ? 'PASSWORD_TOO_LONG' : null;
+}
+
+/**
+ * Returns the JSON `value` with each of a member's `previousIds` replaced by that member's id.
+ * @param {{id: string, previousIds: string[]}[]} members
+ */
+export function replaceMemberIds(value, members) {
+  const idsByPreviousId = new Map(
+    members.flatMap(({id, previousIds}) => previousIds.map(previousId => [previousId, id])),
+  );
+  return idsByPreviousId.size === 0
+    ? value
+    : JSON.parse(JSON.stringify(value), (_key, item) => idsByPreviousId.get(item) ?? item);
 }

@@ -1,5 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {test} from '../support/fixtures.mjs';
+import {overrideLeads} from '../support/overrideLeads.mjs';
+import {removeWithUnsentLead} from '../support/removeWithUnsentLead.mjs';
+import {submitSignIn} from '../support/signIn.mjs';
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
@@ -110,4 +113,72 @@ test("a member's first start", async ({openDevice, team, saveScreenshot}) => {
   await saveScreenshot(page, 'settings-member');
   await getRow(page, t('settings:password.title')).click();
   await saveScreenshot(page, 'settings-password');
+});
+
+test('a removed member', async ({openDevice, team, saveScreenshot}) => {
+  const member = await team.addMember();
+  const device = await openDevice(member);
+  const {page, t} = device;
+  await removeWithUnsentLead(team, member, device);
+  await page.getByText(t('auth:notices.MEMBER_REMOVED')).waitFor();
+  await saveScreenshot(page, 'auth-start-removed');
+
+  await submitSignIn(device, member);
+  await page.getByText(t('auth:removed.title')).waitFor();
+  await saveScreenshot(page, 'auth-removed');
+
+  await page.route('**/account/deletion?*', route => route.abort());
+  await getButton(page, t('settings:deletion.action')).click();
+  await getField(page, t('settings:deletion.password')).fill(member.password);
+  await getButton(page, t('settings:deletion.member.confirm')).click();
+  await page.getByText(t('errors:ACCOUNT_DELETION_UNCONFIRMED')).waitFor();
+  await saveScreenshot(page, 'auth-removed-deletion');
+});
+
+test('former members', async ({openDevice, team, saveScreenshot}) => {
+  await team.addMember();
+  const formerMember = await team.addMember({displayName: 'Tom Berger'});
+  await team.admin.api.delete(`/members/${formerMember.id}`);
+  const {page, t} = await openDevice(team.admin);
+  await page.getByRole('tab', {name: t('common:tabs.team')}).click();
+  await getButton(page, t('team:manage')).click();
+  await saveScreenshot(page, 'team-former-members');
+
+  await getRow(page, 'Tom Berger').click();
+  await saveScreenshot(page, 'team-anonymize');
+});
+
+test('email confirmation from a waiting mail', async ({openDevice, team, saveScreenshot}) => {
+  const {api, password} = team.admin;
+  const {page, t} = await openDevice(team.admin);
+  await overrideLeads(page, lead => ({
+    ...lead,
+    sentMails: lead.sentMails.map((mail, index) => ({
+      ...mail,
+      status: 'queued',
+      error: ['DAILY_LIMIT_REACHED', 'CONFIRMATION_REQUIRED'][index],
+    })),
+  }));
+  const toEmail = `${randomUUID().slice(0, 8)}@nordwerk.example`;
+  const lead = await api.createLead({eventId: team.event.id, lastName: 'Köhler', email: toEmail});
+  const [{id: templateId, name: templateName, subject}] = team.templates;
+  for (const mailId of [randomUUID(), randomUUID()]) {
+    const mail = {mailId, templateId, templateName, toEmail, subject, body: 'Hello'};
+    await api.applyOperation(lead, 'mail.send', {...mail, materialIds: []});
+  }
+  await getRow(page, 'Köhler').first().click();
+  await getButton(page, t('mail:history.confirmEmail')).waitFor();
+  await page
+    .getByText(t('mail:history.title'), {exact: true})
+    .evaluate(element => element.scrollIntoView());
+  await saveScreenshot(page, 'mail-history-waiting');
+
+  await getButton(page, t('mail:history.confirmEmail')).click();
+  await saveScreenshot(page, 'settings-email');
+  await getField(page, t('auth:email')).fill(`${randomUUID().slice(0, 8)}@nordlicht.example`);
+  await getField(page, t('settings:deletion.password')).fill(password);
+  await saveScreenshot(page, 'settings-email-correction');
+  await getButton(page, t('auth:reset.sendCode')).click();
+  await getField(page, t('auth:reset.code')).fill('4821');
+  await saveScreenshot(page, 'settings-email-code');
 });

@@ -5,12 +5,13 @@ const RETRYABLE_STATUSES = [408, 429];
 
 /** A failed API request. `code` is stable and has a sentence in the `errors` namespace. */
 export class HttpRequestError extends Error {
-  constructor(code, message, {status = null, field = null} = {}) {
+  constructor(code, message, {status = null, field = null, retryAfterSeconds = null} = {}) {
     super(message);
     this.name = 'HttpRequestError';
     this.code = code;
     this.status = status;
     this.field = field;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 
   /** True when no response from the API arrived. */
@@ -35,12 +36,19 @@ export function createNonApiResponseError(url) {
   return new HttpRequestError('NETWORK_UNREACHABLE', `The response to ${url} is not from the API`);
 }
 
+/** Rejects with `code` when no response arrives, since the server may have made the change. */
+export function reportUnknownOutcome(request, code) {
+  return request.catch(error => {
+    throw error.isUnreachable ? new HttpRequestError(code, error.message) : error;
+  });
+}
+
 export function convertAxiosError({code, message, config, response}) {
   if (!response) {
     const isTimeout = TIMEOUT_CODES.includes(code);
     return new HttpRequestError(isTimeout ? 'TIMEOUT' : 'NETWORK_UNREACHABLE', message);
   }
-  const {status, data} = response;
+  const {status, data, headers} = response;
   // A server of format version 1 refuses the query parameter as unknown.
   if (data?.error?.field === 'formatVersion') {
     return new HttpRequestError('SERVER_OUTDATED', data.error.message, {status});
@@ -49,6 +57,7 @@ export function convertAxiosError({code, message, config, response}) {
     return new HttpRequestError(data.error.code, data.error.message, {
       status,
       field: data.error.field,
+      retryAfterSeconds: Number(headers['retry-after']) || null,
     });
   }
   // The operator's reverse proxy can refuse a large body before the API sees it.

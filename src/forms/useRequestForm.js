@@ -24,7 +24,7 @@ export function useRequestForm({schema, defaultValues, fieldsByErrorCode = {}, o
       const isFormField = field in schema.fields;
       form.setError(
         isFormField ? field : 'root.request',
-        {message: error.code ?? 'UNKNOWN'},
+        {message: getErrorMessage(error)},
         {shouldFocus: isFormField},
       );
     }
@@ -43,12 +43,11 @@ export function useRequestForm({schema, defaultValues, fieldsByErrorCode = {}, o
     }
   }
 
-  const requestError = errors.root?.request;
   return {
     ...form,
     isDirty,
     isSubmitting,
-    submitError: requestError ? getErrorMessage(requestError.message) : null,
+    submitError: errors.root?.request?.message ?? null,
     submitForm,
     /** Returns the input props that move the focus to `name` on the return key. */
     getNextProps: name => ({

@@ -12,13 +12,25 @@ const LIMIT_VALUES = {
   passwordMaxBytes: LIMITS.passwordMaxBytes,
 };
 
+/** Rounds up, so that a retry after the named time succeeds. */
+function describeWait(t, retryAfterSeconds) {
+  if (!retryAfterSeconds) {
+    return t('wait.unknown');
+  }
+  const minuteCount = Math.ceil(retryAfterSeconds / 60);
+  return minuteCount < 120
+    ? t('wait.minutes', {count: minuteCount})
+    : t('wait.hours', {count: Math.ceil(minuteCount / 60)});
+}
+
 /** Returns `getErrorMessage(errorOrCode)`. An unknown code gets the generic message. */
 export function useErrorMessage() {
   const {t} = useTranslation('errors');
   return useCallback(
     errorOrCode => {
       const code = typeof errorOrCode === 'string' ? errorOrCode : errorOrCode?.code;
-      return t([String(code), 'UNKNOWN'], LIMIT_VALUES);
+      const wait = describeWait(t, errorOrCode?.retryAfterSeconds);
+      return t([String(code), 'UNKNOWN'], {...LIMIT_VALUES, wait});
     },
     [t],
   );

@@ -1,7 +1,12 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
 import {useAuth} from '../contexts';
-import {signedOutScreens, startScreens, teamLoadingScreens} from '../features/auth/screens';
+import {
+  removedMemberScreens,
+  signedOutScreens,
+  startScreens,
+  teamLoadingScreens,
+} from '../features/auth/screens';
 import {eventScreens} from '../features/events/screens';
 import {selectCurrentEvent} from '../sync';
 import {featureScreens} from './featureScreens';
@@ -32,7 +37,11 @@ export default function RootNavigator({hasTeam}) {
   if (hasTeam) {
     return <MemberNavigator />;
   }
-  const screensByStatus = {signedIn: teamLoadingScreens, signedOut: signedOutScreens};
+  const screensByStatus = {
+    signedIn: teamLoadingScreens,
+    removed: removedMemberScreens,
+    signedOut: signedOutScreens,
+  };
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {renderScreens(screensByStatus[status] ?? startScreens)}

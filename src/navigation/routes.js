@@ -4,6 +4,7 @@ export const ROUTES = Object.freeze({
   SIGN_IN: 'SignIn', // {mode?}
   PASSWORD_RESET: 'PasswordReset', // {email?}
   TEAM_LOADING: 'TeamLoading',
+  REMOVED_MEMBER: 'RemovedMember',
   EVENT_PICKER: 'EventPicker',
   EVENT_EDIT: 'EventEdit', // {eventId?}
 
@@ -32,6 +33,7 @@ export const ROUTES = Object.freeze({
   MATERIAL_VIEWER: 'MaterialViewer', // {materialId}
 
   PROFILE: 'Profile',
+  ACCOUNT_EMAIL: 'AccountEmail',
   CHANGE_PASSWORD: 'ChangePassword',
   MEMBERS: 'Members',
   TARGETS: 'Targets', // {metric?}

@@ -1,14 +1,19 @@
 import {createPublicApiClient, SESSION_END_CODES} from '../api/createApiClient';
-import {createNonApiResponseError, HttpRequestError} from '../api/HttpRequestError';
+import {
+  createNonApiResponseError,
+  HttpRequestError,
+  reportUnknownOutcome,
+} from '../api/HttpRequestError';
+import {openRemovedSession} from './openRemovedSession';
 import {openSession} from './openSession';
 import {createSerialQueue} from './scheduling';
-import {selectActiveMembers} from './state/teamSelectors';
 import {storeTokens} from './tokenStore';
 
 /**
  * @typedef {object} AuthState
- * @property {'loading' | 'failed' | 'signedOut' | 'signedIn'} status
- * @property {object | null} session
+ * @property {'loading' | 'failed' | 'signedOut' | 'signedIn' | 'removed'} status
+ * @property {object | null} session null unless `signedIn`
+ * @property {number} [unsentCount] the changes that a removed member has not sent
  * @property {HttpRequestError} [requestError] with `failed`, unless the storage is the cause
  * @property {'SIGNED_OUT' | 'SESSION_EXPIRED' | 'MEMBER_REMOVED' | 'ACCOUNT_DELETED' | null} endReason
  */
@@ -42,7 +47,6 @@ async function deleteSessionData(session, endReason) {
 export function createAuthController({platform, savePreference, onChange}) {
   const publicApi = createPublicApiClient(platform.apiUrl);
   let session = null;
-  let isDeletingAccount = false;
   // A session that is closed while it opens would keep syncing beside the next one.
   const enqueueTask = createSerialQueue();
 
@@ -52,25 +56,50 @@ export function createAuthController({platform, savePreference, onChange}) {
       return;
     }
     session = null;
+    let unsentCount = 0;
     try {
       await endedSession.close();
       await deleteSessionData(endedSession, endReason);
       await savePreference('memberId', null);
+      if (endReason === 'MEMBER_REMOVED') {
+        unsentCount = await endedSession.countUnsentChanges();
+      }
     } finally {
-      onChange({status: 'signedOut', session: null, endReason});
+      onChange({status: 'signedOut', session: null, endReason, unsentCount});
     }
   }
 
   async function startSession(memberId) {
-    // Deleting the account makes concurrent requests report a removed member.
-    const onSessionEnd = code => !isDeletingAccount && endSession(code);
-    session = memberId ? await openSession({platform, memberId, onSessionEnd}) : null;
+    session = memberId ? await openSession({platform, memberId, onSessionEnd: endSession}) : null;
     onChange({status: session ? 'signedIn' : 'signedOut', session, endReason: null});
     session?.startSync();
   }
 
+  async function startRemovedSession(memberId, tokens) {
+    session = await openRemovedSession({platform, memberId, tokens, onSessionEnd: endSession});
+    // The cache is still there if the session expired before the removal.
+    await session.deleteCache();
+    const unsentCount = await session.countUnsentChanges();
+    onChange({status: 'removed', session: null, endReason: 'MEMBER_REMOVED', unsentCount});
+  }
+
+  /** Takes the body of a register, login or password reset response. */
+  async function signIn({memberId, isRemoved, ...tokens}) {
+    if (!memberId) {
+      throw createNonApiResponseError('/auth');
+    }
+    if (isRemoved) {
+      await enqueueTask(() => startRemovedSession(memberId, tokens));
+      return;
+    }
+    await storeTokens(platform.keychain, memberId, tokens);
+    await savePreference('memberId', memberId);
+    await enqueueTask(() => startSession(memberId));
+  }
+
   return {
     publicApi,
+    signIn,
 
     /** Opens the stored session of `memberId`, which is null when nobody is signed in. */
     async restoreSession(memberId) {
@@ -80,14 +109,10 @@ export function createAuthController({platform, savePreference, onChange}) {
       );
     },
 
-    /** Takes the body of a register, login or password reset response. */
-    async signIn({memberId, ...tokens}) {
-      if (!memberId) {
-        throw createNonApiResponseError('/auth');
-      }
-      await storeTokens(platform.keychain, memberId, tokens);
-      await savePreference('memberId', memberId);
-      await enqueueTask(() => startSession(memberId));
+    /** For the status `removed`. */
+    async rejoinTeam(inviteCode) {
+      const {data} = await session.api.post('/account/membership', {inviteCode});
+      await signIn(data);
     },
 
     async signOut() {
@@ -98,15 +123,11 @@ export function createAuthController({platform, savePreference, onChange}) {
       await sessionEnd;
     },
 
-    async deleteAccount(password) {
-      isDeletingAccount = true;
-      try {
-        const scope = selectActiveMembers(session.store.getState()).length > 1 ? 'account' : 'team';
-        await session.api.post('/account/deletion', {password, scope});
-        await endSession('ACCOUNT_DELETED');
-      } finally {
-        isDeletingAccount = false;
-      }
+    /** After a lost response, the session's next request learns of the deletion and ends it. */
+    async deleteAccount({password, scope}) {
+      const request = session.api.post('/account/deletion', {password, scope});
+      await reportUnknownOutcome(request, 'ACCOUNT_DELETION_UNCONFIRMED');
+      await endSession('ACCOUNT_DELETED');
     },
 
     closeSession: () => enqueueTask(() => session?.close()),

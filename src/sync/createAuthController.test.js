@@ -82,6 +82,27 @@ test('deletes nothing when the session expires', async () => {
   expect(await countStoredData()).toEqual({leadCount: 2, unsentCount: 1});
 });
 
+test('counts the unsent work of a removed member', async () => {
+  app.member.active = false;
+  await syncUntilSignedOut();
+  expect(app.state.unsentCount).toBe(1);
+});
+
+test('deletes the cache that an expired session left when its removed member signs in', async () => {
+  harness.api.setSwitches({errorStatus: 401});
+  await syncUntilSignedOut();
+  const memberId = app.member.id;
+  await app.controller.signIn({memberId, isRemoved: true, ...harness.api.issueTokens(memberId)});
+  expect(app.state).toMatchObject({status: 'removed', session: null, unsentCount: 1});
+  expect(await countStoredData()).toEqual({leadCount: 1, unsentCount: 1});
+});
+
+test('says that the account may be deleted when no response arrives', async () => {
+  harness.api.setSwitches({isOffline: true});
+  const deletion = app.controller.deleteAccount({password: 'stand password', scope: 'account'});
+  await expect(deletion).rejects.toMatchObject({code: 'ACCOUNT_DELETION_UNCONFIRMED'});
+});
+
 test('stays signed out after a reinstall that kept the keychain', async () => {
   await app.controller.closeSession();
   await app.controller.restoreSession(null);

@@ -8,6 +8,7 @@ import {pullLeads} from './tasks/pullLeads';
 import {pushOperations} from './tasks/pushOperations';
 import {recoverLostLeads} from './tasks/recoverLostLeads';
 import {uploadFiles} from './tasks/uploadFiles';
+import {adoptPreviousOutboxes} from './upgrade/adoptPreviousOutboxes';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -72,9 +73,13 @@ export function createSyncEngine(context) {
       requestUpload();
     }),
   );
-  const requestTeamRefresh = createRequester(() =>
-    teamCache.refreshTeam().then(recordServerReachable),
-  );
+  const requestTeamRefresh = createRequester(async () => {
+    await teamCache.refreshTeam();
+    recordServerReachable();
+    if (await adoptPreviousOutboxes(context)) {
+      sendOutbox();
+    }
+  });
 
   function requestPull(eventId) {
     if (!pullRequestersByEventId.has(eventId)) {

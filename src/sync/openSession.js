@@ -4,10 +4,9 @@ import {createMediaLoader} from './createMediaLoader';
 import {createSyncEngine} from './createSyncEngine';
 import {createStore} from './state/createStore';
 import {preferenceStored, sessionOpened} from './state/sessionSlice';
-import {openEncryptedStorage} from './storage/encryptedStorage';
 import {createLeadCache} from './storage/leadCache';
-import {createMediaFiles} from './storage/mediaFiles';
-import {createOutbox, isOutboxKey} from './storage/outbox';
+import {DEVICE_ID_KEY, openMemberData} from './storage/memberData';
+import {createOutbox} from './storage/outbox';
 import {createTeamCache} from './storage/teamCache';
 import {discardItem, retryItems, saveChanges} from './tasks/editOutbox';
 import {storeServerLeads} from './tasks/deleteLocalData';
@@ -15,7 +14,6 @@ import {uploadFile} from './tasks/uploadFiles';
 import {openTokenStore} from './tokenStore';
 import {upgradeStorage} from './upgrade/upgradeStorage';
 
-const DEVICE_ID_KEY = 'deviceId';
 const PREFERENCE_KEY_PREFIX = 'preference:';
 
 async function loadDeviceState(storage) {
@@ -33,14 +31,13 @@ async function loadDeviceState(storage) {
 }
 
 /** Creates the dependencies of the sync tasks, and loads the data of the first screen. */
-async function createContext({platform, memberId, tokenStore, api}) {
-  const {storage, version1Storage} = await openEncryptedStorage(platform, memberId);
+async function createContext({platform, memberId, memberData, tokenStore, api}) {
+  const {storage, version1Storage, mediaFiles} = memberData;
   await upgradeStorage({version1Storage, storage, api, memberId});
   const {deviceId, preferences} = await loadDeviceState(storage);
   const store = createStore();
   store.dispatch(sessionOpened({memberId, deviceId, preferences}));
 
-  const mediaFiles = createMediaFiles(platform.files, memberId);
   const dependencies = {platform, tokenStore, api, storage, store, deviceId, mediaFiles};
   const context = {
     ...dependencies,
@@ -75,7 +72,14 @@ export async function openSession({platform, memberId, onSessionEnd}) {
   const abortController = new AbortController();
   const {signal} = abortController;
   const api = createApiClient({apiUrl: platform.apiUrl, tokenStore, onSessionEnd, signal});
-  const {context, loadOtherEvents} = await createContext({platform, memberId, tokenStore, api});
+  const memberData = await openMemberData(platform, memberId);
+  const {context, loadOtherEvents} = await createContext({
+    platform,
+    memberId,
+    memberData,
+    tokenStore,
+    api,
+  });
   const {store, storage, mediaFiles, teamCache} = context;
   const engine = createSyncEngine(context);
 
@@ -135,17 +139,8 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     },
 
     deleteTokens: tokenStore.deleteTokens,
-
-    /** Deletes what the server has. Unsent work stays, encrypted, for this member's return. */
-    async deleteCache() {
-      // On a full device, deleting the files frees the space that the database write needs.
-      await mediaFiles.deleteCache();
-      await storage.removeEntriesExcept(key => isOutboxKey(key) || key === DEVICE_ID_KEY);
-    },
-
-    async deleteAllData() {
-      await storage.destroyStorage();
-      await mediaFiles.deleteAllFiles();
-    },
+    countUnsentChanges: memberData.countUnsentChanges,
+    deleteCache: memberData.deleteCache,
+    deleteAllData: memberData.deleteAllData,
   };
 }

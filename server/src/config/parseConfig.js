@@ -33,7 +33,8 @@ const environmentSchema = Joi.object({
   MAIL_FROM: Joi.string().email({tlds: false, minDomainSegments: 1}).required(),
   TEAM_CREATION: Joi.string().valid('open', 'closed').default('open'),
   DAILY_TEAM_LIMIT: Joi.number().integer().min(1).default(5),
-  DAILY_MAIL_LIMIT: Joi.number().integer().min(1).default(5000),
+  DAILY_MAIL_LIMIT: Joi.number().integer().min(1).default(500),
+  UNCONFIRMED_MAIL_LIMIT: Joi.number().integer().min(0).default(25),
   LOG_LEVEL: Joi.string()
     .valid('fatal', 'error', 'warn', 'info', 'debug', 'silent')
     .default('info'),
@@ -107,6 +108,7 @@ export function parseConfig(environment) {
     isTeamCreationOpen: variables.TEAM_CREATION === 'open',
     dailyTeamLimit: variables.DAILY_TEAM_LIMIT,
     dailyMailLimit: variables.DAILY_MAIL_LIMIT,
+    unconfirmedMailLimit: variables.UNCONFIRMED_MAIL_LIMIT,
     logLevel: variables.LOG_LEVEL,
   });
 }

@@ -1,7 +1,11 @@
+import {releaseWaitingMails} from '../services/mail/mailQueue.js';
 import {recoverStaleMails} from '../services/mail/mailRecovery.js';
 import {sendNextMail} from '../services/mail/sendMail.js';
 
 // SMTP servers limit the connections per client, often to five or ten.
 export const concurrency = 4;
-export const taskList = {sendMail: sendNextMail, recoverStaleMails};
-export const cronItems = [{task: 'recoverStaleMails', match: '* * * * *', options: {priority: -1}}];
+export const taskList = {sendMail: sendNextMail, recoverStaleMails, releaseWaitingMails};
+export const cronItems = [
+  {task: 'recoverStaleMails', match: '* * * * *', options: {priority: -1}},
+  {task: 'releaseWaitingMails', match: '* * * * *', options: {priority: -1}},
+];

@@ -12,6 +12,8 @@ export const PendingMail = sequelize.define(
     attemptCount: DataTypes.INTEGER,
     // No job claims a queued mail before this time.
     availableAt: DataTypes.DATE,
+    // Set while a queued mail is over one of its team's limits.
+    waitReason: DataTypes.TEXT,
     // If the status has not changed by this time, the mail's worker has died.
     staleAt: DataTypes.DATE,
   },

@@ -10,6 +10,7 @@ import {
   findAccountMember,
   throwOnEmailConflict,
 } from './credentials.js';
+import {releaseWaitingMails} from './mail/mailQueue.js';
 import {
   enqueueCodeJob,
   generateCode,
@@ -82,4 +83,5 @@ export async function confirmEmail({id, teamId}, code) {
   const member = await getMember({id});
   await assertEmailAvailable(member, email);
   await changeTeam(teamId, ({transaction}) => markEmailConfirmed(member, email, transaction));
+  await releaseWaitingMails({teamId});
 }

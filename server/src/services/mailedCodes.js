@@ -1,5 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {RESET_CODE_LENGTH} from '@fairjot/domain';
+import {MAILED_CODE_LENGTH} from '@fairjot/domain';
 import {config} from '../config/index.js';
 import {enqueueJob} from './jobQueue.js';
 import {describeSmtpError, mailTransport} from './mailTransport.js';
@@ -32,7 +32,7 @@ export function enqueueCodeJob(jobName, {memberId, language}) {
 }
 
 export function generateCode() {
-  return String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
+  return String(randomInt(10 ** MAILED_CODE_LENGTH)).padStart(MAILED_CODE_LENGTH, '0');
 }
 
 export function getCodeExpiry() {

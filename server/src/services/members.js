@@ -3,6 +3,7 @@ import {createNotFoundError, HttpError} from '../errors/HttpError.js';
 import {EmailConfirmation, Member, Target} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {generateInviteCode} from './inviteCodes.js';
+import {scheduleSenderRemoval} from './mail/senderRemoval.js';
 import {revokeMemberSessions} from './sessions.js';
 
 export function countOtherActiveMembers({id, teamId}, {role, transaction}) {
@@ -62,6 +63,7 @@ export function removeMember(teamId, id) {
 
 /** Deletes the member's name and address. Their leads stay. Call it inside `changeTeam`. */
 export async function deleteMember(member, transaction) {
+  await scheduleSenderRemoval(member, transaction);
   await member.destroy({transaction});
 }
 

@@ -1,4 +1,5 @@
 // A whole stand shares one IP address, so no limit here counts all of an address's requests.
+import ipaddr from 'ipaddr.js';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {sequelize} from '../config/database.js';
 import {config} from '../config/index.js';
@@ -8,6 +9,8 @@ import {computeHmac} from './tokens.js';
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
+// Providers usually assign a /56 to one subscriber, who can use any address in it.
+const IPV6_PREFIX_LENGTH = 56;
 
 function createLimiter(keyPrefix, points, duration) {
   return new RateLimiterPostgres({
@@ -36,6 +39,18 @@ export const limiters = {
   confirmationMailsByTeam: createLimiter('confirmation-team', 100, DAY_SECONDS),
   confirmationCodesByMember: createLimiter('confirmation-code', 10, DAY_SECONDS),
 };
+
+/** Returns an IPv4 address itself, and an IPv6 address's network. */
+export function getClientNetwork(ipAddress) {
+  // Some proxies append a port, which is no address. Such a value is a key of its own.
+  if (!ipaddr.isValid(ipAddress)) {
+    return ipAddress;
+  }
+  const address = ipaddr.process(ipAddress);
+  return address.kind() === 'ipv4'
+    ? address.toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${address}/${IPV6_PREFIX_LENGTH}`).toString();
+}
 
 // Keys hold email and IP addresses, which are not stored in plain text.
 function hashKey(key) {

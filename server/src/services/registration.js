@@ -15,7 +15,13 @@ import {
 import {generateInviteCode, getTeamByInviteCode} from './inviteCodes.js';
 import {getMember, setDisplayName} from './members.js';
 import {hashPassword} from './passwords.js';
-import {countAttempt, limiters, limitFailures, refundAttempt} from './rateLimits.js';
+import {
+  countAttempt,
+  getClientNetwork,
+  limiters,
+  limitFailures,
+  refundAttempt,
+} from './rateLimits.js';
 import {createSession} from './sessions.js';
 import {TEAM_DEFAULTS} from './teamDefaults.js';
 import {createWrappedDataKey} from './teamKeys.js';
@@ -89,7 +95,7 @@ export async function registerTeam(registration) {
   if (!config.isTeamCreationOpen) {
     throw new HttpError(403, 'TEAM_CREATION_CLOSED', 'This server accepts no new teams');
   }
-  const network = registration.ipAddress;
+  const network = getClientNetwork(registration.ipAddress);
   await countAttempt(limiters.teamsByNetwork, network, 'TEAM_LIMIT_REACHED');
   try {
     return await createTeamWithAdmin(registration);

@@ -1,33 +1,35 @@
-import {upgradeLead} from '@fairjot/domain';
+import {replaceMemberIds, upgradeLead} from '@fairjot/domain';
 import {sequelize} from '../config/database.js';
-import {Event, Lead, Member, Question} from '../models/index.js';
+import {Event, Lead, Member, Question, Team} from '../models/index.js';
 import {decryptBuffer} from '../services/encryption.js';
 import {encryptLead, SCHEMA_VERSION} from '../services/leads/leadDocuments.js';
 import {getTeamKey} from '../services/teamKeys.js';
+import {loadMailUpgrade} from './loadMailUpgrade.js';
 
 const BATCH_LEAD_COUNT = 100;
 const OUTDATED = {schemaVersion: 1};
 
-async function loadUpgradeContext({id: eventId, teamId}) {
-  return {
-    questions: await Question.findAll({where: {eventId}, order: ['order'], raw: true}),
-    members: await Member.findAll({attributes: ['id', 'displayName'], where: {teamId}, raw: true}),
+/** Returns `upgradeDocument(row, questions)` for the team's lead rows. */
+async function createDocumentUpgrade(teamId, teamKey) {
+  const attributes = ['id', 'previousIds', 'displayName'];
+  const members = await Member.findAll({attributes, where: {teamId}, raw: true});
+  const upgradeMails = await loadMailUpgrade({teamId, teamKey, members});
+  return function upgradeDocument({id, document}, questions) {
+    try {
+      const lead = replaceMemberIds(JSON.parse(decryptBuffer(teamKey, document, id)), members);
+      return upgradeMails(upgradeLead(lead, {questions, members}));
+    } catch (error) {
+      throw new Error(`The document of lead ${id} cannot be upgraded`, {cause: error});
+    }
   };
-}
-
-function upgradeDocument({id, document}, teamKey, context) {
-  try {
-    return upgradeLead(JSON.parse(decryptBuffer(teamKey, document, id)), context);
-  } catch (error) {
-    throw new Error(`The document of lead ${id} cannot be upgraded`, {cause: error});
-  }
 }
 
 /**
  * Gives each lead its next version and sequence number, so that cursors stay valid and every device
  * pulls the server's result. It bypasses the lead writer, since an upgrade has no side effects.
  */
-async function upgradeBatch({eventId, teamKey, context, batchLeadCount}, transaction) {
+async function upgradeBatch(batch, transaction) {
+  const {eventId, teamKey, questions, upgradeDocument, batchLeadCount} = batch;
   const event = await Event.findByPk(eventId, {lock: transaction.LOCK.NO_KEY_UPDATE, transaction});
   const rows = await Lead.findAll({
     attributes: ['id', 'document'],
@@ -38,7 +40,7 @@ async function upgradeBatch({eventId, teamKey, context, batchLeadCount}, transac
     transaction,
   });
   for (const [index, row] of rows.entries()) {
-    const lead = upgradeDocument(row, teamKey, context);
+    const lead = upgradeDocument(row, questions);
     const version = lead.version + 1;
     const values = {
       version,
@@ -52,21 +54,34 @@ async function upgradeBatch({eventId, teamKey, context, batchLeadCount}, transac
   return rows.length;
 }
 
+async function upgradeEventLeads(options) {
+  const where = {eventId: options.eventId};
+  const batch = {
+    ...options,
+    questions: await Question.findAll({where, order: ['order'], raw: true}),
+  };
+  let leadCount = 0;
+  let rowCount;
+  do {
+    rowCount = await sequelize.transaction(transaction => upgradeBatch(batch, transaction));
+    leadCount += rowCount;
+  } while (rowCount === options.batchLeadCount);
+  return leadCount;
+}
+
 /**
  * Converts every lead document of format version 1, and resolves to their count. Each batch is one
  * transaction, so a repeated call continues where an interrupted one stopped.
  */
 export async function upgradeLeads(batchLeadCount = BATCH_LEAD_COUNT) {
   let leadCount = 0;
-  for (const event of await Event.findAll({attributes: ['id', 'teamId'], order: ['id']})) {
-    const teamKey = await getTeamKey(event.teamId);
-    const context = await loadUpgradeContext(event);
-    const batch = {eventId: event.id, teamKey, context, batchLeadCount};
-    let rowCount;
-    do {
-      rowCount = await sequelize.transaction(transaction => upgradeBatch(batch, transaction));
-      leadCount += rowCount;
-    } while (rowCount === batchLeadCount);
+  for (const {id: teamId} of await Team.findAll({attributes: ['id'], order: ['id']})) {
+    const teamKey = await getTeamKey(teamId);
+    const upgradeDocument = await createDocumentUpgrade(teamId, teamKey);
+    const events = await Event.findAll({attributes: ['id'], where: {teamId}, order: ['id']});
+    for (const {id: eventId} of events) {
+      leadCount += await upgradeEventLeads({eventId, teamKey, upgradeDocument, batchLeadCount});
+    }
   }
   return leadCount;
 }

@@ -152,6 +152,14 @@ describe('the limit on new teams', () => {
     expect(Number(response.get('Retry-After'))).toBeGreaterThan(23 * 60 * 60);
   });
 
+  test('counts the addresses of one IPv6 network together', async () => {
+    await createTeams([1, 2, 3, 4, 5].map(index => `2001:db8:0:${index}::${index}`));
+
+    const [response] = await createTeams(['2001:db8:0:ff::1']);
+
+    expect(response.status).toBe(429);
+  });
+
   test('does not count refused registrations', async () => {
     const {admin} = await createTeam();
     const attributes = {companyName: 'Acme', email: admin.email};

@@ -1,3 +1,5 @@
+import {reportUnknownOutcome} from '../../api/HttpRequestError';
+
 /** @typedef {import('../../api/schema').operations} Operations */
 /** @typedef {import('../../api/schema').components['schemas']['SessionTokens']} SessionTokens */
 
@@ -20,5 +22,6 @@ export async function requestPasswordReset(publicApi, {email, language}) {
 
 /** @returns {Promise<SessionTokens>} */
 export async function confirmPasswordReset(publicApi, {email, code, password}) {
-  return (await publicApi.post('/auth/password-reset/confirm', {email, code, password})).data;
+  const request = publicApi.post('/auth/password-reset/confirm', {email, code, password});
+  return (await reportUnknownOutcome(request, 'PASSWORD_RESET_UNCONFIRMED')).data;
 }

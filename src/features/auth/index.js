@@ -1,1 +1,5 @@
 export {default as BrandHero} from './components/BrandHero';
+export {default as DeleteAccountForm} from './components/DeleteAccountForm';
+export {default as MailedCodeField} from './components/MailedCodeField';
+export {default as ResendCodeButton} from './components/ResendCodeButton';
+export {mailedCodeSchema} from './schemas';

@@ -1,3 +1,5 @@
+import {reportUnknownOutcome} from '../../api/HttpRequestError';
+
 /** @typedef {import('../../api/schema').operations} Operations */
 
 export function saveDisplayName(session, displayName) {
@@ -6,5 +8,15 @@ export function saveDisplayName(session, displayName) {
 
 /** @param {Operations['changePassword']['requestBody']['content']['application/json']} passwords */
 export async function changePassword(session, passwords) {
-  await session.api.post('/account/password', passwords);
+  const request = session.api.post('/account/password', passwords);
+  await reportUnknownOutcome(request, 'PASSWORD_CHANGE_UNCONFIRMED');
+}
+
+/** @param {Operations['requestEmailConfirmation']['requestBody']['content']['application/json']} body */
+export async function requestEmailConfirmation(session, body) {
+  await session.api.post('/account/email', body);
+}
+
+export function confirmEmail(session, code) {
+  return session.saveTeamChange(session.api.post('/account/email/confirm', {code}));
 }

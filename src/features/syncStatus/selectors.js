@@ -1,22 +1,16 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
-  getAttachedMediaId,
   selectFailedItems,
   selectFormatMismatchCode,
   selectIsOnline,
   selectOutboxItems,
   selectSyncErrorCode,
 } from '../../sync';
+import {listChangeItems} from '../../sync/listChangeItems';
 
 const STATUSES_BY_MISMATCH_CODE = {APP_OUTDATED: 'appOutdated', SERVER_OUTDATED: 'serverOutdated'};
 
-/** Counts a change and the file that it attaches once, as the user sees them. */
-export const selectChangeItems = createSelector([selectOutboxItems], items => {
-  const attachedIds = new Set(
-    items.map(({operation}) => operation && getAttachedMediaId(operation)),
-  );
-  return items.filter(item => item.operation || !attachedIds.has(item.id));
-});
+export const selectChangeItems = createSelector([selectOutboxItems], listChangeItems);
 
 export const selectUnsentCount = state => selectChangeItems(state).length;
 

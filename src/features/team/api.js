@@ -13,6 +13,10 @@ export function removeMember(session, memberId) {
   return session.saveTeamChange(session.api.delete(`/members/${memberId}`));
 }
 
+export function anonymizeMember(session, memberId) {
+  return session.saveTeamChange(session.api.post(`/members/${memberId}/anonymization`));
+}
+
 /** @param {Operations['saveTargets']['requestBody']['content']['application/json']['targets']} targets */
 export function saveTargets(session, eventId, targets) {
   return session.saveTeamChange(session.api.put(`/events/${eventId}/targets`, {targets}));

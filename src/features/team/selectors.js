@@ -13,6 +13,7 @@ import {
   selectCurrentEvent,
   selectCurrentLeads,
   selectMemberId,
+  selectMembers,
   selectTargets,
 } from '../../sync';
 
@@ -33,8 +34,14 @@ const selectContributions = createSelector(
 
 const selectCountsByDay = createSelector([selectContributions, selectDayFormatter], countByDay);
 
+const compareNames = (first, second) => first.displayName.localeCompare(second.displayName);
+
 export const selectMembersByName = createSelector([selectActiveMembers], members =>
-  [...members].sort((first, second) => first.displayName.localeCompare(second.displayName)),
+  [...members].sort(compareNames),
+);
+
+export const selectFormerMembers = createSelector([selectMembers], members =>
+  members.filter(member => !member.active).sort(compareNames),
 );
 
 export const selectAdminCount = state =>

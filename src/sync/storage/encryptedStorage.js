@@ -41,11 +41,17 @@ function createEncryptedStorage(storage, cipher, encryptionKey) {
   };
 }
 
+const getSecretName = memberId => `storageKey.${memberId}`;
+
+export async function hasEncryptedStorage({keychain}, memberId) {
+  return Boolean(await keychain.getSecret(getSecretName(memberId)));
+}
+
 /** Opens one member's storage, and that of format version 1. Both use one key from the keychain. */
 export async function openEncryptedStorage({keychain, cipher, openStorage}, memberId) {
   const currentStorage = openStorage(`member-v${FORMAT_VERSION}-${memberId}`);
   const version1Storage = openStorage(`member-v1-${memberId}`);
-  const secretName = `storageKey.${memberId}`;
+  const secretName = getSecretName(memberId);
   let encryptionKey = await keychain.getSecret(secretName);
   if (!encryptionKey) {
     // Entries whose key is missing cannot be decrypted.

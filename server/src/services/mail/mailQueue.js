@@ -1,8 +1,9 @@
-import {QueryTypes} from 'sequelize';
+import {Op, QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {PendingMail} from '../../models/index.js';
 import {claimForNextTeam} from '../claimForNextTeam.js';
 import {enqueueJob} from '../jobQueue.js';
+import {getWaitReason} from './mailQuota.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -28,7 +29,7 @@ const MAIL_QUEUE = {
   name: 'mail',
   availableItemsSql: `
     SELECT team_id, lead_id, mail_id FROM pending_mails
-    WHERE status = 'queued' AND available_at <= now()`,
+    WHERE status = 'queued' AND wait_reason IS NULL AND available_at <= now()`,
 };
 
 function getPendingStatuses(lead) {
@@ -60,6 +61,33 @@ export function reserveNextMail() {
       {bind: [teamId], type: QueryTypes.SELECT, plain: true, transaction},
     ),
   );
+}
+
+/** Keeps a reserved mail from being claimed until `releaseWaitingMails` finds the limit lifted. */
+export async function holdMail({leadId, mailId}, waitReason, transaction) {
+  await PendingMail.update(
+    {waitReason, availableAt: sequelize.fn('now')},
+    {where: {leadId, mailId}, transaction},
+  );
+}
+
+/** Makes each mail available whose `waitReason` no longer applies, in one team or in all. */
+export async function releaseWaitingMails({teamId} = {}) {
+  const waitingGroups = await PendingMail.findAll({
+    attributes: ['teamId', 'waitReason'],
+    where: {waitReason: {[Op.ne]: null}, ...(teamId && {teamId})},
+    group: ['teamId', 'waitReason'],
+    raw: true,
+  });
+  for (const where of waitingGroups) {
+    if (where.waitReason !== (await getWaitReason(where.teamId))) {
+      const staleAt = new Date(Date.now() + STALE_AFTER_MS);
+      const [mailCount] = await PendingMail.update({waitReason: null, staleAt}, {where});
+      for (let index = 0; index < mailCount; index++) {
+        await enqueueMailJob();
+      }
+    }
+  }
 }
 
 async function recordQueuedMail(ids, transaction) {

@@ -11,7 +11,9 @@ function markUncertain(pendingMail) {
 
 /** graphile-worker keeps a killed worker's jobs locked for 4 hours, so this runs each minute. */
 export async function recoverStaleMails() {
-  const staleMails = await PendingMail.findAll({where: {staleAt: {[Op.lte]: new Date()}}});
+  const staleMails = await PendingMail.findAll({
+    where: {waitReason: null, staleAt: {[Op.lte]: new Date()}},
+  });
   for (const pendingMail of staleMails) {
     if (pendingMail.status === 'sending') {
       await markUncertain(pendingMail);

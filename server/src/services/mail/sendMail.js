@@ -3,9 +3,9 @@
 import {logger} from '../../config/logger.js';
 import {Material} from '../../models/index.js';
 import {composeMessage} from './composeMessage.js';
-import {consumeDailyQuota} from './dailyQuota.js';
 import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
-import {getAttemptCount, MAX_ATTEMPT_COUNT, reserveNextMail} from './mailQueue.js';
+import {getAttemptCount, holdMail, MAX_ATTEMPT_COUNT, reserveNextMail} from './mailQueue.js';
+import {consumeMailQuota} from './mailQuota.js';
 import {hashAddress, isOptedOut} from './optOuts.js';
 import {updateMail} from './updateMail.js';
 
@@ -24,11 +24,7 @@ async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
     return 'OPTED_OUT';
   }
   // The text may refer to the material, so the sender decides what goes out instead.
-  if (materials.includes(undefined)) {
-    return 'MATERIAL_REMOVED';
-  }
-  const isRetry = mail.error === TEMPORARY_FAILURE;
-  return isRetry || (await consumeDailyQuota(teamId, transaction)) ? null : 'DAILY_LIMIT_REACHED';
+  return materials.includes(undefined) ? 'MATERIAL_REMOVED' : null;
 }
 
 /** Resolves to `{mail, materials}`, or to null when this job must not send the mail. */
@@ -41,7 +37,16 @@ async function claimMail(ids) {
     }
     materials = await findMaterials(teamId, mail.materialIds, transaction);
     const error = await getRefusalCode({teamId, lead, mail, materials}, transaction);
-    return {status: error ? 'failed' : 'sending', error};
+    if (error) {
+      return {status: 'failed', error};
+    }
+    const isRetry = mail.error === TEMPORARY_FAILURE;
+    const waitReason = isRetry ? null : await consumeMailQuota(teamId, transaction);
+    if (waitReason) {
+      await holdMail({leadId: lead.id, mailId: mail.id}, waitReason, transaction);
+      return waitReason === mail.error ? null : {error: waitReason};
+    }
+    return {status: 'sending', error: null};
   });
   return changedMail?.status === 'sending' ? {mail: changedMail, materials} : null;
 }

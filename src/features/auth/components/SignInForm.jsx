@@ -1,4 +1,4 @@
-import {INVITE_CODE_LENGTH, LIMITS, normalizeInviteCode} from '@fairjot/domain';
+import {LIMITS} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAuth} from '../../../contexts';
@@ -6,7 +6,7 @@ import {Button, FormTextField, SegmentedControl} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {logIn, registerAccount} from '../api';
 import {SCHEMAS_BY_MODE} from '../schemas';
-import FormCodeField from './FormCodeField';
+import InviteCodeField from './InviteCodeField';
 
 const EMPTY_VALUES = {inviteCode: '', companyName: '', displayName: '', email: '', password: ''};
 const FIELDS_BY_ERROR_CODE = {EMAIL_TAKEN: 'email', INVITE_CODE_INVALID: 'inviteCode'};
@@ -47,16 +47,7 @@ export default function SignInForm({initialMode, onForgotPassword}) {
         onChange={changeMode}
       />
       {mode === 'joinTeam' && (
-        <FormCodeField
-          control={form.control}
-          name="inviteCode"
-          label={t('inviteCode')}
-          length={INVITE_CODE_LENGTH}
-          normalizeCode={normalizeInviteCode}
-          autoCapitalize="characters"
-          autoComplete="off"
-          {...form.getNextProps('displayName')}
-        />
+        <InviteCodeField control={form.control} {...form.getNextProps('displayName')} />
       )}
       {mode === 'newTeam' && (
         <FormTextField

@@ -45,3 +45,23 @@ test('requests a new code for the same address', async () => {
   await pressControl('Send a new code');
   expect(http.requests.map(({body}) => body.email)).toEqual([email, email]);
 });
+
+test.each([
+  [45, '1 minute'],
+  [900, '15 minutes'],
+  [86_399, '24 hours'],
+])('names a wait of %i seconds as %s', async (retryAfterSeconds, expectedWait) => {
+  const headers = {'retry-after': String(retryAfterSeconds)};
+  await requestCode({...buildErrorResponse(429, 'RATE_LIMITED'), headers});
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    `Too many attempts. Try again in ${expectedWait}.`,
+  );
+});
+
+test('says that the password may be changed when the response is lost', async () => {
+  const {http} = await requestCode();
+  http.respondTo('POST', '/auth/password-reset/confirm', {status: 502, data: 'Bad Gateway'});
+  await fillFields({Code: '482190', 'New password': 'new password'});
+  await pressControl('Save and sign in');
+  expect(screen.getByRole('alert')).toHaveTextContent(/may already be changed/);
+});

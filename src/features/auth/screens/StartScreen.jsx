@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAuth, usePreferences} from '../../../contexts';
 import {Banner, Button, Row} from '../../../design-system';
+import {CloudUpload} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import LoadingNotice from '../components/LoadingNotice';
@@ -16,7 +17,7 @@ const NOTICE_TONES_BY_END_REASON = {
 export default function StartScreen({navigation}) {
   const {t} = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
-  const {status, endReason, requestError, restoreSession} = useAuth();
+  const {status, endReason, unsentCount, requestError, restoreSession} = useAuth();
   const {memberId} = usePreferences().preferences;
   const noticeTone = NOTICE_TONES_BY_END_REASON[endReason];
   const openSignIn = mode => navigation.navigate(ROUTES.SIGN_IN, {mode});
@@ -36,6 +37,9 @@ export default function StartScreen({navigation}) {
       {status === 'signedOut' && (
         <>
           {noticeTone && <Banner tone={noticeTone} message={t(`notices.${endReason}`)} />}
+          {endReason === 'MEMBER_REMOVED' && unsentCount > 0 && (
+            <Banner icon={CloudUpload} message={t('removed.unsent', {count: unsentCount})} />
+          )}
           <Button label={t('signIn')} onPress={() => openSignIn('signIn')} />
           <Row align="stretch">
             {['newTeam', 'joinTeam'].map(mode => (

@@ -31,6 +31,11 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
 });
 
+test("counts a removed member's unsent changes", async () => {
+  await renderSignedOut(StartScreen, {auth: {endReason: 'MEMBER_REMOVED', unsentCount: 3}});
+  expect(screen.getByText(/^3 changes haven’t reached the team/)).toBeOnTheScreen();
+});
+
 test('shows no notice after signing out', async () => {
   await renderSignedOut(StartScreen, {auth: {endReason: 'SIGNED_OUT'}});
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import {ROUTES} from '../../../navigation/routes';
 import PasswordResetScreen from './PasswordResetScreen';
+import RemovedMemberScreen from './RemovedMemberScreen';
 import SignInScreen from './SignInScreen';
 import StartScreen from './StartScreen';
 import TeamLoadingScreen from './TeamLoadingScreen';
@@ -13,3 +14,5 @@ export const signedOutScreens = [
 ];
 
 export const teamLoadingScreens = [{name: ROUTES.TEAM_LOADING, component: TeamLoadingScreen}];
+
+export const removedMemberScreens = [{name: ROUTES.REMOVED_MEMBER, component: RemovedMemberScreen}];

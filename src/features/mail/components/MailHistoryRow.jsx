@@ -7,7 +7,7 @@ import {Check, CircleAlert, Clock, RefreshCw, Send} from '../../../design-system
 import {useMemberName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {selectIsOnline, selectMaterials} from '../../../sync';
+import {selectIsAdmin, selectIsOnline, selectMaterials} from '../../../sync';
 import {selectMailOutboxItem} from '../selectors';
 
 const APPEARANCES_BY_STATUS = {
@@ -24,6 +24,7 @@ function useMailState(lead, mail) {
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
+  const isAdmin = useSelector(selectIsAdmin);
   const outboxItem = useSelector(state => selectMailOutboxItem(state, mail.id));
   const resendAction = {
     label: t('history.resend'),
@@ -54,7 +55,15 @@ function useMailState(lead, mail) {
   if (outboxItem && !isOnline) {
     return {status: 'queued', reason: t('history.waitsForConnection')};
   }
-  return {status: 'queued', reason: mail.error && t('history.waitsForRetry')};
+  const confirmAction = {
+    label: t('history.confirmEmail'),
+    onPress: () => navigation.navigate(ROUTES.ACCOUNT_EMAIL),
+  };
+  return {
+    status: 'queued',
+    reason: mail.error && t([`history.waitReasons.${mail.error}`, 'history.waitsForRetry']),
+    action: isAdmin && mail.error === 'CONFIRMATION_REQUIRED' ? confirmAction : null,
+  };
 }
 
 export default function MailHistoryRow({lead, mail}) {

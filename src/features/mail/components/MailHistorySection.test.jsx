@@ -27,6 +27,8 @@ test.each([
   ['failed', 'RECIPIENT_REFUSED', /refused this address/],
   ['failed', 'CODE_OF_A_NEWER_SERVER', /Something went wrong/],
   ['queued', 'MAIL_SERVER_UNAVAILABLE', /keeps trying/],
+  ['queued', 'DAILY_LIMIT_REACHED', /goes out by itself/],
+  ['queued', 'CONFIRMATION_REQUIRED', /as soon as an admin confirms/],
 ])('explains a %s mail with the error %s', async (status, error, reason) => {
   await renderHistory(buildMail({status, error}));
 
@@ -40,6 +42,15 @@ test('opens the resend of a mail whose delivery is uncertain', async () => {
   await pressControl('Send again');
 
   expect(getCurrentRoute()).toMatchObject({name: ROUTES.SEND_MATERIAL, params: {mailId: mail.id}});
+});
+
+test('takes an admin from a waiting mail to the email confirmation', async () => {
+  const mail = buildMail({status: 'queued', error: 'CONFIRMATION_REQUIRED'});
+  const {getCurrentRoute} = await renderHistory(mail);
+
+  await pressControl('Confirm my address');
+
+  expect(getCurrentRoute().name).toBe(ROUTES.ACCOUNT_EMAIL);
 });
 
 test('offers no resend to an address that opted out', async () => {

@@ -4,14 +4,16 @@ import {useSelector} from 'react-redux';
 import {Button, Sheet} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentEvent, selectTeam} from '../../../sync';
+import {DeleteAccountForm} from '../../auth';
+import {selectUnsentCount} from '../../syncStatus';
 import {selectAccountDeletionCase} from '../selectors';
-import DeleteAccountForm from './DeleteAccountForm';
 
 export default function DeleteAccountSheet({isOpen, onClose}) {
   const {t} = useTranslation('settings');
   const navigation = useNavigation();
   const team = useSelector(selectTeam);
   const deletionCase = useSelector(selectAccountDeletionCase);
+  const unsentCount = useSelector(selectUnsentCount);
   const canOpenMembers = useSelector(selectCurrentEvent) !== null;
 
   function openMembers() {
@@ -26,7 +28,11 @@ export default function DeleteAccountSheet({isOpen, onClose}) {
       message={t(`deletion.${deletionCase}.message`, {teamName: team.name})}
       onClose={onClose}>
       {deletionCase !== 'lastAdmin' && (
-        <DeleteAccountForm confirmLabel={t(`deletion.${deletionCase}.confirm`)} />
+        <DeleteAccountForm
+          scope={deletionCase === 'onlyMember' ? 'team' : 'account'}
+          unsentCount={unsentCount}
+          confirmLabel={t(`deletion.${deletionCase}.confirm`)}
+        />
       )}
       {deletionCase === 'lastAdmin' && canOpenMembers && (
         <Button label={t('deletion.lastAdmin.openMembers')} onPress={openMembers} />

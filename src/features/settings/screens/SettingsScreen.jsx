@@ -9,6 +9,8 @@ import {
   KeyRound,
   Languages,
   LogOut,
+  Mail,
+  MailCheck,
   ShieldUser,
   SunMoon,
   Trash2,
@@ -66,6 +68,13 @@ export default function SettingsScreen({navigation}) {
 
       <SectionHeader title={t('sections.account')} />
       <ListGroup>
+        <ListRow
+          icon={member.isEmailConfirmed ? MailCheck : Mail}
+          tone={member.isEmailConfirmed ? 'primary' : 'warning'}
+          title={t('email.title')}
+          value={t(member.isEmailConfirmed ? 'email.confirmed.label' : 'email.unconfirmed.label')}
+          onPress={() => navigation.navigate(ROUTES.ACCOUNT_EMAIL)}
+        />
         <ListRow
           icon={KeyRound}
           title={t('password.title')}

@@ -53,13 +53,24 @@ test('counts a photo and its file as one unsent change', async () => {
 });
 
 describe('account deletion', () => {
-  test('passes the password', async () => {
+  test.each([
+    ['account', memberSnapshot, 'Delete my account'],
+    ['team', buildSnapshot({members: [CURRENT_MEMBER]}), 'Delete account and team'],
+  ])('passes the password and the confirmed scope %s', async (scope, snapshot, label) => {
     const deleteAccount = jest.fn();
-    await renderScreen(SettingsScreen, {snapshot: memberSnapshot, auth: {deleteAccount}});
+    await renderScreen(SettingsScreen, {snapshot, auth: {deleteAccount}});
     await pressControl('Delete account');
     await fillFields({'Your password': 'stand password'});
-    await pressControl('Delete my account');
-    expect(deleteAccount).toHaveBeenCalledWith('stand password');
+    await pressControl(label);
+    expect(deleteAccount).toHaveBeenCalledWith({password: 'stand password', scope});
+  });
+
+  test('asks for the password again when the only other member leaves', async () => {
+    const {session} = await renderScreen(SettingsScreen, {snapshot: memberSnapshot});
+    await pressControl('Delete account');
+    await fillFields({'Your password': 'stand password'});
+    await act(() => session.saveTeamChange({data: buildSnapshot({members: [CURRENT_MEMBER]})}));
+    expect(screen.getByLabelText('Your password')).toHaveDisplayValue('');
   });
 
   test('explains a wrong password', async () => {

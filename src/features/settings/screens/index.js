@@ -1,4 +1,5 @@
 import {ROUTES} from '../../../navigation/routes';
+import AccountEmailScreen from './AccountEmailScreen';
 import ChangePasswordScreen from './ChangePasswordScreen';
 import ProfileScreen from './ProfileScreen';
 import TeamAdminScreen from './TeamAdminScreen';
@@ -6,6 +7,7 @@ import TeamNameScreen from './TeamNameScreen';
 
 export const settingsScreens = [
   {name: ROUTES.PROFILE, component: ProfileScreen},
+  {name: ROUTES.ACCOUNT_EMAIL, component: AccountEmailScreen},
   {name: ROUTES.CHANGE_PASSWORD, component: ChangePasswordScreen},
   {name: ROUTES.TEAM_ADMIN, component: TeamAdminScreen},
   {name: ROUTES.TEAM_NAME, component: TeamNameScreen},

@@ -28,3 +28,10 @@ test('shows a wrong current password at its field', async () => {
     /password is wrong/,
   );
 });
+
+test('says that the password may be changed when the response is lost', async () => {
+  await renderScreen(ChangePasswordScreen);
+  await fillFields({'Current password': 'old password', 'New password': 'new password'});
+  await pressControl('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/may already be changed/);
+});

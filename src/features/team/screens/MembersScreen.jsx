@@ -5,10 +5,11 @@ import {useSelector} from 'react-redux';
 import {Button, EmptyState, Header, ListGroup, Screen, SearchBar} from '../../../design-system';
 import {SearchX, UserPlus} from '../../../design-system/icons';
 import {selectIsAdmin, selectMemberId} from '../../../sync';
+import FormerMembers from '../components/FormerMembers';
 import InviteSheet from '../components/InviteSheet';
 import MemberActionSheets from '../components/MemberActionSheets';
 import MemberRow from '../components/MemberRow';
-import {selectMembersByName} from '../selectors';
+import {selectFormerMembers, selectMembersByName} from '../selectors';
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 
@@ -18,19 +19,21 @@ const compareAdminsFirst = (first, second) =>
 function filterMembers(members, query) {
   const matchesQuery = createSearchMatcher(query);
   return members.filter(({displayName, email}) =>
-    matchesQuery(`${foldAccents(`${displayName} ${email}`)} ${foldUmlauts(displayName)}`),
+    matchesQuery(`${foldAccents(`${displayName} ${email ?? ''}`)} ${foldUmlauts(displayName)}`),
   );
 }
 
 export default function MembersScreen() {
   const {t} = useTranslation('team');
   const members = useSelector(selectMembersByName);
+  const formerMembers = useSelector(selectFormerMembers);
   const currentMemberId = useSelector(selectMemberId);
   const isAdmin = useSelector(selectIsAdmin);
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState(null);
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const visibleMembers = filterMembers(members, query).sort(compareAdminsFirst);
+  const visibleFormerMembers = isAdmin ? filterMembers(formerMembers, query) : [];
 
   const renderMember = member => (
     <MemberRow
@@ -57,9 +60,9 @@ export default function MembersScreen() {
           onChangeText={setQuery}
         />
       )}
-      {visibleMembers.length > 0 ? (
-        <ListGroup>{visibleMembers.map(renderMember)}</ListGroup>
-      ) : (
+      {visibleMembers.length > 0 && <ListGroup>{visibleMembers.map(renderMember)}</ListGroup>}
+      <FormerMembers members={visibleFormerMembers} />
+      {visibleMembers.length + visibleFormerMembers.length === 0 && (
         <EmptyState icon={SearchX} title={t('noResults')} message={t('members.noResults')} />
       )}
       {members.length === 1 && (

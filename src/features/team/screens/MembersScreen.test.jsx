@@ -11,6 +11,8 @@ import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {buildMembers} from '../testing/factories';
 import MembersScreen from './MembersScreen';
 
+const FORMER_MEMBER = {...COLLEAGUE, email: null, active: false};
+
 const renderMembers = parts => renderScreen(MembersScreen, {snapshot: buildSnapshot(parts)});
 const buildResponse = colleague => ({data: buildSnapshot({members: [CURRENT_MEMBER, colleague]})});
 
@@ -36,14 +38,31 @@ test.each([
   ]);
 });
 
-test('no longer lists a removed member', async () => {
+test('lists a removed member under former members', async () => {
   const {http} = await renderMembers();
-  const response = buildResponse({...COLLEAGUE, active: false});
+  const response = buildResponse(FORMER_MEMBER);
   http.respondTo('DELETE', `/members/${COLLEAGUE.id}`, response);
 
   await removeColleague();
 
-  expect(screen.queryByRole('button', {name: /Tom Berger/})).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /Tom Berger/})).toHaveTextContent(/Anonymize/);
+});
+
+test('anonymizes a former member after a confirmation', async () => {
+  const {http} = await renderMembers({members: [CURRENT_MEMBER, FORMER_MEMBER]});
+  const response = {data: buildSnapshot({members: [CURRENT_MEMBER]})};
+  http.respondTo('POST', `/members/${COLLEAGUE.id}/anonymization`, response);
+
+  await pressControl(/Tom Berger/);
+  await pressControl('Anonymize');
+
+  expect(screen.queryByRole('heading', {name: 'Former members'})).not.toBeOnTheScreen();
+});
+
+test('hides former members from a member who is not an admin', async () => {
+  await renderMembers({members: [{...CURRENT_MEMBER, role: 'member'}, FORMER_MEMBER]});
+
+  expect(screen.queryByText('Tom Berger')).not.toBeOnTheScreen();
 });
 
 test('says why a removal fails without a connection', async () => {

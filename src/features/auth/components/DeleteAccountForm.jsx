@@ -1,24 +1,28 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import {useAuth} from '../../../contexts';
 import {Banner, FormTextField} from '../../../design-system';
 import {CloudUpload} from '../../../design-system/icons';
 import {currentPasswordSchema, SubmitButton, useRequestForm} from '../../../forms';
-import {selectUnsentCount} from '../../syncStatus';
 
 const schema = object({password: currentPasswordSchema});
 
-export default function DeleteAccountForm({confirmLabel}) {
+/** `scope` is the deletion that the surrounding text describes: 'account' or 'team'. */
+export default function DeleteAccountForm({scope, unsentCount, confirmLabel}) {
   const {t} = useTranslation('settings');
   const {deleteAccount} = useAuth();
-  const unsentCount = useSelector(selectUnsentCount);
   const form = useRequestForm({
     schema,
     defaultValues: {password: ''},
     fieldsByErrorCode: {WRONG_PASSWORD: 'password'},
-    onSubmit: ({password}) => deleteAccount(password),
+    onSubmit: ({password}) => deleteAccount({password, scope}),
   });
+  const {resetField} = form;
+
+  // A sync can change the scope at any moment, and the typed password confirmed the previous one.
+  useEffect(() => resetField('password'), [scope, resetField]);
+
   return (
     <>
       {unsentCount > 0 && (

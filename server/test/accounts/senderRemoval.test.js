@@ -1,0 +1,82 @@
+import {beforeEach, expect, test} from 'vitest';
+import {taskList} from '../../src/jobs/accounts.js';
+import {updateMail} from '../../src/services/mail/updateMail.js';
+import {requestAs} from '../support/api.js';
+import {createMember, createTeam, PASSWORD} from '../support/factories.js';
+import {listQueuedJobs, makeQueuedJobsDue, runQueuedJobs} from '../support/jobs.js';
+import {createOperation, pullLeads, pushOperations} from '../support/leads.js';
+import {queueMail, runMailJobs} from '../support/mail.js';
+
+const BODY = 'Hello Alex,\n\nBest wishes from Sam Muster';
+const BODY_WITHOUT_NAME = 'Hello Alex,\n\nBest wishes from […]';
+
+let team, admin, event, member, lead, getMail;
+
+beforeEach(async () => {
+  ({team, admin, event} = await createTeam());
+  member = await createMember(team, {displayName: 'Sam Muster'});
+  ({lead, getMail} = await queueMail(member, event, {body: BODY}));
+  await runMailJobs();
+});
+
+function deleteAccount(caller = member, scope = 'account') {
+  return requestAs(caller).post('/account/deletion').send({password: PASSWORD, scope}).expect(204);
+}
+
+async function runDelayedJobs() {
+  await makeQueuedJobsDue();
+  await runQueuedJobs(taskList);
+}
+
+test("sends devices the mail without a deleted account's name", async () => {
+  const {cursor} = await pullLeads(admin, event);
+
+  await deleteAccount();
+
+  const {leads} = await pullLeads(admin, event, cursor);
+  expect(leads).toMatchObject([{sentMails: [{body: BODY_WITHOUT_NAME}]}]);
+});
+
+test("removes an anonymized member's name", async () => {
+  await requestAs(admin).delete(`/members/${member.id}`);
+
+  await requestAs(admin).post(`/members/${member.id}/anonymization`).expect(200);
+
+  expect((await getMail()).body).toBe(BODY_WITHOUT_NAME);
+});
+
+test('removes a name that the member has changed since', async () => {
+  await requestAs(member).patch('/account').send({displayName: 'Sam Probe'}).expect(200);
+
+  await deleteAccount();
+
+  expect((await getMail()).body).toBe(BODY_WITHOUT_NAME);
+});
+
+test('removes the name from a deleted lead', async () => {
+  await pushOperations(member, [createOperation('lead.delete', lead.id)]);
+
+  await deleteAccount();
+
+  expect((await getMail()).body).toBe(BODY_WITHOUT_NAME);
+});
+
+test('removes a name that was stored while the account was being deleted', async () => {
+  await deleteAccount();
+  const {id: mailId} = await getMail();
+  await updateMail({teamId: team.id, leadId: lead.id, mailId}, () => ({body: BODY}));
+
+  await runDelayedJobs();
+
+  expect((await getMail()).body).toBe(BODY_WITHOUT_NAME);
+});
+
+test('finishes its job when the team is deleted meanwhile', async () => {
+  await deleteAccount();
+  await deleteAccount(admin, 'team');
+
+  await runDelayedJobs();
+
+  const jobNames = (await listQueuedJobs()).map(job => job.task_identifier);
+  expect(jobNames).not.toContain('removeSenderFromMails');
+});

@@ -1,0 +1,44 @@
+import {listChangeItems} from '../listChangeItems';
+import {openEncryptedStorage} from './encryptedStorage';
+import {createMediaFiles} from './mediaFiles';
+import {isOutboxKey} from './outbox';
+
+export const DEVICE_ID_KEY = 'deviceId';
+
+/**
+ * Opens what this device stores for one member, without loading or upgrading it. A removed member's
+ * data can stay in format version 1, since its upgrade needs the team.
+ */
+export async function openMemberData(platform, memberId) {
+  const {storage, version1Storage} = await openEncryptedStorage(platform, memberId);
+  const mediaFiles = createMediaFiles(platform.files, memberId);
+  const isKeptKey = key => isOutboxKey(key) || key === DEVICE_ID_KEY;
+
+  return {
+    storage,
+    version1Storage,
+    mediaFiles,
+
+    async countUnsentChanges() {
+      const entries = {
+        ...(await version1Storage.readEntries(isOutboxKey)),
+        ...(await storage.readEntries(isOutboxKey)),
+      };
+      return listChangeItems(Object.values(entries)).length;
+    },
+
+    /** Deletes what the server also has. The outbox stays, encrypted, for the next sign-in. */
+    async deleteCache() {
+      // On a full device, deleting the files frees the space that the database write needs.
+      await mediaFiles.deleteCache();
+      await version1Storage.removeEntriesExcept(isKeptKey);
+      await storage.removeEntriesExcept(isKeptKey);
+    },
+
+    async deleteAllData() {
+      await version1Storage.clearEntries();
+      await storage.destroyStorage();
+      await mediaFiles.deleteAllFiles();
+    },
+  };
+}
