@@ -118,7 +118,7 @@ test('"Open existing" on the duplicate warning moves the card to that lead', asy
   await expect
     .poll(async () => (await api.listLeads(team.event.id)).filter(({erased}) => !erased))
     .toMatchObject([
-      {id: lead.id, attachments: [{kind: 'photo'}], uploadedMediaIds: [expect.any(String)]},
+      {id: lead.id, cardImageId: expect.any(String), uploadedMediaIds: [expect.any(String)]},
     ]);
 });
 

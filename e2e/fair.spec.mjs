@@ -140,7 +140,7 @@ test('an admin and two members work a whole fair', async ({browser, inbox, openD
   });
 
   await test.step('resolve the conflict', async () => {
-    await admin.getButton('sync:conflict.keep').click();
+    await admin.page.getByRole('button', {name: admin.t('earlierValues:conflict.keep')}).click();
     await expect(admin.getText('sync:badge.synced')).toBeVisible();
     await expect(admin.page.getByText('Head of Purchasing').last()).toBeVisible();
   });

@@ -72,8 +72,6 @@ paths:
     $ref: './openapi/leads.yaml#/paths/~1leads'
   /leads/{id}/erasure:
     $ref: './openapi/leads.yaml#/paths/~1leads~1{id}~1erasure'
-  /leads/{id}/merge:
-    $ref: './openapi/leads.yaml#/paths/~1leads~1{id}~1merge'
   /media:
     $ref: './openapi/media.yaml#/paths/~1media'
   /media/urls:

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {
-  applyOperation,
+  applyOperationToLeads,
   compactLead,
   DEFAULT_PRIMARY_COLOR,
   getConflictValues,
+  getSurvivorId,
   OperationError,
   validateOperation,
 } from '@fairjot/domain';
@@ -80,6 +81,9 @@ export function createFakeState() {
       return member;
     },
 
+    getLead: leadId => state.leadsById.get(leadId) ?? null,
+    getSurvivor: leadId => state.getLead(getSurvivorId(state.getLead, leadId)),
+
     writeLead(lead) {
       state.leadsById.set(lead.id, {...lead, version: lead.version + 1});
       sequenceNumbersByLeadId.set(lead.id, ++lastSequenceNumber);
@@ -89,18 +93,17 @@ export function createFakeState() {
       try {
         validateOperation(operation);
         if (!appliedOperationIds.has(operation.id)) {
-          const lead = state.leadsById.get(operation.leadId) ?? null;
-          const {eventId} = lead ?? operation.payload;
+          const {eventId} = state.getLead(operation.leadId) ?? operation.payload;
           if (eventId && !state.snapshot.events.some(event => event.id === eventId)) {
             throw new OperationError('EVENT_NOT_FOUND', `Event ${eventId} is unknown`, 'eventId');
           }
-          state.writeLead(applyOperation(lead, operation, context));
+          applyOperationToLeads(state.getLead, operation, context).forEach(state.writeLead);
           appliedOperationIds.add(operation.id);
         }
       } catch (error) {
         return {id: operation.id, status: 'rejected', code: error.code, field: error.field};
       }
-      const serverValues = getConflictValues(state.leadsById.get(operation.leadId), operation);
+      const serverValues = getConflictValues(state.getSurvivor(operation.leadId), operation);
       return {
         id: operation.id,
         ...(serverValues ? {status: 'conflict', serverValues} : {status: 'ok'}),

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {compactLead, getMediaIds, markMediaUploaded} from '@fairjot/domain';
+import {compactLead, getMediaIds, getOperationLeadIds, markMediaUploaded} from '@fairjot/domain';
 import express from 'express';
 import {createFakeState} from './createFakeState.js';
 
@@ -73,17 +73,16 @@ export function createRouter(fake) {
   );
 
   router.post('/sync', ({body: {deviceId, items}, member}, response) => {
-    const {applyItem, leadsById} = fake.state;
+    const {applyItem, getLead, getSurvivor} = fake.state;
     const timestamp = new Date().toISOString();
     const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
     const results = items.map(item => applyItem(item, context));
-    const leadIds = [...new Set(items.map(item => item.leadId))];
-    const leads = leadIds.map(id => leadsById.get(id)).filter(Boolean);
-    response.json({results, leads: leads.map(compactLead)});
+    const leads = items.flatMap(getOperationLeadIds).flatMap(id => [getLead(id), getSurvivor(id)]);
+    response.json({results, leads: [...new Set(leads.filter(Boolean))].map(compactLead)});
   });
 
   router.post('/media', ({body: {id, leadId}, files: [file]}, response) => {
-    const lead = fake.state.leadsById.get(leadId);
+    const lead = fake.state.getSurvivor(leadId);
     if (fake.state.droppedUploadIds.has(id)) {
       return response.socket.destroy();
     }

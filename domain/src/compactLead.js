@@ -14,10 +14,11 @@ import {createLead} from './lead.js';
 import {getAnswerField, getRatingField} from './leadFields.js';
 
 const EMPTY_LEAD = createLead({});
-const MEMBER_PROPERTIES = ['ownerId', 'assigneeId'];
+const MEMBER_PROPERTIES = ['ownerId', 'assigneeId', 'cardAddedBy'];
 const MEMBER_PROPERTY_BY_LIST = Object.entries({
   answers: 'answeredBy',
   notes: 'authorId',
+  earlierValues: 'memberId',
   attachments: 'createdBy',
   sentMails: 'sentBy',
   writers: 'memberId',
@@ -36,11 +37,14 @@ function mapMembers(compact, convertMember) {
       result[property] = convertMember(compact[property]);
     }
   }
+  if ('coCapturerIds' in compact) {
+    result.coCapturerIds = compact.coCapturerIds.map(convertMember);
+  }
   for (const [list, property] of MEMBER_PROPERTY_BY_LIST) {
     if (list in compact) {
       result[list] = compact[list].map(record => ({
         ...record,
-        [property]: convertMember(record[property]),
+        [property]: record[property] === null ? null : convertMember(record[property]),
       }));
     }
   }

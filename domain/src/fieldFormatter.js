@@ -1,4 +1,4 @@
-import {getEnteredValue} from './leadFields.js';
+import {FOLLOW_UP_FIELD, getEnteredValue} from './leadFields.js';
 
 /**
  * Returns the functions that turn field keys and their values into text. The app and the exports
@@ -8,6 +8,7 @@ import {getEnteredValue} from './leadFields.js';
  * @param {string} wording.emptyValue
  * @param {string} wording.yes
  * @param {string} wording.no
+ * @param {string} wording.done Marks a completed follow-up.
  * @param {string} wording.listSeparator Joins the options of a multiple choice.
  * @param {(day: string) => string} wording.formatDay Receives `YYYY-MM-DD`.
  * @param {(starCount: number) => string} wording.formatStars
@@ -30,10 +31,23 @@ export function createFieldFormatter(wording) {
     return Array.isArray(value) ? value.join(wording.listSeparator) : String(value);
   }
 
+  function formatFollowUp({nextStep, assigneeId, dueDate, isFollowUpDone}) {
+    const texts = [
+      nextStep,
+      assigneeId && wording.getMemberName(assigneeId),
+      dueDate && wording.formatDay(dueDate),
+      isFollowUpDone && wording.done,
+    ];
+    return texts.filter(Boolean).join(' · ');
+  }
+
   function formatFieldValue(field, fieldValue) {
     const value = getEnteredValue(field, fieldValue);
     if (value === null || value === '') {
       return wording.emptyValue;
+    }
+    if (field === FOLLOW_UP_FIELD) {
+      return formatFollowUp(value);
     }
     if (field === 'assigneeId') {
       return wording.getMemberName(value);

@@ -1,8 +1,22 @@
 import {addDays} from './dates.js';
 import {calculateScore, HIGH_SCORE} from './score.js';
 
+export const NO_FOLLOW_UP = Object.freeze({
+  nextStep: '',
+  assigneeId: null,
+  dueDate: null,
+  isFollowUpDone: false,
+});
+export const FOLLOW_UP_FIELDS = Object.freeze(Object.keys(NO_FOLLOW_UP));
+
 export function hasFollowUp(lead) {
   return Boolean(lead.nextStep || lead.assigneeId || lead.dueDate);
+}
+
+/** Returns the follow-up's four properties, or null when there is none. */
+export function getFollowUp(lead) {
+  const {nextStep, assigneeId, dueDate, isFollowUpDone} = lead;
+  return hasFollowUp(lead) ? {nextStep, assigneeId, dueDate, isFollowUpDone} : null;
 }
 
 /**

@@ -1,11 +1,6 @@
 import {CONTACT_FIELDS} from './contact.js';
+import {NO_FOLLOW_UP} from './followUps.js';
 
-export const FOLLOW_UP_FIELDS = Object.freeze([
-  'nextStep',
-  'assigneeId',
-  'dueDate',
-  'isFollowUpDone',
-]);
 export const ATTACHMENT_KINDS = Object.freeze(['photo', 'voice', 'sketch', 'signature']);
 
 const EMPTY_CONTACT = Object.fromEntries(CONTACT_FIELDS.map(field => [field, '']));
@@ -19,21 +14,22 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     id,
     eventId,
     ownerId,
+    coCapturerIds: [],
     ...EMPTY_CONTACT,
     cardImageId: null,
+    cardAddedBy: null,
+    cardAddedAt: null,
     ocrStatus: 'none',
     ocrError: null,
     recognizedFields: [],
     uncertainFields: [],
     isReviewed: false,
     favorite: false,
-    nextStep: '',
-    assigneeId: null,
-    dueDate: null,
-    isFollowUpDone: false,
+    ...NO_FOLLOW_UP,
     answers: [],
     ratings: [],
     notes: [],
+    earlierValues: [],
     attachments: [],
     sentMails: [],
     uploadedMediaIds: [],
@@ -44,7 +40,29 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     version: 0,
     deleted: false,
     deletedAt: null,
+    isDiscarded: false,
   };
+}
+
+export function clearDeletion(lead) {
+  return lead.deleted ? {...lead, deleted: false, deletedAt: null, isDiscarded: false} : lead;
+}
+
+/** Tells whether the member captured the lead, or a duplicate that was merged into it. */
+export function isCapturedBy(lead, memberId) {
+  return lead.ownerId === memberId || lead.coCapturerIds.includes(memberId);
+}
+
+/** Tells whether nobody has ever reviewed the lead, or merged another one into it. */
+export function isNewScan(lead) {
+  return !lead.isReviewed && !lead.fieldWrites.isReviewed && !lead.fieldWrites.coCapturerIds;
+}
+
+/** Returns a copy of `records`, oldest first. */
+export function sortByCreation(records) {
+  return [...records].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
 }
 
 /** Returns what remains of an erased, purged or merged-away lead: no content. */
@@ -82,14 +100,4 @@ export function listAttachments(lead, kind) {
 
 export function listDeliveredMails(lead) {
   return lead.sentMails.filter(mail => mail.status === 'sent');
-}
-
-export function getUnresolvedConflicts(lead) {
-  return lead.notes.filter(note => note.kind === 'conflict' && !note.conflict.isResolved);
-}
-
-/** Tells whether anything beyond the contact details has been recorded. */
-export function hasConversation(lead) {
-  const recordLists = [lead.answers, lead.ratings, lead.notes, lead.attachments, lead.sentMails];
-  return recordLists.some(records => records.length > 0);
 }

@@ -1,7 +1,13 @@
 import {getSelectedOptions} from './answers.js';
+import {FOLLOW_UP_FIELDS, getFollowUp, NO_FOLLOW_UP} from './followUps.js';
 
 // A field key names one value that is written, and conflicts, as a unit: a property such as
-// `email`, or a record as `answers.<questionId>` or `ratings.<criterionId>`.
+// `email`, the four properties of the `followUp`, or a record as `answers.<questionId>` or
+// `ratings.<criterionId>`.
+export const FOLLOW_UP_FIELD = 'followUp';
+/** The version that a writer has seen of a lead that it has never seen. */
+export const UNSEEN_VERSION = -1;
+
 const RECORD_LISTS = {
   answers: {idProperty: 'questionId', valueProperty: 'value'},
   ratings: {idProperty: 'criterionId', valueProperty: 'stars'},
@@ -15,8 +21,11 @@ export function getRatingField(criterionId) {
   return `ratings.${criterionId}`;
 }
 
-/** Returns a property's value, or the whole answer or rating record (null when there is none). */
+/** Returns a property's value, or the whole follow-up, answer or rating (null without one). */
 export function getFieldValue(lead, field) {
+  if (field === FOLLOW_UP_FIELD) {
+    return getFollowUp(lead);
+  }
   const [property, recordId] = field.split('.');
   if (!recordId) {
     return lead[property];
@@ -25,7 +34,14 @@ export function getFieldValue(lead, field) {
   return lead[property].find(record => record[idProperty] === recordId) ?? null;
 }
 
+export function isEmptyValue(value) {
+  return value === '' || value === null || value === false;
+}
+
 function setFieldValue(lead, field, value) {
+  if (field === FOLLOW_UP_FIELD) {
+    return {...lead, ...(value ?? NO_FOLLOW_UP)};
+  }
   const [property, recordId] = field.split('.');
   if (!recordId) {
     return {...lead, [property]: value};
@@ -48,6 +64,9 @@ function getComparedValue(field, value) {
 
 /** Ignores who gave an answer and when, and the order and wording of the selected options. */
 export function isSameFieldValue(field, firstValue, secondValue) {
+  if (field === FOLLOW_UP_FIELD) {
+    return FOLLOW_UP_FIELDS.every(property => firstValue?.[property] === secondValue?.[property]);
+  }
   const first = getComparedValue(field, firstValue);
   const second = getComparedValue(field, secondValue);
   if (Array.isArray(first) && Array.isArray(second)) {
@@ -56,9 +75,21 @@ export function isSameFieldValue(field, firstValue, secondValue) {
   return first === second;
 }
 
+/** A value without a recorded write is the one that the lead was created with. */
+export function getLastWrite(lead, field) {
+  return lead.fieldWrites[field] ?? {version: 0, deviceId: null, memberId: lead.ownerId};
+}
+
+/** Tells whether the field was set after `seenVersion`, and not by the device that asks. */
+export function hasUnseenWrite(lead, field, seenVersion, {deviceId}) {
+  const isUnset = !lead.fieldWrites[field] && isEmptyValue(getFieldValue(lead, field));
+  const lastWrite = getLastWrite(lead, field);
+  return !isUnset && lastWrite.deviceId !== deviceId && lastWrite.version > seenVersion;
+}
+
 /**
- * Sets a field on behalf of a person and records the write, which later conflict checks and
- * recognition read. The write belongs to the version that the server assigns next.
+ * Sets a field and records the write, which belongs to the version that the server assigns next.
+ * `memberId` is null for recognition.
  */
 export function writeField(lead, field, value, {memberId, deviceId}) {
   return {

@@ -1,42 +1,52 @@
+import {addCardPhoto, getPrimaryCardPhoto} from './cardPhotos.js';
 import {CONTACT_FIELDS} from './contact.js';
-import {hasFollowUp} from './followUps.js';
-import {FOLLOW_UP_FIELDS} from './lead.js';
+import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
+import {sortByCreation} from './lead.js';
 import {
+  FOLLOW_UP_FIELD,
   getAnswerField,
   getFieldValue,
+  getLastWrite,
   getRatingField,
+  hasUnseenWrite,
+  isEmptyValue,
   isSameFieldValue,
   writeField,
 } from './leadFields.js';
 import {canDeleteLead} from './permissions.js';
-
-const OPERATIONS_WITHOUT_EFFECT_AFTER_MERGE = [
-  'lead.create',
-  'lead.discard',
-  'lead.delete',
-  'lead.restore',
-  'recognition.retry',
-];
-
-function isEmptyValue(value) {
-  return value === '' || value === null;
-}
+import {markRecognized} from './recognition.js';
 
 function getMergeableFields(leads) {
   const recordFields = leads.flatMap(lead => [
     ...lead.answers.map(answer => getAnswerField(answer.questionId)),
     ...lead.ratings.map(rating => getRatingField(rating.criterionId)),
   ]);
-  const followUpFields = FOLLOW_UP_FIELDS.filter(field => field !== 'isFollowUpDone');
-  return [...CONTACT_FIELDS, ...followUpFields, ...new Set(recordFields)];
+  return [...CONTACT_FIELDS, FOLLOW_UP_FIELD, ...new Set(recordFields)];
 }
 
-/** Returns the field keys for which both leads have a value and the values differ. */
+function hasDifferingValues(survivor, source, field) {
+  const values = [getFieldValue(survivor, field), getFieldValue(source, field)];
+  return !values.some(isEmptyValue) && !isSameFieldValue(field, ...values);
+}
+
+/** Of an open and a completed follow-up, the open one stays. */
+function isDecidedByStatus(survivor, source, field) {
+  return field === FOLLOW_UP_FIELD && survivor.isFollowUpDone !== source.isFollowUpDone;
+}
+
+/** Returns the field keys for which a member chooses between two values. */
 export function getDifferingFields(survivor, source) {
-  return getMergeableFields([survivor, source]).filter(field => {
-    const values = [getFieldValue(survivor, field), getFieldValue(source, field)];
-    return !values.some(isEmptyValue) && !isSameFieldValue(field, ...values);
-  });
+  return getMergeableFields([survivor, source]).filter(
+    field =>
+      hasDifferingValues(survivor, source, field) && !isDecidedByStatus(survivor, source, field),
+  );
+}
+
+/** Returns the differing fields in which only the source's value has been reviewed. */
+export function getDefaultSourceFields(survivor, source) {
+  return getDifferingFields(survivor, source).filter(
+    field => survivor.recognizedFields.includes(field) && !source.recognizedFields.includes(field),
+  );
 }
 
 /**
@@ -52,94 +62,110 @@ export function chooseMergeRoles(firstLead, secondLead, actor) {
   return canDeleteLead(earlier, actor) ? {survivor: later, source: earlier} : null;
 }
 
+/** Returns the `lead.merge` change for two leads as the member sees them. */
+export function createMergeChange(survivor, source, sourceFields) {
+  return {
+    op: 'lead.merge',
+    leadId: source.id,
+    version: source.version,
+    payload: {survivorId: survivor.id, survivorVersion: survivor.version, sourceFields},
+  };
+}
+
+function isTakenFromSource(survivor, source, field, sourceFields) {
+  if (!hasDifferingValues(survivor, source, field)) {
+    const isUnreviewed =
+      isEmptyValue(getFieldValue(survivor, field)) || survivor.recognizedFields.includes(field);
+    return isUnreviewed && !isEmptyValue(getFieldValue(source, field));
+  }
+  return isDecidedByStatus(survivor, source, field)
+    ? survivor.isFollowUpDone
+    : sourceFields.includes(field);
+}
+
+/**
+ * The write belongs to the merging device only if that device has seen both leads' values.
+ * Otherwise its next edit of the field conflicts, like that of any other device.
+ */
+function copySourceValue(lead, source, field, choices, context) {
+  const isUnseen =
+    hasUnseenWrite(lead, field, choices.survivorVersion, context) ||
+    hasUnseenWrite(source, field, choices.sourceVersion, context);
+  const writer = {
+    memberId: getLastWrite(source, field).memberId,
+    deviceId: isUnseen ? null : context.deviceId,
+  };
+  const writtenLead = writeField(lead, field, getFieldValue(source, field), writer);
+  return source.recognizedFields.includes(field)
+    ? markRecognized(writtenLead, field, source.uncertainFields.includes(field))
+    : writtenLead;
+}
+
+function mergeField(lead, source, field, choices, context) {
+  const isFromSource = isTakenFromSource(lead, source, field, choices.sourceFields);
+  const mergedLead = isFromSource ? copySourceValue(lead, source, field, choices, context) : lead;
+  if (!hasDifferingValues(lead, source, field)) {
+    return mergedLead;
+  }
+  const otherLead = isFromSource ? lead : source;
+  return addEarlierValue(mergedLead, {
+    id: getEarlierValueId(source.id, field),
+    field,
+    value: getFieldValue(otherLead, field),
+    reason: 'merge',
+    memberId: getLastWrite(otherLead, field).memberId,
+    createdAt: context.timestamp,
+    isOpen: false,
+  });
+}
+
 function combineRecords(firstRecords, secondRecords) {
   const recordsById = new Map(
-    [...secondRecords, ...firstRecords].map(record => [record.id, record]),
+    [...firstRecords, ...secondRecords].map(record => [record.id, record]),
   );
-  return [...recordsById.values()].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+  return sortByCreation([...recordsById.values()]);
 }
 
-/** The survivor takes the source's card when it has none, and otherwise keeps it as a photo. */
-function mergeCards(survivor, source) {
-  if (!source.cardImageId) {
-    return survivor;
-  }
-  if (!survivor.cardImageId) {
-    const {cardImageId, ocrStatus, ocrError} = source;
-    return {...survivor, cardImageId, ocrStatus, ocrError};
-  }
-  const {cardImageId: id, ownerId: createdBy, createdAt} = source;
-  const photo = {id, kind: 'photo', createdBy, createdAt};
-  return {...survivor, attachments: [...survivor.attachments, photo]};
+function combineIds(firstIds, secondIds, excludedIds = []) {
+  return [...new Set([...firstIds, ...secondIds])].filter(id => !excludedIds.includes(id));
 }
 
-/** The merged follow-up is done only when no open follow-up went into it. */
-function isMergedFollowUpDone(leads) {
-  const followUps = leads.filter(hasFollowUp);
-  return followUps.length > 0 && followUps.every(lead => lead.isFollowUpDone);
+function mergeRecords(survivor, source) {
+  const sourcePhoto = getPrimaryCardPhoto(source);
+  const lead = sourcePhoto ? addCardPhoto(survivor, sourcePhoto) : survivor;
+  const leadIds = [survivor.id, source.id];
+  return {
+    ...lead,
+    ocrError: survivor.cardImageId ? survivor.ocrError : source.ocrError,
+    favorite: survivor.favorite || source.favorite,
+    notes: combineRecords(lead.notes, source.notes),
+    earlierValues: combineRecords(lead.earlierValues, source.earlierValues),
+    attachments: combineRecords(lead.attachments, source.attachments),
+    sentMails: combineRecords(lead.sentMails, source.sentMails),
+    uploadedMediaIds: combineIds(lead.uploadedMediaIds, source.uploadedMediaIds),
+    distinctLeadIds: combineIds(lead.distinctLeadIds, source.distinctLeadIds, leadIds),
+  };
 }
 
 /**
  * Returns `survivor` with everything that `source` holds. An empty field takes the other lead's
  * value. Of two differing values the survivor's stays unless `sourceFields` names the field, and
- * the other one goes to a merge note.
+ * the other one becomes an earlier value.
  *
- * @param {{memberId: string, timestamp: string}} context
+ * @param {{sourceFields: string[], survivorVersion: number, sourceVersion: number}} choices the
+ *   versions are those that the member saw
+ * @param {{memberId: string, deviceId: string, timestamp: string}} context
  */
-export function mergeLeads(survivor, source, sourceFields, context) {
-  const differingFields = getDifferingFields(survivor, source);
-  const discardedValues = [];
-  let lead = mergeCards(survivor, source);
-
-  for (const field of getMergeableFields([survivor, source])) {
-    const isDiffering = differingFields.includes(field);
-    const isFromSource =
-      isEmptyValue(getFieldValue(survivor, field)) || (isDiffering && sourceFields.includes(field));
-    const [chosenLead, otherLead] = isFromSource ? [source, survivor] : [survivor, source];
-    const value = getFieldValue(chosenLead, field);
-    if (!isEmptyValue(value)) {
-      // The write belongs to no device, so a late edit from any device preserves it in a note.
-      lead = writeField(lead, field, value, {memberId: context.memberId, deviceId: null});
-    }
-    if (isDiffering) {
-      discardedValues.push({field, value: getFieldValue(otherLead, field)});
-    }
-  }
-
-  const notes = combineRecords(lead.notes, source.notes);
-  if (discardedValues.length > 0) {
-    const {memberId: authorId, timestamp: createdAt} = context;
-    notes.push({id: source.id, kind: 'merge', text: '', authorId, createdAt, discardedValues});
-  }
-  const distinctLeadIds = new Set([...survivor.distinctLeadIds, ...source.distinctLeadIds]);
+export function mergeLeads(survivor, source, choices, context) {
+  const lead = getMergeableFields([survivor, source]).reduce(
+    (currentLead, field) => mergeField(currentLead, source, field, choices, context),
+    mergeRecords(survivor, source),
+  );
+  const sourceCapturerIds = [source.ownerId, ...source.coCapturerIds];
+  const coCapturerIds = combineIds(lead.coCapturerIds, sourceCapturerIds, [lead.ownerId]);
   return {
-    ...lead,
-    isReviewed: true,
-    favorite: survivor.favorite || source.favorite,
-    isFollowUpDone: isMergedFollowUpDone([survivor, source]),
-    notes,
-    attachments: combineRecords(lead.attachments, source.attachments),
-    sentMails: combineRecords(lead.sentMails, source.sentMails),
-    uploadedMediaIds: [...new Set([...survivor.uploadedMediaIds, ...source.uploadedMediaIds])],
-    distinctLeadIds: [...distinctLeadIds].filter(id => id !== survivor.id && id !== source.id),
+    // This write also tells a late deletion that it has not seen the merge.
+    ...writeField(lead, 'coCapturerIds', coCapturerIds, context),
+    isReviewed: (survivor.isReviewed || source.isReviewed) && lead.recognizedFields.length === 0,
   };
-}
-
-/**
- * Rewrites an operation on a merged-away lead for the surviving one. Returns null for an
- * operation that must not reach the survivor, such as a deletion of the duplicate.
- */
-export function redirectOperation(operation, survivorId) {
-  if (OPERATIONS_WITHOUT_EFFECT_AFTER_MERGE.includes(operation.op)) {
-    return null;
-  }
-  // Version 0 states that the author has seen no value of the survivor.
-  const redirectedOperation = {...operation, leadId: survivorId, version: 0};
-  if (operation.op === 'cardImage.set') {
-    const payload = {attachmentId: operation.payload.cardImageId, kind: 'photo'};
-    return payload.attachmentId ? {...redirectedOperation, op: 'attachment.add', payload} : null;
-  }
-  return redirectedOperation;
 }

@@ -1,23 +1,34 @@
 import {randomUUID} from 'node:crypto';
-import {chooseMergeRoles, getDifferingFields, mergeLeads, redirectOperation} from './merge.js';
+import {isCapturedBy} from './lead.js';
+import {chooseMergeRoles, getDefaultSourceFields, getDifferingFields} from './merge.js';
 import {
   ADMIN,
-  COLLEAGUE,
   buildLead,
-  buildOperation,
-  commitOperation,
+  buildScan,
+  COLLEAGUE,
+  commitMerge,
+  commitRecognition,
+  commitReview,
   OWNER,
   TIMESTAMP,
 } from './testing/factories.js';
 
-function mergeFields(survivorFields, sourceFields, pickedFields = []) {
-  return mergeLeads(buildLead(survivorFields), buildLead(sourceFields), pickedFields, OWNER);
+const DONE_CALL = {nextStep: 'Call', assigneeId: null, dueDate: '2027-04-01', isFollowUpDone: true};
+const OPEN_QUOTE = {nextStep: 'Quote', assigneeId: null, dueDate: null, isFollowUpDone: false};
+
+function mergeFields(survivorFields, sourceFields, pickedFields) {
+  return commitMerge(buildLead(survivorFields), buildLead(sourceFields), pickedFields);
 }
 
 test('asks only about fields that both leads fill differently', () => {
   const survivor = buildLead({title: 'Buyer', city: 'Köln'});
   const source = buildLead({title: 'CTO', phone: '030 000'});
   expect(getDifferingFields(survivor, source)).toEqual(['title']);
+});
+
+test('prefers a reviewed value to one that nobody has reviewed', () => {
+  const survivor = commitRecognition(buildScan(), {lastName: 'Prohe'});
+  expect(getDefaultSourceFields(survivor, buildLead())).toEqual(['lastName']);
 });
 
 test('fills an empty field from the source', () => {
@@ -28,17 +39,24 @@ test('takes a picked value from the source', () => {
   expect(mergeFields({title: 'Buyer'}, {title: 'CTO'}, ['title']).title).toBe('CTO');
 });
 
-test('puts the value that was not picked in a note', () => {
-  expect(mergeFields({title: 'Buyer'}, {title: 'CTO'}).notes).toMatchObject([
-    {kind: 'merge', discardedValues: [{field: 'title', value: 'CTO'}]},
+test('keeps the value that was not picked as an earlier value', () => {
+  expect(mergeFields({title: 'Buyer'}, {title: 'CTO'}).earlierValues).toMatchObject([
+    {field: 'title', value: 'CTO', reason: 'merge', isOpen: false},
   ]);
 });
 
-test.each(['notes', 'attachments', 'sentMails'])('keeps the %s of both leads', property => {
-  const records = [randomUUID(), randomUUID()].map(id => ({id, createdAt: TIMESTAMP}));
-  const lead = mergeFields({[property]: [records[0]]}, {[property]: [records[1]]});
-  expect(lead[property]).toEqual(expect.arrayContaining(records));
+test('keeps the source’s star', () => {
+  expect(mergeFields({}, {favorite: true}).favorite).toBe(true);
 });
+
+test.each(['notes', 'earlierValues', 'attachments', 'sentMails'])(
+  'keeps the %s of both leads',
+  property => {
+    const records = [randomUUID(), randomUUID()].map(id => ({id, createdAt: TIMESTAMP}));
+    const lead = mergeFields({[property]: [records[0]]}, {[property]: [records[1]]});
+    expect(lead[property]).toEqual(records);
+  },
+);
 
 test('keeps an answer that only the source has', () => {
   const answers = [{questionId: randomUUID(), value: false}];
@@ -46,25 +64,66 @@ test('keeps an answer that only the source has', () => {
 });
 
 test('keeps the second card as a photo', () => {
-  const cardImageId = randomUUID();
-  const lead = mergeFields({cardImageId: randomUUID()}, {cardImageId});
-  expect(lead.attachments).toMatchObject([{id: cardImageId, kind: 'photo'}]);
+  const source = buildScan();
+  expect(commitMerge(buildScan(), source).attachments).toMatchObject([
+    {id: source.cardImageId, kind: 'photo'},
+  ]);
 });
 
-test('keeps a follow-up open when one of the two was open', () => {
-  const lead = mergeFields({nextStep: 'Call', isFollowUpDone: true}, {nextStep: 'Quote'});
-  expect(lead.isFollowUpDone).toBe(false);
+test('counts the merged lead as captured by the source’s owner too', () => {
+  expect(isCapturedBy(mergeFields({}, {ownerId: COLLEAGUE.memberId}), COLLEAGUE.memberId)).toBe(
+    true,
+  );
 });
 
-test('preserves the value that a late edit of the source overwrites', () => {
-  const survivor = mergeFields({title: 'Buyer'}, {});
-  const lateEdit = buildOperation('lead.update', {fields: {title: 'CTO'}}, {version: 9});
-  const lead = commitOperation(survivor, redirectOperation(lateEdit, survivor.id));
-  expect(lead.notes).toMatchObject([{conflict: {losingValue: 'Buyer', winningValue: 'CTO'}}]);
+test('names each other capturer once, and not the owner', () => {
+  const coCapturerIds = [COLLEAGUE.memberId];
+  expect(mergeFields({coCapturerIds}, {coCapturerIds}).coCapturerIds).toEqual(coCapturerIds);
 });
 
-test.each(['lead.delete', 'lead.discard'])('does not pass a late %s to the survivor', op => {
-  expect(redirectOperation(buildOperation(op), randomUUID())).toBeNull();
+describe('of two follow-ups', () => {
+  test.each([
+    ['survivor', OPEN_QUOTE, DONE_CALL],
+    ['source', DONE_CALL, OPEN_QUOTE],
+  ])('the %s’s open one stays, and the completed one is restorable', (_name, first, second) => {
+    expect(mergeFields(first, second)).toMatchObject({
+      ...OPEN_QUOTE,
+      earlierValues: [{field: 'followUp', value: DONE_CALL}],
+    });
+  });
+
+  test('two open ones are one choice', () => {
+    const openCall = buildLead({...DONE_CALL, isFollowUpDone: false});
+    expect(getDifferingFields(openCall, buildLead(OPEN_QUOTE))).toEqual(['followUp']);
+  });
+});
+
+describe('with an unreviewed scan', () => {
+  const buildReviewedLead = () => commitReview(commitRecognition(buildScan(), {lastName: 'Probe'}));
+
+  test('a recognized value keeps its mark and puts the lead under review', () => {
+    const source = commitRecognition(buildScan(), {city: 'Koln'}, {uncertainFields: ['city']});
+    expect(commitMerge(buildReviewedLead(), source)).toMatchObject({
+      city: 'Koln',
+      uncertainFields: ['city'],
+      isReviewed: false,
+    });
+  });
+
+  test('a card that is read after the merge puts the lead under review', () => {
+    const source = buildScan();
+    const lead = commitMerge(buildReviewedLead(), source);
+    const {cardImageId} = source;
+    expect(commitRecognition(lead, {city: 'Köln'}, {cardImageId})).toMatchObject({
+      city: 'Köln',
+      isReviewed: false,
+    });
+  });
+
+  test('a value that the other lead has reviewed needs no review', () => {
+    const survivor = commitRecognition(buildScan(), {lastName: 'Probe'});
+    expect(commitMerge(survivor, buildReviewedLead()).isReviewed).toBe(true);
+  });
 });
 
 test.each([

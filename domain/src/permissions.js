@@ -1,8 +1,26 @@
+import {isNewScan} from './lead.js';
+
 /** @typedef {{memberId: string, isAdmin: boolean}} Actor */
 
 /** Also decides who may restore a lead or merge it away. */
 export function canDeleteLead(lead, actor) {
   return actor.isAdmin || lead.ownerId === actor.memberId;
+}
+
+/** A scan can be discarded until it is reviewed, or another member has worked on it. */
+export function canDiscardScan(lead, actor) {
+  const contributorIds = [
+    ...Object.values(lead.fieldWrites).map(write => write.memberId),
+    ...lead.notes.map(note => note.authorId),
+    ...lead.attachments.map(attachment => attachment.createdBy),
+    ...lead.sentMails.map(mail => mail.sentBy),
+    lead.cardAddedBy,
+  ];
+  return (
+    canDeleteLead(lead, actor) &&
+    isNewScan(lead) &&
+    contributorIds.every(memberId => memberId === null || memberId === actor.memberId)
+  );
 }
 
 export function canDeleteNote(note, actor) {

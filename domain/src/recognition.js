@@ -1,47 +1,99 @@
-import {CONTACT_FIELDS} from './contact.js';
+import {listPendingCardPhotos, setCardPhotoStatus} from './cardPhotos.js';
+import {CONTACT_FIELDS, hasIdentity} from './contact.js';
+import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
+import {writeField} from './leadFields.js';
+import {foldAccents} from './text.js';
 
-/** Tells whether the lead's card has arrived on the server and waits to be read. */
-export function isAwaitingRecognition(lead) {
-  return (
-    !lead.erased && lead.ocrStatus === 'pending' && lead.uploadedMediaIds.includes(lead.cardImageId)
-  );
+const RECOGNITION_WRITER = {memberId: null, deviceId: null};
+
+/**
+ * Returns the id of an uploaded card photo that waits to be read, or null. The primary photo comes
+ * last, so that its values replace those of a photo that was retaken.
+ */
+export function getAwaitedCardId(lead) {
+  const photos = lead.erased || lead.isDiscarded ? [] : listPendingCardPhotos(lead);
+  return photos.filter(photo => lead.uploadedMediaIds.includes(photo.id)).at(-1)?.id ?? null;
 }
 
-function isCurrentRequest(lead, cardImageId) {
-  return !lead.erased && lead.ocrStatus === 'pending' && lead.cardImageId === cardImageId;
+function findPendingPhoto(lead, cardImageId) {
+  return !lead.erased && listPendingCardPhotos(lead).find(photo => photo.id === cardImageId);
 }
 
-/** Recognition may fill an untouched empty field, and replace what an earlier photo yielded. */
-function isOpenToRecognition(lead, field) {
-  return !lead.fieldWrites[field] && (lead[field] === '' || lead.recognizedFields.includes(field));
+/** Puts a reviewed lead back under "To review". */
+export function markUnreviewed(lead) {
+  return lead.isReviewed ? writeField(lead, 'isReviewed', false, RECOGNITION_WRITER) : lead;
 }
 
-/** Returns `lead` itself when the card was replaced in the meantime. */
+/** Marks the current value of `field` as a recognized one that nobody has reviewed. */
+export function markRecognized(lead, field, isUncertain) {
+  return {
+    ...markUnreviewed(lead),
+    recognizedFields: [...lead.recognizedFields, field],
+    uncertainFields: isUncertain ? [...lead.uncertainFields, field] : lead.uncertainFields,
+  };
+}
+
+/** Returns `lead` itself when the photo no longer waits to be read. */
 export function failRecognition(lead, {cardImageId, errorCode}) {
-  return isCurrentRequest(lead, cardImageId)
-    ? {...lead, ocrStatus: 'failed', ocrError: errorCode}
-    : lead;
+  if (!findPendingPhoto(lead, cardImageId)) {
+    return lead;
+  }
+  const failedLead = setCardPhotoStatus(lead, cardImageId, 'failed', errorCode);
+  return hasIdentity(lead) ? failedLead : markUnreviewed(failedLead);
+}
+
+/** Ignores case, accents, spaces and hyphens. */
+function isSimilarText(firstText, secondText) {
+  const getKey = text => foldAccents(text).replace(/[ -]/g, '');
+  return getKey(firstText) === getKey(secondText);
+}
+
+/** Any photo fills an untouched empty field. The primary one also replaces unreviewed values. */
+function isOpenToRecognition(lead, field, photo) {
+  return lead.recognizedFields.includes(field)
+    ? photo.id === lead.cardImageId
+    : lead[field] === '' && !lead.fieldWrites[field];
+}
+
+function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
+  const isDifferent = !isSimilarText(lead[field], value);
+  const record = {
+    id: getEarlierValueId(photo.id, field),
+    field,
+    reason: 'card',
+    memberId: null,
+    createdAt: photo.createdAt,
+  };
+  if (!isOpenToRecognition(lead, field, photo)) {
+    return isDifferent ? addEarlierValue(lead, {...record, value, isOpen: true}) : lead;
+  }
+  const writtenLead = writeField(lead, field, value, RECOGNITION_WRITER);
+  const filledLead = markRecognized(writtenLead, field, isUncertain);
+  return isDifferent && lead[field] !== ''
+    ? addEarlierValue(filledLead, {...record, value: lead[field], isOpen: false})
+    : filledLead;
 }
 
 /**
- * Fills the fields that no person has edited. A result without any value fails with
- * `CARD_UNREADABLE`. Returns `lead` itself when the card was replaced in the meantime.
+ * Fills the fields that are open to recognition, and suggests the other values that differ. A
+ * result without any value fails with `CARD_UNREADABLE`. Returns `lead` itself when the photo no
+ * longer waits to be read.
  */
 export function applyRecognition(lead, {cardImageId, fields, uncertainFields}) {
-  if (!isCurrentRequest(lead, cardImageId)) {
+  const photo = findPendingPhoto(lead, cardImageId);
+  if (!photo) {
     return lead;
   }
-  if (CONTACT_FIELDS.every(field => !fields[field])) {
+  const results = CONTACT_FIELDS.filter(field => fields[field]).map(field => ({
+    field,
+    value: fields[field],
+    isUncertain: uncertainFields.includes(field),
+  }));
+  if (results.length === 0) {
     return failRecognition(lead, {cardImageId, errorCode: 'CARD_UNREADABLE'});
   }
-  const openFields = CONTACT_FIELDS.filter(field => isOpenToRecognition(lead, field));
-  const recognizedFields = openFields.filter(field => fields[field]);
-  return {
-    ...lead,
-    ...Object.fromEntries(openFields.map(field => [field, fields[field] ?? ''])),
-    recognizedFields,
-    uncertainFields: uncertainFields.filter(field => recognizedFields.includes(field)),
-    ocrStatus: 'done',
-    ocrError: null,
-  };
+  return results.reduce(
+    (currentLead, result) => applyRecognizedValue(currentLead, photo, result),
+    setCardPhotoStatus(lead, cardImageId, 'done'),
+  );
 }

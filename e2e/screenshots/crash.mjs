@@ -9,7 +9,7 @@ test('crash screen', async ({openDevice, team, saveScreenshot, consoleErrors}) =
   const {page} = device;
   const {getRow, getText} = createLeadScreens(device);
   // React throws when it has to render an object as text.
-  const notes = [{id: randomUUID(), kind: 'text', text: {}, createdAt: new Date().toISOString()}];
+  const notes = [{id: randomUUID(), text: {}, createdAt: new Date().toISOString()}];
   await overrideLeads(page, lead => ({...lead, notes}));
   await api.createLead({eventId: team.event.id, lastName: 'Köhler'});
 

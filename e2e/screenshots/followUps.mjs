@@ -41,7 +41,7 @@ test('duplicates', async ({openDevice, saveScreenshot, team}) => {
 
   await getButton('duplicates:merge.submit').click();
   await device.page
-    .getByText(device.t('sync:replacedValues.title'), {exact: true})
+    .getByText(device.t('earlierValues:title'), {exact: true})
     .scrollIntoViewIfNeeded();
   await saveScreenshot(device.page, 'merge-earlier-values');
 });

@@ -91,15 +91,13 @@ async function runScenario(seed) {
   }
 }
 
-/** Returns the current value of every edited field, and every value in a conflict note. */
+/** Returns the current value of every edited field, and every earlier value. */
 function listPreservedValues(leads) {
   return leads.flatMap(lead => [
     ...Object.keys(lead.fieldWrites).map(field =>
       getEnteredValue(field, getFieldValue(lead, field)),
     ),
-    ...lead.notes
-      .filter(note => note.conflict)
-      .map(({conflict}) => getEnteredValue(conflict.field, conflict.losingValue)),
+    ...lead.earlierValues.map(({field, value}) => getEnteredValue(field, value)),
   ]);
 }
 
@@ -131,7 +129,7 @@ describe.each(SEEDS)('after random edits, faults and restarts with seed %i', see
     expect(result.deviceStates).toEqual(Array(DEVICE_COUNT).fill(expectedState));
   });
 
-  test('every value that was overwritten unseen is in a conflict note', () => {
+  test('every value that was overwritten unseen is an earlier value', () => {
     expect(findLostWrites(result)).toEqual([]);
   });
 
@@ -144,7 +142,7 @@ describe.each(SEEDS)('after random edits, faults and restarts with seed %i', see
     expect({
       repeatedValues: findRepeatedValues(result),
       leadIds: listIds(leads, lead => lead),
-      noteIds: listIds(leads, lead => lead.notes.filter(note => note.kind === 'text')),
+      noteIds: listIds(leads, lead => lead.notes),
       attachmentIds: listIds(leads, lead => lead.attachments),
       uploadedMediaIds: sortIds(leads.flatMap(lead => lead.uploadedMediaIds)),
       deliveredMailIds,

@@ -124,6 +124,7 @@ describe('after the first sync', () => {
       deletedAt: _deletedAt,
       fieldWrites: _fieldWrites,
       uploadedMediaIds: _uploadedMediaIds,
+      earlierValues: _earlierValues,
       sentMails,
       ...expectedLead
     } = getExpectedLead(findRecordedLead(deviceRecording, name));
@@ -134,16 +135,24 @@ describe('after the first sync', () => {
     });
   });
 
-  test('the discarded scan is gone from the list', () => {
-    const {erased, deleted} = getServerLead('discardedOffline');
+  test('the discarded scan is deleted and restorable', () => {
+    expect(getServerLead('discardedOffline')).toMatchObject({deleted: true, isDiscarded: true});
+  });
 
-    expect(erased || deleted).toBe(true);
+  test('the value that a queued restore replaced is an earlier value', () => {
+    expect(getServerLead('conflicted').earlierValues.at(-1)).toMatchObject({
+      field: 'phone',
+      value: '+33 1 99 00 22 22',
+      reason: 'restore',
+    });
   });
 
   test('an operation whose response was lost does not overwrite the later edit', () => {
-    const {title, notes} = findRecordedLead(serverRecording, 'lostResponse');
+    const {title, earlierValues} = getExpectedLead(
+      findRecordedLead(serverRecording, 'lostResponse'),
+    );
 
-    expect(getServerLead('lostResponse')).toMatchObject({title, notes});
+    expect(getServerLead('lostResponse')).toMatchObject({title, earlierValues});
   });
 
   test('every file of a listed lead has arrived', () => {

@@ -37,38 +37,6 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/LeadList'}
         default: {$ref: './common.yaml#/components/responses/Error'}
-  /leads/{id}/merge:
-    post:
-      operationId: mergeLeads
-      summary: Merge another lead of the same event into this one
-      description: >-
-        Allowed for admins and for the owner of the source lead. The codes of status 409 are
-        LEAD_ERASED, LEAD_DELETED and LEAD_TOO_LARGE.
-      x-access: member
-      parameters:
-        - $ref: './common.yaml#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [sourceLeadId, sourceFields]
-              additionalProperties: false
-              properties:
-                sourceLeadId: {$ref: './common.yaml#/components/schemas/Id'}
-                sourceFields:
-                  description: The differing fields whose value comes from the source lead.
-                  type: array
-                  maxItems: 1000
-                  items: {$ref: '#/components/schemas/FieldKey'}
-      responses:
-        '200':
-          description: The survivor, then the tombstone, also for a repeated request.
-          content:
-            application/json:
-              schema: {$ref: '#/components/schemas/LeadList'}
-        default: {$ref: './common.yaml#/components/responses/Error'}
 
 components:
   schemas:
@@ -113,6 +81,14 @@ components:
       description: An index into the lead's `memberIds`.
       type: integer
       minimum: 0
+    WriterIndex:
+      description: An index into the lead's `memberIds`, or null for recognition.
+      type: integer
+      minimum: 0
+      nullable: true
+    OcrStatus:
+      type: string
+      enum: [pending, done, failed]
     Lead:
       description: >-
         The compact form. An omitted property has its empty value: '', [], null, false, or `none`
@@ -124,6 +100,10 @@ components:
         eventId: {$ref: './common.yaml#/components/schemas/Id'}
         memberIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
         ownerId: {$ref: '#/components/schemas/MemberIndex'}
+        coCapturerIds:
+          description: The other members whose captures of this person were merged into the lead.
+          type: array
+          items: {$ref: '#/components/schemas/MemberIndex'}
         firstName: {type: string}
         lastName: {type: string}
         title: {type: string, description: The job title.}
@@ -137,12 +117,17 @@ components:
         postcode: {type: string}
         country: {type: string}
         cardImageId: {$ref: './common.yaml#/components/schemas/Id'}
-        ocrStatus: {type: string, enum: [pending, done, failed]}
+        cardAddedBy: {$ref: '#/components/schemas/MemberIndex'}
+        cardAddedAt:
+          description: Omitted, like `cardAddedBy`, for the photo that the lead was created with.
+          type: string
+          format: date-time
+        ocrStatus: {$ref: '#/components/schemas/OcrStatus'}
         ocrError:
           description: CARD_UNREADABLE or RECOGNITION_FAILED.
           type: string
         recognizedFields:
-          description: The fields that recognition filled and nobody has edited.
+          description: The fields that recognition filled and nobody has reviewed or edited.
           type: array
           items: {type: string}
         uncertainFields: {type: array, items: {type: string}}
@@ -155,6 +140,7 @@ components:
         answers: {type: array, items: {$ref: '#/components/schemas/Answer'}}
         ratings: {type: array, items: {$ref: '#/components/schemas/Rating'}}
         notes: {type: array, items: {$ref: '#/components/schemas/Note'}}
+        earlierValues: {type: array, items: {$ref: '#/components/schemas/EarlierValue'}}
         attachments: {type: array, items: {$ref: '#/components/schemas/Attachment'}}
         sentMails: {type: array, items: {$ref: '#/components/schemas/SentMail'}}
         uploadedMediaIds:
@@ -172,7 +158,7 @@ components:
             type: object
             required: [memberId, deviceId, versions]
             properties:
-              memberId: {$ref: '#/components/schemas/MemberIndex'}
+              memberId: {$ref: '#/components/schemas/WriterIndex'}
               deviceId: {type: string, nullable: true}
               versions:
                 description: >-
@@ -185,12 +171,13 @@ components:
         version: {type: integer}
         deleted: {type: boolean}
         deletedAt: {type: string, format: date-time}
+        isDiscarded: {type: boolean, description: Later work on the deleted lead restores it.}
     FieldKey:
-      description: A property name, `answers.<questionId>` or `ratings.<criterionId>`.
+      description: A property name, `followUp`, `answers.<questionId>` or `ratings.<criterionId>`.
       type: string
       maxLength: 64
     FieldValue:
-      description: The value of a property, a whole answer or rating, or null.
+      description: The value of a property, a whole follow-up, answer or rating, or null.
     AnswerValue:
       oneOf:
         - {type: string}
@@ -216,34 +203,29 @@ components:
         stars: {type: integer, minimum: 1, maximum: 5}
     Note:
       type: object
-      required: [id, kind, text, authorId, createdAt]
+      required: [id, text, authorId, createdAt]
       properties:
-        id: {type: string}
-        kind: {type: string, enum: [text, conflict, merge]}
+        id: {$ref: './common.yaml#/components/schemas/Id'}
         text: {type: string}
         authorId: {$ref: '#/components/schemas/MemberIndex'}
         createdAt: {type: string, format: date-time}
-        conflict:
-          type: object
-          required: [field, losingValue, winningValue, isResolved]
-          properties:
-            field: {$ref: '#/components/schemas/FieldKey'}
-            losingValue: {$ref: '#/components/schemas/FieldValue'}
-            winningValue: {$ref: '#/components/schemas/FieldValue'}
-            isResolved: {type: boolean}
-        discardedValues:
-          type: array
-          items:
-            type: object
-            required: [field, value]
-            properties:
-              field: {$ref: '#/components/schemas/FieldKey'}
-              value: {$ref: '#/components/schemas/FieldValue'}
+    EarlierValue:
+      description: A value that `earlierValue.resolve` can restore.
+      type: object
+      required: [id, field, value, reason, memberId, createdAt, isOpen]
+      properties:
+        id: {type: string}
+        field: {$ref: '#/components/schemas/FieldKey'}
+        value: {$ref: '#/components/schemas/FieldValue'}
+        reason: {type: string, enum: [conflict, merge, restore, card]}
+        memberId: {$ref: '#/components/schemas/WriterIndex'}
+        createdAt: {type: string, format: date-time}
+        isOpen: {type: boolean, description: The lead asks for a choice.}
     AttachmentKind:
       type: string
       enum: [photo, voice, sketch, signature]
     Attachment:
-      description: Its id is also the id of its file.
+      description: Its id is also the id of its file. A photo with an `ocrStatus` shows the card.
       type: object
       required: [id, kind, createdBy, createdAt]
       properties:
@@ -251,6 +233,7 @@ components:
         kind: {$ref: '#/components/schemas/AttachmentKind'}
         createdBy: {$ref: '#/components/schemas/MemberIndex'}
         createdAt: {type: string, format: date-time}
+        ocrStatus: {$ref: '#/components/schemas/OcrStatus'}
         durationSec: {type: integer}
         levels: {type: array, items: {type: integer}}
         signedAt: {type: string, format: date-time}

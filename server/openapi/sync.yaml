@@ -87,6 +87,7 @@ components:
         - oneOf:
             - $ref: '#/components/schemas/CreateLead'
             - $ref: '#/components/schemas/UpdateLead'
+            - $ref: '#/components/schemas/MergeLead'
             - $ref: '#/components/schemas/ChangeLeadState'
             - $ref: '#/components/schemas/SetCardImage'
             - $ref: '#/components/schemas/SetAnswer'
@@ -95,10 +96,11 @@ components:
             - $ref: '#/components/schemas/DeleteNote'
             - $ref: '#/components/schemas/AddAttachment'
             - $ref: '#/components/schemas/DeleteAttachment'
-            - $ref: '#/components/schemas/ResolveConflict'
+            - $ref: '#/components/schemas/ResolveEarlierValue'
             - $ref: '#/components/schemas/DismissDuplicate'
             - $ref: '#/components/schemas/SendMail'
     LeadFields:
+      description: The four follow-up properties are written, and conflict, as one field.
       type: object
       additionalProperties: false
       properties:
@@ -140,6 +142,23 @@ components:
           required: [fields]
           properties:
             fields: {$ref: '#/components/schemas/LeadFields'}
+    MergeLead:
+      description: >-
+        Merges the lead into another one of the same event. Allowed for admins and for its owner.
+      type: object
+      properties:
+        op: {type: string, enum: [lead.merge]}
+        payload:
+          type: object
+          required: [survivorId, survivorVersion, sourceFields]
+          properties:
+            survivorId: {$ref: './common.yaml#/components/schemas/Id'}
+            survivorVersion: {type: integer, minimum: 0}
+            sourceFields:
+              description: The differing fields whose value comes from the merged-away lead.
+              type: array
+              maxItems: 1000
+              items: {$ref: './leads.yaml#/components/schemas/FieldKey'}
     ChangeLeadState:
       type: object
       properties:
@@ -147,9 +166,12 @@ components:
         payload:
           type: object
     SetCardImage:
+      description: >-
+        `set` makes a photo the primary one and keeps the previous one, or with null detaches the
+        member's own photo that was never uploaded. `add` adds a further photo, such as the back.
       type: object
       properties:
-        op: {type: string, enum: [cardImage.set]}
+        op: {type: string, enum: [cardImage.set, cardImage.add]}
         payload:
           type: object
           required: [cardImageId]
@@ -220,15 +242,15 @@ components:
           required: [attachmentId]
           properties:
             attachmentId: {$ref: './common.yaml#/components/schemas/Id'}
-    ResolveConflict:
+    ResolveEarlierValue:
       type: object
       properties:
-        op: {type: string, enum: [conflict.resolve]}
+        op: {type: string, enum: [earlierValue.resolve]}
         payload:
           type: object
-          required: [noteId, resolution]
+          required: [earlierValueId, resolution]
           properties:
-            noteId: {type: string}
+            earlierValueId: {type: string}
             resolution: {type: string, enum: [keep, restore]}
     DismissDuplicate:
       type: object

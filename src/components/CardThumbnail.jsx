@@ -4,9 +4,14 @@ import {IdCard} from '../design-system/icons';
 import {useCardImage} from '../hooks';
 
 /** Shows the lead's card, and a card icon while the image is not on this device. */
-export default function CardThumbnail({lead, width = 112, height = width / CARD_ASPECT_RATIO}) {
+export default function CardThumbnail({
+  lead,
+  photoId,
+  width = 112,
+  height = width / CARD_ASPECT_RATIO,
+}) {
   const {colors} = useTheme();
-  const {uri} = useCardImage(lead, 'thumbnail');
+  const {uri} = useCardImage(lead, 'thumbnail', photoId);
   return (
     <View
       aria-hidden

@@ -4,12 +4,12 @@ import {ImageViewer, Pressable, useToast} from '../design-system';
 import {useCardImage} from '../hooks';
 import CardThumbnail from './CardThumbnail';
 
-function CardViewer({lead, onClose}) {
+function CardViewer({lead, photoId, onClose}) {
   const {t} = useTranslation('leads');
   const {showError} = useToast();
-  const {uri, error} = useCardImage(lead, 'original');
+  const {uri, error} = useCardImage(lead, 'original', photoId);
   const reportFailure = useEffectEvent(() => {
-    const isUploaded = lead.uploadedMediaIds.includes(lead.cardImageId);
+    const isUploaded = lead.uploadedMediaIds.includes(photoId);
     showError(t(isUploaded ? 'card.loadFailed' : 'card.notUploaded'));
     onClose();
   });
@@ -24,15 +24,15 @@ function CardViewer({lead, onClose}) {
 }
 
 /** A card thumbnail that opens the full image. The original is loaded only then. */
-export default function ZoomableCard({lead, width}) {
+export default function ZoomableCard({lead, photoId = lead.cardImageId, width}) {
   const {t} = useTranslation('leads');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Pressable aria-label={t('card.zoom')} onPress={() => setIsOpen(true)}>
-        <CardThumbnail lead={lead} width={width} />
+        <CardThumbnail lead={lead} photoId={photoId} width={width} />
       </Pressable>
-      {isOpen && <CardViewer lead={lead} onClose={() => setIsOpen(false)} />}
+      {isOpen && <CardViewer lead={lead} photoId={photoId} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {useMediaUri} from '../sync';
 
-/** Loads the lead's card image. `variant` is 'original' or 'thumbnail'. */
-export function useCardImage({cardImageId, uploadedMediaIds}, variant) {
-  const isUploaded = uploadedMediaIds.includes(cardImageId);
-  return useMediaUri({id: cardImageId, kind: 'card', variant, isUploaded});
+/** Loads one of the lead's card photos. `variant` is 'original' or 'thumbnail'. */
+export function useCardImage(lead, variant, photoId = lead.cardImageId) {
+  const isUploaded = lead.uploadedMediaIds.includes(photoId);
+  return useMediaUri({id: photoId, kind: 'card', variant, isUploaded});
 }

@@ -14,6 +14,7 @@ export function useFieldFormatter() {
     emptyValue: t('emptyValue'),
     yes: t('yes'),
     no: t('no'),
+    done: t('followUps:isDone'),
     listSeparator: ', ',
     formatDay: formatDate,
     formatStars: count => t('starCount', {count}),

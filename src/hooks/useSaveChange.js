@@ -4,7 +4,7 @@ import {useErrorMessage} from '../i18n';
 import {useSession} from '../sync';
 
 /**
- * Returns `saveChange(change, successMessage?, toastAction?)` for one entry of
+ * Returns `saveChange(change, successMessage?, toastAction?)` for one entry, or a list, of
  * `session.saveChanges`. It resolves to true when saved, and otherwise shows the error as a toast.
  */
 export function useSaveChange() {
@@ -15,7 +15,7 @@ export function useSaveChange() {
   return useCallback(
     async (change, successMessage, toastAction) => {
       try {
-        await session.saveChanges([change]);
+        await session.saveChanges([change].flat());
       } catch (error) {
         showError(getErrorMessage(error));
         return false;

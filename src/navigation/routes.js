@@ -17,7 +17,7 @@ export const ROUTES = Object.freeze({
 
   LEAD_DETAIL: 'LeadDetail', // {leadId}
   LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?, isReviewingBatch?}
-  CARD_RETAKE: 'CardRetake', // {leadId}
+  CARD_RETAKE: 'CardRetake', // {leadId, side?: 'front' | 'back'}
   MERGE: 'Merge', // {leadId, otherLeadId}
   RECENTLY_DELETED: 'RecentlyDeleted',
   SYNC_STATUS: 'SyncStatus',

@@ -1,4 +1,4 @@
-import {createTombstone, mergeLeads} from '@fairjot/domain';
+import {createMergeChange, createTombstone} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
 import {setUpDevices} from './testing/setUpDevices';
 
@@ -13,11 +13,13 @@ function eraseOnServer(leadId) {
 }
 
 function mergeOnServer(survivorId, sourceId) {
-  const {leadsById, writeLead} = harness.api.state;
+  const {leadsById, applyItem} = harness.api.state;
   const [survivor, source] = [leadsById.get(survivorId), leadsById.get(sourceId)];
-  const context = {memberId: source.ownerId, timestamp: source.createdAt};
-  writeLead(mergeLeads(survivor, source, [], context));
-  writeLead(createTombstone(source, survivorId));
+  const {createdAt} = source;
+  applyItem(
+    {...createMergeChange(survivor, source, []), id: createUuid(), createdAt},
+    {memberId: source.ownerId, deviceId: createUuid(), timestamp: createdAt},
+  );
 }
 
 async function createDuplicates(device) {

@@ -11,8 +11,8 @@ function getOperationTarget({op, payload}) {
     case 'lead.delete':
     case 'lead.restore':
       return 'deleted';
-    case 'cardImage.set':
-      return 'cardImage';
+    case 'earlierValue.resolve':
+      return payload.earlierValueId;
     default:
       return (
         payload.questionId ?? payload.criterionId ?? payload.noteId ?? payload.attachmentId ?? null

@@ -112,7 +112,7 @@ test('preserves a colleague’s value that an unconfirmed edit was hiding', asyn
   harness.api.setSwitches();
   await device.synchronize();
 
-  expect(device.getLead(leadId).notes).toMatchObject([{conflict: {losingValue: 'Köln'}}]);
+  expect(device.getLead(leadId).earlierValues).toMatchObject([{value: 'Köln'}]);
 });
 
 test('removes the changes to a lead that was erased meanwhile', async () => {

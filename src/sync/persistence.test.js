@@ -10,7 +10,7 @@ function addServerLeads(count, {noteLength = 10, noteCount = 1} = {}) {
   const createdAt = new Date().toISOString();
   const [eventId, ownerId] = [snapshot.events[0].id, snapshot.members[0].id];
   const text = 'ü'.repeat(noteLength);
-  const createNote = () => ({id: createUuid(), kind: 'text', text, authorId: ownerId, createdAt});
+  const createNote = () => ({id: createUuid(), text, authorId: ownerId, createdAt});
   for (let index = 0; index < count; index++) {
     const lead = createLead({id: createUuid(), eventId, ownerId, createdAt});
     writeLead({...lead, lastName: 'Probe', notes: Array.from({length: noteCount}, createNote)});

@@ -66,16 +66,16 @@ test('uploads a queued file after a restart', async () => {
   expect(String(harness.api.state.filesById.get(cardImageId).buffer)).toBe('card bytes');
 });
 
-test('leaves no file of a scan that was discarded offline', async () => {
+test('uploads the card of a scan that was discarded offline, so that it can be restored', async () => {
   const device = await startDevice();
   harness.api.setSwitches({isOffline: true});
-  const {leadId} = await device.scanCard();
+  const {leadId, cardImageId} = await device.scanCard();
   await device.saveChange('lead.discard', leadId);
   harness.api.setSwitches();
 
   await device.synchronize();
 
-  expect([getUploadedIds(), device.platform.controls.listFilePaths()]).toEqual([[], []]);
+  expect(getUploadedIds()).toEqual([cardImageId]);
 });
 
 test('opens a downloaded file again while offline', async () => {

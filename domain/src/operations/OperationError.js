@@ -16,3 +16,12 @@ export function assertPermitted(isPermitted, operation) {
     );
   }
 }
+
+export function assertLeadExists(lead, leadId) {
+  if (!lead) {
+    throw new OperationError('LEAD_NOT_FOUND', `Lead ${leadId} does not exist`);
+  }
+  if (lead.erased) {
+    throw new OperationError('LEAD_ERASED', `Lead ${leadId} has been erased`);
+  }
+}

@@ -1,4 +1,6 @@
-import {resolveConflict} from './conflicts.js';
+import {clearDeletion} from '../lead.js';
+import {addCardImage, retryRecognition, setCardImage} from './cardOperations.js';
+import {resolveEarlierValue} from './conflicts.js';
 import {
   addAttachment,
   addNote,
@@ -8,45 +10,43 @@ import {
   setAnswer,
   setRating,
 } from './conversationOperations.js';
-import {
-  buildLead,
-  deleteLead,
-  discardLead,
-  dismissDuplicate,
-  restoreLead,
-  retryRecognition,
-  setCardImage,
-  updateLead,
-} from './leadOperations.js';
-import {OperationError} from './OperationError.js';
+import {deleteLead, discardLead, restoreLead} from './deletionOperations.js';
+import {buildLead, dismissDuplicate, updateLead} from './leadOperations.js';
+import {assertLeadExists} from './OperationError.js';
 
-const HANDLERS = {
-  'lead.create': lead => lead,
+// These record a member's work, and so they bring a discarded scan back.
+const RECORDING_HANDLERS = {
   'lead.update': updateLead,
-  'lead.discard': discardLead,
-  'lead.delete': deleteLead,
-  'lead.restore': restoreLead,
   'cardImage.set': setCardImage,
-  'recognition.retry': retryRecognition,
+  'cardImage.add': addCardImage,
   'answer.set': setAnswer,
   'rating.set': setRating,
   'note.add': addNote,
-  'note.delete': deleteNote,
   'attachment.add': addAttachment,
-  'attachment.delete': deleteAttachment,
-  'conflict.resolve': resolveConflict,
+  'earlierValue.resolve': resolveEarlierValue,
   'duplicate.dismiss': dismissDuplicate,
   'mail.send': queueMail,
 };
 
+const HANDLERS = {
+  ...RECORDING_HANDLERS,
+  'lead.create': lead => lead,
+  'lead.discard': discardLead,
+  'lead.delete': deleteLead,
+  'lead.restore': restoreLead,
+  'recognition.retry': retryRecognition,
+  'note.delete': deleteNote,
+  'attachment.delete': deleteAttachment,
+};
+
 /**
- * Returns the lead after one operation that `validateOperation` accepts. The function is pure and
+ * Returns the lead after one valid operation other than `lead.merge`. The function is pure and
  * idempotent by record id. It leaves `version` and `updatedAt` to the server's lead writer.
  *
  * @param {object | null} lead a lead or tombstone, or null when the id is unknown
  * @param {object} operation
  * @param {{memberId: string, isAdmin: boolean, deviceId: string, timestamp: string}} context
- * @returns {object} the changed lead, `lead` itself when nothing changes, or a tombstone
+ * @returns {object} the changed lead, or `lead` itself when nothing changes
  * @throws {OperationError}
  */
 export function applyOperation(lead, operation, context) {
@@ -55,14 +55,14 @@ export function applyOperation(lead, operation, context) {
     operation.createdAt < context.timestamp ? operation.createdAt : context.timestamp;
   const handlerContext = {...context, actionTime};
 
-  if (!lead) {
-    if (operation.op !== 'lead.create') {
-      throw new OperationError('LEAD_NOT_FOUND', `Lead ${operation.leadId} does not exist`);
-    }
+  if (!lead && operation.op === 'lead.create') {
     return buildLead(operation, handlerContext);
   }
-  if (lead.erased) {
-    throw new OperationError('LEAD_ERASED', `Lead ${operation.leadId} has been erased`);
-  }
-  return HANDLERS[operation.op](lead, operation, handlerContext);
+  assertLeadExists(lead, operation.leadId);
+  const isRestoring = lead.isDiscarded && operation.op in RECORDING_HANDLERS;
+  return HANDLERS[operation.op](
+    isRestoring ? clearDeletion(lead) : lead,
+    operation,
+    handlerContext,
+  );
 }

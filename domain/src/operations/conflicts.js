@@ -1,80 +1,85 @@
-import {getEnteredValue, getFieldValue, isSameFieldValue, writeField} from '../leadFields.js';
+import {
+  addEarlierValue,
+  findEarlierValue,
+  getEarlierValueId,
+  updateEarlierValues,
+} from '../earlierValues.js';
+import {
+  getEnteredValue,
+  getFieldValue,
+  getLastWrite,
+  hasUnseenWrite,
+  isEmptyValue,
+  isSameFieldValue,
+  writeField,
+} from '../leadFields.js';
 
-/** The id derives from the operation, so the phone and the server create the same note. */
-function getConflictNoteId(operation, field) {
-  return `${operation.id}:${field}`;
-}
-
-function isConflictingWrite(lead, field, value, operation, context) {
-  const lastWrite = lead.fieldWrites[field];
-  return (
-    lastWrite !== undefined &&
-    lastWrite.deviceId !== context.deviceId &&
-    lastWrite.version > operation.version &&
-    !isSameFieldValue(field, getFieldValue(lead, field), value)
-  );
+/** Returns why the field's current value becomes an earlier value, or null when it does not. */
+function getPreservationReason(lead, field, operation, context) {
+  if (hasUnseenWrite(lead, field, operation.version, context)) {
+    return getLastWrite(lead, field).memberId === null ? 'card' : 'conflict';
+  }
+  const isRestore = operation.op === 'earlierValue.resolve';
+  return isRestore && !isEmptyValue(getFieldValue(lead, field)) ? 'restore' : null;
 }
 
 /**
- * Writes one field. The last write wins; a value from another device that the writer had not
- * seen is preserved in a conflict note.
+ * Writes one field. The last write wins. The replaced value is preserved if the writer had not
+ * seen it, or restores another one. Only a member's unseen value makes a conflict.
  */
 export function writeFieldWithConflictCheck(lead, field, value, operation, context) {
-  const noteId = getConflictNoteId(operation, field);
-  if (lead.notes.some(note => note.id === noteId)) {
+  const id = getEarlierValueId(operation.id, field);
+  if (findEarlierValue(lead, id)) {
     return lead;
   }
   const writtenLead = writeField(lead, field, value, context);
-  if (!isConflictingWrite(lead, field, value, operation, context)) {
-    return writtenLead;
+  const decidedLead = updateEarlierValues(writtenLead, field, value, {isOpen: false});
+  const replacedValue = getFieldValue(lead, field);
+  const reason = getPreservationReason(lead, field, operation, context);
+  if (!reason || isSameFieldValue(field, replacedValue, value)) {
+    return decidedLead;
   }
-  const note = {
-    id: noteId,
-    kind: 'conflict',
-    text: '',
-    authorId: lead.fieldWrites[field].memberId,
+  return addEarlierValue(decidedLead, {
+    id,
+    field,
+    value: replacedValue,
+    reason,
+    memberId: getLastWrite(lead, field).memberId,
     createdAt: context.timestamp,
-    conflict: {
-      field,
-      losingValue: getFieldValue(lead, field),
-      winningValue: value,
-      isResolved: false,
-    },
-  };
-  return {...writtenLead, notes: [...lead.notes, note]};
+    isOpen: reason === 'conflict',
+  });
 }
 
 /** Returns the values that `operation` displaced on `lead` by field, or null without a conflict. */
 export function getConflictValues(lead, operation) {
-  const entries = (lead.notes ?? [])
-    .filter(note => note.conflict && note.id === getConflictNoteId(operation, note.conflict.field))
-    .map(({conflict}) => [conflict.field, getEnteredValue(conflict.field, conflict.losingValue)]);
+  const entries = (lead.earlierValues ?? [])
+    .filter(
+      ({id, field, reason}) =>
+        reason === 'conflict' && id === getEarlierValueId(operation.id, field),
+    )
+    .map(({field, value}) => [field, getEnteredValue(field, value)]);
   return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
 
-function replaceConflict(lead, noteId, conflict) {
-  return {
-    ...lead,
-    notes: lead.notes.map(note => (note.id === noteId ? {...note, conflict} : note)),
-  };
+/** If another device has restored the rejected value meanwhile, the kept one conflicts with it. */
+function keepCurrentValue(lead, {field, value}, operation, context) {
+  const isRestoredUnseen =
+    hasUnseenWrite(lead, field, operation.version, context) &&
+    isSameFieldValue(field, getFieldValue(lead, field), value);
+  const keptRecord = lead.earlierValues.filter(record => record.field === field).at(-1);
+  return isRestoredUnseen && keptRecord.reason === 'restore'
+    ? updateEarlierValues(lead, field, keptRecord.value, {reason: 'conflict', isOpen: true})
+    : updateEarlierValues(lead, field, value, {isOpen: false});
 }
 
-/** Restoring swaps the note's two values, so the note still holds the replaced one. */
-export function resolveConflict(lead, operation, context) {
-  const {noteId, resolution} = operation.payload;
-  const conflict = lead.notes.find(note => note.id === noteId)?.conflict;
-  if (!conflict || conflict.isResolved) {
+/** A restore is a write like any other, so it also applies after somebody chose to keep. */
+export function resolveEarlierValue(lead, operation, context) {
+  const {earlierValueId, resolution} = operation.payload;
+  const earlierValue = findEarlierValue(lead, earlierValueId);
+  if (!earlierValue) {
     return lead;
   }
-  if (resolution === 'keep') {
-    return replaceConflict(lead, noteId, {...conflict, isResolved: true});
-  }
-  const {field, losingValue, winningValue} = conflict;
-  const restoredLead = writeFieldWithConflictCheck(lead, field, losingValue, operation, context);
-  return replaceConflict(restoredLead, noteId, {
-    field,
-    losingValue: winningValue,
-    winningValue: losingValue,
-    isResolved: true,
-  });
+  return resolution === 'keep'
+    ? keepCurrentValue(lead, earlierValue, operation, context)
+    : writeFieldWithConflictCheck(lead, earlierValue.field, earlierValue.value, operation, context);
 }

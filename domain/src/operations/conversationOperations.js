@@ -1,4 +1,5 @@
 import {normalizeAnswer} from '../answers.js';
+import {sortByCreation} from '../lead.js';
 import {getAnswerField, getRatingField} from '../leadFields.js';
 import {canDeleteAttachment, canDeleteNote} from '../permissions.js';
 import {normalizeLine, normalizeParagraphs} from '../text.js';
@@ -29,12 +30,11 @@ export function addNote(lead, {payload}, context) {
   }
   const note = {
     id: payload.noteId,
-    kind: 'text',
     text: normalizeParagraphs(payload.text),
     authorId: context.memberId,
     createdAt: context.actionTime,
   };
-  return {...lead, notes: [...lead.notes, note]};
+  return {...lead, notes: sortByCreation([...lead.notes, note])};
 }
 
 export function deleteNote(lead, operation, context) {

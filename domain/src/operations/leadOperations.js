@@ -1,9 +1,10 @@
 import {CONTACT_FIELDS, hasIdentity, normalizeContactField} from '../contact.js';
-import {createLead, createTombstone, hasConversation} from '../lead.js';
-import {canDeleteLead} from '../permissions.js';
+import {FOLLOW_UP_FIELDS, getFollowUp} from '../followUps.js';
+import {createLead} from '../lead.js';
+import {FOLLOW_UP_FIELD, hasUnseenWrite, writeField} from '../leadFields.js';
 import {normalizeParagraphs} from '../text.js';
 import {writeFieldWithConflictCheck} from './conflicts.js';
-import {assertPermitted, OperationError} from './OperationError.js';
+import {OperationError} from './OperationError.js';
 
 function normalizeField(field, value) {
   if (CONTACT_FIELDS.includes(field)) {
@@ -43,55 +44,44 @@ export function buildLead(operation, context) {
   return lead;
 }
 
+/** Returns `[field key, value]` pairs. A changed follow-up is open unless it is set to done. */
+function listWrites(lead, fields) {
+  const entries = Object.entries(fields).map(([name, value]) => [
+    name,
+    normalizeField(name, value),
+  ]);
+  const followUpEntries = entries.filter(([name]) => FOLLOW_UP_FIELDS.includes(name));
+  const otherEntries = entries.filter(([name]) => !FOLLOW_UP_FIELDS.includes(name));
+  if (followUpEntries.length === 0) {
+    return otherEntries;
+  }
+  const followUp = {...lead, isFollowUpDone: false, ...Object.fromEntries(followUpEntries)};
+  return [...otherEntries, [FOLLOW_UP_FIELD, getFollowUp(followUp)]];
+}
+
+/** A review covers the recognized values that the member has seen, and no later ones. */
+function reviewLead(lead, operation, context) {
+  const isUnseen = field => hasUnseenWrite(lead, field, operation.version, context);
+  const recognizedFields = lead.recognizedFields.filter(isUnseen);
+  const isReviewed =
+    recognizedFields.length === 0 && (hasIdentity(lead) || lead.ocrStatus === 'pending');
+  return {
+    ...writeField(lead, 'isReviewed', isReviewed, context),
+    recognizedFields,
+    uncertainFields: lead.uncertainFields.filter(isUnseen),
+  };
+}
+
 export function updateLead(lead, operation, context) {
-  const {fields} = operation.payload;
+  const {isReviewed, ...fields} = operation.payload.fields;
   let updatedLead = lead;
-  for (const [field, rawValue] of Object.entries(fields)) {
-    const value = normalizeField(field, rawValue);
+  for (const [field, value] of listWrites(lead, fields)) {
     updatedLead = writeFieldWithConflictCheck(updatedLead, field, value, operation, context);
   }
   if ('lastName' in fields || 'company' in fields) {
     assertIdentity(updatedLead);
   }
-  return fields.isReviewed ? {...updatedLead, uncertainFields: []} : updatedLead;
-}
-
-export function deleteLead(lead, operation, context) {
-  assertPermitted(canDeleteLead(lead, context), operation);
-  return lead.deleted ? lead : {...lead, deleted: true, deletedAt: context.timestamp};
-}
-
-export function restoreLead(lead, operation, context) {
-  assertPermitted(canDeleteLead(lead, context), operation);
-  return lead.deleted ? {...lead, deleted: false, deletedAt: null} : lead;
-}
-
-/** Erases an unreviewed scan. One that somebody has worked on stays restorable instead. */
-export function discardLead(lead, operation, context) {
-  assertPermitted(canDeleteLead(lead, context), operation);
-  const hasWriteFromOtherDevice = Object.values(lead.fieldWrites).some(
-    write => write.deviceId !== context.deviceId,
-  );
-  return lead.isReviewed || hasWriteFromOtherDevice || hasConversation(lead)
-    ? deleteLead(lead, operation, context)
-    : createTombstone(lead);
-}
-
-export function setCardImage(lead, {payload}) {
-  if (lead.cardImageId === payload.cardImageId) {
-    return lead;
-  }
-  return {
-    ...lead,
-    cardImageId: payload.cardImageId,
-    uploadedMediaIds: lead.uploadedMediaIds.filter(mediaId => mediaId !== lead.cardImageId),
-    ocrStatus: payload.cardImageId ? 'pending' : 'none',
-    ocrError: null,
-  };
-}
-
-export function retryRecognition(lead) {
-  return lead.ocrStatus === 'failed' ? {...lead, ocrStatus: 'pending', ocrError: null} : lead;
+  return isReviewed ? reviewLead(updatedLead, operation, context) : updatedLead;
 }
 
 export function dismissDuplicate(lead, {payload}) {

@@ -31,13 +31,15 @@ const isObject = value => typeof value === 'object' && value !== null && !Array.
 const ID = createRule(isUuid);
 const BOOLEAN = createRule(value => typeof value === 'boolean');
 const OBJECT = createRule(isObject);
+const VERSION = createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER));
+const MAX_SOURCE_FIELD_COUNT = 1000;
 // Merged placeholders can make a mail longer than its template.
 const MERGED_TEXT_FACTOR = 5;
 
 const ENVELOPE_RULES = {
   id: ID,
   leadId: ID,
-  version: createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER)),
+  version: VERSION,
   createdAt: createRule(isTimestamp),
   payload: OBJECT,
 };
@@ -67,10 +69,16 @@ const PAYLOAD_RULES = new Map(
   Object.entries({
     'lead.create': {eventId: ID, fields: OBJECT, cardImageId: allowAbsent(allowNull(ID))},
     'lead.update': {fields: OBJECT},
+    'lead.merge': {
+      survivorId: ID,
+      survivorVersion: VERSION,
+      sourceFields: createListRule(MAX_SOURCE_FIELD_COUNT, field => typeof field === 'string'),
+    },
     'lead.discard': {},
     'lead.delete': {},
     'lead.restore': {},
     'cardImage.set': {cardImageId: allowNull(ID)},
+    'cardImage.add': {cardImageId: ID},
     'recognition.retry': {},
     'answer.set': {
       questionId: ID,
@@ -89,8 +97,8 @@ const PAYLOAD_RULES = new Map(
     'note.delete': {noteId: createRequiredTextRule(LIMITS.nameLength)},
     'attachment.add': {attachmentId: ID, kind: createEnumRule(ATTACHMENT_KINDS)},
     'attachment.delete': {attachmentId: ID},
-    'conflict.resolve': {
-      noteId: createRequiredTextRule(LIMITS.nameLength),
+    'earlierValue.resolve': {
+      earlierValueId: createRequiredTextRule(LIMITS.nameLength),
       resolution: createEnumRule(['keep', 'restore']),
     },
     'duplicate.dismiss': {otherLeadId: ID},

@@ -6,5 +6,13 @@
  *   `memberId` is the operation's author
  */
 export function upgradeOperation(version1Operation, _context) {
+  if (version1Operation.op === 'conflict.resolve') {
+    const {noteId: earlierValueId, resolution} = version1Operation.payload;
+    return {
+      ...version1Operation,
+      op: 'earlierValue.resolve',
+      payload: {earlierValueId, resolution},
+    };
+  }
   return version1Operation;
 }

@@ -1,7 +1,5 @@
 import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
-import {compactLead} from '@fairjot/domain';
-import {mergeLeadPair} from '../services/leads/leadMerge.js';
 import {readLeadPage} from '../services/leads/leadReader.js';
 import {eraseLead} from '../services/leads/leadRemoval.js';
 
@@ -41,11 +39,4 @@ export async function pullLeads(req, res) {
 
 export async function createErasure(req, res) {
   res.json({leads: [await eraseLead(req.member.teamId, req.params.id)]});
-}
-
-export async function createMerge(req, res) {
-  const {sourceLeadId, sourceFields} = req.body;
-  const merge = {survivorId: req.params.id, sourceLeadId, sourceFields};
-  const leads = await mergeLeadPair(req.member, merge);
-  res.json({leads: leads.map(compactLead)});
 }

@@ -3,8 +3,10 @@ import {
   createFieldFormatter,
   findAssignee,
   getDisplayName,
+  getFieldValue,
   getFollowUpStatus,
   hasFollowUp,
+  listEarlierValues,
 } from '@fairjot/domain';
 import {LABELS_BY_LANGUAGE} from './locales/index.js';
 
@@ -56,6 +58,7 @@ export function createFormatter({language, event, members, createdAt}) {
     emptyValue: labels.emptyValue,
     yes: labels.yes,
     no: labels.no,
+    done: labels.followUpStatuses.done,
     listSeparator: '; ',
     formatDay,
     formatStars: String,
@@ -63,22 +66,27 @@ export function createFormatter({language, event, members, createdAt}) {
     getPropertyLabel: property => labels.fields[property],
   });
 
-  function formatNote(note) {
-    if (note.kind === 'conflict') {
-      const {field, winningValue, losingValue} = note.conflict;
-      return labels.conflictNote(
-        getFieldLabel(field, winningValue, losingValue),
-        formatFieldValue(field, winningValue),
-        formatFieldValue(field, losingValue),
-      );
-    }
-    if (note.kind === 'merge') {
-      const lines = note.discardedValues.map(
-        ({field, value}) => `${getFieldLabel(field, value)}: ${formatFieldValue(field, value)}`,
-      );
-      return [labels.mergeNote, ...lines].join('\n');
-    }
-    return note.text;
+  /** Returns the values that a member can restore, as `[label, text]` pairs. */
+  function listEarlierValueRows(lead) {
+    return listEarlierValues(lead).map(({field, value, reason}) => [
+      getFieldLabel(field, value, getFieldValue(lead, field)),
+      `${formatFieldValue(field, value)} (${labels.earlierValueReasons[reason]})`,
+    ]);
+  }
+
+  function formatEarlierValues(lead) {
+    return listEarlierValueRows(lead)
+      .map(row => row.join(': '))
+      .join('\n');
+  }
+
+  const getCoCapturerNames = lead => lead.coCapturerIds.map(getMemberName).join(', ');
+
+  /** Says who captured the lead and when, and who else did. */
+  function formatCapture(lead) {
+    const capture = labels.capturedBy(getMemberName(lead.ownerId), formatTime(lead.createdAt));
+    const coCapturerNames = getCoCapturerNames(lead);
+    return coCapturerNames ? `${capture} · ${labels.coCapturers}: ${coCapturerNames}` : capture;
   }
 
   function getAssigneeName(lead) {
@@ -97,17 +105,20 @@ export function createFormatter({language, event, members, createdAt}) {
 
   return {
     labels,
+    formatCapture,
     formatDay,
     formatDayRange: (first, last) => dayFormat.formatRange(new Date(first), new Date(last)),
-    formatNote,
+    formatEarlierValues,
     formatSortableTime: memoizeByMinute(sortableTimeFormat),
     formatTime,
     formatValue,
     getAssigneeName,
+    getCoCapturerNames,
     getDay,
     getFollowUpStatusToday,
     getLeadName: lead => getDisplayName(lead) || lead.email || labels.unnamedLead,
     getMemberName,
+    listEarlierValueRows,
     listFollowUpFields,
   };
 }

@@ -50,12 +50,13 @@ function createOptionalProperty(name, ...components) {
 
 function createNote(lead, event, formatter) {
   const {labels} = formatter;
-  const owner = formatter.getMemberName(lead.ownerId);
+  const earlierValues = formatter.formatEarlierValues(lead);
   const followUpLines = formatter.listFollowUpFields(lead).map(field => field.join(': '));
   const paragraphs = [
-    `${event.name}\n${labels.capturedBy(owner, formatter.formatTime(lead.createdAt))}`,
+    `${event.name}\n${formatter.formatCapture(lead)}`,
     followUpLines.join('\n'),
-    ...lead.notes.map(formatter.formatNote),
+    ...lead.notes.map(note => note.text),
+    earlierValues && `${labels.earlierValues}\n${earlierValues}`,
   ];
   return joinNonEmpty(paragraphs, '\n\n');
 }

@@ -1,9 +1,8 @@
 import {Router} from 'express';
-import {createErasure, createMerge, pullLeads} from '../controllers/leads.js';
+import {createErasure, pullLeads} from '../controllers/leads.js';
 import {requireAdmin} from '../middleware/requireAdmin.js';
 
 export const leadsRouter = Router();
 
 leadsRouter.get('/leads', pullLeads);
 leadsRouter.post('/leads/:id/erasure', requireAdmin, createErasure);
-leadsRouter.post('/leads/:id/merge', createMerge);

@@ -28,7 +28,7 @@ import {
 } from '../support/exports.js';
 import {createTeam, PASSWORD} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
-import {requestMerge, saveLead} from '../support/leads.js';
+import {pushMerge, saveLead} from '../support/leads.js';
 
 const NOTHING_STORED = {rowCount: 0, fileCount: 0};
 
@@ -102,7 +102,7 @@ describe('removal', () => {
     ['a lead in it is erased', () => eraseLead(lead)],
     [
       'a lead in it is merged away',
-      async () => requestMerge(admin, await saveLead(admin, event), lead).expect(200),
+      async () => pushMerge(admin, await saveLead(admin, event), lead),
     ],
     ['the admin deletes it', ({id}) => requestAs(admin).delete(`/exports/${id}`).expect(204)],
     [

@@ -164,24 +164,19 @@ describe('scripts', () => {
 });
 
 describe('single-lead record', () => {
-  const conflict = {field: 'company', losingValue: 'Prohe AG', winningValue: 'Probe AG'};
-  const discardedValues = [
-    {field: 'dueDate', value: '2027-04-14'},
-    {field: 'answers.need', value: buildAnswer('need', 'Need?', 'single', 'Pumps')},
+  const earlierValues = [
+    {field: 'followUp', value: {nextStep: 'Call', dueDate: '2027-04-14'}, reason: 'conflict'},
+    {field: 'answers.need', value: buildAnswer('need', 'Need?', 'text', 'Pumps'), reason: 'merge'},
   ];
 
   test.each([
     ['contact fields', {postcode: '01067'}, 'First name Alex Last name Probe Postcode 01067'],
     [
-      'conflict notes',
-      {notes: [buildNote({kind: 'conflict', conflict})]},
-      'Company: “Probe AG” replaced “Prohe AG”',
+      'earlier values',
+      {earlierValues},
+      'Earlier values Need? Pumps (from a merge) Follow-up Call · 14 Apr 2027 (edited on two devices)',
     ],
-    [
-      'merge notes',
-      {notes: [buildNote({kind: 'merge', discardedValues})]},
-      'Due date: 14 Apr 2027 Need?: Pumps',
-    ],
+    ['other capturers', {coCapturerIds: ['deleted']}, 'Also captured by Former member'],
     [
       'failed mails with their text',
       {sentMails: [buildMail({status: 'failed', sentAt: null})]},

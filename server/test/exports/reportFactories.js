@@ -22,7 +22,7 @@ export function buildAnswer(questionId, questionText, questionType, value) {
 }
 
 export function buildNote(attributes) {
-  const note = {id: randomUUID(), kind: 'text', text: '', authorId: MEMBER.id};
+  const note = {id: randomUUID(), text: '', authorId: MEMBER.id};
   return {...note, createdAt: CAPTURED_AT, ...attributes};
 }
 

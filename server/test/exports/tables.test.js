@@ -64,6 +64,18 @@ describe('columns', () => {
     });
   });
 
+  test('names who else captured a merged lead', async () => {
+    const row = await exportExcelRow({ownerId: randomUUID(), coCapturerIds: [MEMBER.id]});
+    expect(row['Also captured by']).toBe('Robin Beispiel');
+  });
+
+  test('holds the earlier values', async () => {
+    const row = await exportExcelRow({
+      earlierValues: [{field: 'city', value: 'Ulm', reason: 'card'}],
+    });
+    expect(row['Earlier values']).toBe('City: Ulm (read from the card)');
+  });
+
   test('names an owner without an account "Former member"', async () => {
     expect((await exportExcelRow({ownerId: randomUUID()})).Owner).toBe('Former member');
   });

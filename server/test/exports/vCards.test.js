@@ -75,3 +75,10 @@ test('holds the follow-up in NOTE', async () => {
     'Next step: Send a quote\nAssigned to: Robin Beispiel\nDue date: 14 Apr 2027\nStatus: Open',
   );
 });
+
+test.each([
+  [{coCapturerIds: [MEMBER.id]}, 'Also captured by: Robin Beispiel'],
+  [{earlierValues: [{field: 'city', value: 'Ulm', reason: 'merge'}]}, 'City: Ulm (from a merge)'],
+])('holds %j in NOTE', async (attributes, expectedText) => {
+  expect(await exportValue('note', attributes)).toContain(expectedText);
+});

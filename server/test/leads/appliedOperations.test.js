@@ -4,7 +4,7 @@ import {sequelize} from '../../src/config/database.js';
 import {RETAINED_IDS_PER_DEVICE} from '../../src/services/leads/appliedOperations.js';
 import {requestAs} from '../support/api.js';
 import {createMember, createTeam} from '../support/factories.js';
-import {createOperation, pushOperations, requestMerge, saveLead} from '../support/leads.js';
+import {createOperation, pushMerge, pushOperations, saveLead} from '../support/leads.js';
 import {findRowsContaining} from '../support/tables.js';
 
 let team, admin, member, event, lead;
@@ -88,7 +88,7 @@ describe('a redelivered operation has no effect', () => {
   test('after its lead was merged away', async () => {
     const source = await saveLead(member, event);
     const update = await pushReplacedUpdate(source);
-    await requestMerge(admin, lead, source);
+    await pushMerge(admin, lead, source);
 
     expect(await getCityAfterRedelivery(update)).toBe('Bonn');
   });
@@ -120,7 +120,7 @@ describe('erasure', () => {
   test('deletes the ids of the leads that were merged into it', async () => {
     const source = await saveLead(member, event);
     const earlyUpdate = await pushReplacedUpdate(source);
-    await requestMerge(admin, lead, source);
+    await pushMerge(admin, lead, source);
     const lateUpdate = await pushReplacedUpdate(source);
 
     await eraseLead(lead);

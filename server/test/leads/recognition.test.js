@@ -13,10 +13,11 @@ import {createMember, createTeam} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {
   createLeadOperation,
+  createNoteOperation,
   createOperation,
+  pushMerge,
   pushOperations,
   reloadLead,
-  requestMerge,
   saveLead,
 } from '../support/leads.js';
 import {scanCard, uploadMedia} from '../support/media.js';
@@ -130,11 +131,32 @@ test('skips a discarded scan', async () => {
 
 test('fills the survivor that took over a pending card', async () => {
   const survivor = await saveLead(admin, event, {lastName: 'Probe'});
-  await requestMerge(admin, survivor, await scanCard(admin, event)).expect(200);
+  await pushMerge(admin, survivor, await scanCard(admin, event));
 
   await runRecognitionJobs();
 
   expect(await reloadLead(admin, survivor)).toMatchObject({company: 'Prohe AG', ocrStatus: 'done'});
+});
+
+test('reads the pending card of a scan that is merged into a lead with a card', async () => {
+  const survivor = await scanCard(admin, event);
+  await runRecognitionJobs();
+  await pushMerge(admin, survivor, await scanCard(admin, event));
+  recognizeCard.mockResolvedValue({fields: {city: 'Köln'}, uncertainFields: []});
+
+  await runRecognitionJobs();
+
+  expect((await reloadLead(admin, survivor)).city).toBe('Köln');
+});
+
+test('reads a discarded scan that later work has restored', async () => {
+  const lead = await scanCard(admin, event);
+  await pushOperations(admin, [createOperation('lead.discard', lead.id)]);
+  await pushOperations(await createMember(team), [createNoteOperation(lead.id)]);
+
+  await runRecognitionJobs();
+
+  expect((await reloadLead(admin, lead)).lastName).toBe('Probe');
 });
 
 describe('the queue', () => {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {Lead} from '../../src/models/index.js';
+import {Lead, Member} from '../../src/models/index.js';
 import {writeLeads} from '../../src/services/leads/leadWriter.js';
 import {syncOperations} from '../../src/services/leads/syncOperations.js';
 import {requestAs} from '../support/api.js';
@@ -54,7 +54,9 @@ describe('a batch', () => {
       createUpdate(lead, {favorite: true}),
     ]);
 
-    expect(leads).toMatchObject([{version: 2, favorite: true, notes: [{kind: 'text'}]}]);
+    expect(leads).toMatchObject([
+      {version: 2, favorite: true, notes: [{text: 'Asks for a quote'}]},
+    ]);
   });
 
   test.each([
@@ -188,7 +190,7 @@ describe('concurrent edits', () => {
     const {results, leads} = await pushOperations(member, [createUpdate(lead, {city: 'Köln'})]);
 
     expect(results).toMatchObject([{status: 'conflict', serverValues: {city: 'Bonn'}}]);
-    expect(leads).toMatchObject([{city: 'Köln', notes: [{conflict: {losingValue: 'Bonn'}}]}]);
+    expect(leads).toMatchObject([{city: 'Köln', earlierValues: [{value: 'Bonn'}]}]);
   });
 
   test('keep the notes of every device', async () => {
@@ -294,6 +296,15 @@ describe("another team's id", () => {
 test('accepts a removed member as an assignee, since the device may not know yet', async () => {
   const removedMember = await createMember(team, {active: false});
   const update = createUpdate(await saveLead(member, event), {assigneeId: removedMember.id});
+
+  expect(await pushOperation(member, update)).toMatchObject({status: 'ok'});
+});
+
+test('completes a follow-up whose assignee has deleted their account', async () => {
+  const assignee = await createMember(team);
+  const lead = await saveLead(member, event, {lastName: 'Probe', assigneeId: assignee.id});
+  await Member.destroy({where: {id: assignee.id}});
+  const update = createUpdate(lead, {assigneeId: assignee.id, isFollowUpDone: true});
 
   expect(await pushOperation(member, update)).toMatchObject({status: 'ok'});
 });

@@ -13,7 +13,7 @@ import {
   createOperation,
   pushOperations,
   reloadLead,
-  requestMerge,
+  pushMerge,
   saveLead,
 } from '../support/leads.js';
 import {queueMail, runMailJobs, runMailRetries} from '../support/mail.js';
@@ -62,7 +62,7 @@ describe('a mail is sent once', () => {
 
   test('when its lead is merged away while it is queued', async () => {
     const {lead} = await queueMail(admin, event);
-    await requestMerge(admin, await saveLead(admin, event), lead).expect(200);
+    await pushMerge(admin, await saveLead(admin, event), lead);
 
     await runMailJobs();
 
@@ -73,7 +73,7 @@ describe('a mail is sent once', () => {
     const {lead} = await queueMail(admin, event);
     const survivor = await saveLead(admin, event);
     smtpListener.onMessage = async () => {
-      await requestMerge(admin, survivor, lead).expect(200);
+      await pushMerge(admin, survivor, lead);
     };
 
     await runMailJobs();

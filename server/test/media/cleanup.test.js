@@ -38,14 +38,14 @@ describe("a lead's file", () => {
     expect(await countMediaAfterJobs()).toEqual(NO_MEDIA);
   });
 
-  test('is deleted when the card is retaken', async () => {
+  test('stays when the card is retaken', async () => {
     const lead = await scanCard(admin, event);
 
     await pushOperations(admin, [
       createOperation('cardImage.set', lead.id, {cardImageId: randomUUID()}),
     ]);
 
-    expect(await countMediaAfterJobs()).toEqual(NO_MEDIA);
+    expect(await countMediaAfterJobs()).toEqual(ONE_IMAGE);
   });
 
   test('survives when another lead adds and deletes a record with its id', async () => {

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {expandLead} from '@fairjot/domain';
+import {createMergeChange, expandLead} from '@fairjot/domain';
 import {expect} from 'vitest';
 import {findLead} from '../../src/services/leads/leadReader.js';
 import {requestAs} from './api.js';
@@ -57,8 +57,11 @@ export function reloadLead(member, lead) {
   return findLead(member.teamId, lead.id);
 }
 
-export function requestMerge(member, survivor, source, sourceFields = []) {
-  return requestAs(member)
-    .post(`/leads/${survivor.id}/merge`)
-    .send({sourceLeadId: source.id, sourceFields});
+export function createMergeOperation(survivor, source, sourceFields = []) {
+  const {op, leadId, payload, version} = createMergeChange(survivor, source, sourceFields);
+  return createOperation(op, leadId, payload, {version});
+}
+
+export function pushMerge(member, survivor, source, sourceFields) {
+  return pushOperations(member, [createMergeOperation(survivor, source, sourceFields)]);
 }

@@ -31,7 +31,7 @@ test('plans a follow-up for the user from quick picks, offline', async () => {
   });
 });
 
-test('sends only the changed field', async () => {
+test('sends the whole follow-up when one value changes', async () => {
   const {getState} = await renderWithLead(FollowUpSection, {
     nextStep: 'Call',
     assigneeId: COLLEAGUE.id,
@@ -39,7 +39,25 @@ test('sends only the changed field', async () => {
   await pressControl('Change');
   await typeText('Next step', 'Visit');
   await pressControl('Save');
-  expect(listOperations(getState())[0].payload).toEqual({fields: {nextStep: 'Visit'}});
+  expect(listOperations(getState())[0].payload).toEqual({
+    fields: {nextStep: 'Visit', assigneeId: COLLEAGUE.id, dueDate: null, isFollowUpDone: false},
+  });
+});
+
+test('sends the step that was completed along with Done', async () => {
+  const {getState} = await renderWithLead(FollowUpSection, {nextStep: 'Call'});
+  await pressControl('Done', 'checkbox');
+  expect(listOperations(getState())[0].payload.fields.nextStep).toBe('Call');
+});
+
+test.each([
+  ['no follow-up', {}, 'Plan the next step'],
+  ['a completed follow-up', {nextStep: 'Call', isFollowUpDone: true}, 'Change'],
+])('saves nothing from the untouched sheet of a lead with %s', async (_name, fields, opener) => {
+  const {getState} = await renderWithLead(FollowUpSection, fields);
+  await pressControl(opener);
+  await pressControl('Save');
+  expect(listOperations(getState())).toEqual([]);
 });
 
 test('marks a follow-up as done', async () => {
@@ -48,9 +66,9 @@ test('marks a follow-up as done', async () => {
   expect(getLead().isFollowUpDone).toBe(true);
 });
 
-test('reopens a finished follow-up that gets a new step', async () => {
+test.each(['Send a quote', 'Tomorrow'])('reopens a completed follow-up on "%s"', async pick => {
   const {getLead} = await renderWithLead(FollowUpSection, {nextStep: 'Call', isFollowUpDone: true});
-  for (const name of ['Change', 'Send a quote', 'Save']) {
+  for (const name of ['Change', pick, 'Save']) {
     await pressControl(name);
   }
   expect(getLead().isFollowUpDone).toBe(false);

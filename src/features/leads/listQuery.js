@@ -1,4 +1,10 @@
-import {calculateScore, createSearchMatcher, getSearchText, needsFollowUp} from '@fairjot/domain';
+import {
+  calculateScore,
+  createSearchMatcher,
+  getSearchText,
+  isCapturedBy,
+  needsFollowUp,
+} from '@fairjot/domain';
 
 export const NO_FILTERS = Object.freeze({
   mine: false,
@@ -41,7 +47,7 @@ export function filterLeads(leads, filters, {memberId, criteria}) {
   const {mine, favorites, minScore, toReview, myFollowUps} = filters;
   return leads.filter(
     lead =>
-      (!mine || lead.ownerId === memberId) &&
+      (!mine || isCapturedBy(lead, memberId)) &&
       (!favorites || lead.favorite) &&
       (!toReview || !lead.isReviewed) &&
       (!myFollowUps || (lead.assigneeId === memberId && !lead.isFollowUpDone)) &&

@@ -29,6 +29,11 @@ describe('filterLeads', () => {
 
   test.each([
     [{mine: true}, {}, {ownerId: COLLEAGUE.id}],
+    [
+      {mine: true},
+      {ownerId: COLLEAGUE.id, coCapturerIds: [CURRENT_MEMBER.id]},
+      {ownerId: COLLEAGUE.id},
+    ],
     [{favorites: true}, {favorite: true}, {}],
     [{minScore: 80}, {ratings: createRatings(4)}, {ratings: createRatings(3)}],
     [{toReview: true}, {isReviewed: false}, {}],

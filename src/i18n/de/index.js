@@ -3,6 +3,7 @@ import branding from './branding.json';
 import common from './common.json';
 import conversation from './conversation.json';
 import duplicates from './duplicates.json';
+import earlierValues from './earlierValues.json';
 import errors from './errors.json';
 import events from './events.json';
 import exportsNamespace from './exports.json';
@@ -22,6 +23,7 @@ export default {
   common,
   conversation,
   duplicates,
+  earlierValues,
   errors,
   events,
   exports: exportsNamespace,

@@ -1,13 +1,7 @@
-import {
-  applyOperation,
-  getConflictValues,
-  getUnresolvedConflicts,
-  OperationError,
-  redirectOperation,
-} from '@fairjot/domain';
+import {getSurvivorId, getUnresolvedConflicts} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
-import {selectOperationItems, selectUnsentStatesByLeadId} from './outboxSelectors';
+import {selectOperationItems, selectOutboxItems} from './outboxSelectors';
+import {applyPendingOperations} from './pendingOperations';
 import {selectActor, selectCurrentEventId} from './teamSelectors';
 
 /** @typedef {import('../../api/schema').components['schemas']['Lead']} Lead */
@@ -17,57 +11,10 @@ export const selectConfirmedLeadsById = state => state.leads.byId;
 /** Tells whether at least one page of the event's leads is on this device. */
 export const selectIsEventPulled = (state, eventId) => state.leads.pulledEventIds.includes(eventId);
 
-/** Follows merges to the id of the surviving lead. */
-function resolveLeadId(confirmedLeadsById, leadId) {
-  const survivorId = confirmedLeadsById[leadId]?.mergedIntoId;
-  return survivorId ? resolveLeadId(confirmedLeadsById, survivorId) : leadId;
-}
-
 /** Tells whether the server has erased the lead, or the lead that it was merged into. */
 export function selectIsLeadErased(state, leadId) {
-  const confirmedLeadsById = selectConfirmedLeadsById(state);
-  return confirmedLeadsById[resolveLeadId(confirmedLeadsById, leadId)]?.erased === true;
-}
-
-function applyPendingOperation(lead, leadId, operation, context) {
-  const effectiveOperation =
-    operation.leadId === leadId ? operation : redirectOperation(operation, leadId);
-  if (!effectiveOperation) {
-    return lead;
-  }
-  try {
-    const timestamp = operation.createdAt;
-    const changedLead = applyOperation(lead, effectiveOperation, {...context, timestamp});
-    // When the operation hides another device's value, the user has not seen the confirmed
-    // version, and the next edit must not claim to be based on it.
-    return getConflictValues(changedLead, effectiveOperation)
-      ? {...changedLead, version: Math.min(changedLead.version, effectiveOperation.version)}
-      : changedLead;
-  } catch (error) {
-    // The server refuses the operation too, and the sync status screen then shows the reason.
-    if (error instanceof OperationError) {
-      return lead;
-    }
-    throw error;
-  }
-}
-
-// A lead keeps its identity until its own inputs change, so one change re-renders one row.
-const resultsByLastOperation = new WeakMap();
-
-function applyPendingOperations(leadId, confirmedLead, operations, context) {
-  const inputs = [confirmedLead, context, ...operations];
-  const lastOperation = operations[operations.length - 1];
-  const previousResult = resultsByLastOperation.get(lastOperation);
-  if (previousResult && shallowEqual(previousResult.inputs, inputs)) {
-    return previousResult.lead;
-  }
-  const lead = operations.reduce(
-    (currentLead, operation) => applyPendingOperation(currentLead, leadId, operation, context),
-    confirmedLead,
-  );
-  resultsByLastOperation.set(lastOperation, {inputs, lead});
-  return lead;
+  const getLead = id => selectConfirmedLeadsById(state)[id];
+  return getLead(getSurvivorId(getLead, leadId))?.erased === true;
 }
 
 const selectOperationContext = createSelector(
@@ -75,22 +22,17 @@ const selectOperationContext = createSelector(
   (actor, deviceId) => ({...actor, deviceId}),
 );
 
-/** Maps the id of each lead with pending operations to its confirmed state plus those. */
+/** Maps the id of each lead that pending operations change to its state after them. */
 const selectPendingLeadsById = createSelector(
   [selectConfirmedLeadsById, selectOperationItems, selectOperationContext],
-  (confirmedLeadsById, items, context) => {
-    const operationsByLeadId = new Map();
-    for (const {operation} of items) {
-      const leadId = resolveLeadId(confirmedLeadsById, operation.leadId);
-      operationsByLeadId.set(leadId, [...(operationsByLeadId.get(leadId) ?? []), operation]);
-    }
-    return new Map(
-      Array.from(operationsByLeadId, ([leadId, operations]) => [
-        leadId,
-        applyPendingOperations(leadId, confirmedLeadsById[leadId] ?? null, operations, context),
-      ]),
-    );
-  },
+  applyPendingOperations,
+);
+
+/** Returns a function from an id to its lead or tombstone, with the pending operations applied. */
+const selectLeadGetter = createSelector(
+  [selectConfirmedLeadsById, selectPendingLeadsById],
+  (confirmedLeadsById, pendingLeadsById) => id =>
+    pendingLeadsById.get(id) ?? confirmedLeadsById[id],
 );
 
 /**
@@ -99,9 +41,8 @@ const selectPendingLeadsById = createSelector(
  * @returns {Lead | null}
  */
 export function selectLeadById(state, leadId) {
-  const confirmedLeadsById = selectConfirmedLeadsById(state);
-  const id = resolveLeadId(confirmedLeadsById, leadId);
-  const lead = selectPendingLeadsById(state).get(id) ?? confirmedLeadsById[id];
+  const getLead = selectLeadGetter(state);
+  const lead = getLead(getSurvivorId(getLead, leadId));
   return lead && !lead.erased ? lead : null;
 }
 
@@ -129,7 +70,7 @@ const selectEventLeadsWithDeleted = createSelector(
       return confirmedLeads;
     }
     const pendingLeads = [...pendingLeadsById.values()].filter(
-      lead => lead?.eventId === eventId && !lead.erased,
+      lead => lead.eventId === eventId && !lead.erased,
     );
     const otherLeads = confirmedLeads.filter(lead => !pendingLeadsById.has(lead.id));
     return [...pendingLeads, ...otherLeads].sort(compareNewestFirst);
@@ -147,6 +88,21 @@ export const selectDeletedEventLeads = createSelector([selectEventLeadsWithDelet
 );
 
 export const selectCurrentLeads = state => selectEventLeads(state, selectCurrentEventId(state));
+
+/** Maps the id of each lead with unsent work, also on a lead merged into it, to its sync state. */
+const selectUnsentStatesByLeadId = createSelector(
+  [selectOutboxItems, selectLeadGetter],
+  (items, getLead) => {
+    const statesByLeadId = new Map();
+    for (const item of items) {
+      const leadId = getSurvivorId(getLead, item.leadId);
+      if (statesByLeadId.get(leadId) !== 'failed') {
+        statesByLeadId.set(leadId, item.status === 'failed' ? 'failed' : 'local');
+      }
+    }
+    return statesByLeadId;
+  },
+);
 
 /** @returns {'failed' | 'conflict' | 'local' | 'synced'} */
 export function selectLeadSyncState(state, lead) {

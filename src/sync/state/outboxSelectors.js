@@ -36,14 +36,3 @@ export function selectUploadProgress(state, mediaId) {
   const progress = state.outbox.uploadProgress;
   return progress?.id === mediaId ? progress.fraction : null;
 }
-
-/** Maps the id of each lead with unsent work to `failed` or `local`. */
-export const selectUnsentStatesByLeadId = createSelector([selectOutboxItems], items => {
-  const statesByLeadId = new Map();
-  for (const {leadId, status} of items) {
-    if (statesByLeadId.get(leadId) !== 'failed') {
-      statesByLeadId.set(leadId, status === 'failed' ? 'failed' : 'local');
-    }
-  }
-  return statesByLeadId;
-});

@@ -34,9 +34,11 @@ async function createRecoveryChanges(context, lead) {
       file: await findLocalFile(context, id, details.kind),
     })),
   );
-  const noteChanges = lead.notes
-    .filter(note => note.kind === 'text')
-    .map(({id, text, createdAt}) => ({op: 'note.add', createdAt, payload: {noteId: id, text}}));
+  const noteChanges = lead.notes.map(({id, text, createdAt}) => ({
+    op: 'note.add',
+    createdAt,
+    payload: {noteId: id, text},
+  }));
 
   return [
     creation,

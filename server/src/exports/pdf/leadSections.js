@@ -63,9 +63,13 @@ export function* writeFollowUp(writer, lead, formatter) {
 export function* writeNotes(writer, lead, formatter) {
   const rows = lead.notes.map(note => [
     formatAuthor(formatter, note.authorId, note.createdAt),
-    formatter.formatNote(note),
+    note.text,
   ]);
   yield* writeRows(writer, writer.labels.notes, rows);
+}
+
+export function* writeEarlierValues(writer, lead, formatter) {
+  yield* writeRows(writer, writer.labels.earlierValues, formatter.listEarlierValueRows(lead));
 }
 
 export async function* writeSignatures(writer, lead, formatter, readMedia) {

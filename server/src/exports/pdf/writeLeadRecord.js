@@ -1,10 +1,16 @@
-import {calculateScore, CONTACT_FIELDS, listAttachments} from '@fairjot/domain';
+import {
+  calculateScore,
+  CONTACT_FIELDS,
+  getPrimaryCardPhoto,
+  listAttachments,
+} from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawImage, loadImage, writeBanner} from './graphics.js';
 import {
   formatAuthor,
   writeAnswers,
+  writeEarlierValues,
   writeFollowUp,
   writeNotes,
   writeRatings,
@@ -21,6 +27,7 @@ function listRecordRows(lead, {event, criteria, optedOutAddresses}, formatter) {
   return [
     [labels.event, event.name],
     [labels.owner, formatter.getMemberName(lead.ownerId)],
+    [labels.coCapturers, formatter.getCoCapturerNames(lead)],
     [labels.capturedAt, formatter.formatTime(lead.createdAt)],
     [labels.updatedAt, formatter.formatTime(lead.updatedAt)],
     [labels.deletedAt, lead.deletedAt && formatter.formatTime(lead.deletedAt)],
@@ -106,9 +113,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
     labels.fields[field],
     lead[field],
   ]);
-  const cards = lead.cardImageId
-    ? [{id: lead.cardImageId, createdBy: lead.ownerId, createdAt: lead.createdAt}]
-    : [];
+  const cards = lead.cardImageId ? [getPrimaryCardPhoto(lead)] : [];
 
   await writeBanner(writer, banner, readMedia);
   writer.continuationTitle = name;
@@ -118,6 +123,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   writeRatings(writer, lead, report);
   yield* writeAnswers(writer, lead, report, formatter);
   yield* writeNotes(writer, lead, formatter);
+  yield* writeEarlierValues(writer, lead, formatter);
   yield* writeMails(writer, lead, report, formatter);
   yield* writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
   yield* writeSignatures(writer, lead, formatter, readMedia);

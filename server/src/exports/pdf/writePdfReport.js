@@ -5,6 +5,7 @@ import {drawStar, loadImage, writeBanner, writeBesideImage} from './graphics.js'
 import {
   formatAuthor,
   writeAnswers,
+  writeEarlierValues,
   writeFollowUp,
   writeNotes,
   writeRatings,
@@ -47,14 +48,13 @@ function drawScoreAndFavorite(writer, score, isFavorite, y) {
 }
 
 function writeLeadHeader(writer, lead, {criteria}, formatter) {
-  const {document, colors, styles, labels} = writer;
+  const {document, colors, styles} = writer;
   const textWidth = CONTENT_WIDTH - 2 * HEADER_PADDING - SCORE_BADGE.width - 32;
   const position = joinNonEmpty([lead.title, getFullName(lead) && lead.company], ' · ');
-  const owner = formatter.getMemberName(lead.ownerId);
   const lines = [
     [formatter.getLeadName(lead), styles.leadName],
     [position, styles.body],
-    [labels.capturedBy(owner, formatter.formatTime(lead.createdAt)), styles.caption],
+    [formatter.formatCapture(lead), styles.caption],
   ]
     .filter(([text]) => text !== '')
     .flatMap(([text, style]) => writer.wrapText(text, style, textWidth).map(line => [line, style]));
@@ -102,6 +102,7 @@ async function* writeLead(writer, lead, report, formatter, readMedia) {
   writeRatings(writer, lead, report);
   yield* writeAnswers(writer, lead, report, formatter);
   yield* writeNotes(writer, lead, formatter);
+  yield* writeEarlierValues(writer, lead, formatter);
   const mailRows = listDeliveredMails(lead).map(mail => [
     formatAuthor(formatter, mail.sentBy, mail.sentAt),
     mail.subject,

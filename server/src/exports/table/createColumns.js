@@ -37,7 +37,7 @@ function createConversationColumns({leads, questions, criteria}, formatter) {
     answer?.questionType === 'scale' ? answer.value : answer && formatter.formatValue(answer.value);
   const formatNote = note =>
     `${formatter.getMemberName(note.authorId)}, ${formatter.formatTime(note.createdAt)}: ` +
-    formatter.formatNote(note);
+    note.text;
   return [
     ...listCriteria(leads, criteria, labels).map(({id, label}) =>
       createColumn(label, lead => findRating(lead, id)?.stars, {width: 15}),
@@ -61,6 +61,8 @@ export function createColumns(report, formatter) {
       },
       {type: 'time', width: 20},
     );
+  const createOptionalColumn = (header, getValue, options) =>
+    report.leads.some(getValue) ? [createColumn(header, getValue, options)] : [];
   const listSignatures = lead => listAttachments(lead, 'signature');
   const formatConsent = ({signerName, signedAt, consentTextSnapshot}) =>
     `${joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ')}: ${consentTextSnapshot}`;
@@ -71,6 +73,7 @@ export function createColumns(report, formatter) {
     ),
     createColumn(labels.event, () => report.event.name, {width: 24}),
     createColumn(labels.owner, lead => formatter.getMemberName(lead.ownerId), {width: 20}),
+    ...createOptionalColumn(labels.coCapturers, formatter.getCoCapturerNames, {width: 20}),
     createTimeColumn(labels.capturedAt, lead => [lead.createdAt]),
     createColumn(labels.fields.favorite, lead => formatter.formatValue(lead.favorite), {width: 12}),
     createColumn(labels.score, lead => calculateScore(lead.ratings, report.criteria), {width: 10}),
@@ -93,6 +96,7 @@ export function createColumns(report, formatter) {
     createTimeColumn(labels.lastMailSentAt, lead =>
       listDeliveredMails(lead).map(mail => mail.sentAt),
     ),
+    ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     createColumn(labels.leadId, lead => lead.id, {width: 38}),
   ];
 }

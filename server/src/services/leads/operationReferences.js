@@ -19,9 +19,14 @@ export async function loadReferences(teamId, operations) {
   return {memberIds: new Set(members.map(member => member.id))};
 }
 
-/** Another team's id gets the same error as an id that does not exist. */
-export function assertReferences(operation, {memberIds}) {
-  const unknownId = getAssigneeIds(operation).find(id => !memberIds.has(id));
+/**
+ * Another team's id gets the same error as an id that does not exist. The lead's current assignee
+ * is not checked, so a follow-up can be completed after that member has left.
+ */
+export function assertReferences(operation, lead, {memberIds}) {
+  const unknownId = getAssigneeIds(operation).find(
+    id => id !== lead?.assigneeId && !memberIds.has(id),
+  );
   if (unknownId) {
     const message = `assigneeId ${unknownId} is not a member of the team`;
     throw new OperationError('MEMBER_NOT_FOUND', message, 'assigneeId');

@@ -1,4 +1,4 @@
-import {isAwaitingRecognition} from '@fairjot/domain';
+import {getAwaitedCardId} from '@fairjot/domain';
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {claimForNextTeam} from '../claimForNextTeam.js';
@@ -15,27 +15,23 @@ const RECOGNITION_QUEUE = {
   availableItemsSql: 'SELECT team_id FROM recognition_requests WHERE available_at <= now()',
 };
 
-function getAwaitedCardId(lead) {
-  return lead && isAwaitingRecognition(lead) ? lead.cardImageId : null;
-}
-
-async function addRequest(teamId, lead, transaction) {
+async function addRequest(teamId, lead, cardId, transaction) {
   await sequelize.query(
     `INSERT INTO recognition_requests
        (lead_id, team_id, owner_id, card_image_id, captured_at, available_at, attempt_count)
      VALUES ($1, $2, $3, $4, $5, now(), 0)`,
     {
-      bind: [lead.id, teamId, lead.ownerId, lead.cardImageId, new Date(lead.createdAt)],
+      bind: [lead.id, teamId, lead.ownerId, cardId, new Date(lead.createdAt)],
       transaction,
     },
   );
   await enqueueJob('recognizeNextCard', {}, {transaction});
 }
 
-/** Keeps exactly one request for each lead whose card has arrived and waits to be read. */
+/** Keeps exactly one request for each lead with an uploaded card photo that waits to be read. */
 export async function updateRecognitionRequests({teamId, changes, transaction}) {
   for (const {before, after} of changes) {
-    const [previousCardId, cardId] = [getAwaitedCardId(before), getAwaitedCardId(after)];
+    const [previousCardId, cardId] = [before && getAwaitedCardId(before), getAwaitedCardId(after)];
     if (previousCardId && previousCardId !== cardId) {
       await sequelize.query('DELETE FROM recognition_requests WHERE lead_id = $1', {
         bind: [after.id],
@@ -43,7 +39,7 @@ export async function updateRecognitionRequests({teamId, changes, transaction}) 
       });
     }
     if (cardId && cardId !== previousCardId) {
-      await addRequest(teamId, after, transaction);
+      await addRequest(teamId, after, cardId, transaction);
     }
   }
 }

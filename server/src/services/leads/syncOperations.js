@@ -1,9 +1,9 @@
 import {
-  applyOperation,
+  applyOperationToLeads,
   getConflictValues,
+  getOperationLeadIds,
   LIMITS,
   OperationError,
-  redirectOperation,
   validateOperation,
 } from '@fairjot/domain';
 import {createBatchingQueue} from '../createBatchingQueue.js';
@@ -45,30 +45,27 @@ function assertCreatable(workspace, {leadId, payload}) {
   }
 }
 
-function applyToWorkspace(workspace, requestedOperation, references, context) {
-  const lead = workspace.getSurvivor(requestedOperation.leadId);
-  const isMergedAway = lead !== null && lead.id !== requestedOperation.leadId;
-  const operation = isMergedAway
-    ? redirectOperation(requestedOperation, lead.id)
-    : requestedOperation;
-  if (!operation) {
-    return;
+function assertLeadSize(lead) {
+  if (exceedsLeadSize(lead)) {
+    const message = `Lead ${lead.id} would exceed ${LIMITS.leadBytes} bytes`;
+    throw new OperationError('LEAD_TOO_LARGE', message);
   }
+}
+
+function applyToWorkspace(workspace, operation, references, context) {
+  const lead = workspace.getSurvivor(operation.leadId);
   if (!lead && operation.op === 'lead.create') {
     assertCreatable(workspace, operation);
   }
-  const changedLead = applyOperation(lead, operation, context);
-  assertReferences(operation, references);
-  if (!OPERATIONS_WITHOUT_SIZE_LIMIT.includes(operation.op) && exceedsLeadSize(changedLead)) {
-    throw new OperationError(
-      'LEAD_TOO_LARGE',
-      `Lead ${operation.leadId} would exceed ${LIMITS.leadBytes} bytes`,
-    );
+  const changedLeads = applyOperationToLeads(id => workspace.getLead(id), operation, context);
+  assertReferences(operation, lead, references);
+  if (!OPERATIONS_WITHOUT_SIZE_LIMIT.includes(operation.op)) {
+    changedLeads.forEach(assertLeadSize);
   }
-  workspace.setLead(changedLead);
+  changedLeads.forEach(changedLead => workspace.setLead(changedLead));
 }
 
-/** A replay reports the same conflict as the first request, because the note records it. */
+/** A replay reports the same conflict as the first request, because the lead records it. */
 function createAcceptedResult(workspace, operation) {
   const serverValues = getConflictValues(workspace.getSurvivor(operation.leadId), operation);
   return serverValues
@@ -117,7 +114,7 @@ async function commitPushes(teamId, pushes) {
   const creations = operations.filter(operation => operation.op === 'lead.create');
   const scope = {
     teamId,
-    leadIds: operations.map(operation => operation.leadId),
+    leadIds: operations.flatMap(getOperationLeadIds),
     eventIds: creations.map(operation => operation.payload.eventId),
   };
   let resultLists;
@@ -128,7 +125,7 @@ async function commitPushes(teamId, pushes) {
   });
   return pushes.map((push, index) => ({
     results: resultLists[index],
-    leads: committedWorkspace.listWithSurvivors(push.operations.map(({leadId}) => leadId)),
+    leads: committedWorkspace.listWithSurvivors(push.operations.flatMap(getOperationLeadIds)),
   }));
 }
 

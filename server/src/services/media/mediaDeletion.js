@@ -1,21 +1,27 @@
 // A row is deleted in the transaction that drops its last reference, which ends access at once.
 // A job deletes the files, so that a rollback keeps them and a disk error is retried.
+import {getSurvivorId} from '@fairjot/domain';
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {Media} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 
-function getDroppedMediaIds({before, after}) {
-  const referencedIds = after.uploadedMediaIds ?? [];
-  return (before?.uploadedMediaIds ?? []).filter(mediaId => !referencedIds.includes(mediaId));
+/** A merge moves files between leads, so a file is dropped only if no changed lead has it. */
+function getDroppedMediaIds(changes) {
+  const referencedIds = new Set(changes.flatMap(({after}) => after.uploadedMediaIds ?? []));
+  return changes
+    .flatMap(({before}) => before?.uploadedMediaIds ?? [])
+    .filter(mediaId => !referencedIds.has(mediaId));
 }
 
 /** Moves the media of merged-away leads to their survivors, and deletes what a lead dropped. */
 export async function updateLeadMedia({teamId, changes, transaction}) {
+  const getLead = leadId => changes.find(({after}) => after.id === leadId)?.after;
   for (const {after} of changes.filter(change => change.after.mergedIntoId)) {
-    await Media.update({leadId: after.mergedIntoId}, {where: {leadId: after.id}, transaction});
+    const leadId = getSurvivorId(getLead, after.id);
+    await Media.update({leadId}, {where: {leadId: after.id}, transaction});
   }
-  const droppedIds = changes.filter(({after}) => !after.mergedIntoId).flatMap(getDroppedMediaIds);
+  const droppedIds = getDroppedMediaIds(changes);
   if (droppedIds.length > 0) {
     const rows = await sequelize.query(
       'DELETE FROM media WHERE team_id = $1 AND id = ANY($2::uuid[]) RETURNING file_id AS "fileId"',

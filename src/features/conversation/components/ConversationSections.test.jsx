@@ -63,9 +63,7 @@ describe('the questionnaire card', () => {
 });
 
 describe("a teammate's note", () => {
-  const notes = [
-    {id: createUuid(), kind: 'text', text: 'Call', authorId: COLLEAGUE.id, createdAt: CREATED_AT},
-  ];
+  const notes = [{id: createUuid(), text: 'Call', authorId: COLLEAGUE.id, createdAt: CREATED_AT}];
 
   test('shows its author and time', async () => {
     await renderConversation({lead: {notes}});

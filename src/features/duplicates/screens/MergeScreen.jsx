@@ -1,4 +1,9 @@
-import {chooseMergeRoles, getDifferingFields} from '@fairjot/domain';
+import {
+  chooseMergeRoles,
+  createMergeChange,
+  getDefaultSourceFields,
+  getDifferingFields,
+} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -13,10 +18,9 @@ import {
   Text,
   useToast,
 } from '../../../design-system';
-import {CloudOff, GitMerge} from '../../../design-system/icons';
+import {GitMerge} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
-import {selectActor, selectIsOnline, selectLeadById, useSession} from '../../../sync';
-import {postMerge} from '../api';
+import {selectActor, selectLeadById, useSession} from '../../../sync';
 import FieldChoice from '../components/FieldChoice';
 import MergeColumnHeader from '../components/MergeColumnHeader';
 
@@ -35,9 +39,9 @@ export default function MergeScreen({navigation, route}) {
   const session = useSession();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
-  const isOnline = useSelector(selectIsOnline);
   const roles = useMergeRoles(route.params);
-  const [sourceFields, setSourceFields] = useState([]);
+  // By field: the id of the lead whose value the user has picked.
+  const [pickedLeadIds, setPickedLeadIds] = useState({});
   const [request, setRequest] = useState({isPending: false, error: null});
   const header = <Header title={t('merge.title')} leading="close" />;
 
@@ -59,18 +63,21 @@ export default function MergeScreen({navigation, route}) {
 
   const {survivor, source} = roles;
   const differingFields = getDifferingFields(survivor, source);
+  const defaultSourceFields = getDefaultSourceFields(survivor, source);
+  const sourceFields = differingFields.filter(field =>
+    field in pickedLeadIds
+      ? pickedLeadIds[field] === source.id
+      : defaultSourceFields.includes(field),
+  );
 
   function chooseValue(field, isFromSource) {
-    const otherFields = sourceFields.filter(otherField => otherField !== field);
-    setSourceFields(isFromSource ? [...otherFields, field] : otherFields);
+    setPickedLeadIds({...pickedLeadIds, [field]: isFromSource ? source.id : survivor.id});
   }
 
   async function submitMerge() {
     setRequest({isPending: true, error: null});
     try {
-      // The server can only merge what it has received.
-      await session.syncNow();
-      await session.storeLeads(await postMerge(session.api, survivor.id, source.id, sourceFields));
+      await session.saveChanges([createMergeChange(survivor, source, sourceFields)]);
       toast.showSuccess(t('merge.done'));
       navigation.goBack();
     } catch (error) {
@@ -80,10 +87,7 @@ export default function MergeScreen({navigation, route}) {
 
   const footer = (
     <>
-      {!isOnline && <Banner icon={CloudOff} message={t('merge.offline')} />}
-      {isOnline && request.error && (
-        <Banner tone="danger" message={getErrorMessage(request.error)} />
-      )}
+      {request.error && <Banner tone="danger" message={getErrorMessage(request.error)} />}
       <Button
         icon={GitMerge}
         label={t('merge.submit')}

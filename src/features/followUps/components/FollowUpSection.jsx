@@ -1,4 +1,4 @@
-import {findAssignee, getFollowUpStatus} from '@fairjot/domain';
+import {findAssignee, getFollowUp, getFollowUpStatus} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -18,8 +18,8 @@ function FollowUpDetails({lead, status}) {
   const assignee = findAssignee(lead, useSelector(selectMembers));
 
   function toggleDone() {
-    const payload = {fields: {isFollowUpDone: !lead.isFollowUpDone}};
-    saveChange({op: 'lead.update', leadId: lead.id, payload});
+    const payload = {fields: {...getFollowUp(lead), isFollowUpDone: !lead.isFollowUpDone}};
+    saveChange({op: 'lead.update', leadId: lead.id, version: lead.version, payload});
   }
 
   return (

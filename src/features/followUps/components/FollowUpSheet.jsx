@@ -1,4 +1,4 @@
-import {findAssignee, getDisplayName, hasFollowUp, LIMITS} from '@fairjot/domain';
+import {findAssignee, getDisplayName, hasFollowUp, LIMITS, NO_FOLLOW_UP} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -8,21 +8,11 @@ import {createParagraphsSchema, SubmitButton, useRequestForm} from '../../../for
 import {selectMemberId, selectMembers, useSession} from '../../../sync';
 import FollowUpFields from './FollowUpFields';
 
-const NO_FOLLOW_UP = {nextStep: '', assigneeId: null, dueDate: null};
-
 const schema = object({
   nextStep: createParagraphsSchema(LIMITS.nextStepLength, {isOptional: true}),
   assigneeId: string().nullable(),
   dueDate: string().nullable(),
 });
-
-/** A new next step, or none at all, is no longer done. */
-function getChangedFields(lead, values) {
-  const isFollowUpDone =
-    lead.isFollowUpDone && hasFollowUp(values) && values.nextStep === lead.nextStep;
-  const entries = Object.entries({...values, isFollowUpDone});
-  return Object.fromEntries(entries.filter(([field, value]) => value !== lead[field]));
-}
 
 /** `lead` is the lead as it was when the sheet opened. */
 function FollowUpForm({lead, isOpen, onClose}) {
@@ -33,9 +23,18 @@ function FollowUpForm({lead, isOpen, onClose}) {
   const memberId = useSelector(selectMemberId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+  const defaultValues = {
+    nextStep: lead.nextStep,
+    assigneeId: hasFollowUp(lead) ? (findAssignee(lead, members)?.id ?? null) : memberId,
+    dueDate: lead.dueDate,
+  };
+
   async function saveFollowUp(values) {
-    const fields = getChangedFields(lead, values);
-    if (Object.keys(fields).length > 0) {
+    const fields = {...values, isFollowUpDone: false};
+    const isChanged = hasFollowUp(values)
+      ? Object.keys(defaultValues).some(name => values[name] !== defaultValues[name])
+      : hasFollowUp(lead);
+    if (isChanged) {
       await session.saveChanges([
         {op: 'lead.update', leadId: lead.id, version: lead.version, payload: {fields}},
       ]);
@@ -44,15 +43,7 @@ function FollowUpForm({lead, isOpen, onClose}) {
     onClose();
   }
 
-  const form = useRequestForm({
-    schema,
-    defaultValues: {
-      nextStep: lead.nextStep,
-      assigneeId: hasFollowUp(lead) ? (findAssignee(lead, members)?.id ?? null) : memberId,
-      dueDate: lead.dueDate,
-    },
-    onSubmit: saveFollowUp,
-  });
+  const form = useRequestForm({schema, defaultValues, onSubmit: saveFollowUp});
 
   function removeFollowUp() {
     form.reset(NO_FOLLOW_UP, {keepDefaultValues: true});

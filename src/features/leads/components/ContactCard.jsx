@@ -56,7 +56,8 @@ export default function ContactCard({lead}) {
   const {share} = usePlatform();
   const {showError} = useToast();
   const {formatDateTime} = useFormatters();
-  const ownerName = useMemberName()(lead.ownerId);
+  const getMemberName = useMemberName();
+  const coCapturerNames = lead.coCapturerIds.map(getMemberName).join(', ');
   const addressText = getAddressText(lead);
   const isReachable = Boolean(lead.email || lead.phone || lead.mobile);
 
@@ -98,8 +99,13 @@ export default function ContactCard({lead}) {
             </Text>
           ) : null}
           <Text variant="caption" color="textSecondary">
-            {ownerName} · {formatDateTime(lead.createdAt)}
+            {getMemberName(lead.ownerId)} · {formatDateTime(lead.createdAt)}
           </Text>
+          {coCapturerNames !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {t('detail.coCapturers', {names: coCapturerNames})}
+            </Text>
+          )}
         </View>
       </Row>
     </Card>

@@ -5,10 +5,10 @@ import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import LeadSummary from './LeadSummary';
 
-/** Open while `duplicate` is a lead. `isTransferable` says whether the entry moves into it. */
+/** Open while `duplicate` is a lead. `isMergeable` says whether the entry is merged into it. */
 export default function DuplicateWarningSheet({
   duplicate,
-  isTransferable,
+  isMergeable,
   onOpenExisting,
   onSaveAnyway,
   onClose,
@@ -33,7 +33,7 @@ export default function DuplicateWarningSheet({
         </Card>
       )}
       <Text variant="bodySmall" color="textSecondary">
-        {t(isTransferable ? 'duplicate.transferHint' : 'duplicate.keepHint')}
+        {t(isMergeable ? 'duplicate.mergeHint' : 'duplicate.keepHint')}
       </Text>
       <View style={styles.buttons}>
         <Button label={t('duplicate.openExisting')} onPress={onOpenExisting} />

@@ -1,4 +1,4 @@
-import {canDeleteLead, getContactFieldError, hasConversation, hasFollowUp} from '@fairjot/domain';
+import {canDeleteLead, canDiscardScan, getContactFieldError} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +20,7 @@ import {Camera} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
+import {CardSuggestions} from '../../earlierValues';
 import {useLeadActions} from '../hooks/useLeadActions';
 import {useLeadForm} from '../hooks/useLeadForm';
 import {useLeadSaving} from '../hooks/useLeadSaving';
@@ -46,13 +47,15 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const [warning, setWarning] = useState(null);
   const nextLeadId = useNextUnreviewedLeadId(lead, route.params?.isReviewingBatch);
 
-  const isOwnScan = !isNew && !lead.isReviewed && !lead.deleted && lead.ownerId === actor.memberId;
+  const isOwnScan =
+    !isNew && !lead.deleted && lead.ownerId === actor.memberId && canDiscardScan(lead, actor);
   const guard = useLeaveGuard(isOwnScan || form.formState.isDirty);
-  // Only contact details and the card move to a duplicate, so a lead with more than those stays.
-  const isTransferable =
-    !lead.isReviewed && canDeleteLead(lead, actor) && !hasConversation(lead) && !hasFollowUp(lead);
+  // A merge cannot be undone, so a reviewed lead takes the way through "Compare and merge".
+  const isMergeable = !lead.isReviewed && canDeleteLead(lead, actor);
 
   const openRetake = () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id});
+  const openCardBack = () =>
+    navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id, side: 'back'});
   const openScan = () => navigation.popTo(ROUTES.TABS, {screen: ROUTES.SCAN});
   const openNextLead = () =>
     navigation.replace(ROUTES.LEAD_EDIT, {leadId: nextLeadId, isReviewingBatch: true});
@@ -84,15 +87,12 @@ export default function LeadEditor({lead, isNew = false, route}) {
   async function openDuplicate() {
     const {duplicate} = warning;
     setWarning(null);
-    if (!isTransferable) {
+    if (!isMergeable) {
       navigation.push(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
-    } else if (await saving.transferEntry(duplicate)) {
-      showSuccess(t('duplicate.transferred'));
+    } else if (await saving.mergeIntoDuplicate(duplicate)) {
+      showSuccess(t('duplicate.merged'));
       guard.allowLeave();
       navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
-      if (!isNew) {
-        await discardScan(lead);
-      }
     }
   }
 
@@ -110,11 +110,9 @@ export default function LeadEditor({lead, isNew = false, route}) {
     }
   }
 
-  async function leaveAndDiscardScan() {
+  function leaveAndDiscardScan() {
     guard.confirmLeave();
-    if (await discardScan(lead)) {
-      showInfo(t('leave.discarded'));
-    }
+    discardScan(lead);
   }
 
   const storedLeadTitle = t(isFirstReview ? 'form.reviewTitle' : 'form.editTitle');
@@ -160,12 +158,14 @@ export default function LeadEditor({lead, isNew = false, route}) {
           lead={lead}
           uncertainCount={form.uncertainFields.length}
           onRetake={openRetake}
+          onAddBack={openCardBack}
         />
       )}
+      <CardSuggestions lead={lead} hiddenFields={Object.keys(form.formState.dirtyFields)} />
       <ContactFields lead={lead} form={form} focusField={focusField} />
       <DuplicateWarningSheet
         duplicate={warning?.duplicate}
-        isTransferable={isTransferable}
+        isMergeable={isMergeable}
         onOpenExisting={openDuplicate}
         onSaveAnyway={() => saveLead(warning.onSaved)}
         onClose={() => setWarning(null)}

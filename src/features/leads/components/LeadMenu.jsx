@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ActionSheet, IconButton} from '../../../design-system';
-import {Camera, Ellipsis, FileDown, ShieldX, Trash2} from '../../../design-system/icons';
+import {Camera, Ellipsis, FileDown, ImagePlus, ShieldX, Trash2} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
@@ -29,6 +29,12 @@ export default function LeadMenu({lead}) {
       icon: Camera,
       onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id}),
     },
+    !lead.deleted &&
+      lead.cardImageId && {
+        label: t('menu.addCardBack'),
+        icon: ImagePlus,
+        onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id, side: 'back'}),
+      },
     actor.isAdmin && {
       label: t('menu.exportData'),
       description: t('menu.exportDataHint'),

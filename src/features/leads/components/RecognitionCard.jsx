@@ -1,13 +1,15 @@
+import {listCardPhotos} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ZoomableCard} from '../../../components';
 import {Badge, Button, Card, Row, spacing, Text} from '../../../design-system';
-import {Check, CircleAlert, Clock, CloudOff} from '../../../design-system/icons';
+import {Check, CircleAlert, Clock, CloudOff, ImagePlus} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {useRecognitionStatus} from '../hooks/useRecognitionStatus';
 
 const THUMBNAIL_WIDTH_FRACTION = 0.37;
 const MAX_THUMBNAIL_WIDTH = 180;
+const SMALL_THUMBNAIL_WIDTH = 76;
 
 function Spinner({size, color}) {
   return (
@@ -28,11 +30,12 @@ const BADGES_BY_STATUS = {
 };
 
 /** The card above the form, with what recognition is doing and what the user can do about it. */
-export default function RecognitionCard({lead, uncertainCount, onRetake}) {
+export default function RecognitionCard({lead, uncertainCount, onRetake, onAddBack}) {
   const {t} = useTranslation('leads');
   const {width} = useWindowDimensions();
   const getErrorMessage = useErrorMessage();
   const {status, errorCode, retry} = useRecognitionStatus(lead);
+  const [, ...otherPhotos] = listCardPhotos(lead);
 
   function getMessage() {
     if (status === 'done' && uncertainCount > 0) {
@@ -62,13 +65,27 @@ export default function RecognitionCard({lead, uncertainCount, onRetake}) {
           </Text>
         </View>
       </Row>
-      {(status === 'failed' || status === 'delayed') && (
+      {status === 'failed' || status === 'delayed' ? (
         <Row>
           {/* The same photo would be unreadable again. */}
           {errorCode !== 'CARD_UNREADABLE' && (
             <Button {...buttonProps} label={t('recognition.retry')} onPress={retry} />
           )}
           <Button {...buttonProps} label={t('recognition.retake')} onPress={onRetake} />
+        </Row>
+      ) : (
+        <Row isWrapping>
+          {otherPhotos.map(({id}) => (
+            <ZoomableCard key={id} lead={lead} photoId={id} width={SMALL_THUMBNAIL_WIDTH} />
+          ))}
+          <Button
+            variant="text"
+            size="small"
+            icon={ImagePlus}
+            label={t('menu.addCardBack')}
+            onPress={onAddBack}
+            style={styles.addBack}
+          />
         </Row>
       )}
     </Card>
@@ -81,4 +98,5 @@ const styles = StyleSheet.create({
   badge: {alignSelf: 'flex-start', maxWidth: '100%'},
   spinner: {transform: [{scale: 0.6}]},
   button: {flex: 1},
+  addBack: {flexGrow: 1},
 });

@@ -1,4 +1,4 @@
-import {hasIdentity} from '@fairjot/domain';
+import {hasIdentity, isNewScan, listPendingCardPhotos} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../design-system';
 import {Clock, Eye} from '../../../design-system/icons';
@@ -6,20 +6,18 @@ import {Clock, Eye} from '../../../design-system/icons';
 /** Says what is still open about a scanned card, which may have been saved before it was read. */
 export default function ReviewBanner({lead, onPress}) {
   const {t} = useTranslation('leads');
-  const {ocrStatus, isReviewed, uncertainFields} = lead;
+  const {ocrStatus, isReviewed, recognizedFields} = lead;
 
-  if (!isReviewed) {
-    return <Banner icon={Eye} message={t('detail.unreviewed')} onPress={onPress} />;
-  }
-  if (ocrStatus === 'pending') {
-    return <Banner tone="primary" icon={Clock} message={t('detail.pending')} />;
-  }
   if (ocrStatus === 'failed' && !hasIdentity(lead)) {
     return <Banner tone="danger" message={t('detail.unreadable')} onPress={onPress} />;
   }
-  if (uncertainFields.length > 0) {
-    const message = t('detail.uncertain', {count: uncertainFields.length});
+  if (!isReviewed) {
+    const count = isNewScan(lead) ? 0 : recognizedFields.length;
+    const message = count > 0 ? t('detail.uncertain', {count}) : t('detail.unreviewed');
     return <Banner icon={Eye} message={message} onPress={onPress} />;
+  }
+  if (listPendingCardPhotos(lead).length > 0) {
+    return <Banner tone="primary" icon={Clock} message={t('detail.pending')} />;
   }
   return null;
 }

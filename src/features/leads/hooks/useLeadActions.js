@@ -10,15 +10,16 @@ export function useLeadActions() {
   return useMemo(() => {
     const createChange = (op, lead, payload = {}) => ({op, leadId: lead.id, payload});
     const restoreLead = lead => saveChange(createChange('lead.restore', lead), t('leadRestored'));
+    const removeLead = (op, lead, message) =>
+      saveChange(createChange(op, lead), message, {
+        actionLabel: t('undo'),
+        onAction: () => restoreLead(lead),
+      });
 
     return {
       restoreLead,
-      deleteLead: lead =>
-        saveChange(createChange('lead.delete', lead), t('leadDeleted'), {
-          actionLabel: t('undo'),
-          onAction: () => restoreLead(lead),
-        }),
-      discardScan: lead => saveChange(createChange('lead.discard', lead)),
+      deleteLead: lead => removeLead('lead.delete', lead, t('leadDeleted')),
+      discardScan: lead => removeLead('lead.discard', lead, t('leave.discarded')),
       retryRecognition: lead => saveChange(createChange('recognition.retry', lead)),
       toggleFavorite: lead =>
         saveChange(createChange('lead.update', lead, {fields: {favorite: !lead.favorite}})),

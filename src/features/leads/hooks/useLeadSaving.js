@@ -1,27 +1,23 @@
-import {getDuplicateKeys} from '@fairjot/domain';
+import {createMergeChange, getDefaultSourceFields, getDuplicateKeys} from '@fairjot/domain';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual, useStore} from 'react-redux';
 import {useSession} from '../../../sync';
 import {selectDuplicate} from '../../duplicates';
-import {createTransferChanges} from '../duplicateTransfer';
 
 /**
  * The ways to store a `useLeadForm` form. Each save resolves to true once it is on disk, and
  * otherwise sets `error` and leaves the form as it is.
  */
 export function useLeadSaving({lead, isNew, form}) {
-  const {t} = useTranslation('leads');
   const session = useSession();
   const store = useStore();
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState(null);
 
-  async function saveChanges(createChanges) {
+  async function saveChanges(changes) {
     setIsSaving(true);
     setError(null);
     try {
-      const changes = await createChanges();
       if (changes.length > 0) {
         await session.saveChanges(changes);
       }
@@ -34,18 +30,22 @@ export function useLeadSaving({lead, isNew, form}) {
     }
   }
 
-  function createFieldChanges(fields) {
-    if (isNew) {
-      return [{op: 'lead.create', leadId: lead.id, payload: {eventId: lead.eventId, fields}}];
-    }
+  function createEditChanges() {
+    const fields = form.getChanges();
     const {id: leadId, version} = form.editOrigin;
     const hasFields = Object.keys(fields).length > 0;
     return hasFields ? [{op: 'lead.update', leadId, version, payload: {fields}}] : [];
   }
 
-  function formatNote(values) {
-    const lines = values.map(([field, value]) => `${t(`fields.${field}`)}: ${value}`);
-    return [t('duplicate.noteHeading'), ...lines].join('\n');
+  /** The edits start from the first keystroke. The review covers what the form shows now. */
+  function createReviewedChanges() {
+    const {id: leadId, eventId, version} = lead;
+    if (isNew) {
+      const fields = {...form.getChanges(), isReviewed: true};
+      return [{op: 'lead.create', leadId, payload: {eventId, fields}}];
+    }
+    const review = {op: 'lead.update', leadId, version, payload: {fields: {isReviewed: true}}};
+    return lead.isReviewed ? createEditChanges() : [...createEditChanges(), review];
   }
 
   return {
@@ -61,20 +61,13 @@ export function useLeadSaving({lead, isNew, form}) {
         : selectDuplicate(store.getState(), changedLead);
     },
 
-    saveReviewed() {
-      const isReviewOpen = !lead.isReviewed || lead.uncertainFields.length > 0;
-      const fields = {...form.getChanges(), ...(isReviewOpen && {isReviewed: true})};
-      return saveChanges(() => createFieldChanges(fields));
+    saveReviewed: () => saveChanges(createReviewedChanges()),
+    saveUnreviewed: () => saveChanges(createEditChanges()),
+
+    mergeIntoDuplicate(duplicate) {
+      const source = {...lead, ...form.getChanges(), recognizedFields: []};
+      const merge = createMergeChange(duplicate, source, getDefaultSourceFields(duplicate, source));
+      return saveChanges([...createReviewedChanges(), merge]);
     },
-
-    saveUnreviewed: () => saveChanges(() => createFieldChanges(form.getChanges())),
-
-    transferEntry: duplicate =>
-      saveChanges(async () => {
-        const {cardImageId: id} = lead;
-        const cardUri = id && (await session.loadMedia({id, kind: 'card'}));
-        const entry = {lead, typedValues: form.getChanges(), cardUri};
-        return createTransferChanges(duplicate, entry, formatNote);
-      }),
   };
 }

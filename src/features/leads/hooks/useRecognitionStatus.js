@@ -1,3 +1,4 @@
+import {getPrimaryCardPhoto, listPendingCardPhotos} from '@fairjot/domain';
 import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectIsOnline, selectUploadItem, useSession} from '../../../sync';
@@ -6,7 +7,7 @@ import {useLeadActions} from './useLeadActions';
 export const RECOGNITION_TIMEOUT_MS = 15_000;
 
 /**
- * Follows the recognition of the lead's card. After the timeout the status is `delayed`; a result
+ * Follows the recognition of the lead's card photos. After the timeout the status is `delayed`; a result
  * that arrives later still counts.
  *
  * @returns {{status: 'reading' | 'delayed' | 'offline' | 'failed' | 'done',
@@ -16,12 +17,13 @@ export function useRecognitionStatus(lead) {
   const session = useSession();
   const {retryRecognition} = useLeadActions();
   const isOnline = useSelector(selectIsOnline);
-  const uploadItem = useSelector(state => selectUploadItem(state, lead.cardImageId));
+  const photo = listPendingCardPhotos(lead)[0] ?? getPrimaryCardPhoto(lead);
+  const uploadItem = useSelector(state => selectUploadItem(state, photo.id));
   const [attemptCount, setAttemptCount] = useState(0);
   const [isTimedOut, setIsTimedOut] = useState(false);
 
   const isUploadFailed = uploadItem?.status === 'failed';
-  const isWaiting = lead.ocrStatus === 'pending' && isOnline && !isUploadFailed;
+  const isWaiting = photo.ocrStatus === 'pending' && isOnline && !isUploadFailed;
 
   useEffect(() => {
     if (!isWaiting) {
@@ -32,13 +34,13 @@ export function useRecognitionStatus(lead) {
       clearTimeout(timer);
       setIsTimedOut(false);
     };
-  }, [isWaiting, lead.cardImageId, attemptCount]);
+  }, [isWaiting, photo.id, attemptCount]);
 
   function retry() {
     setAttemptCount(count => count + 1);
     if (isUploadFailed) {
       session.retryItems([uploadItem.id]);
-    } else if (lead.ocrStatus === 'failed') {
+    } else if (photo.ocrStatus === 'failed') {
       retryRecognition(lead);
     } else {
       session.syncNow();
@@ -48,7 +50,7 @@ export function useRecognitionStatus(lead) {
   if (isUploadFailed) {
     return {status: 'failed', errorCode: uploadItem.errorCode, retry};
   }
-  if (lead.ocrStatus !== 'pending') {
+  if (photo.ocrStatus !== 'pending') {
     return {status: lead.ocrStatus, errorCode: lead.ocrError, retry};
   }
   const waitingStatus = isTimedOut ? 'delayed' : 'reading';

@@ -7,9 +7,9 @@ import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
+import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
 import {FollowUpSection} from '../../followUps';
 import {MailHistorySection, SendMaterialButton} from '../../mail';
-import {ConflictSection, ReplacedValuesSection} from '../../syncStatus';
 import ContactCard from '../components/ContactCard';
 import DeletedLeadState from '../components/DeletedLeadState';
 import FavoriteButton from '../components/FavoriteButton';
@@ -56,6 +56,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       )}
       <ReviewBanner lead={lead} onPress={openForm} />
       <ConflictSection lead={lead} />
+      <CardSuggestions lead={lead} />
       {hasSections && <DuplicateCard lead={lead} />}
       <ContactCard lead={lead} />
       {hasSections && (
@@ -63,7 +64,7 @@ function LeadDetailScreen({lead, navigation, route}) {
           <ConversationSections lead={lead} />
           <FollowUpSection lead={lead} />
           <MailHistorySection lead={lead} />
-          <ReplacedValuesSection lead={lead} />
+          <EarlierValuesSection lead={lead} />
         </>
       )}
     </Screen>

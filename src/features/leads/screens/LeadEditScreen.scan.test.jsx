@@ -1,10 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildLead, buildScan, COLLEAGUE, CURRENT_EVENT} from '../../../app/testing/factories';
+import {buildLead, buildScan, COLLEAGUE} from '../../../app/testing/factories';
 import {listOperations, receiveRecognition} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
-import {selectLeadById} from '../../../sync';
+import {selectCurrentLeads, selectLeadById} from '../../../sync';
 import {RECOGNITION_TIMEOUT_MS} from '../hooks/useRecognitionStatus';
 import LeadEditScreen from './LeadEditScreen';
 
@@ -32,6 +32,34 @@ describe('recognition', () => {
       lastName: 'Probe',
       company: 'Probe AG',
     });
+  });
+
+  test('reviews the values that arrived after the first keystroke', async () => {
+    const {session, getState} = await renderForm(scan);
+    await typeText('Company', 'Probe AG');
+    await receiveRecognition(session, scan, {lastName: 'Probe'});
+
+    await pressControl('Save');
+
+    expect(selectLeadById(getState(), scan.id).isReviewed).toBe(true);
+  });
+
+  test('offers to add the back of the card', async () => {
+    const {getCurrentRoute} = await renderForm(buildScan({ocrStatus: 'done'}));
+
+    await pressControl('Add the back of the card');
+
+    expect(getCurrentRoute()).toMatchObject({name: ROUTES.CARD_RETAKE, params: {side: 'back'}});
+  });
+
+  test('puts a suggested value into the form on "Use"', async () => {
+    const lead = buildScan({company: 'Probe AG', isReviewed: true});
+    const {session} = await renderForm(lead);
+    await receiveRecognition(session, lead, {company: 'Probe SE'});
+
+    await pressControl('Use: Probe SE');
+
+    expect(screen.getByLabelText('Company')).toHaveDisplayValue('Probe SE');
   });
 
   test('saves the removal of a recognized value', async () => {
@@ -156,13 +184,23 @@ describe('leaving', () => {
     expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
   });
 
-  test('erases a discarded scan', async () => {
+  test('moves a discarded scan to Recently deleted', async () => {
     const {getState, getCurrentRoute} = await renderForm(scan);
 
     await pressControl('Close');
     await pressControl('Discard scan');
 
-    expect(selectLeadById(getState(), scan.id)).toBeNull();
+    expect(selectLeadById(getState(), scan.id).deleted).toBe(true);
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('offers no discard for a saved lead that is back under review', async () => {
+    const savedLead = buildScan({isReviewed: true});
+    const {session, getCurrentRoute} = await renderForm(savedLead);
+    await receiveRecognition(session, savedLead, {lastName: 'Probe'});
+
+    await pressControl('Close');
+
     expect(getCurrentRoute().name).toBe('Previous');
   });
 
@@ -175,33 +213,36 @@ describe('leaving', () => {
   });
 });
 
-describe('"Open existing"', () => {
-  const existingLead = buildLead();
+describe('"Open existing", offline', () => {
+  const existingLead = buildLead({title: 'Buyer', ownerId: COLLEAGUE.id});
   const contact = {firstName: 'Alex', lastName: 'Probe', company: 'Probe AG'};
 
-  test('moves the card to the existing lead and erases the scan', async () => {
-    const {session, platform, getState} = await renderForm(scan, {leads: [existingLead]});
-    const payload = {eventId: CURRENT_EVENT.id, cardImageId: scan.cardImageId, fields: contact};
-    const file = {uri: platform.controls.createTemporaryFile(), mimeType: 'image/jpeg'};
-    await act(() => session.saveChanges([{op: 'lead.create', leadId: scan.id, payload, file}]));
-
+  /** Returns the event's leads after a scan with `overrides` has been merged. */
+  async function openExisting(overrides) {
+    const lead = buildScan({...contact, ...overrides});
+    const {getState} = await renderForm(lead, {leads: [lead, existingLead], isOnline: false});
     await pressControl('Save');
     await pressControl('Open existing');
+    return selectCurrentLeads(getState());
+  }
 
-    expect(selectLeadById(getState(), existingLead.id).attachments).toMatchObject([
-      {kind: 'photo'},
-    ]);
-    expect(selectLeadById(getState(), scan.id)).toBeNull();
+  test.each([
+    ['the star', {favorite: true}],
+    ['a note', {notes: [{id: 'note', text: 'Wants a quote'}]}],
+    ['a card that is still unread', {cardImageId: scan.cardImageId, ocrStatus: 'pending'}],
+  ])('moves %s to the existing lead', async (_description, overrides) => {
+    expect(await openExisting(overrides)).toMatchObject([{id: existingLead.id, ...overrides}]);
   });
 
-  test('keeps a scan that already has a note', async () => {
-    const notes = [{id: 'note', kind: 'text', text: 'Wants a quote'}];
-    const lead = buildScan({...contact, notes});
-    const {getState} = await renderForm(lead, {leads: [lead, existingLead]});
+  test('fills an empty field with a value that was marked "Check"', async () => {
+    const overrides = {city: 'Köln', recognizedFields: ['city'], uncertainFields: ['city']};
 
-    await pressControl('Save');
-    await pressControl('Open existing');
+    expect(await openExisting(overrides)).toMatchObject([{city: 'Köln'}]);
+  });
 
-    expect(listOperations(getState())).toEqual([]);
+  test('keeps a differing value as an earlier value', async () => {
+    expect(await openExisting({title: 'CTO', recognizedFields: ['title']})).toMatchObject([
+      {title: 'Buyer', earlierValues: [{value: 'CTO'}]},
+    ]);
   });
 });

@@ -18,6 +18,18 @@ test('replaces the card and has it read again', async () => {
   expect(lead.ocrStatus).toBe('pending');
 });
 
+test('adds the back of the card and keeps the front as the card', async () => {
+  const {getState} = await renderRetake();
+
+  await pressControl('Back', 'tab');
+  await pressControl('Take photo');
+
+  expect(selectLeadById(getState(), scan.id)).toMatchObject({
+    cardImageId: scan.cardImageId,
+    attachments: [{kind: 'photo', ocrStatus: 'pending'}],
+  });
+});
+
 test('returns to the previous screen after the photo', async () => {
   const {getCurrentRoute} = await renderRetake();
 

@@ -15,7 +15,7 @@ export default function NotesCard({lead}) {
   const actor = useSelector(selectActor);
   const {deleteNote} = useConversationChanges(lead.id);
   const [isExpanded, setIsExpanded] = useState(false);
-  const notes = lead.notes.filter(note => note.kind === 'text').reverse();
+  const notes = [...lead.notes].reverse();
   const shownNotes = isExpanded ? notes : notes.slice(0, COLLAPSED_NOTE_COUNT);
 
   if (notes.length === 0) {

@@ -1,0 +1,59 @@
+import {
+  applyOperationToLeads,
+  getConflictValues,
+  getOperationLeadIds,
+  getSurvivorId,
+  OperationError,
+} from '@fairjot/domain';
+import {shallowEqual} from 'react-redux';
+
+/**
+ * When the operation hides another device's value, the user has not seen the confirmed version,
+ * and the next edit must not claim to be based on it.
+ */
+function limitSeenVersion(lead, operation) {
+  if (!getConflictValues(lead, operation)) {
+    return lead;
+  }
+  const seenVersion = lead.id === operation.leadId ? operation.version : 0;
+  return {...lead, version: Math.min(lead.version, seenVersion)};
+}
+
+function predictChanges(getLead, operation, context) {
+  try {
+    return applyOperationToLeads(getLead, operation, {
+      ...context,
+      timestamp: operation.createdAt,
+    }).map(lead => limitSeenVersion(lead, operation));
+  } catch (error) {
+    // The server refuses the operation too, and the sync status screen then shows the reason.
+    if (error instanceof OperationError) {
+      return [];
+    }
+    throw error;
+  }
+}
+
+// A lead keeps its identity until its own inputs change, so one change re-renders one row.
+const resultsByOperation = new WeakMap();
+
+function getPredictedChanges(getLead, operation, context) {
+  const leads = getOperationLeadIds(operation).map(id => getLead(getSurvivorId(getLead, id)));
+  const inputs = [context, ...leads];
+  if (!shallowEqual(resultsByOperation.get(operation)?.inputs, inputs)) {
+    resultsByOperation.set(operation, {inputs, leads: predictChanges(getLead, operation, context)});
+  }
+  return resultsByOperation.get(operation).leads;
+}
+
+/** Returns the leads and tombstones that the operations of `items` change, by id. */
+export function applyPendingOperations(confirmedLeadsById, items, context) {
+  const leadsById = new Map();
+  const getLead = id => leadsById.get(id) ?? confirmedLeadsById[id] ?? null;
+  for (const {operation} of items) {
+    for (const lead of getPredictedChanges(getLead, operation, context)) {
+      leadsById.set(lead.id, lead);
+    }
+  }
+  return leadsById;
+}
