@@ -34,9 +34,9 @@ export async function logOut({body}, res) {
   res.status(204).end();
 }
 
-export async function requestPasswordReset({body}, res) {
+export async function requestPasswordReset({body, ip}, res) {
   const email = parseAccountEmail('email', body.email);
-  await passwordReset.requestPasswordReset({email, language: body.language});
+  await passwordReset.requestPasswordReset({email, language: body.language, ipAddress: ip});
   res.status(204).end();
 }
 

@@ -12,14 +12,16 @@ import {
   sendCodeMail,
 } from './mailedCodes.js';
 import {hashPassword} from './passwords.js';
-import {countAttempt, limiters, limitFailures} from './rateLimits.js';
+import {countAttempt, getClientNetwork, limiters, limitFailures} from './rateLimits.js';
 import {createSession} from './sessions.js';
 
 const purpose = 'password-reset';
 
 /** A job sends the mail, so that the response does not reveal whether the account exists. */
-export async function requestPasswordReset({email, language}) {
+export async function requestPasswordReset({email, language, ipAddress}) {
   await countAttempt(limiters.resetRequestsByEmail, email);
+  // Anyone with an invite code can register strangers' addresses, and then mail codes to them.
+  await countAttempt(limiters.resetRequestsByNetwork, getClientNetwork(ipAddress));
   const member = await findAccountMember(email);
   if (member) {
     await enqueueCodeJob('sendPasswordResetCode', {memberId: member.id, language});

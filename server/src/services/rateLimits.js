@@ -32,6 +32,7 @@ export const limiters = {
   inviteCodesByIp: createLimiter('invite-ip', 100, 15 * MINUTE_SECONDS),
   teamsByNetwork: createLimiter('team-network', config.dailyTeamLimit, DAY_SECONDS),
   resetRequestsByEmail: createLimiter('reset-request', 5, HOUR_SECONDS),
+  resetRequestsByNetwork: createLimiter('reset-network', 100, DAY_SECONDS),
   resetCodesByEmail: createLimiter('reset-code', 10, DAY_SECONDS),
   confirmationMailsByMember: createLimiter('confirmation-member', 5, HOUR_SECONDS),
   confirmationMailsByRecipient: createLimiter('confirmation-recipient', 5, HOUR_SECONDS),

@@ -150,6 +150,14 @@ test('limits the requests for one address to five an hour', async () => {
   expect(response.status).toBe(429);
 });
 
+test('limits the requests from one IP address to 100 a day', async () => {
+  const requestForNewAddress = () =>
+    requestReset(createEmail()).set('X-Forwarded-For', '192.0.2.1');
+  await Promise.all(Array.from({length: 100}, () => requestForNewAddress().expect(204)));
+
+  expect((await requestForNewAddress()).status).toBe(429);
+});
+
 test('keeps the address out of the job error when SMTP refuses the mail', async () => {
   const {admin} = await createTeam();
   smtpListener.onRecipient = address => {

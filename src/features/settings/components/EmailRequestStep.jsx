@@ -42,6 +42,9 @@ export default function EmailRequestStep({initialValues, onRequestCode}) {
         message={t(`email.${status}.notice`, {email: member.email})}
       />
       <Text color="textSecondary">{t(`email.${status}.message`)}</Text>
+      {member.role === 'admin' && !member.isEmailConfirmed && (
+        <Text color="textSecondary">{t('email.unconfirmed.adminHint')}</Text>
+      )}
       <FormTextField
         control={form.control}
         name="email"
