@@ -34,6 +34,7 @@ function createSnapshot() {
     archived: false,
   });
   return {
+    revision: randomUUID(),
     team: {
       id: randomUUID(),
       name: 'Acme',

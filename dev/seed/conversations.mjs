@@ -1,4 +1,4 @@
-import {getVisibleQuestions} from '@fairjot/domain';
+import {createAnswerPayload, getAnswerOptions, readAnswers} from '@fairjot/domain';
 import {randomUUID} from 'node:crypto';
 import {getRelativeDate} from '../stack/createTeam.mjs';
 
@@ -24,25 +24,23 @@ function getCyclicItem(items, index) {
   return items[index % items.length];
 }
 
-function getAnswerValue({type, options}, index) {
-  const valuesByType = {
-    single: () => getCyclicItem(options, getCyclicItem([0, 0, 1, 0, 2], index)),
+function getAnswerInput(question, index) {
+  const options = getAnswerOptions(question);
+  const inputsByType = {
+    single: () => [getCyclicItem(options, getCyclicItem([0, 0, 1, 0, 2], index))],
     multi: () => [getCyclicItem(options, index), getCyclicItem(options, index + 2)],
-    yesno: () => index % 3 !== 2,
+    yesno: () => [getCyclicItem(options, getCyclicItem([0, 0, 1], index))],
     scale: () => 5 - (index % 4),
     text: () => getCyclicItem(TEXT_ANSWERS, index),
   };
-  return valuesByType[type]();
+  return inputsByType[question.type]();
 }
 
 function createAnswers(questions, index) {
-  const answers = questions.map(question => ({
-    questionId: question.id,
-    questionText: question.text,
-    questionType: question.type,
-    value: getAnswerValue(question, index),
-  }));
-  const visibleIds = getVisibleQuestions(questions, answers).map(question => question.id);
+  const answers = questions.map(question =>
+    createAnswerPayload(question, getAnswerInput(question, index)),
+  );
+  const visibleIds = readAnswers(answers, questions).visibleQuestions.map(({id}) => id);
   return answers.filter(answer => visibleIds.includes(answer.questionId));
 }
 

@@ -11,6 +11,7 @@ async function sendRequest({apiUrl, accessToken}, method, path, body) {
   const response = await fetch(url, {
     method,
     headers: {
+      'Team-Revision': '*',
       ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
       ...(isJson && {'Content-Type': 'application/json'}),
     },

@@ -1,75 +1,82 @@
-import {isIntegerBetween} from './formats.js';
-import {LIMITS} from './limits.js';
-import {exceedsLength} from './text.js';
+// The id of a question or option stands for its meaning. A corrected wording keeps the id, and
+// anything that asks something new gets a new one.
 
 export const QUESTION_TYPES = Object.freeze(['single', 'multi', 'text', 'yesno', 'scale']);
 /** The types that have options. */
 export const CHOICE_QUESTION_TYPES = Object.freeze(['single', 'multi']);
-/** The types that a later question can depend on. */
-export const CONDITION_QUESTION_TYPES = Object.freeze(['single', 'multi', 'yesno']);
 export const MAX_SCALE_VALUE = 5;
 
-function isFilledText(value, maxLength) {
-  return typeof value === 'string' && value.trim() !== '' && !exceedsLength(value, maxLength);
-}
+const OPTION_ID_LENGTH = 8;
+const YES_NO_OPTIONS = Object.freeze([true, false].map(value => ({id: value, label: value})));
 
-// An answer holds option labels instead of references, so editing the guide cannot change it.
-const ANSWER_VALIDATORS = {
-  single: value => isFilledText(value, LIMITS.optionLength),
-  // A selection can hold labels that the guide has since replaced, in addition to current ones.
-  multi: value =>
-    Array.isArray(value) &&
-    isIntegerBetween(value.length, 1, 2 * LIMITS.optionsPerQuestion) &&
-    value.every(option => isFilledText(option, LIMITS.optionLength)),
-  text: value => isFilledText(value, LIMITS.answerLength),
-  yesno: value => typeof value === 'boolean',
-  scale: value => isIntegerBetween(value, 1, MAX_SCALE_VALUE),
-};
-
-export function isValidAnswerValue(questionType, value) {
-  return QUESTION_TYPES.includes(questionType) && ANSWER_VALIDATORS[questionType](value);
-}
-
-/** Returns the values that a member chooses from, which are also those that a condition can name. */
+/**
+ * Returns the `{id, label}` items that a member chooses from, and whose ids a condition can name.
+ * Those of a yes/no question hold a boolean in both properties.
+ */
 export function getAnswerOptions({type, options}) {
   if (type === 'yesno') {
-    return [true, false];
+    return YES_NO_OPTIONS;
   }
   return CHOICE_QUESTION_TYPES.includes(type) ? options : [];
 }
 
-/** Gives each question an id from `createId`, and points the conditions at the copies. */
-export function copyQuestions(questions, createId) {
-  const newIds = new Map(questions.map(({id}) => [id, createId()]));
-  return questions.map(({id, condition, ...question}) => ({
-    ...question,
-    id: newIds.get(id),
-    condition: condition && {...condition, questionId: newIds.get(condition.questionId)},
-  }));
+/** Shortens a UUID from `createId`: answers store the id, which only its question must keep unique. */
+export function createOptionId(createId) {
+  return createId().slice(0, OPTION_ID_LENGTH);
 }
 
-export function findAnswer(answers, questionId) {
-  return answers.find(answer => answer.questionId === questionId) ?? null;
+/** Only for a question that has never been saved, where no label can have had another meaning. */
+export function createInitialOptions(labels) {
+  return labels.map(label => ({id: label, label}));
 }
 
-/** Returns the ordered `questions` whose condition holds. A hidden question hides its dependents. */
-export function getVisibleQuestions(questions, answers) {
-  const visibleIds = new Set();
-  for (const {id, condition} of questions) {
-    const isConditionMet = () => {
-      const givenValues = [findAnswer(answers, condition.questionId)?.value].flat();
-      return givenValues.some(value => condition.values.includes(value));
-    };
-    if (!condition || (visibleIds.has(condition.questionId) && isConditionMet())) {
-      visibleIds.add(id);
-    }
-  }
-  return questions.filter(question => visibleIds.has(question.id));
-}
-
-/** Returns the visible required questions that have no answer. */
-export function getMissingQuestions(questions, answers) {
-  return getVisibleQuestions(questions, answers).filter(
-    question => question.required && !findAnswer(answers, question.id),
+/** Points the conditions on `question` at `successor`, whose options are in the same order. */
+export function redirectConditions(questions, question, successor) {
+  const successorOptions = getAnswerOptions(successor);
+  const newIds = new Map(
+    getAnswerOptions(question).map(({id}, index) => [id, successorOptions[index].id]),
   );
+  const redirectCondition = ({values}) => ({
+    questionId: successor.id,
+    values: values.map(id => newIds.get(id)),
+  });
+  return questions.map(other =>
+    other.condition?.questionId === question.id
+      ? {...other, condition: redirectCondition(other.condition)}
+      : other,
+  );
+}
+
+function copyQuestion({text, type, options, required, condition}, identicalQuestion, createId) {
+  const getOptionId = label =>
+    identicalQuestion?.options.find(option => option.label === label)?.id ??
+    createOptionId(createId);
+  return {
+    id: identicalQuestion?.id ?? createId(),
+    text,
+    type,
+    options: options.map(({label}) => ({id: getOptionId(label), label})),
+    required,
+    condition,
+  };
+}
+
+/**
+ * Returns a copy of `questions` that replaces `replacedQuestions`. A question or option that both
+ * guides word alike keeps its id, and with it its answers. The others get an id from `createId`.
+ */
+export function copyQuestions(questions, replacedQuestions, createId) {
+  let remainingQuestions = questions;
+  const copies = [];
+  while (remainingQuestions.length > 0) {
+    const [question, ...laterQuestions] = remainingQuestions;
+    const identicalQuestion = replacedQuestions.find(
+      ({id, text, type}) =>
+        text === question.text && type === question.type && !copies.some(copy => copy.id === id),
+    );
+    const copy = copyQuestion(question, identicalQuestion, createId);
+    copies.push(copy);
+    remainingQuestions = redirectConditions(laterQuestions, question, copy);
+  }
+  return copies;
 }

@@ -15,3 +15,25 @@ export function calculateScore(ratings, criteria) {
   }
   return totalWeight === 0 ? 0 : Math.round((weightedStars * 100) / (MAX_STARS * totalWeight));
 }
+
+/**
+ * Interprets a lead's `ratings` against the team's ordered `criteria`. Returns
+ * `{criterionId, name, stars, isRetired}` items. A retired rating, whose criterion was deleted or
+ * replaced, keeps its own name and comes last.
+ */
+export function readRatings(ratings, criteria) {
+  const currentReadings = criteria.flatMap(({id, name}) =>
+    ratings
+      .filter(({criterionId}) => criterionId === id)
+      .map(({stars}) => ({criterionId: id, name, stars, isRetired: false})),
+  );
+  const retiredReadings = ratings
+    .filter(({criterionId}) => !criteria.some(({id}) => id === criterionId))
+    .map(({criterionId, criterionName: name, stars}) => ({
+      criterionId,
+      name,
+      stars,
+      isRetired: true,
+    }));
+  return [...currentReadings, ...retiredReadings];
+}

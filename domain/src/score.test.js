@@ -1,4 +1,4 @@
-import {calculateScore} from './score.js';
+import {calculateScore, readRatings} from './score.js';
 
 const CRITERIA = [
   {id: 'budget', weight: 2},
@@ -17,4 +17,15 @@ test.each([
     stars,
   }));
   expect(calculateScore(ratings, CRITERIA)).toBe(expected);
+});
+
+test("reads a rating under its criterion's current name, and a retired one under its own", () => {
+  const ratings = [
+    {criterionId: 'region', criterionName: 'Region', stars: 2},
+    {criterionId: 'budget', criterionName: 'Budjet', stars: 5},
+  ];
+  expect(readRatings(ratings, [{id: 'budget', name: 'Budget'}])).toMatchObject([
+    {name: 'Budget', isRetired: false},
+    {name: 'Region', isRetired: true},
+  ]);
 });

@@ -44,7 +44,7 @@ test('rating, questionnaire and notes', async ({openDevice, team, saveScreenshot
   await getButton('conversation:questionnaire.start').click();
   await getButton('finish').click();
   await saveScreenshot(page, 'questionnaire-blocked');
-  await getChoice(team.questions[0].options[0]).click();
+  await getChoice(team.questions[0].options[0].label).click();
   await getButton('next').click();
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(2).click();
@@ -172,7 +172,7 @@ test('an edited question, a running upload and a long consent text', async ({
   const device = await openVisitor(openDevice, team, lead =>
     api.applyOperation(lead, 'answer.set', {
       questionId: team.questions[0].id,
-      questionText: 'Type of visitor?',
+      questionText: team.questions[0].text,
       questionType: 'single',
       value: 'Distributor',
     }),
@@ -180,7 +180,7 @@ test('an edited question, a running upload and a long consent text', async ({
   const {page, getButton, getRow, getText} = device;
 
   await getRow('Distributor').click();
-  await saveScreenshot(page, 'questionnaire-edited-question');
+  await saveScreenshot(page, 'questionnaire-retired-option');
   await getButton('close').click();
 
   await getButton('conversation:actions.signature').click();

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+import {createAnswerPayload} from '@fairjot/domain';
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
 
@@ -59,4 +61,87 @@ test('guide, criteria and consent text', async ({openDevice, team, saveScreensho
   await sourceOption.click();
   await getButton('guide:copy.replace').waitFor();
   await saveScreenshot(page, 'guide-copy-replace');
+});
+
+async function openTeamAdmin(openDevice, team) {
+  const device = await openDevice(team.admin);
+  const screens = createLeadScreens(device);
+  await screens.openTab('settings');
+  await screens.getRow(device.t('settings:admin.title')).click();
+  return {...device, ...screens};
+}
+
+test('changed wording', async ({openDevice, team, saveScreenshot}) => {
+  const {page, t, getButton, getRow} = await openTeamAdmin(openDevice, team);
+  const getField = name => page.getByRole('textbox', {name, exact: true});
+  await getRow(t('settings:admin.guide')).click();
+  await getRow(team.questions[1].text).click();
+  await getField(t('guide:question.text')).fill('Which products do they already own?');
+  await getField(t('guide:question.option', {position: 2})).fill('Service contracts');
+  await getButton('save').click();
+  await page
+    .getByRole('radio', {name: t('guide:rewording.corrected')})
+    .first()
+    .click();
+  await saveScreenshot(page, 'guide-rewording');
+  await page.getByRole('radio', {name: t('guide:rewording.question.new')}).click();
+  await saveScreenshot(page, 'guide-rewording-new');
+  await getButton('guide:rewording.confirm').click();
+
+  await getRow(team.questions[2].text).click();
+  await page.getByRole('button', {name: t('guide:question.type')}).click();
+  await page.getByRole('radio', {name: t('guide:types.scale')}).click();
+  await saveScreenshot(page, 'guide-question-new-type');
+});
+
+test("another admin's change", async ({openDevice, team, saveScreenshot}) => {
+  const {page, t, getButton, getRow} = await openTeamAdmin(openDevice, team);
+  const [first, second] = team.criteria;
+  await getRow(t('settings:admin.criteria')).click();
+  await getButton('guide:criteria.increase', {
+    text: t('guide:criteria.name', {position: 1}),
+  }).click();
+  await team.admin.api.put('/criteria', {
+    criteria: [{...first, weight: 5}, second, {id: randomUUID(), name: 'Timing', weight: 1}],
+  });
+  await getButton('save').click();
+  await getButton('staleSave.review').waitFor();
+  await saveScreenshot(page, 'stale-save');
+  await getButton('staleSave.review').click();
+  await saveScreenshot(page, 'stale-save-form');
+});
+
+test('withdrawn answers and a past guide', async ({openDevice, team, saveScreenshot}) => {
+  const {api} = team.admin;
+  const [, , project, timing] = team.questions;
+  const dates = {startDate: '2025-04-01', endDate: '2025-04-03'};
+  await api.createEvent({name: 'Spring Fair', ...dates, guideSourceEventId: team.event.id});
+  const lead = await api.createLead({eventId: team.event.id, lastName: 'Probe'});
+  for (const payload of [
+    createAnswerPayload({id: randomUUID(), text: 'Which products?', type: 'text'}, 'Grippers'),
+    createAnswerPayload(timing, [timing.options[0]]),
+    createAnswerPayload(project, false),
+  ]) {
+    await api.applyOperation(lead, 'answer.set', payload);
+  }
+  const device = await openTeamAdmin(openDevice, team);
+  const {page, t, getButton, getRow, openTab} = device;
+
+  await getRow(t('settings:admin.guide')).click();
+  await device.setOffline(true);
+  await page.getByRole('button', {name: team.event.name}).click();
+  await page.getByRole('radio', {name: 'Spring Fair'}).click();
+  await getButton('retry').waitFor();
+  await saveScreenshot(page, 'guide-past-offline');
+  await device.setOffline(false);
+  await getRow(project.text).waitFor();
+
+  await getButton('back').click();
+  await getButton('back').click();
+  await openTab('leads');
+  await getRow('Probe').click();
+  await page
+    .getByText(t('conversation:questionnaire.withdrawnAnswers'))
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+  await saveScreenshot(page, 'answers-withdrawn');
 });

@@ -8,6 +8,8 @@ paths:
       description: >-
         A new event copies the guide of guideSourceEventId. Without it, the team's first event gets the default guide. Errors: LIMIT_EXCEEDED.
       x-access: admin
+      parameters:
+        - $ref: './team.yaml#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:
@@ -32,8 +34,11 @@ paths:
       operationId: replaceQuestions
       summary: Replace the event's discussion guide
       description: >-
-        The array order is the question order.
+        The array order is the question order. New wording under the same question or option id is a
+        correction, and applies to existing answers. Anything else, such as another type, needs a new id.
       x-access: admin
+      parameters:
+        - $ref: './team.yaml#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:
@@ -53,7 +58,7 @@ paths:
                       type: {$ref: '#/components/schemas/QuestionType'}
                       options:
                         type: array
-                        items: {type: string}
+                        items: {$ref: '#/components/schemas/QuestionOption'}
                       required: {type: boolean}
                       condition: {$ref: '#/components/schemas/QuestionCondition'}
       responses:
@@ -68,6 +73,8 @@ paths:
       description: >-
         A null memberId is the team's target, and a null goal removes the target. Targets that are not listed stay.
       x-access: admin
+      parameters:
+        - $ref: './team.yaml#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:
@@ -101,6 +108,9 @@ components:
         endDate: {type: string, format: date}
         timeZone: {type: string}
         archived: {type: boolean}
+        omittedQuestionCount:
+          description: Present if the snapshot leaves out this past event's questions and targets.
+          type: integer
     Question:
       type: object
       additionalProperties: false
@@ -113,14 +123,20 @@ components:
         type: {$ref: '#/components/schemas/QuestionType'}
         options:
           type: array
-          items: {type: string}
+          items: {$ref: '#/components/schemas/QuestionOption'}
         required: {type: boolean}
         condition: {$ref: '#/components/schemas/QuestionCondition'}
+    QuestionOption:
+      type: object
+      required: [id, label]
+      properties:
+        id: {type: string, description: 'Unique within the question, and never reused.'}
+        label: {type: string}
     QuestionType:
       type: string
       enum: [single, multi, text, yesno, scale]
     QuestionCondition:
-      description: Shows the question only if an earlier question's answer is one of the values.
+      description: Shows the question only if an earlier question's answer is one of the values, which are option ids or booleans.
       nullable: true
       type: object
       required: [questionId, values]

@@ -192,6 +192,11 @@ components:
         questionText: {type: string}
         questionType: {$ref: './events.yaml#/components/schemas/QuestionType'}
         value: {$ref: '#/components/schemas/AnswerValue'}
+        optionIds:
+          description: The ids of the options that `value` names. Omitted where they equal the labels.
+          type: array
+          items: {type: string}
+        condition: {$ref: './events.yaml#/components/schemas/QuestionCondition'}
         answeredBy: {$ref: '#/components/schemas/MemberIndex'}
         at: {type: string, format: date-time}
     Rating:

@@ -8,6 +8,8 @@ paths:
       description: >-
         A link needs url. A document needs the mediaId of an upload of kind document. Errors: LIMIT_EXCEEDED.
       x-access: admin
+      parameters:
+        - $ref: './team.yaml#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:

@@ -189,6 +189,9 @@ components:
             questionText: {type: string}
             questionType: {$ref: './events.yaml#/components/schemas/QuestionType'}
             value: {description: An AnswerValue or null to remove the answer.}
+            optionIds: {description: As in Answer.}
+            condition:
+              {description: 'The QuestionCondition under which the question was asked, if any.'}
     SetRating:
       type: object
       properties:

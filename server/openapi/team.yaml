@@ -3,8 +3,15 @@ paths:
     get:
       operationId: getTeam
       summary: Read the team's configuration
+      description: >-
+        Leaves out the questions and targets of events that are archived or ended more than 30 days ago.
       x-access: member
       parameters:
+        - name: eventIds
+          in: query
+          description: Up to 10 comma-separated ids of events to include although they are past.
+          allowReserved: true
+          schema: {type: string, pattern: '^[0-9a-f-]{36}(,[0-9a-f-]{36}){0,9}$'}
         - name: If-None-Match
           in: header
           schema: {type: string}
@@ -16,8 +23,11 @@ paths:
       operationId: updateTeam
       summary: Change the team's name, branding or texts
       description: >-
-        Changes the given fields. A replaced logo or start image is deleted.
+        Changes the given fields. A replaced logo or start image is deleted. An unedited default
+        consent text follows the name.
       x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:
@@ -48,7 +58,11 @@ paths:
     put:
       operationId: replaceCriteria
       summary: Replace the rating criteria
+      description: >-
+        Names are distinct. A new name under the same id corrects the wording of existing ratings.
       x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:
@@ -70,6 +84,15 @@ paths:
         '200': {$ref: '#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
 components:
+  parameters:
+    TeamRevision:
+      name: Team-Revision
+      in: header
+      required: true
+      description: >-
+        The revision of the snapshot that the body was derived from. If the team has changed since,
+        the answer is 409 STALE_REVISION and nothing is saved. `*` overwrites any revision.
+      schema: {type: string, maxLength: 36}
   responses:
     Snapshot:
       description: The team's current configuration.
@@ -83,8 +106,10 @@ components:
     TeamSnapshot:
       type: object
       additionalProperties: false
-      required: [team, members, events, questions, criteria, materials, templates, targets]
+      required:
+        [revision, team, members, events, questions, criteria, materials, templates, targets]
       properties:
+        revision: {type: string, description: Changes with every change to the snapshot.}
         team: {$ref: '#/components/schemas/Team'}
         members:
           type: array

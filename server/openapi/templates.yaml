@@ -8,6 +8,8 @@ paths:
       description: >-
         An unknown placeholder is refused. Errors: LIMIT_EXCEEDED.
       x-access: admin
+      parameters:
+        - $ref: './team.yaml#/components/parameters/TeamRevision'
       requestBody:
         required: true
         content:

@@ -9,7 +9,7 @@ import {
   normalizeParagraphs,
   normalizeUrl,
 } from '@fairjot/domain';
-import {string} from 'yup';
+import {string, ValidationError} from 'yup';
 
 /** Adds a test that fails with the code that `getErrorCode(value)` returns, unless it is null. */
 function withErrorCode(schema, getErrorCode) {
@@ -18,6 +18,19 @@ function withErrorCode(schema, getErrorCode) {
     return code === null || context.createError({message: code});
   });
 }
+
+/** Adds a test that reports the `{field, code}` items that `listErrors(values)` returns. */
+export function withDomainRules(schema, listErrors) {
+  return schema.test((values, context) => {
+    const errors = listErrors(values).map(({field, code}) =>
+      context.createError({path: field, message: code}),
+    );
+    return errors.length === 0 || new ValidationError(errors);
+  });
+}
+
+/** One line of text that is only normalized, for a field that `withDomainRules` checks. */
+export const lineSchema = string().transform(normalizeLine);
 
 function createTextSchema(normalizeText, maxLength, {isOptional = false} = {}) {
   const schema = string()

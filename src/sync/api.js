@@ -32,8 +32,9 @@ export async function fetchLeadPage(api, eventId, since) {
 }
 
 /** @returns {Promise<{snapshot: Schemas['TeamSnapshot'], etag: string} | null>} null if unchanged */
-export async function fetchTeam(api, etag) {
+export async function fetchTeam(api, etag, eventIds = []) {
   const response = await api.get('/team', {
+    params: {eventIds: eventIds.join(',') || undefined},
     headers: etag ? {'If-None-Match': etag} : {},
     validateStatus: status => status === 200 || status === 304,
   });

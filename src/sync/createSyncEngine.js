@@ -182,6 +182,7 @@ export function createSyncEngine(context) {
     syncNow,
     sendOutbox,
     requestPull,
+    requestTeamRefresh,
     requestUpload,
 
     start() {

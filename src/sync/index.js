@@ -3,4 +3,5 @@ export {useSession} from './SessionContext';
 export * from './state/leadSelectors';
 export * from './state/outboxSelectors';
 export * from './state/teamSelectors';
+export {useEventGuide} from './useEventGuide';
 export {useMediaUri} from './useMediaUri';

@@ -10,6 +10,7 @@ import {createOutbox} from './storage/outbox';
 import {createTeamCache} from './storage/teamCache';
 import {discardItem, retryItems, saveChanges} from './tasks/editOutbox';
 import {storeServerLeads} from './tasks/deleteLocalData';
+import {saveConfiguration} from './tasks/saveConfiguration';
 import {uploadFile} from './tasks/uploadFiles';
 import {openTokenStore} from './tokenStore';
 import {upgradeStorage} from './upgrade/upgradeStorage';
@@ -114,7 +115,10 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     uploadFile: (file, onProgress) => uploadFile(context, file, onProgress),
     savePreference,
 
-    /** Takes the request to a configuration route, and stores the snapshot in its response. */
+    saveConfiguration: createRequest => saveConfiguration(context, createRequest),
+    loadEvent: teamCache.loadEvent,
+
+    /** Takes a request that needs no revision, such as a deletion, and stores the snapshot in its response. */
     async saveTeamChange(request) {
       const {data: snapshot} = await request;
       await teamCache.storeChangedTeam(snapshot);
@@ -123,6 +127,8 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     async changeEvent(eventId) {
       await savePreference('currentEventId', eventId);
       engine.requestPull(eventId);
+      // The snapshot includes a past event's guide and targets only on request.
+      engine.requestTeamRefresh();
     },
 
     async startSync() {

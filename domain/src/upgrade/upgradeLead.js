@@ -2,6 +2,7 @@ import {FOLLOW_UP_FIELDS} from '../followUps.js';
 import {createLead, sortByCreation} from '../lead.js';
 import {FOLLOW_UP_FIELD} from '../leadFields.js';
 import {markUnreviewed} from '../recognition.js';
+import {upgradeAnswers} from './upgradeAnswers.js';
 import {upgradeEarlierValues} from './upgradeEarlierValues.js';
 
 function upgradeNotes(notes) {
@@ -28,17 +29,18 @@ function upgradeReviewState(lead) {
  * Converts a lead or tombstone of format version 1 to a whole one of version 2. A property that
  * version 1 lacks gets its empty value.
  *
- * @param {import('./upgradeTeamSnapshot.js').UpgradeContext} _context
+ * @param {import('./upgradeTeamSnapshot.js').UpgradeContext} context
  */
-export function upgradeLead(version1Lead, _context) {
+export function upgradeLead(version1Lead, {questions}) {
   if (version1Lead.erased) {
     return version1Lead;
   }
+  const lead = upgradeAnswers(version1Lead, questions);
   return upgradeReviewState({
-    ...createLead(version1Lead),
-    ...version1Lead,
-    notes: upgradeNotes(version1Lead.notes),
-    earlierValues: upgradeEarlierValues(version1Lead),
-    fieldWrites: upgradeFieldWrites(version1Lead.fieldWrites),
+    ...createLead(lead),
+    ...lead,
+    notes: upgradeNotes(lead.notes),
+    earlierValues: upgradeEarlierValues(lead),
+    fieldWrites: upgradeFieldWrites(lead.fieldWrites),
   });
 }

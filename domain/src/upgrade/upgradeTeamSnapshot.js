@@ -1,3 +1,5 @@
+import {upgradeQuestions} from './upgradeAnswers.js';
+
 /**
  * The team configuration that upgrades of leads and operations may read, already in version 2.
  * The server takes it from its database and a device from its snapshot, which can be older. The
@@ -36,5 +38,11 @@ function upgradeMembers(members) {
  * what `GET /team` returns after the SQL migrations.
  */
 export function upgradeTeamSnapshot(version1Snapshot) {
-  return {...version1Snapshot, members: upgradeMembers(version1Snapshot.members)};
+  return {
+    ...version1Snapshot,
+    // Version 1 did not send it. The server refuses this one, and the device then loads its own.
+    revision: 'unknown',
+    members: upgradeMembers(version1Snapshot.members),
+    questions: upgradeQuestions(version1Snapshot.questions),
+  };
 }

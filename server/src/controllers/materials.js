@@ -1,10 +1,11 @@
 import * as materials from '../services/materials.js';
 import {parseMaterial} from '../validation/materials.js';
+import {getBaseRevision} from './getBaseRevision.js';
 import {sendTeamSnapshot} from './sendTeamSnapshot.js';
 
-export async function saveMaterial({member, params, body}, res) {
-  await materials.saveMaterial(member.teamId, params.id, parseMaterial(body));
-  await sendTeamSnapshot(member, res);
+export async function saveMaterial(req, res) {
+  await materials.saveMaterial(getBaseRevision(req), req.params.id, parseMaterial(req.body));
+  await sendTeamSnapshot(req.member, res);
 }
 
 export async function deleteMaterial({member, params}, res) {

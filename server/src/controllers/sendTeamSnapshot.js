@@ -1,11 +1,12 @@
 import {readTeamSnapshot} from '../services/teamSnapshot.js';
 
-/** Includes the member, because members of one team get different snapshots. */
-export function createTeamEtag(revision, memberId) {
-  return `"${revision}.${memberId}"`;
+/** Includes the member and the requested events, because the snapshot differs with both. */
+export function createTeamEtag(revision, memberId, eventIds) {
+  return `"${[revision, memberId, ...eventIds].join('.')}"`;
 }
 
-export async function sendTeamSnapshot(member, res) {
-  const {revision, snapshot} = await readTeamSnapshot(member);
-  res.set('ETag', createTeamEtag(revision, member.id)).json(snapshot);
+/** `eventIds` names the past events whose guides and targets the snapshot includes. */
+export async function sendTeamSnapshot(member, res, eventIds = []) {
+  const {snapshot} = await readTeamSnapshot(member, eventIds);
+  res.set('ETag', createTeamEtag(snapshot.revision, member.id, eventIds)).json(snapshot);
 }

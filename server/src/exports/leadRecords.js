@@ -1,37 +1,63 @@
+// Lays out the domain's readings of answers and ratings for tables and charts.
+import {readAnswers, readRatings} from '@fairjot/domain';
+
 /**
- * Returns `{id, label}` for each current item, then for each deleted one that a lead still refers
- * to. `references` is a list of `[id, name]` pairs.
+ * Returns the `currentItems`, then one item for each wording that only the leads still hold. Each
+ * gets `readingsByLead`. `describeReading` returns a reading's `{key, label}`.
  */
-function appendDeletedItems(currentItems, references, labels) {
-  const labelsById = new Map(currentItems);
-  for (const [id, name] of references) {
-    if (!labelsById.has(id)) {
-      labelsById.set(id, labels.removedItem(name));
+function groupReadings(currentItems, leads, listReadings, describeReading) {
+  const createGroup = item => ({...item, readingsByLead: new Map()});
+  const groupsByKey = new Map(currentItems.map(item => [item.key, createGroup(item)]));
+  for (const lead of leads) {
+    for (const reading of listReadings(lead)) {
+      const item = describeReading(reading);
+      if (!groupsByKey.has(item.key)) {
+        groupsByKey.set(item.key, createGroup(item));
+      }
+      groupsByKey.get(item.key).readingsByLead.set(lead, reading);
     }
   }
-  return [...labelsById].map(([id, label]) => ({id, label}));
+  return [...groupsByKey.values()];
 }
 
-/** Returns the guide's questions in order, followed by the deleted ones that `leads` answered. */
-export function listQuestions(leads, questions, labels) {
-  const answers = leads.flatMap(lead => lead.answers);
-  return appendDeletedItems(
-    questions.map(question => [question.id, question.text]),
-    answers.map(answer => [answer.questionId, answer.questionText]),
-    labels,
+export function getAnswerLabel({text, isInGuide}, labels) {
+  return isInGuide ? text : labels.removedItem(text);
+}
+
+export function getRatingLabel({name, isRetired}, labels) {
+  return isRetired ? labels.removedItem(name) : name;
+}
+
+export function listCountedAnswers(lead, questions) {
+  return readAnswers(lead.answers, questions).readings.filter(({status}) => status !== 'withdrawn');
+}
+
+/** Returns `{label, type, options, readingsByLead}` per question, without withdrawn answers. */
+export function groupAnswers({leads, questions}, labels) {
+  return groupReadings(
+    questions.map(({id, text, type, options}) => ({key: id, label: text, type, options})),
+    leads,
+    lead => listCountedAnswers(lead, questions),
+    reading => ({
+      key: reading.isInGuide
+        ? reading.questionId
+        : `${reading.type} ${reading.questionId} ${reading.text}`,
+      label: getAnswerLabel(reading, labels),
+      type: reading.type,
+      options: [],
+    }),
   );
 }
 
-/** Returns the team's criteria in order, followed by the deleted ones that `leads` are rated on. */
-export function listCriteria(leads, criteria, labels) {
-  const ratings = leads.flatMap(lead => lead.ratings);
-  return appendDeletedItems(
-    criteria.map(criterion => [criterion.id, criterion.name]),
-    ratings.map(rating => [rating.criterionId, rating.criterionName]),
-    labels,
+/** Returns `{label, readingsByLead}` per criterion. */
+export function groupRatings({leads, criteria}, labels) {
+  return groupReadings(
+    criteria.map(({id, name}) => ({key: id, label: name})),
+    leads,
+    lead => readRatings(lead.ratings, criteria),
+    reading => ({
+      key: reading.isRetired ? `${reading.criterionId} ${reading.name}` : reading.criterionId,
+      label: getRatingLabel(reading, labels),
+    }),
   );
-}
-
-export function findRating(lead, criterionId) {
-  return lead.ratings.find(rating => rating.criterionId === criterionId) ?? null;
 }

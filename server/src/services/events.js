@@ -1,6 +1,6 @@
 import {createNotFoundError} from '../errors/HttpError.js';
 import {Event} from '../models/index.js';
-import {changeTeam} from './changeTeam.js';
+import {changeTeamRevision} from './changeTeam.js';
 import {copyGuide, createDefaultGuide} from './guides.js';
 import {getTeamEvent} from './getTeamEvent.js';
 import {assertQuotaAvailable} from './teamQuotas.js';
@@ -18,8 +18,8 @@ async function createEvent(team, {guideSourceEventId, ...attributes}, transactio
 }
 
 /** `guideSourceEventId` applies only on creation, so a repeated request leaves the guide alone. */
-export function saveEvent(teamId, id, {guideSourceEventId, ...attributes}) {
-  return changeTeam(teamId, async ({team, transaction}) => {
+export function saveEvent({teamId, revision}, id, {guideSourceEventId, ...attributes}) {
+  return changeTeamRevision({teamId, revision}, async ({team, transaction}) => {
     const event = await Event.findByPk(id, {transaction});
     if (!event) {
       await createEvent(team, {...attributes, id, guideSourceEventId}, transaction);

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {copyQuestions} from '@fairjot/domain';
+import {copyQuestions, createInitialOptions} from '@fairjot/domain';
+import {createValidationError} from '../errors/HttpError.js';
 import {Question} from '../models/index.js';
-import {changeTeam} from './changeTeam.js';
+import {changeTeamRevision} from './changeTeam.js';
 import {getTeamEvent} from './getTeamEvent.js';
 import {TEAM_DEFAULTS} from './teamDefaults.js';
 
@@ -18,7 +19,7 @@ export function createDefaultGuide(eventId, language, transaction) {
       id: ids[index],
       text,
       type,
-      options,
+      options: createInitialOptions(options),
       required,
       condition: dependsOn === undefined ? null : {questionId: ids[dependsOn], values: [true]},
     }),
@@ -33,13 +34,23 @@ export async function copyGuide(sourceEventId, targetEventId, transaction) {
     raw: true,
     transaction,
   });
-  await insertQuestions(targetEventId, copyQuestions(questions, randomUUID), transaction);
+  await insertQuestions(targetEventId, copyQuestions(questions, [], randomUUID), transaction);
 }
 
-/** Given answers are unaffected: each holds its own copy of the question's text and labels. */
-export function replaceGuide(teamId, eventId, questions) {
-  return changeTeam(teamId, async ({transaction}) => {
+async function assertTypesUnchanged(eventId, questions, transaction) {
+  const storedQuestions = await Question.findAll({where: {eventId}, raw: true, transaction});
+  const index = questions.findIndex(({id, type}) =>
+    storedQuestions.some(stored => stored.id === id && stored.type !== type),
+  );
+  if (index !== -1) {
+    throw createValidationError(`questions.${index}.type`, 'must not change; use a new id');
+  }
+}
+
+export function replaceGuide({teamId, revision}, eventId, questions) {
+  return changeTeamRevision({teamId, revision}, async ({transaction}) => {
     await getTeamEvent(teamId, eventId, transaction);
+    await assertTypesUnchanged(eventId, questions, transaction);
     await Question.destroy({where: {eventId}, transaction});
     await insertQuestions(eventId, questions, transaction);
   });

@@ -1,6 +1,6 @@
 import {LIMITS} from '@fairjot/domain';
 import {Material} from '../models/index.js';
-import {changeTeam} from './changeTeam.js';
+import {changeTeam, changeTeamRevision} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {scheduleMediaDeletion} from './media/mediaDeletion.js';
 import {assertQuotaAvailable} from './teamQuotas.js';
@@ -15,8 +15,8 @@ async function releaseDocument(teamId, mediaId, transaction) {
   }
 }
 
-export function saveMaterial(teamId, id, attributes) {
-  return changeTeam(teamId, async ({transaction}) => {
+export function saveMaterial({teamId, revision}, id, attributes) {
+  return changeTeamRevision({teamId, revision}, async ({transaction}) => {
     const {mediaId} = attributes;
     const media =
       mediaId &&

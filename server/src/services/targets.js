@@ -1,6 +1,6 @@
 import {createNotFoundError} from '../errors/HttpError.js';
 import {Member, Target} from '../models/index.js';
-import {changeTeam} from './changeTeam.js';
+import {changeTeamRevision} from './changeTeam.js';
 import {getTeamEvent} from './getTeamEvent.js';
 
 function getTargetKey({memberId, metric}) {
@@ -17,8 +17,8 @@ async function assertMembersExist(teamId, targets, transaction) {
 }
 
 /** Sets the listed targets, removes those whose goal is null, and leaves the others. */
-export function saveTargets(teamId, eventId, targets) {
-  return changeTeam(teamId, async ({transaction}) => {
+export function saveTargets({teamId, revision}, eventId, targets) {
+  return changeTeamRevision({teamId, revision}, async ({transaction}) => {
     await getTeamEvent(teamId, eventId, transaction);
     await assertMembersExist(teamId, targets, transaction);
 

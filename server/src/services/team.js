@@ -1,13 +1,22 @@
 import {Criterion} from '../models/index.js';
-import {changeTeam} from './changeTeam.js';
+import {changeTeam, changeTeamRevision} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {generateInviteCode} from './inviteCodes.js';
 import {scheduleMediaDeletion} from './media/mediaDeletion.js';
+import {TEAM_DEFAULTS} from './teamDefaults.js';
 
 const MEDIA_KINDS_BY_FIELD = {logoId: 'logo', startImageId: 'startImage'};
 
-export function updateTeam(teamId, changes) {
-  return changeTeam(teamId, async ({team, transaction}) => {
+/** A default consent text follows the team's name. One that an admin has edited stays. */
+function getRenamedConsentText({name, consentText}, newName) {
+  const defaults = Object.values(TEAM_DEFAULTS).find(
+    ({createConsentText}) => createConsentText(name) === consentText,
+  );
+  return defaults?.createConsentText(newName) ?? consentText;
+}
+
+export function updateTeam({teamId, revision}, changes) {
+  return changeTeamRevision({teamId, revision}, async ({team, transaction}) => {
     for (const [field, kind] of Object.entries(MEDIA_KINDS_BY_FIELD)) {
       const [oldMediaId, newMediaId] = [team[field], changes[field]];
       if (newMediaId === undefined || newMediaId === oldMediaId) {
@@ -20,7 +29,8 @@ export function updateTeam(teamId, changes) {
         await scheduleMediaDeletion(teamId, [oldMediaId], {deleteAt: new Date(), transaction});
       }
     }
-    await team.update(changes, {transaction});
+    const consentText = getRenamedConsentText(team, changes.name ?? team.name);
+    await team.update({consentText, ...changes}, {transaction});
   });
 }
 
@@ -30,8 +40,8 @@ export function regenerateInviteCode(teamId) {
   });
 }
 
-export function replaceCriteria(teamId, criteria) {
-  return changeTeam(teamId, async ({transaction}) => {
+export function replaceCriteria({teamId, revision}, criteria) {
+  return changeTeamRevision({teamId, revision}, async ({transaction}) => {
     await Criterion.destroy({where: {teamId}, transaction});
     await Criterion.bulkCreate(
       criteria.map(criterion => ({...criterion, teamId})),

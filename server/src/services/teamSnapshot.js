@@ -1,3 +1,4 @@
+import {addDays} from '@fairjot/domain';
 import {Transaction} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {
@@ -10,6 +11,9 @@ import {
   Target,
   Team,
 } from '../models/index.js';
+
+// Teams work on an event's leads for some weeks after it has ended.
+const RECENT_EVENT_DAYS = 30;
 
 const TEAM_ATTRIBUTES = [
   'id',
@@ -79,8 +83,35 @@ async function readCollections(collections, where, transaction) {
   return rowsByName;
 }
 
-/** Reads the team's configuration as the given member may see it, at one consistent `revision`. */
-export function readTeamSnapshot({id: memberId, teamId}) {
+function isPastEvent({archived, endDate}) {
+  return archived || addDays(endDate, RECENT_EVENT_DAYS) < new Date().toISOString().slice(0, 10);
+}
+
+/** Returns `events` with their guides and targets, except for the past ones not in `eventIds`. */
+async function readEventConfiguration(events, eventIds, transaction) {
+  const isIncluded = event => eventIds.includes(event.id) || !isPastEvent(event);
+  const where = {eventId: events.filter(isIncluded).map(event => event.id)};
+  const omittedCounts = await Question.count({
+    where: {eventId: events.filter(event => !isIncluded(event)).map(event => event.id)},
+    group: ['eventId'],
+    transaction,
+  });
+  const countsByEventId = new Map(omittedCounts.map(({eventId, count}) => [eventId, count]));
+  const markOmitted = event => ({
+    ...event,
+    omittedQuestionCount: countsByEventId.get(event.id) ?? 0,
+  });
+  return {
+    events: events.map(event => (isIncluded(event) ? event : markOmitted(event))),
+    ...(await readCollections(EVENT_COLLECTIONS, where, transaction)),
+  };
+}
+
+/**
+ * Reads the team's configuration as the given member may see it, at one consistent `revision`.
+ * `eventIds` names the past events whose guides and targets it includes.
+ */
+export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
   return sequelize.transaction({isolationLevel}, async transaction => {
     const {revision, ...team} = await Team.findByPk(teamId, {
@@ -90,8 +121,7 @@ export function readTeamSnapshot({id: memberId, teamId}) {
       transaction,
     });
     const teamRows = await readCollections(TEAM_COLLECTIONS, {teamId}, transaction);
-    const eventIds = teamRows.events.map(event => event.id);
-    const eventRows = await readCollections(EVENT_COLLECTIONS, {eventId: eventIds}, transaction);
+    const eventRows = await readEventConfiguration(teamRows.events, eventIds, transaction);
 
     // The request may just have changed the member's own role.
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
@@ -99,6 +129,6 @@ export function readTeamSnapshot({id: memberId, teamId}) {
     const members = teamRows.members.map(member =>
       member.active ? member : {...member, email: null},
     );
-    return {revision, snapshot: {team: {...team, inviteCode}, ...teamRows, members, ...eventRows}};
+    return {snapshot: {revision, team: {...team, inviteCode}, ...teamRows, members, ...eventRows}};
   });
 }

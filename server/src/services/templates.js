@@ -1,9 +1,9 @@
 import {MailTemplate} from '../models/index.js';
-import {changeTeam} from './changeTeam.js';
+import {changeTeam, changeTeamRevision} from './changeTeam.js';
 import {assertQuotaAvailable} from './teamQuotas.js';
 
-export function saveTemplate(teamId, id, attributes) {
-  return changeTeam(teamId, async ({transaction}) => {
+export function saveTemplate({teamId, revision}, id, attributes) {
+  return changeTeamRevision({teamId, revision}, async ({transaction}) => {
     const [updatedCount] = await MailTemplate.update(attributes, {
       where: {teamId, id},
       transaction,

@@ -1,41 +1,21 @@
-import {countDaysBetween, isDate, LIMITS} from '@fairjot/domain';
+import {LIMITS, listEventErrors} from '@fairjot/domain';
 import {createValidationError} from '../errors/HttpError.js';
-import {assertDistinct, assertField, parseLine, parsePositiveInteger} from './fields.js';
-
-// PostgreSQL has no year 0, and a year such as 0027 is a typing error.
-const MIN_DATE = '1970-01-01';
-
-function parseDate(field, value) {
-  assertField(isDate(value) && value >= MIN_DATE, field, `must be a date from ${MIN_DATE} on`);
-  return value;
-}
+import {assertDistinct, assertNoErrors, cleanLine, parsePositiveInteger} from './fields.js';
 
 function parseTimeZone(field, timeZone) {
   try {
-    return new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
+    // The resolved name is not stored, because it can be an older alias, such as Asia/Calcutta.
+    new Intl.DateTimeFormat('en', {timeZone}).format();
+    return timeZone;
   } catch {
     throw createValidationError(field, 'must be an IANA time zone such as Europe/Berlin');
   }
 }
 
-export function parseEvent(body) {
-  const startDate = parseDate('startDate', body.startDate);
-  const endDate = parseDate('endDate', body.endDate);
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  assertField(dayCount >= 1, 'endDate', 'must not be before startDate');
-  assertField(
-    dayCount <= LIMITS.eventDays,
-    'endDate',
-    `must be within ${LIMITS.eventDays} days of startDate`,
-  );
-  return {
-    name: parseLine('name', body.name),
-    startDate,
-    endDate,
-    timeZone: parseTimeZone('timeZone', body.timeZone),
-    archived: body.archived ?? false,
-    guideSourceEventId: body.guideSourceEventId,
-  };
+export function parseEvent({name, startDate, endDate, timeZone, archived, guideSourceEventId}) {
+  const event = {name: cleanLine(name), startDate, endDate, archived: archived ?? false};
+  assertNoErrors(listEventErrors(event));
+  return {...event, timeZone: parseTimeZone('timeZone', timeZone), guideSourceEventId};
 }
 
 export function parseTargets(targets) {

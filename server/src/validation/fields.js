@@ -19,8 +19,16 @@ export function assertField(isValid, field, message) {
   }
 }
 
-export function assertItemCount(field, items, maxCount) {
-  assertField(items.length <= maxCount, field, `must not have more than ${maxCount} items`);
+/** Takes the `{field, code}` items that a rule of `@fairjot/domain` returns. */
+export function assertNoErrors([error]) {
+  if (error) {
+    throw createValidationError(error.field, `is invalid (${error.code})`);
+  }
+}
+
+/** Normalizes a line whose length a rule of `@fairjot/domain` checks. */
+export function cleanLine(value) {
+  return normalizeLine(value).toWellFormed();
 }
 
 export function assertDistinct(field, values) {

@@ -1,11 +1,10 @@
-import {isValidHexColor, LIMITS, normalizeHexColor} from '@fairjot/domain';
+import {isValidHexColor, LIMITS, listCriteriaErrors, normalizeHexColor} from '@fairjot/domain';
 import {
-  assertDistinct,
   assertField,
-  assertItemCount,
+  assertNoErrors,
+  cleanLine,
   parseLine,
   parseParagraphs,
-  parsePositiveInteger,
   parseUrl,
 } from './fields.js';
 
@@ -40,15 +39,12 @@ export function parseTeamChanges(body) {
 }
 
 export function parseCriteria(criteria) {
-  assertItemCount('criteria', criteria, LIMITS.criteriaPerTeam);
-  assertDistinct(
-    'criteria',
-    criteria.map(criterion => criterion.id),
-  );
-  return criteria.map(({id, name, weight}, index) => ({
+  const rows = criteria.map(({id, name, weight}, order) => ({
     id,
-    order: index,
-    name: parseLine(`criteria.${index}.name`, name),
-    weight: parsePositiveInteger(`criteria.${index}.weight`, weight, LIMITS.criterionWeight),
+    order,
+    name: cleanLine(name),
+    weight,
   }));
+  assertNoErrors(listCriteriaErrors(rows));
+  return rows;
 }

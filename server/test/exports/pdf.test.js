@@ -1,3 +1,4 @@
+import {createInitialOptions} from '@fairjot/domain';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
@@ -51,7 +52,14 @@ describe('report', () => {
   });
 
   test('counts the answers to a choice question', async () => {
-    const questions = [{id: 'need', text: 'Need?', type: 'multi', options: ['Pumps', 'Valves']}];
+    const questions = [
+      {
+        id: 'need',
+        text: 'Need?',
+        type: 'multi',
+        options: createInitialOptions(['Pumps', 'Valves']),
+      },
+    ];
     const answers = [buildAnswer('need', 'Need?', 'multi', ['Valves'])];
     const text = await exportText(writePdfReport, {answers}, {questions});
     expect(text).toContain('Need? Pumps 0 Valves 1');

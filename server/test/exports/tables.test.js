@@ -105,7 +105,7 @@ describe('columns', () => {
     ['yesno', false, 'No'],
     ['scale', 4, 4],
   ])('holds a %s answer under its question', async (type, value, expectedCell) => {
-    const questions = [{id: 'need', text: 'Need?', type}];
+    const questions = [{id: 'need', text: 'Need?', type, options: []}];
     const answers = [buildAnswer('need', 'Need?', type, value)];
     expect((await exportExcelRow({answers}, {questions}))['Need?']).toBe(expectedCell);
   });

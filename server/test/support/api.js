@@ -24,7 +24,7 @@ export function requestAnonymously(query = DEFAULT_QUERY) {
 }
 
 export function requestAs({accessToken}, query = DEFAULT_QUERY) {
-  return createClient({Authorization: `Bearer ${accessToken}`}, query);
+  return createClient({Authorization: `Bearer ${accessToken}`, 'Team-Revision': '*'}, query);
 }
 
 /** Requests an absolute URL that the server issued, such as a signed media URL. */

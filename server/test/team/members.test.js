@@ -80,7 +80,10 @@ describe('removal', () => {
     const {admin, member} = await createTeamWithMember();
     const {body: snapshot} = await removeMember(admin, member).expect(200);
 
-    expect((await removeMember(admin, member)).body).toEqual(snapshot);
+    expect((await removeMember(admin, member)).body).toEqual({
+      ...snapshot,
+      revision: expect.any(String),
+    });
   });
 
   test("deletes the member's targets", async () => {

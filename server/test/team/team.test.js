@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {TEAM_DEFAULTS} from '../../src/services/teamDefaults.js';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {buildRegistration, createMember, createTeam} from '../support/factories.js';
 
@@ -81,6 +82,26 @@ describe('team fields', () => {
     expect(body.error).toMatchObject({code: 'VALIDATION_FAILED', field});
   });
 
+  test.each(['en', 'de'])(
+    'renames the company in the default consent text (%s)',
+    async language => {
+      const {createConsentText} = TEAM_DEFAULTS[language];
+      const {admin} = await createTeam({consentText: createConsentText('Acme')});
+
+      const {body} = await requestAs(admin).patch('/team').send({name: 'Nordlicht'});
+
+      expect(body.team.consentText).toBe(createConsentText('Nordlicht'));
+    },
+  );
+
+  test('leaves an edited consent text alone on a rename', async () => {
+    const {team, admin} = await createTeam();
+
+    const {body} = await requestAs(admin).patch('/team').send({name: 'Nordlicht'});
+
+    expect(body.team.consentText).toBe(team.consentText);
+  });
+
   test('ignores a field that clients cannot set', async () => {
     const {team, admin} = await createTeam();
 
@@ -116,6 +137,16 @@ describe('criteria', () => {
       .send({criteria: [budget, need]});
 
     expect(body.criteria).toEqual([budget, need]);
+  });
+
+  test('rejects two criteria with one name', async () => {
+    const {admin} = await createTeam();
+
+    const {body} = await requestAs(admin)
+      .put('/criteria')
+      .send({criteria: [need, {...budget, name: ' need '}]});
+
+    expect(body.error.field).toBe('criteria.1.name');
   });
 
   test.each([0, 11])('rejects the weight %d', async weight => {

@@ -1,5 +1,6 @@
 import {recording, restoreVersion1Server} from './support.js';
 import {createHash} from 'node:crypto';
+import {getAnswerField, readAnswers} from '@fairjot/domain';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {taskList as accountTasks} from '../../src/jobs/accounts.js';
 import {taskList as exportTasks} from '../../src/jobs/exports.js';
@@ -29,6 +30,11 @@ async function pullEventLeads(member, eventId, since) {
 
 async function pullLead(name) {
   return (await pullEventLeads(admin, eventIds.current)).find(({id}) => id === leadIds[name]);
+}
+
+async function getSnapshot() {
+  const query = {eventIds: [eventIds.current, eventIds.archived].join(',')};
+  return (await requestAs(admin).get('/team').query(query).expect(200)).body;
 }
 
 async function hashDownload(url) {
@@ -73,14 +79,49 @@ describe('leads', () => {
   });
 });
 
+describe('answers', () => {
+  const findLead = name => upgradedLeads.find(({id}) => id === leadIds[name]);
+
+  test.each([
+    ['worked', 'What are they interested in?', {status: 'current', value: ['Grippers', 'Servise']}],
+    ['worked', 'When will they decide?', {status: 'current', options: [{isRetired: false}]}],
+    ['worked', 'How many units do they run?', {status: 'current'}],
+    ['worked', 'Products?', {status: 'retired', value: 'Two palletizers'}],
+    ['worked', 'Which hall did they come from?', {status: 'retired'}],
+    ['withdrawnAnswer', 'When will they decide?', {status: 'withdrawn'}],
+  ])('reads the answer of "%s" to "%s"', async (name, text, expectedReading) => {
+    const questions = (await getSnapshot()).questions.filter(
+      ({eventId}) => eventId === eventIds.current,
+    );
+
+    const {readings} = readAnswers(findLead(name).answers, questions);
+
+    expect(readings.find(reading => reading.text === text)).toMatchObject(expectedReading);
+  });
+
+  test('keeps the last write of each answer', () => {
+    const listWrites = ({answers, fieldWrites}) =>
+      answers.map(({questionId}) => fieldWrites[getAnswerField(questionId)]);
+
+    expect(listWrites(findLead('worked'))).toEqual(listWrites(getRecordedLead('worked')));
+  });
+});
+
 describe('team', () => {
   test('keeps the configuration', async () => {
-    const {body} = await requestAs(admin).get('/team').expect(200);
+    const body = await getSnapshot();
 
     const members = recording.snapshot.members.map(member =>
       member.active ? member : {...member, email: null},
     );
-    expect(body).toMatchObject({...recording.snapshot, members});
+    const questions = recording.snapshot.questions.map(
+      ({id: _id, options, condition, ...question}) => ({
+        ...question,
+        options: options.map(label => ({label})),
+        condition: condition && {values: condition.values},
+      }),
+    );
+    expect(body).toMatchObject({...recording.snapshot, members, questions});
   });
 
   test('accepts a password of version 1', async () => {

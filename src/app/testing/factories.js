@@ -1,4 +1,4 @@
-import {createLead} from '@fairjot/domain';
+import {createInitialOptions, createLead} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
 
 const CREATED_AT = '2027-04-19T08:00:00.000Z';
@@ -36,6 +36,7 @@ export const CURRENT_EVENT = {
 /** `role` is the signed-in member's. `team` is merged, and any other part replaces the default. */
 export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
   return {
+    revision: createUuid(),
     team: {
       id: createUuid(),
       name: 'Acme',
@@ -103,15 +104,15 @@ export function buildScan(overrides) {
   });
 }
 
-/** Each item overrides a default question. The list's order is the guide's. */
+/** Each item overrides a default question. `options` lists labels. The order is the guide's. */
 export function buildQuestions(...overrideList) {
-  return overrideList.map((overrides, order) => ({
+  return overrideList.map(({options = [], ...overrides}, order) => ({
     id: createUuid(),
     eventId: CURRENT_EVENT.id,
     order,
     text: `Question text ${order + 1}`,
     type: 'yesno',
-    options: [],
+    options: createInitialOptions(options),
     required: false,
     condition: null,
     ...overrides,

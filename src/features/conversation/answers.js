@@ -1,9 +1,4 @@
-import {findAnswer, getVisibleQuestions, MAX_SCALE_VALUE} from '@fairjot/domain';
-
-/** The payload copies the question's text and type, so editing the guide cannot change it. */
-export function createAnswerPayload(question, value) {
-  return {questionId: question.id, questionText: question.text, questionType: question.type, value};
-}
+import {MAX_SCALE_VALUE} from '@fairjot/domain';
 
 export function formatAnswerValue(value, t) {
   if (typeof value === 'boolean') {
@@ -13,15 +8,4 @@ export function formatAnswerValue(value, t) {
     return t('conversation:questionnaire.scaleValue', {value, max: MAX_SCALE_VALUE});
   }
   return [value].flat().join(', ');
-}
-
-/**
- * Splits `answers` into `currentAnswers`, in guide order, and `retiredAnswers`, whose question has
- * been deleted or is hidden by its condition.
- */
-export function groupAnswers(questions, answers) {
-  const visibleQuestions = getVisibleQuestions(questions, answers);
-  const currentAnswers = visibleQuestions.map(({id}) => findAnswer(answers, id)).filter(Boolean);
-  const retiredAnswers = answers.filter(answer => !currentAnswers.includes(answer));
-  return {visibleQuestions, currentAnswers, retiredAnswers};
 }

@@ -8,5 +8,9 @@ export const selectEventsByNewest = createSelector([selectEvents], events =>
 export const selectEventsWithGuide = createSelector(
   [selectEventsByNewest, state => state.team.snapshot.questions],
   (events, questions) =>
-    events.filter(event => questions.some(({eventId}) => eventId === event.id)),
+    events.filter(({id, omittedQuestionCount}) =>
+      omittedQuestionCount === undefined
+        ? questions.some(({eventId}) => eventId === id)
+        : omittedQuestionCount > 0,
+    ),
 );

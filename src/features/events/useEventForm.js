@@ -1,19 +1,21 @@
-import {addDays, createDayFormatter} from '@fairjot/domain';
+import {addDays, createDayFormatter, listEventErrors} from '@fairjot/domain';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
+import {object} from 'yup';
 import {usePlatform} from '../../contexts';
-import {useRequestForm} from '../../forms';
-import {useSession} from '../../sync';
-import {saveEvent} from './api';
-import {eventSchema} from './eventSchema';
+import {lineSchema, useTeamForm, withDomainRules} from '../../forms';
+import {useFormatters} from '../../i18n';
+import {selectEventById} from '../../sync';
+import {createEventRequest} from './api';
 
 const DEFAULT_DAY_COUNT = 3;
 
-// The id is fixed when the form opens, so a retry after a lost response creates no second event.
+const schema = withDomainRules(object({name: lineSchema}), listEventErrors);
+
 function createEventDraft(timeZone) {
   const today = createDayFormatter(timeZone)(Date.now());
   return {
-    id: createUuid(),
     name: '',
     startDate: today,
     endDate: addDays(today, DEFAULT_DAY_COUNT - 1),
@@ -23,20 +25,39 @@ function createEventDraft(timeZone) {
   };
 }
 
-/** `initialValues` is an existing event, or overrides for a new one. `onSaved` gets the event's id. */
-export function useEventForm(initialValues, onSaved) {
-  const session = useSession();
+function getEventValues({name, startDate, endDate, timeZone, archived}) {
+  return {name, startDate, endDate, timeZone, archived};
+}
+
+/** Without `eventId` the form creates an event, from `draftValues`. `onSaved` gets the event's id. */
+export function useEventForm({eventId, draftValues, onSaved}) {
+  const {t} = useTranslation('events');
+  const {formatDate} = useFormatters();
   const {locale} = usePlatform();
+  // The id is fixed when the form opens, so a retry after a lost response creates no second event.
+  const [id] = useState(() => eventId ?? createUuid());
   const [defaultValues] = useState(() => ({
     ...createEventDraft(locale.getTimeZone()),
-    ...initialValues,
+    ...draftValues,
   }));
-  return useRequestForm({
-    schema: eventSchema,
+  const formatters = {
+    startDate: formatDate,
+    endDate: formatDate,
+    archived: isArchived => t(isArchived ? 'yes' : 'no'),
+  };
+
+  return useTeamForm({
+    schema,
     defaultValues,
-    async onSubmit(event) {
-      await saveEvent(session, event);
-      await onSaved(event.id);
+    selectValues(state) {
+      const event = selectEventById(state, id);
+      return event && getEventValues(event);
     },
+    describeValue: (field, value) => ({
+      label: t(`form.${field}`),
+      text: formatters[field]?.(value) ?? value,
+    }),
+    createRequest: values => createEventRequest(id, values),
+    onSaved: () => onSaved(id),
   });
 }

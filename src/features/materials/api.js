@@ -1,8 +1,8 @@
 /** @typedef {import('../../api/schema').components['schemas']['Material']} Material */
 
 /** @param {Pick<Material, 'id' | 'kind' | 'title'> & Partial<Material>} material */
-export function saveMaterial(session, {id, kind, title, url, mediaId}) {
-  return session.saveTeamChange(session.api.put(`/materials/${id}`, {kind, title, url, mediaId}));
+export function createMaterialRequest({id, kind, title, url, mediaId}) {
+  return {method: 'put', url: `/materials/${id}`, body: {kind, title, url, mediaId}};
 }
 
 export function deleteMaterial(session, id) {
@@ -13,5 +13,7 @@ export function deleteMaterial(session, id) {
 export async function uploadDocument(session, {id, mediaId, title, uri}, onProgress) {
   const file = {id: mediaId, kind: 'document', uri, mimeType: 'application/pdf'};
   await session.uploadFile(file, onProgress);
-  await saveMaterial(session, {id, kind: 'document', title, mediaId});
+  await session.saveConfiguration(() =>
+    createMaterialRequest({id, kind: 'document', title, mediaId}),
+  );
 }

@@ -18,6 +18,6 @@ export function anonymizeMember(session, memberId) {
 }
 
 /** @param {Operations['saveTargets']['requestBody']['content']['application/json']['targets']} targets */
-export function saveTargets(session, eventId, targets) {
-  return session.saveTeamChange(session.api.put(`/events/${eventId}/targets`, {targets}));
+export function createTargetsRequest(eventId, targets) {
+  return {method: 'put', url: `/events/${eventId}/targets`, body: {targets}};
 }

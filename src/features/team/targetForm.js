@@ -1,46 +1,39 @@
 import {findGoal, parseGoal, TARGET_METRICS} from '@fairjot/domain';
 import {object, string} from 'yup';
 
-// The form holds one text per metric and owner: `{leads: {team: '200', [memberId]: '25'}, …}`.
-const TEAM_KEY = 'team';
+/** The form holds one text per metric and owner. The `memberId` null selects the team's field. */
+export const getGoalFieldName = (metric, memberId) => `${metric}_${memberId ?? 'team'}`;
 
-const getOwnerKey = memberId => memberId ?? TEAM_KEY;
-
-/** The `memberId` null selects the team's field. */
-export const getGoalFieldName = (metric, memberId) => `${metric}.${getOwnerKey(memberId)}`;
-
-/** An empty text is valid, and removes the target. */
+/** An empty text is valid, and removes the target. `1,500` becomes `1500`, as it is saved. */
 export const goalSchema = string()
   .trim()
+  .transform(text => String(parseGoal(text) ?? text))
   .test({message: 'team:targets.invalidGoal', test: text => !text || parseGoal(text) !== null});
 
-const listOwnerIds = members => [null, ...members.map(member => member.id)];
-
-function mapMetrics(getValue) {
-  return Object.fromEntries(TARGET_METRICS.map(metric => [metric, getValue(metric)]));
-}
-
-function mapOwners(members, getValue) {
-  return Object.fromEntries(listOwnerIds(members).map(id => [getOwnerKey(id), getValue(id)]));
-}
-
-export function createTargetSchema(members) {
-  return object(mapMetrics(() => object(mapOwners(members, () => goalSchema))));
-}
-
-export function createTargetValues(targets, eventId, members) {
-  return mapMetrics(metric =>
-    mapOwners(members, memberId => String(findGoal(targets, {eventId, metric, memberId}) ?? '')),
+/** Returns `{name, metric, memberId}` for each field of the form. */
+export function listGoalFields(members) {
+  const ownerIds = [null, ...members.map(member => member.id)];
+  return TARGET_METRICS.flatMap(metric =>
+    ownerIds.map(memberId => ({name: getGoalFieldName(metric, memberId), metric, memberId})),
   );
 }
 
-/** Lists only the edited goals, so that saving keeps what another admin has set meanwhile. */
-export function listChangedTargets(initialValues, values, members) {
-  const readGoal = (source, {metric, memberId}) =>
-    parseGoal(source[metric][getOwnerKey(memberId)] ?? '');
-  return TARGET_METRICS.flatMap(metric =>
-    listOwnerIds(members).map(memberId => ({metric, memberId})),
-  )
-    .map(target => ({...target, goal: readGoal(values, target)}))
-    .filter(target => target.goal !== readGoal(initialValues, target));
+function mapGoalFields(members, getValue) {
+  return Object.fromEntries(listGoalFields(members).map(field => [field.name, getValue(field)]));
+}
+
+export function createTargetSchema(members) {
+  return object(mapGoalFields(members, () => goalSchema));
+}
+
+export function createTargetValues(targets, eventId, members) {
+  return mapGoalFields(members, ({metric, memberId}) =>
+    String(findGoal(targets, {eventId, metric, memberId}) ?? ''),
+  );
+}
+
+export function listChangedTargets(savedValues, values, members) {
+  return listGoalFields(members)
+    .filter(({name}) => values[name] !== savedValues[name])
+    .map(({name, metric, memberId}) => ({metric, memberId, goal: parseGoal(values[name] ?? '')}));
 }

@@ -48,3 +48,11 @@ export const selectEventQuestions = createSelector(
       .filter(question => question.eventId === eventId)
       .sort((first, second) => first.order - second.order),
 );
+
+/** True for a past event whose guide and targets the latest snapshot has left out. */
+export const isEventOmitted = event => event.omittedQuestionCount !== undefined;
+
+/** True if a past event has a guide that this device has never loaded. */
+export const selectIsGuideMissing = (state, eventId) =>
+  selectEventById(state, eventId)?.omittedQuestionCount > 0 &&
+  selectEventQuestions(state, eventId).length === 0;

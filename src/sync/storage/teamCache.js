@@ -1,11 +1,25 @@
 import {fetchTeam} from '../api';
 import {createSerialQueue} from '../scheduling';
+import {isEventOmitted, selectCurrentEventId} from '../state/teamSelectors';
 import {snapshotStored} from '../state/teamSlice';
 
 const CHUNK_KEY_PREFIX = 'teamChunk:';
 // Android cannot read a storage entry of more than 2 MB, which a large team's snapshot exceeds.
 const CHUNK_CHARACTERS = 256 * 1024;
 const ETAG_KEY = 'teamEtag';
+// Enough for the screens that can be open at once.
+const MAX_OPENED_EVENT_COUNT = 5;
+
+/** Keeps the loaded guides and targets of the past events that `snapshot` leaves out. */
+function keepOmittedEvents(snapshot, previousSnapshot) {
+  const omittedIds = new Set(snapshot.events.filter(isEventOmitted).map(({id}) => id));
+  const listKeptRows = (rows = []) => rows.filter(({eventId}) => omittedIds.has(eventId));
+  return {
+    ...snapshot,
+    questions: [...snapshot.questions, ...listKeptRows(previousSnapshot?.questions)],
+    targets: [...snapshot.targets, ...listKeptRows(previousSnapshot?.targets)],
+  };
+}
 
 function getChunkKeys(chunkCount) {
   return Array.from({length: chunkCount}, (_, index) => `${CHUNK_KEY_PREFIX}${index}`);
@@ -25,6 +39,7 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
   let etag = null;
   let changeCount = 0;
   let chunkCount = 0;
+  let openedEventIds = [];
 
   function getTeamMediaIds(snapshot) {
     const {team, materials} = snapshot ?? {team: {}, materials: []};
@@ -32,8 +47,10 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
     return ids.filter(Boolean);
   }
 
-  async function storeSnapshot(snapshot, newEtag) {
-    const previousMediaIds = getTeamMediaIds(store.getState().team.snapshot);
+  async function storeSnapshot(receivedSnapshot, newEtag) {
+    const previousSnapshot = store.getState().team.snapshot;
+    const previousMediaIds = getTeamMediaIds(previousSnapshot);
+    const snapshot = keepOmittedEvents(receivedSnapshot, previousSnapshot);
     const chunks = createChunkEntries(snapshot, chunkCount);
     await storage.writeEntries({...chunks, [ETAG_KEY]: newEtag});
     chunkCount = Object.keys(chunks).length;
@@ -42,6 +59,29 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
 
     const mediaIds = getTeamMediaIds(snapshot);
     await mediaFiles.deleteCachedFiles(previousMediaIds.filter(id => !mediaIds.includes(id)));
+  }
+
+  function listNeededEventIds() {
+    const eventIds = [selectCurrentEventId(store.getState()), ...openedEventIds].filter(Boolean);
+    return [...new Set(eventIds)].sort();
+  }
+
+  async function refreshTeam() {
+    const changeCountAtStart = changeCount;
+    const result = await fetchTeam(api, etag, listNeededEventIds());
+    // A change that was saved during the request is newer than the request's answer.
+    if (result && changeCount === changeCountAtStart) {
+      await enqueueTask(() => storeSnapshot(result.snapshot, result.etag));
+    }
+  }
+
+  /** What was kept of an omitted event can be older than the snapshot's revision. */
+  async function loadOmittedEvents() {
+    const neededIds = listNeededEventIds();
+    const {events} = store.getState().team.snapshot;
+    if (events.some(event => isEventOmitted(event) && neededIds.includes(event.id))) {
+      await refreshTeam();
+    }
   }
 
   return {
@@ -59,13 +99,14 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
       }
     },
 
-    async refreshTeam() {
-      const changeCountAtStart = changeCount;
-      const result = await fetchTeam(api, etag);
-      // A change that was saved during the request is newer than its response.
-      if (result && changeCount === changeCountAtStart) {
-        await enqueueTask(() => storeSnapshot(result.snapshot, result.etag));
-      }
+    refreshTeam,
+    loadOmittedEvents,
+
+    /** Keeps a past event's guide and targets up to date while a screen needs them. */
+    loadEvent(eventId) {
+      const otherIds = openedEventIds.filter(id => id !== eventId);
+      openedEventIds = [eventId, ...otherIds].slice(0, MAX_OPENED_EVENT_COUNT);
+      return loadOmittedEvents();
     },
 
     /** Stores the snapshot that a configuration route returned. */

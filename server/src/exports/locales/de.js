@@ -43,6 +43,7 @@ export const de = {
   unassigned: 'Nicht zugewiesen',
   unnamedLead: 'Lead ohne Namen',
   removedItem: name => `${name} (entfernt)`,
+  withdrawnAnswer: text => `${text} (zurückgenommen)`,
   earlierValueReasons: {
     conflict: 'auf zwei Geräten bearbeitet',
     merge: 'aus einer Zusammenführung',

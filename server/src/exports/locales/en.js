@@ -37,6 +37,7 @@ export const en = {
   unassigned: 'Unassigned',
   unnamedLead: 'Lead without a name',
   removedItem: name => `${name} (removed)`,
+  withdrawnAnswer: text => `${text} (withdrawn)`,
   earlierValueReasons: {
     conflict: 'edited on two devices',
     merge: 'from a merge',

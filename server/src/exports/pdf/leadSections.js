@@ -1,8 +1,8 @@
 // The sections that the report and the single-lead record share. An empty section writes nothing.
 // A section that can be long is a generator, which yields the document's bytes after each row.
-import {findAnswer, listAttachments, MAX_SCALE_VALUE, MAX_STARS} from '@fairjot/domain';
+import {listAttachments, MAX_SCALE_VALUE, MAX_STARS, readRatings} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
-import {findRating, listCriteria, listQuestions} from '../leadRecords.js';
+import {getAnswerLabel, getRatingLabel} from '../leadRecords.js';
 import {PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBesideImage} from './graphics.js';
 import {COLUMN_GAP, LABEL_WIDTH} from './PageWriter.js';
@@ -31,29 +31,29 @@ export function writeRatings(writer, lead, {criteria}) {
     return;
   }
   writer.writeHeading(labels.ratings);
-  for (const {id, label} of listCriteria([lead], criteria, labels)) {
-    const stars = findRating(lead, id)?.stars;
-    if (stars) {
-      // Reserves as much as `writeRow` can, so that it starts on the page of the stars.
-      writer.reserveHeight(40);
-      for (let index = 0; index < MAX_STARS; index++) {
-        const color = index < stars ? colors.star : colors.border;
-        drawStar(writer, VALUE_X + index * (STAR_SIZE + 2), writer.y + 1.5, STAR_SIZE, color);
-      }
-      const textX = VALUE_X + MAX_STARS * (STAR_SIZE + 2) + 4;
-      writer.drawLine(`${stars}/${MAX_STARS}`, styles.label, {x: textX});
-      writer.writeRow(label, '');
+  for (const rating of readRatings(lead.ratings, criteria)) {
+    const {stars} = rating;
+    // Reserves as much as `writeRow` can, so that it starts on the page of the stars.
+    writer.reserveHeight(40);
+    for (let index = 0; index < MAX_STARS; index++) {
+      const color = index < stars ? colors.star : colors.border;
+      drawStar(writer, VALUE_X + index * (STAR_SIZE + 2), writer.y + 1.5, STAR_SIZE, color);
     }
+    const textX = VALUE_X + MAX_STARS * (STAR_SIZE + 2) + 4;
+    writer.drawLine(`${stars}/${MAX_STARS}`, styles.label, {x: textX});
+    writer.writeRow(getRatingLabel(rating, labels), '');
   }
 }
 
-export function* writeAnswers(writer, lead, {questions}, formatter) {
-  const rows = listQuestions([lead], questions, writer.labels).flatMap(({id, label}) => {
-    const answer = findAnswer(lead.answers, id);
-    const suffix = answer?.questionType === 'scale' ? `/${MAX_SCALE_VALUE}` : '';
-    return answer ? [[label, formatter.formatValue(answer.value) + suffix]] : [];
+export function* writeAnswers(writer, readings, formatter) {
+  const {labels} = writer;
+  const rows = readings.map(reading => {
+    const suffix = reading.type === 'scale' ? `/${MAX_SCALE_VALUE}` : '';
+    const text = formatter.formatValue(reading.value) + suffix;
+    const isWithdrawn = reading.status === 'withdrawn';
+    return [getAnswerLabel(reading, labels), isWithdrawn ? labels.withdrawnAnswer(text) : text];
   });
-  yield* writeRows(writer, writer.labels.answers, rows);
+  yield* writeRows(writer, labels.answers, rows);
 }
 
 export function* writeFollowUp(writer, lead, formatter) {

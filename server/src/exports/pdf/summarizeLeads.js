@@ -1,12 +1,12 @@
 import {
   calculateScore,
-  findAnswer,
   getAnswerOptions,
   listAttachments,
   listDeliveredMails,
   MAX_SCALE_VALUE,
+  readRatings,
 } from '@fairjot/domain';
-import {findRating} from '../leadRecords.js';
+import {groupAnswers} from '../leadRecords.js';
 
 /** @typedef {{title: string, bars: {label: string, count: number}[]}} Chart */
 
@@ -38,7 +38,7 @@ function limitBars(bars, maxBarCount, labels) {
 
 /** Returns null for a lead without a rating that counts, which a score of 0 would misrepresent. */
 export function getRatedScore(lead, criteria) {
-  const isRated = criteria.some(criterion => findRating(lead, criterion.id));
+  const isRated = readRatings(lead.ratings, criteria).some(rating => !rating.isRetired);
   return isRated ? calculateScore(lead.ratings, criteria) : null;
 }
 
@@ -93,20 +93,20 @@ function listPossibleValues(question) {
   if (question.type === 'scale') {
     return Array.from({length: MAX_SCALE_VALUE}, (_, index) => MAX_SCALE_VALUE - index);
   }
-  return getAnswerOptions(question);
+  return getAnswerOptions(question).map(({label}) => label);
 }
 
 /** @returns {Chart[]} one per answered question that is not free text */
-export function listAnswerCharts({leads, questions}, formatter) {
-  return questions
+export function listAnswerCharts(report, formatter) {
+  return groupAnswers(report, formatter.labels)
     .filter(question => question.type !== 'text')
     .map(question => {
-      const values = leads.flatMap(lead => findAnswer(lead.answers, question.id)?.value ?? []);
+      const values = [...question.readingsByLead.values()].flatMap(reading => reading.value);
       const bars = countKeys(
         values.map(formatter.formatValue),
         listPossibleValues(question).map(formatter.formatValue),
       );
-      return {title: question.text, bars: limitBars(bars, MAX_BAR_COUNT, formatter.labels)};
+      return {title: question.label, bars: limitBars(bars, MAX_BAR_COUNT, formatter.labels)};
     })
     .filter(chart => chart.bars.some(bar => bar.count > 0));
 }

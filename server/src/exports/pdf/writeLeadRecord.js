@@ -3,6 +3,7 @@ import {
   CONTACT_FIELDS,
   getPrimaryCardPhoto,
   listAttachments,
+  readAnswers,
 } from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
@@ -121,7 +122,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   yield* writeRows(writer, labels.record, listRecordRows(lead, report, formatter));
   yield* writeFollowUp(writer, lead, formatter);
   writeRatings(writer, lead, report);
-  yield* writeAnswers(writer, lead, report, formatter);
+  yield* writeAnswers(writer, readAnswers(lead.answers, report.questions).readings, formatter);
   yield* writeNotes(writer, lead, formatter);
   yield* writeEarlierValues(writer, lead, formatter);
   yield* writeMails(writer, lead, report, formatter);

@@ -1,5 +1,6 @@
 import {calculateScore, getFullName, listDeliveredMails} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from '../createFormatter.js';
+import {listCountedAnswers} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBanner, writeBesideImage} from './graphics.js';
 import {
@@ -100,7 +101,7 @@ async function* writeLead(writer, lead, report, formatter, readMedia) {
   await writeContact(writer, lead, readMedia);
   yield* writeFollowUp(writer, lead, formatter);
   writeRatings(writer, lead, report);
-  yield* writeAnswers(writer, lead, report, formatter);
+  yield* writeAnswers(writer, listCountedAnswers(lead, report.questions), formatter);
   yield* writeNotes(writer, lead, formatter);
   yield* writeEarlierValues(writer, lead, formatter);
   const mailRows = listDeliveredMails(lead).map(mail => [

@@ -1,12 +1,6 @@
-import {
-  calculateScore,
-  CONTACT_FIELDS,
-  findAnswer,
-  listAttachments,
-  listDeliveredMails,
-} from '@fairjot/domain';
+import {calculateScore, CONTACT_FIELDS, listAttachments, listDeliveredMails} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
-import {findRating, listCriteria, listQuestions} from '../leadRecords.js';
+import {groupAnswers, groupRatings} from '../leadRecords.js';
 
 /**
  * @typedef {object} Column
@@ -31,19 +25,19 @@ function createColumn(header, getValue, options) {
   return {header, getValue, width: 18, ...options};
 }
 
-function createConversationColumns({leads, questions, criteria}, formatter) {
+function createConversationColumns(report, formatter) {
   const {labels} = formatter;
   const formatAnswer = answer =>
-    answer?.questionType === 'scale' ? answer.value : answer && formatter.formatValue(answer.value);
+    answer?.type === 'scale' ? answer.value : answer && formatter.formatValue(answer.value);
   const formatNote = note =>
     `${formatter.getMemberName(note.authorId)}, ${formatter.formatTime(note.createdAt)}: ` +
     note.text;
   return [
-    ...listCriteria(leads, criteria, labels).map(({id, label}) =>
-      createColumn(label, lead => findRating(lead, id)?.stars, {width: 15}),
+    ...groupRatings(report, labels).map(({label, readingsByLead}) =>
+      createColumn(label, lead => readingsByLead.get(lead)?.stars, {width: 15}),
     ),
-    ...listQuestions(leads, questions, labels).map(({id, label}) =>
-      createColumn(label, lead => formatAnswer(findAnswer(lead.answers, id)), {width: 30}),
+    ...groupAnswers(report, labels).map(({label, readingsByLead}) =>
+      createColumn(label, lead => formatAnswer(readingsByLead.get(lead)), {width: 30}),
     ),
     createColumn(labels.notes, lead => lead.notes.map(formatNote).join('\n\n'), {width: 60}),
   ];

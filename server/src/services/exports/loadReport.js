@@ -78,7 +78,7 @@ async function listOptedOutAddresses(teamId, lead) {
 export async function loadReport(exportRow) {
   const {teamId, eventId, format, language, filter, minScore} = exportRow;
   const event = await getTeamEvent(teamId, eventId);
-  const {snapshot} = await readTeamSnapshot({teamId});
+  const {snapshot} = await readTeamSnapshot({teamId}, [eventId]);
   const {team, members, criteria, materials} = snapshot;
   const leads = await registerLeads(exportRow, event, await selectLeads(exportRow, criteria));
   if (leads.length === 0) {

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {buildQuestions, COLLEAGUE} from '../../../app/testing/factories';
+import {buildQuestions, COLLEAGUE, CURRENT_EVENT} from '../../../app/testing/factories';
 import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {buildAnswer, buildAttachment, CREATED_AT} from '../testing/factories';
@@ -48,8 +48,25 @@ describe('the questionnaire card', () => {
     });
   });
 
+  test('sets a withdrawn answer apart', async () => {
+    const id = createUuid();
+    const questions = buildQuestions({id}, {condition: {questionId: id, values: [true]}});
+    const answers = questions.map(question => buildAnswer(question, false));
+    await renderConversation({snapshot: {questions}, lead: {answers}});
+    expect(screen.getByText('Withdrawn, and not counted')).toBeOnTheScreen();
+  });
+
+  test('does not call answers retired while a past guide cannot be loaded', async () => {
+    await renderConversation({
+      snapshot: {events: [{...CURRENT_EVENT, omittedQuestionCount: 1}]},
+      lead: {answers: [buildAnswer(buildQuestions({})[0], true)]},
+    });
+    expect(await screen.findByText(/guide isn’t on this phone yet/)).toBeOnTheScreen();
+    expect(screen.queryByText('No longer asked')).not.toBeOnTheScreen();
+  });
+
   test.each([
-    ['edited', question => [{...question, text: 'Timeline?', options: ['Q1']}]],
+    ['replaced', question => [{...question, id: createUuid(), text: 'Timeline?'}]],
     ['deleted', () => []],
   ])('shows an answer as it was given after its question is %s', async (_, editGuide) => {
     const [question] = buildQuestions({text: 'When?', type: 'single', options: ['Soon']});

@@ -1,4 +1,4 @@
-import {calculateScore} from '@fairjot/domain';
+import {calculateScore, readRatings} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -46,7 +46,7 @@ function RetiredRatings({ratings}) {
       {ratings.map(rating => (
         <Row key={rating.criterionId}>
           <Text variant="bodySmall" style={styles.fill}>
-            {rating.criterionName}
+            {rating.name}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
             {t('starCount', {count: rating.stars})}
@@ -63,9 +63,8 @@ export default function RatingCard({lead}) {
   const {width, fontScale} = useWindowDimensions();
   const criteria = useSelector(selectCriteria);
   const {saveRating} = useConversationChanges(lead.id);
-  const retiredRatings = lead.ratings.filter(
-    rating => !criteria.some(criterion => criterion.id === rating.criterionId),
-  );
+  const ratings = readRatings(lead.ratings, criteria);
+  const retiredRatings = ratings.filter(rating => rating.isRetired);
   const isInline =
     width / fontScale >= MIN_INLINE_WINDOW_WIDTH &&
     !criteria.some(({name}) => LONG_NAME_PATTERN.test(name));
@@ -75,7 +74,7 @@ export default function RatingCard({lead}) {
   }
 
   function renderCriterion(criterion) {
-    const stars = lead.ratings.find(rating => rating.criterionId === criterion.id)?.stars ?? null;
+    const stars = ratings.find(rating => rating.criterionId === criterion.id)?.stars ?? null;
     return (
       <View key={criterion.id} style={isInline ? styles.inline : styles.stacked}>
         <Text variant="bodySmall" style={isInline && styles.fill}>

@@ -1,6 +1,5 @@
-import {exceedsLength, LIMITS, normalizeParagraphs} from '@fairjot/domain';
+import {createAnswerPayload, exceedsLength, LIMITS, normalizeParagraphs} from '@fairjot/domain';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {createAnswerPayload} from '../answers';
 import {useBackgroundEffect} from './useLifecycleEffects';
 
 const TYPING_DEBOUNCE_MS = 1000;

@@ -108,19 +108,29 @@ test('keeps a selected option that the guide no longer has', async () => {
 });
 
 describe('an answer to a question whose type has changed', () => {
-  const questions = buildQuestions(TEXT_QUESTION);
-  const answer = buildAnswer({...questions[0], text: 'Any needs?', type: 'yesno'}, true);
+  const [scale] = buildQuestions({type: 'scale'});
+  const answer = buildAnswer(scale, 4);
+  const questions = buildQuestions({type: 'single', options: ['High'], required: true});
 
-  test('is shown with its earlier question', async () => {
+  test('does not satisfy the required new question', async () => {
     await renderQuestionnaire(questions, [answer]);
-    expect(screen.getByText(/The answer to “Any needs\?” was: Yes/)).toBeOnTheScreen();
+    await pressControl('Finish');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose an answer to finish.');
   });
 
-  test('stays unchanged on Finish', async () => {
-    const {getLead} = await renderQuestionnaire(questions, [answer]);
-    await pressControl('Finish');
-    expect(getLead().answers).toEqual([answer]);
+  test('stays when the new question is answered', async () => {
+    const {getValues} = await renderQuestionnaire(questions, [answer]);
+    await pressControl('High', 'radio');
+    expect(getValues()).toEqual([4, 'High']);
   });
+});
+
+test('selects the corrected label of an answered option', async () => {
+  const [question] = buildQuestions({type: 'single', options: ['Prospekt']});
+  const corrected = {...question, options: [{...question.options[0], label: 'Prospect'}]};
+  await renderQuestionnaire([corrected], [buildAnswer(question, 'Prospekt')]);
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Prospect');
+  expect(screen.getByRole('radio')).toBeChecked();
 });
 
 test('explains an empty guide', async () => {

@@ -15,10 +15,10 @@ export default function FirstEventForm() {
   const {colors} = useTheme();
   const session = useSession();
   const team = useSelector(selectTeam);
-  const form = useEventForm(
-    {name: t('first.defaultName', {year: new Date().getFullYear()})},
-    session.changeEvent,
-  );
+  const form = useEventForm({
+    draftValues: {name: t('first.defaultName', {year: new Date().getFullYear()})},
+    onSaved: session.changeEvent,
+  });
   return (
     <Screen
       header={

@@ -22,10 +22,11 @@ export default function EventEditScreen({navigation, route}) {
   const toast = useToast();
   const event = useSelector(state => selectEventById(state, route.params?.eventId));
   const [newestEventWithGuide] = useSelector(selectEventsWithGuide);
-  const form = useEventForm(
-    event ?? {guideSourceEventId: newestEventWithGuide?.id ?? null},
-    closeForm,
-  );
+  const form = useEventForm({
+    eventId: event?.id,
+    draftValues: {guideSourceEventId: event ? null : (newestEventWithGuide?.id ?? null)},
+    onSaved: closeForm,
+  });
   const {field: archivedField} = useController({control: form.control, name: 'archived'});
   const {guardSheet, allowLeave} = useUnsavedChangesGuard(form.isDirty);
 

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildSnapshot, CURRENT_EVENT} from '../../../app/testing/factories';
+import {mockTeamServer} from '../../../app/testing/mockTeamServer';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import EventEditScreen from './EventEditScreen';
@@ -22,6 +23,18 @@ test('closes after saving', async () => {
   await fillFields({'Event name': 'Renamed Expo'});
   await pressControl('Save');
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+});
+
+test('keeps the dates that another admin has just saved', async () => {
+  const snapshot = buildSnapshot();
+  const {http} = await renderScreen(EventEditScreen, {params, snapshot});
+  const {changeSnapshot, savedBodies} = mockTeamServer(http, snapshot);
+  await fillFields({'Event name': 'Renamed Expo'});
+  changeSnapshot({events: [{...CURRENT_EVENT, endDate: '2027-04-23'}]});
+  await pressControl('Save');
+  await pressControl('Back to the form');
+  await pressControl('Save');
+  expect(savedBodies).toMatchObject([{name: 'Renamed Expo', endDate: '2027-04-23'}]);
 });
 
 test('archives an event', async () => {

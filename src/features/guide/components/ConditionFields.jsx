@@ -10,6 +10,7 @@ export default function ConditionFields({control, sources}) {
   const {t} = useTranslation('guide');
   const getFieldErrorMessage = useFieldErrorMessage();
   const {field, fieldState} = useController({control, name: 'condition'});
+  const errorMessage = getFieldErrorMessage(fieldState.error);
   const condition = field.value;
   const source = sources.find(({id}) => id === condition?.questionId);
 
@@ -19,9 +20,10 @@ export default function ConditionFields({control, sources}) {
     }
   }
 
-  function toggleValue(value) {
-    const otherValues = condition.values.filter(otherValue => otherValue !== value);
-    const values = condition.values.includes(value) ? otherValues : [...otherValues, value];
+  function toggleOption(toggledId) {
+    const values = getAnswerOptions(source)
+      .map(({id}) => id)
+      .filter(id => condition.values.includes(id) !== (id === toggledId));
     field.onChange({...condition, values});
   }
 
@@ -30,7 +32,8 @@ export default function ConditionFields({control, sources}) {
       <SelectField
         label={t('condition.label')}
         hint={sources.length === 0 ? t('condition.noSources') : undefined}
-        isDisabled={sources.length === 0}
+        error={source ? undefined : errorMessage}
+        isDisabled={sources.length === 0 && !condition}
         options={[
           {value: null, label: t('condition.always')},
           ...sources.map(({id, text}) => ({value: id, label: t('condition.source', {text})})),
@@ -39,17 +42,14 @@ export default function ConditionFields({control, sources}) {
         onChange={selectSource}
       />
       {source && (
-        <Field
-          label={t('condition.values')}
-          hint={t('condition.hint')}
-          error={getFieldErrorMessage(fieldState.error)}>
-          {getAnswerOptions(source).map(value => (
+        <Field label={t('condition.values')} hint={t('condition.hint')} error={errorMessage}>
+          {getAnswerOptions(source).map(({id, label}) => (
             <OptionRow
-              key={String(value)}
+              key={String(id)}
               role="checkbox"
-              label={formatAnswerValue(value, t)}
-              isSelected={condition.values.includes(value)}
-              onPress={() => toggleValue(value)}
+              label={formatAnswerValue(label, t)}
+              isSelected={condition.values.includes(id)}
+              onPress={() => toggleOption(id)}
             />
           ))}
         </Field>

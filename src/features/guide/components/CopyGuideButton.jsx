@@ -1,28 +1,56 @@
-import {copyQuestions} from '@fairjot/domain';
-import {useState} from 'react';
+import {copyQuestions, OperationError} from '@fairjot/domain';
+import isEqual from 'fast-deep-equal';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector, useStore} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {Button, ConfirmSheet, SelectSheet} from '../../../design-system';
+import {Button, ConfirmSheet, SelectSheet, useToast} from '../../../design-system';
 import {CalendarDays, Copy} from '../../../design-system/icons';
-import {selectEventQuestions} from '../../../sync';
+import {useErrorMessage} from '../../../i18n';
+import {selectEventQuestions, useSession} from '../../../sync';
 import {selectEventsWithGuide} from '../../events';
-import {useGuideRequest} from '../useGuideRequest';
+import {createGuideRequest, getQuestionValues} from '../api';
 
 /** Replaces the guide of `eventId` with a copy of another event's. Asks first if it has one. */
-export default function CopyGuideButton({eventId, hasQuestions}) {
+export default function CopyGuideButton({eventId, questions}) {
   const {t} = useTranslation('guide');
-  const store = useStore();
+  const session = useSession();
+  const {showSuccess, showError} = useToast();
+  const getErrorMessage = useErrorMessage();
   const sourceEvents = useSelector(selectEventsWithGuide).filter(({id}) => id !== eventId);
-  const {isSaving, submitGuide} = useGuideRequest(eventId);
+  const lastCopyRef = useRef(null);
+  const [isSaving, setIsSaving] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pendingSourceId, setPendingSourceId] = useState(null);
   const pendingSource = sourceEvents.find(({id}) => id === pendingSourceId);
 
-  function copyGuide(sourceId) {
+  /** Replaces only the guide on the screen, or an own copy whose response was lost. */
+  function createCopyRequest(state, sourceId) {
+    const savedGuide = selectEventQuestions(state, eventId).map(getQuestionValues);
+    const knownGuides = [questions.map(getQuestionValues), lastCopyRef.current];
+    if (!knownGuides.some(guide => isEqual(guide, savedGuide))) {
+      throw new OperationError('GUIDE_CHANGED', `The guide of event ${eventId} has changed`);
+    }
+    lastCopyRef.current = copyQuestions(
+      selectEventQuestions(state, sourceId),
+      savedGuide,
+      createUuid,
+    );
+    return createGuideRequest(eventId, lastCopyRef.current);
+  }
+
+  async function copyGuide(sourceId) {
     setPendingSourceId(null);
-    const sourceQuestions = selectEventQuestions(store.getState(), sourceId);
-    submitGuide(copyQuestions(sourceQuestions, createUuid), t('copy.done'));
+    setIsSaving(true);
+    try {
+      await session.loadEvent(sourceId);
+      await session.saveConfiguration(state => createCopyRequest(state, sourceId));
+      showSuccess(t('copy.done'));
+    } catch (error) {
+      showError(getErrorMessage(error));
+    } finally {
+      setIsSaving(false);
+    }
   }
 
   if (sourceEvents.length === 0) {
@@ -41,7 +69,7 @@ export default function CopyGuideButton({eventId, hasQuestions}) {
         isOpen={isPickerOpen}
         title={t('copy.action')}
         options={sourceEvents.map(({id, name}) => ({value: id, label: name, icon: CalendarDays}))}
-        onSelect={hasQuestions ? setPendingSourceId : copyGuide}
+        onSelect={questions.length > 0 ? setPendingSourceId : copyGuide}
         onClose={() => setIsPickerOpen(false)}
       />
       <ConfirmSheet

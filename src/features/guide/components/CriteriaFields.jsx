@@ -6,8 +6,9 @@ import {Banner, Button, EmptyState, Text} from '../../../design-system';
 import {Plus, Star} from '../../../design-system/icons';
 import CriterionCard from './CriterionCard';
 
-export default function CriteriaFields({control}) {
+export default function CriteriaFields({form}) {
   const {t} = useTranslation('guide');
+  const {control} = form;
   // By default the library's row key would replace each criterion's `id` in `fields`.
   const {fields, append, remove} = useFieldArray({control, name: 'criteria', keyName: 'rowKey'});
   const criteria = useWatch({control, name: 'criteria'});
@@ -22,6 +23,13 @@ export default function CriteriaFields({control}) {
         {focusName: `criteria.${fields.length}.name`},
       ),
   };
+
+  // Renaming one criterion can resolve the error that another one shows.
+  function revalidateCriteria() {
+    if (form.formState.isSubmitted) {
+      form.trigger('criteria');
+    }
+  }
 
   if (fields.length === 0) {
     return (
@@ -44,6 +52,7 @@ export default function CriteriaFields({control}) {
           control={control}
           index={index}
           totalWeight={totalWeight}
+          onRename={revalidateCriteria}
           onRemove={() => remove(index)}
         />
       ))}

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card, FormTextField, IconButton, Row, spacing, Text} from '../../../design-system';
 import {Minus, Plus, Trash2} from '../../../design-system/icons';
 
-export default function CriterionCard({control, index, totalWeight, onRemove}) {
+export default function CriterionCard({control, index, totalWeight, onRename, onRemove}) {
   const {t} = useTranslation('guide');
   const {field} = useController({control, name: `criteria.${index}.weight`});
   const weight = field.value;
@@ -20,6 +20,7 @@ export default function CriterionCard({control, index, totalWeight, onRemove}) {
         placeholder={t('criteria.namePlaceholder')}
         isLabelHidden
         enterKeyHint="done"
+        onChangeText={onRename}
         trailing={
           <IconButton
             variant="plain"

@@ -1,11 +1,11 @@
+import {getDependents, removeQuestion} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, IconButton, useToast} from '../../../design-system';
 import {Trash2} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
-import {useSession} from '../../../sync';
-import {saveGuide} from '../api';
-import {getDependents, removeQuestion} from '../guideEdits';
+import {selectEventQuestions, useSession} from '../../../sync';
+import {createGuideRequest} from '../api';
 
 export default function DeleteQuestionButton({eventId, questions, questionId, onDeleted}) {
   const {t} = useTranslation('guide');
@@ -15,7 +15,9 @@ export default function DeleteQuestionButton({eventId, questions, questionId, on
   const dependentCount = getDependents(questions, questionId).length;
 
   async function deleteQuestion() {
-    await saveGuide(session, eventId, removeQuestion(questions, questionId));
+    await session.saveConfiguration(state =>
+      createGuideRequest(eventId, removeQuestion(selectEventQuestions(state, eventId), questionId)),
+    );
     showSuccess(t('question.deleted'));
     onDeleted();
   }

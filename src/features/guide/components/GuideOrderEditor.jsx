@@ -1,5 +1,8 @@
+import {orderQuestions, swapQuestions} from '@fairjot/domain';
 import {useState} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
 import {
   DiscardChangesSheet,
   Header,
@@ -12,20 +15,44 @@ import {
   useUnsavedChangesGuard,
 } from '../../../design-system';
 import {ArrowDown, ArrowUp} from '../../../design-system/icons';
-import {SaveFooter} from '../../../forms';
-import {orderQuestions, swapQuestions} from '../guideEdits';
-import {useGuideRequest} from '../useGuideRequest';
+import {SaveFooter, useTeamForm} from '../../../forms';
+import {selectEventQuestions} from '../../../sync';
+import {createGuideRequest} from '../api';
 import QuestionRow from './QuestionRow';
+
+const schema = object();
+const listIds = questions => questions.map(({id}) => id);
 
 /** The draft holds only ids, so saving it keeps another admin's concurrent edits. */
 export default function GuideOrderEditor({eventId, questions: savedQuestions, onClose}) {
   const {t} = useTranslation('guide');
-  const {showInfo} = useToast();
-  const {isSaving, submitGuide} = useGuideRequest(eventId);
-  const [orderedIds, setOrderedIds] = useState([]);
+  const {showInfo, showSuccess} = useToast();
+  const [initialQuestions] = useState(savedQuestions);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
-  const questions = orderQuestions(savedQuestions, orderedIds);
-  const isDirty = questions.some(({id}, index) => id !== savedQuestions[index].id);
+  const form = useTeamForm({
+    schema,
+    // A question that is added or deleted meanwhile leaves the order of these as it is.
+    selectValues: state => ({
+      order: listIds(
+        orderQuestions(initialQuestions, listIds(selectEventQuestions(state, eventId))),
+      ),
+    }),
+    describeValue: (_, ids) => ({
+      label: t('order.label'),
+      text: orderQuestions(savedQuestions, ids)
+        .map(({text}, index) => `${index + 1}. ${text}`)
+        .join('\n'),
+    }),
+    createRequest: ({order}, _, state) =>
+      createGuideRequest(eventId, orderQuestions(selectEventQuestions(state, eventId), order)),
+    onSaved() {
+      showSuccess(t('order.saved'));
+      onClose();
+    },
+  });
+  const {field: orderField} = useController({control: form.control, name: 'order'});
+  const questions = orderQuestions(savedQuestions, orderField.value);
+  const {isDirty} = form;
   const {guardSheet} = useUnsavedChangesGuard(isDirty);
   const requestClose = isDirty ? () => setIsDiscardOpen(true) : onClose;
   useBackHandler(true, requestClose);
@@ -33,15 +60,9 @@ export default function GuideOrderEditor({eventId, questions: savedQuestions, on
   function swapWithNext(index) {
     const swappedQuestions = swapQuestions(questions, index);
     if (swappedQuestions) {
-      setOrderedIds(swappedQuestions.map(({id}) => id));
+      orderField.onChange(listIds(swappedQuestions));
     } else {
       showInfo(t('order.blocked'));
-    }
-  }
-
-  async function saveOrder() {
-    if (!isDirty || (await submitGuide(questions, t('order.saved')))) {
-      onClose();
     }
   }
 
@@ -67,12 +88,7 @@ export default function GuideOrderEditor({eventId, questions: savedQuestions, on
   return (
     <Screen
       header={<Header leading="close" title={t('order.title')} onBack={requestClose} />}
-      footer={
-        <SaveFooter
-          label={t('order.save')}
-          form={{isSubmitting: isSaving, submitForm: saveOrder}}
-        />
-      }>
+      footer={<SaveFooter label={t('order.save')} form={form} />}>
       <ListGroup>
         {questions.map((question, index) => (
           <QuestionRow

@@ -3,18 +3,22 @@ import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, Field, FormTextField, IconButton} from '../../../design-system';
 import {ArrowUp, Plus, X} from '../../../design-system/icons';
-import {EMPTY_OPTION} from '../questionForm';
+import {createEmptyOption} from '../questionForm';
 
 export default function OptionFields({form}) {
   const {t} = useTranslation('guide');
-  const {fields, append, remove, swap} = useFieldArray({control: form.control, name: 'options'});
+  const {fields, append, remove, swap} = useFieldArray({
+    control: form.control,
+    name: 'options',
+    keyName: 'rowKey',
+  });
   const isFull = fields.length >= LIMITS.optionsPerQuestion;
 
   function focusNextOption(index) {
     if (index < fields.length - 1) {
       form.setFocus(`options.${index + 1}.label`);
     } else if (!isFull) {
-      append(EMPTY_OPTION);
+      append(createEmptyOption());
     }
   }
 
@@ -54,7 +58,7 @@ export default function OptionFields({form}) {
         const label = t('question.option', {position: index + 1});
         return (
           <FormTextField
-            key={field.id}
+            key={field.rowKey}
             control={form.control}
             name={`options.${index}.label`}
             label={label}
@@ -74,7 +78,7 @@ export default function OptionFields({form}) {
           size="small"
           icon={Plus}
           label={t('question.addOption')}
-          onPress={() => append(EMPTY_OPTION)}
+          onPress={() => append(createEmptyOption())}
         />
       )}
     </Field>

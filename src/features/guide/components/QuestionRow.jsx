@@ -2,19 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge, IconTile, Pressable, Row, spacing, Text, useTheme} from '../../../design-system';
 import {ChevronRight, CornerDownRight} from '../../../design-system/icons';
-import {formatAnswerValue} from '../../conversation';
+import {formatCondition} from '../formatCondition';
 import {QUESTION_TYPE_ICONS} from '../questionTypeIcons';
 
 function ConditionLine({condition, questions}) {
   const {t} = useTranslation('guide');
   const {colors} = useTheme();
-  const source = questions.find(({id}) => id === condition.questionId);
-  const answers = condition.values.map(value => formatAnswerValue(value, t)).join(' / ');
   return (
     <Row gap="xs" align="flex-start">
       <CornerDownRight size={14} color={colors.primaryText} style={styles.conditionIcon} />
       <Text variant="caption" color="primaryText" style={styles.fill}>
-        {t('condition.summary', {question: source.text, answers})}
+        {formatCondition(condition, questions, t)}
       </Text>
     </Row>
   );

@@ -1,21 +1,16 @@
 import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
 import {object} from 'yup';
-import {saveTeamFields} from '../../../api/saveTeamFields';
 import {CharacterCounter} from '../../../components';
 import {Banner, FormTextField, Text} from '../../../design-system';
 import {ShieldCheck} from '../../../design-system/icons';
-import {createParagraphsSchema, SettingsForm} from '../../../forms';
-import {selectTeam, useSession} from '../../../sync';
+import {createParagraphsSchema, TeamFieldsForm} from '../../../forms';
 
 const schema = object({consentText: createParagraphsSchema(LIMITS.consentTextLength)});
 
 export default function ConsentEditorScreen() {
   const {t} = useTranslation('guide');
-  const session = useSession();
-  const {consentText} = useSelector(selectTeam);
 
   const renderFields = form => (
     <>
@@ -36,12 +31,11 @@ export default function ConsentEditorScreen() {
   );
 
   return (
-    <SettingsForm
+    <TeamFieldsForm
       title={t('consent.title')}
       savedMessage={t('consent.saved')}
       schema={schema}
-      defaultValues={{consentText}}
-      onSave={values => saveTeamFields(session, values)}
+      fieldLabels={{consentText: t('consent.title')}}
       renderFields={renderFields}
     />
   );

@@ -10,12 +10,18 @@ const criteria = [
 
 const renderCriteria = () => renderEditor(CriteriaEditorScreen, {criteria});
 
-test('keeps the id of an edited criterion, so that its ratings still count', async () => {
+async function saveAs(meaning) {
+  await pressControl('Save');
+  await pressControl(meaning, 'radio');
+  await pressControl('Confirm and save');
+}
+
+test('keeps the id of a corrected criterion, so that its ratings still count', async () => {
   const {getLastBody} = await renderCriteria();
   await pressControl('Remove: Criterion 1');
   await fillFields({'Criterion 1': 'Urgency'});
   await pressControl('Increase weight: Criterion 1');
-  await pressControl('Save');
+  await saveAs('Corrects the wording');
   expect(getLastBody()).toEqual({criteria: [{id: 'timing', name: 'Urgency', weight: 2}]});
 });
 
@@ -30,4 +36,52 @@ test('refuses a criterion without a name', async () => {
   await pressControl('Add criterion');
   await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field.');
+});
+
+test('gives a criterion that rates something new another id', async () => {
+  const {getLastBody} = await renderCriteria();
+  await fillFields({'Criterion 2': 'Region'});
+  await saveAs('Rates something new');
+  expect(getLastBody().criteria[1].id).not.toBe('timing');
+});
+
+test('keeps that id when the response is lost', async () => {
+  const {savedBodies, loseNextResponse} = await renderCriteria();
+  await fillFields({'Criterion 2': 'Region'});
+  loseNextResponse();
+  await saveAs('Rates something new');
+  await pressControl('Save');
+  expect(savedBodies[1]).toEqual(savedBodies[0]);
+});
+
+test('gives a criterion that is removed and added again its id back', async () => {
+  const {getLastBody} = await renderCriteria();
+  await pressControl('Remove: Criterion 2');
+  await pressControl('Add criterion');
+  await fillFields({'Criterion 2': 'Timing'});
+  await pressControl('Save');
+  expect(getLastBody()).toEqual({criteria});
+});
+
+test('refuses two criteria with one name', async () => {
+  await renderCriteria();
+  await fillFields({'Criterion 2': ' budget'});
+  await pressControl('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('Another criterion has this name.');
+});
+
+test('keeps a criterion that another admin has just added', async () => {
+  const {getLastBody, changeSnapshot} = await renderCriteria();
+  await pressControl('Add criterion');
+  await fillFields({'Criterion 3': 'Region'});
+  changeSnapshot({criteria: [...criteria, {id: 'need', name: 'Need', weight: 2}]});
+  await pressControl('Save');
+  await pressControl('Back to the form');
+  await pressControl('Save');
+  expect(getLastBody().criteria.map(({name}) => name)).toEqual([
+    'Budget',
+    'Timing',
+    'Region',
+    'Need',
+  ]);
 });

@@ -6,34 +6,33 @@ import {
   Banner,
   Button,
   EmptyState,
+  ErrorState,
   Header,
   IconButton,
   ListGroup,
   Screen,
   SectionHeader,
   SelectField,
+  SkeletonList,
   Text,
 } from '../../../design-system';
 import {ClipboardList, CloudOff, Eye, Plus} from '../../../design-system/icons';
+import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {
-  selectCurrentEventId,
-  selectEventQuestions,
-  selectEvents,
-  selectIsOnline,
-} from '../../../sync';
+import {selectCurrentEventId, selectEvents, selectIsOnline, useEventGuide} from '../../../sync';
 import CopyGuideButton from '../components/CopyGuideButton';
 import GuideOrderEditor from '../components/GuideOrderEditor';
 import QuestionRow from '../components/QuestionRow';
 
 export default function GuideEditorScreen({navigation, route}) {
   const {t} = useTranslation('guide');
+  const getErrorMessage = useErrorMessage();
   const events = useSelector(selectEvents);
   const isOnline = useSelector(selectIsOnline);
   const currentEventId = useSelector(selectCurrentEventId);
   const [eventId, setEventId] = useState(route.params?.eventId ?? currentEventId);
   const [isReordering, setIsReordering] = useState(false);
-  const questions = useSelector(state => selectEventQuestions(state, eventId));
+  const {questions, isMissing, error, retryLoading} = useEventGuide(eventId);
   const isEmpty = questions.length === 0;
   const isFull = questions.length >= LIMITS.questionsPerEvent;
   const openQuestion = questionId =>
@@ -59,7 +58,12 @@ export default function GuideEditorScreen({navigation, route}) {
   const footer = (
     <>
       {isFull && <Banner message={t('guide.full', {limit: LIMITS.questionsPerEvent})} />}
-      <Button icon={Plus} label={t('guide.add')} isDisabled={isFull} onPress={openQuestion} />
+      <Button
+        icon={Plus}
+        label={t('guide.add')}
+        isDisabled={isFull || isMissing}
+        onPress={() => openQuestion()}
+      />
     </>
   );
 
@@ -72,13 +76,20 @@ export default function GuideEditorScreen({navigation, route}) {
         value={eventId}
         onChange={setEventId}
       />
-      {isEmpty ? (
+      {isMissing &&
+        (error ? (
+          <ErrorState message={getErrorMessage(error)} onRetry={retryLoading} />
+        ) : (
+          <SkeletonList />
+        ))}
+      {isEmpty && !isMissing && (
         <EmptyState
           icon={ClipboardList}
           title={t('guide.emptyTitle')}
           message={t('guide.emptyMessage')}
         />
-      ) : (
+      )}
+      {!isEmpty && (
         <>
           <SectionHeader
             title={t('guide.questionCount', {count: questions.length})}
@@ -100,7 +111,7 @@ export default function GuideEditorScreen({navigation, route}) {
           </Text>
         </>
       )}
-      <CopyGuideButton eventId={eventId} hasQuestions={!isEmpty} />
+      {!isMissing && <CopyGuideButton eventId={eventId} questions={questions} />}
     </Screen>
   );
 }

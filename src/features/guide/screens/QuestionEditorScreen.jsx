@@ -1,10 +1,7 @@
 import {CHOICE_QUESTION_TYPES, QUESTION_TYPES} from '@fairjot/domain';
-import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
-import {v4 as createUuid} from 'uuid';
 import {
   Banner,
   FormTextField,
@@ -16,37 +13,38 @@ import {
   useToast,
   useUnsavedChangesGuard,
 } from '../../../design-system';
-import {SaveFooter, useRequestForm} from '../../../forms';
-import {selectEventQuestions, useSession} from '../../../sync';
-import {saveGuide} from '../api';
+import {SaveFooter} from '../../../forms';
 import ConditionFields from '../components/ConditionFields';
 import DeleteQuestionButton from '../components/DeleteQuestionButton';
 import OptionFields from '../components/OptionFields';
-import {getConditionSources, getDependents} from '../guideEdits';
-import {applyFormValues, createFormValues, questionSchema} from '../questionForm';
+import {createEmptyOptions} from '../questionForm';
 import {QUESTION_TYPE_ICONS} from '../questionTypeIcons';
+import {useQuestionForm} from '../useQuestionForm';
 
-function LostConditionsWarning({control, questions, questionId}) {
+const countConditions = (questions, excludedId) =>
+  questions.filter(({id, condition}) => condition && id !== excludedId).length;
+
+function LostConditionsWarning({control, questions, savedId, previewGuide}) {
   const {t} = useTranslation('guide');
-  const newQuestions = applyFormValues(questions, questionId, useWatch({control}));
+  const values = useWatch({control});
   const count =
-    getDependents(questions, questionId).length - getDependents(newQuestions, questionId).length;
+    countConditions(questions, savedId) - countConditions(previewGuide(values), values.id);
   return count > 0 ? <Banner message={t('condition.lost', {count})} /> : null;
 }
 
 export default function QuestionEditorScreen({navigation, route}) {
   const {t} = useTranslation('guide');
-  const session = useSession();
   const {showSuccess} = useToast();
   const {eventId, questionId: editedId} = route.params;
-  // A new question keeps one id, so that repeating a request cannot add it twice.
-  const [questionId] = useState(() => editedId ?? createUuid());
-  const questions = useSelector(state => selectEventQuestions(state, eventId));
-  const form = useRequestForm({
-    schema: questionSchema,
-    defaultValues: createFormValues(questions.find(({id}) => id === editedId)),
-    onSubmit: saveQuestion,
-  });
+  const {form, questions, savedId, conditionSources, previewGuide, rewordingSheet} =
+    useQuestionForm({
+      eventId,
+      editedId,
+      onSaved() {
+        showSuccess(t('question.saved'));
+        closeScreen();
+      },
+    });
   const {control} = form;
   const {field: typeField} = useController({control, name: 'type'});
   const {field: requiredField} = useController({control, name: 'required'});
@@ -57,17 +55,19 @@ export default function QuestionEditorScreen({navigation, route}) {
     navigation.goBack();
   }
 
-  async function saveQuestion(values) {
-    await saveGuide(session, eventId, applyFormValues(questions, questionId, values));
-    showSuccess(t('question.saved'));
-    closeScreen();
+  function changeType(type) {
+    typeField.onChange(type);
+    if (CHOICE_QUESTION_TYPES.includes(type) && form.getValues('options').length === 0) {
+      form.setValue('options', createEmptyOptions());
+    }
   }
 
+  const isTypeChanged = form.initialValues && typeField.value !== form.initialValues.type;
   const deleteButton = editedId && (
     <DeleteQuestionButton
       eventId={eventId}
       questions={questions}
-      questionId={editedId}
+      questionId={savedId ?? editedId}
       onDeleted={closeScreen}
     />
   );
@@ -100,10 +100,16 @@ export default function QuestionEditorScreen({navigation, route}) {
           icon: QUESTION_TYPE_ICONS[type],
         }))}
         value={typeField.value}
-        onChange={typeField.onChange}
+        onChange={changeType}
       />
+      {isTypeChanged && <Banner tone="primary" message={t('question.typeChanged')} />}
       {CHOICE_QUESTION_TYPES.includes(typeField.value) && <OptionFields form={form} />}
-      <LostConditionsWarning control={control} questions={questions} questionId={questionId} />
+      <LostConditionsWarning
+        control={control}
+        questions={questions}
+        savedId={savedId}
+        previewGuide={previewGuide}
+      />
       <ListGroup>
         <SwitchRow
           label={t('required')}
@@ -112,7 +118,8 @@ export default function QuestionEditorScreen({navigation, route}) {
           onChange={requiredField.onChange}
         />
       </ListGroup>
-      <ConditionFields control={control} sources={getConditionSources(questions, questionId)} />
+      <ConditionFields control={control} sources={conditionSources} />
+      {rewordingSheet}
       {guardSheet}
     </Screen>
   );

@@ -3,10 +3,9 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
-import {saveTeamFields} from '../../../api/saveTeamFields';
 import {FormTextField} from '../../../design-system';
-import {createParagraphsSchema, SettingsForm, urlSchema} from '../../../forms';
-import {selectTeam, selectTemplates, useSession} from '../../../sync';
+import {createParagraphsSchema, TeamFieldsForm, urlSchema} from '../../../forms';
+import {selectTemplates} from '../../../sync';
 import SamplePreview from '../components/SamplePreview';
 
 const schema = object({
@@ -42,15 +41,12 @@ function FooterFields({form}) {
 
 export default function MailFooterScreen() {
   const {t} = useTranslation('mail');
-  const session = useSession();
-  const {mailFooter, privacyUrl} = useSelector(selectTeam);
   return (
-    <SettingsForm
+    <TeamFieldsForm
       title={t('footer.title')}
       savedMessage={t('footer.saved')}
       schema={schema}
-      defaultValues={{mailFooter, privacyUrl}}
-      onSave={values => saveTeamFields(session, values)}
+      fieldLabels={{mailFooter: t('footer.company'), privacyUrl: t('footer.privacyUrl')}}
       renderFields={form => <FooterFields form={form} />}
     />
   );

@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {
   Chip,
@@ -16,9 +15,9 @@ import {
   useUnsavedChangesGuard,
 } from '../../../design-system';
 import {Plus, Trash2} from '../../../design-system/icons';
-import {RequestConfirmSheet, SaveFooter, useRequestForm} from '../../../forms';
+import {RequestConfirmSheet, SaveFooter, useTeamForm} from '../../../forms';
 import {selectTemplates, useSession} from '../../../sync';
-import {deleteTemplate, saveTemplate} from '../api';
+import {createTemplateRequest, deleteTemplate} from '../api';
 import SamplePreview from '../components/SamplePreview';
 import {createTemplateSchema} from '../createTemplateSchema';
 import {usePlaceholderInsertion} from '../hooks/usePlaceholderInsertion';
@@ -29,20 +28,25 @@ export default function MailTemplateEditorScreen({navigation, route}) {
   const toast = useToast();
   const isNew = !route.params?.templateId;
   const [id] = useState(() => route.params?.templateId ?? createUuid());
-  const savedTemplate = useSelector(state => selectTemplates(state).find(item => item.id === id));
-  const {name = '', subject = '', body = ''} = savedTemplate ?? {};
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
-  const form = useRequestForm({
+  const form = useTeamForm({
     schema: createTemplateSchema(t),
-    defaultValues: {name, subject, body},
-    onSubmit: values => closeAfter(saveTemplate(session, {id, ...values}), t('editor.saved')),
+    defaultValues: {name: '', subject: '', body: ''},
+    selectValues(state) {
+      const template = selectTemplates(state).find(item => item.id === id);
+      return template
+        ? {name: template.name, subject: template.subject, body: template.body}
+        : null;
+    },
+    describeValue: (field, text) => ({label: t(`editor.${field}`), text}),
+    createRequest: values => createTemplateRequest({id, ...values}),
+    onSaved: () => closeScreen(t('editor.saved')),
   });
   const draft = useWatch({control: form.control});
   const {insertPlaceholder, getInputProps} = usePlaceholderInsertion(form);
   const {guardSheet, allowLeave} = useUnsavedChangesGuard(form.isDirty);
 
-  async function closeAfter(request, message) {
-    await request;
+  function closeScreen(message) {
     toast.showSuccess(message);
     allowLeave();
     navigation.goBack();
@@ -108,7 +112,7 @@ export default function MailTemplateEditorScreen({navigation, route}) {
         message={t('editor.deletionMessage')}
         confirmLabel={t('delete')}
         isOpen={isDeletionOpen}
-        onConfirm={() => closeAfter(deleteTemplate(session, id), t('editor.deleted'))}
+        onConfirm={() => deleteTemplate(session, id).then(() => closeScreen(t('editor.deleted')))}
         onClose={() => setIsDeletionOpen(false)}
       />
       {guardSheet}

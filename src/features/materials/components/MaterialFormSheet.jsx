@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {DiscardChangesSheet, FormTextField, Sheet, useToast} from '../../../design-system';
-import {nameSchema, SaveFooter, urlSchema, useRequestForm} from '../../../forms';
-import {useSession} from '../../../sync';
-import {saveMaterial} from '../api';
+import {nameSchema, SaveFooter, urlSchema, useTeamForm} from '../../../forms';
+import {selectMaterials} from '../../../sync';
+import {createMaterialRequest} from '../api';
 
 const SCHEMAS_BY_KIND = {
   document: object({title: nameSchema}),
@@ -14,15 +14,19 @@ const SCHEMAS_BY_KIND = {
 /** Renames a document, or edits a link. The form reads `material` once, when it mounts. */
 export default function MaterialFormSheet({material, title, isOpen, onClose}) {
   const {t} = useTranslation('materials');
-  const session = useSession();
   const toast = useToast();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const isLink = material.kind === 'link';
-  const form = useRequestForm({
+  const form = useTeamForm({
     schema: SCHEMAS_BY_KIND[material.kind],
     defaultValues: {title: material.title, url: material.url},
-    async onSubmit(values) {
-      await saveMaterial(session, {...material, ...values});
+    selectValues(state) {
+      const savedMaterial = selectMaterials(state).find(({id}) => id === material.id);
+      return savedMaterial ? {title: savedMaterial.title, url: savedMaterial.url} : null;
+    },
+    describeValue: (field, text) => ({label: t(`form.${field}`), text}),
+    createRequest: values => createMaterialRequest({...material, ...values}),
+    onSaved() {
       toast.showSuccess(t('saved'));
       onClose();
     },

@@ -2,32 +2,47 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Text} from '../../../design-system';
-import {SettingsForm} from '../../../forms';
-import {selectCurrentEvent, selectTargets, useSession} from '../../../sync';
-import {saveTargets} from '../api';
+import {TeamSettingsForm} from '../../../forms';
+import {selectCurrentEvent, selectTargets} from '../../../sync';
+import {createTargetsRequest} from '../api';
 import MetricSwitch from '../components/MetricSwitch';
 import TargetFields from '../components/TargetFields';
 import {selectMembersByName} from '../selectors';
-import {createTargetSchema, createTargetValues, listChangedTargets} from '../targetForm';
+import {
+  createTargetSchema,
+  createTargetValues,
+  listChangedTargets,
+  listGoalFields,
+} from '../targetForm';
 
 export default function TargetsScreen({route}) {
   const {t} = useTranslation('team');
-  const session = useSession();
   const event = useSelector(selectCurrentEvent);
-  const targets = useSelector(selectTargets);
   const members = useSelector(selectMembersByName);
   const [metric, setMetric] = useState(route.params?.metric ?? 'leads');
-  const [initialValues] = useState(() => createTargetValues(targets, event.id, members));
   const schema = useMemo(() => createTargetSchema(members), [members]);
 
+  function describeValue(fieldName, text) {
+    const field = listGoalFields(members).find(({name}) => name === fieldName);
+    const owner = members.find(({id}) => id === field?.memberId)?.displayName ?? t('teamTarget');
+    return {label: field ? `${t(`${field.metric}.name`)} · ${owner}` : t('formerMember'), text};
+  }
+
   return (
-    <SettingsForm
+    <TeamSettingsForm
       title={t('targets.title')}
       savedMessage={t('targets.saved')}
       schema={schema}
-      defaultValues={initialValues}
-      onSave={values =>
-        saveTargets(session, event.id, listChangedTargets(initialValues, values, members))
+      areFieldsIndependent
+      selectValues={state =>
+        createTargetValues(selectTargets(state), event.id, selectMembersByName(state))
+      }
+      describeValue={describeValue}
+      createRequest={(values, savedValues, state) =>
+        createTargetsRequest(
+          event.id,
+          listChangedTargets(savedValues, values, selectMembersByName(state)),
+        )
       }
       renderFields={form => (
         <>

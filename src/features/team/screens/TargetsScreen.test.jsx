@@ -5,6 +5,7 @@ import {
   CURRENT_EVENT,
   CURRENT_MEMBER,
 } from '../../../app/testing/factories';
+import {mockTeamServer} from '../../../app/testing/mockTeamServer';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {buildTarget} from '../testing/factories';
@@ -110,4 +111,26 @@ test('keeps the input when saving fails', async () => {
   await pressControl('Save');
 
   expect(screen.getByLabelText('Team target')).toHaveDisplayValue('250');
+});
+
+describe("after another admin has changed Tom's goal", () => {
+  async function saveGoal(label) {
+    const {http} = await renderScreen(TargetsScreen, {snapshot});
+    const {changeSnapshot, savedBodies} = mockTeamServer(http, snapshot);
+    await fillFields({[label]: '80'});
+    changeSnapshot({targets: [snapshot.targets[0], {...snapshot.targets[1], goal: 70}]});
+    await pressControl('Save');
+    return savedBodies;
+  }
+
+  test('saves another goal alone', async () => {
+    expect(await saveGoal('Team target')).toEqual([
+      {targets: [{metric: 'leads', memberId: null, goal: 80}]},
+    ]);
+  });
+
+  test('refuses that goal, and names it', async () => {
+    expect(await saveGoal('Target for Tom Berger')).toEqual([]);
+    expect(screen.getByText('Leads · Tom Berger')).toBeOnTheScreen();
+  });
 });

@@ -5,23 +5,17 @@ import {OptionRow, spacing, Text} from '../../../../design-system';
 import {formatAnswerValue} from '../../answers';
 
 /** The options of a single, multi or yesno question. Pressing a selected option clears it. */
-export default function ChoiceInput({question, value, onChange}) {
+export default function ChoiceInput({question, selectedOptions, onChange}) {
   const {t} = useTranslation('conversation');
   const isMultiple = question.type === 'multi';
-  const guideOptions = getAnswerOptions(question);
-  const selectedOptions = value === null ? [] : [value].flat();
-  const retiredOptions = selectedOptions.filter(option => !guideOptions.includes(option));
-  const options = [...guideOptions, ...retiredOptions];
+  const retiredOptions = selectedOptions.filter(option => option.isRetired);
+  const options = [...getAnswerOptions(question), ...retiredOptions];
+  const isSelected = option => selectedOptions.some(({id}) => id === option.id);
 
   function toggleOption(toggledOption) {
-    if (!isMultiple) {
-      onChange(toggledOption === value ? null : toggledOption);
-      return;
-    }
-    const selection = options.filter(option => {
-      const isSelected = selectedOptions.includes(option);
-      return option === toggledOption ? !isSelected : isSelected;
-    });
+    const selection = options.filter(option =>
+      option === toggledOption ? !isSelected(option) : isMultiple && isSelected(option),
+    );
     onChange(selection.length > 0 ? selection : null);
   }
 
@@ -37,13 +31,11 @@ export default function ChoiceInput({question, value, onChange}) {
       )}
       {options.map(option => (
         <OptionRow
-          key={String(option)}
+          key={String(option.id)}
           role={isMultiple ? 'checkbox' : 'radio'}
-          label={formatAnswerValue(option, t)}
-          description={
-            retiredOptions.includes(option) ? t('questionnaire.retiredOption') : undefined
-          }
-          isSelected={selectedOptions.includes(option)}
+          label={formatAnswerValue(option.label, t)}
+          description={option.isRetired ? t('questionnaire.retiredOption') : undefined}
+          isSelected={isSelected(option)}
           onPress={() => toggleOption(option)}
         />
       ))}

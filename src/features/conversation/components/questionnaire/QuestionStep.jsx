@@ -2,34 +2,38 @@ import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CharacterCounter} from '../../../../components';
-import {Badge, Banner, FieldError, Row, Text, TextField} from '../../../../design-system';
-import {History} from '../../../../design-system/icons';
-import {formatAnswerValue} from '../../answers';
+import {Badge, FieldError, Row, Text, TextField} from '../../../../design-system';
 import ChoiceInput from './ChoiceInput';
 import ScaleInput from './ScaleInput';
 
 const MAX_TITLE_LENGTH = 70;
 
-/** `onChange` receives the typed text, or a choice's value, which is null when it is cleared. */
+/** `onChange` receives the typed text, a scale value or the selected options, or null when cleared. */
 export default function QuestionStep({
   question,
   positionText,
-  answer,
+  reading,
   draftInput,
   isMissing,
   isTooLong,
   onChange,
 }) {
   const {t} = useTranslation('conversation');
-  const hasSameType = answer?.questionType === question.type;
-  const value = hasSameType ? answer.value : null;
-  const isQuestionEdited = answer && !(hasSameType && answer.questionText === question.text);
+  const value = reading?.value ?? null;
   const isText = question.type === 'text';
 
   function renderInput() {
+    if (question.type === 'scale') {
+      return <ScaleInput question={question} value={value} onChange={onChange} />;
+    }
     if (!isText) {
-      const Input = question.type === 'scale' ? ScaleInput : ChoiceInput;
-      return <Input question={question} value={value} onChange={onChange} />;
+      return (
+        <ChoiceInput
+          question={question}
+          selectedOptions={reading?.options ?? []}
+          onChange={onChange}
+        />
+      );
     }
     const text = draftInput ?? value ?? '';
     return (
@@ -64,16 +68,6 @@ export default function QuestionStep({
       {isMissing && (
         <FieldError
           message={t(isText ? 'questionnaire.missingText' : 'questionnaire.missingChoice')}
-        />
-      )}
-      {isQuestionEdited && (
-        <Banner
-          tone="neutral"
-          icon={History}
-          message={t('questionnaire.earlierAnswer', {
-            question: answer.questionText,
-            answer: formatAnswerValue(answer.value, t),
-          })}
         />
       )}
       {renderInput()}

@@ -1,4 +1,4 @@
-import {findAnswer, getMissingQuestions, getVisibleQuestions} from '@fairjot/domain';
+import {findCurrentReading, readAnswers} from '@fairjot/domain';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../../../contexts';
@@ -35,8 +35,7 @@ export default function Questionnaire({
   });
   const {guardSheet} = useUnsavedChangesGuard(isUnsaved, {saveChanges: closeDraft});
 
-  const steps = getVisibleQuestions(questions, answers);
-  const missingQuestions = getMissingQuestions(questions, answers);
+  const {readings, visibleQuestions: steps, missingQuestions} = readAnswers(answers, questions);
   const highlightedQuestions = blockingQuestionId ? missingQuestions : [];
   // The guide can change while it is open. Without its question, the flow returns to the start.
   const question = steps.find(step => step.id === questionId) ?? steps[0];
@@ -88,14 +87,14 @@ export default function Questionnaire({
       <StepProgress
         steps={steps}
         currentIndex={index}
-        answers={answers}
+        readings={readings}
         highlightedQuestions={highlightedQuestions}
       />
       <QuestionStep
         key={question.id}
         question={question}
         positionText={t('questionnaire.position', {position: index + 1, total: steps.length})}
-        answer={findAnswer(answers, question.id)}
+        reading={findCurrentReading(readings, question.id)}
         draftInput={draft?.question.id === question.id ? draft.input : undefined}
         isMissing={highlightedQuestions.includes(question)}
         isTooLong={isTooLong}

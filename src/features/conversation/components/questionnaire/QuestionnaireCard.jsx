@@ -1,4 +1,4 @@
-import {findAnswer, getMissingQuestions} from '@fairjot/domain';
+import {createAnswerPayload, findCurrentReading, readAnswers} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -15,8 +15,8 @@ import {
   Text,
 } from '../../../../design-system';
 import {ROUTES} from '../../../../navigation/routes';
-import {selectEventQuestions, selectIsAdmin} from '../../../../sync';
-import {formatAnswerValue, groupAnswers} from '../../answers';
+import {selectIsAdmin, useEventGuide} from '../../../../sync';
+import {formatAnswerValue} from '../../answers';
 import {useConversationChanges} from '../../hooks/useConversationChanges';
 import DeleteButton from '../DeleteButton';
 
@@ -25,23 +25,25 @@ function AnswerText({answer}) {
   return (
     <View style={styles.answerText}>
       <Text variant="caption" color="textSecondary">
-        {answer.questionText}
+        {answer.text}
       </Text>
       <Text variant="bodyStrong">{formatAnswerValue(answer.value, t)}</Text>
     </View>
   );
 }
 
-function RetiredAnswers({leadId, answers}) {
-  const {t} = useTranslation('conversation');
+function EarlierAnswers({leadId, title, answers}) {
   const {saveAnswer} = useConversationChanges(leadId);
-  const deleteAnswer = ({questionId, questionText, questionType}) =>
-    saveAnswer({questionId, questionText, questionType, value: null});
+  const deleteAnswer = ({questionId: id, text, type}) =>
+    saveAnswer(createAnswerPayload({id, text, type}, null));
+  if (answers.length === 0) {
+    return null;
+  }
   return (
     <>
       <Divider />
       <Text variant="label" color="textSecondary">
-        {t('questionnaire.retiredAnswers')}
+        {title}
       </Text>
       {answers.map(answer => (
         <Row key={answer.questionId}>
@@ -53,19 +55,52 @@ function RetiredAnswers({leadId, answers}) {
   );
 }
 
+/** Without the guide, nothing tells which answers are current, so they are only listed. */
+function AnswersWithoutGuide({answers, hasFailed, onRetry}) {
+  const {t} = useTranslation('conversation');
+  return (
+    <Card>
+      <SectionHeader
+        title={t('questionnaire.title')}
+        actionLabel={hasFailed && t('retry')}
+        onAction={onRetry}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t(hasFailed ? 'questionnaire.guideMissing' : 'questionnaire.guideLoading')}
+      </Text>
+      {answers.map(answer => (
+        <Row key={answer.questionId}>
+          <AnswerText answer={answer} />
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
 export default function QuestionnaireCard({lead}) {
   const {t} = useTranslation('conversation');
   const navigation = useNavigation();
   const isAdmin = useSelector(selectIsAdmin);
-  const questions = useSelector(state => selectEventQuestions(state, lead.eventId));
-  const {visibleQuestions, currentAnswers, retiredAnswers} = groupAnswers(questions, lead.answers);
-  const openQuestion = visibleQuestions.find(({id}) => !findAnswer(lead.answers, id));
-  const missingCount = getMissingQuestions(questions, lead.answers).length;
+  const {questions, isMissing, error, retryLoading} = useEventGuide(lead.eventId);
+  const {readings, visibleQuestions, missingQuestions} = readAnswers(lead.answers, questions);
+  const listAnswers = status => readings.filter(reading => reading.status === status);
+  const currentAnswers = listAnswers('current');
+  const openQuestion = visibleQuestions.find(({id}) => !findCurrentReading(readings, id));
+  const missingCount = missingQuestions.length;
   const hasQuestions = questions.length > 0;
   const openQuestionnaire = questionId =>
     navigation.navigate(ROUTES.QUESTIONNAIRE, {leadId: lead.id, questionId});
 
-  if (!hasQuestions && retiredAnswers.length === 0 && !isAdmin) {
+  if (isMissing) {
+    return (
+      <AnswersWithoutGuide
+        answers={listAnswers('retired')}
+        hasFailed={error !== null}
+        onRetry={retryLoading}
+      />
+    );
+  }
+  if (!hasQuestions && readings.length === 0 && !isAdmin) {
     return null;
   }
 
@@ -107,7 +142,16 @@ export default function QuestionnaireCard({lead}) {
           <AnswerText answer={answer} />
         </Pressable>
       ))}
-      {retiredAnswers.length > 0 && <RetiredAnswers leadId={lead.id} answers={retiredAnswers} />}
+      <EarlierAnswers
+        leadId={lead.id}
+        title={t('questionnaire.retiredAnswers')}
+        answers={listAnswers('retired')}
+      />
+      <EarlierAnswers
+        leadId={lead.id}
+        title={t('questionnaire.withdrawnAnswers')}
+        answers={listAnswers('withdrawn')}
+      />
     </Card>
   );
 }

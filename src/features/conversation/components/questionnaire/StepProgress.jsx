@@ -1,4 +1,4 @@
-import {findAnswer} from '@fairjot/domain';
+import {findCurrentReading} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, spacing, useTheme} from '../../../../design-system';
@@ -7,10 +7,10 @@ import {radius, spacing, useTheme} from '../../../../design-system';
 const MAX_SPACED_STEP_COUNT = 24;
 
 /** One segment per question: filled when answered, red when it blocks Finish, taller when current. */
-export default function StepProgress({steps, currentIndex, answers, highlightedQuestions}) {
+export default function StepProgress({steps, currentIndex, readings, highlightedQuestions}) {
   const {t} = useTranslation('conversation');
   const {colors} = useTheme();
-  const answeredSteps = steps.filter(step => findAnswer(answers, step.id));
+  const answeredSteps = steps.filter(step => findCurrentReading(readings, step.id));
 
   function getSegmentColor(step, index) {
     if (highlightedQuestions.includes(step)) {
