@@ -44,7 +44,12 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
       seekPlayback: createAsyncMock(),
       stopPlayback: createAsyncMock(),
     },
-    share: {shareFile: createAsyncMock(), shareText: createAsyncMock(), openUrl: createAsyncMock()},
+    share: {
+      shareFile: createAsyncMock(),
+      deleteSharedFiles: createAsyncMock(),
+      shareText: createAsyncMock(),
+      openUrl: createAsyncMock(),
+    },
     permissions: {
       checkPermission: jest.fn(async name => getPermissionStatus(name)),
       requestPermission: jest.fn(async name => {

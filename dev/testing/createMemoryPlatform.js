@@ -40,6 +40,7 @@ export function createMemoryPlatform({
     openStorage: name => openStorage(disk.storages, name, assertWritable),
     cipher: {generateKey, encryptText, decryptText},
     files: createFiles(disk.blobs, assertWritable),
+    share: {async deleteSharedFiles() {}},
     connectivity: {
       subscribe(listener) {
         connectivityListeners.add(listener);

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {findUnknownPlaceholders, mergePlaceholders} from './placeholders.js';
+import {
+  findBrokenPlaceholders,
+  findUnknownPlaceholders,
+  mergePlaceholders,
+} from './placeholders.js';
 
 test.each([
   ['Hello {{firstName}},', {firstName: ''}, 'Hello,'],
@@ -9,6 +13,34 @@ test.each([
   ['{{company}}', {company: '{{lastName}}', lastName: 'Probe'}, '{{lastName}}'],
 ])('merges %j with %j', (text, values, expected) => {
   expect(mergePlaceholders(text, values)).toBe(expected);
+});
+
+test.each([
+  ['{{firstName}}, thanks', 'Thanks'],
+  ['{{firstName}} {{company}}: your quote', 'Your quote'],
+  ['Hello!\n{{firstName}},\nthanks', 'Hello!\n\nthanks'],
+  ['Hello! {{firstName}}, thanks', 'Hello! Thanks'],
+  ['Good to meet you, {{firstName}}', 'Good to meet you'],
+  ['Thanks, {{firstName}} {{company}}!', 'Thanks!'],
+  ['Thanks, {{firstName}}, for your visit', 'Thanks, for your visit'],
+  ['Thanks, {{firstName}} {{lastName}}!', 'Thanks, de Wit!'],
+  ['Dear Dr. {{firstName}},', 'Dear Dr.,'],
+  ['{{lastName}} ({{company}}) asked', 'de Wit asked'],
+  ['{{company}} | {{lastName}}', 'de Wit'],
+  ['{{company}}', ''],
+])('leaves no stray punctuation in %j', (text, expected) => {
+  expect(mergePlaceholders(text, {lastName: 'de Wit'})).toBe(expected);
+});
+
+test.each([
+  ['Dear {{firstName} {lastName},', ['{{firstName}', '{lastName}']],
+  ['Dear {{firstName, welcome', ['{{firstName']],
+  ['Dear firstName}},', ['firstName}}']],
+  ['Dear {firstName}}', ['{firstName}}']],
+  ['Dear {{{firstName}}}', ['{{{firstName}}}']],
+  ['Dear {{firstName}}{{ lastName }}, sizes {S, M} :-}', []],
+])('finds the broken placeholders of %j', (text, expected) => {
+  expect(findBrokenPlaceholders(text)).toEqual(expected);
 });
 
 test('names each unknown placeholder once', () => {

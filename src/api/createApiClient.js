@@ -41,6 +41,7 @@ export function createPublicApiClient(apiUrl, signal) {
 export function createApiClient({apiUrl, tokenStore, onSessionEnd, signal}) {
   const client = createPublicApiClient(apiUrl, signal);
   let pendingRefresh = null;
+  let onServerTime = null;
 
   async function refreshTokens() {
     const {refreshToken} = tokenStore.getTokens();
@@ -51,9 +52,15 @@ export function createApiClient({apiUrl, tokenStore, onSessionEnd, signal}) {
     await tokenStore.saveTokens(data);
   }
 
-  function sendWithToken(config, {accessToken}) {
+  async function sendWithToken(config, {accessToken}) {
     const headers = {...config.headers, Authorization: `Bearer ${accessToken}`};
-    return client.request({...config, headers});
+    const sentAt = Date.now();
+    const response = await client.request({...config, headers});
+    const serverTime = Date.parse(response.headers.date);
+    if (!Number.isNaN(serverTime)) {
+      onServerTime?.({serverTime, sentAt, receivedAt: Date.now()});
+    }
+    return response;
   }
 
   async function sendWithRefresh(config) {
@@ -87,6 +94,10 @@ export function createApiClient({apiUrl, tokenStore, onSessionEnd, signal}) {
   }
 
   return {
+    /** @param {(timing: {serverTime: number, sentAt: number, receivedAt: number}) => void} listener */
+    setServerTimeListener(listener) {
+      onServerTime = listener;
+    },
     get: (url, config) => sendRequest({...config, method: 'get', url}),
     delete: (url, config) => sendRequest({...config, method: 'delete', url}),
     post: (url, data, config) => sendRequest({...config, method: 'post', url, data}),

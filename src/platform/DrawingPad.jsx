@@ -7,6 +7,8 @@ import {createTemporaryPath} from './temporaryFiles';
 
 const PEN_RADIUS = {min: 1, max: 2.5};
 const ERASER_RADIUS = 12;
+// The library draws a curve from the third point of a stroke on.
+const MIN_LINE_POINT_COUNT = 3;
 const EXPORT_TIMEOUT_MS = 10000;
 const CANVAS_CSS = `
   .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas {
@@ -54,6 +56,14 @@ export default function DrawingPad({
     }
   }, [tool, penColor, loadCount]);
 
+  function reportStroke(strokesJson) {
+    const stroke = JSON.parse(strokesJson).at(-1);
+    // The pad may have been cleared since the stroke ended.
+    if (stroke) {
+      onDraw({isDot: stroke.points.length < MIN_LINE_POINT_COUNT});
+    }
+  }
+
   function readDataUrl() {
     let timer;
     return new Promise((resolve, reject) => {
@@ -88,7 +98,8 @@ export default function DrawingPad({
         webStyle={CANVAS_CSS}
         showsVerticalScrollIndicator={false}
         onLoadEnd={() => setLoadCount(count => count + 1)}
-        onEnd={onDraw}
+        onEnd={() => canvasRef.current.getData()}
+        onGetData={reportStroke}
         onOK={dataUrl => pendingExportRef.current?.resolve(dataUrl)}
         onEmpty={() => pendingExportRef.current?.resolve(null)}
       />

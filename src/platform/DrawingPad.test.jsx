@@ -13,7 +13,14 @@ const getCanvas = () => screen.UNSAFE_getByType(SignatureCanvas);
 
 function renderPad(props) {
   const ref = createRef();
-  const methodNames = ['draw', 'erase', 'changePenSize', 'changePenColor', 'readSignature'];
+  const methodNames = [
+    'draw',
+    'erase',
+    'changePenSize',
+    'changePenColor',
+    'readSignature',
+    'getData',
+  ];
   const canvas = Object.fromEntries(methodNames.map(name => [name, jest.fn()]));
   render(<DrawingPad ref={ref} {...props} />);
   getCanvas().props.ref.current = canvas;
@@ -40,6 +47,18 @@ test("exports the canvas's image on opaque white", async () => {
   const exportPromise = ref.current.exportPng();
   getCanvas().props.onOK(`data:image/png;base64,${Buffer.from('strokes').toString('base64')}`);
   expect(await exportPromise).toEqual({uri: 'opaque strokes'});
+});
+
+test.each([
+  [1, true],
+  [3, false],
+])('reports a stroke of %d points with isDot %s', (pointCount, isDot) => {
+  const onDraw = jest.fn();
+  const {canvas} = renderPad({onDraw});
+  const strokes = [{points: Array.from({length: pointCount}, (_, x) => ({x, y: 0}))}];
+  canvas.getData.mockImplementation(() => getCanvas().props.onGetData(JSON.stringify(strokes)));
+  getCanvas().props.onEnd();
+  expect(onDraw).toHaveBeenCalledWith({isDot});
 });
 
 test('exports null for an empty canvas', async () => {

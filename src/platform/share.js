@@ -1,17 +1,31 @@
-import {copyFile} from '@dr.pogodin/react-native-fs';
+import {copyFile, exists, unlink} from '@dr.pogodin/react-native-fs';
 import {Linking, Share as TextShare} from 'react-native';
 import FileShare from 'react-native-share';
 import {convertPathToUri, convertUriToPath} from './fileUris';
 import {createTemporaryDirectory} from './temporaryFiles';
+
+const sharedDirectories = new Set();
 
 export const share = {
   async shareFile({uri, fileName, mimeType}) {
     // The receiver sees the name on disk, and Android's file provider exposes only the cache
     // directory. The copy stays until the next launch because the receiver may read it late.
     const directory = await createTemporaryDirectory();
+    sharedDirectories.add(directory);
     const path = `${directory}/${fileName.replace(/[/\\:*?"<>|]/g, '-')}`;
     await copyFile(convertUriToPath(uri), path);
     await FileShare.open({url: convertPathToUri(path), type: mimeType, failOnCancel: false});
+  },
+
+  /** Deletes the copies that `shareFile` has made since the launch. */
+  async deleteSharedFiles() {
+    for (const directory of [...sharedDirectories]) {
+      // The system may have emptied the cache directory.
+      if (await exists(directory)) {
+        await unlink(directory);
+      }
+      sharedDirectories.delete(directory);
+    }
   },
 
   async shareText(text) {

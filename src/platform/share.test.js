@@ -22,3 +22,9 @@ test.each([
 test('does not treat a dismissed share sheet as a failure', async () => {
   expect(await shareExport('leads.vcf')).toMatchObject({failOnCancel: false});
 });
+
+test('deletes the shared copies on request', async () => {
+  await shareExport('leads.vcf');
+  await share.deleteSharedFiles();
+  expect([...entries.keys()].filter(path => path.endsWith('.vcf'))).toEqual([]);
+});

@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import {createApiClient} from '../api/createApiClient';
 import {createMediaLoader} from './createMediaLoader';
 import {createSyncEngine} from './createSyncEngine';
+import {updateClockOffset} from './serverClock';
 import {createStore} from './state/createStore';
 import {preferenceStored, sessionOpened} from './state/sessionSlice';
 import {createLeadCache} from './storage/leadCache';
@@ -95,6 +96,8 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     await storage.writeEntries({[`${PREFERENCE_KEY_PREFIX}${name}`]: value});
     store.dispatch(preferenceStored({name, value}));
   }
+
+  api.setServerTimeListener(timing => updateClockOffset({store, savePreference}, timing));
 
   return {
     memberId,

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {fillCanvas, renderImage} from './blobs';
 
 const PIXEL_RATIO = 2;
+const MAX_DOT_LENGTH = 4 * PIXEL_RATIO;
 const LINE_WIDTHS = {pen: 3, eraser: 24};
 
 function getPoint({nativeEvent}) {
@@ -24,6 +25,7 @@ export default function DrawingPad({
 }) {
   const canvasRef = useRef(null);
   const lastPointRef = useRef(null);
+  const strokeLengthRef = useRef(0);
 
   useImperativeHandle(ref, () => ({
     clear: () => canvasRef.current.getContext('2d').reset(),
@@ -55,6 +57,7 @@ export default function DrawingPad({
   function startStroke(event) {
     event.currentTarget.setPointerCapture(event.pointerId);
     lastPointRef.current = getPoint(event);
+    strokeLengthRef.current = 0;
     extendStroke(event);
   }
 
@@ -68,15 +71,19 @@ export default function DrawingPad({
     context.lineWidth = LINE_WIDTHS[tool] * PIXEL_RATIO;
     context.lineCap = 'round';
     context.beginPath();
-    context.moveTo(...lastPointRef.current);
-    lastPointRef.current = getPoint(event);
-    context.lineTo(...lastPointRef.current);
+    const [startX, startY] = lastPointRef.current;
+    const [x, y] = getPoint(event);
+    // A canvas skips a line of length zero, which would lose a dot.
+    context.moveTo(startX - 0.1, startY);
+    context.lineTo(x, y);
     context.stroke();
+    lastPointRef.current = [x, y];
+    strokeLengthRef.current += Math.hypot(x - startX, y - startY);
   }
 
   function endStroke() {
     lastPointRef.current = null;
-    onDraw?.();
+    onDraw({isDot: strokeLengthRef.current <= MAX_DOT_LENGTH});
   }
 
   return (

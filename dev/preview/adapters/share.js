@@ -4,6 +4,8 @@ export const share = {
   async shareFile({uri, fileName}) {
     Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
   },
+  // A download leaves no copy in the app.
+  async deleteSharedFiles() {},
   shareText: async text => showSystemNotice(`The phone shares: ${text}`),
   // The numbers and addresses on the sample cards may exist, so the preview contacts nobody.
   openUrl: async url => showSystemNotice(`The phone opens: ${url}`),

@@ -1,10 +1,16 @@
 import Mustache from 'mustache';
+import {splitIntoLinks} from './splitIntoLinks.js';
 import {createColors, describeDocument, readTemplate, splitLines} from './templateData.js';
 import {TEXTS} from './texts.js';
 
 export const LOGO_CONTENT_ID = 'logo@fairjot';
 
 const HTML_TEMPLATE = readTemplate('mail.mustache');
+const PARTIALS = {line: readTemplate('line.mustache').trim()};
+
+function createLines(text) {
+  return splitLines(text).map(line => ({segments: splitIntoLinks(line)}));
+}
 
 function getUrlHost(url) {
   return url.split(/[/?#]/)[2];
@@ -37,13 +43,13 @@ export function renderMail(content) {
     texts,
     colors: createColors(brand.primaryColor),
     logoContentId: LOGO_CONTENT_ID,
-    bodyLines: splitLines(body),
-    footerLines: splitLines(brand.mailFooter || brand.name),
+    bodyLines: createLines(body),
+    footerLines: createLines(brand.mailFooter || brand.name),
     expiryNotice: links.some(link => link.isDocument) ? texts.linkExpiry : '',
     links: links.map(link => ({
       ...link,
       detail: link.isDocument ? describeDocument(link.sizeBytes, language) : getUrlHost(link.url),
     })),
   };
-  return {html: Mustache.render(HTML_TEMPLATE, data), text: renderText(data)};
+  return {html: Mustache.render(HTML_TEMPLATE, data, PARTIALS), text: renderText(data)};
 }

@@ -1,4 +1,4 @@
-import {findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
+import {findBrokenPlaceholders, findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
 import {assertField, parseLine, parseParagraphs} from './fields.js';
 
 export function parseTemplate({name, subject, body}) {
@@ -8,6 +8,8 @@ export function parseTemplate({name, subject, body}) {
     body: parseParagraphs('body', body, {maxLength: LIMITS.mailBodyLength}),
   };
   for (const field of ['subject', 'body']) {
+    const [brokenText] = findBrokenPlaceholders(template[field]);
+    assertField(brokenText === undefined, field, `has the broken placeholder ${brokenText}`);
     const [unknownName] = findUnknownPlaceholders(template[field]);
     assertField(unknownName === undefined, field, `has the unknown placeholder {{${unknownName}}}`);
   }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {getContrastRatio, mergePlaceholders, MIN_TEXT_CONTRAST} from '@fairjot/domain';
 import sharp from 'sharp';
 import {beforeEach, describe, expect, test} from 'vitest';
@@ -105,6 +106,43 @@ test("writes its own texts in the team's language", async () => {
   const {text} = await sendMail(admin, event, {materialIds: [await createDocument(admin)]});
 
   expect(text).toMatch(/30 Tage gültig.*Abmelden:/s);
+});
+
+describe('a web address in the text', () => {
+  async function listLinkTargets(body) {
+    const {html} = await sendMail(admin, event, {body});
+    const decodedHtml = html.replaceAll('&#x2F;', '/');
+    const targets = Array.from(decodedHtml.matchAll(/href="([^"]*)"/g), ([, target]) => target);
+    return targets.filter(target => !target.includes('/opt-out/'));
+  }
+
+  test.each([
+    ['See https://acme.example/demo.', 'https://acme.example/demo'],
+    ['Prices (www.example.com)', 'https://www.example.com'],
+    ['Book at example.org/demo, please', 'https://example.org/demo'],
+    ['https://acme.example/"onclick', 'https://acme.example/'],
+  ])('is a link in %j', async (body, expectedTarget) => {
+    expect(await listLinkTargets(body)).toEqual([expectedTarget]);
+  });
+
+  test.each(['Nordwerk GmbH & Co.KG', 'ftp://acme.example/a', 'alex@example.com'])(
+    'is not found in %j',
+    async body => {
+      expect(await listLinkTargets(body)).toEqual([]);
+    },
+  );
+});
+
+test("uses the team's name when the subject is empty", async () => {
+  expect((await sendMail(admin, event, {subject: ''})).subject).toBe('Acme');
+});
+
+test('refuses a template with a missing brace, and names the placeholder', async () => {
+  const template = {name: 'Thank you', subject: 'Thank you', body: 'Dear {{firstName},'};
+
+  const {body} = await requestAs(admin).put(`/templates/${randomUUID()}`).send(template);
+
+  expect(body.error.message).toContain('broken placeholder {{firstName}');
 });
 
 describe('merged fields', () => {

@@ -1,6 +1,7 @@
 import * as domain from '@fairjot/domain';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {splitIntoLinks} from '../../src/mail/splitIntoLinks.js';
 import {interpretScan} from '../../src/recognition/interpretScan.js';
 import {verifyPassword} from '../../src/services/passwords.js';
 import {parseLine, parseParagraphs} from '../../src/validation/fields.js';
@@ -51,6 +52,8 @@ const TEXT_CONSUMERS = {
   'an invite code': domain.normalizeInviteCode,
   'a template': text => domain.mergePlaceholders(text, {firstName: text}),
   'its placeholders': domain.findUnknownPlaceholders,
+  'its broken placeholders': domain.findBrokenPlaceholders,
+  'its links': splitIntoLinks,
   'a search': domain.createSearchMatcher,
   'a file name': domain.foldUmlauts,
   'a printed line': text => extractFromText('Alex Probe', text),

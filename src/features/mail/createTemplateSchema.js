@@ -1,15 +1,18 @@
-import {findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
+import {findBrokenPlaceholders, findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
 import {object} from 'yup';
 import {createLineSchema, createParagraphsSchema, nameSchema} from '../../forms';
 
-/** `t` translates the namespace 'mail', because the error names the unknown placeholders. */
+/** `t` translates the namespace 'mail', because the error names the invalid placeholders. */
 export function createTemplateSchema(t) {
   function checkPlaceholders(text, context) {
-    const unknownNames = findUnknownPlaceholders(text);
-    const names = unknownNames.map(name => `{{${name}}}`).join(', ');
+    const brokenTexts = findBrokenPlaceholders(text);
+    const [key, texts] =
+      brokenTexts.length > 0
+        ? ['editor.brokenPlaceholder', brokenTexts]
+        : ['editor.unknownPlaceholder', findUnknownPlaceholders(text).map(name => `{{${name}}}`)];
     // yup would treat a string as a message template.
-    const message = () => t('editor.unknownPlaceholder', {names, count: unknownNames.length});
-    return unknownNames.length === 0 || context.createError({message});
+    const message = () => t(key, {names: texts.join(', '), count: texts.length});
+    return texts.length === 0 || context.createError({message});
   }
 
   return object({

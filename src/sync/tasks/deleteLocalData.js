@@ -18,7 +18,8 @@ export async function deleteUnsentItems(context, leadIds) {
 }
 
 /**
- * Deletes the outbox items of erased leads and removed attachments.
+ * Deletes the outbox items of erased leads and removed attachments, and the shared exports that
+ * may hold an erased lead.
  * @param {{previousLead: object | null, lead: object}[]} changes
  */
 export async function deleteOrphanedItems(context, changes) {
@@ -33,6 +34,9 @@ export async function deleteOrphanedItems(context, changes) {
 
   await deleteLocalMedia(context, removedMediaIds);
   await deleteUnsentItems(context, new Set(erasedLeadIds));
+  if (changes.some(({lead}) => lead.erased && !lead.mergedIntoId)) {
+    await context.platform.share.deleteSharedFiles();
+  }
 }
 
 /** Stores leads that the server returned outside a pull. */

@@ -2,6 +2,7 @@ import {validateOperation} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
 import {getAttachedMediaId, isFailedCreation} from '../operationRules';
 import {INITIAL_RETRY_STATE} from '../retryPolicy';
+import {getServerTime} from '../serverClock';
 import {selectLeadById} from '../state/leadSelectors';
 import {deleteUnsentItems, deleteLocalMedia} from './deleteLocalData';
 
@@ -16,13 +17,14 @@ import {deleteUnsentItems, deleteLocalMedia} from './deleteLocalData';
  */
 
 function createItems(state, {op, leadId, payload = {}, version, file, ...change}) {
+  // The queue compares an item's time with the device's clock.
   const createdAt = change.createdAt ?? new Date().toISOString();
   const operation = {
     id: createUuid(),
     op,
     leadId,
     version: version ?? selectLeadById(state, leadId)?.version ?? 0,
-    createdAt,
+    createdAt: change.createdAt ?? getServerTime(state),
     payload,
   };
   validateOperation(operation);

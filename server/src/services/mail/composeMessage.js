@@ -35,7 +35,8 @@ export async function composeMessage(teamId, mail, materials) {
   const member = await findReplyRecipient(teamId, mail.sentBy);
   const links = await Promise.all(materials.map(createMaterialLink));
   const optOutUrl = await createOptOutLink(teamId, await hashAddress(teamId, mail.toEmail));
-  const {subject, body} = mail;
+  const {body} = mail;
+  const subject = mail.subject || team.name;
   return {
     messageId: `<${mail.id}@${config.mailFrom.split('@')[1]}>`,
     from: {

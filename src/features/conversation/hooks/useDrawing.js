@@ -13,11 +13,21 @@ export function useDrawing(leadId) {
   const padRef = useRef(null);
   const [tool, setTool] = useState('pen');
   const [hasStrokes, setHasStrokes] = useState(false);
+  // Dots alone are no signature.
+  const [hasLines, setHasLines] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
+
+  function handleStroke({isDot}) {
+    if (tool === 'pen') {
+      setHasStrokes(true);
+      setHasLines(hasLines || !isDot);
+    }
+  }
 
   function clearDrawing() {
     padRef.current.clear();
     setHasStrokes(false);
+    setHasLines(false);
     setTool('pen');
   }
 
@@ -48,8 +58,9 @@ export function useDrawing(leadId) {
     tool,
     setTool,
     hasStrokes,
+    hasLines,
     isSaving,
-    handleStroke: () => setHasStrokes(hasStrokes || tool === 'pen'),
+    handleStroke,
     clearDrawing,
     saveDrawing,
   };

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {withLead} from '../../../components';
 import {usePlatform} from '../../../contexts';
-import {Button, EmptyState, Header, Screen, useUnsavedChangesGuard} from '../../../design-system';
-import {CircleCheck} from '../../../design-system/icons';
+import {Button, DiscardChangesSheet, Header, Screen, useLeaveGuard} from '../../../design-system';
 import {selectTeam} from '../../../sync';
 import ConsentCard from '../components/drawing/ConsentCard';
 import DrawingSurface from '../components/drawing/DrawingSurface';
+import HandBackScreen from '../components/drawing/HandBackScreen';
 import SignerCaption from '../components/drawing/SignerCaption';
 import SignerNameSheet from '../components/drawing/SignerNameSheet';
 import {useDrawing} from '../hooks/useDrawing';
@@ -22,11 +22,19 @@ function SignatureScreen({lead, navigation}) {
   const [consentText] = useState(team.consentText);
   const [signerName, setSignerName] = useState(() => getFullName(lead));
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
-  const [isSigned, setIsSigned] = useState(false);
+  const [outcome, setOutcome] = useState(null);
   const drawing = useDrawing(lead.id);
-  const {guardSheet} = useUnsavedChangesGuard(drawing.hasStrokes && !isSigned, {
-    title: t('signature.discardTitle'),
-  });
+  // Leaving at once would show the visitor the team's notes and rating.
+  const guard = useLeaveGuard(outcome === null);
+
+  function declineConsent() {
+    guard.cancelLeave();
+    setOutcome('declined');
+  }
+
+  if (guard.isBlocking && !drawing.hasLines) {
+    declineConsent();
+  }
 
   async function saveSignature() {
     if (signerName === '') {
@@ -36,23 +44,12 @@ function SignatureScreen({lead, navigation}) {
     const details = {kind: 'signature', signerName, consentTextSnapshot: consentText};
     if (await drawing.saveDrawing(details)) {
       haptics.playHaptic('success');
-      setIsSigned(true);
+      setOutcome('signed');
     }
   }
 
-  // Returning at once would show the visitor the team's notes and rating.
-  if (isSigned) {
-    return (
-      <Screen>
-        <EmptyState
-          tone="success"
-          icon={CircleCheck}
-          title={t('signature.thanksTitle')}
-          message={t('signature.thanksMessage')}
-          action={{variant: 'secondary', label: t('done'), onPress: navigation.goBack}}
-        />
-      </Screen>
-    );
+  if (outcome) {
+    return <HandBackScreen isSigned={outcome === 'signed'} onDone={navigation.goBack} />;
   }
 
   return (
@@ -62,7 +59,7 @@ function SignatureScreen({lead, navigation}) {
       footer={
         <Button
           label={t('signature.save')}
-          isDisabled={!drawing.hasStrokes}
+          isDisabled={!drawing.hasLines}
           isLoading={drawing.isSaving}
           onPress={saveSignature}
         />
@@ -81,7 +78,12 @@ function SignatureScreen({lead, navigation}) {
         onChange={setSignerName}
         onClose={() => setIsNameSheetOpen(false)}
       />
-      {guardSheet}
+      <DiscardChangesSheet
+        isOpen={guard.isBlocking && !drawing.isSaving}
+        title={t('signature.discardTitle')}
+        onConfirm={declineConsent}
+        onClose={guard.cancelLeave}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,8 @@ import SignatureScreen from './SignatureScreen';
 
 const CONSENT_TEXT = buildSnapshot().team.consentText;
 
-const drawStroke = () => fireEvent(screen.getByTestId('drawing-pad'), 'draw');
+const drawStroke = (stroke = {isDot: false}) =>
+  fireEvent(screen.getByTestId('drawing-pad'), 'draw', stroke);
 const getSaveButton = () => screen.getByRole('button', {name: 'Save signature'});
 
 test('stores the text that was shown, even if an admin has changed it since', async () => {
@@ -27,6 +28,35 @@ test('stays in front of the lead until the device has been handed back', async (
   expect(screen.getByText('Thank you')).toBeOnTheScreen();
   await pressControl('Done');
   expect(getCurrentRoute().name).toBe('Previous');
+});
+
+describe('when the visitor declines', () => {
+  test('asks for the device back instead of showing the lead', async () => {
+    await renderLeadScreen(SignatureScreen);
+    await pressControl('Close');
+    expect(screen.getByText(/No signature was saved/)).toBeOnTheScreen();
+  });
+
+  test('asks for the device back after a discarded signature', async () => {
+    await renderLeadScreen(SignatureScreen);
+    drawStroke();
+    await pressControl('Close');
+    await pressControl(/^Discard/);
+    expect(screen.getByText(/No signature was saved/)).toBeOnTheScreen();
+  });
+
+  test('returns to the lead once the device has been handed back', async () => {
+    const {getCurrentRoute} = await renderLeadScreen(SignatureScreen);
+    await pressControl('Close');
+    await pressControl('Done');
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+});
+
+test('does not count a dot as a signature', async () => {
+  await renderLeadScreen(SignatureScreen);
+  drawStroke({isDot: true});
+  expect(getSaveButton()).toBeDisabled();
 });
 
 test('asks for the signer when the lead has no name', async () => {

@@ -6,7 +6,7 @@ import SketchScreen from './SketchScreen';
 
 async function drawSketch() {
   const context = await renderLeadScreen(SketchScreen);
-  fireEvent(screen.getByTestId('drawing-pad'), 'draw');
+  fireEvent(screen.getByTestId('drawing-pad'), 'draw', {isDot: false});
   return context;
 }
 

@@ -1,3 +1,4 @@
+import {findBrokenPlaceholders} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -9,7 +10,7 @@ import {selectIsOnline} from '../../../sync';
 import {useIsOptedOut} from '../hooks/useIsOptedOut';
 
 /** Returns the Banner props of the reason why the lead cannot be mailed, or null. */
-function useBlockingNotice(lead) {
+function useBlockingNotice(lead, template) {
   const {t} = useTranslation('mail');
   const navigation = useNavigation();
   const isOptedOut = useIsOptedOut(lead);
@@ -24,14 +25,22 @@ function useBlockingNotice(lead) {
       onPress: () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, focusField: 'email'}),
     };
   }
-  return isOptedOut ? {tone: 'danger', icon: MailX, message: t('history.reasons.OPTED_OUT')} : null;
+  if (isOptedOut) {
+    return {tone: 'danger', icon: MailX, message: t('history.reasons.OPTED_OUT')};
+  }
+  if (!template) {
+    return {tone: 'warning', message: t('compose.templateDeleted')};
+  }
+  // Format version 1 accepted such templates.
+  const [brokenText] = findBrokenPlaceholders(`${template.subject}\n${template.body}`);
+  return brokenText ? {tone: 'danger', message: t('compose.templateBroken', {brokenText})} : null;
 }
 
-export default function SendFooter({lead, isSending, error, onSend}) {
+export default function SendFooter({lead, template, isSending, error, onSend}) {
   const {t} = useTranslation('mail');
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
-  const blockingNotice = useBlockingNotice(lead);
+  const blockingNotice = useBlockingNotice(lead, template);
 
   return (
     <>

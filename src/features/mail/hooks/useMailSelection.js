@@ -7,7 +7,8 @@ const SELECTION_PREFERENCE = 'mailSelection';
 
 /**
  * The chosen template and materials. They start as those of `resentMail`, or else of the last mail
- * from this device. What an admin has removed drops out.
+ * from this device. A removed material drops out. `template` is undefined once the chosen one is
+ * removed, since another text must not take its place unasked.
  */
 export function useMailSelection(resentMail) {
   const session = useSession();
@@ -15,10 +16,14 @@ export function useMailSelection(resentMail) {
   const allMaterials = useSelector(selectMaterials);
   const lastSelection = useSelector(state => selectPreference(state, SELECTION_PREFERENCE));
   const initialSelection = resentMail ?? lastSelection;
-  const [templateId, setTemplateId] = useState(initialSelection?.templateId);
+  const [templateId, setTemplateId] = useState(resentMail?.templateId);
   const [checkedIds, setCheckedIds] = useState(initialSelection?.materialIds ?? []);
 
-  const template = templates.find(({id}) => id === templateId) ?? templates[0];
+  const findTemplate = id => templates.find(template => template.id === id);
+  if (!templateId && templates.length > 0) {
+    setTemplateId((findTemplate(lastSelection?.templateId) ?? templates[0]).id);
+  }
+  const template = findTemplate(templateId);
   const materials = allMaterials.filter(({id}) => checkedIds.includes(id));
   const materialIds = materials.map(({id}) => id);
 

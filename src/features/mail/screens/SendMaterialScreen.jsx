@@ -18,6 +18,7 @@ import {
   selectCurrentMember,
   selectIsAdmin,
   selectIsOnline,
+  selectTeam,
   selectTemplates,
   useSession,
 } from '../../../sync';
@@ -32,6 +33,7 @@ function SendMaterialScreen({lead, navigation, route}) {
   const {t} = useTranslation('mail');
   const session = useSession();
   const toast = useToast();
+  const team = useSelector(selectTeam);
   const templates = useSelector(selectTemplates);
   const isAdmin = useSelector(selectIsAdmin);
   const isOnline = useSelector(selectIsOnline);
@@ -44,7 +46,7 @@ function SendMaterialScreen({lead, navigation, route}) {
   const {template, materials, materialIds} = selection;
   const header = <Header title={t('compose.title')} />;
 
-  if (!template) {
+  if (templates.length === 0) {
     const openEditor = () => navigation.navigate(ROUTES.MAIL_TEMPLATE_EDITOR);
     return (
       <Screen header={header}>
@@ -58,11 +60,14 @@ function SendMaterialScreen({lead, navigation, route}) {
     );
   }
 
-  const content = {toEmail: lead.email, ...mergeTemplate(template, lead, displayName)};
+  function createContent() {
+    const {subject, body} = mergeTemplate(template, lead, displayName);
+    return {toEmail: lead.email, subject: subject || team.name, body};
+  }
 
   async function sendMail() {
     const {id: templateId, name: templateName} = template;
-    const payload = {mailId, templateId, templateName, materialIds, ...content};
+    const payload = {mailId, templateId, templateName, materialIds, ...createContent()};
     setIsSending(true);
     try {
       await session.saveChanges([{op: 'mail.send', leadId: lead.id, payload}]);
@@ -81,7 +86,15 @@ function SendMaterialScreen({lead, navigation, route}) {
   return (
     <Screen
       header={header}
-      footer={<SendFooter lead={lead} isSending={isSending} error={error} onSend={sendMail} />}>
+      footer={
+        <SendFooter
+          lead={lead}
+          template={template}
+          isSending={isSending}
+          error={error}
+          onSend={sendMail}
+        />
+      }>
       {!isSending && <EarlierMailNotice lead={lead} />}
       <ChipRow role="radiogroup" aria-label={t('compose.template')}>
         {templates.map(({id, name}) => (
@@ -89,14 +102,18 @@ function SendMaterialScreen({lead, navigation, route}) {
             key={id}
             role="radio"
             label={name}
-            isSelected={id === template.id}
+            isSelected={id === template?.id}
             onPress={() => selection.setTemplateId(id)}
           />
         ))}
       </ChipRow>
       <MaterialPicker selection={selection} />
-      <SectionHeader title={t('preview.title')} />
-      <MailPreview {...content} materials={materials} />
+      {template && (
+        <>
+          <SectionHeader title={t('preview.title')} />
+          <MailPreview {...createContent()} materials={materials} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import {LIMITS} from '@fairjot/domain';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildLead, buildMaterial, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
 import {mockHttp} from '../../../app/testing/mockHttp';
 import {renderScreen} from '../../../app/testing/renderScreen';
@@ -52,6 +52,43 @@ test('previews the merged fields without a gap for a missing name', async () => 
   await renderComposer({lead: buildLead({email: EMAIL, firstName: ''})});
 
   expect(screen.getByText('Hello,\nLena Fischer')).toBeOnTheScreen();
+});
+
+test("uses the team's name when the subject merges to nothing", async () => {
+  const snapshot = buildSnapshot({templates: [buildTemplate({subject: '{{company}}'})]});
+  const lead = buildLead({email: EMAIL, company: ''});
+  const {getState} = await renderComposer({lead, snapshot, isOnline: false});
+
+  await pressControl('Send');
+
+  expect(selectOutboxItems(getState())[0].operation.payload.subject).toBe(snapshot.team.name);
+});
+
+test('does not send a stored template with a broken placeholder', async () => {
+  const template = buildTemplate({body: 'Dear {{firstName},'});
+
+  await renderComposer({snapshot: buildSnapshot({templates: [template]})});
+
+  expect(screen.getByText(/broken placeholder {{firstName}/)).toBeOnTheScreen();
+  expect(getSendButton()).toBeDisabled();
+});
+
+describe('when the chosen template is deleted', () => {
+  beforeEach(async () => {
+    const {session} = await renderComposer();
+    await act(() => session.saveTeamChange({data: buildSnapshot({templates: [templates[1]]})}));
+  });
+
+  test('says so instead of choosing another one', () => {
+    expect(screen.getByText(/template was deleted/)).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  test('sends once the member has chosen another one', async () => {
+    await pressControl('Prices', 'radio');
+
+    expect(getSendButton()).toBeEnabled();
+  });
 });
 
 test('opens with the selection of the last mail', async () => {

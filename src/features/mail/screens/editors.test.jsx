@@ -51,6 +51,16 @@ describe('the template editor', () => {
     expect(http.requests).toEqual([]);
   });
 
+  test('names the placeholders with missing braces and does not save', async () => {
+    const {http} = await renderEditor();
+    await fillFields({Message: 'Dear {{firstName} {lastName},'});
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/^{{firstName}, {lastName} need two braces/)).toBeOnTheScreen();
+    expect(http.requests).toEqual([]);
+  });
+
   test('inserts a placeholder at the cursor of the focused field', async () => {
     await renderEditor();
     const subject = screen.getByLabelText('Subject');
