@@ -8,6 +8,7 @@ import {
 } from '@fairjot/domain';
 import {createBatchingQueue} from '../createBatchingQueue.js';
 import {findAppliedOperations, pruneAppliedOperations} from './appliedOperations.js';
+import {createPushResponse} from './createPushResponse.js';
 import {exceedsLeadSize} from './leadSize.js';
 import {writeLeads} from './leadWriter.js';
 import {assertReferences, loadReferences} from './operationReferences.js';
@@ -123,10 +124,12 @@ async function commitPushes(teamId, pushes) {
     const leadIdsByAppliedId = await findAppliedOperations(operationIds, workspace.transaction);
     resultLists = pushes.map(push => applyPush(workspace, push, leadIdsByAppliedId));
   });
-  return pushes.map((push, index) => ({
-    results: resultLists[index],
-    leads: committedWorkspace.listWithSurvivors(push.operations.flatMap(getOperationLeadIds)),
-  }));
+  return pushes.map((push, pushIndex) =>
+    push.operations.map((operation, index) => ({
+      result: resultLists[pushIndex][index],
+      leads: committedWorkspace.listWithSurvivors(getOperationLeadIds(operation)),
+    })),
+  );
 }
 
 // Writes to an event are serialized by its lock. With a transaction each, a team's pushes would
@@ -141,21 +144,25 @@ const enqueuePush = createBatchingQueue({
 /**
  * Applies a device's outbox items in order, in one transaction. Returns one result per item and
  * the current state of each lead that a valid item names, with the survivors of merged leads.
+ * With large leads, the response covers only the first items.
  *
  * @param {string[] | null} [otherOperationIds] the rest of the device's outbox; null if unknown
  */
 export async function syncOperations(member, deviceId, items, otherOperationIds = []) {
-  const resultsByItem = new Map(
-    items.map(item => [item, catchRejection(item, () => validateOperation(item))]),
+  const outcomesByItem = new Map(
+    items.map(item => [
+      item,
+      {result: catchRejection(item, () => validateOperation(item)), leads: []},
+    ]),
   );
-  const operations = items.filter(item => resultsByItem.get(item) === null);
+  const operations = items.filter(item => outcomesByItem.get(item).result === null);
   const references = await loadReferences(member.teamId, operations);
   const push = {member, deviceId, operations, references};
-  const {results, leads} = await enqueuePush(member.teamId, push);
+  const outcomes = await enqueuePush(member.teamId, push);
   if (otherOperationIds && operations.some(needsAppliedRecord)) {
     const outboxIds = [...operations.map(operation => operation.id), ...otherOperationIds];
     await pruneAppliedOperations({memberId: member.id, deviceId, outboxIds});
   }
-  operations.forEach((operation, index) => resultsByItem.set(operation, results[index]));
-  return {results: [...resultsByItem.values()], leads};
+  operations.forEach((operation, index) => outcomesByItem.set(operation, outcomes[index]));
+  return createPushResponse([...outcomesByItem.values()]);
 }
