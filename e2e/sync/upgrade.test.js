@@ -88,9 +88,10 @@ const getServerLead = name => afterSync.serverLeads[leadIds[name]];
 
 describe('before the first sync', () => {
   test('the device and the server have upgraded each lead to the same result', () => {
-    // A colleague changed `lostResponse` after the device's last pull.
+    // A colleague changed `lostResponse` after the device's last pull, and only the server
+    // removes a deleted account's name from its mails.
     const deviceLeads = Object.values(selectConfirmedLeadsById(beforeSync.device)).filter(
-      lead => lead.id !== leadIds.lostResponse,
+      lead => ![leadIds.lostResponse, leadIds.ofDeletedAccount].includes(lead.id),
     );
 
     expect(deviceLeads.map(lead => ({...lead, version: lead.version + 1}))).toEqual(
@@ -106,6 +107,12 @@ describe('before the first sync', () => {
 describe('after the first sync', () => {
   test('the device equals the server', () => {
     expect(selectConfirmedLeadsById(afterSync.device)).toEqual(afterSync.serverLeads);
+  });
+
+  test("the device no longer holds a deleted account's name", () => {
+    const lead = selectConfirmedLeadsById(afterSync.device)[leadIds.ofDeletedAccount];
+
+    expect(JSON.stringify(lead.sentMails)).not.toContain('Sofia Brandt');
   });
 
   test('only the operation that was refused for its content remains', () => {

@@ -275,7 +275,8 @@ components:
           description: >-
             With status `failed`: DELIVERY_UNCERTAIN, RECIPIENT_REFUSED, MAIL_REFUSED,
             MAIL_SERVER_UNAVAILABLE, OPTED_OUT, MATERIAL_REMOVED, DAILY_LIMIT_REACHED or
-            LEAD_DELETED. With status `queued`, MAIL_SERVER_UNAVAILABLE means that a retry follows.
+            LEAD_DELETED. With status `queued`, MAIL_SERVER_UNAVAILABLE means that a retry follows,
+            and DAILY_LIMIT_REACHED or CONFIRMATION_REQUIRED that the mail waits for that limit.
           type: string
           nullable: true
         providerId: {type: string, nullable: true}
