@@ -48,6 +48,12 @@ test('retries a session that failed to open', async () => {
   expect(restoreSession).toHaveBeenCalledTimes(1);
 });
 
+test('names the request error that kept a session from opening', async () => {
+  const auth = {status: 'failed', requestError: {code: 'SERVER_OUTDATED'}};
+  await renderSignedOut(StartScreen, {auth});
+  expect(screen.getByRole('alert')).toHaveTextContent(/server is too old for this app/);
+});
+
 test('says that loading the team needs a connection', async () => {
   await renderScreen(TeamLoadingScreen, {isOnline: false});
   expect(screen.getByRole('alert')).toHaveTextContent(/needs a connection once/);
