@@ -4,6 +4,7 @@ import {selectFormatMismatchCode, selectIsOnline} from './state/outboxSelectors'
 import {backoffCleared} from './state/outboxSlice';
 import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlice';
 import {selectCurrentEventId, selectEventById, selectHasTeam} from './state/teamSelectors';
+import {drainOutbox} from './tasks/drainOutbox';
 import {pullLeads} from './tasks/pullLeads';
 import {pushOperations} from './tasks/pushOperations';
 import {recoverLostLeads} from './tasks/recoverLostLeads';
@@ -170,6 +171,16 @@ export function createSyncEngine(context) {
     syncNow();
   }
 
+  function enterBackground() {
+    stopLiveUpdates();
+    store.dispatch(backoffCleared());
+    const work = drainOutbox(context, {
+      sendItems: () => sendOutbox().then(requestUpload),
+      isInBackground: () => isRunning && pollTimer === null,
+    });
+    platform.lifecycle.keepRunningUntil(work);
+  }
+
   function handleConnectivity(isConnected) {
     if (isConnected) {
       syncNow();
@@ -191,7 +202,7 @@ export function createSyncEngine(context) {
       unsubscribers = [
         platform.connectivity.subscribe(handleConnectivity),
         platform.lifecycle.subscribe(isForeground =>
-          isForeground ? startLiveUpdates() : stopLiveUpdates(),
+          isForeground ? startLiveUpdates() : enterBackground(),
         ),
       ];
     },

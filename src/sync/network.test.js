@@ -41,6 +41,34 @@ test.each([
   expect(harness.api.state.leadsById.has(leadId)).toBe(true);
 });
 
+test('keeps the app running in the background until the outbox is sent', async () => {
+  const device = await startDevice();
+  harness.api.setSwitches({errorStatus: 500});
+  await device.createLead();
+  await device.synchronize();
+  harness.api.setSwitches();
+
+  device.platform.controls.setForeground(false);
+  await device.platform.controls.waitForBackgroundWork();
+
+  expect(selectOutboxItems(device.getState())).toEqual([]);
+});
+
+test('tries again in the background when the first request does not get through', async () => {
+  installFakeClock();
+  const device = await startDevice();
+  harness.api.setSwitches({isOffline: true});
+  const leadId = await device.createLead();
+  device.platform.controls.setForeground(false);
+  await device.synchronize();
+  harness.api.setSwitches();
+
+  jest.advanceTimersByTime(5_000);
+  await waitUntilSent(device);
+
+  expect(harness.api.state.leadsById.has(leadId)).toBe(true);
+});
+
 test('retries 5 s after a server error', async () => {
   installFakeClock();
   const device = await startDevice();
