@@ -1,4 +1,10 @@
 import {LIMITS} from './limits.js';
+import {
+  getPhoneError,
+  normalizePhone,
+  normalizePhoneWithExtension,
+  splitPhoneExtension,
+} from './phones.js';
 import {exceedsLength, normalizeLine} from './text.js';
 
 export const CONTACT_FIELDS = Object.freeze([
@@ -18,8 +24,6 @@ export const CONTACT_FIELDS = Object.freeze([
 
 const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00c0-\u1fff\u3040-\ud7ff-]{1,63}$/i;
 const EMAIL_LOCAL_SEGMENT = /^[a-z0-9\u00c0-\u1fff!#$%&'*+/=?^_`{|}~-]+$/i;
-const PHONE = /^\+?[\d -]+$/;
-const PHONE_MIN_DIGITS = 3;
 const URL_SCHEME = /^[a-z][a-z0-9+-]*:(?!\d)/i;
 const WEB_URL = /^https?:\/\/([^/?#:\s]+)(:\d{1,5})?([/?#]\S*)?$/i;
 
@@ -38,7 +42,11 @@ function isValidDomain(domain) {
 export function normalizeEmail(value) {
   const line = normalizeLine(value);
   const address = /^[^<>]*<([^<>]+)>$/.exec(line)?.[1] ?? line;
-  return address.replace(/^mailto:/i, '').trim();
+  // A phone's keyboard replaces an apostrophe with a typographic one.
+  return address
+    .replace(/^mailto:/i, '')
+    .replace(/[‘’]/g, "'")
+    .trim();
 }
 
 /** Returns the form in which two email addresses are compared. */
@@ -54,27 +62,6 @@ export function isValidEmail(value) {
     parts[0].split('.').every(segment => EMAIL_LOCAL_SEGMENT.test(segment)) &&
     isValidDomain(parts[1])
   );
-}
-
-/** Turns brackets, slashes and dots into spaces, and drops the `(0)` after a country code. */
-function normalizePhone(value) {
-  return normalizeLine(value)
-    .replace(/^tel: ?/i, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/^(\(?(?:\+ ?|00)\d{1,3}\)?)[ .-]?\( ?0 ?\)/, '$1 ')
-    .replace(/^\(0\) ?/, '0')
-    .replace(/[()[\]/.·• ]+/g, ' ')
-    .trim()
-    .replace(/^\+ /, '+');
-}
-
-export function isValidPhone(value) {
-  return PHONE.test(value) && value.replace(/\D/g, '').length >= PHONE_MIN_DIGITS;
-}
-
-/** Returns the digits and leading `+` of a valid phone number, for a `tel:` link. */
-export function getDialNumber(phone) {
-  return phone.replace(/[^\d+]/g, '');
 }
 
 /** Adds `https://` when `value` has no scheme. */
@@ -94,12 +81,17 @@ export function isValidUrl(value) {
   return Boolean(match) && isValidDomain(match[1]);
 }
 
-const PHONE_FORMAT = {normalize: normalizePhone, isValid: isValidPhone, code: 'INVALID_PHONE'};
 const FIELD_FORMATS = {
-  email: {normalize: normalizeEmail, isValid: isValidEmail, code: 'INVALID_EMAIL'},
-  phone: PHONE_FORMAT,
-  mobile: PHONE_FORMAT,
-  website: {normalize: normalizeUrl, isValid: isValidUrl, code: 'INVALID_URL'},
+  email: {
+    normalize: normalizeEmail,
+    getError: value => (isValidEmail(value) ? null : 'INVALID_EMAIL'),
+  },
+  phone: {
+    normalize: normalizePhoneWithExtension,
+    getError: value => getPhoneError(splitPhoneExtension(value).phone),
+  },
+  mobile: {normalize: normalizePhone, getError: getPhoneError},
+  website: {normalize: normalizeUrl, getError: value => (isValidUrl(value) ? null : 'INVALID_URL')},
 };
 
 export function normalizeContactField(field, value) {
@@ -109,7 +101,7 @@ export function normalizeContactField(field, value) {
 
 /**
  * Validates `value` as typed. An empty value is valid.
- * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_URL' | null}
+ * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_URL' | null}
  */
 export function getContactFieldError(field, value) {
   const normalizedValue = normalizeContactField(field, value);
@@ -117,7 +109,7 @@ export function getContactFieldError(field, value) {
     return 'TOO_LONG';
   }
   const format = FIELD_FORMATS[field];
-  return format && normalizedValue !== '' && !format.isValid(normalizedValue) ? format.code : null;
+  return format && normalizedValue !== '' ? format.getError(normalizedValue) : null;
 }
 
 /** A lead needs a last name or a company. */

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import {
   CONTACT_FIELDS,
   getContactFieldError,
-  getDialNumber,
   hasIdentity,
   normalizeContactField,
 } from './contact.js';
+import {getDialNumber} from './phones.js';
 
 test.each([
   ['phone', '+49 (0)30 / 000 00-12', '+49 30 000 00-12'],
@@ -14,6 +14,12 @@ test.each([
   ['phone', '(0)30 00000', '030 00000'],
   ['phone', '(030) 000.00.12', '030 000 00 12'],
   ['phone', '\u202a+49\u00a030\u00a0000\u201112\u202c', '+49 30 000-12'],
+  ['phone', '202-555-0142 x11', '202-555-0142 x11'],
+  ['phone', '(202) 555-0142, ext. 11', '202 555-0142 x11'],
+  ['phone', 'tel:+1-202-555-0142;ext=102', '+1-202-555-0142 x102'],
+  ['phone', '01 555 0142 (DW 11)', '01 555 0142 x11'],
+  ['phone', '2025550142,11', '2025550142 x11'],
+  ['email', 'alex.o’probe@probe.example', "alex.o'probe@probe.example"],
   ['mobile', 'tel:+1 (555) 000-0100', '+1 555 000-0100'],
   ['email', ' Alex.Probe@Müller-Bau.example ', 'Alex.Probe@Müller-Bau.example'],
   ['email', 'Alex Probe <alex@probe.example>', 'alex@probe.example'],
@@ -32,6 +38,10 @@ test.each([
 test.each([
   ['phone', '030 CALL ME', 'INVALID_PHONE'],
   ['phone', '+49 +30 000', 'INVALID_PHONE'],
+  ['phone', 'x11', 'INVALID_PHONE'],
+  ['phone', '12', 'INVALID_PHONE_LENGTH'],
+  ['phone', '---123', 'INVALID_PHONE_LENGTH'],
+  ['mobile', '1'.repeat(40), 'INVALID_PHONE_LENGTH'],
   ['email', 'alex@probe', 'INVALID_EMAIL'],
   ['email', 'alex probe@probe.example', 'INVALID_EMAIL'],
   ['email', 'alex..probe@probe.example', 'INVALID_EMAIL'],
@@ -49,6 +59,10 @@ test('dials a number without the trunk prefix in brackets', () => {
   expect(getDialNumber(phone)).toBe('+49300000012');
 });
 
+test('dials the extension after a pause', () => {
+  expect(getDialNumber('202-555-0142 x11')).toBe('2025550142,11');
+});
+
 test.each([
   [{lastName: 'Probe', company: ''}, true],
   [{lastName: '', company: 'Probe AG'}, true],
@@ -61,7 +75,9 @@ test('keeps a valid value unchanged when it is normalized again', () => {
   const fragments = ['+49', '(0)', '030', ' ', '/', '.', '-', '@', 'probe', '.example', '<', '>'];
   const text = fc.oneof(
     fc.string({unit: 'binary'}),
-    fc.string({unit: fc.constantFrom(...fragments, 'mailto:', 'tel:', 'https://', '\u200e')}),
+    fc.string({
+      unit: fc.constantFrom(...fragments, 'mailto:', 'tel:', 'x', ',', 'https://', '\u200e'),
+    }),
   );
   fc.assert(
     fc.property(fc.constantFrom(...CONTACT_FIELDS), text, (field, input) => {

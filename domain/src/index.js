@@ -24,6 +24,7 @@ export {getConflictValues} from './operations/conflicts.js';
 export {OperationError} from './operations/OperationError.js';
 export {OPERATION_NAMES, validateOperation} from './operations/validateOperation.js';
 export * from './permissions.js';
+export * from './phones.js';
 export * from './placeholders.js';
 export * from './questions.js';
 export * from './readAnswers.js';

@@ -16,6 +16,7 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     ownerId,
     coCapturerIds: [],
     ...EMPTY_CONTACT,
+    phoneExtension: '',
     cardImageId: null,
     cardAddedBy: null,
     cardAddedAt: null,

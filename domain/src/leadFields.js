@@ -1,9 +1,10 @@
 import {getSelectedOptions} from './answers.js';
 import {FOLLOW_UP_FIELDS, getFollowUp, NO_FOLLOW_UP} from './followUps.js';
+import {joinPhoneExtension, splitPhoneExtension} from './phones.js';
 
 // A field key names one value that is written, and conflicts, as a unit: a property such as
-// `email`, the four properties of the `followUp`, or a record as `answers.<questionId>` or
-// `ratings.<criterionId>`.
+// `email`, the `phone` with its extension, the four properties of the `followUp`, or a record as
+// `answers.<questionId>` or `ratings.<criterionId>`.
 export const FOLLOW_UP_FIELD = 'followUp';
 /** The version that a writer has seen of a lead that it has never seen. */
 export const UNSEEN_VERSION = -1;
@@ -26,6 +27,9 @@ export function getFieldValue(lead, field) {
   if (field === FOLLOW_UP_FIELD) {
     return getFollowUp(lead);
   }
+  if (field === 'phone') {
+    return joinPhoneExtension(lead);
+  }
   const [property, recordId] = field.split('.');
   if (!recordId) {
     return lead[property];
@@ -38,9 +42,12 @@ export function isEmptyValue(value) {
   return value === '' || value === null || value === false;
 }
 
-function setFieldValue(lead, field, value) {
+export function setFieldValue(lead, field, value) {
   if (field === FOLLOW_UP_FIELD) {
     return {...lead, ...(value ?? NO_FOLLOW_UP)};
+  }
+  if (field === 'phone') {
+    return {...lead, ...splitPhoneExtension(value)};
   }
   const [property, recordId] = field.split('.');
   if (!recordId) {

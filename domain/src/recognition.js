@@ -1,7 +1,7 @@
 import {listPendingCardPhotos, setCardPhotoStatus} from './cardPhotos.js';
 import {CONTACT_FIELDS, hasIdentity} from './contact.js';
 import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
-import {writeField} from './leadFields.js';
+import {getFieldValue, writeField} from './leadFields.js';
 import {foldAccents} from './text.js';
 
 const RECOGNITION_WRITER = {memberId: null, deviceId: null};
@@ -56,7 +56,8 @@ function isOpenToRecognition(lead, field, photo) {
 }
 
 function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
-  const isDifferent = !isSimilarText(lead[field], value);
+  const currentValue = getFieldValue(lead, field);
+  const isDifferent = !isSimilarText(currentValue, value);
   const record = {
     id: getEarlierValueId(photo.id, field),
     field,
@@ -69,8 +70,8 @@ function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
   }
   const writtenLead = writeField(lead, field, value, RECOGNITION_WRITER);
   const filledLead = markRecognized(writtenLead, field, isUncertain);
-  return isDifferent && lead[field] !== ''
-    ? addEarlierValue(filledLead, {...record, value: lead[field], isOpen: false})
+  return isDifferent && currentValue !== ''
+    ? addEarlierValue(filledLead, {...record, value: currentValue, isOpen: false})
     : filledLead;
 }
 
@@ -86,7 +87,7 @@ export function applyRecognition(lead, {cardImageId, fields, uncertainFields}) {
   }
   const results = CONTACT_FIELDS.filter(field => fields[field]).map(field => ({
     field,
-    value: fields[field],
+    value: getFieldValue(fields, field),
     isUncertain: uncertainFields.includes(field),
   }));
   if (results.length === 0) {

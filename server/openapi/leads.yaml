@@ -110,6 +110,8 @@ components:
         company: {type: string}
         email: {type: string}
         phone: {type: string}
+        phoneExtension:
+          {type: string, description: 'An operation writes it as part of phone: 202-555-0142 x11.'}
         mobile: {type: string}
         website: {type: string}
         street: {type: string}

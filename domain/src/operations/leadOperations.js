@@ -1,7 +1,7 @@
 import {CONTACT_FIELDS, hasIdentity, normalizeContactField} from '../contact.js';
 import {FOLLOW_UP_FIELDS, getFollowUp} from '../followUps.js';
 import {createLead} from '../lead.js';
-import {FOLLOW_UP_FIELD, hasUnseenWrite, writeField} from '../leadFields.js';
+import {FOLLOW_UP_FIELD, hasUnseenWrite, setFieldValue, writeField} from '../leadFields.js';
 import {normalizeParagraphs} from '../text.js';
 import {writeFieldWithConflictCheck} from './conflicts.js';
 import {OperationError} from './OperationError.js';
@@ -27,18 +27,17 @@ function assertIdentity(lead) {
 
 export function buildLead(operation, context) {
   const {eventId, fields, cardImageId} = operation.payload;
-  const lead = createLead({
+  let lead = createLead({
     id: operation.leadId,
     eventId,
     ownerId: context.memberId,
     createdAt: context.actionTime,
   });
   for (const [field, value] of Object.entries(fields)) {
-    lead[field] = normalizeField(field, value);
+    lead = setFieldValue(lead, field, normalizeField(field, value));
   }
   if (cardImageId) {
-    lead.cardImageId = cardImageId;
-    lead.ocrStatus = 'pending';
+    lead = {...lead, cardImageId, ocrStatus: 'pending'};
   }
   assertIdentity(lead);
   return lead;

@@ -24,8 +24,11 @@ const createTextRule = maxLength => value => {
 };
 const createRequiredTextRule = maxLength => value =>
   createTextRule(maxLength)(value) ?? (value.trim() === '' ? 'REQUIRED' : null);
-const createContactRule = field => value =>
-  typeof value === 'string' ? getContactFieldError(field, value) : INVALID;
+// The forms check a number's length. A stored or queued number of any length must not be refused.
+const createContactRule = field => value => {
+  const code = typeof value === 'string' ? getContactFieldError(field, value) : INVALID;
+  return code === 'INVALID_PHONE_LENGTH' ? null : code;
+};
 
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
 const ID = createRule(isUuid);

@@ -1,5 +1,5 @@
 // ical.js is not used to write: it leaves `;` unescaped in FN, TITLE and NOTE, against RFC 2426.
-import {getFullName} from '@fairjot/domain';
+import {getFullName, joinPhoneExtension} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from './createFormatter.js';
 import {splitIntoBatches} from './splitIntoBatches.js';
 
@@ -73,7 +73,7 @@ function createVCard(lead, event, formatter) {
     isCompanyOnly && 'X-ABShowAs:COMPANY',
     createOptionalProperty('TITLE', lead.title),
     createOptionalProperty('EMAIL;TYPE=INTERNET,WORK', lead.email),
-    createOptionalProperty('TEL;TYPE=WORK,VOICE', lead.phone),
+    createOptionalProperty('TEL;TYPE=WORK,VOICE', joinPhoneExtension(lead)),
     createOptionalProperty('TEL;TYPE=CELL,VOICE', lead.mobile),
     createOptionalProperty('ADR;TYPE=WORK', '', '', street, city, '', postcode, country),
     // A URI value is not escaped. A stored website holds no whitespace.

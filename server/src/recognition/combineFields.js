@@ -3,6 +3,7 @@ import {
   getContactFieldError,
   getFullName,
   normalizeContactField,
+  splitPhoneExtension,
 } from '@fairjot/domain';
 import {foldText, getSimilarity, hasAccent, listAsciiSpellings} from './text.js';
 import {firstNames} from './vocabulary/index.js';
@@ -43,7 +44,7 @@ function isCompanyName(code, print) {
 
 function getComparisonKey(field, value) {
   if (NUMBER_FIELDS.includes(field)) {
-    return foldText(value).slice(-COMPARED_DIGIT_COUNT);
+    return foldText(splitPhoneExtension(value).phone).slice(-COMPARED_DIGIT_COUNT);
   }
   if (field === 'email') {
     return value.toLowerCase();
@@ -75,6 +76,8 @@ function isAsciiSpelling(codeValue, printedValue) {
   );
 }
 
+const hasExtension = phone => splitPhoneExtension(phone).phoneExtension !== '';
+
 /** Returns the code's values that are plausible for their field. */
 function getCodeValues(codeFields, print) {
   const code = getValidValues(codeFields ?? {});
@@ -82,8 +85,8 @@ function getCodeValues(codeFields, print) {
 }
 
 /**
- * Returns the 12 lead fields, normalized and valid. A code's plausible values win, printed text
- * fills the gaps, and a value on which the two disagree is uncertain.
+ * Returns the 12 lead fields, normalized and valid, and `phoneExtension` if there is one. A code's
+ * plausible values win, printed text fills the gaps, and a disputed value is uncertain.
  */
 export function combineFields(printed, codeFields) {
   const print = getValidValues(printed.fields);
@@ -96,7 +99,10 @@ export function combineFields(printed, codeFields) {
 
   function isPrintPreferred(field) {
     if (code[field]) {
-      return !isPrintUncertain(field) && isAsciiSpelling(code[field], print[field]);
+      const isPrintRicher =
+        isAsciiSpelling(code[field], print[field]) ||
+        (field === 'phone' && hasExtension(print.phone) && !hasExtension(code.phone));
+      return isPrintRicher && !isPrintUncertain(field) && !disputedFields.includes(field);
     }
     if (NUMBER_FIELDS.includes(field)) {
       return !codeNumberKeys.includes(getComparisonKey(field, print[field]));
@@ -111,5 +117,6 @@ export function combineFields(printed, codeFields) {
   const uncertainFields = CONTACT_FIELDS.filter(field =>
     code[field] ? disputedFields.includes(field) : fields[field] && isPrintUncertain(field),
   );
-  return {fields, uncertainFields};
+  const {phone, phoneExtension} = splitPhoneExtension(fields.phone);
+  return {fields: phoneExtension ? {...fields, phone, phoneExtension} : fields, uncertainFields};
 }

@@ -76,6 +76,11 @@ describe('columns', () => {
     expect(row['Earlier values']).toBe('City: Ulm (read from the card)');
   });
 
+  test('holds an extension beside its number', async () => {
+    const row = await exportExcelRow({phone: '202-555-0142', phoneExtension: '11'});
+    expect(row).toMatchObject({Phone: '202-555-0142', 'Phone extension': '11'});
+  });
+
   test('names an owner without an account "Former member"', async () => {
     expect((await exportExcelRow({ownerId: randomUUID()})).Owner).toBe('Former member');
   });

@@ -63,3 +63,13 @@ test('does not repeat a number that the code files under the other field', () =>
   const {fields} = combineWithPrint({phone: '202 555 0142'}, {mobile: '+1 202 555 0142'});
   expect(fields).toMatchObject({phone: '', mobile: '+1 202 555 0142'});
 });
+
+test.each([
+  ['the card', {phone: '202-555-0142 ext. 11'}, {phone: '+1 202 555 0142'}],
+  ['the code', {}, {phone: '202-555-0142 x11'}],
+])('keeps the extension that %s has beside the number', (_, printedFields, codeFields) => {
+  expect(combineWithPrint(printedFields, codeFields).fields).toMatchObject({
+    phone: '202-555-0142',
+    phoneExtension: '11',
+  });
+});

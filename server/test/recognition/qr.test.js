@@ -153,6 +153,7 @@ describe('vCards as generators write them', () => {
     ['ADR:Postfach 1234;;;Dresden;;01067;', {street: 'Postfach 1234', city: 'Dresden'}],
     ['TEL:+49 170 5550123', {phone: undefined, mobile: '+49 170 5550123'}],
     ['TEL;TYPE=MOBILE:202 555 0142', {phone: undefined, mobile: '202 555 0142'}],
+    ['TEL;VALUE=uri:tel:+1-202-555-0142;ext=102', {phone: '+1-202-555-0142 x102'}],
     ['TEL;TYPE=workfax:+49 351 555099', {phone: undefined, mobile: undefined}],
     ['item1.TEL:202 555 0142\nitem1.X-ABLabel:Mobile', {phone: undefined, mobile: '202 555 0142'}],
     ['ORG:Nordlicht\n EMAIL:a@probe.example', {company: 'Nordlicht', email: 'a@probe.example'}],

@@ -1,6 +1,7 @@
 import {
   CONTACT_FIELDS,
   getContactFieldError,
+  getFieldValue,
   hasIdentity,
   normalizeContactField,
 } from '@fairjot/domain';
@@ -21,7 +22,7 @@ export const contactSchema = object(
 );
 
 export function getContactValues(lead) {
-  return Object.fromEntries(CONTACT_FIELDS.map(field => [field, lead[field]]));
+  return Object.fromEntries(CONTACT_FIELDS.map(field => [field, getFieldValue(lead, field)]));
 }
 
 /** Returns the normalized values of those `editedFields` that differ from `lead`. */
@@ -29,6 +30,6 @@ export function getChangedValues(lead, values, editedFields) {
   return Object.fromEntries(
     editedFields
       .map(field => [field, normalizeContactField(field, values[field])])
-      .filter(([field, value]) => value !== lead[field]),
+      .filter(([field, value]) => value !== getFieldValue(lead, field)),
   );
 }

@@ -1,4 +1,4 @@
-import {CONTACT_FIELDS, FOLLOW_UP_FIELDS} from '@fairjot/domain';
+import {CONTACT_FIELDS, FOLLOW_UP_FIELDS, getFieldValue} from '@fairjot/domain';
 import {INITIAL_RETRY_STATE} from '../retryPolicy';
 import {selectConfirmedEventLeads} from '../state/leadSelectors';
 import {selectMemberId} from '../state/teamSelectors';
@@ -23,7 +23,9 @@ async function createRecoveryChanges(context, lead) {
     payload: {
       eventId: lead.eventId,
       cardImageId: cardFile ? lead.cardImageId : null,
-      fields: Object.fromEntries(RECOVERED_FIELDS.map(field => [field, lead[field]])),
+      fields: Object.fromEntries(
+        RECOVERED_FIELDS.map(field => [field, getFieldValue(lead, field)]),
+      ),
     },
   };
   const attachmentChanges = await Promise.all(

@@ -52,6 +52,7 @@ export const de = {
   },
 
   leads: 'Leads',
+  phoneExtension: 'Durchwahl',
   leadId: 'Lead-ID',
   event: 'Veranstaltung',
   address: 'Adresse',

@@ -46,6 +46,7 @@ export const en = {
   },
 
   leads: 'Leads',
+  phoneExtension: 'Phone extension',
   leadId: 'Lead ID',
   event: 'Event',
   address: 'Address',

@@ -1,6 +1,7 @@
 import {
   calculateScore,
   CONTACT_FIELDS,
+  getFieldValue,
   getPrimaryCardPhoto,
   listAttachments,
   readAnswers,
@@ -112,7 +113,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   const banner = {label: labels.recordTitle, title: name, subtitle: team.name, logoId: team.logoId};
   const contactRows = CONTACT_FIELDS.filter(field => lead[field] !== '').map(field => [
     labels.fields[field],
-    lead[field],
+    getFieldValue(lead, field),
   ]);
   const cards = lead.cardImageId ? [getPrimaryCardPhoto(lead)] : [];
 

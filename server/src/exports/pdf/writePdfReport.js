@@ -1,4 +1,4 @@
-import {calculateScore, getFullName, listDeliveredMails} from '@fairjot/domain';
+import {calculateScore, getFullName, listDeliveredMails, getFieldValue} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from '../createFormatter.js';
 import {listCountedAnswers} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
@@ -77,7 +77,10 @@ async function writeContact(writer, lead, readMedia) {
   const {labels} = writer;
   const cityLine = joinNonEmpty([lead.postcode, lead.city], ' ');
   const rows = [
-    ...['email', 'phone', 'mobile', 'website'].map(field => [labels.fields[field], lead[field]]),
+    ...['email', 'phone', 'mobile', 'website'].map(field => [
+      labels.fields[field],
+      getFieldValue(lead, field),
+    ]),
     [labels.address, joinNonEmpty([lead.street, cityLine, lead.country], '\n')],
   ].filter(([, value]) => value !== '');
   const writeContactRows = right =>

@@ -90,6 +90,7 @@ export function createColumns(report, formatter) {
     createTimeColumn(labels.lastMailSentAt, lead =>
       listDeliveredMails(lead).map(mail => mail.sentAt),
     ),
+    ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
     ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     createColumn(labels.leadId, lead => lead.id, {width: 38}),
   ];

@@ -1,4 +1,4 @@
-import {isValidPhone} from '@fairjot/domain';
+import {hasPhoneCharacters} from '@fairjot/domain';
 import {stringify} from 'csv-stringify/sync';
 import {createFormatter} from '../createFormatter.js';
 import {splitIntoBatches} from '../splitIntoBatches.js';
@@ -17,7 +17,7 @@ export function* writeCsv(report, {onProgress}) {
   };
   // A CRM needs the leading `+` of a phone number unchanged, and digits cannot call a function.
   const castText = (value, {index}) =>
-    columns[index].type === 'phone' && isValidPhone(value)
+    columns[index].type === 'phone' && hasPhoneCharacters(value)
       ? {value, escape_formulas: false}
       : value;
 

@@ -58,5 +58,5 @@ export function choosePhoneNumbers(numbers, region) {
     candidates.find(number => number.kind === 'phone' && !SWITCHBOARD_LABEL.test(number.label)) ??
     candidates[0];
   const format = number => number && restorePlusSign(number.text.replace(/:/g, '-'), region);
-  return {phone: format(phone), mobile: format(mobile)};
+  return {phone: phone && format(phone) + phone.extension, mobile: format(mobile)};
 }

@@ -141,13 +141,16 @@ function isPlausible(number) {
 
 /**
  * Finds the phone and fax numbers in one line.
- * @returns {{text, kind, label, start, end}[]} `start` and `end` include the label.
+ * @returns {{text, extension, kind, label, start, end}[]} `start` and `end` include the label.
  */
 export function findPhoneNumbers(lineText) {
   const text = repairDigits(lineText);
   const runs = [...text.matchAll(NUMBER)]
     .flatMap(match => splitRun(match[0], match.index))
-    .map(run => ({...run, end: run.end + (EXTENSION.exec(text.slice(run.end))?.[0].length ?? 0)}));
+    .map(run => {
+      const extension = EXTENSION.exec(text.slice(run.end))?.[0] ?? '';
+      return {...run, extension, end: run.end + extension.length};
+    });
   const getBefore = index => text.slice(runs[index - 1]?.end ?? 0, runs[index].start);
   const getAfter = index => text.slice(runs[index].end, runs[index + 1]?.start);
   const getTrailingLabel = index =>
@@ -168,6 +171,7 @@ export function findPhoneNumbers(lineText) {
       const labelLength = kind ? label.length : 0;
       return {
         text: run.text,
+        extension: run.extension,
         kind,
         label,
         before: getBefore(index),

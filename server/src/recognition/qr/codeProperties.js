@@ -1,4 +1,5 @@
 // Turns the values of a code's properties into lead fields, for every format alike.
+import {splitPhoneExtension} from '@fairjot/domain';
 import {choosePhoneNumbers} from '../fields/choosePhoneNumbers.js';
 import {parseAddressText} from '../fields/extractAddress.js';
 import {parseHost} from '../fields/hosts.js';
@@ -99,11 +100,15 @@ export function interpretAddress(components) {
 export function interpretNumbers(numbers, region) {
   const voiceNumbers = numbers
     .filter(({text, type = ''}) => text && !NON_VOICE_TYPE.test(type))
-    .map(({text, type = ''}) => ({
-      text: text.replace(/^tel:/i, ''),
-      kind: MOBILE_TYPE.test(type) ? 'mobile' : undefined,
-      label: type,
-    }));
+    .map(({text, type = ''}) => {
+      const {phone, phoneExtension} = splitPhoneExtension(text.replace(/^tel:/i, ''));
+      return {
+        text: phone,
+        extension: phoneExtension && ` x${phoneExtension}`,
+        kind: MOBILE_TYPE.test(type) ? 'mobile' : undefined,
+        label: type,
+      };
+    });
   return choosePhoneNumbers(voiceNumbers, region);
 }
 

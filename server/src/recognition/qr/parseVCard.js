@@ -26,7 +26,7 @@ export function parseVCard(text, region) {
   const [lastName, firstName] = findProperty('N')?.components ?? [];
   const name = interpretName({firstName, lastName, fullName: findProperty('FN')?.value});
   const numbers = listProperties('TEL').map(property => ({
-    text: property.components[0],
+    text: property.value,
     type: [...property.parameters, findLabel(property)].join(' '),
   }));
   return {

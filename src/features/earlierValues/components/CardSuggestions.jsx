@@ -1,4 +1,4 @@
-import {listCardSuggestions} from '@fairjot/domain';
+import {getFieldValue, listCardSuggestions} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Row} from '../../../design-system';
@@ -33,7 +33,9 @@ export default function CardSuggestions({lead, hiddenFields = []}) {
             key={id}
             caption={getFieldLabel(field)}
             value={value}
-            detail={t('suggestions.current', {value: formatFieldValue(field, lead[field])})}
+            detail={t('suggestions.current', {
+              value: formatFieldValue(field, getFieldValue(lead, field)),
+            })}
             actionLabel={t('suggestions.use')}
             onChoose={() => resolveValues([suggestion], 'restore')}
           />

@@ -1,4 +1,4 @@
-import {getDialNumber} from '@fairjot/domain';
+import {getDialNumber, getFieldValue} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -67,7 +67,8 @@ export default function ContactCard({lead}) {
     <Card isPadded={false} style={styles.card}>
       <View style={styles.links}>
         {LINKS.filter(({field}) => lead[field]).map(({field, labelKey, getUrl, ...linkProps}) => {
-          const text = lead[field].replace(/^https?:\/\//, '');
+          const value = getFieldValue(lead, field);
+          const text = value.replace(/^https?:\/\//, '');
           return (
             <ContactLink
               key={field}
@@ -75,7 +76,7 @@ export default function ContactCard({lead}) {
               aria-label={t(labelKey, {value: text})}
               {...linkProps}
               text={text}
-              onPress={() => openUrl(getUrl(lead[field]))}
+              onPress={() => openUrl(getUrl(value))}
             />
           );
         })}

@@ -1,4 +1,3 @@
-import {CONTACT_FIELDS} from '@fairjot/domain';
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useCallback, useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
@@ -22,9 +21,9 @@ export function useLeadForm(lead) {
   const [edits, setEdits] = useState({fields: [], origin: null});
 
   useEffect(() => {
-    for (const field of CONTACT_FIELDS) {
-      if (!edits.fields.includes(field) && getValues(field) !== lead[field]) {
-        resetField(field, {defaultValue: lead[field]});
+    for (const [field, value] of Object.entries(getContactValues(lead))) {
+      if (!edits.fields.includes(field) && getValues(field) !== value) {
+        resetField(field, {defaultValue: value});
       }
     }
   }, [lead, edits, getValues, resetField]);
