@@ -29,26 +29,25 @@ function isEmptyValue(property, value) {
   return Array.isArray(emptyValue) ? value.length === 0 : value === emptyValue;
 }
 
-/** Returns a copy of a compact lead with each member reference replaced by `convertMember`. */
-function mapMembers(compact, convertMember) {
-  const result = {...compact};
+/** Replaces each member reference of `target` with `convertMember`. It copies the records. */
+function convertMembers(target, convertMember) {
+  const convertReference = reference => (reference === null ? null : convertMember(reference));
   for (const property of MEMBER_PROPERTIES) {
-    if (property in compact) {
-      result[property] = convertMember(compact[property]);
+    if (property in target) {
+      target[property] = convertReference(target[property]);
     }
   }
-  if ('coCapturerIds' in compact) {
-    result.coCapturerIds = compact.coCapturerIds.map(convertMember);
+  if (target.coCapturerIds?.length > 0) {
+    target.coCapturerIds = target.coCapturerIds.map(convertReference);
   }
   for (const [list, property] of MEMBER_PROPERTY_BY_LIST) {
-    if (list in compact) {
-      result[list] = compact[list].map(record => ({
+    if (target[list]?.length > 0) {
+      target[list] = target[list].map(record => ({
         ...record,
-        [property]: record[property] === null ? null : convertMember(record[property]),
+        [property]: convertReference(record[property]),
       }));
     }
   }
-  return result;
 }
 
 /** Returns `[field, alias]` pairs. An alias such as `answers[0]` avoids repeating a record's id. */
@@ -73,10 +72,11 @@ function groupWritesByWriter(lead) {
   return writers;
 }
 
-function indexWritesByField(writers, lead) {
+function indexWritesByField({writers, memberIds}, lead) {
   const fieldsByAlias = new Map(listFieldAliases(lead).map(([field, alias]) => [alias, field]));
   const fieldWrites = {};
-  for (const {memberId, deviceId, versions} of writers) {
+  for (const {memberId: memberIndex, deviceId, versions} of writers) {
+    const memberId = memberIds[memberIndex] ?? null;
     for (const [key, version] of Object.entries(versions)) {
       fieldWrites[fieldsByAlias.get(key) ?? key] = {version, deviceId, memberId};
     }
@@ -90,22 +90,24 @@ export function compactLead(lead) {
     return lead;
   }
   const memberIds = [];
+  function getMemberIndex(memberId) {
+    if (!memberIds.includes(memberId)) {
+      memberIds.push(memberId);
+    }
+    return memberIds.indexOf(memberId);
+  }
+
   const compact = {memberIds};
   for (const property of Object.keys(lead)) {
     if (property !== 'fieldWrites' && !isEmptyValue(property, lead[property])) {
       compact[property] = lead[property];
     }
   }
-  const writers = groupWritesByWriter(lead);
-  if (writers.length > 0) {
-    compact.writers = writers;
+  if (Object.keys(lead.fieldWrites).length > 0) {
+    compact.writers = groupWritesByWriter(lead);
   }
-  return mapMembers(compact, memberId => {
-    if (!memberIds.includes(memberId)) {
-      memberIds.push(memberId);
-    }
-    return memberIds.indexOf(memberId);
-  });
+  convertMembers(compact, getMemberIndex);
+  return compact;
 }
 
 /** Reverses `compactLead`. */
@@ -113,10 +115,15 @@ export function expandLead(compact) {
   if (compact.erased) {
     return compact;
   }
-  const {memberIds, writers, ...values} = mapMembers(compact, index => compact.memberIds[index]);
-  const lead = Object.assign(createLead(values), values);
-  if (writers) {
-    lead.fieldWrites = indexWritesByField(writers, lead);
+  const lead = createLead(compact);
+  for (const property of Object.keys(compact)) {
+    if (property !== 'memberIds' && property !== 'writers') {
+      lead[property] = compact[property];
+    }
+  }
+  convertMembers(lead, index => compact.memberIds[index]);
+  if (compact.writers) {
+    lead.fieldWrites = indexWritesByField(compact, lead);
   }
   return lead;
 }

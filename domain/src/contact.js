@@ -55,12 +55,12 @@ export function getEmailKey(value) {
 }
 
 export function isValidEmail(value) {
-  const parts = value.split('@');
+  const [localPart, ...domains] = value.split('@');
   return (
     value.length <= LIMITS.contactFieldLength &&
-    parts.length === 2 &&
-    parts[0].split('.').every(segment => EMAIL_LOCAL_SEGMENT.test(segment)) &&
-    isValidDomain(parts[1])
+    domains.length === 1 &&
+    localPart.split('.').every(segment => EMAIL_LOCAL_SEGMENT.test(segment)) &&
+    isValidDomain(domains[0])
   );
 }
 

@@ -5,6 +5,17 @@ function startPrefetch(fetchPage, cursor) {
   return request;
 }
 
+/** Returns the requests for the pages after `page` by cursor. It reuses those that are running. */
+function prefetchNextPages(page, runningRequests, fetchPage) {
+  const cursors = page.hasMore ? [page.cursor, ...page.prefetchCursors] : [];
+  return new Map(
+    cursors.map(cursor => [
+      cursor,
+      runningRequests.get(cursor) ?? startPrefetch(fetchPage, cursor),
+    ]),
+  );
+}
+
 /**
  * Passes the pages after the cursor `since` to `storePage`, in order. The following pages
  * download meanwhile. One is used only if it starts at the cursor of the page before it.
@@ -16,13 +27,7 @@ export async function pullPages({since, fetchPage, storePage}) {
   while (!isComplete) {
     const prefetch = prefetchesByCursor.get(cursor);
     const page = await (prefetch ?? fetchPage(cursor));
-    const nextCursors = page.hasMore ? [page.cursor, ...page.prefetchCursors] : [];
-    prefetchesByCursor = new Map(
-      nextCursors.map(nextCursor => [
-        nextCursor,
-        prefetchesByCursor.get(nextCursor) ?? startPrefetch(fetchPage, nextCursor),
-      ]),
-    );
+    prefetchesByCursor = prefetchNextPages(page, prefetchesByCursor, fetchPage);
     await storePage(page);
     cursor = page.cursor;
     // A prefetched page can be older than the page before it, so it cannot prove the end.

@@ -2,6 +2,7 @@ import {replaceMemberIds, upgradeLead} from '@fairjot/domain';
 import {sequelize} from '../config/database.js';
 import {Event, Lead, Member, Question, Team} from '../models/index.js';
 import {decryptBuffer} from '../services/encryption.js';
+import {reassignAppliedOperations} from '../services/leads/appliedOperations.js';
 import {encryptLead, SCHEMA_VERSION} from '../services/leads/leadDocuments.js';
 import {getTeamKey} from '../services/teamKeys.js';
 import {loadMailUpgrade} from './loadMailUpgrade.js';
@@ -22,6 +23,15 @@ async function createDocumentUpgrade(teamId, teamKey) {
       throw new Error(`The document of lead ${id} cannot be upgraded`, {cause: error});
     }
   };
+}
+
+/** Follows a tombstone's chain of merges. Both format versions store a tombstone alike. */
+async function findSurvivor(lead, teamKey, transaction) {
+  if (!lead.mergedIntoId) {
+    return lead;
+  }
+  const {id, document} = await Lead.findByPk(lead.mergedIntoId, {raw: true, transaction});
+  return findSurvivor(JSON.parse(decryptBuffer(teamKey, document, id)), teamKey, transaction);
 }
 
 /**
@@ -49,6 +59,10 @@ async function upgradeBatch(batch, transaction) {
       document: encryptLead(teamKey, {...lead, version}),
     };
     await Lead.update(values, {where: {id: row.id}, transaction});
+    if (lead.erased) {
+      const survivor = await findSurvivor(lead, teamKey, transaction);
+      await reassignAppliedOperations(lead.id, survivor, transaction);
+    }
   }
   await event.update({sequenceNumber: event.sequenceNumber + rows.length}, {transaction});
   return rows.length;

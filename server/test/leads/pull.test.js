@@ -145,6 +145,15 @@ test('starts again when the cursor is ahead of the event', async () => {
   expect(page).toMatchObject({isReset: true, leads: [lead]});
 });
 
+test('fails in tests when a page does not match the OpenAPI file', async () => {
+  const {id} = await saveLead(admin, event);
+  await updateLead(team.id, id, lead => ({...lead, lastName: 42}));
+
+  const response = await requestAs(admin).get('/leads').query({eventId: event.id});
+
+  expect(response.status).toBe(500);
+});
+
 test('compresses the response', async () => {
   await pushOperations(
     admin,

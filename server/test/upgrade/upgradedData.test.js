@@ -2,6 +2,7 @@ import {recording, restoreVersion1Server} from './support.js';
 import {createHash} from 'node:crypto';
 import {getAnswerField, readAnswers} from '@fairjot/domain';
 import {beforeAll, describe, expect, test} from 'vitest';
+import {sequelize} from '../../src/config/database.js';
 import {taskList as accountTasks} from '../../src/jobs/accounts.js';
 import {taskList as exportTasks} from '../../src/jobs/exports.js';
 import {taskList as mailTasks} from '../../src/jobs/mail.js';
@@ -57,6 +58,14 @@ describe('leads', () => {
     const lead = upgradedLeads.find(({id}) => id === leadIds[name]);
 
     expect(lead).toMatchObject(getExpectedLead(getRecordedLead(name)));
+  });
+
+  test.each(['erased', 'mergedAway'])('keeps no operation id with the lead "%s"', async name => {
+    const [rows] = await sequelize.query('SELECT id FROM applied_operations WHERE lead_id = $1', {
+      bind: [leadIds[name]],
+    });
+
+    expect(rows).toEqual([]);
   });
 
   test("opens another team's leads with that team's key", async () => {

@@ -56,18 +56,11 @@ export function filterLeads(leads, filters, {memberId, criteria}) {
   );
 }
 
-/** Sorts only the distinct ranks, which are few, and keeps the order of leads with equal rank. */
 function sortByRank(leads, getRank) {
-  const leadsByRank = new Map();
-  for (const lead of leads) {
-    const rank = getRank(lead);
-    if (!leadsByRank.has(rank)) {
-      leadsByRank.set(rank, []);
-    }
-    leadsByRank.get(rank).push(lead);
-  }
-  const ranks = [...leadsByRank.keys()].sort((first, second) => first - second);
-  return ranks.flatMap(rank => leadsByRank.get(rank));
+  return leads
+    .map(lead => ({lead, rank: getRank(lead)}))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({lead}) => lead);
 }
 
 function getDueRank({dueDate, isFollowUpDone}) {

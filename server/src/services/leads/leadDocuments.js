@@ -8,14 +8,13 @@ export function encryptLead(teamKey, lead) {
   return encryptBuffer(teamKey, Buffer.from(JSON.stringify(compactLead(lead))), lead.id);
 }
 
-/** Returns the UTF-8 JSON of the row's compact lead or tombstone. */
-export function decryptLeadJson(teamKey, {id, schemaVersion, document}) {
+export function decryptCompactLead(teamKey, {id, schemaVersion, document}) {
   if (schemaVersion !== SCHEMA_VERSION) {
     throw new Error(`Lead ${id} has schemaVersion ${schemaVersion}; expected ${SCHEMA_VERSION}`);
   }
-  return decryptBuffer(teamKey, document, id);
+  return JSON.parse(decryptBuffer(teamKey, document, id));
 }
 
 export function decryptLead(teamKey, row) {
-  return expandLead(JSON.parse(decryptLeadJson(teamKey, row)));
+  return expandLead(decryptCompactLead(teamKey, row));
 }

@@ -3,7 +3,7 @@ import {createNotFoundError} from '../../errors/HttpError.js';
 import {Lead} from '../../models/index.js';
 import {prepareQuery} from '../preparedQueries.js';
 import {getTeamKey} from '../teamKeys.js';
-import {decryptLead, decryptLeadJson} from './leadDocuments.js';
+import {decryptCompactLead, decryptLead} from './leadDocuments.js';
 
 export const MAX_PAGE_LEAD_COUNT = 1000;
 // A page ends with the lead that crosses this size.
@@ -55,7 +55,10 @@ function parseCursor(cursor) {
   return {epoch, sequenceNumber: Number(sequenceNumber)};
 }
 
-/** Returns the cursors at which the pages after `lastRow` end, except that of the final page. */
+/**
+ * Returns the cursors at which the pages after `lastRow` end, except that of the final page. A
+ * device requests those pages at once, so the database, the API and the device work in parallel.
+ */
 async function listPrefetchCursors(eventId, lastRow) {
   const cursors = [];
   let {sequenceNumber} = lastRow;
@@ -69,10 +72,7 @@ async function listPrefetchCursors(eventId, lastRow) {
   return cursors;
 }
 
-/**
- * Returns the leads and tombstones that changed after the cursor `since`, oldest change first.
- * `decryptRow` yields the JSON of one of `rows`, so a pull neither parses nor serializes a lead.
- */
+/** Returns the compact leads and tombstones that changed after `since`, oldest change first. */
 export async function readLeadPage(teamId, eventId, since) {
   const start = parseCursor(since);
   const rows = await queryPageRows(teamId, eventId, start.epoch, start.sequenceNumber);
@@ -84,8 +84,7 @@ export async function readLeadPage(teamId, eventId, since) {
   const hasMore = lastSequenceNumber < eventSequenceNumber;
   const teamKey = await getTeamKey(teamId);
   return {
-    rows: rows.filter(row => row.id),
-    decryptRow: row => decryptLeadJson(teamKey, row),
+    leads: rows.filter(row => row.id).map(row => decryptCompactLead(teamKey, row)),
     cursor: formatCursor(epoch, lastSequenceNumber),
     prefetchCursors: hasMore ? await listPrefetchCursors(eventId, rows.at(-1)) : [],
     hasMore,
@@ -100,8 +99,8 @@ export async function* readEventLeads(teamId, eventId) {
   let page = {hasMore: true};
   while (page.hasMore) {
     page = await readLeadPage(teamId, eventId, page.cursor);
-    const leads = page.rows
-      .map(row => expandLead(JSON.parse(page.decryptRow(row))))
+    const leads = page.leads
+      .map(expandLead)
       .filter(lead => !lead.erased && !lead.deleted && !yieldedLeadIds.has(lead.id));
     leads.forEach(lead => yieldedLeadIds.add(lead.id));
     yield leads;

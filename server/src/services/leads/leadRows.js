@@ -33,23 +33,13 @@ export function selectLeadRows(leadIds, transaction) {
 
 /** Inserts or updates `rows` of one locked event, and gives each the next sequence number. */
 export async function upsertLeadRows({teamId, event, rows, timestamp}, transaction) {
-  // The documents travel as one binary parameter. As an array they would be encoded as hex text.
-  let documentOffset = 0;
-  const rowValues = rows.map(({id, version, deletedAt, document}, index) => {
-    const start = documentOffset + 1;
-    documentOffset += document.length;
-    const sequenceNumber = event.sequenceNumber + index + 1;
-    return {id, version, deletedAt, sequenceNumber, start, length: document.length};
-  });
   const [, rowCount] = await sequelize.query(
-    `WITH updated_event AS (UPDATE events SET sequence_number = $sequenceNumber WHERE id = $eventId)
-     INSERT INTO leads (id, team_id, event_id, sequence_number, version, updated_at, deleted_at,
-                        schema_version, document)
-     SELECT id, $teamId, $eventId, "sequenceNumber", version, $timestamp, "deletedAt",
-            ${SCHEMA_VERSION}, substring($documents::bytea FROM start FOR length)
-     FROM json_to_recordset($rowValues) AS row_values (
-       id uuid, "sequenceNumber" integer, version integer, "deletedAt" timestamptz,
-       start integer, length integer)
+    `WITH updated_event AS (UPDATE events SET sequence_number = $lastNumber WHERE id = $eventId)
+     INSERT INTO leads (team_id, event_id, updated_at, schema_version,
+                        id, sequence_number, version, deleted_at, document)
+     SELECT $teamId, $eventId, $timestamp, ${SCHEMA_VERSION}, *
+     FROM unnest($ids::uuid[], $sequenceNumbers::integer[], $versions::integer[],
+                 $deletionTimes::timestamptz[], $documents::bytea[])
      ON CONFLICT (id) DO UPDATE SET
        sequence_number = excluded.sequence_number, version = excluded.version,
        updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
@@ -59,10 +49,13 @@ export async function upsertLeadRows({teamId, event, rows, timestamp}, transacti
       bind: {
         teamId,
         eventId: event.id,
-        sequenceNumber: event.sequenceNumber + rows.length,
+        lastNumber: event.sequenceNumber + rows.length,
         timestamp,
-        rowValues: JSON.stringify(rowValues),
-        documents: Buffer.concat(rows.map(row => row.document)),
+        ids: rows.map(row => row.id),
+        sequenceNumbers: rows.map((_row, index) => event.sequenceNumber + index + 1),
+        versions: rows.map(row => row.version),
+        deletionTimes: rows.map(row => row.deletedAt),
+        documents: rows.map(row => row.document),
       },
       type: QueryTypes.INSERT,
       transaction,
