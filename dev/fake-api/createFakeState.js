@@ -46,6 +46,8 @@ function createSnapshot() {
       privacyUrl: '',
       language: 'en',
       inviteCode: 'K7M4QX',
+      isStorageFull: false,
+      mediaMissingAt: null,
       createdAt: CREATED_AT,
     },
     members: [

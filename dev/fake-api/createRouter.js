@@ -102,6 +102,20 @@ export function createRouter(fake) {
     return response.json({id, url: getFileUrl(id)});
   });
 
+  router.get('/media/missing', (request, response) => {
+    const {leadsById, filesById} = fake.state;
+    const items = [...leadsById.values()].flatMap(lead =>
+      (lead.uploadedMediaIds ?? [])
+        .filter(id => !filesById.has(id))
+        .map(id => ({
+          id,
+          kind: lead.attachments.find(attachment => attachment.id === id)?.kind ?? 'card',
+          leadId: lead.id,
+        })),
+    );
+    response.json({items, hasMore: false});
+  });
+
   router.post('/media/urls', ({body}, response) => {
     const items = body.items.filter(item => fake.state.filesById.has(item.id));
     response.json({urls: items.map(item => ({...item, url: getFileUrl(item.id)}))});

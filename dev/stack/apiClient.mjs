@@ -47,7 +47,8 @@ export function createApiClient({apiUrl, accessToken}) {
     /** Takes any number of operations, and returns the leads that they touched. */
     async sync(operations) {
       const leadsById = new Map();
-      for (let index = 0; index < operations.length; index += LIMITS.operationsPerBatch) {
+      let index = 0;
+      while (index < operations.length) {
         const items = operations.slice(index, index + LIMITS.operationsPerBatch);
         const {results, leads} = await client.post('/sync', {deviceId, items});
         const rejection = results.find(result => result.status === 'rejected');
@@ -55,6 +56,7 @@ export function createApiClient({apiUrl, accessToken}) {
           throw new Error(`POST /sync rejected an operation: ${JSON.stringify(rejection)}`);
         }
         leads.forEach(lead => leadsById.set(lead.id, expandLead(lead)));
+        index += results.length;
       }
       return [...leadsById.values()];
     },

@@ -29,6 +29,24 @@ test('sync status', async ({openDevice, saveScreenshot, team}) => {
   await saveScreenshot(page, 'sync-done');
 });
 
+test('full storage', async ({openDevice, saveScreenshot, team}) => {
+  await team.admin.api.createLead({eventId: team.event.id, firstName: 'Jana', lastName: 'Köhler'});
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  await page.route('**/team?*', async route => {
+    const json = await team.admin.api.get('/team');
+    json.team.isStorageFull = true;
+    await route.fulfill({headers: {'Access-Control-Allow-Origin': '*'}, json});
+  });
+  const banner = page.getByRole('button', {name: t('sync:banner.storageFull')});
+  await team.addMember();
+  await banner.waitFor();
+  await saveScreenshot(page, 'storage-full-banner');
+
+  await banner.click();
+  await saveScreenshot(page, 'storage-full');
+});
+
 test('conflict', async ({openDevice, saveScreenshot, team}) => {
   const member = await team.addMember();
   const lead = await member.api.createLead({

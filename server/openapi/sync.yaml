@@ -48,7 +48,9 @@ components:
       required: [results, leads]
       properties:
         results:
-          description: One per item, in the same order.
+          description: >-
+            One per item, in the same order. The list ends early once `leads` exceeds 2 MB, and the
+            device sends the items without a result again.
           type: array
           items: {$ref: '#/components/schemas/OperationResult'}
         leads:

@@ -147,6 +147,8 @@ components:
           privacyUrl,
           language,
           inviteCode,
+          isStorageFull,
+          mediaMissingAt,
           createdAt,
         ]
       properties:
@@ -160,6 +162,12 @@ components:
         privacyUrl: {type: string, description: Empty when unset.}
         language: {$ref: './common.yaml#/components/schemas/Language'}
         inviteCode: {type: string, nullable: true, description: Null unless the caller is an admin.}
+        isStorageFull: {type: boolean, description: Devices hold their uploads while it is true.}
+        mediaMissingAt:
+          description: When the server last found a file missing. See GET /media/missing.
+          type: string
+          format: date-time
+          nullable: true
         createdAt: {type: string, format: date-time}
     Criterion:
       type: object

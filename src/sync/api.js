@@ -69,3 +69,8 @@ export async function postMedia(api, upload, onProgress) {
 export async function fetchMediaUrls(api, items) {
   return requireProperty(await api.post('/media/urls', {items}), 'urls').urls;
 }
+
+/** @returns {Promise<{items: {id: string, kind: string, leadId: string | null}[], hasMore: boolean}>} */
+export async function fetchMissingMedia(api, afterId) {
+  return requireProperty(await api.get('/media/missing', {params: {after: afterId}}), 'items');
+}

@@ -9,6 +9,7 @@ import {pullLeads} from './tasks/pullLeads';
 import {pushOperations} from './tasks/pushOperations';
 import {recoverLostLeads} from './tasks/recoverLostLeads';
 import {uploadFiles} from './tasks/uploadFiles';
+import {createMissingFileUploader} from './tasks/uploadMissingFiles';
 import {adoptPreviousOutboxes} from './upgrade/adoptPreviousOutboxes';
 
 const POLL_INTERVAL_MS = 10_000;
@@ -19,6 +20,7 @@ const POLL_INTERVAL_MS = 10_000;
  */
 export function createSyncEngine(context) {
   const {store, platform, tokenStore, outbox, leadCache, teamCache} = context;
+  const uploadMissingFiles = createMissingFileUploader(context);
   const runningTasks = new Set();
   const pullRequestersByEventId = new Map();
   let unsubscribers = [];
@@ -66,6 +68,7 @@ export function createSyncEngine(context) {
   const requestUpload = createRequester(async () => {
     if (!selectFormatMismatchCode(store.getState())) {
       await uploadFiles(context);
+      await uploadMissingFiles();
     }
   });
   const requestPush = createRequester(() =>

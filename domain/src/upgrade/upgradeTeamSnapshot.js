@@ -42,6 +42,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     ...version1Snapshot,
     // Version 1 did not send it. The server refuses this one, and the device then loads its own.
     revision: 'unknown',
+    team: {...version1Snapshot.team, isStorageFull: false, mediaMissingAt: null},
     members: upgradeMembers(version1Snapshot.members),
     questions: upgradeQuestions(version1Snapshot.questions),
   };

@@ -26,6 +26,8 @@ const TEAM_ATTRIBUTES = [
   'privacyUrl',
   'language',
   'inviteCode',
+  'isStorageFull',
+  'mediaMissingAt',
   'createdAt',
 ];
 

@@ -101,6 +101,15 @@ describe('the list of missing files', () => {
     expect(await fetchMissingMedia(admin)).toEqual([card]);
   });
 
+  test('is announced in the team snapshot', async () => {
+    await deleteFileOfKind('card');
+
+    await taskList.detectMissingFiles();
+
+    const {body} = await requestAs(admin).get('/team');
+    expect(body.team.mediaMissingAt).toEqual(expect.any(String));
+  });
+
   test('continues after an id', async () => {
     await deleteFileOfKind('card');
     await taskList.detectMissingFiles();

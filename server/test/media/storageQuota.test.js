@@ -1,6 +1,8 @@
 import {beforeEach, expect, test} from 'vitest';
 import {config} from '../../src/config/index.js';
+import {taskList} from '../../src/jobs/maintenance.js';
 import {Media} from '../../src/models/index.js';
+import {requestAs} from '../support/api.js';
 import {createTeam} from '../support/factories.js';
 import {saveLead} from '../support/leads.js';
 import {addAttachment, addPhoto, countMedia, uploadMedia} from '../support/media.js';
@@ -22,11 +24,21 @@ beforeEach(async () => {
   nextPhoto = await addAttachment(admin, await saveLead(admin, event));
 });
 
+async function fetchIsStorageFull() {
+  return (await requestAs(admin).get('/team').expect(200)).body.team.isStorageFull;
+}
+
 test('stores no file past the quota', async () => {
   const response = await uploadMedia(admin, nextPhoto).expect(507);
 
   expect(response.body.error.code).toBe('STORAGE_FULL');
   expect(await countMedia(team)).toEqual({rowCount: FILE_COUNT, fileCount: 2 * FILE_COUNT});
+});
+
+test('reports the full storage in the team snapshot', async () => {
+  await uploadMedia(admin, nextPhoto);
+
+  expect(await fetchIsStorageFull()).toBe(true);
 });
 
 test('confirms the retry of a stored file', async () => {
@@ -39,4 +51,13 @@ test("accepts another team's upload", async () => {
   const otherTeam = await createTeam();
 
   expect((await uploadMedia(otherTeam.admin, {kind: 'logo'})).status).toBe(200);
+});
+
+test('reports free storage after an erasure', async () => {
+  await uploadMedia(admin, nextPhoto).expect(507);
+  await requestAs(admin).post(`/leads/${fullLead.id}/erasure`).expect(200);
+
+  await taskList.recheckFullTeams();
+
+  expect(await fetchIsStorageFull()).toBe(false);
 });

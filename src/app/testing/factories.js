@@ -48,6 +48,8 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       privacyUrl: '',
       language: 'en',
       inviteCode: role === 'admin' ? 'K7M4QX' : null,
+      isStorageFull: false,
+      mediaMissingAt: null,
       createdAt: CREATED_AT,
       ...team,
     },

@@ -2,7 +2,9 @@ import {createSelector} from '@reduxjs/toolkit';
 import {
   selectFailedItems,
   selectFormatMismatchCode,
+  selectIsAdmin,
   selectIsOnline,
+  selectIsStorageFull,
   selectOutboxItems,
   selectSyncErrorCode,
 } from '../../sync';
@@ -13,6 +15,14 @@ const STATUSES_BY_MISMATCH_CODE = {APP_OUTDATED: 'appOutdated', SERVER_OUTDATED:
 export const selectChangeItems = createSelector([selectOutboxItems], listChangeItems);
 
 export const selectUnsentCount = state => selectChangeItems(state).length;
+
+/** An admin can free storage. Another member is concerned only while their files wait. */
+function selectIsAffectedByFullStorage(state) {
+  return (
+    selectIsStorageFull(state) &&
+    (selectIsAdmin(state) || selectOutboxItems(state).some(item => item.upload))
+  );
+}
 
 /** Returns the most urgent state, as a key of `STATUS_APPEARANCES`. */
 export function selectOverallStatus(state) {
@@ -25,6 +35,9 @@ export function selectOverallStatus(state) {
   }
   if (!selectIsOnline(state)) {
     return 'offline';
+  }
+  if (selectIsAffectedByFullStorage(state)) {
+    return 'storageFull';
   }
   if (selectSyncErrorCode(state) || selectOutboxItems(state).some(item => item.errorCode)) {
     return 'error';

@@ -4,6 +4,7 @@ import {
   CloudCheck,
   CloudOff,
   CloudUpload,
+  Database,
   Server,
   Smartphone,
 } from '../../design-system/icons';
@@ -13,6 +14,7 @@ export const STATUS_APPEARANCES = {
   serverOutdated: {icon: Server, tone: 'warning'},
   failed: {icon: CircleAlert, tone: 'danger'},
   offline: {icon: CloudOff, tone: 'warning'},
+  storageFull: {icon: Database, tone: 'warning'},
   error: {icon: CloudAlert, tone: 'warning'},
   sending: {icon: CloudUpload, tone: 'primary'},
   synced: {icon: CloudCheck, tone: 'success'},

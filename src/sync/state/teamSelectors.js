@@ -13,6 +13,10 @@ export const selectMaterials = state => state.team.snapshot.materials;
 export const selectTemplates = state => state.team.snapshot.templates;
 export const selectTargets = state => state.team.snapshot.targets;
 
+export const selectIsStorageFull = state => selectHasTeam(state) && selectTeam(state).isStorageFull;
+export const selectMediaMissingAt = state =>
+  selectHasTeam(state) ? selectTeam(state).mediaMissingAt : null;
+
 export const selectActiveMembers = createSelector([selectMembers], members =>
   members.filter(member => member.active),
 );

@@ -3,6 +3,7 @@ import {getAttachedMediaId} from '../operationRules';
 import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
 import {selectIsOnline} from '../state/outboxSelectors';
 import {uploadProgressed} from '../state/outboxSlice';
+import {selectIsStorageFull} from '../state/teamSelectors';
 import {deleteLocalMedia} from './deleteLocalData';
 
 const NEWEST_CARD_WINDOW_MS = 15_000;
@@ -89,7 +90,7 @@ async function uploadItem(context, {id, leadId, upload, tries}) {
 /** Uploads queued files one at a time until none is due. Throws when the server is failing. */
 export async function uploadFiles(context) {
   let item = findNextUpload(context.outbox.getItems());
-  while (item) {
+  while (item && !selectIsStorageFull(context.store.getState())) {
     await uploadItem(context, item);
     item = findNextUpload(context.outbox.getItems());
   }

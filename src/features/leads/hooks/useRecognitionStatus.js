@@ -1,7 +1,7 @@
 import {getPrimaryCardPhoto, listPendingCardPhotos} from '@fairjot/domain';
 import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {selectIsOnline, selectUploadItem, useSession} from '../../../sync';
+import {selectIsOnline, selectIsStorageFull, selectUploadItem, useSession} from '../../../sync';
 import {useLeadActions} from './useLeadActions';
 
 export const RECOGNITION_TIMEOUT_MS = 15_000;
@@ -18,6 +18,7 @@ export function useRecognitionStatus(lead) {
   const {retryRecognition} = useLeadActions();
   const isOnline = useSelector(selectIsOnline);
   const photo = listPendingCardPhotos(lead)[0] ?? getPrimaryCardPhoto(lead);
+  const isStorageFull = useSelector(selectIsStorageFull);
   const uploadItem = useSelector(state => selectUploadItem(state, photo.id));
   const [attemptCount, setAttemptCount] = useState(0);
   const [isTimedOut, setIsTimedOut] = useState(false);
@@ -52,6 +53,9 @@ export function useRecognitionStatus(lead) {
   }
   if (photo.ocrStatus !== 'pending') {
     return {status: lead.ocrStatus, errorCode: lead.ocrError, retry};
+  }
+  if (uploadItem && isStorageFull) {
+    return {status: 'delayed', errorCode: 'STORAGE_FULL', retry};
   }
   const waitingStatus = isTimedOut ? 'delayed' : 'reading';
   return {status: isOnline ? waitingStatus : 'offline', errorCode: null, retry};
