@@ -5,22 +5,24 @@ import {Badge, Banner, Button, ListGroup, Row, Sheet, spacing, Text} from '../de
 
 function ChangeRow({change: {field, before, after, isContested}, describeValue}) {
   const {t} = useTranslation();
-  const getText = value => describeValue(field, value).text || t('staleSave.empty');
-  const oldText = before === undefined ? null : getText(before);
-  const newText = after === undefined ? t('staleSave.removed') : getText(after);
+  const getText = fieldValue => describeValue(field, fieldValue).text || t('staleSave.empty');
+  const isRemoved = after === undefined;
+  const value = isRemoved ? before : after;
+  const isReworded = before !== undefined && getText(before) !== getText(value);
   return (
     <View accessible style={styles.change}>
       <Row isWrapping>
         <Text variant="label" color="textSecondary">
-          {describeValue(field, after === undefined ? before : after).label}
+          {describeValue(field, value).label}
         </Text>
         {before === undefined && <Badge tone="success" label={t('staleSave.added')} />}
+        {isRemoved && <Badge tone="danger" label={t('staleSave.removed')} />}
         {isContested && <Badge tone="warning" label={t('staleSave.contested')} />}
       </Row>
-      <Text variant="bodyStrong">{newText}</Text>
-      {oldText !== null && oldText !== newText && (
+      <Text variant="bodyStrong">{getText(value)}</Text>
+      {isReworded && (
         <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
-          {t('staleSave.before', {text: oldText})}
+          {t('staleSave.before', {text: getText(before)})}
         </Text>
       )}
     </View>

@@ -18,16 +18,22 @@ export default function CopyGuideButton({eventId, questions}) {
   const {showSuccess, showError} = useToast();
   const getErrorMessage = useErrorMessage();
   const sourceEvents = useSelector(selectEventsWithGuide).filter(({id}) => id !== eventId);
+  const shownGuideRef = useRef(null);
   const lastCopyRef = useRef(null);
   const [isSaving, setIsSaving] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pendingSourceId, setPendingSourceId] = useState(null);
   const pendingSource = sourceEvents.find(({id}) => id === pendingSourceId);
 
-  /** Replaces only the guide on the screen, or an own copy whose response was lost. */
+  function openPicker() {
+    shownGuideRef.current = questions.map(getQuestionValues);
+    setIsPickerOpen(true);
+  }
+
+  /** Replaces only the guide that the admin has seen, or an own copy whose response was lost. */
   function createCopyRequest(state, sourceId) {
     const savedGuide = selectEventQuestions(state, eventId).map(getQuestionValues);
-    const knownGuides = [questions.map(getQuestionValues), lastCopyRef.current];
+    const knownGuides = [shownGuideRef.current, lastCopyRef.current];
     if (!knownGuides.some(guide => isEqual(guide, savedGuide))) {
       throw new OperationError('GUIDE_CHANGED', `The guide of event ${eventId} has changed`);
     }
@@ -63,7 +69,7 @@ export default function CopyGuideButton({eventId, questions}) {
         icon={Copy}
         label={t('copy.action')}
         isLoading={isSaving}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
       />
       <SelectSheet
         isOpen={isPickerOpen}
