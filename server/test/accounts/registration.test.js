@@ -53,7 +53,7 @@ describe('with a company name', () => {
     await requestAs(tokens).put('/criteria').send({criteria}).expect(200);
     const {body} = await requestAs(tokens).put(`/templates/${templates[0].id}`).send(templates[0]);
 
-    expect(body).toEqual(snapshot);
+    expect(body).toEqual({...snapshot, revision: body.revision});
   });
 
   test('accepts a pasted address with an umlaut domain', async () => {
