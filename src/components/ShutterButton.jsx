@@ -9,6 +9,7 @@ export default function ShutterButton({isCapturing, isDisabled, onPress}) {
       aria-label={t('shutter')}
       aria-busy={isCapturing}
       isDisabled={isDisabled || isCapturing}
+      isRepeatable
       disabledOpacity={0.7}
       haptic="impact"
       pressedScale={0.9}

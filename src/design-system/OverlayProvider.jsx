@@ -2,6 +2,7 @@ import {PortalProvider} from '@gorhom/portal';
 import {createContext, useContext, useEffect, useId, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ToastHost from './components/ToastHost';
+import TapGuardProvider from './TapGuardProvider';
 
 const OverlayStackContext = createContext(null);
 
@@ -26,14 +27,16 @@ export default function OverlayProvider({children}) {
   const isOverlayOpen = openIds.length > 0;
   return (
     <OverlayStackContext value={overlayStack}>
-      <View style={styles.fill}>
-        <PortalProvider>
-          <View style={styles.fill} aria-hidden={isOverlayOpen} collapsable={false}>
-            {children}
-          </View>
-        </PortalProvider>
-      </View>
-      <ToastHost isOverlayOpen={isOverlayOpen} />
+      <TapGuardProvider>
+        <View style={styles.fill}>
+          <PortalProvider>
+            <View style={styles.fill} aria-hidden={isOverlayOpen} collapsable={false}>
+              {children}
+            </View>
+          </PortalProvider>
+        </View>
+        <ToastHost isOverlayOpen={isOverlayOpen} />
+      </TapGuardProvider>
     </OverlayStackContext>
   );
 }

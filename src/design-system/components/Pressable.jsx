@@ -1,16 +1,21 @@
 import {Pressable as NativePressable} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {usePlatform} from '../../contexts';
+import {useTapGuard} from '../TapGuardProvider';
 import {pressSpring} from '../tokens/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.45;
 
-/** The base of every control: springs and dims on press, and plays `haptic` if it is set. */
+/**
+ * The base of every control: springs and dims on press, and plays `haptic` if it is set. A double
+ * tap presses once. Set `isRepeatable` on a control that users tap in quick succession.
+ */
 export default function Pressable({
   role = 'button',
   isDisabled = false,
+  isRepeatable = false,
   disabledOpacity = DISABLED_OPACITY,
   pressedScale = 0.97,
   haptic,
@@ -19,6 +24,7 @@ export default function Pressable({
   ...props
 }) {
   const {haptics} = usePlatform();
+  const acceptTap = useTapGuard();
   const pressProgress = useSharedValue(0);
   const restOpacity = isDisabled ? disabledOpacity : 1;
   const animatedStyle = useAnimatedStyle(() => ({
@@ -26,7 +32,10 @@ export default function Pressable({
     transform: [{scale: 1 - pressProgress.get() * (1 - pressedScale)}],
   }));
 
-  function handlePress() {
+  function handlePress(event) {
+    if (!acceptTap(event, {isRepeatable})) {
+      return;
+    }
     if (haptic) {
       haptics.playHaptic(haptic);
     }

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTapGuard} from '../TapGuardProvider';
 import {useTheme} from '../ThemeProvider';
 import {radius, spacing} from '../tokens/layout';
 import {durations} from '../tokens/motion';
@@ -28,6 +29,7 @@ export default function SheetPanel({isOpen, title, message, onOpened, onClose, c
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const acceptTap = useTapGuard();
   const sheetRef = useRef(null);
   const hasOpenedRef = useRef(false);
   const [dragCloseCount, setDragCloseCount] = useState(0);
@@ -70,7 +72,7 @@ export default function SheetPanel({isOpen, title, message, onOpened, onClose, c
         <Pressable
           role="button"
           aria-label={t('dismiss')}
-          onPress={() => onClose()}
+          onPress={event => acceptTap(event) && onClose()}
           style={styles.fill}
         />
       </Animated.View>

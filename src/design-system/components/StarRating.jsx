@@ -20,6 +20,7 @@ export default function StarRating({label, value, onChange, isDisabled}) {
           aria-label={`${label}: ${t('starCount', {count})}`}
           aria-checked={count === value}
           isDisabled={isDisabled}
+          isRepeatable
           haptic="selection"
           pressedScale={0.8}
           onPress={() => onChange(count)}

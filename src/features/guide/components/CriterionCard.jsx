@@ -38,6 +38,7 @@ export default function CriterionCard({control, index, totalWeight, onRename, on
           </Text>
         </View>
         <IconButton
+          isRepeatable
           icon={Minus}
           label={t('criteria.decrease', {text})}
           haptic="selection"
@@ -48,6 +49,7 @@ export default function CriterionCard({control, index, totalWeight, onRename, on
           {`×${weight}`}
         </Text>
         <IconButton
+          isRepeatable
           icon={Plus}
           label={t('criteria.increase', {text})}
           haptic="selection"

@@ -69,6 +69,7 @@ export default function GuideOrderEditor({eventId, questions: savedQuestions, on
   const renderControls = ({text}, index) => (
     <Row gap="xs">
       <IconButton
+        isRepeatable
         icon={ArrowUp}
         label={t('order.moveUp', {text})}
         haptic="selection"
@@ -76,6 +77,7 @@ export default function GuideOrderEditor({eventId, questions: savedQuestions, on
         onPress={() => swapWithNext(index - 1)}
       />
       <IconButton
+        isRepeatable
         icon={ArrowDown}
         label={t('order.moveDown', {text})}
         haptic="selection"

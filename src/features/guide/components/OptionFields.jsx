@@ -34,6 +34,7 @@ export default function OptionFields({form}) {
       {index > 0 && (
         <IconButton
           variant="plain"
+          isRepeatable
           icon={ArrowUp}
           label={t('order.moveUp', {text})}
           onPress={() => swap(index, index - 1)}
