@@ -21,6 +21,8 @@ const DEFAULT_SWITCHES = {
   isCaptivePortal: false,
   /** Answers each request with this status, such as 401 or 500. */
   errorStatus: null,
+  /** Answers as a reverse proxy whose API is down. */
+  isBadGateway: false,
   /** Answers each request with this error object and status 400, as a server of another version. */
   formatError: null,
   /** Limits the switches to the requests whose path starts with this. */
@@ -39,6 +41,9 @@ function createSwitchMiddleware(fake) {
     }
     if (switches.isCaptivePortal) {
       return response.type('html').send('<h1>Sign in to the hall Wi-Fi</h1>');
+    }
+    if (switches.isBadGateway) {
+      return response.status(502).type('html').send('<h1>Bad Gateway</h1>');
     }
     if (switches.formatError) {
       return response.status(400).json({error: {...switches.formatError, requestId: randomUUID()}});

@@ -1,6 +1,8 @@
 import {FORMAT_MISMATCH_CODES} from '@fairjot/domain';
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+const UNREACHABLE_CODES = ['NETWORK_UNREACHABLE', 'TIMEOUT', 'SERVER_UNAVAILABLE'];
+const PROXY_ERROR_STATUSES = [500, 502, 503, 504];
 const RETRYABLE_STATUSES = [408, 429];
 
 /** A failed API request. `code` is stable and has a sentence in the `errors` namespace. */
@@ -16,7 +18,7 @@ export class HttpRequestError extends Error {
 
   /** True when no response from the API arrived. */
   get isUnreachable() {
-    return this.code === 'NETWORK_UNREACHABLE' || this.code === 'TIMEOUT';
+    return UNREACHABLE_CODES.includes(this.code);
   }
 
   /** True when the app or the server needs an update. The server has not processed the request. */
@@ -63,6 +65,10 @@ export function convertAxiosError({code, message, config, response}) {
   // The operator's reverse proxy can refuse a large body before the API sees it.
   if (status === 413) {
     return new HttpRequestError('PAYLOAD_TOO_LARGE', message, {status});
+  }
+  // The reverse proxy answers with its own page while the API is down.
+  if (PROXY_ERROR_STATUSES.includes(status)) {
+    return new HttpRequestError('SERVER_UNAVAILABLE', message, {status});
   }
   return createNonApiResponseError(config.url);
 }

@@ -1,7 +1,7 @@
 import {createNotificationSocket} from './createNotificationSocket';
 import {createCoalescedTask} from './scheduling';
 import {selectFormatMismatchCode, selectIsOnline} from './state/outboxSelectors';
-import {backoffCleared} from './state/outboxSlice';
+import {backoffSkipped} from './state/outboxSlice';
 import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlice';
 import {selectCurrentEventId, selectEventById, selectHasTeam} from './state/teamSelectors';
 import {drainOutbox} from './tasks/drainOutbox';
@@ -29,14 +29,15 @@ export function createSyncEngine(context) {
   let backoffTimer = null;
 
   function recordError(error) {
-    if (error.isFormatMismatch) {
+    if (error.isUnreachable && !error.status) {
+      store.dispatch(onlineStateChanged(false));
+      return false;
+    }
+    // An error response proves that the connection works.
+    if (error.status) {
       store.dispatch(onlineStateChanged(true));
     }
-    if (error.isUnreachable) {
-      store.dispatch(onlineStateChanged(false));
-    } else {
-      store.dispatch(syncFailed(error.code ?? 'INTERNAL_ERROR'));
-    }
+    store.dispatch(syncFailed(error.code ?? 'INTERNAL_ERROR'));
     return false;
   }
 
@@ -121,7 +122,7 @@ export function createSyncEngine(context) {
   }
 
   function retryWithoutBackoff() {
-    store.dispatch(backoffCleared());
+    store.dispatch(backoffSkipped());
     return sendOutbox();
   }
 
@@ -176,7 +177,7 @@ export function createSyncEngine(context) {
 
   function enterBackground() {
     stopLiveUpdates();
-    store.dispatch(backoffCleared());
+    store.dispatch(backoffSkipped());
     const work = drainOutbox(context, {
       sendItems: () => sendOutbox().then(requestUpload),
       isInBackground: () => isRunning && pollTimer === null,

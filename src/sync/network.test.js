@@ -41,6 +41,39 @@ test.each([
   expect(harness.api.state.leadsById.has(leadId)).toBe(true);
 });
 
+test.each([
+  ['Sync now', () => {}],
+  ['reconnecting', controls => controls.setConnected(true)],
+  ['returning to the app', controls => controls.setForeground(true)],
+  ['going to the background', controls => controls.setForeground(false)],
+])('does not count the server errors after %s', async (name, triggerEvent) => {
+  installFakeClock();
+  const device = await startDevice();
+  harness.api.setSwitches({errorStatus: 500});
+  await device.createLead();
+
+  for (let retryCount = 0; retryCount < 12; retryCount++) {
+    triggerEvent(device.platform.controls);
+    await device.session.syncNow();
+  }
+
+  expect(device.getItems()).toMatchObject([{status: 'queued', failureCount: 1}]);
+});
+
+test.each([
+  ['INTERNAL_ERROR', {errorStatus: 500}],
+  ['SERVER_UNAVAILABLE', {isBadGateway: true}],
+])('reports %s, and is no longer offline', async (syncErrorCode, switches) => {
+  const device = await startDevice();
+  harness.api.setSwitches({isOffline: true});
+  await device.synchronize();
+
+  harness.api.setSwitches(switches);
+  await device.synchronize();
+
+  expect(device.getState().session).toMatchObject({isOnline: true, syncErrorCode});
+});
+
 test('keeps the app running in the background until the outbox is sent', async () => {
   const device = await startDevice();
   harness.api.setSwitches({errorStatus: 500});

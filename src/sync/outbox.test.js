@@ -1,7 +1,7 @@
 import {createTombstone} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
 import {selectLeadSyncState} from './state/leadSelectors';
-import {setUpDevices} from './testing/setUpDevices';
+import {installFakeClock, setUpDevices} from './testing/setUpDevices';
 
 const harness = setUpDevices();
 const {startDevice} = harness;
@@ -137,6 +137,7 @@ test('keeps a pending lead’s identity when another lead changes', async () => 
 });
 
 test('fails only the first item of a batch that keeps causing a server error', async () => {
+  installFakeClock();
   const device = await startDevice();
   harness.api.setSwitches({isOffline: true});
   await device.createLead();
@@ -145,6 +146,7 @@ test('fails only the first item of a batch that keeps causing a server error', a
   harness.api.setSwitches({errorStatus: 500, path: '/sync'});
 
   while (device.getItems()[0].status === 'queued') {
+    jest.setSystemTime(Math.max(Date.now(), device.getItems()[0].nextAt));
     await device.session.syncNow();
   }
 

@@ -5,7 +5,7 @@ const createError = (code, status) => new HttpRequestError(code, code, {status})
 
 function recordAttempts(error, count) {
   return Array.from({length: count}).reduce(
-    item => recordFailedAttempt(item, error),
+    item => recordFailedAttempt({...item, nextAt: Date.now()}, error),
     INITIAL_RETRY_STATE,
   );
 }
@@ -27,6 +27,17 @@ test.each([
 
 test('marks an item as failed after 10 failures', () => {
   expect(recordAttempts(createError('INTERNAL_ERROR', 500), 10).status).toBe('failed');
+});
+
+test('keeps the count and the schedule after a server error during the backoff', () => {
+  const error = createError('INTERNAL_ERROR', 500);
+  const item = recordAttempts(error, 2);
+  expect(recordFailedAttempt({...item, isBackoffSkipped: true}, error)).toEqual(item);
+});
+
+test('marks an item as failed after a refusal during the backoff', () => {
+  const item = recordAttempts(createError('INTERNAL_ERROR', 500), 2);
+  expect(recordFailedAttempt(item, createError('FORBIDDEN', 403)).status).toBe('failed');
 });
 
 test.each([

@@ -18,9 +18,10 @@ const outboxSlice = createSlice({
       const removedIds = new Set(ids);
       state.items = state.items.filter(item => !removedIds.has(item.id));
     },
-    backoffCleared(state) {
-      for (const item of state.items) {
-        item.nextAt = 0;
+    /** Makes each delayed item due for one attempt, which `recordFailedAttempt` does not count. */
+    backoffSkipped(state) {
+      for (const item of state.items.filter(({nextAt}) => nextAt > 0)) {
+        item.isBackoffSkipped = true;
       }
     },
     /** The payload is `{id, fraction}` for the running upload, or null. */
@@ -30,5 +31,5 @@ const outboxSlice = createSlice({
   },
 });
 
-export const {itemsStored, itemsRemoved, backoffCleared, uploadProgressed} = outboxSlice.actions;
+export const {itemsStored, itemsRemoved, backoffSkipped, uploadProgressed} = outboxSlice.actions;
 export default outboxSlice.reducer;
