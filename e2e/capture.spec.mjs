@@ -176,3 +176,25 @@ test('an erased lead disappears from a second device that has it open', async ({
   await expect(memberScreens.getText('leads:list.emptyTitle')).toBeVisible();
   await expect(adminScreens.getText('leads:list.emptyTitle')).toBeVisible();
 });
+
+test('a double tap on "Save and check next" reviews one card', async ({openDevice, team}) => {
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {getButton, getRow, openTab, takePhoto} = createLeadScreens(device);
+  await device.setOffline(true);
+  await openTab('scan');
+  await page.getByRole('tab', {name: t('scan:mode.batch')}).click();
+  for (const count of [1, 2]) {
+    await takePhoto(CARD_NAME);
+    await getButton('scan:batchCount', {count}).waitFor();
+  }
+  await getButton('scan:batchCount', {count: 2}).click();
+  await getRow(t('leads:filters.toReview')).first().click();
+
+  await getButton('leads:form.saveAndCheck').dblclick({delay: 100});
+
+  await getButton('leads:form.saveAndScan').waitFor();
+  await getButton('common:close').click();
+  await getButton('leads:leave.keep').click();
+  await expect(getRow(t('leads:filters.toReview'))).toHaveCount(1);
+});

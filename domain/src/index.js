@@ -8,6 +8,7 @@ export * from './contact.js';
 export * from './dates.js';
 export * from './duplicates.js';
 export * from './earlierValues.js';
+export * from './eventPhase.js';
 export * from './exportFilter.js';
 export * from './fieldFormatter.js';
 export * from './followUps.js';

@@ -3,8 +3,9 @@ import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {EventNotice} from '../../../components';
 import {Screen, SearchBar, spacing} from '../../../design-system';
-import {useFocusedSelector, useRefresh} from '../../../hooks';
+import {useCurrentTime, useFocusedSelector, useRefresh} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectCurrentEvent, selectEventLeads} from '../../../sync';
 import {SyncBanner} from '../../syncStatus';
@@ -14,7 +15,6 @@ import LeadList from '../components/LeadList';
 import LeadsHeader from '../components/LeadsHeader';
 import LeadsPlaceholder from '../components/LeadsPlaceholder';
 import NoMatchingLeads from '../components/NoMatchingLeads';
-import {useCurrentTime} from '../hooks/useCurrentTime';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
 
@@ -23,6 +23,7 @@ const StatusCards = memo(function StatusCards() {
   return (
     <>
       <SyncBanner />
+      <EventNotice />
       <OwnTargetCard />
     </>
   );
@@ -89,6 +90,7 @@ function EventLeads({event, navigation, route}) {
     return (
       <Screen header={header} refreshControl={refreshControl}>
         <SyncBanner />
+        <EventNotice />
         <LeadsPlaceholder eventId={event.id} isRetrying={isRefreshing} onRetry={refreshLeads} />
       </Screen>
     );

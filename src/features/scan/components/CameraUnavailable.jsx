@@ -7,6 +7,7 @@ import {CameraOff, ImageIcon, Keyboard} from '../../../design-system/icons';
 export default function CameraUnavailable({
   header,
   camera,
+  notice,
   status,
   isCapturing,
   onGallery,
@@ -39,6 +40,7 @@ export default function CameraUnavailable({
 
   return (
     <Screen header={header} footer={footer}>
+      {notice}
       {camera.status === 'denied' ? (
         <PermissionDeniedState permission="camera" style={styles.state} />
       ) : (

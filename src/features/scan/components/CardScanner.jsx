@@ -26,6 +26,7 @@ import CardFrame from './CardFrame';
  *
  * @param {(file: {uri: string, mimeType: string}) => Promise<void>} props.onCard stores one card
  * @param [props.modeControl] shown under the title
+ * @param [props.notice] shown under `modeControl`
  * @param [props.status] shown under the frame, in place of `hint`
  */
 export default function CardScanner({
@@ -33,6 +34,7 @@ export default function CardScanner({
   subtitle,
   hint,
   modeControl,
+  notice,
   status,
   galleryLimit = 1,
   onCard,
@@ -58,6 +60,7 @@ export default function CardScanner({
       <CameraUnavailable
         header={<LargeHeader title={title} subtitle={subtitle} actions={renderCloseButton()} />}
         camera={camera}
+        notice={notice}
         status={status}
         isCapturing={isCapturing}
         onGallery={openGallery}
@@ -107,6 +110,7 @@ export default function CardScanner({
             }
           />
           {modeControl}
+          <View style={styles.notice}>{notice}</View>
         </View>
         <Row style={[styles.controls, {paddingBottom: bottomInset + spacing.xl}]}>
           <View style={styles.side}>
@@ -135,6 +139,7 @@ export default function CardScanner({
 const styles = StyleSheet.create({
   screen: {paddingBottom: 0},
   viewfinder: {flex: 1, justifyContent: 'space-between'},
+  notice: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
   controls: {paddingHorizontal: spacing.xs},
   side: {flex: 1},
 });
