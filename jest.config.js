@@ -5,6 +5,7 @@ const TRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@noble',
   '@reduxjs',
   'exifreader',
   'immer',

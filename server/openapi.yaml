@@ -82,6 +82,8 @@ paths:
     $ref: './openapi/media.yaml#/paths/~1media~1files~1{token}'
 
   # Exports
+  /contact-exports:
+    $ref: './openapi/exports.yaml#/paths/~1contact-exports'
   /exports:
     $ref: './openapi/exports.yaml#/paths/~1exports'
   /exports/{id}:
@@ -92,8 +94,8 @@ paths:
     $ref: './openapi/exports.yaml#/paths/~1leads~1{id}~1export'
 
   # Mail
-  /mail/recipient-status:
-    $ref: './openapi/mail.yaml#/paths/~1mail~1recipient-status'
+  /lead-search:
+    $ref: './openapi/leads.yaml#/paths/~1lead-search'
   /mail/documents/{token}:
     $ref: './openapi/mail.yaml#/paths/~1mail~1documents~1{token}'
   /mail/documents/{token}/file:

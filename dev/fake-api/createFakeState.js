@@ -59,6 +59,7 @@ function createSnapshot() {
     criteria: [],
     materials: [],
     templates: [],
+    optOuts: null,
     targets: [],
   };
 }

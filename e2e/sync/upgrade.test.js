@@ -100,7 +100,11 @@ describe('before the first sync', () => {
   });
 
   test('the device and the server have upgraded the team to the same result', () => {
-    expect(beforeSync.device.team.snapshot).toEqual({...serverSnapshot, revision: 'unknown'});
+    expect(beforeSync.device.team.snapshot).toEqual({
+      ...serverSnapshot,
+      revision: 'unknown',
+      optOuts: null,
+    });
   });
 });
 

@@ -36,6 +36,31 @@ paths:
       responses:
         '202': {$ref: '#/components/responses/Export'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /contact-exports:
+    post:
+      operationId: createContactExport
+      summary: Start a ZIP export of leads from any events, each with its PDF record and its files
+      description: A soft-deleted lead can be exported. 409 LEAD_ERASED for an erased one.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [leadIds, language]
+              additionalProperties: false
+              properties:
+                leadIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  uniqueItems: true
+                  items: {$ref: './common.yaml#/components/schemas/Id'}
+                language: {$ref: './common.yaml#/components/schemas/Language'}
+      responses:
+        '202': {$ref: '#/components/responses/Export'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /exports/{id}:
     get:
       operationId: getExport
@@ -87,9 +112,11 @@ components:
       properties:
         eventId: {$ref: './common.yaml#/components/schemas/Id'}
         format:
-          description: '`xls` yields an `.xlsx` workbook. A `pdf` report holds at most 2,000 leads.'
+          description: >-
+            `xls` yields an `.xlsx` workbook, and `zip` that workbook with the leads' files. A `pdf`
+            report holds at most 2,000 leads.
           type: string
-          enum: [xls, csv, vcf, pdf]
+          enum: [xls, csv, vcf, pdf, zip]
         filter:
           type: string
           enum: [all, favorites, minScore]

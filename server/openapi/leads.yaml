@@ -22,6 +22,32 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/LeadPage'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /lead-search:
+    post:
+      operationId: searchLeads
+      summary: Find the leads of all events that have, had or were mailed at an address
+      description: A POST, so that the address is in no URL.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: {type: string, minLength: 1, maxLength: 254}
+      responses:
+        '200':
+          description: The matches, soft-deleted ones included, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [matches]
+                properties:
+                  matches: {type: array, items: {$ref: '#/components/schemas/LeadMatch'}}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /leads/{id}/erasure:
     post:
       operationId: eraseLead
@@ -40,6 +66,18 @@ paths:
 
 components:
   schemas:
+    LeadMatch:
+      type: object
+      required: [id, eventId, firstName, lastName, company, email, createdAt, deleted]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        eventId: {$ref: './common.yaml#/components/schemas/Id'}
+        firstName: {type: string}
+        lastName: {type: string}
+        company: {type: string}
+        email: {type: string, description: The lead's current address.}
+        createdAt: {type: string, format: date-time}
+        deleted: {type: boolean}
     LeadPage:
       type: object
       required: [leads, cursor, prefetchCursors, hasMore, isReset]
@@ -272,7 +310,8 @@ components:
         toEmail: {type: string}
         subject: {type: string}
         body: {type: string}
-        status: {type: string, enum: [queued, sending, sent, failed]}
+        status: {type: string, enum: [queued, sending, sent, failed, cancelled]}
+        isDismissed: {type: boolean, description: A member has dismissed the failure.}
         error:
           description: >-
             With status `failed`: DELIVERY_UNCERTAIN, RECIPIENT_REFUSED, MAIL_REFUSED,

@@ -1,30 +1,4 @@
 paths:
-  /mail/recipient-status:
-    post:
-      operationId: getRecipientStatus
-      summary: Tell whether an address has opted out of the team's mails
-      description: A POST, so that the address is in no URL.
-      x-access: member
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [email]
-              properties:
-                email: {type: string, maxLength: 254}
-      responses:
-        '200':
-          description: The status of the address.
-          content:
-            application/json:
-              schema:
-                type: object
-                required: [isOptedOut]
-                properties:
-                  isOptedOut: {type: boolean}
-        default: {$ref: './common.yaml#/components/responses/Error'}
   /mail/documents/{token}:
     parameters:
       - $ref: '#/components/parameters/LinkToken'

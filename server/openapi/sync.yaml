@@ -101,6 +101,7 @@ components:
             - $ref: '#/components/schemas/ResolveEarlierValue'
             - $ref: '#/components/schemas/DismissDuplicate'
             - $ref: '#/components/schemas/SendMail'
+            - $ref: '#/components/schemas/ResolveMail'
     LeadFields:
       description: The four follow-up properties are written, and conflict, as one field.
       type: object
@@ -266,6 +267,18 @@ components:
           required: [otherLeadId]
           properties:
             otherLeadId: {$ref: './common.yaml#/components/schemas/Id'}
+    ResolveMail:
+      description: >-
+        `mail.cancel` stops a mail that is still queued. `mail.dismiss` marks a failed one as seen.
+        Neither changes a mail in another status.
+      type: object
+      properties:
+        op: {type: string, enum: [mail.cancel, mail.dismiss]}
+        payload:
+          type: object
+          required: [mailId]
+          properties:
+            mailId: {$ref: './common.yaml#/components/schemas/Id'}
     SendMail:
       type: object
       properties:

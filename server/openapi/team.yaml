@@ -107,7 +107,18 @@ components:
       type: object
       additionalProperties: false
       required:
-        [revision, team, members, events, questions, criteria, materials, templates, targets]
+        [
+          revision,
+          team,
+          members,
+          events,
+          questions,
+          criteria,
+          materials,
+          templates,
+          targets,
+          optOuts,
+        ]
       properties:
         revision: {type: string, description: Changes with every change to the snapshot.}
         team: {$ref: '#/components/schemas/Team'}
@@ -132,6 +143,19 @@ components:
         targets:
           type: array
           items: {$ref: './events.yaml#/components/schemas/Target'}
+        optOuts:
+          description: >-
+            The addresses that have unsubscribed, or null if there are none. A hash is the
+            HMAC-SHA-256 of the lowercase address, with its domain in Punycode.
+          type: object
+          nullable: true
+          required: [key, timesByHash]
+          properties:
+            key: {type: string, description: In hexadecimal.}
+            timesByHash:
+              description: The time of each opt-out, by hexadecimal hash.
+              type: object
+              additionalProperties: {type: string, format: date-time}
     Team:
       type: object
       additionalProperties: false

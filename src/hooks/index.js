@@ -1,5 +1,6 @@
 export {useCamera} from './useCamera';
 export {useCardImage} from './useCardImage';
+export {useConsent} from './useConsent';
 export {useCurrentTime} from './useCurrentTime';
 export {useFieldFormatter} from './useFieldFormatter';
 export {useFocusedSelector} from './useFocusedSelector';

@@ -19,6 +19,7 @@ export const ROUTES = Object.freeze({
   LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?, isReviewingBatch?}
   CARD_RETAKE: 'CardRetake', // {leadId, side?: 'front' | 'back'}
   MERGE: 'Merge', // {leadId, otherLeadId}
+  CONTACT_SEARCH: 'ContactSearch', // {email?}
   RECENTLY_DELETED: 'RecentlyDeleted',
   SYNC_STATUS: 'SyncStatus',
 

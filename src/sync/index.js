@@ -1,6 +1,7 @@
 export {getAttachedMediaId} from './operationRules';
 export {useSession} from './SessionContext';
 export * from './state/leadSelectors';
+export * from './state/optOutSelectors';
 export * from './state/outboxSelectors';
 export * from './state/teamSelectors';
 export {useEventGuide} from './useEventGuide';

@@ -6,12 +6,12 @@ import {
   addNote,
   deleteAttachment,
   deleteNote,
-  queueMail,
   setAnswer,
   setRating,
 } from './conversationOperations.js';
 import {deleteLead, discardLead, restoreLead} from './deletionOperations.js';
 import {buildLead, dismissDuplicate, updateLead} from './leadOperations.js';
+import {cancelMail, dismissMailFailure, queueMail} from './mailOperations.js';
 import {assertLeadExists} from './OperationError.js';
 
 // These record a member's work, and so they bring a discarded scan back.
@@ -37,7 +37,15 @@ const HANDLERS = {
   'recognition.retry': retryRecognition,
   'note.delete': deleteNote,
   'attachment.delete': deleteAttachment,
+  'mail.cancel': cancelMail,
+  'mail.dismiss': dismissMailFailure,
 };
+
+/** Returns when the user acted. A wrong device clock dates that neither ahead nor before the lead. */
+function getActionTime(lead, {createdAt}, {timestamp}) {
+  const pastTime = createdAt < timestamp ? createdAt : timestamp;
+  return lead?.createdAt > pastTime ? lead.createdAt : pastTime;
+}
 
 /**
  * Returns the lead after one valid operation other than `lead.merge`. The function is pure and
@@ -50,10 +58,7 @@ const HANDLERS = {
  * @throws {OperationError}
  */
 export function applyOperation(lead, operation, context) {
-  // Records show when the user acted, except that a fast device clock cannot date them ahead.
-  const actionTime =
-    operation.createdAt < context.timestamp ? operation.createdAt : context.timestamp;
-  const handlerContext = {...context, actionTime};
+  const handlerContext = {...context, actionTime: getActionTime(lead, operation, context)};
 
   if (!lead && operation.op === 'lead.create') {
     return buildLead(operation, handlerContext);

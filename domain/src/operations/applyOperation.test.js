@@ -88,7 +88,8 @@ test('does not queue mail for a deleted lead', () => {
 test('orders notes by the time they were written', () => {
   const buildNote = (text, createdAt) =>
     buildOperation('note.add', {noteId: randomUUID(), text}, {createdAt});
-  const lead = applyOperation(buildLead(), buildNote('Second', TIMESTAMP), OWNER);
+  const emptyLead = buildLead({createdAt: '2027-04-20T08:00:00.000Z'});
+  const lead = applyOperation(emptyLead, buildNote('Second', TIMESTAMP), OWNER);
   const offlineNote = buildNote('First', '2027-04-20T09:00:00.000Z');
   expect(applyOperation(lead, offlineNote, COLLEAGUE).notes).toMatchObject([
     {text: 'First'},
@@ -114,4 +115,12 @@ test('refuses to delete a colleague’s note', () => {
     COLLEAGUE,
   );
   expectRefusal(lead, buildOperation('note.delete', {noteId}), OWNER, 'FORBIDDEN');
+});
+
+test('dates a signature from a slow clock no earlier than its lead', () => {
+  const operation = buildOperation('attachment.add', SIGNATURE, {
+    createdAt: '2027-04-19T10:00:00.000Z',
+  });
+
+  expect(applyOperation(buildLead(), operation, OWNER).attachments[0].signedAt).toBe(TIMESTAMP);
 });

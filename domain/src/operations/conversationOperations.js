@@ -87,26 +87,3 @@ export function deleteAttachment(lead, operation, context) {
     uploadedMediaIds: lead.uploadedMediaIds.filter(mediaId => mediaId !== attachment.id),
   };
 }
-
-/** The record holds the text as previewed, so the mail does not depend on its template. */
-export function queueMail(lead, {payload}, context) {
-  if (findRecord(lead.sentMails, payload.mailId)) {
-    return lead;
-  }
-  const mail = {
-    id: payload.mailId,
-    templateId: payload.templateId,
-    templateName: payload.templateName,
-    materialIds: [...new Set(payload.materialIds)],
-    toEmail: payload.toEmail,
-    subject: normalizeLine(payload.subject),
-    body: normalizeParagraphs(payload.body),
-    status: lead.deleted ? 'failed' : 'queued',
-    error: lead.deleted ? 'LEAD_DELETED' : null,
-    providerId: null,
-    sentAt: null,
-    sentBy: context.memberId,
-    createdAt: context.actionTime,
-  };
-  return {...lead, sentMails: [...lead.sentMails, mail]};
-}

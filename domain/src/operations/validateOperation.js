@@ -105,6 +105,8 @@ const PAYLOAD_RULES = new Map(
       resolution: createEnumRule(['keep', 'restore']),
     },
     'duplicate.dismiss': {otherLeadId: ID},
+    'mail.cancel': {mailId: ID},
+    'mail.dismiss': {mailId: ID},
     'mail.send': {
       mailId: ID,
       templateId: ID,

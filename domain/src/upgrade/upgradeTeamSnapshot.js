@@ -43,6 +43,8 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     // Version 1 did not send it. The server refuses this one, and the device then loads its own.
     revision: 'unknown',
     team: {...version1Snapshot.team, isStorageFull: false, mediaMissingAt: null},
+    // Version 1 did not send them. They arrive with the device's next request.
+    optOuts: null,
     members: upgradeMembers(version1Snapshot.members),
     questions: upgradeQuestions(version1Snapshot.questions),
   };

@@ -5,6 +5,7 @@ import {hasExportFile, readExportFile} from '../services/exports/exportFiles.js'
 import {deleteExport} from '../services/exports/exportRemoval.js';
 import {
   getExport,
+  requestContactArchive,
   requestEventExport,
   requestLeadRecord,
 } from '../services/exports/exportRequests.js';
@@ -35,6 +36,13 @@ export async function createEventExport(req, res) {
 export async function createLeadExport(req, res) {
   const exportRow = await requestLeadRecord(req.member.teamId, req.params.id, req.body.language);
   res.status(202).json(serializeExport(exportRow));
+}
+
+export async function createContactExport(req, res) {
+  const {leadIds, language} = req.body;
+  res
+    .status(202)
+    .json(serializeExport(await requestContactArchive(req.member.teamId, leadIds, language)));
 }
 
 export async function sendExport(req, res) {

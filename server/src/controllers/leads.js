@@ -1,9 +1,14 @@
 import {readLeadPage} from '../services/leads/leadReader.js';
 import {eraseLead} from '../services/leads/leadRemoval.js';
+import {findLeadsByAddress} from '../services/leads/leadSearch.js';
 
 export async function pullLeads(req, res) {
   const {eventId, since} = req.query;
   res.json(await readLeadPage(req.member.teamId, eventId, since));
+}
+
+export async function searchLeads(req, res) {
+  res.json({matches: await findLeadsByAddress(req.member.teamId, req.body.email)});
 }
 
 export async function createErasure(req, res) {

@@ -3,7 +3,7 @@ import {describeDocument} from '../mail/templateData.js';
 import {TEXTS} from '../mail/texts.js';
 import {Material} from '../models/index.js';
 import {loadBrand} from '../services/mail/loadBrand.js';
-import {hashAddress, isOptedOut, recordOptOut} from '../services/mail/optOuts.js';
+import {isOptedOut, recordOptOut} from '../services/mail/optOuts.js';
 import {readMediaForResponse} from '../services/media/mediaDownloads.js';
 import {findTeamMedia} from '../services/media/mediaReader.js';
 
@@ -84,9 +84,4 @@ export async function showOptOut({mailLink}, res) {
 export async function confirmOptOut({mailLink}, res) {
   await recordOptOut(mailLink.team.id, mailLink.claims.addressHash);
   await sendOptOutDonePage(res, mailLink);
-}
-
-export async function getRecipientStatus(req, res) {
-  const {teamId} = req.member;
-  res.json({isOptedOut: await isOptedOut(teamId, await hashAddress(teamId, req.body.email))});
 }

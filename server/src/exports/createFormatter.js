@@ -7,6 +7,7 @@ import {
   getFollowUpStatus,
   hasFollowUp,
   listEarlierValues,
+  readConsent,
 } from '@fairjot/domain';
 import {LABELS_BY_LANGUAGE} from './locales/index.js';
 
@@ -32,7 +33,7 @@ export function joinNonEmpty(parts, separator) {
 }
 
 /** Returns the functions that turn lead data into text in the export's language and time zone. */
-export function createFormatter({language, event, members, createdAt}) {
+export function createFormatter({language, event, members, createdAt, getOptOutTime}) {
   const labels = LABELS_BY_LANGUAGE[language];
   const {timeZone} = event;
   const namesByMemberId = new Map(members.map(member => [member.id, member.displayName]));
@@ -89,6 +90,15 @@ export function createFormatter({language, event, members, createdAt}) {
     return coCapturerNames ? `${capture} · ${labels.coCapturers}: ${coCapturerNames}` : capture;
   }
 
+  /** Returns what a reader must know before using the lead's data, one line each. */
+  function listWarnings(lead) {
+    const {optedOutAt} = readConsent(lead, getOptOutTime);
+    return [
+      optedOutAt && labels.optedOutOn(formatTime(optedOutAt)),
+      !lead.isReviewed && labels.unreviewedScan,
+    ].filter(Boolean);
+  }
+
   function getAssigneeName(lead) {
     return hasFollowUp(lead) ? (findAssignee(lead, members)?.displayName ?? labels.unassigned) : '';
   }
@@ -120,5 +130,6 @@ export function createFormatter({language, event, members, createdAt}) {
     getMemberName,
     listEarlierValueRows,
     listFollowUpFields,
+    listWarnings,
   };
 }

@@ -1,5 +1,5 @@
 // ical.js is not used to write: it leaves `;` unescaped in FN, TITLE and NOTE, against RFC 2426.
-import {getFullName, joinPhoneExtension} from '@fairjot/domain';
+import {getFullName, joinPhoneExtension, readConsent} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from './createFormatter.js';
 import {splitIntoBatches} from './splitIntoBatches.js';
 
@@ -53,6 +53,7 @@ function createNote(lead, event, formatter) {
   const earlierValues = formatter.formatEarlierValues(lead);
   const followUpLines = formatter.listFollowUpFields(lead).map(field => field.join(': '));
   const paragraphs = [
+    formatter.listWarnings(lead).join('\n'),
     `${event.name}\n${formatter.formatCapture(lead)}`,
     followUpLines.join('\n'),
     ...lead.notes.map(note => note.text),
@@ -61,9 +62,10 @@ function createNote(lead, event, formatter) {
   return joinNonEmpty(paragraphs, '\n\n');
 }
 
-function createVCard(lead, event, formatter) {
+function createVCard(lead, {event, getOptOutTime}, formatter) {
   const {street, city, postcode, country} = lead;
   const isCompanyOnly = lead.company !== '' && getFullName(lead) === '';
+  const isOptedOut = readConsent(lead, getOptOutTime).status === 'optedOut';
   const lines = [
     'BEGIN:VCARD',
     'VERSION:3.0',
@@ -78,6 +80,7 @@ function createVCard(lead, event, formatter) {
     createOptionalProperty('ADR;TYPE=WORK', '', '', street, city, '', postcode, country),
     // A URI value is not escaped. A stored website holds no whitespace.
     lead.website && `URL:${lead.website}`,
+    isOptedOut && createProperty('CATEGORIES', formatter.labels.optedOutCategory),
     createProperty('NOTE', createNote(lead, event, formatter)),
     createProperty('UID', lead.id),
     'END:VCARD',
@@ -87,9 +90,9 @@ function createVCard(lead, event, formatter) {
 
 /** Writes one vCard 3.0 per lead. */
 export function* writeVCards(report, {onProgress}) {
-  const {leads, event} = report;
+  const {leads} = report;
   const formatter = createFormatter(report);
   for (const indexes of splitIntoBatches(leads.length, onProgress)) {
-    yield indexes.map(index => createVCard(leads[index], event, formatter)).join('');
+    yield indexes.map(index => createVCard(leads[index], report, formatter)).join('');
   }
 }

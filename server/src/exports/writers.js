@@ -1,3 +1,4 @@
+import {writeContactArchive, writeEventArchive} from './archive/writeArchives.js';
 import {writeLeadRecord} from './pdf/writeLeadRecord.js';
 import {writePdfReport} from './pdf/writePdfReport.js';
 import {writeCsv} from './table/writeCsv.js';
@@ -11,7 +12,7 @@ import {writeVCards} from './writeVCards.js';
  * @property {number | null} minScore
  * @property {string} createdAt
  * @property {object[]} leads in capture order
- * @property {string[]} optedOutAddresses of the only lead, for the format `leadRecord`
+ * @property {(address: string) => string | null} getOptOutTime
  * @property {object} event
  * @property {object[]} questions of the event, in order
  * @property {object} team as in the team snapshot, like `members`, `criteria` and `materials`
@@ -19,10 +20,11 @@ import {writeVCards} from './writeVCards.js';
 
 /**
  * Each writer is a generator of the file's chunks, and reads nothing but its arguments.
+ * `contactArchive` takes a list of reports, one per lead.
  *
  * @type {Record<string, (report: Report, options: {
  *   onProgress: (fraction: number) => void,
- *   readMedia: (mediaId: string) => Promise<Buffer | null>,
+ *   readMedia: (mediaId: string) => Promise<{content: Buffer, mimeType: string} | null>,
  * }) => Iterable<string> | AsyncIterable<Buffer>>}
  */
 export const WRITERS_BY_FORMAT = {
@@ -30,5 +32,7 @@ export const WRITERS_BY_FORMAT = {
   csv: writeCsv,
   vcf: writeVCards,
   pdf: writePdfReport,
+  zip: writeEventArchive,
   leadRecord: writeLeadRecord,
+  contactArchive: writeContactArchive,
 };

@@ -1,5 +1,6 @@
 import {Router} from 'express';
 import {
+  createContactExport,
   createEventExport,
   createLeadExport,
   downloadExport,
@@ -14,5 +15,6 @@ export const exportsRouter = Router();
 publicExportsRouter.get('/exports/files/:token', downloadExport);
 exportsRouter.post('/exports', requireAdmin, createEventExport);
 exportsRouter.post('/leads/:id/export', requireAdmin, createLeadExport);
+exportsRouter.post('/contact-exports', requireAdmin, createContactExport);
 exportsRouter.get('/exports/:id', requireAdmin, sendExport);
 exportsRouter.delete('/exports/:id', requireAdmin, removeExport);

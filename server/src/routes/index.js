@@ -12,7 +12,7 @@ import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
 import {healthRouter} from './health.js';
 import {leadsRouter} from './leads.js';
-import {mailRouter, publicMailRouter} from './mail.js';
+import {publicMailRouter} from './mail.js';
 import {materialsRouter} from './materials.js';
 import {mediaRouter, mediaUploadRouter, publicMediaRouter} from './media.js';
 import {membersRouter} from './members.js';
@@ -47,6 +47,6 @@ export function createApiRouter({validateResponses}) {
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
   router.use(membersRouter, accountRouter);
-  router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter, mailRouter);
+  router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter);
   return router;
 }

@@ -1,8 +1,9 @@
 import {Router} from 'express';
-import {createErasure, pullLeads} from '../controllers/leads.js';
+import {createErasure, pullLeads, searchLeads} from '../controllers/leads.js';
 import {requireAdmin} from '../middleware/requireAdmin.js';
 
 export const leadsRouter = Router();
 
 leadsRouter.get('/leads', pullLeads);
+leadsRouter.post('/lead-search', requireAdmin, searchLeads);
 leadsRouter.post('/leads/:id/erasure', requireAdmin, createErasure);

@@ -1,18 +1,10 @@
 import {Router} from 'express';
-import {
-  confirmOptOut,
-  downloadDocument,
-  getRecipientStatus,
-  showDocument,
-  showOptOut,
-} from '../controllers/mail.js';
+import {confirmOptOut, downloadDocument, showDocument, showOptOut} from '../controllers/mail.js';
 import {verifyMailLink} from '../middleware/verifyMailLink.js';
 
 export const publicMailRouter = Router();
-export const mailRouter = Router();
 
 publicMailRouter.get('/mail/documents/:token', verifyMailLink('documents'), showDocument);
 publicMailRouter.get('/mail/documents/:token/file', verifyMailLink('documents'), downloadDocument);
 publicMailRouter.get('/mail/opt-out/:token', verifyMailLink('opt-out'), showOptOut);
 publicMailRouter.post('/mail/opt-out/:token', verifyMailLink('opt-out'), confirmOptOut);
-mailRouter.post('/mail/recipient-status', getRecipientStatus);

@@ -11,6 +11,7 @@ import {
   Target,
   Team,
 } from '../models/index.js';
+import {readOptOuts} from './mail/optOuts.js';
 
 // Teams work on an event's leads for some weeks after it has ended.
 const RECENT_EVENT_DAYS = 30;
@@ -124,6 +125,7 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
     });
     const teamRows = await readCollections(TEAM_COLLECTIONS, {teamId}, transaction);
     const eventRows = await readEventConfiguration(teamRows.events, eventIds, transaction);
+    const optOuts = await readOptOuts(teamId, transaction);
 
     // The request may just have changed the member's own role.
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
@@ -131,6 +133,15 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
     const members = teamRows.members.map(member =>
       member.active ? member : {...member, email: null},
     );
-    return {snapshot: {revision, team: {...team, inviteCode}, ...teamRows, members, ...eventRows}};
+    return {
+      snapshot: {
+        revision,
+        team: {...team, inviteCode},
+        ...teamRows,
+        members,
+        ...eventRows,
+        optOuts,
+      },
+    };
   });
 }

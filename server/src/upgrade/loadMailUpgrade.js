@@ -1,6 +1,7 @@
 import {inferSenderNames, removeSenderNames} from '../mail/senderNames.js';
 import {decryptBuffer} from '../services/encryption.js';
-import {listSenderTemplates, readLeadRows} from '../services/mail/senderRemoval.js';
+import {readLeadRows} from '../services/leads/readLeadRows.js';
+import {listSenderTemplates} from '../services/mail/senderRemoval.js';
 
 /** A damaged document counts as having no mails. Its own upgrade reports it. */
 function readMails({id, document}, teamKey) {

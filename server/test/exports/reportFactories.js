@@ -14,7 +14,7 @@ export function buildLead(attributes = {}) {
     ownerId: MEMBER.id,
     createdAt: CAPTURED_AT,
   });
-  return {...lead, firstName: 'Alex', lastName: 'Probe', ...attributes};
+  return {...lead, firstName: 'Alex', lastName: 'Probe', isReviewed: true, ...attributes};
 }
 
 export function buildAnswer(questionId, questionText, questionType, value) {
@@ -79,11 +79,11 @@ export function runWriter(
     questions: [],
     criteria: [],
     materials: [],
-    optedOutAddresses: [],
+    getOptOutTime: () => null,
     createdAt: '2027-04-12T08:00:00.000Z',
     leads,
     ...overrides,
   };
-  const readMedia = async mediaId => media[mediaId] ?? null;
+  const readMedia = async id => (media[id] ? {content: media[id], mimeType: 'image/png'} : null);
   return buffer(Readable.from(writeFile(report, {onProgress, readMedia})));
 }

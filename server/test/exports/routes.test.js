@@ -152,7 +152,9 @@ describe('single lead', () => {
   test('states that the contact has opted out of mails', async () => {
     const lead = await saveLead(admin, event, {lastName: 'Probe', email: 'alex@probe.example'});
     await recordOptOut(team.id, await hashAddress(team.id, lead.email));
-    expect(readPdfText(await exportLead(lead))).toContain('Opted out of emails alex@probe.example');
+    expect(readPdfText(await exportLead(lead))).toContain(
+      'Unsubscribed from emails alex@probe.example',
+    );
   });
 
   test('exports a soft-deleted lead', async () => {

@@ -207,7 +207,7 @@ describe('Excel', () => {
 
   test('sets a filter on all rows and columns', async () => {
     const file = await runWriter(writeExcel, [buildLead(), buildLead()]);
-    expect(readWorkbookPart(file, SHEET_PATH)).toContain('<autoFilter ref="A1:AB3"/>');
+    expect(readWorkbookPart(file, SHEET_PATH)).toContain('<autoFilter ref="A1:AG3"/>');
   });
 
   test('drops characters that XML forbids, and escapes text that looks like an escape', async () => {

@@ -1,8 +1,11 @@
 import {beforeEach, describe, expect, test} from 'vitest';
+import {createOptOutLookup} from '../../src/services/mail/optOuts.js';
 import {deleteUnreferencedMedia} from '../../src/services/media/mediaCleanup.js';
 import {requestAs, requestPublicUrl} from '../support/api.js';
 import {advanceClock, DAY_MS} from '../support/clock.js';
+import {completeExport, downloadExport, requestExport} from '../support/exports.js';
 import {createTeam} from '../support/factories.js';
+import {saveLead} from '../support/leads.js';
 import {
   createDocument,
   findLink,
@@ -30,8 +33,8 @@ beforeEach(async () => {
 });
 
 async function isOptedOut(member, email) {
-  const response = await requestAs(member).post('/mail/recipient-status').send({email}).expect(200);
-  return response.body.isOptedOut;
+  const {body} = await requestAs(member).get('/team').expect(200);
+  return createOptOutLookup(body.optOuts)(email) !== null;
 }
 
 describe('a document link', () => {
@@ -138,6 +141,14 @@ test('no link holds the address', () => {
   expect([...parts, ...decodedParts].join(' ')).not.toContain('alex@');
 });
 
+test("an opt-out outdates the devices' team snapshot", async () => {
+  const {headers} = await requestAs(admin).get('/team');
+
+  await requestPublicUrl(optOutUrl, 'post').expect(200);
+
+  await requestAs(admin).get('/team').set('If-None-Match', headers.etag).expect(200);
+});
+
 describe('after a one-click opt-out', () => {
   beforeEach(async () => {
     await requestPublicUrl(optOutUrl, 'post').send('List-Unsubscribe=One-Click').expect(200);
@@ -160,6 +171,18 @@ describe('after a one-click opt-out', () => {
     const other = await createTeam();
 
     expect(await sendMail(other.admin, other.event, {toEmail: ADDRESS})).toBeDefined();
+  });
+
+  test('an export marks a lead that is captured with the address afterwards', async () => {
+    await saveLead(admin, event, {lastName: 'Later', email: ADDRESS.toUpperCase()});
+
+    const exportState = await completeExport(admin, requestExport(admin, event, {format: 'vcf'}));
+
+    expect(String((await downloadExport(exportState)).body)).toContain('CATEGORIES:Unsubscribed');
+  });
+
+  test("the team's snapshot does not hold the address", async () => {
+    expect((await requestAs(admin).get('/team')).text).not.toContain('alex@');
   });
 
   test('the link says so', async () => {

@@ -1,3 +1,4 @@
+import {createHmac} from 'node:crypto';
 import {createInitialOptions, createLead} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
 
@@ -60,7 +61,18 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
     materials: [],
     templates: [],
     targets: [],
+    optOuts: null,
     ...parts,
+  };
+}
+
+/** Returns a snapshot's `optOuts`. `addresses` are lowercase, with their domains in Punycode. */
+export function buildOptOuts(addresses) {
+  const key = Buffer.alloc(32, 1);
+  const hashes = addresses.map(address => createHmac('sha256', key).update(address).digest('hex'));
+  return {
+    key: key.toString('hex'),
+    timesByHash: Object.fromEntries(hashes.map(hash => [hash, CREATED_AT])),
   };
 }
 

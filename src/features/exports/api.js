@@ -15,6 +15,11 @@ export async function createLeadExport(api, leadId, language) {
 }
 
 /** @returns {Promise<Export>} */
+export async function createContactExport(api, leadIds, language) {
+  return (await api.post('/contact-exports', {leadIds, language})).data;
+}
+
+/** @returns {Promise<Export>} */
 export async function fetchExport(api, exportId) {
   return (await api.get(`/exports/${exportId}`)).data;
 }

@@ -1,7 +1,18 @@
-/** @typedef {import('../../api/schema').components['schemas']['Tombstone']} Tombstone */
+import {selectLeadById} from '../../sync';
 
-/** @returns {Promise<Tombstone[]>} */
-export async function eraseLead(api, leadId) {
-  const {data} = await api.post(`/leads/${leadId}/erasure`);
-  return data.leads;
+/** @typedef {import('../../api/schema').components['schemas']['LeadMatch']} LeadMatch */
+
+/** Erases a lead on the server and on this device, with the export copies that may hold it. */
+export async function eraseLead({session, platform}, leadId) {
+  const {data} = await session.api.post(`/leads/${leadId}/erasure`);
+  // The tombstone of a lead from another event would make the device download that whole event.
+  if (selectLeadById(session.store.getState(), leadId)) {
+    await session.storeLeads(data.leads);
+  }
+  await platform.share.deleteSharedFiles();
+}
+
+/** @returns {Promise<LeadMatch[]>} */
+export async function searchLeadsByEmail(api, email) {
+  return (await api.post('/lead-search', {email})).data.matches;
 }

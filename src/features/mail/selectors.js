@@ -1,6 +1,6 @@
-import {getEmailKey} from '@fairjot/domain';
+import {findUnresolvedMailFailure, getEmailKey} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectEventLeads, selectOutboxItems} from '../../sync';
+import {selectCurrentLeads, selectEventLeads, selectMemberId, selectOutboxItems} from '../../sync';
 
 /** Returns the mails to the lead's address from all leads of its event, newest first. */
 export const selectMailsToAddress = createSelector(
@@ -15,7 +15,14 @@ export const selectMailsToAddress = createSelector(
       .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
 );
 
-/** Returns the outbox item of a mail that has not reached the server, or null. */
-export function selectMailOutboxItem(state, mailId) {
-  return selectOutboxItems(state).find(item => item.operation?.payload.mailId === mailId) ?? null;
+/** Returns the outbox item of an operation on a mail that has not reached the server, or null. */
+export function selectMailOutboxItem(state, op, mailId) {
+  const isMatch = ({operation}) => operation?.op === op && operation.payload.mailId === mailId;
+  return selectOutboxItems(state).find(isMatch) ?? null;
 }
+
+/** Returns the current event's leads on which a mail of this member has failed. */
+export const selectLeadsWithOwnMailFailure = createSelector(
+  [selectCurrentLeads, selectMemberId],
+  (leads, memberId) => leads.filter(lead => findUnresolvedMailFailure(lead)?.sentBy === memberId),
+);

@@ -29,6 +29,7 @@ export const de = {
     sending: 'Wird gesendet',
     sent: 'Gesendet',
     failed: 'Fehlgeschlagen',
+    cancelled: 'Zurückgezogen',
   },
   filters: {
     all: () => 'Alle Leads',
@@ -112,4 +113,19 @@ export const de = {
   voiceMemos: 'Sprachmemos',
   voiceMemoLength: duration => `Aufnahme von ${duration} Min.`,
   optedOut: 'Von E-Mails abgemeldet',
+  optedOutOn: time => `Von E-Mails abgemeldet am ${time}`,
+  optedOutCategory: 'Abgemeldet',
+  reviewed: 'Geprüft',
+  unreviewedScan: 'Scan nicht geprüft: Die Angaben können falsch gelesen sein',
+
+  fileNames: {
+    card: 'Visitenkarte',
+    photo: 'Foto',
+    sketch: 'Skizze',
+    voice: 'Sprachmemo',
+    signature: 'Unterschrift',
+  },
+  missingFiles: 'Fehlende Dateien',
+  missingFilesNote:
+    'Diese Dateien liegen nicht auf dem Server. Sie sind vielleicht noch auf dem Telefon, mit dem sie hinzugefügt wurden.',
 };

@@ -23,7 +23,13 @@ export const en = {
     followUp: 'Follow-up',
   },
   followUpStatuses: {none: '', open: 'Open', overdue: 'Overdue', done: 'Done'},
-  mailStatuses: {queued: 'Queued', sending: 'Sending', sent: 'Sent', failed: 'Failed'},
+  mailStatuses: {
+    queued: 'Queued',
+    sending: 'Sending',
+    sent: 'Sent',
+    failed: 'Failed',
+    cancelled: 'Cancelled',
+  },
   filters: {
     all: () => 'All leads',
     favorites: () => 'Favorites',
@@ -105,5 +111,20 @@ export const en = {
   sketches: 'Sketches',
   voiceMemos: 'Voice memos',
   voiceMemoLength: duration => `Recording of ${duration} min`,
-  optedOut: 'Opted out of emails',
+  optedOut: 'Unsubscribed from emails',
+  optedOutOn: time => `Unsubscribed from emails on ${time}`,
+  optedOutCategory: 'Unsubscribed',
+  reviewed: 'Reviewed',
+  unreviewedScan: 'Scan not reviewed: the details may be misread',
+
+  fileNames: {
+    card: 'Card',
+    photo: 'Photo',
+    sketch: 'Sketch',
+    voice: 'Voice memo',
+    signature: 'Signature',
+  },
+  missingFiles: 'Missing files',
+  missingFilesNote:
+    'These files are not on the server. They may still be on the phone that added them.',
 };

@@ -25,6 +25,7 @@ export function createTheme(primaryColor) {
       leadName: {size: 13, color: TEXT_COLOR, isBold: true},
       heading: {size: 10, color: accent, isBold: true},
       strong: {size: 9, color: TEXT_COLOR, isBold: true},
+      warning: {size: 9, color: '#9A3412', isBold: true},
       body: {size: 9, color: TEXT_COLOR},
       label: {size: 9, color: SECONDARY_TEXT_COLOR},
       caption: {size: 7.5, color: SECONDARY_TEXT_COLOR},

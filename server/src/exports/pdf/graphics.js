@@ -17,11 +17,11 @@ sharp.cache(false);
  * that is not uploaded yet, or whose file is missing, has no `data`.
  */
 export async function loadImage(readMedia, mediaId, box, {quality = 72} = {}) {
-  const original = await readMedia(mediaId);
-  if (!original) {
+  const media = await readMedia(mediaId);
+  if (!media) {
     return {data: null, width: box.width, height: Math.min(box.height, 44)};
   }
-  const {data, info} = await sharp(original)
+  const {data, info} = await sharp(media.content)
     .autoOrient()
     .resize(Math.round(box.width * PIXELS_PER_POINT), Math.round(box.height * PIXELS_PER_POINT), {
       fit: 'inside',

@@ -1,9 +1,9 @@
 import {
   calculateScore,
   getAnswerOptions,
-  listAttachments,
   listDeliveredMails,
   MAX_SCALE_VALUE,
+  readConsent,
   readRatings,
 } from '@fairjot/domain';
 import {groupAnswers} from '../leadRecords.js';
@@ -42,7 +42,7 @@ export function getRatedScore(lead, criteria) {
   return isRated ? calculateScore(lead.ratings, criteria) : null;
 }
 
-export function listKeyFigures({leads, criteria}, formatter) {
+export function listKeyFigures({leads, criteria, getOptOutTime}, formatter) {
   const {labels} = formatter;
   const countLeads = predicate => leads.filter(predicate).length;
   const sum = numbers => numbers.reduce((total, number) => total + number, 0);
@@ -52,7 +52,10 @@ export function listKeyFigures({leads, criteria}, formatter) {
     [labels.leads, leads.length],
     [labels.favorites, countLeads(lead => lead.favorite)],
     [labels.averageScore, scores.length > 0 ? Math.round(sum(scores) / scores.length) : null],
-    [labels.consentsSigned, countLeads(lead => listAttachments(lead, 'signature').length > 0)],
+    [
+      labels.consentsSigned,
+      countLeads(lead => readConsent(lead, getOptOutTime).status === 'signed'),
+    ],
     [labels.mailsSent, sum(leads.map(lead => listDeliveredMails(lead).length))],
     [labels.openFollowUps, countLeads(isOpen)],
   ].map(([label, value]) => ({label, value}));

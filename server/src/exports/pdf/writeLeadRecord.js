@@ -4,11 +4,11 @@ import {
   getFieldValue,
   getPrimaryCardPhoto,
   listAttachments,
+  listLeadAddresses,
   readAnswers,
 } from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
-import {CONTENT_WIDTH, PAGE} from './createTheme.js';
-import {drawImage, loadImage, writeBanner} from './graphics.js';
+import {writeBanner} from './graphics.js';
 import {
   formatAuthor,
   writeAnswers,
@@ -19,13 +19,16 @@ import {
   writeRows,
   writeSignatures,
 } from './leadSections.js';
-import {COLUMN_GAP, PageWriter} from './PageWriter.js';
+import {PageWriter} from './PageWriter.js';
+import {writeImages} from './writeImages.js';
 
-const IMAGE_BOX = {width: (CONTENT_WIDTH - COLUMN_GAP) / 2, height: 220};
-const IMAGE_CAPTION_HEIGHT = 22;
+const IMAGE_LAYOUT = {columnCount: 2, maxHeight: 220, quality: 82};
 
-function listRecordRows(lead, {event, criteria, optedOutAddresses}, formatter) {
+function listRecordRows(lead, {event, criteria, getOptOutTime}, formatter) {
   const {labels} = formatter;
+  const optOutLines = listLeadAddresses(lead)
+    .filter(getOptOutTime)
+    .map(address => `${address}, ${formatter.formatTime(getOptOutTime(address))}`);
   return [
     [labels.event, event.name],
     [labels.owner, formatter.getMemberName(lead.ownerId)],
@@ -35,7 +38,8 @@ function listRecordRows(lead, {event, criteria, optedOutAddresses}, formatter) {
     [labels.deletedAt, lead.deletedAt && formatter.formatTime(lead.deletedAt)],
     [labels.fields.favorite, formatter.formatValue(lead.favorite)],
     [labels.score, String(calculateScore(lead.ratings, criteria))],
-    [labels.optedOut, optedOutAddresses.join('\n')],
+    [labels.reviewed, formatter.formatValue(lead.isReviewed)],
+    [labels.optedOut, optOutLines.join('\n')],
     [labels.leadId, lead.id],
   ].filter(([, value]) => value);
 }
@@ -74,31 +78,6 @@ function listVoiceMemoRows(lead, formatter) {
   });
 }
 
-/** Writes the images in rows of two, and yields the document's bytes after each row. */
-async function* writeImages(writer, heading, attachments, formatter, readMedia) {
-  for (let index = 0; index < attachments.length; index += 2) {
-    const rowAttachments = attachments.slice(index, index + 2);
-    const images = await Promise.all(
-      rowAttachments.map(({id}) => loadImage(readMedia, id, IMAGE_BOX, {quality: 82})),
-    );
-    const height = Math.max(...images.map(image => image.height)) + IMAGE_CAPTION_HEIGHT;
-    if (index === 0) {
-      writer.writeHeading(heading, height);
-    }
-    writer.reserveHeight(height);
-    rowAttachments.forEach(({createdBy, createdAt}, columnIndex) => {
-      const image = images[columnIndex];
-      const x = PAGE.left + columnIndex * (IMAGE_BOX.width + COLUMN_GAP);
-      const captionPosition = {x, y: writer.y + image.height + 5, width: IMAGE_BOX.width};
-      drawImage(writer, image, x, writer.y + 2);
-      const caption = formatAuthor(formatter, createdBy, createdAt);
-      writer.drawLine(caption, writer.styles.caption, captionPosition);
-    });
-    writer.y += height;
-    yield writer.takeBytes();
-  }
-}
-
 /** Writes everything that is held on the report's only lead, for a GDPR access request. */
 export async function* writeLeadRecord(report, {readMedia}) {
   const {team, event, language} = report;
@@ -129,9 +108,12 @@ export async function* writeLeadRecord(report, {readMedia}) {
   yield* writeMails(writer, lead, report, formatter);
   yield* writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
   yield* writeSignatures(writer, lead, formatter, readMedia);
-  yield* writeImages(writer, labels.businessCard, cards, formatter, readMedia);
-  yield* writeImages(writer, labels.photos, listAttachments(lead, 'photo'), formatter, readMedia);
-  const sketches = listAttachments(lead, 'sketch');
-  yield* writeImages(writer, labels.sketches, sketches, formatter, readMedia);
+  for (const [heading, attachments] of [
+    [labels.businessCard, cards],
+    [labels.photos, listAttachments(lead, 'photo')],
+    [labels.sketches, listAttachments(lead, 'sketch')],
+  ]) {
+    yield* writeImages(writer, {heading, attachments, layout: IMAGE_LAYOUT}, formatter, readMedia);
+  }
   yield* writer.finish();
 }

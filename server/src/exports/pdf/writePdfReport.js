@@ -1,4 +1,10 @@
-import {calculateScore, getFullName, listDeliveredMails, getFieldValue} from '@fairjot/domain';
+import {
+  calculateScore,
+  getFullName,
+  listAttachments,
+  listDeliveredMails,
+  getFieldValue,
+} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from '../createFormatter.js';
 import {listCountedAnswers} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
@@ -16,9 +22,11 @@ import {
 import {COLUMN_GAP, PageWriter} from './PageWriter.js';
 import {getRatedScore} from './summarizeLeads.js';
 import {getLineHeight} from './text.js';
+import {writeImages} from './writeImages.js';
 import {writeSummary, writeTitle} from './writeSummary.js';
 
 const CARD_BOX = {width: 190, height: 124};
+const IMAGE_LAYOUT = {columnCount: 3, maxHeight: 130};
 const HEADER_PADDING = 12;
 const SCORE_BADGE = {width: 62, height: 20};
 // A lead starts on a page only when this much of its details fits below its header.
@@ -56,6 +64,7 @@ function writeLeadHeader(writer, lead, {criteria}, formatter) {
     [formatter.getLeadName(lead), styles.leadName],
     [position, styles.body],
     [formatter.formatCapture(lead), styles.caption],
+    ...formatter.listWarnings(lead).map(warning => [warning, styles.warning]),
   ]
     .filter(([text]) => text !== '')
     .flatMap(([text, style]) => writer.wrapText(text, style, textWidth).map(line => [line, style]));
@@ -113,6 +122,12 @@ async function* writeLead(writer, lead, report, formatter, readMedia) {
   ]);
   yield* writeRows(writer, writer.labels.mailsSent, mailRows);
   yield* writeSignatures(writer, lead, formatter, readMedia);
+  for (const [heading, attachments] of [
+    [writer.labels.photos, listAttachments(lead, 'photo')],
+    [writer.labels.sketches, listAttachments(lead, 'sketch')],
+  ]) {
+    yield* writeImages(writer, {heading, attachments, layout: IMAGE_LAYOUT}, formatter, readMedia);
+  }
 
   writer.continuationTitle = null;
   writer.y += 22;

@@ -1,4 +1,10 @@
-import {calculateScore, CONTACT_FIELDS, listAttachments, listDeliveredMails} from '@fairjot/domain';
+import {
+  calculateScore,
+  CONTACT_FIELDS,
+  listAttachments,
+  listDeliveredMails,
+  readConsent,
+} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
 import {groupAnswers, groupRatings} from '../leadRecords.js';
 
@@ -57,7 +63,10 @@ export function createColumns(report, formatter) {
     );
   const createOptionalColumn = (header, getValue, options) =>
     report.leads.some(getValue) ? [createColumn(header, getValue, options)] : [];
-  const listSignatures = lead => listAttachments(lead, 'signature');
+  const createCountColumn = (header, kind) =>
+    createColumn(header, lead => listAttachments(lead, kind).length, {width: 12});
+  const getConsent = lead => readConsent(lead, report.getOptOutTime);
+  const listSignatures = lead => getConsent(lead).signatures;
   const formatConsent = ({signerName, signedAt, consentTextSnapshot}) =>
     `${joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ')}: ${consentTextSnapshot}`;
 
@@ -79,7 +88,9 @@ export function createColumns(report, formatter) {
       labels.followUpStatus,
       lead => labels.followUpStatuses[formatter.getFollowUpStatusToday(lead)],
     ),
-    createColumn(labels.consent, lead => formatter.formatValue(listSignatures(lead).length > 0)),
+    createColumn(labels.consent, lead =>
+      formatter.formatValue(getConsent(lead).status === 'signed'),
+    ),
     createTimeColumn(labels.consentSignedAt, lead =>
       listSignatures(lead).map(signature => signature.signedAt),
     ),
@@ -93,5 +104,10 @@ export function createColumns(report, formatter) {
     ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
     ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     createColumn(labels.leadId, lead => lead.id, {width: 38}),
+    createTimeColumn(labels.optedOut, lead => [getConsent(lead).optedOutAt]),
+    createColumn(labels.reviewed, lead => formatter.formatValue(lead.isReviewed), {width: 12}),
+    createCountColumn(labels.photos, 'photo'),
+    createCountColumn(labels.sketches, 'sketch'),
+    createCountColumn(labels.voiceMemos, 'voice'),
   ];
 }

@@ -15,10 +15,14 @@ export const MAX_UNFINISHED_EXPORTS_PER_TEAM = 5;
 const MAX_FILE_NAME_LABEL_LENGTH = 60;
 
 /** ASCII only, so that the name is valid on every file system and in every mail client. */
-function createFileName(label, format, {timeZone}) {
+function createFileName(label, {format, filter, minScore}, {timeZone}) {
   const day = createDayFormatter(timeZone)(Date.now());
   const slug = foldUmlauts(label).replace(/[^a-z0-9]+/g, '-');
-  const baseName = `${slug.slice(0, MAX_FILE_NAME_LABEL_LENGTH)}-${day}`.replace('--', '-');
+  const filterSuffix = {favorites: '-favorites', minScore: `-score-${minScore}`}[filter] ?? '';
+  const baseName = `${slug.slice(0, MAX_FILE_NAME_LABEL_LENGTH)}${filterSuffix}-${day}`.replace(
+    '--',
+    '-',
+  );
   return `${baseName}.${EXPORT_FORMATS[format].extension}`;
 }
 
@@ -37,7 +41,7 @@ function createExport(event, fileNameLabel, attributes) {
         ...attributes,
         teamId,
         eventId: event.id,
-        fileName: createFileName(fileNameLabel, attributes.format, event),
+        fileName: createFileName(fileNameLabel, attributes, event),
         expiresAt: new Date(Date.now() + EXPORT_LIFETIME_MS),
       },
       {transaction},
@@ -53,7 +57,7 @@ export async function requestEventExport(teamId, {eventId, format, filter, minSc
 }
 
 /** A soft-deleted lead is still held, so it can be exported. */
-export async function requestLeadRecord(teamId, leadId, language) {
+async function getExportableLead(teamId, leadId) {
   const lead = await findLead(teamId, leadId);
   if (!lead) {
     throw createNotFoundError('Lead', leadId);
@@ -61,10 +65,25 @@ export async function requestLeadRecord(teamId, leadId, language) {
   if (lead.erased) {
     throw new HttpError(409, 'LEAD_ERASED', `Lead ${leadId} has been erased or merged`);
   }
+  return lead;
+}
+
+export async function requestLeadRecord(teamId, leadId, language) {
+  const lead = await getExportableLead(teamId, leadId);
   const event = await getTeamEvent(teamId, lead.eventId);
   // The file name is stored unencrypted, so it does not hold the contact's name.
   const fileNameLabel = `lead ${leadId.slice(0, 8)}`;
   return createExport(event, fileNameLabel, {format: 'leadRecord', leadIds: [leadId], language});
+}
+
+export async function requestContactArchive(teamId, leadIds, language) {
+  const leads = [];
+  for (const leadId of leadIds) {
+    leads.push(await getExportableLead(teamId, leadId));
+  }
+  const event = await getTeamEvent(teamId, leads[0].eventId);
+  const attributes = {format: 'contactArchive', leadIds, leadCount: leadIds.length, language};
+  return createExport(event, `contact ${leadIds[0].slice(0, 8)}`, attributes);
 }
 
 /** An expired export is not found, whether or not it has been purged yet. */

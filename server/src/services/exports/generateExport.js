@@ -5,7 +5,7 @@ import {Export} from '../../models/index.js';
 import {readMedia} from '../media/mediaReader.js';
 import {deleteExportFile, writeExportFile} from './exportFiles.js';
 import {claimExport, enqueueQueuedExports} from './exportQueue.js';
-import {ExportRefusal, loadReport} from './loadReport.js';
+import {ExportRefusal, loadContactReports, loadReport} from './loadReport.js';
 
 const HEARTBEAT_INTERVAL_MS = 500;
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
@@ -42,10 +42,10 @@ function startHeartbeat(exportId) {
 }
 
 async function writeExport(exportRow, onProgress, signal) {
-  const report = await loadReport(exportRow);
-  const chunks = WRITERS_BY_FORMAT[exportRow.format](report, {
+  const loadInput = exportRow.format === 'contactArchive' ? loadContactReports : loadReport;
+  const chunks = WRITERS_BY_FORMAT[exportRow.format](await loadInput(exportRow), {
     onProgress,
-    readMedia: async mediaId => (await readMedia(exportRow.teamId, mediaId))?.content ?? null,
+    readMedia: mediaId => readMedia(exportRow.teamId, mediaId),
   });
   return writeExportFile(exportRow, chunks, signal);
 }

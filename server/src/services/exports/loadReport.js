@@ -5,7 +5,7 @@ import {Event, Export, Lead} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {findLead, readEventLeads} from '../leads/leadReader.js';
-import {hashAddress, isOptedOut} from '../mail/optOuts.js';
+import {createOptOutLookup} from '../mail/optOuts.js';
 import {getTeamKey} from '../teamKeys.js';
 import {readTeamSnapshot} from '../teamSnapshot.js';
 
@@ -62,28 +62,8 @@ export function registerLeads(exportRow, event, leads) {
   });
 }
 
-/** Checks the lead's address and every earlier one that it was mailed at. */
-async function listOptedOutAddresses(teamId, lead) {
-  const addresses = new Set([lead.email, ...lead.sentMails.map(mail => mail.toEmail)]);
-  const optedOutAddresses = [];
-  for (const address of addresses) {
-    if (await isOptedOut(teamId, await hashAddress(teamId, address))) {
-      optedOutAddresses.push(address);
-    }
-  }
-  return optedOutAddresses;
-}
-
-/** @returns {Promise<import('../../exports/writers.js').Report>} */
-export async function loadReport(exportRow) {
-  const {teamId, eventId, format, language, filter, minScore} = exportRow;
-  const event = await getTeamEvent(teamId, eventId);
-  const {snapshot} = await readTeamSnapshot({teamId}, [eventId]);
+function createReport({language, filter, minScore}, snapshot, event, leads) {
   const {team, members, criteria, materials} = snapshot;
-  const leads = await registerLeads(exportRow, event, await selectLeads(exportRow, criteria));
-  if (leads.length === 0) {
-    throw new ExportRefusal('EXPORT_EMPTY', `No lead matches export ${exportRow.id}`);
-  }
   return {
     language,
     filter,
@@ -94,8 +74,53 @@ export async function loadReport(exportRow) {
     criteria,
     materials,
     event: event.get(),
-    questions: snapshot.questions.filter(question => question.eventId === eventId),
+    questions: snapshot.questions.filter(question => question.eventId === event.id),
     leads,
-    optedOutAddresses: format === 'leadRecord' ? await listOptedOutAddresses(teamId, leads[0]) : [],
+    getOptOutTime: createOptOutLookup(snapshot.optOuts),
   };
+}
+
+function assertHasLeads(exportRow, leads) {
+  if (leads.length === 0) {
+    throw new ExportRefusal('EXPORT_EMPTY', `No lead matches export ${exportRow.id}`);
+  }
+}
+
+/** @returns {Promise<import('../../exports/writers.js').Report>} */
+export async function loadReport(exportRow) {
+  const {teamId, eventId} = exportRow;
+  const event = await getTeamEvent(teamId, eventId);
+  const {snapshot} = await readTeamSnapshot({teamId}, [eventId]);
+  const leads = await registerLeads(
+    exportRow,
+    event,
+    await selectLeads(exportRow, snapshot.criteria),
+  );
+  assertHasLeads(exportRow, leads);
+  return createReport(exportRow, snapshot, event, leads);
+}
+
+/** Waits for a running erasure. A later one finds the lead's id in the export, and deletes that. */
+function readLeadUnderLock(teamId, leadId) {
+  return sequelize.transaction(async transaction => {
+    const {eventId} = await Lead.findByPk(leadId, {attributes: ['eventId'], transaction});
+    const event = await Event.findByPk(eventId, {lock: transaction.LOCK.SHARE, transaction});
+    return {event, lead: await findLead(teamId, leadId, {transaction})};
+  });
+}
+
+/** Returns one report for each of the export's leads, which can belong to different events. */
+export async function loadContactReports(exportRow) {
+  const {teamId, leadIds} = exportRow;
+  const records = [];
+  for (const leadId of leadIds) {
+    records.push(await readLeadUnderLock(teamId, leadId));
+  }
+  const remainingRecords = records.filter(({lead}) => !lead.erased);
+  assertHasLeads(exportRow, remainingRecords);
+  const {snapshot} = await readTeamSnapshot(
+    {teamId},
+    records.map(({event}) => event.id),
+  );
+  return remainingRecords.map(({event, lead}) => createReport(exportRow, snapshot, event, [lead]));
 }

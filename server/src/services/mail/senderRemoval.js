@@ -1,9 +1,9 @@
-import {Op} from 'sequelize';
 import {inferSenderNames, removeSenderNames} from '../../mail/senderNames.js';
-import {Event, Lead, MailTemplate} from '../../models/index.js';
+import {MailTemplate} from '../../models/index.js';
 import {decryptBuffer, encryptBuffer} from '../encryption.js';
 import {enqueueJob} from '../jobQueue.js';
 import {decryptLead} from '../leads/leadDocuments.js';
+import {readLeadRows} from '../leads/readLeadRows.js';
 import {writeLeads} from '../leads/leadWriter.js';
 import {TEAM_DEFAULTS} from '../teamDefaults.js';
 import {getTeamKey} from '../teamKeys.js';
@@ -15,23 +15,6 @@ const REPETITION_DELAY_MS = 60_000;
 export async function listSenderTemplates(teamId) {
   const defaultTemplates = Object.values(TEAM_DEFAULTS).map(({template}) => template);
   return [...(await MailTemplate.findAll({where: {teamId}, raw: true})), ...defaultTemplates];
-}
-
-/** Yields the team's lead rows in batches, those of deleted leads included. */
-export async function* readLeadRows(teamId) {
-  for (const {id: eventId} of await Event.findAll({attributes: ['id'], where: {teamId}})) {
-    let rows = [];
-    do {
-      rows = await Lead.findAll({
-        attributes: ['id', 'sequenceNumber', 'schemaVersion', 'document'],
-        where: {eventId, sequenceNumber: {[Op.gt]: rows.at(-1)?.sequenceNumber ?? 0}},
-        order: ['sequenceNumber'],
-        limit: BATCH_LEAD_COUNT,
-        raw: true,
-      });
-      yield rows;
-    } while (rows.length === BATCH_LEAD_COUNT);
-  }
 }
 
 export async function removeSenderFromMails({teamId, memberId, encryptedNames}) {

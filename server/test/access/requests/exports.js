@@ -15,6 +15,10 @@ export default {
     const lead = await saveLead(member, event, {lastName: marker});
     return {send: api => api.post(`/leads/${lead.id}/export`).send({language: 'en'})};
   },
+  async createContactExport({member, event, marker}) {
+    const lead = await saveLead(member, event, {lastName: marker});
+    return {send: api => api.post('/contact-exports').send({leadIds: [lead.id], language: 'en'})};
+  },
   async getExport(context) {
     const path = await createExportPath(context);
     return {send: api => api.get(path)};

@@ -10,6 +10,11 @@ import {
 import {addAttachment, addPhoto, deleteMediaFile, JPEG} from '../../support/media.js';
 
 export default {
+  async searchLeads({member, event, marker}) {
+    const email = 'alex@probe.example';
+    await saveLead(member, event, {lastName: marker, email});
+    return {send: api => api.post('/lead-search').send({email}), foreignStatus: 200};
+  },
   async pushOperations({member, event, marker}) {
     const lead = await saveLead(member, event, {lastName: marker});
     const createDuplicate = {...createLeadOperation(event), leadId: lead.id};

@@ -10,16 +10,22 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
-import {Contact, Database, FileText, Table} from '../../../design-system/icons';
+import {Contact, Database, FileText, FolderArchive, Table} from '../../../design-system/icons';
 
-const ICONS_BY_FORMAT = {xls: Table, pdf: FileText, vcf: Contact, csv: Database};
+const ICONS_BY_FORMAT = {
+  xls: Table,
+  pdf: FileText,
+  vcf: Contact,
+  csv: Database,
+  zip: FolderArchive,
+};
 
 export default function FormatPicker({value, onChange}) {
   const {t} = useTranslation('exports');
   const {colors} = useTheme();
   return (
     <Field hint={t(`formats.${value}.description`)}>
-      <Row role="radiogroup" aria-label={t('format')} align="stretch">
+      <Row role="radiogroup" aria-label={t('format')} align="stretch" gap="xs">
         {Object.entries(ICONS_BY_FORMAT).map(([format, Icon]) => {
           const isSelected = format === value;
           const foreground = isSelected ? colors.primaryText : colors.textSecondary;

@@ -1,5 +1,6 @@
 import {getDialNumber, getFieldValue} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ZoomableCard} from '../../../components';
@@ -16,9 +17,10 @@ import {
   useToast,
 } from '../../../design-system';
 import {Globe, Mail, Phone, Plus, Smartphone} from '../../../design-system/icons';
-import {useMemberName} from '../../../hooks';
+import {useConsent, useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
+import {OptOutWarningSheet} from '../../mail';
 import {getAddressText} from '../leadText';
 
 const getPhoneUrl = phone => `tel:${getDialNumber(phone)}`;
@@ -58,6 +60,8 @@ export default function ContactCard({lead}) {
   const {formatDateTime} = useFormatters();
   const getMemberName = useMemberName();
   const coCapturerNames = lead.coCapturerIds.map(getMemberName).join(', ');
+  const {optedOutAt} = useConsent(lead);
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
   const addressText = getAddressText(lead);
   const isReachable = Boolean(lead.email || lead.phone || lead.mobile);
 
@@ -76,7 +80,9 @@ export default function ContactCard({lead}) {
               aria-label={t(labelKey, {value: text})}
               {...linkProps}
               text={text}
-              onPress={() => openUrl(getUrl(value))}
+              onPress={() =>
+                field === 'email' && optedOutAt ? setIsWarningOpen(true) : openUrl(getUrl(value))
+              }
             />
           );
         })}
@@ -109,6 +115,15 @@ export default function ContactCard({lead}) {
           )}
         </View>
       </Row>
+      {optedOutAt && (
+        <OptOutWarningSheet
+          email={lead.email}
+          optedOutAt={optedOutAt}
+          isOpen={isWarningOpen}
+          onConfirm={() => openUrl(getMailUrl(lead.email))}
+          onClose={() => setIsWarningOpen(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,16 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {usePlatform} from '../../../contexts';
 import {useToast, withLazyMount} from '../../../design-system';
 import {RequestConfirmSheet} from '../../../forms';
 import {useLeadName} from '../../../hooks';
+import {ROUTES} from '../../../navigation/routes';
 import {useSession} from '../../../sync';
 import {eraseLead} from '../api';
+import SameAddressNotice from './SameAddressNotice';
 
 /** Erases the lead on the server, then leaves the lead's screen. */
 function EraseLeadSheet({lead, isOpen, onClose}) {
   const {t} = useTranslation('leads');
   const navigation = useNavigation();
   const session = useSession();
+  const platform = usePlatform();
   const {showSuccess} = useToast();
   const name = useLeadName()(lead);
 
@@ -19,11 +23,16 @@ function EraseLeadSheet({lead, isOpen, onClose}) {
     if (lead.version === 0) {
       await session.syncNow();
     }
-    await session.storeLeads(await eraseLead(session.api, lead.id));
+    await eraseLead({session, platform}, lead.id);
     showSuccess(t('erasure.done'));
     if (navigation.isFocused()) {
       navigation.goBack();
     }
+  }
+
+  function openSearch() {
+    onClose();
+    navigation.navigate(ROUTES.CONTACT_SEARCH, {email: lead.email});
   }
 
   return (
@@ -34,8 +43,9 @@ function EraseLeadSheet({lead, isOpen, onClose}) {
       message={t('erasure.message')}
       confirmLabel={t('erasure.confirm')}
       onConfirm={confirmErasure}
-      onClose={onClose}
-    />
+      onClose={onClose}>
+      {lead.email !== '' && <SameAddressNotice lead={lead} onPress={openSearch} />}
+    </RequestConfirmSheet>
   );
 }
 

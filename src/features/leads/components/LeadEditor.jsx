@@ -21,6 +21,7 @@ import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
 import {CardSuggestions} from '../../earlierValues';
+import {useMisaddressedMailPrompt} from '../../mail';
 import {useLeadActions} from '../hooks/useLeadActions';
 import {useLeadForm} from '../hooks/useLeadForm';
 import {useLeadSaving} from '../hooks/useLeadSaving';
@@ -42,6 +43,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
 
   const form = useLeadForm(lead);
   const saving = useLeadSaving({lead, isNew, form});
+  const {checkQueuedMails, queuedMailSheet} = useMisaddressedMailPrompt(lead);
   // Saving marks the lead as reviewed, which must not change the screen while it closes.
   const [isFirstReview] = useState(!lead.isReviewed);
   const [warning, setWarning] = useState(null);
@@ -70,7 +72,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
       // At the bottom, the toast would cover the shutter of the next scan.
       showSuccess(t('form.saved'), {isAtTop: true});
       guard.allowLeave();
-      onSaved();
+      checkQueuedMails(onSaved);
     }
   }
 
@@ -170,6 +172,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
         onSaveAnyway={() => saveLead(warning.onSaved)}
         onClose={() => setWarning(null)}
       />
+      {queuedMailSheet}
       <LeaveScanSheet
         isOpen={guard.isBlocking && isOwnScan}
         onKeep={keepScan}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar, Row, spacing, Text} from '../../../design-system';
 import {useLeadName} from '../../../hooks';
 import {ConsentBadge} from '../../conversation';
+import {MailBadges} from '../../mail';
 import {SyncBadge} from '../../syncStatus';
 import {getPositionParts} from '../leadText';
 
@@ -24,6 +25,7 @@ export default function LeadHero({lead}) {
         <Row gap="xs" isWrapping style={styles.badges}>
           <SyncBadge lead={lead} hasLabel />
           <ConsentBadge lead={lead} />
+          <MailBadges lead={lead} />
         </Row>
       </View>
     </Row>

@@ -7,6 +7,7 @@ import {useLeadName, useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {DuplicateBadge} from '../../duplicates';
 import {FollowUpBadge} from '../../followUps';
+import {MailBadges} from '../../mail';
 import {SyncBadge} from '../../syncStatus';
 import FavoriteButton from './FavoriteButton';
 import LeadSummary from './LeadSummary';
@@ -42,6 +43,7 @@ function LeadRow({lead, now, getSwipeActions, onOpen}) {
                     <Badge tone="warning" icon={Eye} label={t('filters.toReview')} />
                   )}
                   <DuplicateBadge lead={lead} />
+                  <MailBadges lead={lead} />
                   <FollowUpBadge lead={lead} />
                   <SyncBadge lead={lead} />
                 </Row>

@@ -9,7 +9,7 @@ import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
 import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
 import {FollowUpSection} from '../../followUps';
-import {MailHistorySection, SendMaterialButton} from '../../mail';
+import {MailHistorySection, MailNotices, SendMaterialButton} from '../../mail';
 import ContactCard from '../components/ContactCard';
 import DeletedLeadState from '../components/DeletedLeadState';
 import FavoriteButton from '../components/FavoriteButton';
@@ -55,6 +55,7 @@ function LeadDetailScreen({lead, navigation, route}) {
         <Banner tone="primary" icon={GitMerge} message={t('detail.merged')} />
       )}
       <ReviewBanner lead={lead} onPress={openForm} />
+      <MailNotices lead={lead} />
       <ConflictSection lead={lead} />
       <CardSuggestions lead={lead} />
       {hasSections && <DuplicateCard lead={lead} />}

@@ -8,6 +8,7 @@ import {Screen, SearchBar, spacing} from '../../../design-system';
 import {useCurrentTime, useFocusedSelector, useRefresh} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectCurrentEvent, selectEventLeads} from '../../../sync';
+import {OwnMailFailureBanner} from '../../mail';
 import {SyncBanner} from '../../syncStatus';
 import {OwnTargetCard} from '../../team';
 import LeadFilterBar from '../components/LeadFilterBar';
@@ -24,6 +25,7 @@ const StatusCards = memo(function StatusCards() {
     <>
       <SyncBanner />
       <EventNotice />
+      <OwnMailFailureBanner />
       <OwnTargetCard />
     </>
   );

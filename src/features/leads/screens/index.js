@@ -1,4 +1,5 @@
 import {ROUTES} from '../../../navigation/routes';
+import ContactSearchScreen from './ContactSearchScreen';
 import LeadDetailScreen from './LeadDetailScreen';
 import LeadEditScreen from './LeadEditScreen';
 import RecentlyDeletedScreen from './RecentlyDeletedScreen';
@@ -9,5 +10,6 @@ const EDGE_BACK_GESTURE = {fullScreenGestureEnabled: false};
 export const leadsScreens = [
   {name: ROUTES.LEAD_DETAIL, component: LeadDetailScreen, options: EDGE_BACK_GESTURE},
   {name: ROUTES.LEAD_EDIT, component: LeadEditScreen},
+  {name: ROUTES.CONTACT_SEARCH, component: ContactSearchScreen},
   {name: ROUTES.RECENTLY_DELETED, component: RecentlyDeletedScreen},
 ];

@@ -14,9 +14,9 @@ export default function EarlierMailNotice({lead}) {
   const getMemberName = useMemberName();
   const memberId = useSelector(selectMemberId);
   const mails = useSelector(state => selectMailsToAddress(state, lead));
-  const unfailedMails = mails.filter(({status}) => status !== 'failed');
+  const outgoingMails = mails.filter(({status}) => !['failed', 'cancelled'].includes(status));
   // A colleague's mail comes first, since the user is less likely to know of it.
-  const mail = unfailedMails.find(({sentBy}) => sentBy !== memberId) ?? unfailedMails[0];
+  const mail = outgoingMails.find(({sentBy}) => sentBy !== memberId) ?? outgoingMails[0];
   if (!mail) {
     return null;
   }

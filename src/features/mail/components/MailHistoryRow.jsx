@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, Button, Row, spacing, Text} from '../../../design-system';
-import {Check, CircleAlert, Clock, RefreshCw, Send} from '../../../design-system/icons';
+import {Check, CircleAlert, Clock, RefreshCw, Send, X} from '../../../design-system/icons';
 import {useMemberName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsAdmin, selectIsOnline, selectMaterials} from '../../../sync';
+import {formatFailureReason, getFailureKind} from '../formatFailure';
+import {useQueuedMailActions} from '../hooks/useQueuedMailActions';
 import {selectMailOutboxItem} from '../selectors';
 
 const APPEARANCES_BY_STATUS = {
@@ -16,6 +18,8 @@ const APPEARANCES_BY_STATUS = {
   sent: {tone: 'success', icon: Check},
   uncertain: {tone: 'warning', icon: CircleAlert},
   failed: {tone: 'danger', icon: CircleAlert},
+  cancelling: {tone: 'warning', icon: Clock},
+  cancelled: {tone: 'neutral', icon: X},
 };
 
 /** Returns the `status` to show, and an optional `reason` and `action`. */
@@ -25,7 +29,10 @@ function useMailState(lead, mail) {
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
   const isAdmin = useSelector(selectIsAdmin);
-  const outboxItem = useSelector(state => selectMailOutboxItem(state, mail.id));
+  const outboxItem = useSelector(state => selectMailOutboxItem(state, 'mail.send', mail.id));
+  const cancellationItem = useSelector(state =>
+    selectMailOutboxItem(state, 'mail.cancel', mail.id),
+  );
   const resendAction = {
     label: t('history.resend'),
     icon: RefreshCw,
@@ -34,13 +41,16 @@ function useMailState(lead, mail) {
 
   if (mail.status === 'failed') {
     return {
-      status: mail.error === 'DELIVERY_UNCERTAIN' ? 'uncertain' : 'failed',
-      reason: t([`history.reasons.${mail.error}`, 'errors:UNKNOWN']),
+      status: getFailureKind(mail),
+      reason: formatFailureReason(t, mail),
       action: mail.error === 'OPTED_OUT' ? null : resendAction,
     };
   }
+  if (mail.status === 'cancelled' && cancellationItem) {
+    return {status: 'cancelling', reason: t('history.waitsForCancellation')};
+  }
   if (mail.status !== 'queued') {
-    return {status: mail.status, action: mail.status === 'sent' ? resendAction : null};
+    return {status: mail.status, action: mail.status === 'sending' ? null : resendAction};
   }
   if (outboxItem?.status === 'failed') {
     return {
@@ -72,6 +82,13 @@ export default function MailHistoryRow({lead, mail}) {
   const getMemberName = useMemberName();
   const materials = useSelector(selectMaterials);
   const {status, reason, action} = useMailState(lead, mail);
+  const {cancelMails} = useQueuedMailActions(lead);
+  const cancelAction = {
+    label: t('queued.cancel', {count: 1}),
+    icon: X,
+    onPress: () => cancelMails([mail]),
+  };
+  const actions = [action, status === 'queued' && cancelAction].filter(Boolean);
   const appearance = APPEARANCES_BY_STATUS[status];
   const materialTitles = mail.materialIds.map(
     id => materials.find(material => material.id === id)?.title ?? t('history.removedMaterial'),
@@ -94,7 +111,15 @@ export default function MailHistoryRow({lead, mail}) {
           {reason}
         </Text>
       ) : null}
-      {action && <Button size="small" variant="secondary" style={styles.action} {...action} />}
+      {actions.map(props => (
+        <Button
+          key={props.label}
+          size="small"
+          variant="secondary"
+          style={styles.action}
+          {...props}
+        />
+      ))}
     </View>
   );
 }

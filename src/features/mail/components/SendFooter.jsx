@@ -4,16 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, Button} from '../../../design-system';
 import {CloudOff, MailPlus, MailX, Send} from '../../../design-system/icons';
+import {useConsent} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsOnline} from '../../../sync';
-import {useIsOptedOut} from '../hooks/useIsOptedOut';
 
 /** Returns the Banner props of the reason why the lead cannot be mailed, or null. */
 function useBlockingNotice(lead, template) {
   const {t} = useTranslation('mail');
   const navigation = useNavigation();
-  const isOptedOut = useIsOptedOut(lead);
+  const consent = useConsent(lead);
   if (lead.deleted) {
     return {tone: 'danger', message: t('errors:LEAD_DELETED')};
   }
@@ -25,7 +25,7 @@ function useBlockingNotice(lead, template) {
       onPress: () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, focusField: 'email'}),
     };
   }
-  if (isOptedOut) {
+  if (consent.status === 'optedOut') {
     return {tone: 'danger', icon: MailX, message: t('history.reasons.OPTED_OUT')};
   }
   if (!template) {

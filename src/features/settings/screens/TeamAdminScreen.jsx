@@ -21,6 +21,7 @@ import {
   ShieldCheck,
   Star,
   Target,
+  UserRoundSearch,
   Users,
 } from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
@@ -83,6 +84,7 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
         <ListRow icon={Share} title={t('admin.export')} onPress={() => setIsExportOpen(true)} />
+        {renderRow('leads:contactSearch.title', UserRoundSearch, ROUTES.CONTACT_SEARCH)}
       </ListGroup>
       <SectionHeader title={t('tabs.team')} />
       <ListGroup>

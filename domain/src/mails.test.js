@@ -1,0 +1,24 @@
+import {createLead} from './lead.js';
+import {findUnresolvedMailFailure, listMisaddressedMails} from './mails.js';
+
+const FAILED_MAIL = {status: 'failed'};
+
+test.each([
+  ['a failed mail', [{status: 'sent'}, FAILED_MAIL], FAILED_MAIL],
+  ['a failed mail and a cancelled repetition', [FAILED_MAIL, {status: 'cancelled'}], FAILED_MAIL],
+  ['a failed mail and its repetition', [FAILED_MAIL, {status: 'queued'}], null],
+  ['a dismissed failure', [{status: 'failed', isDismissed: true}], null],
+])('finds the unresolved failure among %s', (_, sentMails, expectedMail) => {
+  expect(findUnresolvedMailFailure({...createLead({}), sentMails})).toBe(expectedMail);
+});
+
+test.each([
+  ['another address', {}, 1],
+  ['another spelling of the address', {toEmail: 'ALEX@probe.example'}, 0],
+  ['another address, already sent', {status: 'sent'}, 0],
+  ['another address, by a colleague', {sentBy: 'colleague'}, 0],
+])('counts a mail to %s as misaddressed or not', (_, overrides, expectedCount) => {
+  const mail = {status: 'queued', sentBy: 'member', toEmail: 'alx@probe.example', ...overrides};
+  const lead = {...createLead({}), email: 'alex@probe.example', sentMails: [mail]};
+  expect(listMisaddressedMails(lead, 'member')).toHaveLength(expectedCount);
+});
