@@ -2,15 +2,21 @@ import {LIMITS} from '@fairjot/domain';
 import {beforeEach, expect, test} from 'vitest';
 import {MAX_RESPONSE_LEAD_BYTES} from '../../src/services/leads/createPushResponse.js';
 import {createTeam} from '../support/factories.js';
-import {createNoteOperation, pushOperations, saveLead} from '../support/leads.js';
+import {
+  createNoteOperation,
+  pushMerge,
+  pushOperations,
+  reloadLead,
+  saveLead,
+} from '../support/leads.js';
 
 // Three leads with this many full notes cross the limit.
 const NOTE_COUNT = 150;
 const LEAD_COUNT = 5;
 
-let admin, items;
+let admin, event, leads, items;
 
-async function saveLargeLead(event) {
+async function saveLargeLead() {
   const lead = await saveLead(admin, event);
   const createNote = () => createNoteOperation(lead.id, 'x'.repeat(LIMITS.noteLength));
   await pushOperations(admin, Array.from({length: NOTE_COUNT / 2}, createNote));
@@ -19,9 +25,8 @@ async function saveLargeLead(event) {
 }
 
 beforeEach(async () => {
-  let event;
   ({admin, event} = await createTeam());
-  const leads = await Promise.all(Array.from({length: LEAD_COUNT}, () => saveLargeLead(event)));
+  leads = await Promise.all(Array.from({length: LEAD_COUNT}, () => saveLargeLead()));
   items = leads.map(lead => createNoteOperation(lead.id));
 });
 
@@ -35,7 +40,31 @@ test('ends the response with the item whose lead crosses the size limit', async 
 test('applies an unanswered item once when it is sent again', async () => {
   const {results} = await pushOperations(admin, items);
 
-  const {leads} = await pushOperations(admin, items.slice(results.length));
+  const response = await pushOperations(admin, items.slice(results.length));
 
-  expect(leads.map(lead => lead.notes.length)).toEqual([NOTE_COUNT + 1, NOTE_COUNT + 1]);
+  expect(response.leads.map(lead => lead.notes.length)).toEqual([NOTE_COUNT + 1, NOTE_COUNT + 1]);
+});
+
+test('leaves the leads beyond the limit untouched', async () => {
+  await pushOperations(admin, items);
+
+  expect((await reloadLead(admin, leads.at(-1))).notes).toHaveLength(NOTE_COUNT);
+});
+
+test('counts the survivors of merged-away leads against the limit', async () => {
+  const sources = await Promise.all(leads.map(() => saveLead(admin, event)));
+  await Promise.all(sources.map((source, index) => pushMerge(admin, leads[index], source)));
+
+  await pushOperations(
+    admin,
+    sources.map(source => createNoteOperation(source.id)),
+  );
+
+  expect((await reloadLead(admin, leads.at(-1))).notes).toHaveLength(NOTE_COUNT);
+});
+
+test('answers each of the concurrent pushes whose leads together cross the limit', async () => {
+  const responses = await Promise.all(items.map(item => pushOperations(admin, [item])));
+
+  expect(responses.map(({results}) => results[0].status)).toEqual(items.map(() => 'ok'));
 });

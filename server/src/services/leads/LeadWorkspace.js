@@ -5,11 +5,13 @@ export class LeadWorkspace {
   #appliedOperations = [];
   #eventIds;
   #outOfScopeLeadIds;
+  #omittedLeadIds;
 
-  constructor({storedLeads, eventIds, outOfScopeLeadIds, transaction}) {
+  constructor({storedLeads, eventIds, outOfScopeLeadIds, omittedLeadIds, transaction}) {
     this.#storedLeads = storedLeads;
     this.#eventIds = eventIds;
     this.#outOfScopeLeadIds = outOfScopeLeadIds;
+    this.#omittedLeadIds = omittedLeadIds;
     this.transaction = transaction;
     this.timestamp = new Date().toISOString();
   }
@@ -23,6 +25,12 @@ export class LeadWorkspace {
   getSurvivor(leadId) {
     const lead = this.getLead(leadId);
     return lead?.mergedIntoId ? this.getSurvivor(lead.mergedIntoId) : lead;
+  }
+
+  /** False if the load limit omitted the lead or its survivor. `getLead` is then wrong about it. */
+  isLoaded(leadId) {
+    const mergedIntoId = this.getLead(leadId)?.mergedIntoId;
+    return mergedIntoId ? this.isLoaded(mergedIntoId) : !this.#omittedLeadIds.has(leadId);
   }
 
   setLead(lead) {

@@ -22,11 +22,19 @@ export function lockEvents({teamId, leadIds, eventIds}, transaction) {
   );
 }
 
-export function selectLeadRows(leadIds, transaction) {
+/**
+ * Returns the rows of the distinct `leadIds`, in that order. `document` is null once the preceding
+ * rows have reached `maxBytes`, except in the rows of `requiredIds`.
+ */
+export function selectLeadRows({leadIds, requiredIds, maxBytes}, transaction) {
   return selectRows(
-    `SELECT id, event_id AS "eventId", schema_version AS "schemaVersion", document
-     FROM leads WHERE id = ANY($1::uuid[])`,
-    [[...new Set(leadIds)]],
+    `SELECT id, event_id AS "eventId", schema_version AS "schemaVersion",
+            CASE WHEN id = ANY($2::uuid[])
+                   OR sum(octet_length(document)) OVER (ORDER BY index) - octet_length(document) < $3
+                 THEN document END AS document
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index) JOIN leads USING (id)
+     ORDER BY index`,
+    [leadIds, requiredIds, maxBytes],
     transaction,
   );
 }

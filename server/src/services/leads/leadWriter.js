@@ -7,25 +7,41 @@ import {lockEvents, selectLeadRows, upsertLeadRows} from './leadRows.js';
 import {applySideEffects} from './leadSideEffects.js';
 import {LeadWorkspace} from './LeadWorkspace.js';
 
+const NO_LOAD_LIMIT = {maxBytes: Number.MAX_SAFE_INTEGER, requiredIds: []};
+
 /** Also loads the survivors of merged-away leads, which belong to the same events. */
-async function loadWorkspace({teamKey, leadIds, eventIds}, transaction) {
+async function loadWorkspace({teamKey, leadIds, eventIds, loadLimit}, transaction) {
   const storedLeads = new Map();
   const outOfScopeLeadIds = new Set();
-  let pendingLeadIds = leadIds;
-  while (pendingLeadIds.length > 0) {
-    const rows = await selectLeadRows(pendingLeadIds, transaction);
+  const omittedLeadIds = new Set();
+  const listSurvivorIds = ids =>
+    ids.map(id => storedLeads.get(id)?.mergedIntoId).filter(id => id && !storedLeads.has(id));
+
+  let query = {...loadLimit, leadIds};
+  while (query.leadIds.length > 0) {
+    const rows = await selectLeadRows(
+      {...query, leadIds: [...new Set(query.leadIds)]},
+      transaction,
+    );
+    let {maxBytes} = query;
     for (const row of rows) {
-      if (eventIds.includes(row.eventId)) {
-        storedLeads.set(row.id, decryptLead(teamKey, row));
-      } else {
+      if (!eventIds.includes(row.eventId)) {
         outOfScopeLeadIds.add(row.id);
+      } else if (row.document) {
+        storedLeads.set(row.id, decryptLead(teamKey, row));
+        omittedLeadIds.delete(row.id);
+        maxBytes -= row.document.length;
+      } else {
+        omittedLeadIds.add(row.id);
       }
     }
-    pendingLeadIds = rows
-      .map(row => storedLeads.get(row.id)?.mergedIntoId)
-      .filter(survivorId => survivorId && !storedLeads.has(survivorId));
+    query = {
+      leadIds: listSurvivorIds(query.leadIds),
+      requiredIds: listSurvivorIds(query.requiredIds),
+      maxBytes,
+    };
   }
-  return new LeadWorkspace({storedLeads, eventIds, outOfScopeLeadIds, transaction});
+  return new LeadWorkspace({storedLeads, eventIds, outOfScopeLeadIds, omittedLeadIds, transaction});
 }
 
 function createRow(teamKey, lead) {
@@ -44,15 +60,18 @@ function createRow(teamKey, lead) {
  *
  * @param {{teamId: string, leadIds: string[], eventIds?: string[]}} scope `eventIds` names the
  *   events that receive new leads
+ * @param {{maxBytes: number, requiredIds: string[]}} [scope.loadLimit] omits the leads after the
+ *   one that crosses `maxBytes`, except `requiredIds` and their survivors; see `isLoaded`
  * @param {(workspace: LeadWorkspace) => unknown} changeLeads
  * @returns {Promise<LeadWorkspace>} holding the committed leads
  */
-export async function writeLeads({teamId, leadIds, eventIds = []}, changeLeads) {
+export async function writeLeads(scope, changeLeads) {
+  const {teamId, leadIds, eventIds = [], loadLimit = NO_LOAD_LIMIT} = scope;
   const teamKey = await getTeamKey(teamId);
   return sequelize.transaction(async transaction => {
     const events = await lockEvents({teamId, leadIds, eventIds}, transaction);
     const workspace = await loadWorkspace(
-      {teamKey, leadIds, eventIds: events.map(event => event.id)},
+      {teamKey, leadIds, eventIds: events.map(event => event.id), loadLimit},
       transaction,
     );
     await changeLeads(workspace);

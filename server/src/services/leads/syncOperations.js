@@ -8,7 +8,7 @@ import {
 } from '@fairjot/domain';
 import {createBatchingQueue} from '../createBatchingQueue.js';
 import {findAppliedOperations, pruneAppliedOperations} from './appliedOperations.js';
-import {createPushResponse} from './createPushResponse.js';
+import {createPushResponse, MAX_RESPONSE_LEAD_BYTES} from './createPushResponse.js';
 import {exceedsLeadSize} from './leadSize.js';
 import {writeLeads} from './leadWriter.js';
 import {assertReferences, loadReferences} from './operationReferences.js';
@@ -90,11 +90,19 @@ function isApplied(workspace, operation, leadIdsByAppliedId) {
   );
 }
 
-/** Returns one result for each of the push's operations. */
+/** Returns the operations before the first one that names an omitted lead. */
+function takeLoadedOperations(workspace, operations) {
+  const index = operations.findIndex(
+    operation => !getOperationLeadIds(operation).every(id => workspace.isLoaded(id)),
+  );
+  return index === -1 ? operations : operations.slice(0, index);
+}
+
+/** Returns one result for each of the push's first operations, as far as their leads are loaded. */
 function applyPush(workspace, {member, deviceId, operations, references}, leadIdsByAppliedId) {
   const {timestamp} = workspace;
   const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
-  return operations.map(operation => {
+  return takeLoadedOperations(workspace, operations).map(operation => {
     const rejection = catchRejection(operation, () => {
       if (isApplied(workspace, operation, leadIdsByAppliedId)) {
         return;
@@ -117,6 +125,10 @@ async function commitPushes(teamId, pushes) {
     teamId,
     leadIds: operations.flatMap(getOperationLeadIds),
     eventIds: creations.map(operation => operation.payload.eventId),
+    loadLimit: {
+      maxBytes: MAX_RESPONSE_LEAD_BYTES,
+      requiredIds: operations.slice(0, 1).flatMap(getOperationLeadIds),
+    },
   };
   let resultLists;
   const committedWorkspace = await writeLeads(scope, async workspace => {
@@ -125,9 +137,9 @@ async function commitPushes(teamId, pushes) {
     resultLists = pushes.map(push => applyPush(workspace, push, leadIdsByAppliedId));
   });
   return pushes.map((push, pushIndex) =>
-    push.operations.map((operation, index) => ({
-      result: resultLists[pushIndex][index],
-      leads: committedWorkspace.listWithSurvivors(getOperationLeadIds(operation)),
+    resultLists[pushIndex].map((result, index) => ({
+      result,
+      leads: committedWorkspace.listWithSurvivors(getOperationLeadIds(push.operations[index])),
     })),
   );
 }
@@ -141,10 +153,16 @@ const enqueuePush = createBatchingQueue({
   stallTimeoutMs: 5000,
 });
 
+/** A push waits for the next transaction when earlier pushes have used up the load limit. */
+async function commitPush(teamId, push) {
+  const outcomes = await enqueuePush(teamId, push);
+  return outcomes.length === 0 && push.operations.length > 0 ? commitPush(teamId, push) : outcomes;
+}
+
 /**
  * Applies a device's outbox items in order, in one transaction. Returns one result per item and
  * the current state of each lead that a valid item names, with the survivors of merged leads.
- * With large leads, the response covers only the first items.
+ * With large leads, it applies and answers only the first items.
  *
  * @param {string[] | null} [otherOperationIds] the rest of the device's outbox; null if unknown
  */
@@ -158,7 +176,7 @@ export async function syncOperations(member, deviceId, items, otherOperationIds 
   const operations = items.filter(item => outcomesByItem.get(item).result === null);
   const references = await loadReferences(member.teamId, operations);
   const push = {member, deviceId, operations, references};
-  const outcomes = await enqueuePush(member.teamId, push);
+  const outcomes = await commitPush(member.teamId, push);
   if (otherOperationIds && operations.some(needsAppliedRecord)) {
     const outboxIds = [...operations.map(operation => operation.id), ...otherOperationIds];
     await pruneAppliedOperations({memberId: member.id, deviceId, outboxIds});
