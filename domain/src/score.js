@@ -4,6 +4,11 @@ export const HIGH_SCORE = 75;
 /** The minimum scores that the lead list and the export offer as filters. */
 export const MIN_SCORE_OPTIONS = Object.freeze([25, 50, HIGH_SCORE, 90]);
 
+/** Tells whether any of the current `criteria` is rated. Without one, the score is 0. */
+export function isRated(ratings, criteria) {
+  return ratings.some(({criterionId}) => criteria.some(({id}) => id === criterionId));
+}
+
 /** Returns 0 to 100 from the current weights. Ratings of deleted criteria do not count. */
 export function calculateScore(ratings, criteria) {
   let weightedStars = 0;
