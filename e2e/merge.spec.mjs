@@ -1,7 +1,7 @@
 import {SAMPLE_CARDS} from '../dev/stack/sampleCards.mjs';
 import {createConversationScreens} from './support/conversation.mjs';
 import {expect, test} from './support/fixtures.mjs';
-import {RECOGNITION_TIMEOUT} from './support/leads.mjs';
+import {createLeadScreens, RECOGNITION_TIMEOUT} from './support/leads.mjs';
 
 const CARD_NAME = 'voltahorn';
 const {firstName, lastName} = SAMPLE_CARDS[CARD_NAME].fields;
@@ -45,4 +45,31 @@ test('a merge of two offline scans leaves one lead with both notes on both devic
     await openTab('team');
     await expect(page.getByLabel(new RegExp(`^${t('team:teamTotal')}\\W+1 lead\\b`))).toBeVisible();
   }
+});
+
+test('"Open existing" while offline merges the scan, whose card is read later', async ({
+  openDevice,
+  team,
+}) => {
+  const {api} = team.admin;
+  const {email, city} = SAMPLE_CARDS[CARD_NAME].fields;
+  const lead = await api.createLead({eventId: team.event.id, firstName, lastName, email});
+  const device = await openDevice(await team.addMember());
+  const {getButton, getField, getRow, openTab, takePhoto} = createLeadScreens(device);
+  await getRow(CARD_HOLDER).waitFor();
+  await device.setOffline(true);
+  await openTab('scan');
+  await takePhoto(CARD_NAME);
+  await getField('email').fill(email);
+  await getButton('common:save').click();
+  await getButton('leads:duplicate.openExisting').click();
+
+  await device.setOffline(false);
+
+  await expect
+    .poll(
+      async () => (await api.listLeads(team.event.id)).filter(({erased}) => !erased),
+      RECOGNITION_TIMEOUT,
+    )
+    .toMatchObject([{id: lead.id, city, isReviewed: false}]);
 });
