@@ -1,4 +1,5 @@
 import {getSelectedOptions} from './answers.js';
+import {CONTACT_FIELDS} from './contact.js';
 import {FOLLOW_UP_FIELDS, getFollowUp, NO_FOLLOW_UP} from './followUps.js';
 import {joinPhoneExtension, splitPhoneExtension} from './phones.js';
 
@@ -20,6 +21,13 @@ export function getAnswerField(questionId) {
 
 export function getRatingField(criterionId) {
   return `ratings.${criterionId}`;
+}
+
+/** Tells whether `field` is the key of a contact field, the follow-up, an answer or a rating. */
+export function isContentField(field) {
+  return (
+    [...CONTACT_FIELDS, FOLLOW_UP_FIELD].includes(field) || /^(answers|ratings)\.\w/.test(field)
+  );
 }
 
 /** Returns a property's value, or the whole follow-up, answer or rating (null without one). */

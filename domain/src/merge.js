@@ -1,6 +1,7 @@
 import {addCardPhoto, getPrimaryCardPhoto} from './cardPhotos.js';
 import {CONTACT_FIELDS} from './contact.js';
 import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
+import {hasFollowUp} from './followUps.js';
 import {sortByCreation} from './lead.js';
 import {
   FOLLOW_UP_FIELD,
@@ -63,7 +64,10 @@ export function chooseMergeRoles(firstLead, secondLead, actor) {
 }
 
 /** Returns the `lead.merge` change for two leads as the member sees them. */
-export function createMergeChange(survivor, source, sourceFields) {
+export function createMergeChange(survivor, source, pickedFields) {
+  const isFollowUpReplaced =
+    survivor.isFollowUpDone && hasFollowUp(source) && !source.isFollowUpDone;
+  const sourceFields = isFollowUpReplaced ? [...pickedFields, FOLLOW_UP_FIELD] : pickedFields;
   return {
     op: 'lead.merge',
     leadId: source.id,

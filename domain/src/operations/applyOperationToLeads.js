@@ -1,15 +1,15 @@
 import {clearDeletion, createTombstone} from '../lead.js';
-import {UNSEEN_VERSION} from '../leadFields.js';
+import {getFieldValue, isContentField, isSameFieldValue, UNSEEN_VERSION} from '../leadFields.js';
 import {mergeLeads} from '../merge.js';
 import {canDeleteLead} from '../permissions.js';
 import {applyOperation} from './applyOperation.js';
+import {preserveCurrentValue} from './conflicts.js';
 import {assertLeadExists, assertPermitted, OperationError} from './OperationError.js';
 
 /** @typedef {(leadId: string) => object | null} GetLead returns a lead, a tombstone or null */
 
 const OPERATIONS_WITHOUT_EFFECT_AFTER_MERGE = [
   'lead.create',
-  'lead.merge',
   'lead.discard',
   'lead.delete',
   'lead.restore',
@@ -27,14 +27,31 @@ export function getSurvivorId(getLead, leadId) {
   return mergedIntoId ? getSurvivorId(getLead, mergedIntoId) : leadId;
 }
 
-/** The source stays as it is when the survivor is erased, or has been merged into the source. */
+/** The device saw two leads, so its writes to one must conflict with its writes to the other. */
+function getRedirectedContext(context, leadId) {
+  return {...context, deviceId: `${context.deviceId}/${leadId}`};
+}
+
+/** Preserves the values of `survivor` that the member chose to replace and `lead` still has. */
+function preserveUnreplacedValues(lead, survivor, operation, context) {
+  return operation.payload.sourceFields
+    .filter(isContentField)
+    .filter(field =>
+      isSameFieldValue(field, getFieldValue(lead, field), getFieldValue(survivor, field)),
+    )
+    .reduce(
+      (result, field) => preserveCurrentValue(result, field, 'merge', operation, context),
+      lead,
+    );
+}
+
+/** Merges nothing when the survivor is erased, or the source is already part of a merge. */
 function applyMerge(getLead, operation, context) {
   const {survivorId, survivorVersion, sourceFields} = operation.payload;
-  const source = getLead(operation.leadId);
+  const source = getLead(getSurvivorId(getLead, operation.leadId));
   const survivor = getLead(getSurvivorId(getLead, survivorId));
   assertLeadExists(source, operation.leadId);
-  assertPermitted(canDeleteLead(source, context), operation);
-  if (survivor?.erased || survivor === source) {
+  if (survivor?.erased) {
     return [];
   }
   assertLeadExists(survivor, survivorId);
@@ -42,12 +59,20 @@ function applyMerge(getLead, operation, context) {
     const message = `Lead ${survivorId} is not in event ${source.eventId}`;
     throw new OperationError('VALIDATION_FAILED', message, 'survivorId');
   }
+  if (source.id !== operation.leadId || source === survivor) {
+    const lead = preserveUnreplacedValues(survivor, survivor, operation, context);
+    return lead === survivor ? [] : [lead];
+  }
+  assertPermitted(canDeleteLead(source, context), operation);
+  const isRedirected = survivor.id !== survivorId;
   const choices = {
     sourceFields,
     sourceVersion: operation.version,
-    survivorVersion: survivor.id === survivorId ? survivorVersion : UNSEEN_VERSION,
+    survivorVersion: isRedirected ? UNSEEN_VERSION : survivorVersion,
   };
-  const lead = mergeLeads(survivor, source, choices, context);
+  const mergeContext = isRedirected ? getRedirectedContext(context, survivorId) : context;
+  const mergedLead = mergeLeads(survivor, source, choices, mergeContext);
+  const lead = preserveUnreplacedValues(mergedLead, survivor, operation, context);
   return [source.deleted ? lead : clearDeletion(lead), createTombstone(source, survivor.id)];
 }
 
@@ -60,12 +85,10 @@ function applyAfterMerge(survivor, operation, context) {
     return survivor;
   }
   const op = isCardChange ? 'cardImage.add' : operation.op;
-  // The device saw two leads, so its writes to one must conflict with its writes to the other.
-  const deviceId = `${context.deviceId}/${operation.leadId}`;
   return applyOperation(
     survivor,
     {...operation, op, leadId: survivor.id, version: UNSEEN_VERSION},
-    {...context, deviceId},
+    getRedirectedContext(context, operation.leadId),
   );
 }
 
@@ -78,11 +101,11 @@ function applyAfterMerge(survivor, operation, context) {
  * @throws {OperationError}
  */
 export function applyOperationToLeads(getLead, operation, context) {
-  const lead = getLead(getSurvivorId(getLead, operation.leadId));
-  const isMergedAway = lead !== null && lead.id !== operation.leadId;
-  if (operation.op === 'lead.merge' && !isMergedAway) {
+  if (operation.op === 'lead.merge') {
     return applyMerge(getLead, operation, context);
   }
+  const lead = getLead(getSurvivorId(getLead, operation.leadId));
+  const isMergedAway = lead !== null && lead.id !== operation.leadId;
   const changedLead = (isMergedAway ? applyAfterMerge : applyOperation)(lead, operation, context);
   return changedLead === lead ? [] : [changedLead];
 }

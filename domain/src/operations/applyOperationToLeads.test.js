@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {getUnresolvedConflicts} from '../earlierValues.js';
+import {getUnresolvedConflicts, listEarlierValues} from '../earlierValues.js';
 import {createTombstone, getMediaIds} from '../lead.js';
 import {
   buildLead,
@@ -56,6 +56,26 @@ describe('a merge', () => {
     const finalLead = buildLead();
     const leads = commitToLeads([finalLead, SURVIVOR, SOURCE], buildMerge(finalLead, SURVIVOR));
     expect(mergeAsColleague(leads)[0].city).toBe('Köln');
+  });
+
+  test('keeps a value restorable that it would have replaced, had it come first', () => {
+    const otherLead = buildLead();
+    const leads = commitToLeads(
+      [SURVIVOR, SOURCE, otherLead],
+      buildMerge(otherLead, SOURCE),
+      COLLEAGUE,
+    );
+    const lateMerge = buildMerge(SURVIVOR, SOURCE, ['title']);
+    const [lead] = commitEdit(commitToLeads(leads, lateMerge, COLLEAGUE), SURVIVOR, {title: 'CEO'});
+    expect(listEarlierValues(lead)).toMatchObject([{value: 'Buyer'}]);
+  });
+
+  test('into a merged-away lead conflicts with the device’s edit of its survivor', () => {
+    const finalLead = buildLead();
+    const leads = commitToLeads([finalLead, SURVIVOR, SOURCE], buildMerge(finalLead, SURVIVOR));
+    const mergedLeads = mergeAsColleague(commitEdit(leads, finalLead, {city: ''}));
+    const [lead] = commitEdit(mergedLeads, finalLead, {city: 'Bonn'});
+    expect(getUnresolvedConflicts(lead)).toMatchObject([{value: 'Köln'}]);
   });
 
   test('lets the merging device edit a merged value without a conflict', () => {

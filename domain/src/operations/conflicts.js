@@ -9,10 +9,23 @@ import {
   getFieldValue,
   getLastWrite,
   hasUnseenWrite,
+  isContentField,
   isEmptyValue,
   isSameFieldValue,
   writeField,
 } from '../leadFields.js';
+
+function createEarlierValue(lead, field, reason, operation, context) {
+  return {
+    id: getEarlierValueId(operation.id, field),
+    field,
+    value: getFieldValue(lead, field),
+    reason,
+    memberId: getLastWrite(lead, field).memberId,
+    createdAt: context.timestamp,
+    isOpen: reason === 'conflict',
+  };
+}
 
 /** Returns why the field's current value becomes an earlier value, or null when it does not. */
 function getPreservationReason(lead, field, operation, context) {
@@ -28,26 +41,15 @@ function getPreservationReason(lead, field, operation, context) {
  * seen it, or restores another one. Only a member's unseen value makes a conflict.
  */
 export function writeFieldWithConflictCheck(lead, field, value, operation, context) {
-  const id = getEarlierValueId(operation.id, field);
-  if (findEarlierValue(lead, id)) {
+  if (findEarlierValue(lead, getEarlierValueId(operation.id, field))) {
     return lead;
   }
   const writtenLead = writeField(lead, field, value, context);
   const decidedLead = updateEarlierValues(writtenLead, field, value, {isOpen: false});
-  const replacedValue = getFieldValue(lead, field);
   const reason = getPreservationReason(lead, field, operation, context);
-  if (!reason || isSameFieldValue(field, replacedValue, value)) {
-    return decidedLead;
-  }
-  return addEarlierValue(decidedLead, {
-    id,
-    field,
-    value: replacedValue,
-    reason,
-    memberId: getLastWrite(lead, field).memberId,
-    createdAt: context.timestamp,
-    isOpen: reason === 'conflict',
-  });
+  return reason && !isSameFieldValue(field, getFieldValue(lead, field), value)
+    ? addEarlierValue(decidedLead, createEarlierValue(lead, field, reason, operation, context))
+    : decidedLead;
 }
 
 /** Returns the values that `operation` displaced on `lead` by field, or null without a conflict. */
@@ -72,12 +74,25 @@ function keepCurrentValue(lead, {field, value}, operation, context) {
     : updateEarlierValues(lead, field, value, {isOpen: false});
 }
 
+/**
+ * For a restore or merge that replaces a value on its device and not on the server. The device
+ * shows that value as restorable, so its next edit must not destroy it.
+ */
+export function preserveCurrentValue(lead, field, reason, operation, context) {
+  return isContentField(field) && !isEmptyValue(getFieldValue(lead, field))
+    ? addEarlierValue(lead, createEarlierValue(lead, field, reason, operation, context))
+    : lead;
+}
+
 /** A restore is a write like any other, so it also applies after somebody chose to keep. */
 export function resolveEarlierValue(lead, operation, context) {
   const {earlierValueId, resolution} = operation.payload;
   const earlierValue = findEarlierValue(lead, earlierValueId);
   if (!earlierValue) {
-    return lead;
+    const [, field = ''] = earlierValueId.split(':');
+    return resolution === 'keep'
+      ? lead
+      : preserveCurrentValue(lead, field, 'restore', operation, context);
   }
   return resolution === 'keep'
     ? keepCurrentValue(lead, earlierValue, operation, context)

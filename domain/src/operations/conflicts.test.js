@@ -103,6 +103,21 @@ describe('a restore', () => {
     expect(commitOperation(restoredLead, secondRestore, COLLEAGUE).title).toBe('Buyer');
   });
 
+  test('of a record that only the device predicted keeps the current value restorable', () => {
+    const payload = {earlierValueId: `${randomUUID()}:title`, resolution: 'restore'};
+    const lead = commitOperation(
+      buildEditedLead(),
+      buildOperation('earlierValue.resolve', payload),
+    );
+    expect(listEarlierValues(commitUpdate(lead, {title: 'CEO'}))).toMatchObject([{value: 'Buyer'}]);
+  });
+
+  test.each(['unknown', 'id:notes', 'id:notes.0'])('of the id "%s" changes nothing', id => {
+    const payload = {earlierValueId: id, resolution: 'restore'};
+    const lead = commitOperation(buildLead(), buildOperation('earlierValue.resolve', payload));
+    expect(lead.earlierValues).toEqual([]);
+  });
+
   test('wins when it arrives after another member chose to keep', () => {
     const lead = buildConflictedLead();
     const keptLead = commitOperation(lead, buildResolution(lead, 'keep'), COLLEAGUE);

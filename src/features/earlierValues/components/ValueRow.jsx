@@ -1,11 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Row, Text} from '../../../design-system';
 
-/** One value of a field, with the button that chooses it. */
+const MIN_VALUE_WIDTH = 130;
+
+/** One value of a field. The button that chooses it moves below when the row is narrow. */
 export default function ValueRow({caption, value, detail, actionLabel, onChoose}) {
+  const {fontScale} = useWindowDimensions();
   return (
-    <Row gap="md">
-      <View style={styles.lines}>
+    <Row isWrapping>
+      <View style={[styles.lines, {flexBasis: MIN_VALUE_WIDTH * fontScale}]}>
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
@@ -31,6 +34,6 @@ export default function ValueRow({caption, value, detail, actionLabel, onChoose}
 }
 
 const styles = StyleSheet.create({
-  lines: {flex: 1},
+  lines: {flexGrow: 1, flexShrink: 1},
   action: {minWidth: 88},
 });

@@ -1,3 +1,4 @@
+import {isNewScan} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
@@ -18,8 +19,11 @@ const DRAW_DISTANCE_SCROLLED = 250;
 
 const getLeadId = lead => lead.id;
 
-/** The rows, and the sheets of their swipe actions. Other props go to the FlashList. */
-export default function LeadList({leads, now, ...listProps}) {
+/**
+ * The rows, and the sheets of their swipe actions. A new scan, and every row while `isReviewList`,
+ * opens the form. Other props go to the FlashList.
+ */
+export default function LeadList({leads, now, isReviewList, ...listProps}) {
   const navigation = useNavigation();
   // The lead id outlives `name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({name: null, leadId: null});
@@ -29,10 +33,10 @@ export default function LeadList({leads, now, ...listProps}) {
 
   const openLead = useCallback(
     lead =>
-      lead.isReviewed
-        ? navigation.navigate(ROUTES.LEAD_DETAIL, {leadId: lead.id})
-        : navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, isReviewingBatch: true}),
-    [navigation],
+      isReviewList || isNewScan(lead)
+        ? navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, isReviewingBatch: true})
+        : navigation.navigate(ROUTES.LEAD_DETAIL, {leadId: lead.id}),
+    [navigation, isReviewList],
   );
   const openSheet = useCallback((name, lead) => setSheet({name, leadId: lead.id}), []);
   const getSwipeActions = useSwipeActions(openSheet);

@@ -1,4 +1,4 @@
-import {listCardPhotos} from '@fairjot/domain';
+import {isNewScan, listCardPhotos} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ZoomableCard} from '../../../components';
@@ -40,6 +40,10 @@ export default function RecognitionCard({lead, uncertainCount, onRetake, onAddBa
   function getMessage() {
     if (status === 'done' && uncertainCount > 0) {
       return t('recognition.uncertain', {count: uncertainCount});
+    }
+    if (status === 'done' && !isNewScan(lead) && lead.recognizedFields.length > 0) {
+      const fields = lead.recognizedFields.map(field => t(`fields.${field}`)).join(', ');
+      return t('recognition.newFields', {fields});
     }
     return errorCode && errorCode !== 'RECOGNITION_FAILED'
       ? getErrorMessage(errorCode)
@@ -98,5 +102,5 @@ const styles = StyleSheet.create({
   badge: {alignSelf: 'flex-start', maxWidth: '100%'},
   spinner: {transform: [{scale: 0.6}]},
   button: {flex: 1},
-  addBack: {flexGrow: 1},
+  addBack: {flexGrow: 1, marginVertical: -spacing.sm},
 });

@@ -44,6 +44,15 @@ describe('recognition', () => {
     expect(selectLeadById(getState(), scan.id).isReviewed).toBe(true);
   });
 
+  test('names the fields that a card has added to a saved lead', async () => {
+    const lead = buildScan({lastName: 'Probe', isReviewed: true});
+    const {session} = await renderForm(lead);
+
+    await receiveRecognition(session, lead, {lastName: 'Probe', mobile: '0171 1', city: 'Köln'});
+
+    expect(screen.getByText('New from the card: Mobile, City')).toBeOnTheScreen();
+  });
+
   test('offers to add the back of the card', async () => {
     const {getCurrentRoute} = await renderForm(buildScan({ocrStatus: 'done'}));
 

@@ -104,6 +104,7 @@ function EventLeads({event, navigation, route}) {
         ref={listRef}
         leads={visibleLeads}
         now={now}
+        isReviewList={filters.toReview}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.controls}>

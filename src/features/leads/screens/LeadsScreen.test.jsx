@@ -7,7 +7,7 @@ import {
   COLLEAGUE,
   CURRENT_EVENT,
 } from '../../../app/testing/factories';
-import {receiveLead} from '../../../app/testing/leadChanges';
+import {receiveLead, receiveRecognition} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {SwipeRow} from '../../../design-system';
@@ -107,6 +107,22 @@ describe('rows', () => {
     await pressControl(/^Alex Probe/);
 
     expect(getCurrentRoute()).toMatchObject({name, params: {leadId: lead.id}});
+  });
+
+  test.each([
+    [ROUTES.LEAD_DETAIL, undefined],
+    [ROUTES.LEAD_EDIT, 'toReview'],
+  ])('opens %s with the filter %s when a saved lead was read later', async (name, filter) => {
+    const scan = buildScan({isReviewed: true});
+    const {session, getCurrentRoute} = await renderScreen(LeadsScreen, {
+      leads: [scan],
+      params: {filter},
+    });
+    await receiveRecognition(session, scan, {lastName: 'Probe'});
+
+    await pressControl(/^Probe/);
+
+    expect(getCurrentRoute().name).toBe(name);
   });
 
   test('marks a favorite with the star', async () => {
