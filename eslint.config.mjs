@@ -70,11 +70,11 @@ const LAYER_ORDER = [
 // The directories of src/features/, lowest first. Each imports only those before it.
 const FEATURE_ORDER = [
   'auth',
+  'followUps',
   'syncStatus',
   'earlierValues',
   'materials',
   'exports',
-  'followUps',
   'duplicates',
   'conversation',
   'scan',

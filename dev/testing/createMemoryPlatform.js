@@ -50,7 +50,7 @@ export function createMemoryPlatform({
     },
     lifecycle: {
       keepRunningUntil(work) {
-        state.backgroundWork = work;
+        state.backgroundWork = Promise.allSettled([state.backgroundWork, work]);
       },
       subscribe(listener) {
         lifecycleListeners.add(listener);

@@ -47,6 +47,40 @@ test('full storage', async ({openDevice, saveScreenshot, team}) => {
   await saveScreenshot(page, 'storage-full');
 });
 
+test('refused follow-up', async ({openDevice, saveScreenshot, team}) => {
+  await team.admin.api.createLead({eventId: team.event.id, firstName: 'Jana', lastName: 'Köhler'});
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {getButton, getRow} = createLeadScreens(device);
+  // The server refuses an assignee that it does not know.
+  await page.route('**/sync?*', route =>
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replace(/(?<="assigneeId":")[^"]+/, crypto.randomUUID()),
+    }),
+  );
+  await getRow('Jana Köhler').click();
+  for (const key of [
+    'followUps:plan',
+    'followUps:steps.quote',
+    'followUps:dates.tomorrow',
+    'common:save',
+    'common:back',
+  ]) {
+    await getButton(key).click();
+  }
+  await getButton('sync:banner.failed', {count: 1}).click();
+  await saveScreenshot(page, 'sync-refused');
+
+  await page.unroute('**/sync?*');
+  await getButton('sync:correct').click();
+  await saveScreenshot(page, 'sync-correction');
+  await getButton('common:save').click();
+  await page.getByText(t('sync:status.synced.message')).waitFor();
+});
+
 test('conflict', async ({openDevice, saveScreenshot, team}) => {
   const member = await team.addMember();
   const lead = await member.api.createLead({

@@ -2,6 +2,7 @@ export {useCamera} from './useCamera';
 export {useCardImage} from './useCardImage';
 export {useConsent} from './useConsent';
 export {useCurrentTime} from './useCurrentTime';
+export {useDraft} from './useDraft';
 export {useFieldFormatter} from './useFieldFormatter';
 export {useFocusedSelector} from './useFocusedSelector';
 export {useImageCapture} from './useImageCapture';

@@ -10,11 +10,11 @@ export const waitForBackgroundWork = () => backgroundWork;
 
 export const lifecycle = {
   /**
-   * Call it on leaving the foreground. Android runs the app until `work` resolves, for at most a
+   * Call it on leaving the foreground. Android runs the app until all `work` settles, for at most a
    * minute. On iOS, SceneDelegate.swift takes all the time that the system grants.
    */
   keepRunningUntil(work) {
-    backgroundWork = work;
+    backgroundWork = Promise.allSettled([backgroundWork, work]);
   },
 
   /** Calls `listener(isForeground)` on each change. */

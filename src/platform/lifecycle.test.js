@@ -15,8 +15,10 @@ test.each([
   expect(values).toEqual(expected);
 });
 
-test("ends Android's background task with the latest work", async () => {
-  lifecycle.keepRunningUntil(Promise.resolve('first'));
-  lifecycle.keepRunningUntil(Promise.resolve('second'));
-  expect(await waitForBackgroundWork()).toBe('second');
+test("ends Android's background task after the work of every caller", async () => {
+  const finishSlowWork = jest.fn();
+  lifecycle.keepRunningUntil(new Promise(setImmediate).then(finishSlowWork));
+  lifecycle.keepRunningUntil(Promise.resolve());
+  await waitForBackgroundWork();
+  expect(finishSlowWork).toHaveBeenCalled();
 });

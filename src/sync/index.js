@@ -1,5 +1,6 @@
-export {getAttachedMediaId} from './operationRules';
+export {getAttachedMediaId, removeSupersededValues} from './operationRules';
 export {useSession} from './SessionContext';
+export * from './state/draftSelectors';
 export * from './state/leadSelectors';
 export * from './state/optOutSelectors';
 export * from './state/outboxSelectors';

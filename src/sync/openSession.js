@@ -5,11 +5,12 @@ import {createSyncEngine} from './createSyncEngine';
 import {updateClockOffset} from './serverClock';
 import {createStore} from './state/createStore';
 import {preferenceStored, sessionOpened} from './state/sessionSlice';
+import {createDraftStore} from './storage/draftStore';
 import {createLeadCache} from './storage/leadCache';
 import {DEVICE_ID_KEY, openMemberData} from './storage/memberData';
 import {createOutbox} from './storage/outbox';
 import {createTeamCache} from './storage/teamCache';
-import {discardItem, retryItems, saveChanges} from './tasks/editOutbox';
+import {discardItem, retryItems, saveChanges, saveCorrection} from './tasks/editOutbox';
 import {storeServerLeads} from './tasks/deleteLocalData';
 import {saveConfiguration} from './tasks/saveConfiguration';
 import {uploadFile} from './tasks/uploadFiles';
@@ -45,6 +46,7 @@ async function createContext({platform, memberId, memberData, tokenStore, api}) 
     ...dependencies,
     loadMedia: createMediaLoader(dependencies),
     outbox: createOutbox(dependencies),
+    drafts: createDraftStore(dependencies),
     leadCache: createLeadCache(dependencies),
     teamCache: createTeamCache(dependencies),
   };
@@ -52,6 +54,7 @@ async function createContext({platform, memberId, memberData, tokenStore, api}) 
   await Promise.all([
     mediaFiles.deleteTemporaryFiles(),
     context.outbox.loadItems(),
+    context.drafts.loadDrafts(),
     context.teamCache.loadTeam(),
     context.leadCache.loadEvents(isCurrentEvent),
   ]);
@@ -82,7 +85,7 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     tokenStore,
     api,
   });
-  const {store, storage, mediaFiles, teamCache} = context;
+  const {store, storage, mediaFiles, teamCache, drafts} = context;
   const engine = createSyncEngine(context);
 
   const withOutboxSend =
@@ -103,11 +106,13 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     memberId,
     store,
     api,
+    drafts,
     /** A directory for the session's temporary files. It is emptied on each start. */
     temporaryDirectory: mediaFiles.temporaryDirectory,
     getRefreshToken: () => tokenStore.getTokens().refreshToken,
 
     saveChanges: withOutboxSend(saveChanges),
+    saveCorrection: withOutboxSend(saveCorrection),
     retryItems: withOutboxSend(retryItems),
     discardItem: withOutboxSend(discardItem),
     syncNow: engine.syncNow,
@@ -145,11 +150,13 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     async close() {
       abortController.abort();
       await engine.stop();
+      await drafts.close();
     },
 
     deleteTokens: tokenStore.deleteTokens,
     countUnsentChanges: memberData.countUnsentChanges,
     deleteCache: memberData.deleteCache,
     deleteAllData: memberData.deleteAllData,
+    isDataDeleted: memberData.isDataDeleted,
   };
 }

@@ -67,6 +67,19 @@ test('corrects a failed creation with the user’s edit', async () => {
   });
 });
 
+test('sends the part of a failed edit that its correction does not overwrite', async () => {
+  const device = await startDevice();
+  const leadId = await device.createLead();
+  await device.synchronize();
+  await failUpdate(device, leadId, {city: 'Bonn', favorite: true});
+
+  const correction = {op: 'lead.update', leadId, payload: {fields: {city: 'Köln'}}};
+  await device.session.saveCorrection(device.getItems()[0].id, [correction]);
+  await device.synchronize();
+
+  expect(harness.api.state.leadsById.get(leadId)).toMatchObject({city: 'Köln', favorite: true});
+});
+
 test('does not undo a newer edit when an older one is retried', async () => {
   const device = await startDevice();
   const leadId = await device.createLead();

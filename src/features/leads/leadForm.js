@@ -25,11 +25,17 @@ export function getContactValues(lead) {
   return Object.fromEntries(CONTACT_FIELDS.map(field => [field, getFieldValue(lead, field)]));
 }
 
+export function getNormalizedValues(values, fields) {
+  return Object.fromEntries(
+    fields.map(field => [field, normalizeContactField(field, values[field])]),
+  );
+}
+
 /** Returns the normalized values of those `editedFields` that differ from `lead`. */
 export function getChangedValues(lead, values, editedFields) {
   return Object.fromEntries(
-    editedFields
-      .map(field => [field, normalizeContactField(field, values[field])])
-      .filter(([field, value]) => value !== getFieldValue(lead, field)),
+    Object.entries(getNormalizedValues(values, editedFields)).filter(
+      ([field, value]) => value !== getFieldValue(lead, field),
+    ),
   );
 }

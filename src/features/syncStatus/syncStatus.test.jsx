@@ -1,27 +1,30 @@
 import {act, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {buildLead} from '../../app/testing/factories';
+import {refuseChange} from '../../app/testing/leadChanges';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl} from '../../app/testing/userActions';
 import {selectOutboxItems} from '../../sync';
-import {markFailed} from '../../sync/retryPolicy';
-import {itemsStored} from '../../sync/state/outboxSlice';
 import {SyncBanner} from '.';
 import SyncStatusScreen from './screens/SyncStatusScreen';
 
 const LEAD = buildLead();
 
-async function renderWithFailedEdit() {
+async function renderWithFailedChange(op, payload, failure) {
   const app = await renderScreen(SyncStatusScreen, {leads: [LEAD]});
-  await act(async () => {
-    const payload = {fields: {email: 'alex@probe.example'}};
-    await app.session.saveChanges([{op: 'lead.update', leadId: LEAD.id, payload}]);
-    const [item] = selectOutboxItems(app.getState());
-    app.session.store.dispatch(
-      itemsStored([markFailed(item, {code: 'INVALID_EMAIL', field: 'email'})]),
-    );
-  });
+  await refuseChange(app.session, {op, leadId: LEAD.id, payload}, failure);
   return {...app, getItems: () => selectOutboxItems(app.getState())};
+}
+
+function renderWithFailedEdit() {
+  const failure = {code: 'INVALID_EMAIL', field: 'email'};
+  return renderWithFailedChange('lead.update', {fields: {email: 'alex@probe.example'}}, failure);
+}
+
+function renderWithFailedFollowUp() {
+  const fields = {nextStep: 'Call', assigneeId: createUuid(), dueDate: null, isFollowUpDone: false};
+  const failure = {code: 'MEMBER_NOT_FOUND', field: 'assigneeId'};
+  return renderWithFailedChange('lead.update', {fields}, failure);
 }
 
 test('counts a photo and its upload as one change while offline', async () => {
@@ -54,4 +57,38 @@ test('leads to the field that needs correcting', async () => {
   const {getCurrentRoute} = await renderWithFailedEdit();
   await pressControl('Correct');
   expect(getCurrentRoute()).toMatchObject({name: 'LeadEdit', params: {focusField: 'email'}});
+});
+
+test.each([
+  ['lead.update', {fields: {city: 'Bonn', title: ''}}, /City\s*Bonn.*Empty/],
+  ['note.add', {noteId: createUuid(), text: 'Wants a quote'}, /Note\s*Wants a quote/],
+  [
+    'rating.set',
+    {criterionId: createUuid(), criterionName: 'Budget', stars: 4},
+    /Budget\s*4 stars/,
+  ],
+])('shows the values of %s before it is discarded', async (op, payload, expectedText) => {
+  await renderWithFailedChange(op, payload, {code: 'FORBIDDEN'});
+  await pressControl('Discard');
+  expect(screen.getByLabelText('Discard this change?')).toHaveTextContent(expectedText);
+});
+
+test('offers no correction for a value without a form', async () => {
+  await renderWithFailedChange('lead.update', {fields: {favorite: true}}, {code: 'FORBIDDEN'});
+  expect(screen.queryByRole('button', {name: 'Correct'})).toBeNull();
+});
+
+test('opens a refused follow-up in its sheet', async () => {
+  await renderWithFailedFollowUp();
+  await pressControl('Correct');
+  expect(screen.getByLabelText('Next step')).toHaveDisplayValue('Call');
+});
+
+test('replaces a refused follow-up with one without the unknown assignee', async () => {
+  const {getItems} = await renderWithFailedFollowUp();
+  await pressControl('Correct');
+  await pressControl('Save');
+  expect(getItems()).toMatchObject([
+    {status: 'queued', operation: {payload: {fields: {nextStep: 'Call', assigneeId: null}}}},
+  ]);
 });

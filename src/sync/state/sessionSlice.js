@@ -9,6 +9,7 @@ const sessionSlice = createSlice({
     isOnline: true,
     lastSyncedAt: null,
     syncErrorCode: null,
+    restoredDrafts: [],
   },
   reducers: {
     sessionOpened(state, {payload: {memberId, deviceId, preferences}}) {
@@ -16,6 +17,12 @@ const sessionSlice = createSlice({
     },
     preferenceStored(state, {payload: {name, value}}) {
       state.preferences[name] = value;
+    },
+    draftsRestored(state, {payload: drafts}) {
+      state.restoredDrafts = drafts;
+    },
+    restoredDraftsRemoved(state, {payload: keys}) {
+      state.restoredDrafts = state.restoredDrafts.filter(({key}) => !keys.includes(key));
     },
     onlineStateChanged(state, {payload: isOnline}) {
       state.isOnline = isOnline;
@@ -30,6 +37,13 @@ const sessionSlice = createSlice({
   },
 });
 
-export const {sessionOpened, preferenceStored, onlineStateChanged, syncSucceeded, syncFailed} =
-  sessionSlice.actions;
+export const {
+  sessionOpened,
+  preferenceStored,
+  draftsRestored,
+  restoredDraftsRemoved,
+  onlineStateChanged,
+  syncSucceeded,
+  syncFailed,
+} = sessionSlice.actions;
 export default sessionSlice.reducer;

@@ -13,11 +13,13 @@ export async function openMemberData(platform, memberId) {
   const {storage, version1Storage} = await openEncryptedStorage(platform, memberId);
   const mediaFiles = createMediaFiles(platform.files, memberId);
   const isKeptKey = key => isOutboxKey(key) || key === DEVICE_ID_KEY;
+  let isDeleted = false;
 
   return {
     storage,
     version1Storage,
     mediaFiles,
+    isDataDeleted: () => isDeleted,
 
     async countUnsentChanges() {
       const entries = {
@@ -27,7 +29,7 @@ export async function openMemberData(platform, memberId) {
       return listChangeItems(Object.values(entries)).length;
     },
 
-    /** Deletes what the server also has. The outbox stays, encrypted, for the next sign-in. */
+    /** Deletes drafts and what the server also has. The outbox stays, encrypted, for the next sign-in. */
     async deleteCache() {
       // On a full device, deleting the files frees the space that the database write needs.
       await mediaFiles.deleteCache();
@@ -36,6 +38,7 @@ export async function openMemberData(platform, memberId) {
     },
 
     async deleteAllData() {
+      isDeleted = true;
       await version1Storage.clearEntries();
       await storage.destroyStorage();
       await mediaFiles.deleteAllFiles();

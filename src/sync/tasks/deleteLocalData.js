@@ -9,12 +9,13 @@ export async function deleteLocalMedia({outbox, mediaFiles}, mediaIds) {
   }
 }
 
-/** Deletes the outbox items and queued files of `leadIds`. */
+/** Deletes the outbox items, queued files and drafts of `leadIds`. */
 export async function deleteUnsentItems(context, leadIds) {
   const matchesLeadId = item => leadIds.has(item.leadId);
   const uploadItems = context.outbox.getItems().filter(item => item.upload && matchesLeadId(item));
   await context.mediaFiles.deleteCachedFiles(uploadItems.map(item => item.id));
   await context.outbox.removeItems(matchesLeadId);
+  await context.drafts.deleteDrafts(draft => leadIds.has(draft.targetId));
 }
 
 /**
@@ -27,10 +28,10 @@ export async function deleteOrphanedItems(context, changes) {
   const removedMediaIds = changes
     .filter(({lead}) => !lead.mergedIntoId)
     .flatMap(({previousLead, lead}) => getRemovedMediaIds(previousLead, lead));
-  const erasedLeadIds = context.outbox
-    .getItems()
-    .map(item => item.leadId)
-    .filter(leadId => selectIsLeadErased(context.store.getState(), leadId));
+  const erasedLeadIds = [
+    ...context.outbox.getItems().map(item => item.leadId),
+    ...context.drafts.listDrafts().map(draft => draft.targetId),
+  ].filter(leadId => selectIsLeadErased(context.store.getState(), leadId));
 
   await deleteLocalMedia(context, removedMediaIds);
   await deleteUnsentItems(context, new Set(erasedLeadIds));

@@ -1,6 +1,6 @@
 import {validateOperation} from '@fairjot/domain';
 import {v4 as createUuid} from 'uuid';
-import {getAttachedMediaId, isFailedCreation} from '../operationRules';
+import {getAttachedMediaId, isFailedCreation, removeSupersededValues} from '../operationRules';
 import {INITIAL_RETRY_STATE} from '../retryPolicy';
 import {getServerTime} from '../serverClock';
 import {selectLeadById} from '../state/leadSelectors';
@@ -73,6 +73,23 @@ export async function saveChanges({store, outbox, mediaFiles}, changes) {
   } catch (error) {
     await Promise.all(files.map(({upload}) => mediaFiles.deleteQueuedFile(upload)));
     throw error;
+  }
+}
+
+/** Saves `changes` in place of the failed item `itemId`. What they do not overwrite is sent again. */
+export async function saveCorrection(context, itemId, changes) {
+  const {outbox} = context;
+  await saveChanges(context, changes);
+  const operation = changes.reduce(
+    (remainder, change) => remainder && removeSupersededValues(remainder, change),
+    outbox.getItems().find(({id}) => id === itemId)?.operation,
+  );
+  if (operation) {
+    await outbox.updateItems(item =>
+      item.id === itemId ? {...item, ...INITIAL_RETRY_STATE, operation} : item,
+    );
+  } else {
+    await outbox.removeItems(({id}) => id === itemId);
   }
 }
 

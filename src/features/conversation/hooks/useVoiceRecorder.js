@@ -14,11 +14,12 @@ const INITIAL_PROGRESS = {durationMs: 0, recentLevels: Array(METER_LEVEL_COUNT).
  * repeated) or 'saved'.
  *
  * @param {(details: object, file: object) => Promise<boolean>} options.saveMemo
+ * @param {() => boolean} options.isLeadStored false once the lead or the account has been erased
  * @param {(reason: 'stopped' | 'limit' | 'interrupted') => void} options.onSaved
  * @param {() => void} options.onError called when the recorder fails to start or to stop
  */
-export function useVoiceRecorder({saveMemo, onSaved, onError}) {
-  const {recorder} = usePlatform();
+export function useVoiceRecorder({saveMemo, isLeadStored, onSaved, onError}) {
+  const {recorder, lifecycle} = usePlatform();
   const deleteTemporaryFiles = useTemporaryFileCleanup();
   const [status, setStatus] = useState('idle');
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
@@ -116,9 +117,12 @@ export function useVoiceRecorder({saveMemo, onSaved, onError}) {
     await deleteTemporaryFiles(file ? [file.uri] : []);
   }
 
-  useBackgroundEffect(() => saveRecording('interrupted'));
-  // Releases the microphone when the screen goes without navigation, as it does on an erasure.
-  useUnmountEffect(discardRecording);
+  // An MPEG-4 recording is unreadable until it is stopped, and the system ends background apps.
+  useBackgroundEffect(() => lifecycle.keepRunningUntil(saveRecording('interrupted')));
+  // An expired session removes the screen without navigation, and so without its leave guard.
+  useUnmountEffect(() =>
+    status === 'recording' && isLeadStored() ? saveRecording('interrupted') : discardRecording(),
+  );
 
   return {status, ...progress, startRecording, saveRecording, discardRecording};
 }

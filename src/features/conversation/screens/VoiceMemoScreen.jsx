@@ -15,6 +15,7 @@ import {
 } from '../../../design-system';
 import {Check, Mic, Trash2} from '../../../design-system/icons';
 import {usePermission} from '../../../hooks';
+import {selectLeadById, useSession} from '../../../sync';
 import RecordingMeter from '../components/voice/RecordingMeter';
 import {useConversationChanges} from '../hooks/useConversationChanges';
 import {useVoiceRecorder} from '../hooks/useVoiceRecorder';
@@ -22,11 +23,14 @@ import {useVoiceRecorder} from '../hooks/useVoiceRecorder';
 function VoiceMemoScreen({lead, navigation}) {
   const {t} = useTranslation('conversation');
   const {showSuccess, showError} = useToast();
+  const session = useSession();
   const permission = usePermission('microphone');
   const {addAttachment} = useConversationChanges(lead.id);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const recorder = useVoiceRecorder({
     saveMemo: addAttachment,
+    isLeadStored: () =>
+      !session.isDataDeleted() && selectLeadById(session.store.getState(), lead.id) !== null,
     onSaved: reason =>
       showSuccess(t(`voice.saved.${reason}`, {minutes: LIMITS.voiceMemoSeconds / 60})),
     onError: () => showError(t('voice.recordingFailed')),

@@ -1,5 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
+import {createTombstone} from '@fairjot/domain';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
+import {receiveLead} from '../../../app/testing/leadChanges';
 import {pressControl} from '../../../app/testing/userActions';
 import {fillStorage, renderLeadScreen} from '../testing/renderLeadScreen';
 import VoiceMemoScreen from './VoiceMemoScreen';
@@ -50,6 +52,35 @@ test.each([
     {kind: 'voice', durationSec: 3, levels: Array(64).fill(50)},
   ]);
   expect(context.getCurrentRoute().name).toBe('Previous');
+});
+
+test('keeps the app running in the background until the memo is stored', async () => {
+  const {platform, getLead} = await startRecording();
+  const attachments = await act(async () => {
+    platform.controls.setForeground(false);
+    await platform.controls.waitForBackgroundWork();
+    return getLead().attachments;
+  });
+  expect(attachments).toHaveLength(1);
+});
+
+test('saves the memo when the session expires', async () => {
+  const {session, getLead} = await startRecording();
+  await session.close();
+  screen.unmount();
+  await waitFor(() => expect(getLead().attachments).toMatchObject([{durationSec: 3}]));
+});
+
+test.each([
+  ['the lead is erased', ({session, getLead}) => receiveLead(session, createTombstone(getLead()))],
+  ['the account is deleted', ({session}) => session.deleteAllData()],
+])('stops the recorder and saves nothing when %s', async (_, eraseData) => {
+  const context = await startRecording();
+  const saveChanges = jest.spyOn(context.session, 'saveChanges');
+  await eraseData(context);
+  await act(async () => screen.unmount());
+  expect(context.platform.recorder.stopRecording).toHaveBeenCalledTimes(1);
+  expect(saveChanges).not.toHaveBeenCalled();
 });
 
 test('stops at 5 minutes', async () => {

@@ -17,6 +17,7 @@ import {
   useToast,
 } from '../../../design-system';
 import {Camera} from '../../../design-system/icons';
+import {useDraft} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
@@ -39,10 +40,11 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const {showSuccess, showInfo} = useToast();
   const {discardScan} = useLeadActions();
   const actor = useSelector(selectActor);
-  const focusField = route.params?.focusField;
+  const {focusField, refusedEdit} = route.params ?? {};
 
-  const form = useLeadForm(lead);
-  const saving = useLeadSaving({lead, isNew, form});
+  const draft = useDraft(isNew ? 'newLead' : 'contact', isNew ? lead.eventId : lead.id);
+  const form = useLeadForm({lead, draft, refusedEdit});
+  const saving = useLeadSaving({lead, isNew, form, draft, refusedEdit});
   const {checkQueuedMails, queuedMailSheet} = useMisaddressedMailPrompt(lead);
   // Saving marks the lead as reviewed, which must not change the screen while it closes.
   const [isFirstReview] = useState(!lead.isReviewed);
@@ -51,7 +53,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
 
   const isOwnScan =
     !isNew && !lead.deleted && lead.ownerId === actor.memberId && canDiscardScan(lead, actor);
-  const guard = useLeaveGuard(isOwnScan || form.formState.isDirty);
+  const guard = useLeaveGuard(isOwnScan || form.hasUnsavedInput);
   // A merge cannot be undone, so a reviewed lead takes the way through "Compare and merge".
   const isMergeable = !lead.isReviewed && canDeleteLead(lead, actor);
 
@@ -62,7 +64,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const openNextLead = () =>
     navigation.replace(ROUTES.LEAD_EDIT, {leadId: nextLeadId, isReviewingBatch: true});
   const closeForm = () =>
-    isFirstReview && !focusField
+    isFirstReview && !focusField && !refusedEdit
       ? navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: lead.id})
       : navigation.goBack();
 
@@ -112,8 +114,13 @@ export default function LeadEditor({lead, isNew = false, route}) {
     }
   }
 
-  function leaveAndDiscardScan() {
+  function leaveAndDiscardInput() {
+    draft.deleteDraft();
     guard.confirmLeave();
+  }
+
+  function leaveAndDiscardScan() {
+    leaveAndDiscardInput();
     discardScan(lead);
   }
 
@@ -155,6 +162,8 @@ export default function LeadEditor({lead, isNew = false, route}) {
   return (
     <Screen header={header} footer={footer}>
       {lead.deleted && <Banner message={t('form.deleted')} />}
+      {draft.restoredDraft && <Banner tone="primary" message={t('draftRestored')} />}
+      {refusedEdit && <Banner message={getErrorMessage(refusedEdit.errorCode)} />}
       {lead.cardImageId && (
         <RecognitionCard
           lead={lead}
@@ -163,7 +172,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
           onAddBack={openCardBack}
         />
       )}
-      <CardSuggestions lead={lead} hiddenFields={Object.keys(form.formState.dirtyFields)} />
+      <CardSuggestions lead={lead} hiddenFields={form.editedFields} />
       <ContactFields lead={lead} form={form} focusField={focusField} />
       <DuplicateWarningSheet
         duplicate={warning?.duplicate}
@@ -181,7 +190,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
       />
       <DiscardChangesSheet
         isOpen={guard.isBlocking && !isOwnScan}
-        onConfirm={guard.confirmLeave}
+        onConfirm={leaveAndDiscardInput}
         onClose={guard.cancelLeave}
       />
     </Screen>

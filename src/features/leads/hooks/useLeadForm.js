@@ -1,24 +1,32 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useCallback, useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {contactSchema, getChangedValues, getContactValues} from '../leadForm';
+import {contactSchema, getChangedValues, getContactValues, getNormalizedValues} from '../leadForm';
 
 const resolver = yupResolver(contactSchema);
 
 /**
  * The contact form of `lead`. A field follows the lead, as recognition or a colleague changes it,
- * until the user edits that field.
+ * until the user edits that field. `draft` is the result of `useDraft`. The form starts with its
+ * values, and with those of `refusedEdit`.
  */
-export function useLeadForm(lead) {
+export function useLeadForm({lead, draft, refusedEdit}) {
+  const {restoredDraft} = draft;
+  const initialValues = {...refusedEdit?.values, ...restoredDraft?.values};
   const form = useForm({
     resolver,
-    defaultValues: getContactValues(lead),
+    defaultValues: {...getContactValues(lead), ...initialValues},
     // Recognition may still supply the name.
     context: {isNameRequired: lead.ocrStatus !== 'pending'},
   });
   const {getValues, getFieldState, resetField, trigger} = form;
   // `origin` is the lead that the user saw on the first keystroke. Conflict checks start from it.
-  const [edits, setEdits] = useState({fields: [], origin: null});
+  const [edits, setEdits] = useState(() => ({
+    fields: Object.keys(initialValues),
+    origin:
+      refusedEdit?.origin ??
+      (restoredDraft && {id: draft.targetId, version: restoredDraft.version}),
+  }));
 
   useEffect(() => {
     for (const [field, value] of Object.entries(getContactValues(lead))) {
@@ -35,18 +43,36 @@ export function useLeadForm(lead) {
           ? current
           : {fields: [...current.fields, field], origin: current.origin ?? lead},
       );
+      const fields = Object.keys(getChangedValues(lead, getValues(), [...edits.fields, field]));
+      if (fields.length > 0) {
+        const values = Object.fromEntries(fields.map(name => [name, getValues(name)]));
+        draft.saveDraft({values, version: (edits.origin ?? lead).version});
+      } else {
+        draft.deleteDraft();
+      }
       if (field === 'company' && getFieldState('lastName').invalid) {
         trigger('lastName');
       }
     },
-    [lead, getFieldState, trigger],
+    [lead, edits, draft, getValues, getFieldState, trigger],
   );
+
+  /** The lead shows a refused value as if it were saved, so it is sent even when it is equal. */
+  function getChanges() {
+    const refusedFields = Object.keys(refusedEdit?.values ?? {});
+    return {
+      ...getNormalizedValues(getValues(), refusedFields),
+      ...getChangedValues(lead, getValues(), edits.fields),
+    };
+  }
 
   return {
     ...form,
     markEdited,
+    getChanges,
+    editedFields: edits.fields,
     editOrigin: edits.origin ?? lead,
+    hasUnsavedInput: form.formState.isDirty || restoredDraft !== null,
     uncertainFields: lead.uncertainFields.filter(field => !edits.fields.includes(field)),
-    getChanges: () => getChangedValues(lead, getValues(), edits.fields),
   };
 }

@@ -8,7 +8,7 @@ import {selectDuplicate} from '../../duplicates';
  * The ways to store a `useLeadForm` form. Each save resolves to true once it is on disk, and
  * otherwise sets `error` and leaves the form as it is.
  */
-export function useLeadSaving({lead, isNew, form}) {
+export function useLeadSaving({lead, isNew, form, draft, refusedEdit}) {
   const session = useSession();
   const store = useStore();
   const [isSaving, setIsSaving] = useState(false);
@@ -18,9 +18,12 @@ export function useLeadSaving({lead, isNew, form}) {
     setIsSaving(true);
     setError(null);
     try {
-      if (changes.length > 0) {
+      if (refusedEdit) {
+        await session.saveCorrection(refusedEdit.itemId, changes);
+      } else if (changes.length > 0) {
         await session.saveChanges(changes);
       }
+      await draft.deleteDraft();
       return true;
     } catch (saveError) {
       setError(saveError);

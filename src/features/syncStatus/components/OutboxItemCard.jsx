@@ -1,23 +1,20 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, Button, Card, ProgressBar, Row, spacing, Text} from '../../../design-system';
 import {useFieldFormatter, useLeadName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
-import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById, selectUploadProgress} from '../../../sync';
-
-const CORRECTABLE_OPERATIONS = ['lead.create', 'lead.update'];
+import {getRefusedEdit} from '../refusedEdit';
+import ChangeValues from './ChangeValues';
 
 function getDescriptionKey({operation, upload}) {
   const fileKind = upload?.kind ?? operation.payload.kind;
   return fileKind ? `files.${fileKind}` : `operations.${operation.op}`;
 }
 
-export default function OutboxItemCard({item, onRetry, onDiscard}) {
+export default function OutboxItemCard({item, onRetry, onCorrect, onDiscard}) {
   const {t} = useTranslation('sync');
-  const navigation = useNavigation();
   const {formatRelativeTime} = useFormatters();
   const {getFieldLabel} = useFieldFormatter();
   const getErrorMessage = useErrorMessage();
@@ -26,11 +23,11 @@ export default function OutboxItemCard({item, onRetry, onDiscard}) {
   const progress = useSelector(state => selectUploadProgress(state, item.id));
 
   const isFailed = item.status === 'failed';
-  const isCorrectable = lead !== null && CORRECTABLE_OPERATIONS.includes(item.operation?.op);
-  const hasFieldError = isCorrectable && item.errorField in item.operation.payload.fields;
+  const isCorrectable = useSelector(
+    state => isFailed && lead !== null && getRefusedEdit(state, item) !== null,
+  );
+  const hasFieldError = item.errorField in (item.operation?.payload.fields ?? {});
   const reason = item.errorCode && getErrorMessage(item.errorCode);
-  const editLead = () =>
-    navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, focusField: item.errorField});
 
   return (
     <Card style={styles.card}>
@@ -47,6 +44,7 @@ export default function OutboxItemCard({item, onRetry, onDiscard}) {
         {t(getDescriptionKey(item))} · {formatRelativeTime(item.createdAt)}
       </Text>
       {progress !== null && <ProgressBar fraction={progress} label={t('uploading')} />}
+      {isFailed && <ChangeValues item={item} />}
       {reason && (
         <Text variant="bodySmall" color={isFailed ? 'danger' : 'textSecondary'}>
           {hasFieldError ? `${getFieldLabel(item.errorField)}: ${reason}` : reason}
@@ -56,7 +54,7 @@ export default function OutboxItemCard({item, onRetry, onDiscard}) {
         <Row isWrapping style={styles.actions}>
           <Button size="small" variant="secondary" label={t('retry')} onPress={onRetry} />
           {isCorrectable && (
-            <Button size="small" variant="secondary" label={t('correct')} onPress={editLead} />
+            <Button size="small" variant="secondary" label={t('correct')} onPress={onCorrect} />
           )}
           <Button size="small" variant="dangerSecondary" label={t('discard')} onPress={onDiscard} />
         </Row>

@@ -6,12 +6,16 @@ import {useSelector} from 'react-redux';
 import {Button, ConfirmSheet, Header, Screen, spacing, useToast} from '../../../design-system';
 import {RefreshCw} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
-import {selectFailedItems, useSession} from '../../../sync';
+import {ROUTES} from '../../../navigation/routes';
+import {selectFailedItems, selectLeadById, useSession} from '../../../sync';
+import {FollowUpSheet} from '../../followUps';
+import ChangeValues from '../components/ChangeValues';
 import OutboxItemCard from '../components/OutboxItemCard';
 import StatusCard from '../components/StatusCard';
+import {getRefusedEdit} from '../refusedEdit';
 import {selectChangeItems} from '../selectors';
 
-export default function SyncStatusScreen() {
+export default function SyncStatusScreen({navigation}) {
   const {t} = useTranslation('sync');
   const session = useSession();
   const toast = useToast();
@@ -20,6 +24,8 @@ export default function SyncStatusScreen() {
   const failedItems = useSelector(selectFailedItems);
   const [isSyncing, setIsSyncing] = useState(false);
   const [itemToDiscard, setItemToDiscard] = useState(null);
+  const [followUp, setFollowUp] = useState(null);
+  const followUpLead = useSelector(state => followUp && selectLeadById(state, followUp.leadId));
 
   const items = useMemo(
     () => [...failedItems, ...changeItems.filter(item => item.status !== 'failed')],
@@ -34,6 +40,16 @@ export default function SyncStatusScreen() {
       toast.showError(t('syncFailed'));
     }
     setIsSyncing(false);
+  }
+
+  function openCorrection(item) {
+    const {leadId, errorField: focusField} = item;
+    const refusedEdit = getRefusedEdit(session.store.getState(), item);
+    if (refusedEdit.form === 'followUp') {
+      setFollowUp({leadId, refusedEdit, isOpen: true});
+    } else {
+      navigation.navigate(ROUTES.LEAD_EDIT, {leadId, focusField, refusedEdit});
+    }
   }
 
   function discardItem() {
@@ -63,6 +79,7 @@ export default function SyncStatusScreen() {
           <OutboxItemCard
             item={item}
             onRetry={() => session.retryItems([item.id]).catch(showError)}
+            onCorrect={() => openCorrection(item)}
             onDiscard={() => setItemToDiscard(item)}
           />
         )}
@@ -78,8 +95,17 @@ export default function SyncStatusScreen() {
         )}
         confirmLabel={t('discardSheet.confirm')}
         onConfirm={discardItem}
-        onClose={() => setItemToDiscard(null)}
-      />
+        onClose={() => setItemToDiscard(null)}>
+        {itemToDiscard && <ChangeValues item={itemToDiscard} />}
+      </ConfirmSheet>
+      {followUpLead && (
+        <FollowUpSheet
+          lead={followUpLead}
+          refusedEdit={followUp.refusedEdit}
+          isOpen={followUp.isOpen}
+          onClose={() => setFollowUp({...followUp, isOpen: false})}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {LIMITS} from '@fairjot/domain';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
 import {object} from 'yup';
 import {CharacterCounter} from '../../../../components';
 import {
@@ -13,6 +14,8 @@ import {
   withLazyMount,
 } from '../../../../design-system';
 import {createParagraphsSchema, useRequestForm} from '../../../../forms';
+import {useDraft} from '../../../../hooks';
+import {selectLeadById} from '../../../../sync';
 import {useConversationChanges} from '../../hooks/useConversationChanges';
 import {useUnmountEffect} from '../../hooks/useLifecycleEffects';
 
@@ -25,15 +28,19 @@ function NoteCounter({control}) {
 
 function NoteSheet({leadId, isOpen, onClose}) {
   const {t} = useTranslation('conversation');
+  const store = useStore();
   const {showSuccess} = useToast();
   const {addNote} = useConversationChanges(leadId);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
-  const form = useRequestForm({schema, defaultValues: {text: ''}, onSubmit: saveNote});
+  const draft = useDraft('note', leadId);
+  const defaultValues = draft.restoredDraft?.values ?? {text: ''};
+  const form = useRequestForm({schema, defaultValues, onSubmit: saveNote});
   const hasText = () => form.getValues('text').trim() !== '';
 
   function closeSheet() {
     setIsDiscardOpen(false);
-    form.reset();
+    form.reset({text: ''});
+    draft.deleteDraft();
     onClose();
   }
 
@@ -44,8 +51,14 @@ function NoteSheet({leadId, isOpen, onClose}) {
     }
   }
 
-  // A teammate who deletes the lead removes this sheet. The text is there if the lead is restored.
-  useUnmountEffect(() => hasText() && !form.isSubmitting && addNote(form.getValues('text')));
+  const updateDraft = text => (hasText() ? draft.saveDraft({values: {text}}) : draft.deleteDraft());
+
+  // A teammate who deletes the lead removes this sheet. The note is there if the lead is restored.
+  useUnmountEffect(() => {
+    if (hasText() && !form.isSubmitting && selectLeadById(store.getState(), leadId)?.deleted) {
+      addNote(form.getValues('text')).then(isSaved => isSaved && draft.deleteDraft());
+    }
+  });
 
   return (
     <>
@@ -61,6 +74,7 @@ function NoteSheet({leadId, isOpen, onClose}) {
           placeholder={t('notes.placeholder')}
           isLabelHidden
           multiline
+          onChangeText={updateDraft}
         />
         <NoteCounter control={form.control} />
         <Button label={t('notes.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />

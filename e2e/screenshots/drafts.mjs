@@ -1,0 +1,19 @@
+import {test} from '../support/fixtures.mjs';
+import {createLeadScreens} from '../support/leads.mjs';
+
+test('restored draft', async ({openDevice, saveScreenshot, team}) => {
+  await team.admin.api.createLead({eventId: team.event.id, firstName: 'Jana', lastName: 'Köhler'});
+  const device = await openDevice(team.admin);
+  const {getButton, getField} = createLeadScreens(device);
+  await getButton('leads:list.add').click();
+  await getField('lastName').fill('Berger');
+  await getField('email').fill('t.berger@nord');
+  await saveScreenshot(device.page, 'draft-typed');
+
+  await device.restart();
+  await getButton('common:drafts.newLead').waitFor();
+  await saveScreenshot(device.page, 'draft-notice');
+
+  await getButton('common:drafts.newLead').click();
+  await saveScreenshot(device.page, 'draft-restored');
+});

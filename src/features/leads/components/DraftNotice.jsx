@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Banner} from '../../../design-system';
+import {Pencil} from '../../../design-system/icons';
+import {useLeadName} from '../../../hooks';
+import {ROUTES} from '../../../navigation/routes';
+import {selectLeadById, selectRestoredDraft} from '../../../sync';
+import {NoteSheet} from '../../conversation';
+import {FollowUpSheet} from '../../followUps';
+
+/** Leads back to input that a restart or an expired session interrupted, one draft at a time. */
+export default function DraftNotice({style}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const getLeadName = useLeadName();
+  const draft = useSelector(selectRestoredDraft);
+  const lead = useSelector(state => draft && selectLeadById(state, draft.targetId));
+  // The sheet outlives its draft, for the exit animation.
+  const [sheet, setSheet] = useState(null);
+  const sheetLead = useSelector(state => sheet && selectLeadById(state, sheet.targetId));
+  const sheetProps = {isOpen: sheet?.isOpen, onClose: () => setSheet({...sheet, isOpen: false})};
+
+  function openForm() {
+    if (draft.form === 'note' || draft.form === 'followUp') {
+      setSheet({...draft, isOpen: true});
+    } else {
+      navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead?.id});
+    }
+  }
+
+  return (
+    <>
+      {draft && (
+        <Banner
+          tone="primary"
+          icon={Pencil}
+          message={t(`drafts.${draft.form}`, {name: lead && getLeadName(lead)})}
+          onPress={openForm}
+          style={style}
+        />
+      )}
+      {sheetLead && sheet.form === 'note' && (
+        <NoteSheet key={sheet.key} leadId={sheetLead.id} {...sheetProps} />
+      )}
+      {sheetLead && sheet.form === 'followUp' && (
+        <FollowUpSheet key={sheet.key} lead={sheetLead} {...sheetProps} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import {createTombstone} from '@fairjot/domain';
+import {screen} from '@testing-library/react-native';
+import {createFakePlatform} from '../../../dev/testing/createFakePlatform';
+import {buildLead} from '../../app/testing/factories';
+import {listOperations, receiveLead} from '../../app/testing/leadChanges';
+import {renderScreen} from '../../app/testing/renderScreen';
+import {pressControl, typeText} from '../../app/testing/userActions';
+import {ROUTES} from '../../navigation/routes';
+import {selectCurrentLeads} from '../../sync';
+import {NoteSheet} from '../conversation';
+import {FollowUpSheet} from '../followUps';
+import DraftNotice from './components/DraftNotice';
+import LeadEditScreen from './screens/LeadEditScreen';
+
+const LEAD = buildLead({firstName: 'Alex', lastName: 'Probe', version: 1});
+const LEAD_OPTIONS = {leads: [LEAD], params: {leadId: LEAD.id}};
+
+const OpenNoteSheet = () => <NoteSheet isOpen leadId={LEAD.id} onClose={() => {}} />;
+const OpenFollowUpSheet = () => <FollowUpSheet isOpen lead={LEAD} onClose={() => {}} />;
+
+async function typeInto(Component, label, text, options = LEAD_OPTIONS) {
+  const app = await renderScreen(Component, options);
+  await typeText(label, text);
+  return app;
+}
+
+/** Ends the session as an expiry does, and renders `Component` from what is on disk. */
+async function restartApp({session, platform}, Component, options = LEAD_OPTIONS) {
+  await session.close();
+  screen.unmount();
+  const {disk} = platform.controls;
+  return renderScreen(Component, {...options, platform: createFakePlatform({disk})});
+}
+
+describe('Lead edit', () => {
+  test('restores the input as it was typed', async () => {
+    const app = await typeInto(LeadEditScreen, 'Email', 'alex@pro');
+    await restartApp(app, LeadEditScreen);
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@pro');
+  });
+
+  test('saves a restored new lead', async () => {
+    const app = await typeInto(LeadEditScreen, 'Company', 'Probe AG', {});
+    const {getState} = await restartApp(app, LeadEditScreen, {});
+    await pressControl('Save');
+    expect(selectCurrentLeads(getState())).toMatchObject([{company: 'Probe AG'}]);
+  });
+
+  test('bases restored input on the version that the user saw', async () => {
+    const app = await typeInto(LeadEditScreen, 'City', 'Bonn');
+    await receiveLead(app.session, {...LEAD, city: 'Köln'});
+    const {getState} = await restartApp(app, LeadEditScreen);
+    await pressControl('Save');
+    expect(listOperations(getState())).toMatchObject([
+      {version: 1, payload: {fields: {city: 'Bonn'}}},
+    ]);
+  });
+
+  test('restores the input of a merged lead on its survivor', async () => {
+    const survivor = buildLead();
+    const app = await typeInto(LeadEditScreen, 'City', 'Bonn');
+    const tombstone = {...createTombstone(LEAD), mergedIntoId: survivor.id, version: 2};
+    await restartApp(app, LeadEditScreen, {
+      leads: [survivor, tombstone],
+      params: {leadId: survivor.id},
+    });
+    expect(screen.getByLabelText('City')).toHaveDisplayValue('Bonn');
+  });
+
+  test.each([[['Save']], [['Close', 'Discard']]])('leaves no draft after %j', async names => {
+    const app = await typeInto(LeadEditScreen, 'City', 'Bonn');
+    for (const name of names) {
+      await pressControl(name);
+    }
+    await restartApp(app, DraftNotice);
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('the notice after a restart', () => {
+  test('opens Lead edit', async () => {
+    const app = await typeInto(LeadEditScreen, 'City', 'Bonn');
+    const {getCurrentRoute} = await restartApp(app, DraftNotice);
+    await pressControl('Finish your changes to Alex Probe');
+    expect(getCurrentRoute()).toMatchObject({name: ROUTES.LEAD_EDIT, params: {leadId: LEAD.id}});
+  });
+
+  test('opens the note, which is saved once', async () => {
+    const app = await typeInto(OpenNoteSheet, 'Note text', 'Wants a quote');
+    const {getState} = await restartApp(app, DraftNotice);
+    await pressControl('Finish your note on Alex Probe');
+    await pressControl('Save note');
+    expect(selectCurrentLeads(getState())[0].notes).toMatchObject([{text: 'Wants a quote'}]);
+  });
+
+  test('opens the follow-up', async () => {
+    const app = await typeInto(OpenFollowUpSheet, 'Next step', 'Visit in May');
+    const {getState} = await restartApp(app, DraftNotice);
+    await pressControl('Finish your follow-up for Alex Probe');
+    await pressControl('Save');
+    expect(selectCurrentLeads(getState())[0].nextStep).toBe('Visit in May');
+  });
+
+  test('disappears when the lead is erased', async () => {
+    const app = await typeInto(OpenNoteSheet, 'Note text', 'Wants a quote');
+    const {session} = await restartApp(app, DraftNotice);
+    await receiveLead(session, createTombstone(LEAD));
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+});
