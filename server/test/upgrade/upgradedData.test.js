@@ -7,6 +7,7 @@ import {taskList as accountTasks} from '../../src/jobs/accounts.js';
 import {taskList as exportTasks} from '../../src/jobs/exports.js';
 import {taskList as mailTasks} from '../../src/jobs/mail.js';
 import {recognizeNextCard} from '../../src/services/leads/cardRecognition.js';
+import {createOptOutLookup} from '../../src/services/mail/optOuts.js';
 import {getExpectedLead} from '../fixtures/format-1/getExpectedLead.js';
 import {requestAnonymously, requestAs, requestPublicUrl} from '../support/api.js';
 import {runQueuedJobs} from '../support/jobs.js';
@@ -177,9 +178,9 @@ describe('files and links', () => {
   test('keeps an opt-out', async () => {
     const {email} = getRecordedLead('optedOut');
 
-    const {body} = await requestAs(admin).post('/mail/recipient-status').send({email});
+    const {body} = await requestAs(admin).get('/team');
 
-    expect(body.isOptedOut).toBe(true);
+    expect(createOptOutLookup(body.optOuts)(email)).not.toBeNull();
   });
 });
 
