@@ -72,6 +72,14 @@ paths:
     $ref: './openapi/leads.yaml#/paths/~1leads'
   /leads/{id}/erasure:
     $ref: './openapi/leads.yaml#/paths/~1leads~1{id}~1erasure'
+  /recovery/versions:
+    $ref: './openapi/recovery.yaml#/paths/~1recovery~1versions'
+  /recovery/leads:
+    $ref: './openapi/recovery.yaml#/paths/~1recovery~1leads'
+  /recovery/events:
+    $ref: './openapi/recovery.yaml#/paths/~1recovery~1events'
+  /recovery/opt-outs:
+    $ref: './openapi/recovery.yaml#/paths/~1recovery~1opt-outs'
   /media:
     $ref: './openapi/media.yaml#/paths/~1media'
   /media/urls:

@@ -15,7 +15,7 @@ import {getAnswerField, getRatingField} from './leadFields.js';
 
 const EMPTY_LEAD = createLead({});
 const MEMBER_PROPERTIES = ['ownerId', 'assigneeId', 'cardAddedBy'];
-const MEMBER_PROPERTY_BY_LIST = Object.entries({
+export const AUTHOR_PROPERTY_BY_LIST = Object.freeze({
   answers: 'answeredBy',
   notes: 'authorId',
   earlierValues: 'memberId',
@@ -23,6 +23,7 @@ const MEMBER_PROPERTY_BY_LIST = Object.entries({
   sentMails: 'sentBy',
   writers: 'memberId',
 });
+const MEMBER_PROPERTY_BY_LIST = Object.entries(AUTHOR_PROPERTY_BY_LIST);
 
 function isEmptyValue(property, value) {
   const emptyValue = EMPTY_LEAD[property];

@@ -32,6 +32,7 @@ export * from './placeholders.js';
 export * from './questions.js';
 export * from './readAnswers.js';
 export * from './recognition.js';
+export * from './recovery/recoverLead.js';
 export * from './report.js';
 export * from './rewording.js';
 export * from './score.js';

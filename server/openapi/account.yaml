@@ -92,6 +92,7 @@ paths:
               required: [inviteCode]
               properties:
                 inviteCode: {type: string}
+                expiredTokens: {$ref: './auth.yaml#/components/schemas/ExpiredTokens'}
       responses:
         '200': {$ref: './auth.yaml#/components/responses/Tokens'}
         default: {$ref: './common.yaml#/components/responses/Error'}

@@ -21,6 +21,7 @@ paths:
                 language: {$ref: './common.yaml#/components/schemas/Language'}
                 companyName: {type: string}
                 inviteCode: {type: string}
+                expiredTokens: {$ref: '#/components/schemas/ExpiredTokens'}
       responses:
         '200': {$ref: '#/components/responses/Tokens'}
         default: {$ref: './common.yaml#/components/responses/Error'}
@@ -136,6 +137,13 @@ components:
         application/json:
           schema: {$ref: '#/components/schemas/SessionTokens'}
   schemas:
+    ExpiredTokens:
+      description: >-
+        The last access tokens of the device's expired sessions. A member whom a restored backup
+        lacks gets their id back, if one was issued to the same address in the same team.
+      type: array
+      maxItems: 10
+      items: {type: string}
     SessionTokens:
       type: object
       additionalProperties: false
@@ -144,6 +152,10 @@ components:
         accessToken: {type: string, description: Valid for 15 minutes.}
         refreshToken: {type: string, description: Expires after 90 days without use.}
         memberId: {$ref: './common.yaml#/components/schemas/Id'}
+        restoreId:
+          description: Changes with each backup restore, and is absent before the first one.
+          type: string
+          format: uuid
         isRemoved:
           type: boolean
           description: If true, the session can only join a team or delete the account.

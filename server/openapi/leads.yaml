@@ -115,6 +115,7 @@ components:
         version: {type: integer}
         erased: {type: boolean, enum: [true]}
         mergedIntoId: {$ref: './common.yaml#/components/schemas/NullableId'}
+        signature: {type: string, description: Lets any member return it after a restore.}
     MemberIndex:
       description: An index into the lead's `memberIds`.
       type: integer

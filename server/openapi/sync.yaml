@@ -49,7 +49,7 @@ components:
       properties:
         results:
           description: >-
-            One per item, in the same order. The list ends early once `leads` exceeds 2 MB, and the
+            One per item, in the same order. The list ends early once the leads exceed 2 MB, and the
             device sends the items without a result again.
           type: array
           items: {$ref: '#/components/schemas/OperationResult'}

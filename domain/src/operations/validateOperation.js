@@ -133,13 +133,12 @@ function checkRules(rules, values) {
   }
 }
 
-/**
- * Checks the shape and values of an operation without looking at its lead.
- * @throws {OperationError} naming the first invalid field
- */
-export function validateOperation(operation) {
-  checkRules(ENVELOPE_RULES, operation);
-  const {op, payload} = operation;
+export function isUpdatableField(field) {
+  return FIELD_RULES.has(field);
+}
+
+/** @throws {OperationError} naming the first invalid field */
+export function validatePayload(op, payload) {
   throwIfInvalid(PAYLOAD_RULES.has(op) ? null : 'UNKNOWN_OPERATION', 'op');
   checkRules(PAYLOAD_RULES.get(op), payload);
 
@@ -151,4 +150,13 @@ export function validateOperation(operation) {
       throwIfInvalid(FIELD_RULES.has(field) ? FIELD_RULES.get(field)(value) : INVALID, field);
     }
   }
+}
+
+/**
+ * Checks the shape and values of an operation without looking at its lead.
+ * @throws {OperationError} naming the first invalid field
+ */
+export function validateOperation(operation) {
+  checkRules(ENVELOPE_RULES, operation);
+  validatePayload(operation.op, operation.payload);
 }

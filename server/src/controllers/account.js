@@ -28,7 +28,8 @@ export async function confirmEmail({member, body}, res) {
 }
 
 export async function rejoinTeam({member, body, ip}, res) {
-  res.json(await registration.rejoinTeam(member, {inviteCode: body.inviteCode, ipAddress: ip}));
+  const {inviteCode, expiredTokens} = body;
+  res.json(await registration.rejoinTeam(member, {inviteCode, expiredTokens, ipAddress: ip}));
 }
 
 export async function deleteAccount({member, body}, res) {

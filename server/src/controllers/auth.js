@@ -13,7 +13,8 @@ export async function registerAccount({body, ip}, res) {
   };
   if (body.inviteCode) {
     assertField(!body.companyName, 'companyName', 'must be omitted when inviteCode is given');
-    res.json(await registration.joinTeam({...account, inviteCode: body.inviteCode}));
+    const {inviteCode, expiredTokens} = body;
+    res.json(await registration.joinTeam({...account, inviteCode, expiredTokens}));
   } else {
     const companyName = parseLine('companyName', body.companyName ?? '');
     res.json(await registration.registerTeam({...account, companyName, language: body.language}));

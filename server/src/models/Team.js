@@ -20,6 +20,8 @@ export const Team = sequelize.define(
     isStorageFull: {type: DataTypes.BOOLEAN, defaultValue: false},
     // When a media file was last found missing.
     mediaMissingAt: DataTypes.DATE,
+    // Changes with each `mark-restored`, and is null before the first one.
+    restoreId: DataTypes.UUID,
     // Null unless the operator or the upgrade has given the team its own limit.
     dailyMailLimit: DataTypes.INTEGER,
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},

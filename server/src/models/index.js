@@ -3,6 +3,7 @@ export {EmailConfirmation} from './EmailConfirmation.js';
 export {Event} from './Event.js';
 export {Export} from './Export.js';
 export {Lead} from './Lead.js';
+export {LeadBaseline} from './LeadBaseline.js';
 export {MailOptOut} from './MailOptOut.js';
 export {MailTemplate} from './MailTemplate.js';
 export {Material} from './Material.js';

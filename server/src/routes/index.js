@@ -16,6 +16,7 @@ import {publicMailRouter} from './mail.js';
 import {materialsRouter} from './materials.js';
 import {mediaRouter, mediaUploadRouter, publicMediaRouter} from './media.js';
 import {membersRouter} from './members.js';
+import {recoveryRouter} from './recovery.js';
 import {syncRouter} from './sync.js';
 import {teamRouter} from './team.js';
 import {templatesRouter} from './templates.js';
@@ -48,5 +49,6 @@ export function createApiRouter({validateResponses}) {
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
   router.use(membersRouter, accountRouter);
   router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter);
+  router.use(recoveryRouter);
   return router;
 }

@@ -6,7 +6,7 @@ import {changeTeamRevision} from './changeTeam.js';
 import {getTeamEvent} from './getTeamEvent.js';
 import {TEAM_DEFAULTS} from './teamDefaults.js';
 
-function insertQuestions(eventId, questions, transaction) {
+export function insertQuestions(eventId, questions, transaction) {
   const rows = questions.map((question, order) => ({...question, eventId, order}));
   return Question.bulkCreate(rows, {transaction});
 }

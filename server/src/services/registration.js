@@ -22,6 +22,7 @@ import {
   limitFailures,
   refundAttempt,
 } from './rateLimits.js';
+import {findLostMemberId} from './recovery/lostMembers.js';
 import {createSession} from './sessions.js';
 import {TEAM_DEFAULTS} from './teamDefaults.js';
 import {createWrappedDataKey} from './teamKeys.js';
@@ -67,14 +68,14 @@ async function createTeamWithDefaults({name, language}, transaction) {
 }
 
 /** Restores the account's member in this team if it has one, and returns a new session. */
-async function activateMember({account, teamId, displayName, role}, transaction) {
+async function activateMember({account, teamId, displayName, role, newId}, transaction) {
   const accountMembers = await listAccountMembers(account.email, {transaction});
   if (accountMembers.some(({active}) => active)) {
     throw createEmailTakenError();
   }
   const member =
     accountMembers.find(accountMember => accountMember.teamId === teamId) ??
-    Member.build({...account, teamId, displayName});
+    Member.build({...account, id: newId ?? randomUUID(), teamId, displayName});
   setDisplayName(member, displayName);
   member.set({role, active: true});
   await member.save({transaction}).catch(throwOnEmailConflict);
@@ -109,22 +110,34 @@ function getInvitingTeam({inviteCode, ipAddress}) {
   return limitFailures(limiters.inviteCodesByIp, ipAddress, () => getTeamByInviteCode(inviteCode));
 }
 
-function addMember({id: teamId, inviteCode}, {account, displayName}) {
+function addMember({id: teamId, inviteCode}, {account, displayName, expiredTokens = []}) {
   return changeTeam(teamId, async ({transaction}) => {
     // An admin may have replaced the code since it was checked.
     await getTeamByInviteCode(inviteCode, {transaction});
-    return activateMember({account, teamId, displayName, role: 'member'}, transaction);
+    const newId = await findLostMemberId(
+      {teamId, email: account.email, expiredTokens},
+      transaction,
+    );
+    return activateMember({account, teamId, displayName, role: 'member', newId}, transaction);
   });
 }
 
-export async function joinTeam({displayName, inviteCode, ...credentials}) {
+export async function joinTeam({displayName, inviteCode, expiredTokens, ...credentials}) {
   const team = await getInvitingTeam({inviteCode, ipAddress: credentials.ipAddress});
-  return addMember(team, {account: await getOrCreateAccount(credentials), displayName});
+  return addMember(team, {
+    account: await getOrCreateAccount(credentials),
+    displayName,
+    expiredTokens,
+  });
 }
 
 /** For a removed member who has signed in. `inviteCode` may belong to any team. */
-export async function rejoinTeam({id}, {inviteCode, ipAddress}) {
+export async function rejoinTeam({id}, {inviteCode, ipAddress, expiredTokens}) {
   const team = await getInvitingTeam({inviteCode, ipAddress});
   const member = await getMember({id});
-  return addMember(team, {account: getAccount(member), displayName: member.displayName});
+  return addMember(team, {
+    account: getAccount(member),
+    displayName: member.displayName,
+    expiredTokens,
+  });
 }

@@ -1,7 +1,7 @@
 import {Op} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {HttpError} from '../errors/HttpError.js';
-import {Member, Session} from '../models/index.js';
+import {Member, Session, Team} from '../models/index.js';
 import {disconnectMember, disconnectSession} from './notifications.js';
 import {prepareQuery} from './preparedQueries.js';
 import {
@@ -28,8 +28,11 @@ function getSessionExpiry() {
   return new Date(Date.now() + SESSION_IDLE_LIFETIME_MS);
 }
 
-function createTokenResponse({id: sessionId, memberId}, refreshToken) {
-  return {accessToken: signAccessToken({memberId, sessionId}), refreshToken, memberId};
+async function createTokenResponse({id: sessionId, memberId}, refreshToken, transaction) {
+  const {teamId, email} = await Member.findByPk(memberId, {raw: true, transaction});
+  const {restoreId} = await Team.findByPk(teamId, {raw: true, transaction});
+  const accessToken = signAccessToken({memberId, sessionId, teamId, email});
+  return {accessToken, refreshToken, memberId, ...(restoreId && {restoreId})};
 }
 
 function matchRefreshToken(refreshToken) {
@@ -43,7 +46,7 @@ export async function createSession(memberId, {transaction} = {}) {
     {memberId, refreshTokenHash: hashRefreshToken(refreshToken), expiresAt: getSessionExpiry()},
     {transaction},
   );
-  return createTokenResponse(session, refreshToken);
+  return createTokenResponse(session, refreshToken, transaction);
 }
 
 /**
@@ -73,7 +76,7 @@ export function refreshSession(refreshToken) {
       },
       {transaction},
     );
-    return createTokenResponse(session, nextRefreshToken);
+    return createTokenResponse(session, nextRefreshToken, transaction);
   });
 }
 
@@ -87,10 +90,10 @@ const querySessionMember = prepareQuery(
    WHERE members.id = $1 AND sessions.id = $2 AND sessions.end_reason IS NULL`,
 );
 
-async function getEndReason({memberId, sessionId}) {
+/** An unknown session can belong to a member whom a restored backup lacks, so it is no removal. */
+async function getEndReason({sessionId}) {
   const session = await Session.findByPk(sessionId);
-  const member = await Member.findByPk(memberId);
-  return session?.endReason ?? (member ? 'SESSION_EXPIRED' : 'MEMBER_REMOVED');
+  return session?.endReason ?? (session?.memberId === null ? 'MEMBER_REMOVED' : 'SESSION_EXPIRED');
 }
 
 async function getSessionMember(claims) {

@@ -9,8 +9,12 @@ const ACCESS_TOKEN_LIFETIME = '15m';
 // jsonwebtoken converts any other key type to a KeyObject on every call, which is slow.
 const accessTokenKey = createSecretKey(deriveKey(config.tokenSecret, 'access-token'));
 
-export function signAccessToken({memberId, sessionId}) {
-  return jwt.sign({sid: sessionId}, accessTokenKey, {
+function hashMembership({teamId, email}) {
+  return computeHmac('membership', `${teamId} ${email}`);
+}
+
+export function signAccessToken({memberId, sessionId, teamId, email}) {
+  return jwt.sign({sid: sessionId, membership: hashMembership({teamId, email})}, accessTokenKey, {
     algorithm: 'HS256',
     subject: memberId,
     expiresIn: ACCESS_TOKEN_LIFETIME,
@@ -23,6 +27,17 @@ export function verifyAccessToken(accessToken) {
     return {memberId: claims.sub, sessionId: claims.sid};
   } catch {
     throw new HttpError(401, 'ACCESS_TOKEN_INVALID', 'Access token is missing, invalid or expired');
+  }
+}
+
+/** Returns the member id of an access token, expired or not, that `email` got in `teamId`, or null. */
+export function getProvenMemberId(accessToken, {teamId, email}) {
+  try {
+    const options = {algorithms: ['HS256'], ignoreExpiration: true};
+    const claims = jwt.verify(accessToken, accessTokenKey, options);
+    return claims.membership === hashMembership({teamId, email}) ? claims.sub : null;
+  } catch {
+    return null;
   }
 }
 

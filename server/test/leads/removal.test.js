@@ -31,7 +31,14 @@ describe('an erasure', () => {
     await requestErasure().expect(200);
 
     expect((await pullLeads(admin, event, cursor)).leads).toEqual([
-      {id: lead.id, eventId: event.id, version: lead.version + 1, erased: true, mergedIntoId: null},
+      {
+        id: lead.id,
+        eventId: event.id,
+        version: lead.version + 1,
+        erased: true,
+        mergedIntoId: null,
+        signature: expect.any(String),
+      },
     ]);
   });
 

@@ -62,12 +62,12 @@ export class LeadWorkspace {
   }
 
   /** Gives each changed lead its next version, and returns `{before, after}` for each. */
-  finishChanges() {
+  finishChanges(signTombstone) {
     return [...this.#changedLeads.values()].map(lead => {
       const before = this.#storedLeads.get(lead.id) ?? null;
       const version = (before?.version ?? 0) + 1;
       const after = lead.erased
-        ? {...lead, version}
+        ? signTombstone({...lead, version})
         : {...lead, version, updatedAt: this.timestamp};
       this.#changedLeads.set(lead.id, after);
       return {before, after};

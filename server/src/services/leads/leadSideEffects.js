@@ -1,6 +1,7 @@
 import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
 import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
+import {deleteBaselineDigests} from '../recovery/baselines.js';
 import {reassignAppliedOperations} from './appliedOperations.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
 
@@ -21,5 +22,9 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
   }
   if (tombstones.length > 0) {
     await deleteExportsOfLeads({teamId, tombstones, transaction});
+    await deleteBaselineDigests(
+      tombstones.map(({id}) => id),
+      transaction,
+    );
   }
 }

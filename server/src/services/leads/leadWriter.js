@@ -6,6 +6,7 @@ import {decryptLead, encryptLead} from './leadDocuments.js';
 import {lockEvents, selectLeadRows, upsertLeadRows} from './leadRows.js';
 import {applySideEffects} from './leadSideEffects.js';
 import {LeadWorkspace} from './LeadWorkspace.js';
+import {signTombstone} from './tombstoneSignatures.js';
 
 const NO_LOAD_LIMIT = {maxBytes: Number.MAX_SAFE_INTEGER, requiredIds: []};
 
@@ -63,9 +64,10 @@ function createRow(teamKey, lead) {
  * @param {{maxBytes: number, requiredIds: string[]}} [scope.loadLimit] omits the leads after the
  *   one that crosses `maxBytes`, except `requiredIds` and their survivors; see `isLoaded`
  * @param {(workspace: LeadWorkspace) => unknown} changeLeads
+ * @param {(workspace: LeadWorkspace) => unknown} [afterWrite] writes rows that reference new leads
  * @returns {Promise<LeadWorkspace>} holding the committed leads
  */
-export async function writeLeads(scope, changeLeads) {
+export async function writeLeads(scope, changeLeads, afterWrite) {
   const {teamId, leadIds, eventIds = [], loadLimit = NO_LOAD_LIMIT} = scope;
   const teamKey = await getTeamKey(teamId);
   return sequelize.transaction(async transaction => {
@@ -76,7 +78,7 @@ export async function writeLeads(scope, changeLeads) {
     );
     await changeLeads(workspace);
 
-    const changes = workspace.finishChanges();
+    const changes = workspace.finishChanges(tombstone => signTombstone(teamKey, tombstone));
     for (const event of events) {
       const rows = changes
         .filter(({after}) => after.eventId === event.id)
@@ -88,6 +90,7 @@ export async function writeLeads(scope, changeLeads) {
     }
     await insertAppliedOperations(workspace.listAppliedOperations(), transaction);
     await applySideEffects({teamId, changes, workspace, transaction});
+    await afterWrite?.(workspace);
     return workspace;
   });
 }

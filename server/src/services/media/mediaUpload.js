@@ -76,7 +76,8 @@ async function repairMedia(storedMedia, upload) {
  * Only a missing file is replaced. `mimeType` and `contents` come from `processUpload`.
  */
 export async function storeUpload(teamId, {id, kind, leadId, mimeType, contents}) {
-  if (!(await findTeamMedia(teamId, id))) {
+  // The row of a file that a restore has lost has no size yet.
+  if (!(await findTeamMedia(teamId, id))?.sizeBytes) {
     await assertStorageAvailable(teamId);
   }
   const media = {
