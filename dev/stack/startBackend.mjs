@@ -110,5 +110,12 @@ export async function startBackend(
   }
   await apiProcess.waitUntilResponding(`${apiUrl}/health`);
 
-  return {apiUrl, apiPid: apiProcess.pid, inboxUrl, databaseUrl, mediaDirectory};
+  return {
+    apiUrl,
+    apiPid: apiProcess.pid,
+    inboxUrl,
+    databaseUrl,
+    mediaDirectory,
+    startServerProcess,
+  };
 }

@@ -1,5 +1,10 @@
 import {createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
-import {selectCurrentLeads, selectOutboxItems} from '../../src/sync';
+import {
+  selectCurrentLeads,
+  selectDeletedEventLeads,
+  selectLeadById,
+  selectOutboxItems,
+} from '../../src/sync';
 import {openSession} from '../../src/sync/openSession';
 import {startFaultProxy} from './startFaultProxy';
 
@@ -18,7 +23,7 @@ function observeStorageWrites(platform, onWrite) {
 }
 
 /** Runs the app's own sync code for one member, on `disk` and behind a fault proxy. */
-export async function startDevice({apiUrl, memberId, eventId, disk}) {
+export async function startDevice({apiUrl, actor, eventId, disk}) {
   const proxy = await startFaultProxy(apiUrl);
   const savedOperationsById = new Map();
   let onStorageWrite = () => {};
@@ -28,7 +33,7 @@ export async function startDevice({apiUrl, memberId, eventId, disk}) {
     device.platform = observeStorageWrites(memoryPlatform, () => onStorageWrite());
     device.session = await openSession({
       platform: device.platform,
-      memberId,
+      memberId: actor.memberId,
       onSessionEnd: code => device.sessionEndCodes.push(code),
     });
     device.session.store.subscribe(() => {
@@ -42,8 +47,18 @@ export async function startDevice({apiUrl, memberId, eventId, disk}) {
   const device = {
     proxy,
     sessionEndCodes: [],
-    getLeads: () => selectCurrentLeads(device.session.store.getState()),
-    getItems: () => selectOutboxItems(device.session.store.getState()),
+    actor,
+    getState: () => device.session.store.getState(),
+    getLead: leadId => selectLeadById(device.getState(), leadId),
+    getLeads: () => selectCurrentLeads(device.getState()),
+    getDeletedLeads: () => selectDeletedEventLeads(device.getState(), eventId),
+    getItems: () => selectOutboxItems(device.getState()),
+
+    /** Resolves once the device has also tried its uploads. */
+    async synchronize() {
+      await device.session.syncNow();
+      await device.session.waitForUploads();
+    },
 
     /** Kills the app during a sync, after `writeCount` storage writes, and launches it again. */
     async restartDuringSync(writeCount) {
@@ -67,8 +82,7 @@ export async function startDevice({apiUrl, memberId, eventId, disk}) {
       Object.assign(proxy, {faults: [], isOffline: false});
       for (let round = 0; round < 5 && device.getItems().length > 0; round++) {
         await device.session.retryItems(device.getItems().map(item => item.id));
-        await device.session.syncNow();
-        await device.session.waitForUploads();
+        await device.synchronize();
       }
     },
 

@@ -1,0 +1,111 @@
+import {randomUUID} from 'node:crypto';
+import {
+  canDeleteLead,
+  canDiscardScan,
+  chooseMergeRoles,
+  createMergeChange,
+  getDefaultSourceFields,
+  getDifferingFields,
+} from '@fairjot/domain';
+import {listLeadItems} from '../oracle/readItems';
+import {editText, recordReview} from './fieldActions';
+import {saveImage} from './recordActions';
+import {listLeadPairs, listLeads} from './targets';
+
+// Few leads make the devices work on the same ones.
+const MAX_LEAD_COUNT = 3;
+
+const listCaptureTargets = device => (device.getLeads().length < MAX_LEAD_COUNT ? [{}] : []);
+
+export async function createLead({device, journal, eventId}) {
+  const leadId = randomUUID();
+  const lastName = `Typed ${journal.createNumber()}`;
+  const payload = {eventId, fields: {lastName, isReviewed: true}};
+  await device.session.saveChanges([{op: 'lead.create', leadId, payload}]);
+  journal.captureIds.push(leadId);
+  journal.entries.push({leadId, field: 'lastName', value: lastName});
+}
+
+export async function scanCard(context) {
+  const [leadId, id] = [randomUUID(), randomUUID()];
+  const payload = {eventId: context.eventId, cardImageId: id, fields: {}};
+  await saveImage(context, {op: 'lead.create', leadId, payload}, {id, isCard: true});
+  context.journal.captureIds.push(leadId);
+}
+
+function removeLead({device, lead, journal}, op) {
+  const captureIds = journal.captureIds.filter(id => device.getLead(id)?.id === lead.id);
+  const {memberId} = device.actor;
+  journal.removals.push({op, memberId, captureIds, items: listLeadItems(lead)});
+  return device.session.saveChanges([{op, leadId: lead.id}]);
+}
+
+/** Revokes the user's own removals. One by another device may still arrive later. */
+function restoreLead({device, lead, journal}) {
+  for (const removal of journal.removals.filter(
+    ({memberId}) => memberId === device.actor.memberId,
+  )) {
+    removal.captureIds = removal.captureIds.filter(id => device.getLead(id)?.id !== lead.id);
+  }
+  return device.session.saveChanges([{op: 'lead.restore', leadId: lead.id}]);
+}
+
+function mergeLeads({device, lead, otherLead, choose, saveForm}) {
+  const {survivor, source} = chooseMergeRoles(lead, otherLead, device.actor);
+  const sourceFields = getDifferingFields(survivor, source).filter(() => choose([true, false]));
+  return saveForm([createMergeChange(survivor, source, sourceFields)]);
+}
+
+/** "Open existing" on the duplicate warning, as `useLeadSaving` saves it. */
+async function openExisting(context) {
+  const {lead, otherLead, choose, saveForm} = context;
+  const source = {...lead, recognizedFields: []};
+  const merge = createMergeChange(otherLead, source, getDefaultSourceFields(otherLead, source));
+  const changes = [recordReview(context), merge];
+  const saveWithEdit = edits => saveForm([...edits, ...changes]);
+  await (choose([true, false])
+    ? editText({...context, saveForm: saveWithEdit})
+    : saveForm(changes));
+}
+
+export const LEAD_ACTIONS = {
+  createLead: {weight: 1, listTargets: listCaptureTargets, run: createLead},
+  scanCard: {weight: 4, listTargets: listCaptureTargets, run: scanCard},
+  discardScan: {
+    weight: 4,
+    listTargets: listLeads(
+      (lead, actor) => lead.ownerId === actor.memberId && canDiscardScan(lead, actor),
+    ),
+    run: context => removeLead(context, 'lead.discard'),
+  },
+  deleteLead: {
+    weight: 2,
+    listTargets: listLeads(canDeleteLead),
+    run: context => removeLead(context, 'lead.delete'),
+  },
+  restoreLead: {
+    weight: 2,
+    listTargets: device =>
+      device
+        .getDeletedLeads()
+        .filter(lead => canDeleteLead(lead, device.actor))
+        .map(lead => ({lead})),
+    run: restoreLead,
+  },
+  mergeLeads: {weight: 3, listTargets: listLeadPairs(chooseMergeRoles), run: mergeLeads},
+  openExisting: {
+    weight: 2,
+    listTargets: listLeadPairs(
+      (lead, otherLead, actor) => !lead.isReviewed && canDeleteLead(lead, actor),
+    ),
+    run: openExisting,
+  },
+  dismissDuplicate: {
+    weight: 1,
+    listTargets: listLeadPairs(),
+    run: ({device, lead, otherLead}) =>
+      device.session.saveChanges([
+        {op: 'duplicate.dismiss', leadId: lead.id, payload: {otherLeadId: otherLead.id}},
+      ]),
+  },
+};

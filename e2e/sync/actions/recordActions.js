@@ -1,0 +1,114 @@
+import {randomUUID} from 'node:crypto';
+import {canDeleteNote, findUnresolvedMailFailure} from '@fairjot/domain';
+import {createImage} from '../images.mjs';
+import {listLeads, listRecordTargets} from './targets';
+
+/** Saves a change that attaches a new image as `id`. */
+export async function saveImage({device, journal}, change, {id, isCard}) {
+  const {leadId} = change;
+  const number = journal.createNumber();
+  const uri = device.platform.controls.createTemporaryFile(await createImage(number));
+  await device.session.saveChanges([{...change, file: {uri, mimeType: 'image/png'}}]);
+  journal.entries.push({leadId, field: 'file', value: id});
+  journal.files.push({id, leadId, number, isCard});
+}
+
+function saveCardImage(context, op) {
+  const id = randomUUID();
+  const change = {op, leadId: context.lead.id, payload: {cardImageId: id}};
+  return saveImage(context, change, {id, isCard: true});
+}
+
+function saveOperation({device, lead}, op, payload) {
+  return device.session.saveChanges([{op, leadId: lead.id, payload}]);
+}
+
+async function sendMail(context, materialIds) {
+  const mailId = randomUUID();
+  const template = {templateId: randomUUID(), templateName: 'Thanks', subject: 'Hi', body: 'Hi'};
+  const toEmail = `${mailId}@visitor.example`;
+  await saveOperation(context, 'mail.send', {...template, mailId, toEmail, materialIds});
+  context.journal.entries.push({leadId: context.lead.id, field: 'mail', value: mailId});
+  return mailId;
+}
+
+export const RECORD_ACTIONS = {
+  addNote: {
+    weight: 2,
+    listTargets: listLeads(),
+    async run(context) {
+      const text = `Note ${context.journal.createNumber()}`;
+      await saveOperation(context, 'note.add', {noteId: randomUUID(), text});
+      context.journal.entries.push({leadId: context.lead.id, field: 'note', value: text});
+    },
+  },
+  deleteNote: {
+    weight: 1,
+    listTargets: listRecordTargets((lead, actor) =>
+      lead.notes.filter(note => canDeleteNote(note, actor)),
+    ),
+    run(context) {
+      const {lead, record, journal} = context;
+      journal.replacements.push({leadId: lead.id, field: 'note', value: record.text});
+      return saveOperation(context, 'note.delete', {noteId: record.id});
+    },
+  },
+  addSketch: {
+    weight: 1,
+    listTargets: listLeads(),
+    run(context) {
+      const id = randomUUID();
+      const payload = {attachmentId: id, kind: 'sketch'};
+      const change = {op: 'attachment.add', leadId: context.lead.id, payload};
+      return saveImage(context, change, {id, isCard: false});
+    },
+  },
+  // An owner's right to delete a colleague's file can end with a merge, which makes a refusal.
+  deleteAttachment: {
+    weight: 1,
+    listTargets: listRecordTargets((lead, {memberId, isAdmin}) =>
+      lead.attachments.filter(({createdBy}) => isAdmin || createdBy === memberId),
+    ),
+    run(context) {
+      const {lead, record, journal} = context;
+      journal.replacements.push({leadId: lead.id, field: 'file', value: record.id});
+      return saveOperation(context, 'attachment.delete', {attachmentId: record.id});
+    },
+  },
+  retakeCard: {
+    weight: 2,
+    listTargets: listLeads(),
+    run: context => saveCardImage(context, 'cardImage.set'),
+  },
+  addCardBack: {
+    weight: 1,
+    listTargets: listLeads(lead => lead.cardImageId),
+    run: context => saveCardImage(context, 'cardImage.add'),
+  },
+  retryRecognition: {
+    weight: 2,
+    listTargets: listLeads(lead => lead.ocrStatus === 'failed'),
+    run: context => saveOperation(context, 'recognition.retry'),
+  },
+  sendMail: {weight: 1, listTargets: listLeads(), run: context => sendMail(context, [])},
+  sendMailWithMissingMaterial: {
+    weight: 1,
+    listTargets: listLeads(),
+    async run(context) {
+      context.journal.undeliverableMailIds.push(await sendMail(context, [randomUUID()]));
+    },
+  },
+  cancelMail: {
+    weight: 1,
+    listTargets: listRecordTargets(lead => lead.sentMails.filter(mail => mail.status === 'queued')),
+    run(context) {
+      context.journal.undeliverableMailIds.push(context.record.id);
+      return saveOperation(context, 'mail.cancel', {mailId: context.record.id});
+    },
+  },
+  dismissMailFailure: {
+    weight: 2,
+    listTargets: listRecordTargets(lead => [findUnresolvedMailFailure(lead)].filter(Boolean)),
+    run: context => saveOperation(context, 'mail.dismiss', {mailId: context.record.id}),
+  },
+};

@@ -1,0 +1,118 @@
+// Each function takes the result of `runScenario`, and returns what breaks one rule.
+import {getCardFields} from '../images.mjs';
+import {listConfigurationItems, listCurrentValues, listLeadItems, listRecords} from './readItems';
+
+const includesItem = (items, {field, value}) =>
+  items.some(item => item.field === field && item.value === value);
+const listSurvivors = leads => leads.filter(lead => !lead.erased);
+
+/** Follows merges. Returns undefined if nothing is left of the lead. */
+function findSurvivor(leads, leadId) {
+  const lead = leads.find(({id}) => id === leadId);
+  return lead?.erased ? findSurvivor(leads, lead.mergedIntoId) : lead;
+}
+
+function filterByLead(items, lead, leads) {
+  return items.filter(({leadId}) => leadId && findSurvivor(leads, leadId) === lead);
+}
+
+/** Returns those of `items` that are not current, not restorable and not knowingly replaced. */
+function filterLostItems(items, {journal, leads}) {
+  return items.filter(item => {
+    const lead = findSurvivor(leads, item.leadId);
+    const replacements = filterByLead(journal.replacements, lead, leads);
+    return !includesItem([...(lead ? listLeadItems(lead) : []), ...replacements], item);
+  });
+}
+
+const isDeletedFile = (journal, {id}) =>
+  includesItem(journal.replacements, {field: 'file', value: id});
+
+function listCardValues(files) {
+  return files
+    .filter(file => file.isCard)
+    .flatMap(({leadId, number}) =>
+      Object.entries(getCardFields(number)).map(([field, value]) => ({leadId, field, value})),
+    );
+}
+
+export function findLostEntries(result) {
+  const leadEntries = result.journal.entries.filter(entry => entry.leadId);
+  return filterLostItems(leadEntries, result);
+}
+
+/** A discarded scan and a deleted photo need not be read. */
+export function findLostCardValues(result) {
+  const {journal, leads} = result;
+  const files = journal.files.filter(
+    file => !isDeletedFile(journal, file) && !findSurvivor(leads, file.leadId)?.isDiscarded,
+  );
+  return filterLostItems(listCardValues(files), result);
+}
+
+export function findUnreadableFiles({journal, imageNumbersById}) {
+  return journal.files.filter(
+    file => !isDeletedFile(journal, file) && imageNumbersById[file.id] !== file.number,
+  );
+}
+
+export function findLostConfiguration({journal, configuration}) {
+  const items = [...listConfigurationItems(configuration), ...journal.replacements];
+  return journal.entries.filter(entry => !entry.leadId && !includesItem(items, entry));
+}
+
+/** The purge destroys a deleted lead, so somebody must have removed each capture in it. */
+export function findUnrequestedDeletions({journal, leads}) {
+  return journal.captureIds.filter(
+    id =>
+      findSurvivor(leads, id)?.deleted !== false &&
+      !journal.removals.some(removal => removal.captureIds.includes(id)),
+  );
+}
+
+/** Unlike a deletion, a discard covers only the entries that its user had on screen. */
+export function findUnseenDiscardedEntries({journal, leads}) {
+  const deletedLeads = leads.filter(lead => lead.deleted);
+  return deletedLeads.flatMap(lead => {
+    const removals = journal.removals.filter(({captureIds}) =>
+      captureIds.some(id => findSurvivor(leads, id) === lead),
+    );
+    if (removals.some(({op}) => op === 'lead.delete')) {
+      return [];
+    }
+    const seenItems = [...removals.flatMap(({items}) => items), ...journal.replacements];
+    return filterByLead(journal.entries, lead, leads).filter(
+      entry => !includesItem(seenItems, entry),
+    );
+  });
+}
+
+/** Finds, for example, a follow-up that combines one user's step with another's Done. */
+export function findInventedValues({journal, leads}) {
+  const knownItems = [...journal.entries, ...listCardValues(journal.files)];
+  return listSurvivors(leads)
+    .flatMap(listCurrentValues)
+    .filter(item => !includesItem(knownItems, item));
+}
+
+export function findUnseenReviewedValues({journal, leads}) {
+  const cardValues = listCardValues(journal.files);
+  return listSurvivors(leads)
+    .filter(lead => lead.isReviewed)
+    .flatMap(listCurrentValues)
+    .filter(item => includesItem(cardValues, item) && !includesItem(journal.confirmations, item));
+}
+
+export function findRepeatedRecords({leads}) {
+  return listSurvivors(leads)
+    .flatMap(listRecords)
+    .filter((record, index, records) => includesItem(records.slice(0, index), record));
+}
+
+/** The server may also refuse a mail because its lead is deleted at the time. */
+export function findUnsentMails({journal, leads}) {
+  return listSurvivors(leads)
+    .flatMap(lead => lead.sentMails)
+    .filter(({status, error}) => status !== 'sent' && error !== 'LEAD_DELETED')
+    .filter(({id}) => !journal.undeliverableMailIds.includes(id));
+}
