@@ -5,16 +5,33 @@ import {splitWords} from './text.js';
 import {createVocabulary, languages} from './vocabulary/index.js';
 import {isEnglishWord} from './vocabulary/wordLists.js';
 
+// In words of the language's own vocabulary.
 const REGION_WEIGHT = 2.5;
+// English says little: cards from everywhere use it, next to local names.
 const ENGLISH_REGION_WEIGHT = 1.5;
+const ENGLISH_WORD_WEIGHT = 0.3;
+const MAX_ENGLISH_WORDS_WEIGHT = 0.9;
+const MIN_ENGLISH_WORD_LENGTH = 5;
+
 const NATIONAL_FORMATS = [
+  // (415) 555-0123
   {region: 'US', pattern: /(?<![\d/])[2-9]\d\d\)?[ .·-]{1,2}\d{3}[ .·-]\d{4}(?!\d)/},
+  // 02 61 91 00 12
   {region: 'FR', pattern: /(?<!\d ?)0[1-9]([ .]\d\d){4}(?! ?\d)/},
+  // 0 (232) 555 01 23
   {region: 'TR', pattern: /(?<!\d)0 \([2-5]\d\d\) \d{3} \d\d \d\d(?!\d)/},
+  // EC1A 7JQ, 07700 900123
   {region: 'GB', pattern: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\b07\d{3} \d{6}\b/},
+  // A-6020
   {region: 'AT', pattern: /\bA-\d{4} /},
+  // CH-8001, 044 555 01 23
   {region: 'CH', pattern: /\bCH-\d{4} |(?<!\d ?)0\d\d \d{3} \d\d \d\d(?! ?\d)/},
 ];
+// +49 351 555012, 0049 351 555012
+const INTERNATIONAL_NUMBER = /(?:\+|\b00) ?(\d[\d ().-]{7,20})/;
+// The "pl" of alex@probe.pl or www.probe.pl
+const COUNTRY_DOMAIN = /(?:@|www\.)[\w.-]{2,60}\.([a-z]{2})(?![\w.])/gi;
+
 const COUNTRY_CODES = new Set(getCountries());
 const LANGUAGES = languages.map(language => ({
   ...language,
@@ -22,15 +39,30 @@ const LANGUAGES = languages.map(language => ({
 }));
 
 function findDialingRegion(text) {
-  const digits = /(?:\+|\b00) ?(\d[\d ().-]{7,20})/.exec(text)?.[1].replace(/\D/g, '');
+  const digits = INTERNATIONAL_NUMBER.exec(text)?.[1].replace(/\D/g, '');
   const callingCode = digits && parsePhoneNumberFromString(`+${digits}`)?.countryCallingCode;
   return metadata.country_calling_codes[callingCode]?.[0];
 }
 
 function findDomainRegion(text) {
-  return [...text.matchAll(/(?:@|www\.)[\w.-]{2,60}\.([a-z]{2})(?![\w.])/gi)]
+  return [...text.matchAll(COUNTRY_DOMAIN)]
     .map(match => match[1].toUpperCase().replace('UK', 'GB'))
     .find(code => LANGUAGES.some(({regions}) => regions.includes(code)) && COUNTRY_CODES.has(code));
+}
+
+function scoreLanguage({code, regions, words: vocabulary}, words, region) {
+  const wordCount = words.filter(vocabulary.has).length;
+  const isLocal = regions.includes(region);
+  if (code !== 'eng') {
+    return wordCount + REGION_WEIGHT * isLocal;
+  }
+  const dictionaryWordCount = words.filter(
+    word => word.length >= MIN_ENGLISH_WORD_LENGTH && isEnglishWord(word),
+  ).length;
+  return (
+    Math.min(MAX_ENGLISH_WORDS_WEIGHT, ENGLISH_WORD_WEIGHT * (wordCount + dictionaryWordCount)) +
+    ENGLISH_REGION_WEIGHT * isLocal
+  );
 }
 
 /**
@@ -38,21 +70,11 @@ function findDomainRegion(text) {
  * @returns {{language: string, region: string}} A Tesseract language and an ISO 3166 code.
  */
 export function detectLocale(text) {
-  const printedRegion = findDialingRegion(text) ?? findDomainRegion(text);
+  const region =
+    findDialingRegion(text) ??
+    findDomainRegion(text) ??
+    NATIONAL_FORMATS.find(({pattern}) => pattern.test(text))?.region;
   const words = [...new Set(splitWords(text))];
-  const likelyRegion =
-    printedRegion ?? NATIONAL_FORMATS.find(({pattern}) => pattern.test(text))?.region;
-  const englishWordCount = words.filter(word => word.length > 4 && isEnglishWord(word)).length;
-  const language = findMaxBy(LANGUAGES, ({code, regions, words: vocabulary}) => {
-    const wordCount = words.filter(vocabulary.has).length;
-    const isLocal = regions.includes(likelyRegion);
-    // English says little: cards from everywhere use it, next to local names.
-    if (code === 'eng') {
-      return (
-        Math.min(0.9, 0.3 * (wordCount + englishWordCount)) + (isLocal ? ENGLISH_REGION_WEIGHT : 0)
-      );
-    }
-    return wordCount + (isLocal ? REGION_WEIGHT : 0);
-  });
-  return {language: language.code, region: likelyRegion ?? language.regions[0]};
+  const language = findMaxBy(LANGUAGES, candidate => scoreLanguage(candidate, words, region));
+  return {language: language.code, region: region ?? language.regions[0]};
 }

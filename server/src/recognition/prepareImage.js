@@ -1,6 +1,7 @@
 import {LIMITS} from '@fairjot/domain';
 import {fileTypeFromBuffer} from 'file-type';
 import sharp from 'sharp';
+import {toGrayscale} from './toGrayscale.js';
 
 const SUPPORTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_WORKING_SIZE = 1800;
@@ -43,12 +44,9 @@ export async function prepareImage(imageBuffer) {
     .autoOrient()
     .flatten({background: 'white'})
     .resize(size, size, {fit: 'inside'})
-    .grayscale()
+    .toColorspace('srgb')
     .raw()
     .toBuffer({resolveWithObject: true})
     .catch(throwCorruptFileError);
-
-  const pixels = new Uint8Array(new SharedArrayBuffer(data.length));
-  pixels.set(data);
-  return {pixels, width: info.width, height: info.height};
+  return toGrayscale({pixels: data, width: info.width, height: info.height});
 }

@@ -10,6 +10,13 @@ export const getSum = values => values.reduce((sum, value) => sum + value, 0);
 
 export const getMean = values => (values.length === 0 ? 0 : getSum(values) / values.length);
 
+/**
+ * Adds up a score. Each value of `evidence` is a boolean or a factor for the entry of `weights`
+ * with the same key.
+ */
+export const sumWeights = (weights, evidence) =>
+  getSum(Object.entries(evidence).map(([key, factor]) => weights[key] * Number(factor ?? 0)));
+
 /** Returns the first of `items` with the highest score, or undefined when `items` is empty. */
 export function findMaxBy(items, getScore) {
   const scores = items.map(getScore);

@@ -27,6 +27,8 @@ export const hasAccent = text => /(?![a-z])\p{L}/iu.test(text);
 
 export const isUpperCase = text => /\p{Lu}/u.test(text) && !/(?!ß)\p{Ll}/u.test(text);
 
+export const isCapitalized = text => /^\p{Lu}/u.test(text);
+
 export const capitalizeWord = word => word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
 
 /** Returns the Levenshtein matrix: cell [i][j] compares the first i and j characters. */

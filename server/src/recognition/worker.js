@@ -1,5 +1,6 @@
 // The tasks that run on the pool's threads: everything that loops over pixels.
 import {cropLine} from './layout/cropLine.js';
+import {measureWords} from './layout/measureWords.js';
 import {createOcrEngine} from './ocr/engine.js';
 
 export {analyzeLayout} from './layout/analyzeLayout.js';
@@ -7,17 +8,19 @@ export {decodeQrCodes} from './qr/decodeQrCodes.js';
 
 const engine = await createOcrEngine({preloadedLanguages: ['eng', 'deu']});
 
-/** Returns the words of `line`, with `left` and `right` in the line's frame. */
+/** Returns the words of `line`, with their positions and sizes in the line's frame. */
 export function readLine({image, line, rendering, language}) {
   const cropped = cropLine(image, line, rendering);
   if (!cropped) {
     return [];
   }
-  const {crop, getLineX} = cropped;
-  return engine.readWords(crop, language).map(word => ({
+  const {crop, getLineX, scale} = cropped;
+  return measureWords(crop, engine.readWords(crop, language)).map(word => ({
     ...word,
     left: getLineX(word.left),
     right: getLineX(word.right - 1),
+    height: scale * word.height,
+    strokeWidth: scale * word.strokeWidth,
   }));
 }
 

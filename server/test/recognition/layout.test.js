@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
 import {analyzeLayout} from '../../src/recognition/layout/analyzeLayout.js';
+import {checkPolarity} from '../../src/recognition/layout/checkPolarity.js';
 import {findConnectedComponents} from '../../src/recognition/layout/connectedComponents.js';
 import {estimatePerspective} from '../../src/recognition/layout/correctPerspective.js';
 import {cropLine} from '../../src/recognition/layout/cropLine.js';
@@ -11,6 +12,7 @@ import {
   dilateImage,
   downsampleImage,
 } from '../../src/recognition/layout/filters.js';
+import {measureWords} from '../../src/recognition/layout/measureWords.js';
 import {RENDERINGS} from '../../src/recognition/layout/renderings.js';
 import {prepareImage} from '../../src/recognition/prepareImage.js';
 import {CARD_TEXTS, createTestImage, drawCard, readFixture} from './support/images.js';
@@ -22,6 +24,11 @@ async function prepareCard(transform = image => image, options = {}) {
       .toBuffer(),
   );
 }
+
+const EMAIL = CARD_TEXTS.at(-1);
+
+const addShapes = shapes => image =>
+  image.composite([{input: Buffer.from(`<svg width="1050" height="600">${shapes}</svg>`)}]);
 
 describe('filters', () => {
   test.each([
@@ -106,8 +113,60 @@ describe('detectLines', () => {
     expect(detectLines(image)).toHaveLength(6);
   });
 
+  test('finds a line that an underline joins into one shape', async () => {
+    const underline = '<rect x="60" y="117" width="600" height="2"/>';
+
+    expect(detectLines(await prepareCard(addShapes(underline), {texts: [EMAIL]}))).toHaveLength(1);
+  });
+
+  test('finds the whole of a line that a thin curve crosses', async () => {
+    const curve = '<path d="M0 80Q300 130 1050 90" fill="none" stroke="black" stroke-width="1.5"/>';
+    const [expected] = detectLines(await prepareCard(undefined, {texts: [EMAIL]}));
+
+    const [line] = detectLines(await prepareCard(addShapes(curve), {texts: [EMAIL]}));
+
+    expect(line.right - line.left).toBeGreaterThan(0.9 * (expected.right - expected.left));
+  });
+
   test('finds nothing on a blank card', async () => {
     expect(detectLines(await prepareCard(undefined, {texts: []}))).toEqual([]);
+  });
+});
+
+describe('checkPolarity', () => {
+  const LINE = {angle: 0, slope: 0, left: 0, right: 20, top: 20, bottom: 40, contrast: 150};
+  const createStripes = (above, interior, below) =>
+    createTestImage(
+      [above, interior, below].flatMap(level => Array(20).fill(Array(20).fill(level))),
+    );
+
+  test.each([
+    {name: 'keeps dark text on light paper', levels: [250, 150, 250], isDark: true},
+    {
+      name: 'corrects the gaps of white text that passed for dark letters',
+      levels: [60, 200, 60],
+      isDark: false,
+    },
+  ])('$name', ({levels, isDark}) => {
+    expect(checkPolarity(createStripes(...levels), {...LINE, isDark: true}).isDark).toBe(isDark);
+  });
+
+  test('rejects the edge between a table and a card', () => {
+    expect(checkPolarity(createStripes(60, 150, 250), {...LINE, isDark: true})).toBeNull();
+  });
+});
+
+describe('measureWords', () => {
+  test('fits a box that reaches into the next word to its own ink', () => {
+    const row = [255, 0, 0, ...Array(10).fill(255), 0, 255];
+    const words = [
+      {left: 0, right: 15},
+      {left: 14, right: 15},
+    ];
+
+    const [first] = measureWords(createTestImage([row, row, row]), words);
+
+    expect(first).toMatchObject({left: 1, right: 3, height: 3});
   });
 });
 
@@ -136,13 +195,24 @@ describe('perspective', () => {
 describe('cropLine', () => {
   async function cropFirstLine(transform, options) {
     const image = await prepareCard(transform, {texts: ['NORDLICHT SYSTEME'], ...options});
-    return cropLine(image, detectLines(image)[0], RENDERINGS[0]).crop;
+    return cropLine(image, detectLines(image)[0], RENDERINGS.standard).crop;
   }
 
   test('turns light text into black on white', async () => {
     const {pixels} = await cropFirstLine(image => image.negate());
 
     expect([pixels[0], Math.min(...pixels)]).toEqual([255, 0]);
+  });
+
+  test('removes an underline that touches the descenders', async () => {
+    const plain = await cropFirstLine(undefined, {texts: [EMAIL]});
+
+    const underlined = await cropFirstLine(
+      addShapes('<rect x="40" y="117" width="600" height="2"/>'),
+      {texts: [EMAIL]},
+    );
+
+    expect(underlined.width).toBeLessThan(1.02 * plain.width);
   });
 
   test('closes the gaps of letter-spaced text', async () => {

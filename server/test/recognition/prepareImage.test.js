@@ -34,6 +34,27 @@ describe('prepareImage', () => {
     expect([pixels.length, pixels[0]]).toEqual([width * height, 255]);
   });
 
+  test.each([
+    {name: 'yellow on white', paper: '#ffffff', ink: '#ffee00'},
+    {name: 'dark blue on charcoal', paper: '#2b2b2e', ink: '#142896'},
+  ])('keeps $name apart', async ({paper, ink}) => {
+    const spot = await createBlank(100, 100, ink).png().toBuffer();
+    const png = await createBlank(1000, 600, paper)
+      .composite([{input: spot, left: 0, top: 0}])
+      .png()
+      .toBuffer();
+
+    const {pixels} = await prepareImage(png);
+
+    expect(Math.abs(pixels[0] - pixels.at(-1))).toBeGreaterThan(40);
+  });
+
+  test('accepts a grayscale JPEG', async () => {
+    const jpeg = await createBlank(100, 100).toColorspace('b-w').jpeg().toBuffer();
+
+    expect(new Set((await prepareImage(jpeg)).pixels)).toEqual(new Set([255]));
+  });
+
   test('refuses HEIC bytes and names the type', async () => {
     const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 

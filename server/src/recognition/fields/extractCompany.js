@@ -1,81 +1,65 @@
-import {findMaxBy} from '../statistics.js';
-import {capitalizeWord, foldText, listAsciiSpellings, splitTokens} from '../text.js';
+import {capitalizeWord, splitWords} from '../text.js';
+import {roleMailboxes} from '../vocabulary/index.js';
 import {cleanCompanyName} from './cleanCompanyName.js';
-import {findBelow, getParts, joinBoxes} from './geometry.js';
-import {hasLegalForm} from './legalForms.js';
-import {endsOpen, scoreCompany, startsOpen} from './scoreCompany.js';
+import {getParts} from './geometry.js';
+import {listCompanyCandidates} from './listCompanyCandidates.js';
+import {isSpelledIn} from './respell.js';
+import {scoreCompany} from './scoreCompany.js';
 
 const MIN_SCORE = 2;
 // Without a domain to fall back on, a weaker candidate is still worth showing for review.
 const MIN_SCORE_WITHOUT_DOMAIN = 1.2;
 const CERTAIN_SCORE = 4;
-const MAX_LINE_COUNT = 3;
+const CERTAIN_MARGIN = 2;
+const MAX_ACRONYM_LENGTH = 3;
 
-/** Tells whether two stacked lines can be one name. */
-function canContinue(upper, lower) {
-  const isConnected = endsOpen(upper.text) || startsOpen(lower.text);
-  const isShort =
-    !/\d/.test(upper.text + lower.text) &&
-    splitTokens(lower.text).length <= 3 &&
-    splitTokens(getParts(upper).at(-1).text).length <= 3;
-  const heightRatio = lower.height / upper.height;
-  return (
-    !hasLegalForm(upper.text) &&
-    (isConnected || isShort) &&
-    heightRatio > (isConnected ? 0.5 : 0.72) &&
-    heightRatio < 1.5
-  );
-}
+const formatDomainWord = word =>
+  word.length <= MAX_ACRONYM_LENGTH ? word.toUpperCase() : capitalizeWord(word);
 
-function listCandidates(segments) {
-  return segments.flatMap(segment => {
-    const candidates = [segment];
-    while (candidates.length < MAX_LINE_COUNT) {
-      const below = findBelow(getParts(candidates.at(-1)).at(-1), segments, 1.1);
-      if (!below || !canContinue(candidates.at(-1), below)) {
-        break;
-      }
-      candidates.push(joinBoxes(candidates.at(-1), below));
-    }
-    return candidates;
-  });
-}
-
+/** Turns a domain into a company name, unless the domain is named after the person. */
 function deriveFromDomain(domainNames, name) {
-  const lastName = foldText(name?.lastName ?? '');
   const domainName = domainNames.find(
-    other =>
-      !lastName ||
-      !listAsciiSpellings(name.lastName).some(spelling => foldText(other).includes(spelling)),
+    other => !name?.lastName || !isSpelledIn(name.lastName, [other]),
   );
-  const formatWord = word => (word.length <= 3 ? word.toUpperCase() : capitalizeWord(word));
-  return (
-    domainName && {
-      company: domainName.split('-').map(formatWord).join(' '),
-      segments: [],
-      isCertain: false,
-    }
+  const company = domainName?.split('-').map(formatDomainWord).join(' ');
+  return company ? {company, segments: [], isCertain: false} : undefined;
+}
+
+/** Lists what spells the company: its domains, and the mailbox of `probe-bau@gmx.example`. */
+function listSpellings({domainNames, localPart, hasMailProvider, name}) {
+  const isPersonal = [name?.firstName, name?.lastName].some(
+    word => word && isSpelledIn(word, [localPart]),
   );
+  const isBusinessMailbox = hasMailProvider && !isPersonal && !roleMailboxes.has(localPart);
+  return isBusinessMailbox ? [...domainNames, localPart.toLowerCase()] : domainNames;
 }
 
 /**
  * Finds the company among `segments`, or derives it from the card's own domain.
- * @param {{domainNames: string[], name?, addressSegment?, textHeight: number}} context
+ * @param {{domainNames, localPart, hasMailProvider, name?, addressSegment?, textHeight, isBadge}} context
  * @returns {{company, segments: object[], isCertain} | undefined}
  */
 export function extractCompany(segments, context) {
-  const {domainNames, name} = context;
-  const minScore = domainNames.length > 0 ? MIN_SCORE : MIN_SCORE_WITHOUT_DOMAIN;
-  const candidates = listCandidates(segments)
-    .map(segment => ({segment, score: scoreCompany(segment, segments, context)}))
-    .filter(({score}) => score >= minScore);
-  const best = findMaxBy(candidates, candidate => candidate.score);
+  const spellings = listSpellings(context);
+  const scoringContext = {...context, domainNames: spellings};
+  const minScore = context.domainNames.length > 0 ? MIN_SCORE : MIN_SCORE_WITHOUT_DOMAIN;
+  const [best, ...others] = listCompanyCandidates(segments, spellings)
+    .map(segment => ({segment, score: scoreCompany(segment, segments, scoringContext)}))
+    .filter(({score}) => score >= minScore)
+    .sort((first, second) => second.score - first.score);
   if (!best) {
-    return deriveFromDomain(domainNames, name);
+    return deriveFromDomain(context.domainNames, context.name);
   }
+  const company = cleanCompanyName(best.segment, spellings);
+  // A logo and the legal name share a word, and either is right.
+  const isRival = ({segment, score}) =>
+    score > best.score - CERTAIN_MARGIN &&
+    !splitWords(company).some(
+      word => word.length > MAX_ACRONYM_LENGTH && isSpelledIn(word, [segment.text]),
+    );
   return {
-    company: cleanCompanyName(best.segment, domainNames),
+    company,
     segments: getParts(best.segment),
-    isCertain: best.score >= CERTAIN_SCORE,
+    isCertain: best.score >= CERTAIN_SCORE && !others.some(isRival),
   };
 }

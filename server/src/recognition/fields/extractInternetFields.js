@@ -1,6 +1,6 @@
 import {splitWords} from '../text.js';
-import {reconcileHost, reconcileLocalPart} from './crossCheck.js';
 import {isMailProvider, parseHost} from './hosts.js';
+import {reconcileHost, reconcileLocalPart} from './reconcileAddresses.js';
 
 const listHosts = (readings = []) => readings.map(({host}) => host);
 

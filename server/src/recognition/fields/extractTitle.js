@@ -1,165 +1,213 @@
-import {findMaxBy} from '../statistics.js';
-import {countDigits, countLetters, splitTokens} from '../text.js';
+import {findMaxBy, sumWeights} from '../statistics.js';
+import {applyReplacements, countDigits, countLetters, splitTokens} from '../text.js';
 import {
+  businessAreas,
   cities,
-  commonWords,
   connectors,
   degrees,
   departments,
+  eventWords,
   firstNames,
   industries,
   jobTitles,
   organizations,
+  roleMailboxes,
+  titleModifiers,
 } from '../vocabulary/index.js';
-import {isPersonName} from '../vocabulary/wordLists.js';
 import {countries} from './countries.js';
-import {hasLegalForm} from './legalForms.js';
 import {
   findAbove,
   findBelow,
   getParts,
   getRowGap,
+  hasSimilarHeight,
   isSameColumn,
   isSameRow,
   joinBoxes,
-  sliceBox,
 } from './geometry.js';
+import {hasLegalForm} from './legalForms.js';
 import {respellFromVocabulary} from './respell.js';
+import {countSloganWords, isOrganization, startsWithConnector} from './wording.js';
 
-const QUALIFICATION = /^dipl|^\S*(betriebs|fach|volks)wirt(in)?( \(\w+\))?$/i;
 const MIN_SCORE = 2;
 const CERTAIN_SCORE = 4;
+const WORDING_SCORES = {titleWord: 3, qualification: 0.5, unknown: 0, otherText: -2};
+const TITLE_WORD_WEIGHTS = {legalForm: -3, slogan: -3};
+const PROXIMITY_SCORES = {next: 2.5, above: 1.5, sameColumn: 1.5, sameHeight: 0.5, far: -0.5};
+const MISSING_CONFIDENCE_WEIGHT = -1 / 20;
+const RELIABLE_CONFIDENCE = 60;
 
-const isOrganization = text =>
-  hasLegalForm(text) || (organizations.occursIn(text) && !jobTitles.occursIn(text));
+// In text heights.
+const MAX_NEXT_GAP = 3;
+const MAX_COLUMN_GAP = 6;
+const MAX_SAME_HEIGHT_GAP = 1.5;
+const MAX_WRAPPED_GAP = 1.6;
+const MAX_WRAPPED_HEIGHT_RATIO = 1.2;
+const MAX_TOKEN_COUNT = 10;
+const MAX_UNKNOWN_TOKEN_COUNT = 4;
+const MIN_UNKNOWN_LETTER_COUNT = 5;
+// Dipl.-Ing., Betriebswirt (VWA)
+const QUALIFICATION = /^dipl|^\S*(betriebs|fach|volks)wirt(in)?( \(\w+\))?$/i;
+// Your partner in logistics
+const SLOGAN_START = /^(your|ihre?|the|we|wir|votre)\b/i;
+// Titles that are incomplete without the area that they manage.
+const HEAD_OF_AREA = /(leiter(in)?|leitung|\bhead|vice president|\bs?vp)$/i;
+const TITLE_REPAIRS = [
+  // CEQ, CT0
+  [/(?<=\bC[EFOT])[Q0]\b/g, 'O'],
+  [/[ ,&-]{1,5}$/, ''],
+];
 
 function scoreProximity(segment, nameSegment, segments) {
-  if (
-    segment === findBelow(nameSegment, segments, 3) ||
-    (isSameRow(segment, nameSegment) &&
-      segment.left - nameSegment.right < 3 * segment.height &&
-      segment.left >= nameSegment.left)
-  ) {
-    return 2.5;
+  const isOnRight =
+    isSameRow(segment, nameSegment) &&
+    segment.left >= nameSegment.left &&
+    segment.left - nameSegment.right < MAX_NEXT_GAP * segment.height;
+  if (isOnRight || segment === findBelow(nameSegment, segments, MAX_NEXT_GAP)) {
+    return PROXIMITY_SCORES.next;
   }
   if (segment === findAbove(nameSegment, segments)) {
-    return 1.5;
+    return PROXIMITY_SCORES.above;
   }
   const gap = getRowGap(segment, nameSegment);
-  if (isSameColumn(segment, nameSegment) && gap < 6) {
-    return 1.5 - gap / 6;
+  if (isSameColumn(segment, nameSegment) && gap < MAX_COLUMN_GAP) {
+    return PROXIMITY_SCORES.sameColumn - gap / MAX_COLUMN_GAP;
   }
-  return gap < 1.5 ? 0.5 : -0.5;
+  return gap < MAX_SAME_HEIGHT_GAP ? PROXIMITY_SCORES.sameHeight : PROXIMITY_SCORES.far;
+}
+
+/** Tells whether `text`, which has no title word, is recognizably something else. */
+function isOtherText(text) {
+  const tokens = splitTokens(text);
+  // "Technischer Einkauf" says what the person does, and "Vertrieb" only where.
+  const isFunction = titleModifiers.has(tokens[0]) && businessAreas.occursIn(text);
+  const isUnit = departments.occursIn(text) || industries.occursIn(text);
+  return (
+    (isUnit && !isFunction) ||
+    isOrganization(text) ||
+    eventWords.occursIn(text) ||
+    [degrees, firstNames].some(vocabulary => vocabulary.has(tokens[0])) ||
+    [cities, countries].some(vocabulary => vocabulary.has(text)) ||
+    countSloganWords(text) > 0 ||
+    tokens.length > MAX_UNKNOWN_TOKEN_COUNT ||
+    countLetters(text) < MIN_UNKNOWN_LETTER_COUNT ||
+    text.split(',').length > 2
+  );
 }
 
 function scoreWording(text) {
-  const tokens = splitTokens(text);
-  if (countDigits(text) > 2 || countLetters(text) < 2 || tokens.length > 10) {
+  if (
+    countDigits(text) > 2 ||
+    countLetters(text) < 2 ||
+    splitTokens(text).length > MAX_TOKEN_COUNT
+  ) {
     return -Infinity;
   }
   if (QUALIFICATION.test(text)) {
-    return 0.5;
+    return WORDING_SCORES.qualification;
   }
   if (jobTitles.occursIn(text)) {
-    return 3 - (hasLegalForm(text) ? 3 : 0) - (/^(your|ihr|the|we|wir)\b/i.test(text) ? 3 : 0);
+    const evidence = {legalForm: hasLegalForm(text), slogan: SLOGAN_START.test(text)};
+    return WORDING_SCORES.titleWord + sumWeights(TITLE_WORD_WEIGHTS, evidence);
   }
-  const isOtherText =
-    isOrganization(text) ||
-    departments.occursIn(text) ||
-    degrees.has(tokens[0]) ||
-    firstNames.has(tokens[0]) ||
-    cities.has(text) ||
-    countries.has(text) ||
-    industries.occursIn(text) ||
-    tokens.some(token => commonWords.has(token) && !connectors.has(token));
-  return isOtherText || tokens.length > 5 || countLetters(text) < 5 || text.split(',').length > 2
-    ? -2
-    : 0;
+  return isOtherText(text) ? WORDING_SCORES.otherText : WORDING_SCORES.unknown;
 }
 
-/** A second member of the family often stands below the first. */
-const sharesLastWord = (first, second) =>
-  splitTokens(first.text).at(-1) === splitTokens(second.text).at(-1);
-
-/** Appends the next line when the title visibly continues there. */
-function extendTitle(segment, segments) {
-  const below = findBelow(segment, segments, 1.3);
-  if (!below || isOrganization(below.text)) {
-    return segment;
+/** Tells whether the title in `upper` continues in `lower`. */
+function isWrapped(upper, lower) {
+  const tokens = splitTokens(upper.text);
+  const lastToken = tokens.at(-1);
+  if (isOrganization(lower.text) || /\d/.test(lower.text)) {
+    return false;
   }
-  const lastToken = splitTokens(segment.text).at(-1);
-  const firstToken = splitTokens(below.text)[0];
-  const isContinued =
-    connectors.has(lastToken) ||
-    /[&-]$/.test(lastToken) ||
-    /^(of|for|and|für|und|&)$/.test(firstToken) ||
-    (/^(senior|chief|managing|executive|associate|assistant|vice|geschäftsführende.?)$/i.test(
-      lastToken,
-    ) &&
-      splitTokens(segment.text).length === 1);
-  return isContinued ? joinBoxes(segment, below) : segment;
+  if (connectors.has(lastToken) || /[&-]$/.test(lastToken) || startsWithConnector(lower.text)) {
+    return true;
+  }
+  const isUnit = departments.occursIn(lower.text) && !businessAreas.occursIn(lower.text);
+  if (isUnit || !hasSimilarHeight(upper, lower, MAX_WRAPPED_HEIGHT_RATIO)) {
+    return false;
+  }
+  const hasNoun = tokens.some(token => jobTitles.occursIn(token) && !titleModifiers.has(token));
+  const isSingleTitleWord = !lower.text.includes(' ') && jobTitles.has(lower.text);
+  const isNounAndModifier = jobTitles.has(lastToken) && tokens.length > 1;
+  return (
+    lastToken.endsWith(',') ||
+    (titleModifiers.has(lastToken) && !isNounAndModifier) ||
+    (!hasNoun && !isNounAndModifier && isSingleTitleWord) ||
+    (HEAD_OF_AREA.test(upper.text) && businessAreas.occursIn(lower.text))
+  );
 }
 
-/** Splits "Librarian, Probe School", "Engineer at Probe" and "Alex Probe / Owner" in two. */
-export function splitAroundTitle(segment) {
-  const match = /^(.{2,60}?)(, | at | @ | bei | \/ )(.{3,80})$/.exec(segment.text);
-  if (!match) {
-    return [segment];
+/** Joins `segment` with the line above or below it when the title is wrapped there. */
+function joinWrappedTitle(segment, segments) {
+  const below = findBelow(segment, segments, MAX_WRAPPED_GAP);
+  if (below && isWrapped(segment, below)) {
+    return joinBoxes(segment, below);
   }
-  const [, head, separator, tail] = match;
-  const isEmployer = /at|@|bei/.test(separator)
-    ? /^\p{Lu}/u.test(tail) && !/^(law|large)$/i.test(tail)
-    : isOrganization(tail) && splitTokens(tail).length >= 2;
-  const isSplit =
-    jobTitles.occursIn(head) && !(separator === ', ' && isPersonName(head))
-      ? isEmployer
-      : separator === ' / ' && (jobTitles.occursIn(tail) || degrees.has(tail));
-  if (!isSplit) {
-    return [segment];
-  }
-  return [
-    sliceBox(segment, 0, head.length),
-    ...splitAroundTitle(sliceBox(segment, head.length + separator.length, segment.text.length)),
-  ];
+  const above = findAbove(segment, segments, MAX_WRAPPED_GAP);
+  const startsAbove =
+    above &&
+    !QUALIFICATION.test(above.text) &&
+    titleModifiers.has(splitTokens(above.text)[0]) &&
+    isWrapped(above, segment);
+  return startsAbove ? joinBoxes(above, segment) : segment;
 }
 
-/**
- * Finds the job title among `segments`: a title word, or else the line below the name.
- * @returns {{title, segments: object[], isCertain} | undefined}
- */
-export function extractTitle(segments, nameSegment) {
-  if (!nameSegment) {
-    return undefined;
-  }
+/** Lists the segments that can be the title of the name in `nameSegment`, with their scores. */
+function listCandidatesNearName(segments, nameSegment) {
   const suffix = nameSegment.text
     .split(',')
     .slice(1)
     .filter(part => !degrees.has(part))
     .join(',')
     .trim();
-  const candidates = [
-    ...(suffix && jobTitles.occursIn(suffix) ? [{...nameSegment, text: suffix}] : []),
-    ...segments,
-  ]
-    .filter(segment => jobTitles.occursIn(segment.text) || !sharesLastWord(segment, nameSegment))
+  // A second member of the family often stands below the first.
+  const isRelative = ({text}) =>
+    !jobTitles.occursIn(text) && splitTokens(text).at(-1) === splitTokens(nameSegment.text).at(-1);
+  return [...(jobTitles.occursIn(suffix) ? [{...nameSegment, text: suffix}] : []), ...segments]
+    .filter(segment => !isRelative(segment))
     .map(segment => ({
       segment,
-      score:
-        scoreWording(segment.text) +
-        scoreProximity(segment, nameSegment, segments) +
-        Math.min(0, (segment.confidence - 60) / 20),
+      score: scoreWording(segment.text) + scoreProximity(segment, nameSegment, segments),
     }));
-  const best = findMaxBy(candidates, candidate => candidate.score);
-  if (!(best?.score >= MIN_SCORE)) {
+}
+
+/** When the name is illegible, a personal mailbox or the illegible line shows that there is one. */
+function listCandidatesWithoutName(segments, localPart) {
+  const isPersonalMailbox = localPart !== '' && !roleMailboxes.has(localPart);
+  const isIllegible = other => other?.confidence < RELIABLE_CONFIDENCE;
+  return segments
+    .filter(segment => isPersonalMailbox || isIllegible(findAbove(segment, segments)))
+    .filter(
+      ({text}) =>
+        !organizations.occursIn(text) && !hasLegalForm(text) && countSloganWords(text) === 0,
+    )
+    .map(segment => ({segment, score: scoreWording(segment.text)}));
+}
+
+/**
+ * Finds the job title among `segments`: a title word, or else the line below the name.
+ * @param {{name?: {segment?: object}, localPart: string, requiresTitleWord?: boolean}} context
+ * @returns {{title, segments: object[], isCertain} | undefined}
+ */
+export function extractTitle(segments, {name, localPart, requiresTitleWord = false}) {
+  const candidates = name?.segment
+    ? listCandidatesNearName(segments, name.segment)
+    : listCandidatesWithoutName(segments, localPart);
+  const getScore = ({segment, score}) =>
+    score + MISSING_CONFIDENCE_WEIGHT * Math.max(0, RELIABLE_CONFIDENCE - segment.confidence);
+  const best = findMaxBy(
+    candidates.filter(({segment}) => !requiresTitleWord || jobTitles.occursIn(segment.text)),
+    getScore,
+  );
+  if (!best || getScore(best) < MIN_SCORE) {
     return undefined;
   }
-  const segment = extendTitle(best.segment, segments);
+  const segment = joinWrappedTitle(best.segment, segments);
+  const title = respellFromVocabulary(segment.text, segment.readings, [jobTitles, departments]);
   return {
-    title: respellFromVocabulary(segment.text, segment.readings, [jobTitles, departments]).replace(
-      /[ ,&-]{1,5}$/,
-      '',
-    ),
+    title: applyReplacements(title, TITLE_REPAIRS),
     segments: getParts(segment),
-    isCertain: best.score >= CERTAIN_SCORE,
+    isCertain: getScore(best) >= CERTAIN_SCORE,
   };
 }

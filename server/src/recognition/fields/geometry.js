@@ -1,4 +1,4 @@
-// Relations between boxes of text: {left, right, top, bottom, height}.
+// Relations between boxes of text: {left, right, top, bottom, height}. Gaps are in text heights.
 import {findMaxBy} from '../statistics.js';
 
 const getCenterY = box => (box.top + box.bottom) / 2;
@@ -11,6 +11,11 @@ export function isSameRow(first, second) {
 
 export function isSameColumn(first, second) {
   return Math.min(first.right, second.right) > Math.max(first.left, second.left);
+}
+
+/** Tells whether the heights of two boxes differ by at most the factor `maxRatio`. */
+export function hasSimilarHeight(first, second, maxRatio) {
+  return Math.max(first.height / second.height, second.height / first.height) <= maxRatio;
 }
 
 /** Returns the vertical space between two boxes, in heights of the smaller one. */
@@ -73,12 +78,14 @@ export function joinBoxes(upper, lower) {
     readings: upper.readings.map(
       (reading, index) => `${reading} ${lower.readings[index] ?? lower.text}`,
     ),
+    readWords: [...upper.readWords, ...lower.readWords],
     confidence: Math.min(upper.confidence, lower.confidence),
     left: Math.min(upper.left, lower.left),
     right: Math.max(upper.right, lower.right),
     top: upper.top,
     bottom: lower.bottom,
     height: Math.max(upper.height, lower.height),
+    weight: upper.weight,
     parts: [...getParts(upper), ...getParts(lower)],
   };
 }

@@ -3,8 +3,11 @@ import {mailProviders, topLevelDomains} from '../vocabulary/index.js';
 
 const COUNTRY_DOMAINS = new Set(getCountries().map(code => code.toLowerCase()));
 const SECOND_LEVEL_DOMAINS = new Set('co com ac org net edu gov or ne go gv'.split(' '));
+// probe.corn, probe.c0m
 const MISREAD_COM = /\.(c[o0ae](m|rn|in|nn|rm|mn|rr|ni)|con|[eo]om)$/i;
+// probe.couk
 const UNDOTTED_COUNTRY = /\.(co|ac|com|org|edu)(uk|jp|kr|nz|za|in|il|au|br|cn|tw|mx|pl|tr|sg|hk)$/i;
+// probede, probe-com
 const UNDOTTED_SUFFIX = /^(.{3,}?)[-_]?(com|net|org|edu|de|ch|at|fr|nl|pl|eu|it|es|ca)$/i;
 
 export const isTopLevelDomain = label =>
@@ -38,5 +41,7 @@ export function repairHost(rawHost) {
   if (UNDOTTED_SUFFIX.test(host)) {
     return host.replace(UNDOTTED_SUFFIX, '$1.$2');
   }
-  return /\.[a-z]{2,12}$/i.test(host) && !/^www\.[^.]+$/i.test(host) ? host : undefined;
+  // An unlisted top-level domain, as in probe.coffee, but not in www.probe
+  const hasSuffix = /\.[a-z]{2,12}$/i.test(host) && !/^www\.[^.]+$/i.test(host);
+  return hasSuffix ? host : undefined;
 }

@@ -1,61 +1,128 @@
-import {countLetters, isUpperCase, splitTokens, splitWords} from '../text.js';
-import {degrees, firstNames, honorifics, nameParticles} from '../vocabulary/index.js';
+import {applyReplacements, countLetters, isUpperCase, splitTokens, splitWords} from '../text.js';
+import {degrees, firstNames, honorifics, lastNames, nameParticles} from '../vocabulary/index.js';
 
 const MAX_TOKEN_COUNT = 6;
+const TEXT_REPAIRS = [
+  // Alex (they/them) "Al" Probe
+  [/\([^()]{0,30}\)|["“][^"“”]{0,20}["”]/g, ' '],
+  // Inhaberin: Alex Probe
+  [/^(inhaber(in)?|inh\.|owner|proprietor):? /i, 'Inh. '],
+  // A comma read as a dot: Alex Probe. Ph.D.
+  [/\. (?=(P\.? ?E|Ph\.? ?D|M\.? ?[BDS]))/, '., '],
+  // Alex und Maria Probe
+  [
+    /^(\p{L}{2,30}) (?:und|and|et|&) (\p{L}{2,30})(?= \p{L})/u,
+    (match, first, second) => (firstNames.has(second) ? first : match),
+  ],
+  // Call Alex Probe
+  [/^(call|ask for|contact) /i, ''],
+  // The initial of a second last name: Alex Probe R.
+  [/(?<=\p{L}{2} \p{L}{3,30}) \p{Lu}\.$/u, ''],
+  // i. A. Alex Probe
+  [/^i\. ?[AV]\. ?/, 'iA '],
+  // Dr. h. c. Alex Probe
+  [/\bh\. ?c\./g, 'hc'],
+  // Dr.Alex Probe
+  [/(?<=\p{L}\.)(?=\p{Lu}\p{Ll}{2})/gu, ' '],
+  // Hans - Peter
+  [/(?<=\p{L}) ?- ?(?=\p{L})/gu, '-'],
+];
+// What icons and card edges leave at either end: "Q) Alex Probe |"
+const STRAY_MARKS = /^[^\p{L}]{0,2}\p{L}?[^\p{L}\d. '’-]{1,3} | [^\p{L}\d]{1,3}$/gu;
+// Probe, O'Probe, J.-P., 't
 const NAME_TOKEN = /^(\p{L}[\p{L}'’.-]*|['’][ts])$/u;
+// J, J.R., J.-P.
+const INITIALS = /^(\p{Lu}\.?-?){1,3}$/u;
+// Ing., Dott.
+const CAPITALIZED_ABBREVIATION = /^\p{L}[\p{L}\d]{2,7}\.$/u;
+// n., sc., lic.oec.
+const LOWERCASE_ABBREVIATION = /^(\p{Ll}{1,8}\.){1,4}$/u;
+// "III" read as Ill or 1II
+const MISREAD_GENERATION = /^[Il1][Il1T]{1,2}$/;
+// CFE, MEd, and small capitals read as lowercase: msc
+const UNLISTED_DEGREE = /^(\p{Lu}{2,3}(\p{Lu}|\p{Ll}{1,3})?|\p{Ll}{2,3})$/u;
+// Dipl.-Ing., Ph.D., Dr., lic.oec.
+const DEGREE_START = /^(Dipl|Ph\.|Dr\.|(dipl|lic|mag|eidg)\.)/;
+// "Ma" and "Ba" are names, "MA" and "B.A." are degrees. These are degrees in any case.
+const CAPITALIZED_DEGREE = /^(Jr|Sr|Esq|Phd)$/;
+const ACADEMIC_TITLES = [
+  {title: 'Prof.', pattern: /^prof(essor(in)?)?$/i},
+  {title: 'Dr.', pattern: /^(dr|dra|mudr|judr)$/i},
+];
 
-const isInitial = token =>
-  /^(\p{Lu}\.?-?){1,3}$/u.test(token) && (token.includes('.') || token.length === 1);
+const isInitial = token => INITIALS.test(token) && (token.includes('.') || token.length === 1);
 
 function isHonorific(token) {
-  if (firstNames.has(token) && !token.includes('.')) {
+  const isDotted = token.includes('.');
+  if ((firstNames.has(token) && !isDotted) || isInitial(token)) {
     return false;
   }
-  const words = splitWords(token);
-  if (isInitial(token)) {
-    return false;
-  }
-  return (
-    honorifics.has(token) || (words.length > 1 && token.includes('.') && honorifics.has(words[0]))
-  );
+  return honorifics.has(token) || (isDotted && honorifics.has(splitWords(token)[0] ?? ''));
 }
 
-// "Ma" and "Ba" are names, "MA" and "B.A." are degrees.
 const isDegree = token =>
-  degrees.has(token) && (!/^\p{Lu}\p{Ll}+$/u.test(token) || /^(Jr|Sr|Esq|Phd)$/.test(token));
+  degrees.has(token) && (!/^\p{Lu}\p{Ll}+$/u.test(token) || CAPITALIZED_DEGREE.test(token));
 
-function removeHonorifics(tokens) {
-  // A dotted word ahead of two more words is an honorific, even if it is unlisted or misread.
+/** Returns how many of the first `tokens` are honorifics, listed or not. */
+function countHonorifics(tokens) {
   const isAbbreviation = (token, index) =>
-    /^\p{L}[\p{L}\d]{2,7}\.$/u.test(token) && index < tokens.length - 2 && !firstNames.has(token);
-  const start = tokens.findIndex(
+    index < tokens.length - 2 &&
+    (LOWERCASE_ABBREVIATION.test(token) ||
+      (CAPITALIZED_ABBREVIATION.test(token) && !firstNames.has(token)));
+  const nameIndex = tokens.findIndex(
     (token, index) => !isHonorific(token) && !isAbbreviation(token, index),
   );
-  return start < 0 ? [] : tokens.slice(start);
+  return nameIndex < 0 ? tokens.length : nameIndex;
 }
 
 function removeDegrees(tokens) {
-  // A misread "III", or an unlisted abbreviation after a name in mixed case.
-  const isSuffix = (token, index) =>
-    /^[Il1][Il1T]{1,2}$/.test(token) ||
-    (/^\p{Lu}{2,3}(\p{Lu}|\p{Ll}{1,3})?$/u.test(token) &&
-      !isUpperCase(tokens[index - 1]) &&
-      !firstNames.has(tokens[index - 1]) &&
-      !nameParticles.has(tokens[index - 1]) &&
-      !nameParticles.has(token));
+  const isUnlistedDegree = (token, previous) =>
+    UNLISTED_DEGREE.test(token) &&
+    /^\p{Lu}.*\p{Ll}/u.test(previous) &&
+    !firstNames.has(previous) &&
+    ![token, previous].some(nameParticles.has);
   const end = tokens.findIndex(
     (token, index) =>
-      index >= 2 && (isDegree(token) || isSuffix(token, index) || /^(Dipl|Ph\.|Dr\.)/.test(token)),
+      index >= 2 &&
+      (isDegree(token) ||
+        DEGREE_START.test(token) ||
+        MISREAD_GENERATION.test(token) ||
+        isUnlistedDegree(token, tokens[index - 1])),
   );
   return end < 0 ? tokens : tokens.slice(0, end);
+}
+
+/** Returns "Prof.", "Dr.", "Prof. Dr." or '' for the honorifics ahead of a name. */
+function getAcademicTitle(honorificTokens) {
+  const words = honorificTokens.flatMap(splitWords);
+  return ACADEMIC_TITLES.filter(({pattern}) => words.some(word => pattern.test(word)))
+    .map(({title}) => title)
+    .join(' ');
+}
+
+/** Tells whether `tokens` start with the last name, as "TANAKA Hiroshi" and "Huber Alois" do. */
+function startsWithLastName(tokens) {
+  const [first, last] = [tokens[0], tokens.at(-1)];
+  if (firstNames.has(first) || isInitial(first)) {
+    return false;
+  }
+  const isOnlyWordInCapitals =
+    isUpperCase(first) && countLetters(first) > 2 && !/\p{Lu}{2}/u.test(last);
+  return isOnlyWordInCapitals || (lastNames.has(first) && firstNames.has(last));
 }
 
 /** Returns the index of the first token of the last name. */
 function findLastNameStart(tokens, hasTwoSurnames) {
   const lastIndex = tokens.length - 1;
+  // The particle may follow a hyphen: Proef-De Wit
+  const endsWithParticle = token =>
+    nameParticles.has(token) ||
+    (token.includes('-') &&
+      !firstNames.has(token.split('-')[0]) &&
+      nameParticles.has(token.split('-').at(-1)));
   const particleIndex = tokens.findIndex(
     (token, index) =>
-      index > 0 && index < lastIndex && nameParticles.has(token) && !isInitial(token),
+      index > 0 && index < lastIndex && endsWithParticle(token) && !isInitial(token),
   );
   if (particleIndex > 0) {
     return particleIndex;
@@ -65,61 +132,49 @@ function findLastNameStart(tokens, hasTwoSurnames) {
     return capitalsIndex;
   }
   const middle = tokens[lastIndex - 1];
-  return hasTwoSurnames && lastIndex >= 2 && !firstNames.has(middle) && !isInitial(middle)
-    ? lastIndex - 1
-    : lastIndex;
+  const isFirstSurname =
+    lastIndex >= 2 &&
+    (hasTwoSurnames || lastNames.has(middle)) &&
+    !firstNames.has(middle) &&
+    !isInitial(middle);
+  return isFirstSurname ? lastIndex - 1 : lastIndex;
 }
+
+const canBeName = tokens =>
+  tokens.length >= 2 &&
+  tokens.length <= MAX_TOKEN_COUNT &&
+  tokens.every(token => NAME_TOKEN.test(token)) &&
+  countLetters(tokens.at(-1)) >= 2;
 
 /**
  * Splits a printed name, without its honorifics, degrees and middle initials.
  * @param {{hasTwoSurnames?: boolean}} options True for Spanish and Portuguese names.
- * @returns {{firstName, lastName, hasHonorific} | null} Null when `text` cannot be a name.
+ * @returns {{firstName, lastName, academicTitle, hasHonorific} | null} `academicTitle` is "Prof.",
+ *   "Dr.", "Prof. Dr." or ''. Null when `text` cannot be a name.
  */
 export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
-  const [namePart, ...suffixes] = text
-    .replace(/\([^()]{0,30}\)|["“][^"“”]{0,20}["”]/g, ' ')
-    .replace(/^(inhaber(in)?|inh\.|owner|proprietor):? /i, 'Inh. ')
-    .replace(/\. (?=(P\.? ?E|Ph\.? ?D|M\.? ?[BDS]))/, '., ')
-    .replace(/^(call|ask for|contact) /i, '')
-    .replace(/(?<=\p{L}{2} \p{L}{3,30}) \p{Lu}\.$/u, '')
-    .replace(/^i\. ?[AV]\. ?/, 'iA ')
-    .replace(/\bh\. ?c\./g, 'hc')
-    .replace(/(?<=\p{L}\.)(?=\p{Lu}\p{Ll}{2})/gu, ' ')
-    .replace(/(?<=\p{L}) ?- ?(?=\p{L})/gu, '-')
-    .split(',');
-  // Stray marks at either end come from icons and card edges.
-  const allTokens = splitTokens(
-    namePart.replace(/^[^\p{L}]{0,2}\p{L}?[^\p{L}\d. '’-]{1,3} | [^\p{L}\d]{1,3}$/gu, ''),
-  );
-  const tokens = removeDegrees(removeHonorifics(allTokens));
-  const hasHonorific =
-    isHonorific(allTokens[0] ?? '') ||
-    allTokens.slice(2).some(isDegree) ||
-    suffixes.some(degrees.has);
+  const [namePart, ...suffixes] = applyReplacements(text, TEXT_REPAIRS).split(',');
+  const allTokens = splitTokens(namePart.replace(STRAY_MARKS, ''));
+  const honorificTokens = allTokens.slice(0, countHonorifics(allTokens));
+  const tokens = removeDegrees(allTokens.slice(honorificTokens.length));
+  // Probe, Alex
   if (tokens.length === 1 && firstNames.has(splitWords(suffixes[0] ?? '')[0] ?? '')) {
-    return parsePersonName(`${suffixes[0]} ${tokens[0]}`);
+    return parsePersonName([...honorificTokens, suffixes[0], tokens[0]].join(' '));
   }
-  if (tokens.length < 2 || tokens.length > MAX_TOKEN_COUNT) {
+  if (!canBeName(tokens)) {
     return null;
   }
-  if (!tokens.every(token => NAME_TOKEN.test(token)) || countLetters(tokens.at(-1)) < 2) {
-    return null;
-  }
-
-  // "TANAKA Hiroshi" and "DUPONT Marie" print the last name first.
-  const isLastNameFirst =
-    isUpperCase(tokens[0]) &&
-    countLetters(tokens[0]) > 2 &&
-    !isInitial(tokens[0]) &&
-    !/\p{Lu}{2}/u.test(tokens.at(-1)) &&
-    !firstNames.has(tokens[0]);
-  const ordered = isLastNameFirst ? [...tokens.slice(1), tokens[0]] : tokens;
+  const ordered = startsWithLastName(tokens) ? [...tokens.slice(1), tokens[0]] : tokens;
   const lastNameStart = findLastNameStart(ordered, hasTwoSurnames);
   const givenNames = ordered.slice(0, lastNameStart);
   const spelledNames = givenNames.filter(token => !isInitial(token));
   return {
     firstName: (spelledNames.length > 0 ? spelledNames : givenNames).join(' '),
     lastName: ordered.slice(lastNameStart).join(' ').replace(/\.$/, ''),
-    hasHonorific,
+    academicTitle: getAcademicTitle(honorificTokens),
+    hasHonorific:
+      honorificTokens.some(isHonorific) ||
+      allTokens.slice(2).some(isDegree) ||
+      suffixes.some(degrees.has),
   };
 }

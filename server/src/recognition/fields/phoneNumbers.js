@@ -1,72 +1,85 @@
-import {applyReplacements, countDigits, foldText, getEditDistance, splitWords} from '../text.js';
-import {
-  faxLabels,
-  identifierLabels,
-  mobileLabels,
-  phoneLabels,
-  addressUnits,
-} from '../vocabulary/index.js';
+import {applyReplacements, countDigits} from '../text.js';
+import {identifierLabels} from '../vocabulary/index.js';
+import {classifyLabel, getLabelLength} from './phoneLabels.js';
 
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 16;
+// Beyond this, a run of digits may be two numbers.
+const MAX_USUAL_DIGIT_COUNT = 14;
+const MAX_UNPREFIXED_DIGIT_COUNT = 13;
+const MIN_SPLIT_DIGIT_COUNT = 8;
+const MIN_DIGIT_COUNT_INSIDE_TEXT = 10;
+const MAX_LABEL_LENGTH = 30;
+const MAX_IDENTIFIER_DISTANCE = 16;
+
+// (+49) 351 / 555 012-10
 const NUMBER = /(?:\( ?)?(?:\+ ?)?(?:\( ?)?\d(?:[ ()./·•:–—-]{0,4}\d){5,40}/g;
+// , ext. 11
 const EXTENSION = /^[ ,(]{0,3}(?:ext|x|poste|int|dw)\.?:? ?\d{1,5}\)?/i;
+// Up to three words ahead of a number: "Direct line: "
+const LEADING_LABEL = /(?:\p{L}{1,14}[ ./&-]{0,3}){1,3}[ .:#|)\]>-]{0,5}$/u;
+// One word after a number, and nothing else: " (fax)"
+const TRAILING_LABEL = /^[ |]{0,3}[([]?\p{L}{1,12}[.)\]]?(?=[ |•·,/*+-]*$)/u;
+// 94305-4020, 1200-014
 const POSTCODE_SHAPE = /^(\d{5}-\d{3,4}|\d{4}-\d{3})$/;
+// 24.12.2027, 10.00 - 18.00, 1984-2024
 const DATE_OR_HOURS =
   /^\d\d?[.:]\d\d(\.\d{4}$| ?[-–—] ?\d\d?[.:]\d\d)|^(19|20)\d\d ?[-–] ?(19|20)\d\d$/;
+// The "12 01067" of "Hafenweg 12 01067 Dresden"
+const HOUSE_NUMBER_AND_POSTCODE = /^\d{1,4}(-\d{1,3})?[ ·•.–—/-]{1,3}(\d{4,5}|\d\d-\d{3})$/;
+// What a VAT number starts and ends with: DE 294555012, CHE-123.456.789 MWST
+const VAT_PREFIX = /\b(CHE|ATU|DE|GB|FR|IT|PL|NL|BE|CZ)[ -]?$/;
+const VAT_SUFFIX = /^ ?(MWST|TVA|IVA|VAT)\b/i;
+// Between two numbers in one run, from the most to the least likely.
+const RUN_SEPARATORS = [/ [·•/:–—.-] /g, /[·•/]/g, / (?=\(|0)/g, / /g];
 
-function classifyWord(word) {
-  if (identifierLabels.has(word) || (addressUnits.has(word) && !phoneLabels.has(word))) {
-    return 'identifier';
-  }
-  if (faxLabels.has(word)) {
-    return 'fax';
-  }
-  if (mobileLabels.has(word)) {
-    return 'mobile';
-  }
-  if (phoneLabels.has(word)) {
-    return 'phone';
-  }
-  const isMisread = label => getEditDistance(foldText(word), label) === 1;
-  if (isMisread('telefax') || (word.length === 3 && isMisread('fax'))) {
-    return 'fax';
-  }
-  return isMisread('mobil') || isMisread('mobile') ? 'mobile' : undefined;
-}
-
-/** Returns 'phone', 'mobile', 'fax', 'identifier' or undefined. */
-function classifyLabel(label) {
-  const words = splitWords(label).slice(-3);
-  const longWords = words.filter(word => word.length > 1);
-  const kinds = [
-    ...longWords.map(classifyWord),
-    longWords.length === 0 || words.at(-1).length === 1
-      ? classifyWord(words.at(-1) ?? '')
-      : undefined,
-  ];
-  // One number for both, as in "Tel/Fax".
-  if (kinds.includes('fax') && kinds.includes('phone') && /[/&+]/.test(label)) {
-    return 'phone';
-  }
-  // In "3rd Floor Tel" the last word decides, but in "Mobile Phone" the first does.
-  return ['fax', 'mobile'].find(kind => kinds.includes(kind)) ?? kinds.findLast(Boolean);
-}
+// Each replacement has the length of its match, so that offsets into the line stay valid.
+const DIGIT_REPAIRS = [
+  // O30 555O12
+  [/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<!\p{L})O(?=\d\d)/gu, '0'],
+  // 030 5550l2
+  [/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1'],
+  // 030 5S5012
+  [/(?<=\d{2}[ .-]?)[S$](?=\d)|(?<=\d[ .-]?)[S$](?=\d\d)/g, '5'],
+  // 030 55B012
+  [/(?<=\d{2}[ .-]?)B(?=\d)/g, '8'],
+  // An icon: 9 0171 5550123
+  [/(?<=^|[|] )[0O8B9] (?=[0+]|\d{3} ?\d\d ?\d\d ?\d\d$)/g, '  '],
+  // The label "o.": 0. 415 555 0123
+  [/(?<=^|[| ])[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O'],
+  // The label "c": ¢ 415 555 0123
+  [/c¢|¢c/g, ' c'],
+  [/¢/g, 'c'],
+  // A speck: 030] 555012
+  [/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' '],
+  // A speck: 030 555,012
+  [/(?<=\d \d{2,4}|\d\) \d{2,4}),(?=\d{2,4}(?: \d|$))/g, ' '],
+  // 555012~10
+  [/(?<=\d{2})['‘’~=_](?=\d{2})/g, '-'],
+  // *49 351
+  [/(?<=^|[ :])\*(?=[1-9]\d{1,2} \d)/g, '+'],
+  // {415] 555
+  [/[{[](?=\d{1,5}[)}\]])/g, '('],
+  [/(?<=\(\d{1,5})[}\]]/g, ')'],
+  // +49 (0189 555012
+  [/(?<=\+\d{2,3} ?\(0)[1lI|](?=\d{2,4} [^)]*$)/g, ')'],
+  // +41 44 555 01 23 with its first "1" as a bracket: +4) 44
+  [/(?<=(?<!\( ?)\+\d)\)(?= \d)/g, '1'],
+];
 
 /** Splits a run of digits that is too long for one number at its most likely separator. */
 function splitRun(text, start) {
-  const whole = [{text, start, end: start + text.length}];
-  if (countDigits(text) <= MAX_DIGIT_COUNT - 2) {
-    return whole;
-  }
+  const digitCount = countDigits(text);
   const isBalanced = ({index}) =>
-    Math.min(countDigits(text.slice(0, index)), countDigits(text.slice(index))) >= 8;
-  const separator = [/ [·•/:–—.-] /g, /[·•/]/g, / (?=\(|0)/g, / /g]
-    .slice(0, countDigits(text) > MAX_DIGIT_COUNT ? undefined : 1)
-    .flatMap(pattern => [...text.matchAll(pattern)])
-    .find(isBalanced);
+    [text.slice(0, index), text.slice(index)].every(
+      part => countDigits(part) >= MIN_SPLIT_DIGIT_COUNT,
+    );
+  const patterns = digitCount > MAX_DIGIT_COUNT ? RUN_SEPARATORS : RUN_SEPARATORS.slice(0, 1);
+  const separator =
+    digitCount > MAX_USUAL_DIGIT_COUNT &&
+    patterns.flatMap(pattern => [...text.matchAll(pattern)]).find(isBalanced);
   if (!separator) {
-    return whole;
+    return [{text, start, end: start + text.length}];
   }
   const restIndex = separator.index + separator[0].length;
   return [
@@ -75,68 +88,48 @@ function splitRun(text, start) {
   ];
 }
 
-// Each replacement has the length of its match, so that offsets into the line stay valid.
-const DIGIT_REPAIRS = [
-  // Letters inside a number.
-  [/(?<=[\d(+][ .-]?)[Oo](?=[ .)-]?\d)|(?<!\p{L})O(?=\d\d)/gu, '0'],
-  [/(?<=[\d+])[lI](?=[ .)-]?\d)|(?<=\d[ .-])[lI](?=\d)/g, '1'],
-  [/(?<=\d{2}[ .-]?)[S$](?=\d)|(?<=\d[ .-]?)[S$](?=\d\d)/g, '5'],
-  [/(?<=\d{2}[ .-]?)B(?=\d)/g, '8'],
-  // An icon, and the labels "o." and "c.", read as other characters.
-  [/(?<=^|[|] )[0O8B] (?=[0+]|\d{3} ?\d\d ?\d\d ?\d\d$)/g, '  '],
-  [/(?<=^|[| ])[08](?=[.:] ?\(?[2-9]\d\d\)?[ .-]{1,2}\d{3}[ .-]\d{4}(?!\d))/g, 'O'],
-  [/c¢|¢c/g, ' c'],
-  [/¢/g, 'c'],
-  // Specks between groups of digits.
-  [/(?<=\d{3}(?<![{[(]\d{1,5}))\](?= ?\d)/g, ' '],
-  [/(?<=\d \d{2,4}|\d\) \d{2,4}),(?=\d{2,4}(?: \d|$))/g, ' '],
-  // Misread signs.
-  [/(?<=\d{2})['‘’~=_](?=\d{2})/g, '-'],
-  [/(?<=^|[ :])\*(?=[1-9]\d{1,2} \d)/g, '+'],
-  [/[{[](?=\d{1,5}[)}\]])/g, '('],
-  [/(?<=\(\d{1,5})[}\]]/g, ')'],
-];
-
-const repairDigits = text => applyReplacements(text, DIGIT_REPAIRS);
-
-/** Tells whether the digits are an ordinal, a labelled postcode, a date or opening hours. */
+/** Tells whether the digits are an identifier, an ordinal, a labelled postcode, a date or hours. */
 function isOtherNumber({text, kind, before, after}) {
   const isLabelledPostcode =
     /\bP\.? ?C\W*$/.test(before) || (/cep\W*$/i.test(before) && POSTCODE_SHAPE.test(text));
   const isIdentifier =
-    kind === 'identifier' || (!kind && identifierLabels.occursIn(before.slice(-16)));
-  return (
-    isIdentifier ||
-    isLabelledPostcode ||
-    /^(st|nd|rd|th)\b/i.test(after) ||
-    DATE_OR_HOURS.test(text)
-  );
+    kind === 'identifier' ||
+    (!kind && identifierLabels.occursIn(before.slice(-MAX_IDENTIFIER_DISTANCE))) ||
+    (/^[1-9]/.test(text) && (VAT_PREFIX.test(before) || VAT_SUFFIX.test(after)));
+  const isOrdinal = /^(st|nd|rd|th)\b/i.test(after);
+  return isIdentifier || isLabelledPostcode || isOrdinal || DATE_OR_HOURS.test(text);
 }
 
-function isPlausible(number) {
-  const {text, kind, before, after} = number;
+function isPlausibleWithoutLabel({text, before, after}) {
   const digitCount = countDigits(text);
-  // A row of dots or rings comes out as zeros.
-  if (isOtherNumber(number) || !/[1-9]/.test(text) || digitCount > MAX_DIGIT_COUNT) {
-    return false;
-  }
-  if (kind && (digitCount > MIN_DIGIT_COUNT || /\p{L}{3}|:/u.test(before))) {
-    return true;
-  }
   if (digitCount < MIN_DIGIT_COUNT || POSTCODE_SHAPE.test(text)) {
     return false;
   }
   if (/^\(?\+/.test(text)) {
     return true;
   }
-  if (digitCount > 13 && !/^[(0]/.test(text)) {
+  const isTooLong = digitCount > MAX_UNPREFIXED_DIGIT_COUNT && !/^[(0]/.test(text);
+  const isInsideText = /\p{L}{3}[., ]{0,2}$/u.test(before) || /^[ ,]{0,2}\p{L}{3}/u.test(after);
+  const isPartOfAddress = HOUSE_NUMBER_AND_POSTCODE.test(text) && /^ \p{L}/u.test(after);
+  const isPartOfCode = /\b[A-Z]{2,3}$/.test(before);
+  return (
+    !isTooLong &&
+    !isPartOfAddress &&
+    !isPartOfCode &&
+    (!isInsideText || digitCount >= MIN_DIGIT_COUNT_INSIDE_TEXT)
+  );
+}
+
+function isPlausible(number) {
+  const {text, kind, before} = number;
+  const digitCount = countDigits(text);
+  // A row of dots or rings comes out as zeros.
+  if (isOtherNumber(number) || !/[1-9]/.test(text) || digitCount > MAX_DIGIT_COUNT) {
     return false;
   }
-  const isInsideText = /\p{L}{3}[., ]{0,2}$/u.test(before) || /^[ ,]{0,2}\p{L}{3}/u.test(after);
-  // A house number and a postcode in a row look like a phone number.
-  const endsWithPostcode =
-    /^\d{1,4}(-\d{1,3})?[ ·•.–—/-]{1,3}(\d{4,5}|\d\d-\d{3})$/.test(text) && /^ \p{L}/u.test(after);
-  return !endsWithPostcode && (!isInsideText || digitCount >= 10) && !/\b[A-Z]{2,3}$/.test(before);
+  const hasDistinctLabel = /\p{L}{3}|:/u.test(before);
+  const isLabelled = kind && (digitCount > MIN_DIGIT_COUNT || hasDistinctLabel);
+  return isLabelled || isPlausibleWithoutLabel(number);
 }
 
 /**
@@ -144,7 +137,7 @@ function isPlausible(number) {
  * @returns {{text, extension, kind, label, start, end}[]} `start` and `end` include the label.
  */
 export function findPhoneNumbers(lineText) {
-  const text = repairDigits(lineText);
+  const text = applyReplacements(lineText, DIGIT_REPAIRS);
   const runs = [...text.matchAll(NUMBER)]
     .flatMap(match => splitRun(match[0], match.index))
     .map(run => {
@@ -153,8 +146,9 @@ export function findPhoneNumbers(lineText) {
     });
   const getBefore = index => text.slice(runs[index - 1]?.end ?? 0, runs[index].start);
   const getAfter = index => text.slice(runs[index].end, runs[index + 1]?.start);
-  const getTrailingLabel = index =>
-    /^[ |]{0,3}[([]?\p{L}{1,12}[.)\]]?(?=[ |•·,/*+-]*$)/u.exec(getAfter(index))?.[0] ?? '';
+  const getLeadingLabel = index =>
+    LEADING_LABEL.exec(getBefore(index).slice(-MAX_LABEL_LENGTH))?.[0] ?? '';
+  const getTrailingLabel = index => TRAILING_LABEL.exec(getAfter(index))?.[0] ?? '';
   const hasTrailingLabels =
     runs.length > 0 &&
     !/\p{L}{2}/u.test(getBefore(0)) &&
@@ -162,13 +156,10 @@ export function findPhoneNumbers(lineText) {
 
   return runs
     .map((run, index) => {
-      const leadingLabel =
-        /(?:\p{L}{1,14}[ ./&-]{0,3}){1,3}[ .:#|)\]>-]{0,5}$/u.exec(
-          getBefore(index).slice(-30),
-        )?.[0] ?? '';
-      const label = hasTrailingLabels ? getTrailingLabel(index) : leadingLabel;
-      const kind = classifyLabel(label);
-      const labelLength = kind ? label.length : 0;
+      const label = hasTrailingLabels ? getTrailingLabel(index) : getLeadingLabel(index);
+      // One label heads a list: "Mobile: 98120 55012, 94160 55013"
+      const isListed = index > 0 && getBefore(index) === ', ';
+      const kind = classifyLabel(isListed ? getLeadingLabel(index - 1) : label);
       return {
         text: run.text,
         extension: run.extension,
@@ -176,19 +167,9 @@ export function findPhoneNumbers(lineText) {
         label,
         before: getBefore(index),
         after: getAfter(index),
-        start: run.start - (hasTrailingLabels ? 0 : getLabelLength(label, kind)),
-        end: run.end + (hasTrailingLabels ? labelLength : 0),
+        start: run.start - (kind && !hasTrailingLabels ? getLabelLength(label) : 0),
+        end: run.end + (kind && hasTrailingLabels ? label.length : 0),
       };
     })
     .filter(isPlausible);
-}
-
-/** Returns the length of the end of `label` that consists of label words. */
-function getLabelLength(label, kind) {
-  const firstLabelWord =
-    kind &&
-    [...label.matchAll(/\p{L}+/gu)].find(
-      match => ![undefined, 'identifier'].includes(classifyWord(match[0])),
-    );
-  return firstLabelWord ? label.length - firstLabelWord.index : 0;
 }

@@ -5,6 +5,9 @@ const MAX_GLYPH_GAP = 1.1;
 const MAX_WORD_GAP = 2.1;
 const MAX_FRAGMENT_GAP = 1.2;
 const EDGE_GLYPH_COUNT = 6;
+const MIN_JOINED_WORD_HEIGHT = 12;
+const MIN_JOINED_WORD_ASPECT_RATIO = 2.8;
+const MAX_JOINED_WORD_DENSITY = 0.8;
 
 /** Returns the bounding box of `glyph` in the frame whose x axis points along `angle`. */
 function projectGlyph({runs, area, isDark, contrast, isOnCard}, angle) {
@@ -107,8 +110,17 @@ function isFragmentOf(fragment, chain) {
   );
 }
 
-/** Reunites lines that broken hairlines, signs and old-style digits have split. */
-function absorbFragments(chains) {
+/** Blur and script typefaces join the letters of a word into one glyph. */
+function isJoinedWord({width, height, area}) {
+  return (
+    height >= MIN_JOINED_WORD_HEIGHT &&
+    width > MIN_JOINED_WORD_ASPECT_RATIO * height &&
+    area < MAX_JOINED_WORD_DENSITY * width * height
+  );
+}
+
+/** Joins the fragments of lines that broken hairlines, signs and old-style digits have split. */
+function mergeFragments(chains) {
   const pending = [...chains].sort((first, second) => second.length - first.length);
   const lines = [];
   while (pending[0]?.length >= 2) {
@@ -121,7 +133,7 @@ function absorbFragments(chains) {
     }
     lines.push(line);
   }
-  return lines;
+  return [...lines, ...pending.filter(([box]) => isJoinedWord(box))];
 }
 
 /**
@@ -138,5 +150,5 @@ export function chainGlyphs(glyphs, angle) {
     boxes.map(box => [box]),
     MAX_GLYPH_GAP,
   );
-  return absorbFragments(linkGroups(words, MAX_WORD_GAP));
+  return mergeFragments(linkGroups(words, MAX_WORD_GAP));
 }

@@ -1,5 +1,5 @@
 import {findMaxBy, getMedian, getSum} from '../statistics.js';
-import {samplePixel} from './filters.js';
+import {createRotatedSampler} from './filters.js';
 
 const MIN_LINE_SCORE = 40;
 const MIN_ASPECT_RATIO = 7;
@@ -13,14 +13,9 @@ const MIN_DEPTH = 0.3;
 
 const getCenter = line => ({u: (line.left + line.right) / 2, v: (line.top + line.bottom) / 2});
 
-function sampleRotated(image, angle) {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return (u, v) => samplePixel(image, u * cos - v * sin, u * sin + v * cos);
-}
-
 /** Returns the slant of the line's upright strokes: the one that gives the sharpest columns. */
 function estimateShear(image, line) {
-  const sample = sampleRotated(image, line.angle);
+  const sample = createRotatedSampler(image, line.angle);
   const center = getCenter(line);
   const step = (line.bottom - line.top) / SHEAR_SAMPLE_HEIGHT;
   const right = Math.min(line.right, line.left + 200 * step);
@@ -77,7 +72,7 @@ export function estimatePerspective(image, allLines) {
 
 /** Returns a copy of `image`, in shared memory, in which the text lines are parallel and level. */
 export function correctPerspective(image, {angle, center, slope, convergence, shear}) {
-  const sample = sampleRotated(image, angle);
+  const sample = createRotatedSampler(image, angle);
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const corners = [
     [0, 0],

@@ -1,4 +1,4 @@
-const MIN_FOREIGN_LINE_COUNT = 3;
+const MIN_OFF_CARD_LINE_COUNT = 3;
 const MIN_CARD_GLYPH_COUNT = 30;
 const MIN_PAGE_LINE_COUNT = 9;
 const MAX_CARD_LINE_COUNT = 22;
@@ -35,7 +35,7 @@ export function createCardFilter(lines, glyphs, image) {
   const cutLines = lines.filter(line => listCutBorders(line, image).length > 0);
   // The card's outline can miss a part of the card, so it is trusted only in this case.
   const hasOutline = glyphs.filter(glyph => glyph.isOnCard).length >= MIN_CARD_GLYPH_COUNT;
-  if (hasOutline && cutLines.filter(line => !line.isOnCard).length >= MIN_FOREIGN_LINE_COUNT) {
+  if (hasOutline && cutLines.filter(line => !line.isOnCard).length >= MIN_OFF_CARD_LINE_COUNT) {
     return glyph => glyph.isOnCard;
   }
   // A tight crop cuts the card's own lines too, but those are few.

@@ -1,32 +1,37 @@
 import {getQuantile} from '../statistics.js';
-import {findConnectedComponents} from './connectedComponents.js';
-import {closeImage, createImage, dilateImage, samplePixel, sharpenImage} from './filters.js';
+import {
+  closeImage,
+  createImage,
+  createRotatedSampler,
+  dilateImage,
+  sharpenImage,
+} from './filters.js';
+import {INK_THRESHOLD, removeNonText} from './removeNonText.js';
 
+// In text heights.
 const MARGIN_X = 0.9;
 const MARGIN_TOP = 0.6;
 const MARGIN_BOTTOM = 0.55;
-const MAX_CROP_WIDTH = 2400;
 const MAX_LETTER_GAP = 0.27;
+// In pixels.
+const MAX_CROP_WIDTH = 2400;
 const MIN_INK_SIZE = 8;
 const SHARPENING_RADIUS = 3;
-const INK_THRESHOLD = 100;
-const HAIRLINE_THRESHOLD = 30;
 
 /** Resamples the band of `line` to a horizontal, dark-on-light strip. */
-function straightenLine(image, line, {textHeight, stretch}) {
-  const sourceHeight = Math.max(4, line.medianBottom - line.top + 1);
+function straightenLine(image, line, {textHeight, stretch, heightFactor}) {
+  const lineHeight = Math.max(4, line.medianBottom - line.top + 1);
+  const sourceHeight = heightFactor * lineHeight;
   const sourceWidth = line.right - line.left + 2 * MARGIN_X * sourceHeight;
   const stepY = sourceHeight / textHeight;
   const stepX = Math.max(stepY / stretch, sourceWidth / MAX_CROP_WIDTH);
   const left = line.left - MARGIN_X * sourceHeight;
-  const top = line.top - MARGIN_TOP * sourceHeight;
+  const top = line.top - (sourceHeight - lineHeight) - MARGIN_TOP * sourceHeight;
   const strip = createImage(
     Math.ceil(sourceWidth / stepX),
     Math.round(textHeight * (1 + MARGIN_TOP + MARGIN_BOTTOM)),
   );
-  const cos = Math.cos(line.angle);
-  const sin = Math.sin(line.angle);
-  const sample = (u, v) => samplePixel(image, u * cos - v * sin, u * sin + v * cos);
+  const sample = createRotatedSampler(image, line.angle);
   // Four samples per pixel prevent aliasing when large text is shrunk.
   const spread = stepY > 1.3 ? stepY / 4 : 0;
   for (let y = 0; y < strip.height; y++) {
@@ -43,7 +48,7 @@ function straightenLine(image, line, {textHeight, stretch}) {
       strip.pixels[y * strip.width + x] = line.isDark ? value : 255 - value;
     }
   }
-  return {strip, left, stepX};
+  return {strip, left, stepX, stepY};
 }
 
 /** Returns the ink density of `strip` from 0 to 255, free of shadows and gradients. */
@@ -77,60 +82,6 @@ function extractInk(strip, {textHeight, gamma, sharpening, backgroundRadius, noi
     ink.pixels[index] = toneCurve[Math.round(255 * density)];
   }
   return ink;
-}
-
-function paintComponents(components, {width, height}) {
-  const mask = createImage(width, height);
-  for (const {runs} of components) {
-    for (const {y, start, end} of runs) {
-      mask.pixels.fill(1, y * width + start, y * width + end);
-    }
-  }
-  return mask;
-}
-
-/** Erases rules, card edges and the parts of neighboring lines that reach into the strip. */
-function eraseClutter(ink, textHeight) {
-  const {width, height} = ink;
-  const [bandTop, baseline] = [MARGIN_TOP * textHeight, (1 + MARGIN_TOP) * textHeight];
-  const isClutter = ({left, right, top, bottom}) => {
-    const isWide = right - left > 1.2 * textHeight;
-    if (top > baseline - 0.05 * textHeight) {
-      return isWide || bottom - top > 0.35 * textHeight || top > baseline + 0.25 * textHeight;
-    }
-    if (bottom < bandTop + 0.15 * textHeight) {
-      return isWide || top === 0 || bottom < bandTop - 0.35 * textHeight;
-    }
-    return !isWide && ((top === 0 && bottom === height) || left === 0 || right === width);
-  };
-  const findBlobs = threshold =>
-    findConnectedComponents({
-      width,
-      height,
-      pixels: ink.pixels.map(value => (value > threshold ? 1 : 0)),
-    });
-  const strokes = findBlobs(INK_THRESHOLD);
-  const clutter = paintComponents(strokes.filter(isClutter), ink);
-  const text = paintComponents(
-    strokes.filter(stroke => !isClutter(stroke)),
-    ink,
-  );
-  // Faint pixels stay when they are beside a stroke or connected to one, as hairlines are.
-  const hairlines = paintComponents(
-    findBlobs(HAIRLINE_THRESHOLD).filter(
-      blob =>
-        !isClutter(blob) &&
-        blob.runs.some(({y, start, end}) =>
-          text.pixels.subarray(y * width + start, y * width + end).includes(1),
-        ),
-    ),
-    ink,
-  );
-  const nearText = dilateImage(text, Math.round(textHeight / 7)).pixels;
-  const pixels = ink.pixels.map((value, index) =>
-    (nearText[index] || hairlines.pixels[index]) && !clutter.pixels[index] ? 255 - value : 255,
-  );
-  return {pixels, width, height};
 }
 
 /** Lists the columns to keep: all with ink, and narrower gaps where the text is letter-spaced. */
@@ -181,12 +132,18 @@ function trimToInk({pixels, width, height}, {textHeight, paddingX, paddingY}) {
 /**
  * Cuts `line` out of `image` as black text on white.
  * @param {object} rendering One of RENDERINGS.
- * @returns {{crop, getLineX: (x: number) => number} | null} `getLineX` converts a column of `crop`
- *   to the line's frame. Null when the line holds no ink.
+ * @returns {{crop, getLineX: (x: number) => number, scale: number} | null} `getLineX` converts a
+ *   column of `crop` to the line's frame, and `scale` a height. Null when the line holds no ink.
  */
 export function cropLine(image, line, rendering) {
-  const {strip, left, stepX} = straightenLine(image, line, rendering);
+  const {textHeight} = rendering;
+  const {strip, left, stepX, stepY} = straightenLine(image, line, rendering);
   const ink = extractInk(strip, rendering);
-  const trimmed = trimToInk(eraseClutter(ink, rendering.textHeight), rendering);
-  return trimmed && {crop: trimmed.crop, getLineX: x => left + trimmed.getSourceColumn(x) * stepX};
+  const band = {top: MARGIN_TOP * textHeight, baseline: (1 + MARGIN_TOP) * textHeight, textHeight};
+  const trimmed = trimToInk(removeNonText(ink, band), rendering);
+  if (!trimmed) {
+    return null;
+  }
+  const getLineX = x => left + trimmed.getSourceColumn(x) * stepX;
+  return {crop: trimmed.crop, getLineX, scale: stepY};
 }

@@ -1,5 +1,6 @@
 import {findMaxBy, getMean, getSum} from '../statistics.js';
 import {chainGlyphs} from './chainGlyphs.js';
+import {checkPolarity} from './checkPolarity.js';
 import {createCardFilter} from './createCardFilter.js';
 import {estimateTextAngles} from './estimateTextAngles.js';
 import {downsampleImage} from './filters.js';
@@ -101,13 +102,14 @@ function selectLines(lines) {
 /** Squaring favors a few long lines over the many short chains of a textured background. */
 export const scoreLines = lines => getSum(lines.map(line => line.score ** 2));
 
-function findBestLines(glyphs, coarseGlyphs) {
-  const candidates = estimateTextAngles(glyphs).map(angle =>
-    selectLines([
+function findBestLines(image, glyphs, coarseGlyphs) {
+  const candidates = estimateTextAngles(glyphs).map(angle => {
+    const lines = [
       ...findLines(glyphs, angle),
       ...findLines(coarseGlyphs, angle).map(line => scaleLine(line, COARSE_FACTOR)),
-    ]),
-  );
+    ];
+    return selectLines(lines.map(line => checkPolarity(image, line)).filter(Boolean));
+  });
   return findMaxBy(candidates, scoreLines);
 }
 
@@ -133,17 +135,18 @@ export function detectLines(image) {
       isOnCard: isOnCard((x * scale) / BLOCK_SIZE, (y * scale) / BLOCK_SIZE),
     }));
   const coarseImage = downsampleImage(image, COARSE_FACTOR);
-  const glyphs = markGlyphs(findGlyphs(image, background), 1);
+  const glyphs = markGlyphs(findGlyphs(image, background, {isFullSize: true}), 1);
   const coarseGlyphs = markGlyphs(
-    findGlyphs(coarseImage, estimateBackground(coarseImage)),
+    findGlyphs(coarseImage, estimateBackground(coarseImage), {isFullSize: false}),
     COARSE_FACTOR,
   );
-  const lines = findBestLines(glyphs, coarseGlyphs);
+  const lines = findBestLines(image, glyphs, coarseGlyphs);
   const isCardGlyph = createCardFilter(lines, glyphs, image);
   if (!isCardGlyph) {
     return lines;
   }
   return findBestLines(
+    image,
     glyphs.filter(glyph => isCardGlyph(glyph, 1)),
     coarseGlyphs.filter(glyph => isCardGlyph(glyph, COARSE_FACTOR)),
   );

@@ -116,6 +116,12 @@ export function samplePixel({pixels, width, height}, x, y) {
   return upper + (lower - upper) * (clampedY - row);
 }
 
+/** Returns a function that samples `image` in the frame whose x axis points along `angle`. */
+export function createRotatedSampler(image, angle) {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return (u, v) => samplePixel(image, u * cos - v * sin, u * sin + v * cos);
+}
+
 /** Unsharp mask: adds `amount` times the difference from the mean of four pixels at `radius`. */
 export function sharpenImage(image, radius, amount) {
   const {pixels, width, height} = image;

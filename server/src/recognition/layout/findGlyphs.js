@@ -1,6 +1,7 @@
 import {getQuantile} from '../statistics.js';
 import {findConnectedComponents} from './connectedComponents.js';
 import {applyMedianFilter, createImage, dilateImage, downsampleImage} from './filters.js';
+import {removeThinLines} from './removeThinLines.js';
 
 const DARK = 1;
 const LIGHT = 2;
@@ -94,14 +95,18 @@ function measureContrast(image, background, {runs, area}) {
 
 /**
  * Finds the connected components of glyph size, dark on light and light on dark.
+ * @param {{isFullSize: boolean}} options In a smaller copy, a card's edge passes for a thin line.
  * @returns {{runs, area, x, y, size, isDark, contrast}[]} (x, y) is the center.
  */
-export function findGlyphs(image, background) {
+export function findGlyphs(image, background, {isFullSize}) {
   const getSize = ({left, right, top, bottom}) => Math.max(right - left, bottom - top);
   // On a crowded photo, the glyphs near the center are the ones most likely on the card.
   const getPriority = ({x, y, contrast}) =>
     contrast * (1 - Math.hypot(x / image.width - 0.5, y / image.height - 0.5)) ** 2;
   return findConnectedComponents(createInkMask(image, background))
+    .flatMap(component =>
+      isFullSize && getSize(component) > MAX_GLYPH_SIZE ? removeThinLines(component) : [component],
+    )
     .filter(component => getSize(component) >= MIN_GLYPH_SIZE && component.area >= MIN_GLYPH_AREA)
     .filter(component => getSize(component) <= MAX_GLYPH_SIZE)
     .map(component => ({

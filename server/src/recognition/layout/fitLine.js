@@ -24,7 +24,7 @@ function estimateSlope(boxes, width) {
 }
 
 /** Tells whether the boxes repeat one shape, as in a row of dots or stripes. */
-function isOrnament(boxes) {
+function isRepeatingPattern(boxes) {
   const changes = boxes
     .slice(1)
     .map((box, index) => Math.abs(Math.log(box.area / boxes[index].area)));
@@ -68,7 +68,9 @@ export function fitLine(boxes, angle) {
     alignment,
     glyphCount: boxes.length,
     isOnCard: boxes.filter(box => box.isOnCard).length >= boxes.length / 2,
-    score: isOrnament(boxes) ? 0 : (characterCount - 1) * alignment ** 2 * Math.sqrt(contrast),
+    score: isRepeatingPattern(boxes)
+      ? 0
+      : (characterCount - 1) * alignment ** 2 * Math.sqrt(contrast),
   };
 }
 

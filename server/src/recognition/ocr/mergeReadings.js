@@ -4,6 +4,7 @@ import {computeEditMatrix, foldText, hasAccent} from '../text.js';
 const BASE_VOTE = 25;
 const ACCENT_BONUS = 1.5;
 const MIN_ACCENT_CONFIDENCE = 25;
+const MIN_ACUTE_CONFIDENCE = 80;
 
 export const joinWords = words => words.map(word => word.text).join(' ');
 
@@ -47,43 +48,41 @@ function alignBoundaries(pivotWords, words) {
   return new Map([[0, 0], ...sharedBoundaries, [pivotWords.length, words.length]]);
 }
 
-/** Corrects each character of `word` on which both `otherTexts` agree against it. */
-function outvoteCharacters(word, otherTexts) {
-  const [first, second] = otherTexts.map(text => alignCharacters(word.text, text));
-  const text = first
-    .map((piece, index) => (piece === second[index] ? piece : word.text[index]))
-    .join('');
+/** Replaces each character of `word` on which most of all readings agree against it. */
+function applyCharacterMajority(word, otherTexts) {
+  const alignments = otherTexts.map(text => alignCharacters(word.text, text));
+  const text = Array.from({length: word.text.length}, (_, index) => {
+    const pieces = [word.text[index], ...alignments.map(alignment => alignment[index])];
+    return findMaxBy(pieces, piece => pieces.filter(other => other === piece).length);
+  }).join('');
   return text.trim() === '' ? word : {...word, text: text.trim()};
 }
 
+function getVoteWeight(words) {
+  const confidence = getConfidence(words);
+  const text = joinWords(words);
+  // The English model reads accented letters as plain ones, and is confident about it. It also
+  // reads unknown accents as "é", but not confidently.
+  const minConfidence = hasAccent(text.replaceAll('é', 'e'))
+    ? MIN_ACCENT_CONFIDENCE
+    : MIN_ACUTE_CONFIDENCE;
+  const isAccented = hasAccent(text) && confidence > minConfidence;
+  return (BASE_VOTE + confidence) * (isAccented ? ACCENT_BONUS : 1);
+}
+
 /** Picks one of several readings of the same words. */
-function electWords(candidates) {
-  const getVote = words => {
-    const confidence = getConfidence(words);
-    // The English model reads accented letters as plain ones, and is confident about it.
-    const isAccented =
-      hasAccent(joinWords(words).replace(/é/g, 'e')) && confidence > MIN_ACCENT_CONFIDENCE;
-    return (BASE_VOTE + confidence) * (isAccented ? ACCENT_BONUS : 1);
-  };
-  const getSupport = (words, normalize) => {
-    const text = normalize(joinWords(words));
-    return getSum(candidates.filter(other => normalize(joinWords(other)) === text).map(getVote));
-  };
-  const winner = findMaxBy(
-    candidates,
-    words => getSupport(words, foldText) + getSupport(words, text => text),
-  );
-  const key = foldText(joinWords(winner));
-  const supporters = candidates.filter(other => foldText(joinWords(other)) === key);
+function selectBestWords(candidates) {
+  const listEqual = (words, normalize) =>
+    candidates.filter(other => normalize(joinWords(other)) === normalize(joinWords(words)));
+  const getSupport = words =>
+    getSum([...listEqual(words, foldText), ...listEqual(words, String)].map(getVoteWeight));
+  const best = findMaxBy(candidates, getSupport);
+  const supporters = listEqual(best, foldText);
   const agreement = supporters.length / candidates.length;
   const confidence = getMean([Math.max(...supporters.map(getConfidence)), 100 * agreement]);
-  const otherTexts = candidates.filter(other => other !== winner).map(joinWords);
-  const isSplitVote =
-    supporters.length === 1 &&
-    otherTexts.length === 2 &&
-    winner.length === 1 &&
-    !hasAccent(winner[0].text);
-  const words = isSplitVote ? [outvoteCharacters(winner[0], otherTexts)] : winner;
+  const otherTexts = candidates.filter(other => other !== best).map(joinWords);
+  const lacksMajority = agreement < 0.5 && best.length === 1 && !hasAccent(best[0].text);
+  const words = lacksMajority ? [applyCharacterMajority(best[0], otherTexts)] : best;
   return words.map(word => ({...word, confidence}));
 }
 
@@ -102,7 +101,7 @@ export function mergeReadings(readings) {
   return cuts
     .slice(1)
     .flatMap((end, cutIndex) =>
-      electWords(
+      selectBestWords(
         usable.map((words, index) =>
           words.slice(alignments[index].get(cuts[cutIndex]), alignments[index].get(end)),
         ),

@@ -45,24 +45,32 @@ export function createVocabulary(entries) {
 
 const loadVocabulary = name => createVocabulary(readEntries(name));
 
+export const addressLabels = loadVocabulary('addressLabels');
 export const addressUnits = loadVocabulary('addressUnits');
+export const businessAreas = loadVocabulary('businessAreas');
 export const cities = loadVocabulary('cities');
 export const commonWords = loadVocabulary('commonWords');
 export const connectors = loadVocabulary('connectors');
 export const countryAliases = loadVocabulary('countryAliases');
 export const degrees = loadVocabulary('degrees');
-export const departments = loadVocabulary('departments');
+export const departments = createVocabulary([
+  ...readEntries('departments'),
+  ...businessAreas.entries,
+]);
 export const districts = loadVocabulary('districts');
+export const eventWords = loadVocabulary('eventWords');
 export const faxLabels = loadVocabulary('faxLabels');
 export const firstNames = loadVocabulary('firstNames');
 export const honorifics = loadVocabulary('honorifics');
 export const identifierLabels = loadVocabulary('identifierLabels');
 export const industries = loadVocabulary('industries');
 export const jobTitles = loadVocabulary('jobTitles');
+export const lastNames = loadVocabulary('lastNames');
 export const legalForms = loadVocabulary('legalForms');
 export const mailProviders = loadVocabulary('mailProviders');
 export const mobileLabels = loadVocabulary('mobileLabels');
 export const nameParticles = loadVocabulary('nameParticles');
+export const nounEndings = loadVocabulary('nounEndings');
 export const organizations = loadVocabulary('organizations');
 export const otherLabels = loadVocabulary('otherLabels');
 export const phoneLabels = loadVocabulary('phoneLabels');
@@ -70,6 +78,7 @@ export const roleMailboxes = loadVocabulary('roleMailboxes');
 export const socialNetworks = loadVocabulary('socialNetworks');
 export const states = loadVocabulary('states');
 export const streetTypes = loadVocabulary('streetTypes');
+export const titleModifiers = loadVocabulary('titleModifiers');
 export const topLevelDomains = loadVocabulary('topLevelDomains');
 
 export const languages = JSON.parse(readFileSync(new URL('languages.json', import.meta.url)));

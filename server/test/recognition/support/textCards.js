@@ -3,23 +3,25 @@ import {extractFields} from '../../../src/recognition/fields/extractFields.js';
 
 const LABEL = /\{(\w+)([+!])? ([^}]*)\}/g;
 
-/** Lays `texts` out as left-aligned lines, each read twice alike. `^` marks large print. */
+/** Lays `texts` out as lines, each read twice alike. `^` marks large print, and `*` bold. */
 export function createLines(texts) {
   let bottom = 0;
   return texts.map(markedText => {
-    const text = markedText.replace(/^\^/, '');
-    const height = text === markedText ? 20 : 36;
+    const text = markedText.replace(/^[*^]/, '');
+    const height = markedText.startsWith('^') ? 36 : 20;
     const top = bottom + 14;
     bottom = top + height;
     return {
       text,
       readings: [text, text],
+      readWords: [],
       confidence: 95,
       left: 0,
       right: 0.6 * height * text.length,
       top,
       bottom,
       height,
+      weight: markedText.startsWith('*') ? 0.18 : 0.1,
     };
   });
 }
@@ -27,6 +29,16 @@ export function createLines(texts) {
 /** Returns the lead fields of a card that prints `texts`. */
 export function extractFromText(...texts) {
   return combineFields(extractFields(createLines(texts))).fields;
+}
+
+/** Returns the result of extractFields, where an array lists the readings of a doubtful line. */
+export function extractFromReadings(...rows) {
+  const lines = createLines(rows.map(row => [row].flat()[0]));
+  return extractFields(
+    lines.map((line, index) =>
+      Array.isArray(rows[index]) ? {...line, readings: rows[index], confidence: 70} : line,
+    ),
+  );
 }
 
 /**
