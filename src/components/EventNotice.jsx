@@ -20,10 +20,10 @@ function getNotice(currentEvent, events, now) {
 }
 
 /**
- * Appears when the selected event is archived or has ended. A press switches to the running event
- * if there is exactly one, and otherwise opens the event picker.
+ * Replaces `fallback` when the selected event is archived or has ended. A press switches to the
+ * running event if there is exactly one, and otherwise opens the event picker.
  */
-export default function EventNotice({style}) {
+export default function EventNotice({fallback = null, style}) {
   const {t} = useTranslation('events');
   const navigation = useNavigation();
   const session = useSession();
@@ -34,7 +34,7 @@ export default function EventNotice({style}) {
   const now = useCurrentTime();
   const notice = useMemo(() => getNotice(currentEvent, events, now), [currentEvent, events, now]);
   if (!notice) {
-    return null;
+    return fallback;
   }
 
   const offeredEvent = notice.runningEvents.length === 1 ? notice.runningEvents[0] : null;

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CameraAction, ShutterButton, TorchButton} from '../../../components';
+import {CameraAction, EventNotice, ShutterButton, TorchButton} from '../../../components';
 import {usePlatform} from '../../../contexts';
 import {
   IconButton,
@@ -26,7 +26,7 @@ import CardFrame from './CardFrame';
  *
  * @param {(file: {uri: string, mimeType: string}) => Promise<void>} props.onCard stores one card
  * @param [props.modeControl] shown under the title
- * @param [props.notice] shown under `modeControl`
+ * @param {boolean} [props.hasEventNotice] lets an EventNotice replace `hint`
  * @param [props.status] shown under the frame, in place of `hint`
  */
 export default function CardScanner({
@@ -34,7 +34,7 @@ export default function CardScanner({
   subtitle,
   hint,
   modeControl,
-  notice,
+  hasEventNotice = false,
   status,
   galleryLimit = 1,
   onCard,
@@ -60,7 +60,7 @@ export default function CardScanner({
       <CameraUnavailable
         header={<LargeHeader title={title} subtitle={subtitle} actions={renderCloseButton()} />}
         camera={camera}
-        notice={notice}
+        notice={hasEventNotice && <EventNotice />}
         status={status}
         isCapturing={isCapturing}
         onGallery={openGallery}
@@ -68,6 +68,16 @@ export default function CardScanner({
       />
     );
   }
+
+  const hintText = (
+    <Text
+      variant="label"
+      color={mediaColors.foreground}
+      align="center"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      {hint}
+    </Text>
+  );
 
   return (
     <Screen
@@ -87,15 +97,8 @@ export default function CardScanner({
           />
         )}
         <CardFrame>
-          {status || (
-            <Text
-              variant="label"
-              color={mediaColors.foreground}
-              align="center"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {hint}
-            </Text>
-          )}
+          {status ||
+            (hasEventNotice ? <EventNotice fallback={hintText} style={styles.notice} /> : hintText)}
         </CardFrame>
         <View style={{paddingTop: topInset}}>
           <LargeHeader
@@ -110,7 +113,6 @@ export default function CardScanner({
             }
           />
           {modeControl}
-          <View style={styles.notice}>{notice}</View>
         </View>
         <Row style={[styles.controls, {paddingBottom: bottomInset + spacing.xl}]}>
           <View style={styles.side}>
@@ -139,7 +141,7 @@ export default function CardScanner({
 const styles = StyleSheet.create({
   screen: {paddingBottom: 0},
   viewfinder: {flex: 1, justifyContent: 'space-between'},
-  notice: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+  notice: {alignSelf: 'stretch'},
   controls: {paddingHorizontal: spacing.xs},
   side: {flex: 1},
 });

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {EventNotice} from '../../../components';
 import {usePlatform} from '../../../contexts';
 import {Button, SegmentedControl} from '../../../design-system';
 import {Layers} from '../../../design-system/icons';
@@ -57,7 +56,7 @@ export default function ScanScreen({navigation}) {
       subtitle={event?.name}
       hint={t(isBatchCapture ? 'batchHint' : 'hint')}
       status={batchCounter}
-      notice={<EventNotice />}
+      hasEventNotice
       modeControl={
         <SegmentedControl
           variant="media"
