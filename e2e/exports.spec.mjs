@@ -1,6 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {openExportSheet, openLeadDataSheet} from './support/exports.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {createLeadScreens} from './support/leads.mjs';
 
 function createLead(team, fields) {
   return team.admin.api.createLead({eventId: team.event.id, firstName: 'Alex', ...fields});
@@ -32,7 +33,9 @@ test('an export first sends the changes that wait on the device', async ({team, 
   // After a server error, the change waits for its backoff while the device stays online.
   const error = {code: 'INTERNAL_ERROR', message: 'Simulated failure', requestId: 'test'};
   await page.route('**/sync?*', route => route.fulfill({status: 500, json: {error}}));
-  await page.getByRole('checkbox', {name: 'Favorite: Alex Köhler'}).click();
+  const {getButton, getRow, swipeRow} = createLeadScreens(device);
+  await swipeRow(getRow('Alex Köhler'));
+  await getButton('leads:favorite').click();
   const sheet = await openExportSheet(device);
   await sheet.getByRole('radio', {name: 'vCard'}).click();
   await sheet.getByRole('tab', {name: 'Favorites'}).click();

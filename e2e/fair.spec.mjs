@@ -103,7 +103,7 @@ async function reviewBatch({t, getButton, getField, getRow, getText}, contacts) 
     await getButton(index > 0 ? 'leads:form.saveAndCheck' : 'common:save').click();
   }
   await getButton('common:back').click();
-  await expect(getText('leads:list.reviewDoneTitle')).toBeVisible();
+  await expect(getText('leads:list.doneTitles.toReview')).toBeVisible();
 }
 
 test('an admin and two members work a whole fair', async ({browser, inbox, openDevice}) => {

@@ -70,6 +70,8 @@ paths:
     $ref: './openapi/sync.yaml#/paths/~1sync'
   /leads:
     $ref: './openapi/leads.yaml#/paths/~1leads'
+  /follow-up-events:
+    $ref: './openapi/leads.yaml#/paths/~1follow-up-events'
   /leads/{id}/erasure:
     $ref: './openapi/leads.yaml#/paths/~1leads~1{id}~1erasure'
   /recovery/versions:

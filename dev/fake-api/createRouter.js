@@ -1,5 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {compactLead, getMediaIds, getOperationLeadIds, markMediaUploaded} from '@fairjot/domain';
+import {
+  compactLead,
+  getMediaIds,
+  getOperationLeadIds,
+  getPendingAssigneeId,
+  markMediaUploaded,
+} from '@fairjot/domain';
 import express from 'express';
 import {createFakeState} from './createFakeState.js';
 
@@ -71,6 +77,13 @@ export function createRouter(fake) {
       ? response.json(fake.state.readPage(query.eventId, query.since, PAGE_SIZE))
       : sendError(response, 404, 'NOT_FOUND'),
   );
+
+  router.get('/follow-up-events', ({member}, response) => {
+    const eventIds = [...fake.state.leadsById.values()]
+      .filter(lead => getPendingAssigneeId(lead) === member.id)
+      .map(lead => lead.eventId);
+    response.json({eventIds: [...new Set(eventIds)]});
+  });
 
   router.post('/sync', ({body: {deviceId, items}, member}, response) => {
     const {applyItem, getLead, getSurvivor} = fake.state;

@@ -67,3 +67,32 @@ export function countFollowUps(leads, criteria, today) {
   }
   return counts;
 }
+
+/** Returns the id of the member who has yet to do the lead's follow-up, or null. */
+export function getPendingAssigneeId(lead) {
+  return lead.erased || lead.deleted || lead.isFollowUpDone ? null : lead.assigneeId;
+}
+
+const FOLLOW_UP_GROUPS = ['overdue', 'today', 'later', 'undated'];
+
+function getFollowUpGroup({dueDate}, today) {
+  if (dueDate === null) {
+    return 'undated';
+  }
+  if (dueDate === today) {
+    return 'today';
+  }
+  return dueDate < today ? 'overdue' : 'later';
+}
+
+/** Returns `{group, leads}` for each group that has a lead. The earliest due date comes first. */
+export function groupFollowUps(leads, today) {
+  const getSortKey = ({dueDate, createdAt}) => `${dueDate} ${createdAt}`;
+  const sortedLeads = [...leads].sort((first, second) =>
+    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  );
+  return FOLLOW_UP_GROUPS.map(group => ({
+    group,
+    leads: sortedLeads.filter(lead => getFollowUpGroup(lead, today) === group),
+  })).filter(({leads: groupLeads}) => groupLeads.length > 0);
+}

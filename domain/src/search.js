@@ -1,23 +1,136 @@
 import {CONTACT_FIELDS} from './contact.js';
+import {normalizePhone} from './phones.js';
+import {readAnswers} from './readAnswers.js';
 import {foldAccents, foldUmlauts, normalizeLine} from './text.js';
 
-/** Returns the text that `createSearchMatcher` searches. It holds both spellings of an umlaut. */
-export function getSearchText(lead) {
-  const text = CONTACT_FIELDS.map(field => lead[field]).join(' ');
-  const phoneDigits = `${lead.phone},${lead.mobile}`.replace(/[ -]/g, '');
-  const spelledOutText = /[äöü]/i.test(text) ? foldUmlauts(text) : '';
-  return [foldAccents(text), spelledOutText, phoneDigits].join(' ');
+const NAME_FIELDS = ['firstName', 'lastName', 'company'];
+const PHONE_FIELDS = ['phone', 'mobile'];
+const DETAIL_FIELDS = [...CONTACT_FIELDS.filter(field => !NAME_FIELDS.includes(field)), 'nextStep'];
+const TEXT_ANSWER_TYPES = ['single', 'multi', 'text'];
+
+const APOSTROPHES = /['‘`´ʼ]/g;
+const UMLAUT = /[äöü]/i;
+const PHONE_FRAGMENT = /^[\d+()/.-]+$/;
+const INTERNATIONAL_NUMBER = /^(?:\+|00)([\d -]{8,})$/;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
+const EXCERPT_LEADING_WORD_COUNT = 1;
+
+/** Returns the form of `text` that a matcher searches. It holds both spellings of an umlaut. */
+export function foldSearchText(text) {
+  const umlautWords = UMLAUT.test(text) ? text.split(' ').filter(word => UMLAUT.test(word)) : [];
+  return `${foldAccents(text)} ${foldUmlauts(umlautWords.join(' '))}`.replace(APOSTROPHES, '');
 }
 
-function createWordMatcher(word) {
-  const [foldedWord, spelledOutWord] = [foldAccents(word), foldUmlauts(word)];
-  const hasUmlaut = foldedWord !== spelledOutWord;
-  return searchText =>
-    searchText.includes(foldedWord) || (hasUmlaut && searchText.includes(spelledOutWord));
+const getDigits = text => text.replace(/\D/g, '');
+
+/** The length of a country code is unknown, so each one yields a national form. */
+function listNationalForms(internationalDigits) {
+  return COUNTRY_CODE_LENGTHS.map(length => `0${internationalDigits.slice(length)}`);
 }
 
-/** Returns a predicate on search texts: every word of `query` must occur, in any order. */
+function listNumberForms(number) {
+  const digits = getDigits(INTERNATIONAL_NUMBER.exec(number)?.[1] ?? '');
+  return digits ? [`00${digits}`, ...listNationalForms(digits)] : [`0${getDigits(number)}`];
+}
+
+/** Returns each term of `query` as the list of its spellings. */
+function parseQuery(query) {
+  const line = normalizeLine(query);
+  const digits = getDigits(INTERNATIONAL_NUMBER.exec(normalizePhone(line))?.[1] ?? '');
+  if (digits) {
+    return [[digits, ...listNationalForms(digits), line]];
+  }
+  return line.split(/[ ,]+/).map(word => {
+    const spellings = [foldAccents(word), foldUmlauts(word)].map(spelling =>
+      spelling.replace(APOSTROPHES, ''),
+    );
+    const wordDigits = PHONE_FRAGMENT.test(word) ? getDigits(word) : '';
+    return [...new Set(wordDigits ? [...spellings, wordDigits] : spellings)];
+  });
+}
+
+function createTermMatchers(query) {
+  return parseQuery(query).map(spellings =>
+    spellings.length === 1
+      ? text => text.includes(spellings[0])
+      : text => spellings.some(spelling => text.includes(spelling)),
+  );
+}
+
+/** Returns a predicate on results of `foldSearchText`: every word of `query` must occur. */
 export function createSearchMatcher(query) {
-  const wordMatchers = normalizeLine(query).split(/[ ,]+/).map(createWordMatcher);
-  return searchText => wordMatchers.every(matchesWord => matchesWord(searchText));
+  const termMatchers = createTermMatchers(query);
+  return text => termMatchers.every(matchesTerm => matchesTerm(text));
+}
+
+/** Returns `{field, text, questionText?}` for each searchable value beyond name and company. */
+function listDetails(lead, questions) {
+  const readings = lead.answers.length > 0 ? readAnswers(lead.answers, questions).readings : [];
+  return [
+    ...DETAIL_FIELDS.filter(field => lead[field]).map(field => ({field, text: lead[field]})),
+    ...lead.notes.map(({text}) => ({field: 'note', text})),
+    ...readings
+      .filter(({type, status}) => TEXT_ANSWER_TYPES.includes(type) && status !== 'withdrawn')
+      .map(({text, value}) => ({
+        field: 'answer',
+        questionText: text,
+        text: Array.isArray(value) ? value.join(', ') : value,
+      })),
+  ];
+}
+
+function getDetailText({field, text}) {
+  return PHONE_FIELDS.includes(field) ? [text, ...listNumberForms(text)].join(' ') : text;
+}
+
+const getNameText = lead => foldSearchText(NAME_FIELDS.map(field => lead[field]).join(' '));
+
+/** Returns what `createLeadSearch` ranks. `questions` is the guide of the lead's event. */
+export function getSearchTexts(lead, questions) {
+  return {
+    nameText: getNameText(lead),
+    detailText: foldSearchText(listDetails(lead, questions).map(getDetailText).join(' ')),
+  };
+}
+
+/** Starts `text` shortly before its first matching word, since a list row shows one line. */
+function createExcerpt(text, isMatch) {
+  const words = text.split(/\s+/);
+  const matchIndex = words.findIndex(word => isMatch(foldSearchText(word)));
+  const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
+  return `${startIndex > 0 ? '… ' : ''}${words.slice(startIndex).join(' ')}`;
+}
+
+export function createLeadSearch(query) {
+  const termMatchers = createTermMatchers(query);
+
+  return {
+    /** Counts the terms that only a detail holds, so 0 ranks first. Returns null for no match. */
+    getRank({nameText, detailText}) {
+      let rank = 0;
+      for (const matchesTerm of termMatchers) {
+        if (!matchesTerm(nameText)) {
+          if (!matchesTerm(detailText)) {
+            return null;
+          }
+          rank += 1;
+        }
+      }
+      return rank;
+    },
+
+    /** Returns the detail that explains a match, or null if name and company explain it. */
+    findMatchedDetail(lead, questions) {
+      const nameText = getNameText(lead);
+      const isMatch = termMatchers.find(matchesTerm => !matchesTerm(nameText));
+      const detail =
+        isMatch &&
+        listDetails(lead, questions).find(other => isMatch(foldSearchText(getDetailText(other))));
+      if (!detail) {
+        return null;
+      }
+      const isContactField = CONTACT_FIELDS.includes(detail.field);
+      return isContactField ? detail : {...detail, text: createExcerpt(detail.text, isMatch)};
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import {CONTACTS} from '../../dev/seed/contacts.mjs';
 import {getRelativeDate} from '../../dev/stack/createTeam.mjs';
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
@@ -16,6 +17,40 @@ test('follow-up', async ({openDevice, saveScreenshot, team}) => {
 
   await getButton('followUps:change').click();
   await saveScreenshot(device.page, 'follow-up-sheet');
+});
+
+test('my follow-ups', async ({openDevice, saveScreenshot, team}) => {
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {getButton, getRow, getText} = createLeadScreens(device);
+  await team.admin.api.createLead({eventId: team.event.id, lastName: 'Probe'});
+  await getButton('leads:filters.myFollowUps').click();
+  await getText('followUps:mine.emptyTitle').waitFor();
+  await saveScreenshot(page, 'my-follow-ups-empty');
+
+  const earlierEvent = await team.admin.api.createEvent({
+    name: 'Packaging Days',
+    startDate: getRelativeDate(-12),
+    endDate: getRelativeDate(-10),
+  });
+  const followUps = [
+    [earlierEvent, 'Send the conveyor quote', getRelativeDate(-3)],
+    [team.event, t('followUps:steps.call'), getRelativeDate(0)],
+    [earlierEvent, 'Book the plant visit with their head of maintenance', getRelativeDate(4)],
+    [team.event, t('followUps:steps.meeting'), getRelativeDate(7)],
+    [team.event, '', null],
+  ];
+  for (const [index, [event, nextStep, dueDate]] of followUps.entries()) {
+    const followUp = {nextStep, dueDate, assigneeId: team.admin.id};
+    await team.admin.api.createLead({eventId: event.id, ...CONTACTS[index], ...followUp});
+  }
+  await getRow('Send the conveyor quote').waitFor();
+  await getRow(t('followUps:title')).waitFor();
+  await saveScreenshot(page, 'my-follow-ups');
+
+  await device.setOffline(true);
+  await getText('followUps:mine.outdated').waitFor();
+  await saveScreenshot(page, 'my-follow-ups-offline');
 });
 
 test('duplicates', async ({openDevice, saveScreenshot, team}) => {

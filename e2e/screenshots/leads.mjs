@@ -21,9 +21,36 @@ test('lead list', async ({openDevice, demoTeam, saveScreenshot}) => {
 
   await device.restart();
   await device.setOffline(true);
-  await page.getByRole('checkbox', {name: getName(demoTeam.leads[0])}).click();
+  await swipeRow(getRow(getName(demoTeam.leads[0])));
+  await getButton('leads:followUp').waitFor();
+  await getButton('leads:favorite').or(getButton('leads:unfavorite')).click();
   await swipeRow(getRow(getName(demoTeam.leads[1])));
   await saveScreenshot(page, 'leads-offline-swipe');
+});
+
+test('lead list filters and search', async ({openDevice, demoTeam, saveScreenshot}) => {
+  const device = await openDevice(demoTeam.admin);
+  const {page, t} = device;
+  const {getButton, openTab} = createLeadScreens(device);
+  await page.getByRole('checkbox', {name: t('leads:tiles.incomplete')}).click();
+  await saveScreenshot(page, 'leads-incomplete');
+
+  await getButton('common:all').click();
+  await getButton('leads:filters.answer').click();
+  await saveScreenshot(page, 'leads-answer-filter');
+  await page.getByRole('radio').first().click();
+  await getButton('leads:filters.member').click();
+  await saveScreenshot(page, 'leads-member-filter');
+  await page.getByRole('radio', {name: t('common:you'), exact: true}).click();
+  await saveScreenshot(page, 'leads-filtered');
+
+  await getButton('common:all').click();
+  await page.getByRole('searchbox').fill('ber');
+  await saveScreenshot(page, 'leads-search');
+
+  await openTab('team');
+  await page.getByRole('button', {name: `${t('followUps:open')}:`}).click();
+  await saveScreenshot(page, 'leads-of-figure');
 });
 
 test('lead list without leads', async ({openDevice, team, saveScreenshot}) => {

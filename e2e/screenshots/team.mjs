@@ -29,12 +29,6 @@ test('team', async ({openDevice, saveScreenshot, demoTeam}) => {
   const device = await openDevice(demoTeam.admin);
   const {page, t} = device;
   const {getButton, openTab} = createLeadScreens(device);
-  await page
-    .getByText(t('team:ownTarget'))
-    .or(page.getByText(t('team:ownTargetReached')))
-    .waitFor();
-  await saveScreenshot(page, 'team-own-target');
-
   await openTab('team');
   await saveScreenshot(page, 'team');
   await scrollToHeading(device, 'team:leads.perDay');

@@ -22,6 +22,23 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/LeadPage'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /follow-up-events:
+    get:
+      operationId: listFollowUpEvents
+      summary: List the events in which an open follow-up is assigned to the member
+      description: A device pulls these events in addition to those that it has selected.
+      x-access: member
+      responses:
+        '200':
+          description: The event ids, in no particular order.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [eventIds]
+                properties:
+                  eventIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /lead-search:
     post:
       operationId: searchLeads

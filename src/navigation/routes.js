@@ -9,14 +9,16 @@ export const ROUTES = Object.freeze({
   EVENT_EDIT: 'EventEdit', // {eventId?}
 
   TABS: 'Tabs',
-  LEADS: 'Leads', // {filter?}
+  LEADS: 'Leads', // {filter?: 'toReview' | 'incomplete' | 'mailFailed'}
   SCAN: 'Scan',
   MATERIALS: 'Materials',
   TEAM: 'Team',
   SETTINGS: 'Settings',
 
+  FILTERED_LEADS: 'FilteredLeads', // {title, filters, eventId?}
+  MY_FOLLOW_UPS: 'MyFollowUps',
   LEAD_DETAIL: 'LeadDetail', // {leadId}
-  LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?, isReviewingBatch?}
+  LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?, isReviewingBatch?, refusedEdit?}
   CARD_RETAKE: 'CardRetake', // {leadId, side?: 'front' | 'back'}
   MERGE: 'Merge', // {leadId, otherLeadId}
   CONTACT_SEARCH: 'ContactSearch', // {email?}

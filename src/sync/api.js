@@ -31,6 +31,10 @@ export async function fetchLeadPage(api, eventId, since) {
   return expandLeads(requireProperty(response, 'leads'));
 }
 
+export async function fetchFollowUpEventIds(api) {
+  return requireProperty(await api.get('/follow-up-events'), 'eventIds').eventIds;
+}
+
 /** @returns {Promise<{snapshot: Schemas['TeamSnapshot'], etag: string} | null>} null if unchanged */
 export async function fetchTeam(api, etag, eventIds = []) {
   const response = await api.get('/team', {

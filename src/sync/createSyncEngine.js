@@ -1,3 +1,4 @@
+import {fetchFollowUpEventIds} from './api';
 import {createNotificationSocket} from './createNotificationSocket';
 import {createCoalescedTask} from './scheduling';
 import {selectFormatMismatchCode, selectIsOnline} from './state/outboxSelectors';
@@ -24,6 +25,7 @@ export function createSyncEngine(context) {
   const runningTasks = new Set();
   const pullRequestersByEventId = new Map();
   let unsubscribers = [];
+  let followUpEventIds = [];
   let isRunning = false;
   let pollTimer = null;
   let backoffTimer = null;
@@ -116,6 +118,17 @@ export function createSyncEngine(context) {
     return [...new Set([...getCurrentEventIds(), ...cachedEventIds])];
   }
 
+  const requestFollowUpEventIds = createRequester(async () => {
+    followUpEventIds = await fetchFollowUpEventIds(context.api);
+  });
+
+  /** The member can have follow-ups in events that this device has never selected. */
+  async function pullFollowUpEvents() {
+    const isListed = await requestFollowUpEventIds();
+    const newEventIds = followUpEventIds.filter(id => !getKnownEventIds().includes(id));
+    return isListed && (await Promise.all(newEventIds.map(requestPull))).every(Boolean);
+  }
+
   function sendOutbox() {
     requestUpload();
     return requestPush();
@@ -150,6 +163,7 @@ export function createSyncEngine(context) {
       retryWithoutBackoff(),
       requestTeamRefresh(),
       ...getKnownEventIds().map(requestPull),
+      pullFollowUpEvents(),
     ];
     return (await Promise.all(requests)).every(Boolean);
   }
@@ -160,7 +174,8 @@ export function createSyncEngine(context) {
     handlers: {
       onConnect: syncNow,
       onTeamChanged: requestTeamRefresh,
-      onLeadsChanged: eventId => getKnownEventIds().includes(eventId) && requestPull(eventId),
+      onLeadsChanged: eventId =>
+        getKnownEventIds().includes(eventId) ? requestPull(eventId) : pullFollowUpEvents(),
     },
   });
 

@@ -1,3 +1,4 @@
+import {findFollowUpEventIds} from '../services/leads/followUpEvents.js';
 import {readLeadPage} from '../services/leads/leadReader.js';
 import {eraseLead} from '../services/leads/leadRemoval.js';
 import {findLeadsByAddress} from '../services/leads/leadSearch.js';
@@ -5,6 +6,10 @@ import {findLeadsByAddress} from '../services/leads/leadSearch.js';
 export async function pullLeads(req, res) {
   const {eventId, since} = req.query;
   res.json(await readLeadPage(req.member.teamId, eventId, since));
+}
+
+export async function listFollowUpEvents(req, res) {
+  res.json({eventIds: await findFollowUpEventIds(req.member)});
 }
 
 export async function searchLeads(req, res) {

@@ -13,6 +13,8 @@ export const Lead = sequelize.define(
     updatedAt: DataTypes.DATE,
     // Set while the lead is soft-deleted, and null for a tombstone.
     deletedAt: DataTypes.DATE,
+    // The member who has yet to do the follow-up.
+    pendingAssigneeId: DataTypes.UUID,
     schemaVersion: DataTypes.SMALLINT,
     // The encrypted JSON of the compact lead or tombstone, exactly as the API returns it.
     document: DataTypes.BLOB,

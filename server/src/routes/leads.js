@@ -1,9 +1,10 @@
 import {Router} from 'express';
-import {createErasure, pullLeads, searchLeads} from '../controllers/leads.js';
+import {createErasure, listFollowUpEvents, pullLeads, searchLeads} from '../controllers/leads.js';
 import {requireAdmin} from '../middleware/requireAdmin.js';
 
 export const leadsRouter = Router();
 
 leadsRouter.get('/leads', pullLeads);
+leadsRouter.get('/follow-up-events', listFollowUpEvents);
 leadsRouter.post('/lead-search', requireAdmin, searchLeads);
 leadsRouter.post('/leads/:id/erasure', requireAdmin, createErasure);

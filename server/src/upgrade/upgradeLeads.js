@@ -1,4 +1,4 @@
-import {replaceMemberIds, upgradeLead} from '@fairjot/domain';
+import {getPendingAssigneeId, replaceMemberIds, upgradeLead} from '@fairjot/domain';
 import {sequelize} from '../config/database.js';
 import {Event, Lead, Member, Question, Team} from '../models/index.js';
 import {decryptBuffer} from '../services/encryption.js';
@@ -55,6 +55,7 @@ async function upgradeBatch(batch, transaction) {
     const values = {
       version,
       sequenceNumber: event.sequenceNumber + index + 1,
+      pendingAssigneeId: getPendingAssigneeId(lead),
       schemaVersion: SCHEMA_VERSION,
       document: encryptLead(teamKey, {...lead, version}),
     };

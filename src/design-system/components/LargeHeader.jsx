@@ -7,8 +7,18 @@ import Pressable from './Pressable';
 import Row from './Row';
 import Text from './Text';
 
-/** The header of a tab. `onSubtitlePress` turns the subtitle into a button. */
-export default function LargeHeader({title, subtitle, onSubtitlePress, color, actions}) {
+/**
+ * The header of a tab. `onSubtitlePress` turns the subtitle into a button, in which the texts of
+ * `subtitleDetails` stay visible when a long subtitle is cut short.
+ */
+export default function LargeHeader({
+  title,
+  subtitle,
+  subtitleDetails = [],
+  onSubtitlePress,
+  color,
+  actions,
+}) {
   const {colors} = useTheme();
   return (
     <Row style={styles.header}>
@@ -26,6 +36,11 @@ export default function LargeHeader({title, subtitle, onSubtitlePress, color, ac
             <Text variant="label" color="primaryText" numberOfLines={1} style={styles.subtitle}>
               {subtitle}
             </Text>
+            {subtitleDetails.length > 0 && (
+              <Text variant="label" color="primaryText" numberOfLines={1} style={styles.details}>
+                {`· ${subtitleDetails.join(' · ')}`}
+              </Text>
+            )}
             <ChevronDown size={16} color={colors.primaryText} style={styles.chevron} />
           </Pressable>
         ) : null}
@@ -56,5 +71,6 @@ const styles = StyleSheet.create({
     paddingTop: SUBTITLE_OVERLAP,
   },
   subtitle: {flexShrink: 1},
+  details: {flexShrink: 0, maxWidth: '70%'},
   chevron: {flexShrink: 0},
 });

@@ -1,16 +1,13 @@
-import {createDuplicateIndex, findDuplicate, getDuplicateKeys} from '@fairjot/domain';
+import {
+  createDuplicateIndex,
+  findDuplicate,
+  getDuplicateKeys,
+  memoizeByLead,
+} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectEventLeads} from '../../sync';
 
-// A lead keeps its identity until it changes, so its keys are computed once.
-const keysByLead = new WeakMap();
-
-function getCachedKeys(lead) {
-  if (!keysByLead.has(lead)) {
-    keysByLead.set(lead, getDuplicateKeys(lead));
-  }
-  return keysByLead.get(lead);
-}
+const getCachedKeys = memoizeByLead(getDuplicateKeys);
 
 const selectDuplicateIndex = createSelector([selectEventLeads], leads =>
   createDuplicateIndex(leads, getCachedKeys),

@@ -1,59 +1,19 @@
-import {
-  calculateScore,
-  createSearchMatcher,
-  getSearchText,
-  isCapturedBy,
-  needsFollowUp,
-} from '@fairjot/domain';
+import {calculateScore} from '@fairjot/domain';
 
-export const NO_FILTERS = Object.freeze({
-  mine: false,
-  favorites: false,
-  minScore: 0,
-  toReview: false,
-  myFollowUps: false,
-  needsFollowUp: false,
-});
+export const NO_FILTERS = Object.freeze({});
 export const SORT_ORDERS = ['newest', 'score', 'dueDate'];
 
-const searchTextsByLead = new WeakMap();
-
-/** A lead keeps its identity until it changes, so its search text is built once. */
-export function getCachedSearchText(lead) {
-  let searchText = searchTextsByLead.get(lead);
-  if (searchText === undefined) {
-    searchText = getSearchText(lead);
-    searchTextsByLead.set(lead, searchText);
+/** Returns the matches of `search`, best first. `leads` gives the order among equals. */
+export function searchLeads(leads, search, getSearchTexts) {
+  const leadsByRank = [];
+  for (const lead of leads) {
+    const rank = search.getRank(getSearchTexts(lead));
+    if (rank !== null) {
+      leadsByRank[rank] ??= [];
+      leadsByRank[rank].push(lead);
+    }
   }
-  return searchText;
-}
-
-export function hasActiveFilter(filters) {
-  return Object.values(filters).some(Boolean);
-}
-
-export function searchLeads(leads, query) {
-  if (query.trim() === '') {
-    return leads;
-  }
-  const isMatch = createSearchMatcher(query);
-  return leads.filter(lead => isMatch(getCachedSearchText(lead)));
-}
-
-export function filterLeads(leads, filters, {memberId, criteria}) {
-  if (!hasActiveFilter(filters)) {
-    return leads;
-  }
-  const {mine, favorites, minScore, toReview, myFollowUps} = filters;
-  return leads.filter(
-    lead =>
-      (!mine || isCapturedBy(lead, memberId)) &&
-      (!favorites || lead.favorite) &&
-      (!toReview || !lead.isReviewed) &&
-      (!myFollowUps || (lead.assigneeId === memberId && !lead.isFollowUpDone)) &&
-      (!filters.needsFollowUp || needsFollowUp(lead, criteria)) &&
-      (minScore === 0 || calculateScore(lead.ratings, criteria) >= minScore),
-  );
+  return leadsByRank.flat();
 }
 
 function sortByRank(leads, getRank) {

@@ -1,1 +1,2 @@
-export {default as OwnTargetCard} from './components/OwnTargetCard';
+export {useOwnProgressText} from './hooks/useOwnProgressText';
+export {selectMembersByName} from './selectors';

@@ -8,6 +8,9 @@ import {selectActor, selectCurrentEventId} from './teamSelectors';
 
 export const selectConfirmedLeadsById = state => state.leads.byId;
 
+/** True while the store holds only the newest of the leads that are on this device. */
+export const selectAreLeadsLoading = state => state.leads.isLoading;
+
 /** Tells whether at least one page of the event's leads is on this device. */
 export const selectIsEventPulled = (state, eventId) => state.leads.pulledEventIds.includes(eventId);
 
@@ -85,6 +88,16 @@ export const selectEventLeads = createSelector([selectEventLeadsWithDeleted], le
 /** `(state, eventId)`: the event's soft-deleted leads. */
 export const selectDeletedEventLeads = createSelector([selectEventLeadsWithDeleted], leads =>
   leads.filter(lead => lead.deleted),
+);
+
+/** The leads of all events on this device without the deleted ones, in no particular order. */
+export const selectAllLeads = createSelector(
+  [selectConfirmedLeadsById, selectPendingLeadsById],
+  (confirmedLeadsById, pendingLeadsById) =>
+    Object.values(confirmedLeadsById)
+      .filter(lead => !pendingLeadsById.has(lead.id))
+      .concat([...pendingLeadsById.values()])
+      .filter(lead => !lead.erased && !lead.deleted),
 );
 
 export const selectCurrentLeads = state => selectEventLeads(state, selectCurrentEventId(state));

@@ -3,7 +3,7 @@ import {createSlice, original} from '@reduxjs/toolkit';
 /** Holds leads and tombstones as the server confirmed them. Pending changes are in the outbox. */
 const leadsSlice = createSlice({
   name: 'leads',
-  initialState: {byId: {}, pulledEventIds: []},
+  initialState: {byId: {}, pulledEventIds: [], isLoading: false},
   reducers: {
     leadsStored(state, {payload: leads}) {
       if (leads.length === 0) {

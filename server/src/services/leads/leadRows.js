@@ -44,13 +44,14 @@ export async function upsertLeadRows({teamId, event, rows, timestamp}, transacti
   const [, rowCount] = await sequelize.query(
     `WITH updated_event AS (UPDATE events SET sequence_number = $lastNumber WHERE id = $eventId)
      INSERT INTO leads (team_id, event_id, updated_at, schema_version,
-                        id, sequence_number, version, deleted_at, document)
+                        id, sequence_number, version, deleted_at, pending_assignee_id, document)
      SELECT $teamId, $eventId, $timestamp, ${SCHEMA_VERSION}, *
      FROM unnest($ids::uuid[], $sequenceNumbers::integer[], $versions::integer[],
-                 $deletionTimes::timestamptz[], $documents::bytea[])
+                 $deletionTimes::timestamptz[], $assigneeIds::uuid[], $documents::bytea[])
      ON CONFLICT (id) DO UPDATE SET
        sequence_number = excluded.sequence_number, version = excluded.version,
        updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
+       pending_assignee_id = excluded.pending_assignee_id,
        schema_version = excluded.schema_version, document = excluded.document
      WHERE leads.event_id = excluded.event_id`,
     {
@@ -63,6 +64,7 @@ export async function upsertLeadRows({teamId, event, rows, timestamp}, transacti
         sequenceNumbers: rows.map((_row, index) => event.sequenceNumber + index + 1),
         versions: rows.map(row => row.version),
         deletionTimes: rows.map(row => row.deletedAt),
+        assigneeIds: rows.map(row => row.pendingAssigneeId),
         documents: rows.map(row => row.document),
       },
       type: QueryTypes.INSERT,

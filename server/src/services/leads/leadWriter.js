@@ -1,3 +1,4 @@
+import {getPendingAssigneeId} from '@fairjot/domain';
 import {sequelize} from '../../config/database.js';
 import {notifyTeam} from '../notifications.js';
 import {getTeamKey} from '../teamKeys.js';
@@ -50,6 +51,7 @@ function createRow(teamKey, lead) {
     id: lead.id,
     version: lead.version,
     deletedAt: lead.deletedAt ?? null,
+    pendingAssigneeId: getPendingAssigneeId(lead),
     document: encryptLead(teamKey, lead),
   };
 }

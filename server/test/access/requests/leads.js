@@ -36,6 +36,10 @@ export default {
     await saveLead(member, event, {lastName: marker});
     return {send: api => api.get('/leads').query({eventId: event.id})};
   },
+  async listFollowUpEvents({member, event, marker}) {
+    await saveLead(member, event, {lastName: marker, assigneeId: member.id});
+    return {send: api => api.get('/follow-up-events'), foreignStatus: 200, secrets: [event.id]};
+  },
   async eraseLead({member, event, marker}) {
     const lead = await saveLead(member, event, {lastName: marker});
     return {send: api => api.post(`/leads/${lead.id}/erasure`)};

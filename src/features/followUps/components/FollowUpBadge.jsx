@@ -5,7 +5,7 @@ import {CalendarClock} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {getToday} from '../getToday';
 
-function StatusBadge({lead}) {
+function StatusBadge({lead, isOverdueOnly}) {
   const {t} = useTranslation('followUps');
   const {formatDayMonth} = useFormatters();
   const status = getFollowUpStatus(lead, getToday());
@@ -13,7 +13,7 @@ function StatusBadge({lead}) {
   if (status === 'overdue') {
     return <Badge tone="danger" icon={CalendarClock} label={t('overdue')} />;
   }
-  if (status === 'open') {
+  if (status === 'open' && !isOverdueOnly) {
     return (
       <Badge
         icon={CalendarClock}
@@ -25,6 +25,6 @@ function StatusBadge({lead}) {
 }
 
 /** Marks a lead with an open follow-up. Most rows have none, and skip the hooks and date math. */
-export default function FollowUpBadge({lead}) {
-  return hasFollowUp(lead) && <StatusBadge lead={lead} />;
+export default function FollowUpBadge({lead, isOverdueOnly = false}) {
+  return hasFollowUp(lead) && <StatusBadge lead={lead} isOverdueOnly={isOverdueOnly} />;
 }

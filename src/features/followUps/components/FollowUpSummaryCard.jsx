@@ -2,10 +2,11 @@ import {countFollowUps, HIGH_SCORE} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {createSelector} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Banner,
   Card,
+  Pressable,
   radius,
   Row,
   SectionHeader,
@@ -23,12 +24,11 @@ const selectFollowUpCounts = createSelector(
   countFollowUps,
 );
 
-function Figure({label, count, tone}) {
+function Figure({label, count, tone, onPress}) {
   const {tint, text} = useTheme().tones[tone];
   return (
-    <View
-      accessible
-      role="group"
+    <Pressable
+      onPress={onPress}
       aria-label={`${label}: ${count}`}
       style={[styles.figure, {backgroundColor: tint}]}>
       <Text variant="heading" color={text}>
@@ -37,7 +37,7 @@ function Figure({label, count, tone}) {
       <Text variant="captionStrong" color={text} align="center">
         {label}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
@@ -45,28 +45,43 @@ export default function FollowUpSummaryCard() {
   const {t} = useTranslation('followUps');
   const navigation = useNavigation();
   const counts = useFocusedSelector(state => selectFollowUpCounts(state, getToday()));
-  const openLeads = filter => navigation.navigate(ROUTES.LEADS, {filter});
+  const openLeads = followUp =>
+    navigation.navigate(ROUTES.FILTERED_LEADS, {
+      title: t(`summary.listTitles.${followUp}`),
+      filters: {followUp},
+    });
 
   return (
     <Card style={styles.card}>
       <SectionHeader
         title={t('summary.title')}
         actionLabel={t('summary.showMine')}
-        onAction={() => openLeads('myFollowUps')}
+        onAction={() => navigation.navigate(ROUTES.MY_FOLLOW_UPS)}
       />
       <Row align="stretch">
-        <Figure label={t('open')} count={counts.open} tone="primary" />
+        <Figure
+          label={t('open')}
+          count={counts.open}
+          tone="primary"
+          onPress={() => openLeads('open')}
+        />
         <Figure
           label={t('overdue')}
           count={counts.overdue}
           tone={counts.overdue > 0 ? 'danger' : 'neutral'}
+          onPress={() => openLeads('overdue')}
         />
-        <Figure label={t('isDone')} count={counts.done} tone="success" />
+        <Figure
+          label={t('isDone')}
+          count={counts.done}
+          tone="success"
+          onPress={() => openLeads('done')}
+        />
       </Row>
       {counts.missing > 0 && (
         <Banner
           message={t('summary.missing', {count: counts.missing, score: HIGH_SCORE})}
-          onPress={() => openLeads('needsFollowUp')}
+          onPress={() => openLeads('missing')}
         />
       )}
     </Card>

@@ -1,12 +1,15 @@
-import {isNewScan} from '@fairjot/domain';
-import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../navigation/routes';
+import {spacing} from '../../../design-system';
+import {useLeadName, useMemberName} from '../../../hooks';
 import {selectLeadById} from '../../../sync';
 import {FollowUpSheet} from '../../followUps';
+import {useAgeFormatter} from '../hooks/useAgeFormatter';
+import {useOpenLead} from '../hooks/useOpenLead';
 import {useSwipeActions} from '../hooks/useSwipeActions';
+import {selectCompletionCheck} from '../listSelectors';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import LeadRow from './LeadRow';
 
@@ -19,33 +22,38 @@ const DRAW_DISTANCE_SCROLLED = 250;
 
 const getLeadId = lead => lead.id;
 
-/**
- * The rows, and the sheets of their swipe actions. A new scan, and every row while `isReviewList`,
- * opens the form. Other props go to the FlashList.
- */
-export default function LeadList({leads, now, isReviewList, ...listProps}) {
-  const navigation = useNavigation();
+/** One event's rows, and the sheets of their swipe actions. Other props go to the FlashList. */
+export default function LeadList({eventId, leads, search, now, isReviewList, ...listProps}) {
   // The lead id outlives `name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({name: null, leadId: null});
   const sheetLead = useSelector(state => sheet.leadId && selectLeadById(state, sheet.leadId));
   const [isScrolled, setIsScrolled] = useState(false);
   const closeSheet = () => setSheet({...sheet, name: null});
 
-  const openLead = useCallback(
-    lead =>
-      isReviewList || isNewScan(lead)
-        ? navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, isReviewingBatch: true})
-        : navigation.navigate(ROUTES.LEAD_DETAIL, {leadId: lead.id}),
-    [navigation, isReviewList],
-  );
+  const openLead = useOpenLead(isReviewList);
   const openSheet = useCallback((name, lead) => setSheet({name, leadId: lead.id}), []);
   const getSwipeActions = useSwipeActions(openSheet);
+  const isComplete = useSelector(state => selectCompletionCheck(state, eventId));
+  const getName = useLeadName();
+  const getMemberName = useMemberName();
+  const formatAge = useAgeFormatter(now);
+  const getByline = useCallback(
+    lead => `${getMemberName(lead.ownerId)} · ${formatAge(lead.createdAt)}`,
+    [getMemberName, formatAge],
+  );
 
-  const renderRow = useCallback(
-    ({item}) => (
-      <LeadRow lead={item} now={now} getSwipeActions={getSwipeActions} onOpen={openLead} />
-    ),
-    [now, getSwipeActions, openLead],
+  const renderRow = ({item, index}) => (
+    <LeadRow
+      lead={item}
+      isFirst={index === 0}
+      isLast={index === leads.length - 1}
+      search={search}
+      getName={getName}
+      getByline={getByline}
+      getSwipeActions={getSwipeActions}
+      isComplete={isComplete}
+      onOpen={openLead}
+    />
   );
 
   return (
@@ -59,6 +67,7 @@ export default function LeadList({leads, now, isReviewList, ...listProps}) {
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
         {...listProps}
       />
       {sheetLead && (
@@ -70,3 +79,5 @@ export default function LeadList({leads, now, isReviewList, ...listProps}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({content: {paddingBottom: spacing.lg}});

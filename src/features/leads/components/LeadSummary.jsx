@@ -1,24 +1,14 @@
 import {getDisplayName} from '@fairjot/domain';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CardThumbnail} from '../../../components';
 import {Avatar, Row, sizes, spacing, Text} from '../../../design-system';
 import {useLeadName} from '../../../hooks';
 import {getPositionParts} from '../leadText';
+import RecognitionLine from './RecognitionLine';
 import ScoreBadge from './ScoreBadge';
 
 const THUMBNAIL_WIDTH = 68;
-const STATUS_KEYS = {pending: 'recognition.waiting', failed: 'recognition.unreadable'};
 const LINE_PROPS = {variant: 'bodySmall', color: 'textSecondary', numberOfLines: 1};
-
-function RecognitionLine({lead: {ocrStatus}}) {
-  const {t} = useTranslation('leads');
-  return (
-    <Text {...LINE_PROPS} color={ocrStatus === 'failed' ? 'danger' : 'textSecondary'}>
-      {t(STATUS_KEYS[ocrStatus] ?? 'recognition.unnamed')}
-    </Text>
-  );
-}
 
 function PositionLine({lead}) {
   // The company comes first, because a long line is cut short.
@@ -28,9 +18,9 @@ function PositionLine({lead}) {
 
 /**
  * The avatar, name, score and position of a lead, with `children` below. A scan without a name
- * shows its card and recognition status. `nameInset` keeps the name clear of a corner button.
+ * shows its card and recognition status.
  */
-export default function LeadSummary({lead, nameInset = 0, children}) {
+export default function LeadSummary({lead, children}) {
   const name = useLeadName()(lead);
   const isUnnamed = getDisplayName(lead) === '';
 
@@ -42,7 +32,7 @@ export default function LeadSummary({lead, nameInset = 0, children}) {
         <Avatar name={name} />
       )}
       <View style={styles.lines}>
-        <View style={{marginRight: nameInset}}>
+        <View>
           <Row>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {name}

@@ -9,7 +9,7 @@ import {ROUTES} from '../../../navigation/routes';
 import {selectIsEventPulled, selectIsOnline, selectSyncErrorCode} from '../../../sync';
 
 /** Stands in for the list while the device has no lead of the event. */
-export default function LeadsPlaceholder({eventId, isRetrying, onRetry}) {
+export default function LeadsPlaceholder({eventId, canCapture = true, isRetrying, onRetry}) {
   const {t} = useTranslation('leads');
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -22,7 +22,7 @@ export default function LeadsPlaceholder({eventId, isRetrying, onRetry}) {
     setErrorCode(syncErrorCode);
   }
 
-  const captureActions = {
+  const captureActions = canCapture && {
     action: {label: t('scanCard'), icon: ScanLine, onPress: () => navigation.navigate(ROUTES.SCAN)},
     secondaryAction: {
       label: t('enterManually'),
@@ -46,7 +46,7 @@ export default function LeadsPlaceholder({eventId, isRetrying, onRetry}) {
         icon={CloudOff}
         tone="warning"
         title={t('list.offlineTitle')}
-        message={t('list.offlineMessage')}
+        message={t(canCapture ? 'list.offlineMessage' : 'list.offlineReadMessage')}
         {...captureActions}
       />
     );

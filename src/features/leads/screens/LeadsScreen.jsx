@@ -1,51 +1,44 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {EventNotice} from '../../../components';
-import {Screen, SearchBar, spacing} from '../../../design-system';
-import {useCurrentTime, useFocusedSelector, useRefresh} from '../../../hooks';
-import {useFormatters} from '../../../i18n';
-import {selectCurrentEvent, selectEventLeads} from '../../../sync';
+import {Screen, spacing} from '../../../design-system';
+import {useCurrentTime, useRefresh} from '../../../hooks';
+import {selectAreLeadsLoading, selectCurrentEvent} from '../../../sync';
 import {OwnMailFailureBanner} from '../../mail';
 import {SyncBanner} from '../../syncStatus';
-import {OwnTargetCard} from '../../team';
+import DraftNotice from '../components/DraftNotice';
 import LeadFilterBar from '../components/LeadFilterBar';
 import LeadList from '../components/LeadList';
+import LeadSearchBar from '../components/LeadSearchBar';
 import LeadsHeader from '../components/LeadsHeader';
 import LeadsPlaceholder from '../components/LeadsPlaceholder';
+import LeadTiles, {findSelectedTile} from '../components/LeadTiles';
+import LoadingRows from '../components/LoadingRows';
 import NoMatchingLeads from '../components/NoMatchingLeads';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
+import {selectTileCounts, TILE_FILTERS} from '../listSelectors';
 
-// The list header renders on every keystroke and filter change. These parts skip that render.
-const StatusCards = memo(function StatusCards() {
+// The list header renders on every keystroke and filter change. This part skips that render.
+const Notices = memo(function Notices() {
+  const isLoading = useSelector(selectAreLeadsLoading);
   return (
     <>
       <SyncBanner />
       <EventNotice />
-      <OwnMailFailureBanner />
-      <OwnTargetCard />
+      <DraftNotice />
+      {/* It would announce the failure of an older lead as new once that lead is loaded. */}
+      {!isLoading && <OwnMailFailureBanner />}
     </>
   );
 });
 
-const LeadSearchBar = memo(function LeadSearchBar({leadCount, query, onChange}) {
-  const {t} = useTranslation('leads');
-  const {formatNumber} = useFormatters();
-  return (
-    <SearchBar
-      label={t('list.search')}
-      placeholder={t('list.searchPlaceholder', {
-        count: leadCount,
-        formattedCount: formatNumber(leadCount),
-      })}
-      value={query}
-      onChangeText={onChange}
-    />
-  );
-});
+function EmptyResult({eventId, selectedTile, onShowAll}) {
+  const count = useSelector(state => selectTileCounts(state, eventId)[selectedTile]);
+  return <NoMatchingLeads completedTile={count === 0 && selectedTile} onShowAll={onShowAll} />;
+}
 
 function EventLeads({event, navigation, route}) {
   const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
@@ -56,9 +49,9 @@ function EventLeads({event, navigation, route}) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sortOrder, setSortOrder] = useState('newest');
-  const leads = useFocusedSelector(state => selectEventLeads(state, event.id));
-  const unreviewedCount = useMemo(() => leads.filter(lead => !lead.isReviewed).length, [leads]);
-  const visibleLeads = useVisibleLeads(leads, {query, filters, sortOrder});
+  const {leadCount, visibleLeads, search} = useVisibleLeads(event.id, {query, filters, sortOrder});
+  const isLoading = useSelector(selectAreLeadsLoading);
+  const selectedTile = findSelectedTile(filters);
 
   const resetList = useCallback(newFilters => {
     setQuery('');
@@ -71,13 +64,13 @@ function EventLeads({event, navigation, route}) {
     listRef.current?.scrollToTop();
   }, []);
 
-  const requestedFilter = route.params?.filter;
+  const requestedTile = route.params?.filter;
   useEffect(() => {
-    if (requestedFilter) {
-      resetList({...NO_FILTERS, [requestedFilter]: true});
+    if (requestedTile) {
+      resetList(TILE_FILTERS[requestedTile]);
       navigation.setParams({filter: undefined});
     }
-  }, [requestedFilter, resetList, navigation]);
+  }, [requestedTile, resetList, navigation]);
 
   const header = (
     <LeadsHeader
@@ -87,12 +80,16 @@ function EventLeads({event, navigation, route}) {
       onSortOrderChange={changeSortOrder}
     />
   );
+  const tiles = (
+    <LeadTiles eventId={event.id} selectedName={selectedTile} onFiltersChange={resetList} />
+  );
 
-  if (leads.length === 0) {
+  if (leadCount === 0) {
     return (
       <Screen header={header} refreshControl={refreshControl}>
-        <SyncBanner />
-        <EventNotice />
+        <Notices />
+        {/* Follow-ups from earlier events can be due before this one has a lead. */}
+        {tiles}
         <LeadsPlaceholder eventId={event.id} isRetrying={isRefreshing} onRetry={refreshLeads} />
       </Screen>
     );
@@ -102,28 +99,31 @@ function EventLeads({event, navigation, route}) {
     <Screen header={header} isScrollable={false} isPadded={false}>
       <LeadList
         ref={listRef}
+        eventId={event.id}
         leads={visibleLeads}
+        search={search}
         now={now}
         isReviewList={filters.toReview}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.controls}>
-            <StatusCards />
-            <View style={styles.search}>
-              <LeadSearchBar leadCount={leads.length} query={query} onChange={setQuery} />
-              <LeadFilterBar
-                filters={filters}
-                unreviewedCount={unreviewedCount}
-                onChange={setFilters}
-              />
+            <View style={styles.overview}>
+              <Notices />
+              <LeadSearchBar leadCount={leadCount} query={query} onChange={setQuery} />
+              {tiles}
             </View>
+            <LeadFilterBar eventId={event.id} filters={filters} onChange={setFilters} />
           </View>
         }
+        ListFooterComponent={isLoading ? LoadingRows : null}
         ListEmptyComponent={
-          <NoMatchingLeads
-            isReviewDone={filters.toReview && unreviewedCount === 0}
-            onShowAll={() => resetList(NO_FILTERS)}
-          />
+          isLoading ? null : (
+            <EmptyResult
+              eventId={event.id}
+              selectedTile={selectedTile}
+              onShowAll={() => resetList(NO_FILTERS)}
+            />
+          )
         }
       />
     </Screen>
@@ -137,6 +137,6 @@ export default function LeadsScreen(props) {
 }
 
 const styles = StyleSheet.create({
-  controls: {gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
-  search: {gap: 6, paddingBottom: spacing.xxs},
+  controls: {gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  overview: {gap: spacing.sm},
 });

@@ -1,4 +1,4 @@
-import {createSearchMatcher, foldAccents, foldUmlauts} from '@fairjot/domain';
+import {createSearchMatcher, foldSearchText} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -19,7 +19,7 @@ const compareAdminsFirst = (first, second) =>
 function filterMembers(members, query) {
   const matchesQuery = createSearchMatcher(query);
   return members.filter(({displayName, email}) =>
-    matchesQuery(`${foldAccents(`${displayName} ${email ?? ''}`)} ${foldUmlauts(displayName)}`),
+    matchesQuery(foldSearchText(`${displayName} ${email ?? ''}`)),
   );
 }
 

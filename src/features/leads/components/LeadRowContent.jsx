@@ -1,0 +1,105 @@
+import {getDisplayName, getFullName} from '@fairjot/domain';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {CardThumbnail} from '../../../components';
+import {Avatar, spacing, Text, useTheme} from '../../../design-system';
+import {Star} from '../../../design-system/icons';
+import {selectEventQuestions} from '../../../sync';
+import LeadRowBadges from './LeadRowBadges';
+import RecognitionLine from './RecognitionLine';
+
+const AVATAR_SIZE = 40;
+
+const FavoriteMark = memo(function FavoriteMark() {
+  const {t} = useTranslation('leads');
+  const {colors} = useTheme();
+  return (
+    <View accessible role="img" aria-label={t('favorite')}>
+      <Star size={14} color={colors.star} fill={colors.star} />
+    </View>
+  );
+});
+
+/** Names the field that matches `search`, unless the row already shows it. */
+function MatchedDetail({lead, search}) {
+  const {t} = useTranslation('leads');
+  const questions = useSelector(state => selectEventQuestions(state, lead.eventId));
+  const detail = search.findMatchedDetail(lead, questions);
+  if (!detail) {
+    return null;
+  }
+  const {field, questionText, text} = detail;
+  return (
+    <View style={styles.line}>
+      <Text variant="captionStrong" color="primaryText" numberOfLines={1} style={styles.label}>
+        {questionText ?? t([`common:fields.${field}`, `list.matchedFields.${field}`])}
+      </Text>
+      <Text variant="caption" numberOfLines={1} style={styles.excerpt}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** `getName` and `getByline` take the lead. `search` is null without a query. */
+export default function LeadRowContent({lead, search, getName, getByline, isComplete}) {
+  const name = getName(lead);
+  const isUnnamed = getDisplayName(lead) === '';
+
+  return (
+    <>
+      {isUnnamed ? (
+        <CardThumbnail lead={lead} width={AVATAR_SIZE} height={AVATAR_SIZE} />
+      ) : (
+        <Avatar name={name} size={AVATAR_SIZE} />
+      )}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          {lead.favorite && <FavoriteMark />}
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.byline}>
+            {getByline(lead)}
+          </Text>
+        </View>
+        <View style={styles.statusLine}>
+          {isUnnamed ? (
+            <RecognitionLine lead={lead} style={styles.company} />
+          ) : (
+            <Text
+              variant="bodySmall"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.company}>
+              {(getFullName(lead) && lead.company) || lead.title || lead.email}
+            </Text>
+          )}
+          <LeadRowBadges lead={lead} isComplete={isComplete(lead)} />
+        </View>
+        {search && <MatchedDetail lead={lead} search={search} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {flex: 1},
+  line: {flexDirection: 'row', alignItems: 'center', columnGap: 6},
+  name: {maxWidth: '70%'},
+  byline: {flex: 1, textAlign: 'right'},
+  // Badges wrap once they would leave the company less than its flexBasis.
+  statusLine: {
+    minHeight: 22,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  company: {flexGrow: 1, flexShrink: 1, flexBasis: 88},
+  label: {maxWidth: '50%'},
+  excerpt: {flex: 1},
+});

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {Text} from '../../../design-system';
+
+const STATUS_KEYS = {pending: 'recognition.waiting', failed: 'recognition.unreadable'};
+
+/** Says why a scan has no name. */
+export default function RecognitionLine({lead: {ocrStatus}, style}) {
+  const {t} = useTranslation('leads');
+  return (
+    <Text
+      variant="bodySmall"
+      color={ocrStatus === 'failed' ? 'danger' : 'textSecondary'}
+      numberOfLines={1}
+      style={style}>
+      {t(STATUS_KEYS[ocrStatus] ?? 'recognition.unnamed')}
+    </Text>
+  );
+}

@@ -1,0 +1,118 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  SkeletonList,
+  spacing,
+  Text,
+} from '../../../design-system';
+import {SearchX} from '../../../design-system/icons';
+import {useCurrentTime, useRefresh} from '../../../hooks';
+import {useErrorMessage} from '../../../i18n';
+import {
+  selectCurrentEventId,
+  selectEventById,
+  selectIsEventPulled,
+  selectIsOnline,
+  useEventGuide,
+  useSession,
+} from '../../../sync';
+import LeadList from '../components/LeadList';
+import LeadSearchBar from '../components/LeadSearchBar';
+import LeadsPlaceholder from '../components/LeadsPlaceholder';
+import NoMatchingLeads from '../components/NoMatchingLeads';
+import SortButton from '../components/SortButton';
+import {useVisibleLeads} from '../hooks/useVisibleLeads';
+
+function Results({eventId, filters, sortOrder}) {
+  const {t} = useTranslation('leads');
+  const {refreshControl} = useRefresh();
+  const now = useCurrentTime();
+  const [query, setQuery] = useState('');
+  const eventName = useSelector(state => selectEventById(state, eventId)?.name);
+  const {filteredCount, visibleLeads, search} = useVisibleLeads(eventId, {
+    query,
+    filters,
+    sortOrder,
+  });
+
+  if (filteredCount === 0) {
+    return <EmptyState icon={SearchX} title={t('list.noResultsTitle')} message={eventName} />;
+  }
+  return (
+    <LeadList
+      // The key returns to the first row when the order changes.
+      key={sortOrder}
+      eventId={eventId}
+      leads={visibleLeads}
+      search={search}
+      now={now}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <View style={styles.controls}>
+          <LeadSearchBar leadCount={filteredCount} query={query} onChange={setQuery} />
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {eventName}
+          </Text>
+        </View>
+      }
+      ListEmptyComponent={<NoMatchingLeads onShowAll={() => setQuery('')} />}
+    />
+  );
+}
+
+/** The leads behind a figure. Showing another event does not change the current one. */
+export default function FilteredLeadsScreen({route}) {
+  const {title, filters} = route.params;
+  const session = useSession();
+  const getErrorMessage = useErrorMessage();
+  const eventId = useSelector(state => route.params.eventId ?? selectCurrentEventId(state));
+  const isPulled = useSelector(state => selectIsEventPulled(state, eventId));
+  const isOnline = useSelector(selectIsOnline);
+  const guide = useEventGuide(eventId);
+  const [sortOrder, setSortOrder] = useState('newest');
+
+  useEffect(() => {
+    session.pullEvent(eventId);
+  }, [session, eventId, isOnline]);
+
+  if (!isPulled || guide.isMissing) {
+    const guideState = guide.error ? (
+      <ErrorState message={getErrorMessage(guide.error)} onRetry={guide.retryLoading} />
+    ) : (
+      <SkeletonList rowCount={6} />
+    );
+    return (
+      <Screen header={<Header title={title} />}>
+        {isPulled ? (
+          guideState
+        ) : (
+          <LeadsPlaceholder
+            eventId={eventId}
+            canCapture={false}
+            onRetry={() => session.pullEvent(eventId)}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const sortButton = <SortButton sortOrder={sortOrder} onChange={setSortOrder} />;
+  return (
+    <Screen
+      header={<Header title={title} actions={sortButton} />}
+      isScrollable={false}
+      isPadded={false}>
+      <Results eventId={eventId} filters={filters} sortOrder={sortOrder} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+});
