@@ -79,6 +79,7 @@ const FEATURE_ORDER = [
   'conversation',
   'scan',
   'mail',
+  'report',
   'branding',
   'settings',
   'events',

@@ -40,5 +40,7 @@ export function createBrowserPlatform({apiUrl}) {
     // A browser has neither a launch screen nor a haptic engine.
     splash: {async hideSplash() {}},
     haptics: {playHaptic() {}},
+    // A page cannot detect a screen reader.
+    accessibility: {isScreenReaderEnabled: async () => false},
   };
 }

@@ -62,6 +62,7 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
     },
     splash: {hideSplash: createAsyncMock()},
     haptics: {playHaptic: jest.fn()},
+    accessibility: {isScreenReaderEnabled: jest.fn(async () => false)},
 
     controls: {
       ...memoryPlatform.controls,

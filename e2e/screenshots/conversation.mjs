@@ -51,12 +51,12 @@ test('rating, questionnaire and notes', async ({openDevice, team, saveScreenshot
   await saveScreenshot(page, 'questionnaire-multiple');
   await getButton('next').click();
   await getChoice(t('no')).click();
-  await getButton('next').click();
   await page.getByRole('textbox').fill('Service within 24 hours');
   await saveScreenshot(page, 'questionnaire-text');
   await getButton('next').click();
-  await page.getByRole('radio').nth(3).click();
+  await page.getByRole('heading', {name: scale.text}).waitFor();
   await saveScreenshot(page, 'questionnaire-scale');
+  await page.getByRole('radio').nth(3).click();
   await getButton('finish').click();
   await scrollToTop(getText('conversation:questionnaire.title'));
   await saveScreenshot(page, 'conversation-answers');
@@ -128,14 +128,14 @@ test('sketch, signature and permissions', async ({openDevice, team, saveScreensh
   const logoId = await api.uploadMedia({kind: 'logo', content: SAMPLE_LOGO.content});
   await api.patch('/team', {logoId});
   const device = await openVisitor(openDevice, team);
-  const {page, getButton, getText} = device;
+  const {page, getButton, getStage, getText} = device;
 
   await getButton('conversation:actions.sketch').click();
   await saveScreenshot(page, 'sketch-empty');
   await device.drawSignature();
   await getButton('conversation:sketch.save').click();
 
-  await getButton('conversation:actions.signature').click();
+  await getStage('consent').click();
   await device.drawSignature();
   await saveScreenshot(page, 'signature');
   await page.getByRole('button', {name: VISITOR.lastName}).click();
@@ -177,15 +177,16 @@ test('an edited question, a running upload and a long consent text', async ({
       value: 'Distributor',
     }),
   );
-  const {page, getButton, getRow, getText} = device;
+  const {page, getButton, getRow, getStage, getText} = device;
 
   await getRow('Distributor').click();
   await saveScreenshot(page, 'questionnaire-retired-option');
   await getButton('close').click();
 
-  await getButton('conversation:actions.signature').click();
+  await getStage('consent').click();
   await saveScreenshot(page, 'signature-long-text');
   await getButton('close').click();
+  await getButton('done').click();
 
   // A route that is never answered holds the upload in progress.
   await page.route('**/media?*', () => {});

@@ -5,6 +5,7 @@ import {guideScreens} from '../features/guide/screens';
 import {leadsScreens} from '../features/leads/screens';
 import {mailScreens} from '../features/mail/screens';
 import {materialsScreens} from '../features/materials/screens';
+import {reportScreens} from '../features/report/screens';
 import {scanScreens} from '../features/scan/screens';
 import {settingsScreens} from '../features/settings/screens';
 import {syncStatusScreens} from '../features/syncStatus/screens';
@@ -19,6 +20,7 @@ export const featureScreens = [
   ...leadsScreens,
   ...mailScreens,
   ...materialsScreens,
+  ...reportScreens,
   ...scanScreens,
   ...settingsScreens,
   ...syncStatusScreens,

@@ -1,4 +1,5 @@
 import {version as appVersion} from '../../package.json';
+import {accessibility} from './accessibility';
 import {getApiUrl} from './apiUrl';
 import CameraView from './CameraView';
 import {cipher} from './cipher';
@@ -54,5 +55,6 @@ export function createNativePlatform() {
     locale,
     splash,
     haptics,
+    accessibility,
   };
 }

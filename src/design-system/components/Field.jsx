@@ -2,14 +2,20 @@ import {StyleSheet, View} from 'react-native';
 import FieldError from './FieldError';
 import Text from './Text';
 
-/** Adds a label, and an error or a hint, to a control. The control carries its own `aria-label`. */
-export default function Field({label, error, hint, style, children}) {
+/**
+ * Adds a label, and an error or a hint, to a control. The control carries its own `aria-label`.
+ * `mark` is shown beside the label.
+ */
+export default function Field({label, mark, error, hint, style, children}) {
   return (
     <View style={[styles.field, style]}>
       {label ? (
-        <Text aria-hidden variant="label" color="textSecondary">
-          {label}
-        </Text>
+        <View style={styles.labelLine}>
+          <Text aria-hidden variant="label" color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
+          {mark}
+        </View>
       ) : null}
       {children}
       {error ? <FieldError message={error} /> : null}
@@ -24,4 +30,6 @@ export default function Field({label, error, hint, style, children}) {
 
 const styles = StyleSheet.create({
   field: {gap: 6},
+  labelLine: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  label: {flexShrink: 1},
 });

@@ -55,7 +55,14 @@ export default function TextField({
   }
 
   return (
-    <Field label={isLabelHidden ? null : label} error={error} hint={hint} style={style}>
+    <Field
+      label={isLabelHidden ? null : label}
+      mark={
+        isUncertain && <Badge tone="warning" icon={Eye} label={t('check')} style={styles.badge} />
+      }
+      error={error}
+      hint={hint}
+      style={style}>
       <FieldBox hasError={Boolean(error)} isFocused={isFocused} hasWarning={isUncertain}>
         <TextInput
           aria-label={label}
@@ -69,7 +76,6 @@ export default function TextField({
           {...INPUT_PROPS_BY_TYPE[type]}
           {...inputProps}
         />
-        {isUncertain && <Badge tone="warning" icon={Eye} label={t('check')} style={styles.badge} />}
         {type === 'password' && (
           <IconButton
             variant="plain"
@@ -86,5 +92,6 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   multiline: {minHeight: 120, maxHeight: 240, lineHeight: 22, textAlignVertical: 'top'},
-  badge: {marginRight: spacing.md},
+  // The mark is taller than the label, and must not move the field when an edit removes it.
+  badge: {marginVertical: -spacing.xxs},
 });

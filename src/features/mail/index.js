@@ -1,4 +1,5 @@
 export {default as MailBadges} from './components/MailBadges';
+export {default as MailComposer} from './components/MailComposer';
 export {default as MailHistorySection} from './components/MailHistorySection';
 export {default as MailNotices} from './components/MailNotices';
 export {default as OptOutWarningSheet} from './components/OptOutWarningSheet';

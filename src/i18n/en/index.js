@@ -12,6 +12,7 @@ import guide from './guide.json';
 import leads from './leads.json';
 import mail from './mail.json';
 import materials from './materials.json';
+import report from './report.json';
 import scan from './scan.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -32,6 +33,7 @@ export default {
   leads,
   mail,
   materials,
+  report,
   scan,
   settings,
   sync,

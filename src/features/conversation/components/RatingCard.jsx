@@ -1,4 +1,4 @@
-import {calculateScore, readRatings} from '@fairjot/domain';
+import {calculateScore, isRated, readRatings} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -11,6 +11,7 @@ import {
   spacing,
   StarRating,
   Text,
+  typography,
   useTheme,
 } from '../../../design-system';
 import {selectCriteria} from '../../../sync';
@@ -23,13 +24,20 @@ const LONG_NAME_PATTERN = /\S{13}|.{25}/;
 function Score({ratings, criteria}) {
   const {t} = useTranslation('conversation');
   const {tones} = useTheme();
+  if (!isRated(ratings, criteria)) {
+    return (
+      <Text variant="bodySmall" color="textSecondary" style={styles.unrated}>
+        {t('report:rating.none')}
+      </Text>
+    );
+  }
   const score = calculateScore(ratings, criteria);
   return (
     <Text
       aria-label={t('rating.score', {score})}
       aria-live="polite"
       variant="title"
-      color={score === 0 ? 'textSecondary' : tones[getScoreTone(score)].text}>
+      color={tones[getScoreTone(score)].text}>
       {score}
     </Text>
   );
@@ -58,7 +66,7 @@ function RetiredRatings({ratings}) {
 }
 
 /** Pressing the current star count clears that rating. */
-export default function RatingCard({lead}) {
+export default function RatingCard({lead, onSaved}) {
   const {t} = useTranslation('conversation');
   const {width, fontScale} = useWindowDimensions();
   const criteria = useSelector(selectCriteria);
@@ -71,6 +79,12 @@ export default function RatingCard({lead}) {
 
   if (criteria.length === 0 && retiredRatings.length === 0) {
     return null;
+  }
+
+  async function changeRating(criterion, stars) {
+    if (await saveRating(criterion, stars)) {
+      onSaved?.();
+    }
   }
 
   function renderCriterion(criterion) {
@@ -87,7 +101,7 @@ export default function RatingCard({lead}) {
           <StarRating
             label={criterion.name}
             value={stars}
-            onChange={count => saveRating(criterion, count === stars ? null : count)}
+            onChange={count => changeRating(criterion, count === stars ? null : count)}
           />
         </View>
       </View>
@@ -109,6 +123,8 @@ export default function RatingCard({lead}) {
 const styles = StyleSheet.create({
   card: {gap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm},
   fill: {flex: 1},
+  // As tall as the score, so that the stars stay under the finger after the first tap.
+  unrated: {lineHeight: typography.title.lineHeight},
   inline: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   stacked: {marginTop: spacing.xs},
   stars: {marginHorizontal: -spacing.sm},

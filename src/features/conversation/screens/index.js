@@ -2,7 +2,6 @@ import {ROUTES} from '../../../navigation/routes';
 import PhotoCaptureScreen from './PhotoCaptureScreen';
 import PhotoGridScreen from './PhotoGridScreen';
 import PhotoViewerScreen from './PhotoViewerScreen';
-import QuestionnaireScreen from './QuestionnaireScreen';
 import SignatureScreen from './SignatureScreen';
 import SketchScreen from './SketchScreen';
 import VoiceMemoScreen from './VoiceMemoScreen';
@@ -11,7 +10,6 @@ import VoiceMemoScreen from './VoiceMemoScreen';
 const WITHOUT_BACK_GESTURE = {gestureEnabled: false};
 
 export const conversationScreens = [
-  {name: ROUTES.QUESTIONNAIRE, component: QuestionnaireScreen},
   {name: ROUTES.VOICE_MEMO, component: VoiceMemoScreen},
   {name: ROUTES.PHOTO_CAPTURE, component: PhotoCaptureScreen},
   {name: ROUTES.PHOTO_GRID, component: PhotoGridScreen},

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Banner} from '../../../design-system';
+import {Banner, Header} from '../../../design-system';
 import {Eye} from '../../../design-system/icons';
 import {selectEventQuestions} from '../../../sync';
 import {Questionnaire} from '../../conversation';
@@ -22,7 +22,7 @@ export default function GuidePreviewScreen({navigation, route}) {
 
   return (
     <Questionnaire
-      title={t('preview.title')}
+      renderHeader={() => <Header leading="close" title={t('preview.title')} />}
       notice={<Banner tone="primary" icon={Eye} message={t('preview.notice')} />}
       questions={questions}
       answers={answers}

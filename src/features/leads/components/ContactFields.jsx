@@ -45,7 +45,7 @@ export default function ContactFields({lead, form, focusField}) {
   const {fontScale} = useWindowDimensions();
 
   return FIELD_ROWS.map(fields => {
-    // A "Check" mark needs the full width. The lead's list keeps the layout still during an edit.
+    // A value to check gets the full width. The lead's list keeps the layout still during an edit.
     const hasMark = fields.some(field => lead.uncertainFields.includes(field));
     const flexBasis = hasMark ? '100%' : MIN_COLUMN_WIDTH * fontScale;
     return (

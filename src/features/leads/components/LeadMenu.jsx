@@ -4,7 +4,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ActionSheet, IconButton} from '../../../design-system';
-import {Camera, Ellipsis, FileDown, ImagePlus, ShieldX, Trash2} from '../../../design-system/icons';
+import {
+  Camera,
+  Ellipsis,
+  FileDown,
+  ImagePlus,
+  ShieldX,
+  Signature,
+  Trash2,
+} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
@@ -35,6 +43,11 @@ export default function LeadMenu({lead}) {
         icon: ImagePlus,
         onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id, side: 'back'}),
       },
+    !lead.deleted && {
+      label: t('report:consent.menu'),
+      icon: Signature,
+      onPress: () => navigation.navigate(ROUTES.SIGNATURE, {leadId: lead.id}),
+    },
     actor.isAdmin && {
       label: t('menu.exportData'),
       description: t('menu.exportDataHint'),

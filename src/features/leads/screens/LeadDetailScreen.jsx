@@ -9,7 +9,8 @@ import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
 import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
 import {FollowUpSection} from '../../followUps';
-import {MailHistorySection, MailNotices, SendMaterialButton} from '../../mail';
+import {MailHistorySection, MailNotices} from '../../mail';
+import {ReportChecklist, ReportFooter, useReportStages} from '../../report';
 import ContactCard from '../components/ContactCard';
 import DeletedLeadState from '../components/DeletedLeadState';
 import FavoriteButton from '../components/FavoriteButton';
@@ -27,6 +28,7 @@ function LeadDetailScreen({lead, navigation, route}) {
   const hasSections = useDeferredValue(true, false);
   const [isNameHidden, setIsNameHidden] = useState(false);
   const name = useLeadName()(lead);
+  const stages = useReportStages(lead);
 
   if (lead.deleted) {
     return (
@@ -47,7 +49,7 @@ function LeadDetailScreen({lead, navigation, route}) {
   return (
     <Screen
       header={<Header title={isNameHidden && name} titleLineCount={1} actions={actions} />}
-      footer={<SendMaterialButton lead={lead} />}
+      footer={<ReportFooter lead={lead} stages={stages} />}
       onScroll={event => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}>
       <LeadHero lead={lead} />
       <ConversationActions lead={lead} />
@@ -59,6 +61,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       <ConflictSection lead={lead} />
       <CardSuggestions lead={lead} />
       {hasSections && <DuplicateCard lead={lead} />}
+      <ReportChecklist lead={lead} stages={stages} />
       <ContactCard lead={lead} />
       {hasSections && (
         <>

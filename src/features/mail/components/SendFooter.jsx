@@ -1,6 +1,7 @@
 import {findBrokenPlaceholders} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Banner, Button} from '../../../design-system';
 import {CloudOff, MailPlus, MailX, Send} from '../../../design-system/icons';
@@ -36,24 +37,33 @@ function useBlockingNotice(lead, template) {
   return brokenText ? {tone: 'danger', message: t('compose.templateBroken', {brokenText})} : null;
 }
 
-export default function SendFooter({lead, template, isSending, error, onSend}) {
+/** `renderButtons` receives the Send button, and can put others beside it. */
+export default function SendFooter({lead, template, isSending, error, renderButtons, onSend}) {
   const {t} = useTranslation('mail');
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
   const blockingNotice = useBlockingNotice(lead, template);
+  const sendButton = (
+    <Button
+      icon={Send}
+      label={t('send')}
+      isLoading={isSending}
+      isDisabled={blockingNotice !== null}
+      onPress={onSend}
+      style={styles.button}
+    />
+  );
 
   return (
     <>
       {blockingNotice && <Banner {...blockingNotice} />}
       {!blockingNotice && !isOnline && <Banner icon={CloudOff} message={t('compose.offline')} />}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        icon={Send}
-        label={t('send')}
-        isLoading={isSending}
-        isDisabled={blockingNotice !== null}
-        onPress={onSend}
-      />
+      {renderButtons ? renderButtons(sendButton) : sendButton}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {flexGrow: 1},
+});

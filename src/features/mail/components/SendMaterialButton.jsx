@@ -4,7 +4,7 @@ import {Button} from '../../../design-system';
 import {Send} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 
-export default function SendMaterialButton({lead}) {
+export default function SendMaterialButton({lead, ...buttonProps}) {
   const {t} = useTranslation('mail');
   const navigation = useNavigation();
   return (
@@ -12,6 +12,7 @@ export default function SendMaterialButton({lead}) {
       icon={Send}
       label={t('compose.title')}
       onPress={() => navigation.navigate(ROUTES.SEND_MATERIAL, {leadId: lead.id})}
+      {...buttonProps}
     />
   );
 }

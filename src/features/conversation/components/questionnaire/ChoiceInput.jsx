@@ -36,7 +36,7 @@ export default function ChoiceInput({question, selectedOptions, onChange}) {
           label={formatAnswerValue(option.label, t)}
           description={option.isRetired ? t('questionnaire.retiredOption') : undefined}
           isSelected={isSelected(option)}
-          isRepeatable
+          isRepeatable={isMultiple}
           onPress={() => toggleOption(option)}
         />
       ))}

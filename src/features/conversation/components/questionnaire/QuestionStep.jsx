@@ -40,6 +40,7 @@ export default function QuestionStep({
       <>
         <TextField
           multiline
+          autoFocus={value === null}
           isLabelHidden
           label={question.text}
           placeholder={t('questionnaire.textPlaceholder')}
@@ -59,7 +60,7 @@ export default function QuestionStep({
           {positionText}
         </Text>
         {question.required && (
-          <Badge tone={isMissing ? 'danger' : 'primary'} label={t('required')} />
+          <Badge tone={isMissing ? 'danger' : 'neutral'} label={t('required')} />
         )}
       </Row>
       <Text role="heading" variant={question.text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>

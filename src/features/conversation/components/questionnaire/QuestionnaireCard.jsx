@@ -89,7 +89,11 @@ export default function QuestionnaireCard({lead}) {
   const missingCount = missingQuestions.length;
   const hasQuestions = questions.length > 0;
   const openQuestionnaire = questionId =>
-    navigation.navigate(ROUTES.QUESTIONNAIRE, {leadId: lead.id, questionId});
+    navigation.navigate(ROUTES.QUESTIONNAIRE, {
+      leadId: lead.id,
+      stageName: 'questions',
+      questionId,
+    });
 
   if (isMissing) {
     return (

@@ -20,7 +20,6 @@ export default function ScaleInput({question, value, onChange}) {
               role="radio"
               aria-label={formatAnswerValue(scaleValue, t)}
               aria-checked={isSelected}
-              isRepeatable
               haptic="selection"
               onPress={() => onChange(isSelected ? null : scaleValue)}
               style={[

@@ -3,29 +3,49 @@ import {StyleSheet} from 'react-native';
 import {Button, IconButton, Row, sizes} from '../../../../design-system';
 import {ArrowLeft} from '../../../../design-system/icons';
 
-/** `onBack` is null on the first step and `onNext` on the last. Finish is always available. */
-export default function StepButtons({isFinishPrimary, onBack, onNext, onFinish}) {
-  const {t} = useTranslation('conversation');
-  const finishAction = {label: t('finish'), onPress: onFinish};
-  const nextAction = onNext && {label: t('next'), onPress: onNext};
-  const [secondaryAction, primaryAction] =
-    isFinishPrimary || !nextAction ? [nextAction, finishAction] : [finishAction, nextAction];
+/**
+ * The footer of a report's step. `onBack` is null on the first step and `onNext` on the last.
+ * Without `hasInput`, Next reads Skip. `children` replace that button.
+ */
+export default function StepButtons({
+  hasInput,
+  isFinishPrimary = false,
+  onBack,
+  onNext,
+  onFinish,
+  children,
+}) {
+  const {t} = useTranslation('report');
+  const isLastStep = !onNext && !children;
 
   return (
     <Row isWrapping>
       <IconButton
         icon={ArrowLeft}
-        label={t('questionnaire.previous')}
+        label={t('previous')}
         size={sizes.button}
         isDisabled={!onBack}
         onPress={onBack}
       />
-      {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
-      <Button style={styles.primary} {...primaryAction} />
+      <Button
+        variant={isFinishPrimary || isLastStep ? 'primary' : 'secondary'}
+        label={t('finish')}
+        onPress={onFinish}
+        style={styles.button}
+      />
+      {children}
+      {onNext && (
+        <Button
+          variant={hasInput && !isFinishPrimary ? 'primary' : 'secondary'}
+          label={t(hasInput ? 'next' : 'skip')}
+          onPress={onNext}
+          style={styles.button}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  primary: {flexGrow: 1},
+  button: {flexGrow: 1, minWidth: 110},
 });

@@ -1,0 +1,78 @@
+import {createConversationScreens} from './support/conversation.mjs';
+import {expect, test} from './support/fixtures.mjs';
+import {setUpReport} from './support/report.mjs';
+
+const MAX_TAP_COUNT = 32;
+
+/** Counts in the page, so that no step of the test can leave a tap out. A drawn line is no tap. */
+async function startTapCounter(page) {
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    const countTap = ({target}) => (window.tapCount += target.tagName === 'CANVAS' ? 0 : 1);
+    document.addEventListener('pointerdown', countTap, {capture: true});
+  });
+  return () => page.evaluate(() => window.tapCount);
+}
+
+test('guided report: at most 32 taps lead from the Scan tab to the sent mail', async ({
+  team,
+  inbox,
+  openDevice,
+}) => {
+  test.slow();
+  const {questions, criteria, material} = await setUpReport(team);
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const screens = createConversationScreens(device);
+  const {getButton, getChoice, getField, getStars} = screens;
+  const getCheckbox = name => page.getByRole('checkbox', {name, exact: true});
+  const getTapCount = await startTapCounter(page);
+
+  await screens.openTab('scan');
+  await screens.takePhoto('voltahorn');
+  await screens.waitForRecognition();
+  const email = await getField('email').inputValue();
+  await getButton('save').click();
+  await getButton('report:start').click();
+
+  for (const {text, type, options} of questions) {
+    await page.getByRole('heading', {name: text}).waitFor();
+    if (type === 'single') {
+      await getChoice(options[0].label).click();
+    } else if (type === 'multi') {
+      await getCheckbox(options[0].label).click();
+      await getCheckbox(options[1].label).click();
+      await getButton('next').click();
+    } else {
+      // Typing reaches only the focused field, so a missing autofocus fails the test.
+      await expect(page.getByRole('textbox', {name: text})).toBeFocused();
+      await page.keyboard.type('Two lines by spring');
+      await getButton('next').click();
+    }
+  }
+  for (const {name} of criteria) {
+    await getStars(name, 4).click();
+  }
+  await getButton('followUps:steps.quote').click();
+  await getButton('followUps:dates.tomorrow').click();
+  await getButton('next').click();
+  await getButton('report:consent.ask').click();
+  await screens.drawSignature();
+  await getButton('conversation:signature.save').click();
+  await getButton('done').click();
+  await getCheckbox(material.title).click();
+  await getButton('send').click();
+
+  await expect(page.getByText(t('report:progress', {doneCount: 5, total: 5}))).toBeVisible();
+  expect(await getTapCount()).toBeLessThanOrEqual(MAX_TAP_COUNT);
+  await expect
+    .poll(async () => (await team.admin.api.listLeads(team.event.id))[0], {timeout: 45_000})
+    .toMatchObject({
+      answers: {length: 12},
+      ratings: {length: 3},
+      nextStep: t('followUps:steps.quote'),
+      attachments: [{kind: 'signature'}],
+      sentMails: [{status: 'sent', toEmail: email, materialIds: [material.id]}],
+    });
+  await inbox.waitForMail(email);
+});

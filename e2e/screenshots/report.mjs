@@ -1,0 +1,42 @@
+import {createConversationScreens, VISITOR} from '../support/conversation.mjs';
+import {test} from '../support/fixtures.mjs';
+import {createUniqueAddress} from '../support/mail.mjs';
+import {setUpReport} from '../support/report.mjs';
+
+test('report stages', async ({team, openDevice, saveScreenshot}) => {
+  const {questions, criteria} = await setUpReport(team);
+  const contact = {...VISITOR, email: createUniqueAddress(), phone: '+49 40 5550 1280'};
+  await team.admin.api.createLead({eventId: team.event.id, ...contact, city: 'Hamburg'});
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {openLead, getButton, getChoice, getStars, getText} = createConversationScreens(device);
+  await openLead();
+  await saveScreenshot(page, 'report-checklist-new');
+
+  await getButton('report:start').click();
+  await getChoice(questions[0].options[0].label).click();
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await getButton('next').click();
+  await getChoice(questions[2].options[0].label).click();
+  await page.getByRole('heading', {name: questions[3].text}).waitFor();
+  await saveScreenshot(page, 'report-question');
+
+  await page.getByRole('tab', {name: t('report:stages.rating')}).click();
+  await getText('report:rating.prompt').waitFor();
+  await saveScreenshot(page, 'report-rating');
+  for (const {name} of criteria) {
+    await getStars(name, 4).click();
+  }
+  await getButton('followUps:steps.quote').click();
+  await getButton('followUps:dates.tomorrow').click();
+  await saveScreenshot(page, 'report-next-step');
+  await getButton('next').click();
+  await getText('report:consent.prompt').waitFor();
+  await saveScreenshot(page, 'report-consent');
+  await getButton('report:skip').click();
+  await page.getByRole('checkbox').click();
+  await saveScreenshot(page, 'report-material');
+  await getButton('close').click();
+  await saveScreenshot(page, 'report-checklist');
+});

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Card,
+  Pressable,
+  SectionHeader,
+  sizes,
+  spacing,
+  Text,
+  useTheme,
+} from '../../../design-system';
+import {ChevronRight, CircleCheck, CircleDashed} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routes';
+import {useStageSummary} from '../hooks/useStageSummary';
+
+// These stages have a screen of their own, which returns to the lead.
+const ROUTES_BY_STAGE = {consent: ROUTES.SIGNATURE, material: ROUTES.SEND_MATERIAL};
+
+function StageRow({stage, summary, hasDivider, onPress}) {
+  const {t} = useTranslation('report');
+  const {colors} = useTheme();
+  const title = t(`stages.${stage.name}`);
+  const Icon = stage.isDone ? CircleCheck : CircleDashed;
+  const needsAttention = stage.missingCount > 0 || stage.status === 'failed';
+  return (
+    <Pressable
+      aria-label={t(stage.isDone ? 'stageDone' : 'stageOpen', {title, summary})}
+      pressedScale={0.99}
+      onPress={onPress}
+      style={[styles.row, hasDivider && styles.divided, {borderColor: colors.border}]}>
+      <Icon size={20} color={stage.isDone ? colors.success : colors.textSecondary} />
+      <Text variant="bodyStrong" style={styles.title}>
+        {title}
+      </Text>
+      <Text
+        variant="bodySmall"
+        color={needsAttention ? 'warning' : 'textSecondary'}
+        align="right"
+        numberOfLines={2}
+        style={styles.summary}>
+        {summary}
+      </Text>
+      <ChevronRight size={18} color={colors.textSecondary} />
+    </Pressable>
+  );
+}
+
+/** `stages` come from `useReportStages`. */
+export default function ReportChecklist({lead, stages}) {
+  const {t} = useTranslation('report');
+  const navigation = useNavigation();
+  const getSummary = useStageSummary(lead);
+  const doneCount = stages.filter(stage => stage.isDone).length;
+
+  function openStage({name}) {
+    if (name in ROUTES_BY_STAGE) {
+      navigation.navigate(ROUTES_BY_STAGE[name], {leadId: lead.id});
+    } else {
+      navigation.navigate(ROUTES.QUESTIONNAIRE, {leadId: lead.id, stageName: name});
+    }
+  }
+
+  if (stages.length === 0) {
+    return null;
+  }
+  return (
+    <Card role="group" aria-label={t('title')} isPadded={false} style={styles.card}>
+      <SectionHeader title={t('title')} detail={t('progress', {doneCount, total: stages.length})} />
+      {stages.map((stage, index) => (
+        <StageRow
+          key={stage.name}
+          stage={stage}
+          summary={getSummary(stage)}
+          hasDivider={index > 0}
+          onPress={() => openStage(stage)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxs},
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  divided: {borderTopWidth: 1},
+  title: {maxWidth: '55%'},
+  summary: {flex: 1},
+});

@@ -1,0 +1,4 @@
+export {default as EncounterNotice} from './components/EncounterNotice';
+export {default as ReportChecklist} from './components/ReportChecklist';
+export {default as ReportFooter} from './components/ReportFooter';
+export {useReportStages} from './hooks/useReportStages';
