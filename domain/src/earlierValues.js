@@ -32,6 +32,10 @@ function holdsValue(earlierValue, field, value) {
   return earlierValue.field === field && isSameFieldValue(field, earlierValue.value, value);
 }
 
+export function findEarlierValueByContent(lead, field, value) {
+  return lead.earlierValues.find(earlierValue => holdsValue(earlierValue, field, value)) ?? null;
+}
+
 /** Merges `changes` into each record that holds `value` for `field`. */
 export function updateEarlierValues(lead, field, value, changes) {
   return {

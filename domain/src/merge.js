@@ -91,13 +91,17 @@ function isTakenFromSource(survivor, source, field, sourceFields) {
  * The write belongs to the merging device only if that device has seen both leads' values.
  * Otherwise its next edit of the field conflicts, like that of any other device.
  */
-function copySourceValue(lead, source, field, choices, context) {
+function getWriterDeviceId(survivor, source, field, choices, context) {
   const isUnseen =
-    hasUnseenWrite(lead, field, choices.survivorVersion, context) ||
+    hasUnseenWrite(survivor, field, choices.survivorVersion, context) ||
     hasUnseenWrite(source, field, choices.sourceVersion, context);
+  return isUnseen ? null : context.deviceId;
+}
+
+function copySourceValue(lead, source, field, choices, context) {
   const writer = {
     memberId: getLastWrite(source, field).memberId,
-    deviceId: isUnseen ? null : context.deviceId,
+    deviceId: getWriterDeviceId(lead, source, field, choices, context),
   };
   const writtenLead = writeField(lead, field, getFieldValue(source, field), writer);
   return source.recognizedFields.includes(field)
@@ -167,9 +171,10 @@ export function mergeLeads(survivor, source, choices, context) {
   );
   const sourceCapturerIds = [source.ownerId, ...source.coCapturerIds];
   const coCapturerIds = combineIds(lead.coCapturerIds, sourceCapturerIds, [lead.ownerId]);
+  const deviceId = getWriterDeviceId(survivor, source, 'coCapturerIds', choices, context);
   return {
     // This write also tells a late deletion that it has not seen the merge.
-    ...writeField(lead, 'coCapturerIds', coCapturerIds, context),
+    ...writeField(lead, 'coCapturerIds', coCapturerIds, {...context, deviceId}),
     isReviewed: (survivor.isReviewed || source.isReviewed) && lead.recognizedFields.length === 0,
   };
 }

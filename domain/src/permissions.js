@@ -11,6 +11,7 @@ export function canDeleteLead(lead, actor) {
 export function canDiscardScan(lead, actor) {
   const contributorIds = [
     ...Object.values(lead.fieldWrites).map(write => write.memberId),
+    ...lead.earlierValues.map(earlierValue => earlierValue.memberId),
     ...lead.notes.map(note => note.authorId),
     ...lead.attachments.map(attachment => attachment.createdBy),
     ...lead.sentMails.map(mail => mail.sentBy),

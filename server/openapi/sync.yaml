@@ -257,6 +257,8 @@ components:
           required: [earlierValueId, resolution]
           properties:
             earlierValueId: {type: string}
+            shownValue:
+              description: The `value` that the member saw. It selects the record within the id's field.
             resolution: {type: string, enum: [keep, restore]}
     DismissDuplicate:
       type: object

@@ -45,6 +45,11 @@ function preserveUnreplacedValues(lead, survivor, operation, context) {
     );
 }
 
+function skipMerge(survivor, operation, context) {
+  const lead = preserveUnreplacedValues(survivor, survivor, operation, context);
+  return lead === survivor ? [] : [lead];
+}
+
 /** Merges nothing when the survivor is erased, or the source is already part of a merge. */
 function applyMerge(getLead, operation, context) {
   const {survivorId, survivorVersion, sourceFields} = operation.payload;
@@ -60,8 +65,7 @@ function applyMerge(getLead, operation, context) {
     throw new OperationError('VALIDATION_FAILED', message, 'survivorId');
   }
   if (source.id !== operation.leadId || source === survivor) {
-    const lead = preserveUnreplacedValues(survivor, survivor, operation, context);
-    return lead === survivor ? [] : [lead];
+    return skipMerge(survivor, operation, context);
   }
   assertPermitted(canDeleteLead(source, context), operation);
   const isRedirected = survivor.id !== survivorId;
@@ -73,7 +77,7 @@ function applyMerge(getLead, operation, context) {
   const mergeContext = isRedirected ? getRedirectedContext(context, survivorId) : context;
   const mergedLead = mergeLeads(survivor, source, choices, mergeContext);
   const lead = preserveUnreplacedValues(mergedLead, survivor, operation, context);
-  return [source.deleted ? lead : clearDeletion(lead), createTombstone(source, survivor.id)];
+  return [clearDeletion(lead), createTombstone(source, survivor.id)];
 }
 
 function applyAfterMerge(survivor, operation, context) {
@@ -108,4 +112,14 @@ export function applyOperationToLeads(getLead, operation, context) {
   const isMergedAway = lead !== null && lead.id !== operation.leadId;
   const changedLead = (isMergedAway ? applyAfterMerge : applyOperation)(lead, operation, context);
   return changedLead === lead ? [] : [changedLead];
+}
+
+/**
+ * Returns the leads that change although the server has refused `operation`. The device may have
+ * queued edits on top of a merge, which replace values that it shows as restorable.
+ */
+export function applyRefusalToLeads(getLead, operation, context) {
+  const {op, payload} = operation;
+  const survivor = op === 'lead.merge' && getLead(getSurvivorId(getLead, payload.survivorId));
+  return survivor && !survivor.erased ? skipMerge(survivor, operation, context) : [];
 }

@@ -48,6 +48,11 @@ describe('a merge', () => {
     expect(lead).toMatchObject({deleted: false, city: 'Köln'});
   });
 
+  test('restores the survivor also when both leads were deleted meanwhile', () => {
+    const [lead] = mergeAsColleague([SURVIVOR, SOURCE].map(other => ({...other, ...DELETION})));
+    expect(lead.deleted).toBe(false);
+  });
+
   test('leaves the source whole when the survivor was erased meanwhile', () => {
     expect(mergeAsColleague([createTombstone(SURVIVOR), SOURCE])[1]).toBe(SOURCE);
   });

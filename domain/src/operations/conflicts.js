@@ -1,6 +1,7 @@
 import {
   addEarlierValue,
   findEarlierValue,
+  findEarlierValueByContent,
   getEarlierValueId,
   updateEarlierValues,
 } from '../earlierValues.js';
@@ -84,12 +85,19 @@ export function preserveCurrentValue(lead, field, reason, operation, context) {
     : lead;
 }
 
-/** A restore is a write like any other, so it also applies after somebody chose to keep. */
+/**
+ * A restore is a write like any other, so it also applies after somebody chose to keep.
+ * `shownValue` decides, because a record that the device has only predicted can hold another value
+ * on the server.
+ */
 export function resolveEarlierValue(lead, operation, context) {
-  const {earlierValueId, resolution} = operation.payload;
-  const earlierValue = findEarlierValue(lead, earlierValueId);
+  const {earlierValueId, shownValue, resolution} = operation.payload;
+  const [, field = ''] = earlierValueId.split(':');
+  const earlierValue =
+    shownValue === undefined
+      ? findEarlierValue(lead, earlierValueId)
+      : findEarlierValueByContent(lead, field, shownValue);
   if (!earlierValue) {
-    const [, field = ''] = earlierValueId.split(':');
     return resolution === 'keep'
       ? lead
       : preserveCurrentValue(lead, field, 'restore', operation, context);

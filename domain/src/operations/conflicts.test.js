@@ -112,6 +112,20 @@ describe('a restore', () => {
     expect(listEarlierValues(commitUpdate(lead, {title: 'CEO'}))).toMatchObject([{value: 'Buyer'}]);
   });
 
+  test('does not write a record that holds another value than the one shown', () => {
+    const lead = buildConflictedLead();
+    const restore = buildResolution(lead, 'restore');
+    restore.payload.shownValue = 'Intern';
+    expect(commitOperation(lead, restore).title).toBe(lead.title);
+  });
+
+  test('finds the shown value under another id', () => {
+    const earlierValueId = `${randomUUID()}:title`;
+    const payload = {earlierValueId, shownValue: 'Buyer', resolution: 'restore'};
+    const restore = buildOperation('earlierValue.resolve', payload);
+    expect(commitOperation(buildConflictedLead(), restore).title).toBe('Buyer');
+  });
+
   test.each(['unknown', 'id:notes', 'id:notes.0'])('of the id "%s" changes nothing', id => {
     const payload = {earlierValueId: id, resolution: 'restore'};
     const lead = commitOperation(buildLead(), buildOperation('earlierValue.resolve', payload));

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   buildLead,
+  buildMerge,
   buildOperation,
   buildScan,
   COLLEAGUE,
@@ -8,6 +9,9 @@ import {
   commitOperation,
   commitRecognition,
   commitReview,
+  commitToLeads,
+  commitUpdate,
+  OWNER,
 } from '../testing/factories.js';
 
 const WORK = [
@@ -46,6 +50,11 @@ describe('a discard', () => {
     expect(commitDiscard(lead).deleted).toBe(false);
   });
 
+  test('has no effect after a colleague’s edit that its user has overwritten unseen', () => {
+    const lead = commitUpdate(commitUpdate(buildScan(), {city: 'Köln'}, COLLEAGUE), {city: 'Bonn'});
+    expect(commitDiscard(lead).deleted).toBe(false);
+  });
+
   test('has no effect on a saved lead that recognition has put back under review', () => {
     const lead = commitRecognition(commitReview(buildScan()), {lastName: 'Probe'});
     expect(commitDiscard(lead).deleted).toBe(false);
@@ -63,6 +72,22 @@ describe('a deletion', () => {
   test('has no effect after a merge that the member had not seen', () => {
     const deletion = buildOperation('lead.delete', {}, {version: 1});
     expect(commitOperation(buildMergedLead(), deletion).deleted).toBe(false);
+  });
+
+  test.each(['survivor', 'source'])(
+    'has no effect after the member’s own merge of a %s with an unseen merge',
+    role => {
+      const leads = {survivor: buildLead(), source: buildLead()};
+      const merge = buildMerge(leads.survivor, leads.source);
+      leads[role] = commitMerge(leads[role], buildLead({ownerId: COLLEAGUE.memberId}));
+      const [lead] = commitToLeads([leads.survivor, leads.source], merge, OWNER);
+      expect(commitOperation(lead, buildOperation('lead.delete')).deleted).toBe(false);
+    },
+  );
+
+  test('applies after the member’s own unconfirmed merge', () => {
+    const lead = commitMerge(buildLead(), buildLead(), [], OWNER);
+    expect(commitOperation(lead, buildOperation('lead.delete')).deleted).toBe(true);
   });
 
   test('applies after a merge that the member has seen', () => {

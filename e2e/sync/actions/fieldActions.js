@@ -44,7 +44,7 @@ export function recordReview({lead, journal}) {
 }
 
 function resolveEarlierValue({lead, record, saveForm}, resolution) {
-  const payload = {earlierValueId: record.id, resolution};
+  const payload = {earlierValueId: record.id, shownValue: record.value, resolution};
   return saveForm([{op: 'earlierValue.resolve', leadId: lead.id, version: lead.version, payload}]);
 }
 

@@ -35,6 +35,18 @@ test('returns the tombstone and the survivor with the picked value', async () =>
   ]);
 });
 
+test('keeps the value that a refused merge would have replaced, despite the next edit', async () => {
+  const merge = createMergeOperation(source, survivor, ['city']);
+  const edit = createOperation('lead.update', source.id, {fields: {city: 'Ulm'}}, {version: 1});
+
+  await pushOperations(member, [merge, edit]);
+
+  expect(await reloadLead(admin, source)).toMatchObject({
+    city: 'Ulm',
+    earlierValues: [{field: 'city', value: 'Köln', reason: 'merge'}],
+  });
+});
+
 test('leaves one lead when two merges run in opposite directions', async () => {
   await Promise.all([pushMerge(member, survivor, source), pushMerge(admin, source, survivor)]);
 

@@ -8,11 +8,11 @@ export function useResolution(lead) {
 
   return (earlierValues, resolution) =>
     saveChange(
-      earlierValues.map(({id: earlierValueId}) => ({
+      earlierValues.map(({id: earlierValueId, value: shownValue}) => ({
         op: 'earlierValue.resolve',
         leadId: lead.id,
         version: lead.version,
-        payload: {earlierValueId, resolution},
+        payload: {earlierValueId, shownValue, resolution},
       })),
       t('saved'),
     );

@@ -1,5 +1,6 @@
 import {
   applyOperationToLeads,
+  applyRefusalToLeads,
   getConflictValues,
   getOperationLeadIds,
   LIMITS,
@@ -66,6 +67,12 @@ function applyToWorkspace(workspace, operation, references, context) {
   changedLeads.forEach(changedLead => workspace.setLead(changedLead));
 }
 
+function applyRefusalToWorkspace(workspace, operation, context) {
+  applyRefusalToLeads(id => workspace.getLead(id), operation, context)
+    .filter(changedLead => !exceedsLeadSize(changedLead))
+    .forEach(changedLead => workspace.setLead(changedLead));
+}
+
 /** A replay reports the same conflict as the first request, because the lead records it. */
 function createAcceptedResult(workspace, operation) {
   const serverValues = getConflictValues(workspace.getSurvivor(operation.leadId), operation);
@@ -114,6 +121,9 @@ function applyPush(workspace, {member, deviceId, operations, references}, leadId
         workspace.recordOperation({id, leadId, memberId: member.id, deviceId});
       }
     });
+    if (rejection) {
+      applyRefusalToWorkspace(workspace, operation, context);
+    }
     return rejection ?? createAcceptedResult(workspace, operation);
   });
 }
