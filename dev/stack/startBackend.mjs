@@ -25,12 +25,13 @@ function assertServerPackagesInstalled() {
   }
 }
 
+function runServerScript(script, env) {
+  return promisify(execFile)(process.execPath, [script], {cwd: SERVER_DIRECTORY, env});
+}
+
 async function migrateDatabase(env) {
   try {
-    await promisify(execFile)(process.execPath, ['src/cli/migrate.js'], {
-      cwd: SERVER_DIRECTORY,
-      env,
-    });
+    await runServerScript('src/cli/migrate.js', env);
   } catch (error) {
     throw new SetupError(`The database migration failed:\n${error.stderr}`);
   }
@@ -62,11 +63,11 @@ async function startInbox({inboxPort, mailDirectory}, cleanup) {
  * @param {Record<string, string>} options.environment overrides the server's variables
  * @param {string[]} [options.jobGroups] the worker's groups: all by default, no worker when empty
  * @param {string} [options.logPath] a file that gets the server's output in place of the terminal
+ * @param {boolean} [options.isRestored] runs `mark-restored` after the migration
  */
-export async function startBackend(
-  {databaseUrl, dataDirectory, apiPort, inboxPort, environment, jobGroups, logPath, onCrash},
-  cleanup,
-) {
+export async function startBackend(options, cleanup) {
+  const {databaseUrl, dataDirectory, apiPort, inboxPort, environment} = options;
+  const {jobGroups, logPath, isRestored, onCrash} = options;
   assertServerPackagesInstalled();
   await createDatabaseIfMissing(databaseUrl);
   const mailDirectory = path.join(dataDirectory, 'mail');
@@ -93,6 +94,9 @@ export async function startBackend(
     ...environment,
   };
   await migrateDatabase(env);
+  if (isRestored) {
+    await runServerScript('src/cli/markRestored.js', env);
+  }
 
   const logFile = logPath ? await open(logPath, 'a') : null;
   cleanup.add(() => logFile?.close());

@@ -78,3 +78,14 @@ export async function fetchMediaUrls(api, items) {
 export async function fetchMissingMedia(api, afterId) {
   return requireProperty(await api.get('/media/missing', {params: {after: afterId}}), 'items');
 }
+
+/** Resolves to the ids of the `leads` that can hold changes which a restore has lost. */
+export async function fetchNeededLeadIds(api, restoreId, leads) {
+  const body = {restoreId, leads: leads.map(({id, version}) => ({id, version}))};
+  return requireProperty(await api.post('/recovery/versions', body), 'neededIds').neededIds;
+}
+
+/** Takes compact leads. Resolves to `{id, isComplete}` for each, or for the first ones. */
+export async function postLeadCopies(api, restoreId, leads) {
+  return requireProperty(await api.post('/recovery/leads', {restoreId, leads}), 'results').results;
+}

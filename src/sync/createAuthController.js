@@ -6,7 +6,10 @@ import {
 } from '../api/HttpRequestError';
 import {openRemovedSession} from './openRemovedSession';
 import {openSession} from './openSession';
+import {recordServerRestoreId} from './recovery/archiveCache';
+import {deleteExpiredToken, listExpiredTokens, storeExpiredToken} from './recovery/expiredTokens';
 import {createSerialQueue} from './scheduling';
+import {openEncryptedStorage} from './storage/encryptedStorage';
 import {storeTokens} from './tokenStore';
 
 /**
@@ -31,11 +34,13 @@ function createFailedState(error) {
 }
 
 /** Deletes the tokens last, so that a killed app detects a removal again and repeats this. */
-async function deleteSessionData(session, endReason) {
+async function deleteSessionData({keychain}, session, endReason) {
   try {
     if (endReason === 'ACCOUNT_DELETED') {
       await session.deleteAllData();
-    } else if (endReason !== 'SESSION_EXPIRED') {
+    } else if (endReason === 'SESSION_EXPIRED') {
+      await storeExpiredToken(keychain, session.memberId, session.getAccessToken());
+    } else {
       await session.deleteCache();
     }
   } finally {
@@ -59,7 +64,7 @@ export function createAuthController({platform, savePreference, onChange}) {
     let unsentCount = 0;
     try {
       await endedSession.close();
-      await deleteSessionData(endedSession, endReason);
+      await deleteSessionData(platform, endedSession, endReason);
       await savePreference('memberId', null);
       if (endReason === 'MEMBER_REMOVED') {
         unsentCount = await endedSession.countUnsentChanges();
@@ -84,10 +89,15 @@ export function createAuthController({platform, savePreference, onChange}) {
   }
 
   /** Takes the body of a register, login or password reset response. */
-  async function signIn({memberId, isRemoved, ...tokens}) {
+  async function signIn({memberId, isRemoved, restoreId, ...tokens}) {
     if (!memberId) {
       throw createNonApiResponseError('/auth');
     }
+    if (restoreId) {
+      const {storage} = await openEncryptedStorage(platform, memberId);
+      await recordServerRestoreId(storage, restoreId);
+    }
+    await deleteExpiredToken(platform.keychain, memberId);
     if (isRemoved) {
       await enqueueTask(() => startRemovedSession(memberId, tokens));
       return;
@@ -111,7 +121,8 @@ export function createAuthController({platform, savePreference, onChange}) {
 
     /** For the status `removed`. */
     async rejoinTeam(inviteCode) {
-      const {data} = await session.api.post('/account/membership', {inviteCode});
+      const expiredTokens = await listExpiredTokens(platform.keychain);
+      const {data} = await session.api.post('/account/membership', {inviteCode, expiredTokens});
       await signIn(data);
     },
 

@@ -1,5 +1,6 @@
 import {fetchFollowUpEventIds} from './api';
 import {createNotificationSocket} from './createNotificationSocket';
+import {createRecovery} from './recovery/createRecovery';
 import {createCoalescedTask} from './scheduling';
 import {selectFormatMismatchCode, selectIsOnline} from './state/outboxSelectors';
 import {backoffSkipped} from './state/outboxSlice';
@@ -8,7 +9,6 @@ import {selectCurrentEventId, selectEventById, selectHasTeam} from './state/team
 import {drainOutbox} from './tasks/drainOutbox';
 import {pullLeads} from './tasks/pullLeads';
 import {pushOperations} from './tasks/pushOperations';
-import {recoverLostLeads} from './tasks/recoverLostLeads';
 import {uploadFiles} from './tasks/uploadFiles';
 import {createMissingFileUploader} from './tasks/uploadMissingFiles';
 import {adoptPreviousOutboxes} from './upgrade/adoptPreviousOutboxes';
@@ -22,6 +22,7 @@ const POLL_INTERVAL_MS = 10_000;
 export function createSyncEngine(context) {
   const {store, platform, tokenStore, outbox, leadCache, teamCache} = context;
   const uploadMissingFiles = createMissingFileUploader(context);
+  const sendCopies = createRecovery(context);
   const runningTasks = new Set();
   const pullRequestersByEventId = new Map();
   let unsubscribers = [];
@@ -48,7 +49,9 @@ export function createSyncEngine(context) {
       if (!isRunning) {
         return false;
       }
-      const run = task().then(() => true, recordError);
+      const run = sendCopies()
+        .then(task)
+        .then(() => true, recordError);
       runningTasks.add(run);
       const isSuccess = await run;
       runningTasks.delete(run);
@@ -94,9 +97,6 @@ export function createSyncEngine(context) {
         await pullLeads(context, eventId);
         store.dispatch(syncSucceeded(new Date().toISOString()));
         recordServerReachable();
-        if (await recoverLostLeads(context, eventId)) {
-          sendOutbox();
-        }
       };
       pullRequestersByEventId.set(eventId, createRequester(pullEvent));
     }

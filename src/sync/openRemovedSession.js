@@ -18,7 +18,9 @@ export async function openRemovedSession({platform, memberId, tokens, onSessionE
   const {countUnsentChanges, deleteCache, deleteAllData} = await openMemberData(platform, memberId);
 
   return {
+    memberId,
     api: createApiClient({apiUrl: platform.apiUrl, tokenStore, onSessionEnd, signal}),
+    getAccessToken: () => currentTokens.accessToken,
     getRefreshToken: () => currentTokens.refreshToken,
     close: () => abortController.abort(),
     deleteTokens: () => tokenStore.saveTokens({}),

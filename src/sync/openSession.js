@@ -2,6 +2,8 @@ import {v4 as createUuid} from 'uuid';
 import {createApiClient} from '../api/createApiClient';
 import {createMediaLoader} from './createMediaLoader';
 import {createSyncEngine} from './createSyncEngine';
+import {archiveCache} from './recovery/archiveCache';
+import {createCopyStore} from './recovery/copyStore';
 import {updateClockOffset} from './serverClock';
 import {createStore} from './state/createStore';
 import {preferenceStored, sessionOpened} from './state/sessionSlice';
@@ -37,6 +39,7 @@ async function loadDeviceState(storage) {
 async function createContext({platform, memberId, memberData, tokenStore, api}) {
   const {storage, version1Storage, mediaFiles} = memberData;
   await upgradeStorage({version1Storage, storage, api, memberId});
+  await archiveCache(storage);
   const {deviceId, preferences} = await loadDeviceState(storage);
   const store = createStore();
   store.dispatch(sessionOpened({memberId, deviceId, preferences}));
@@ -47,6 +50,7 @@ async function createContext({platform, memberId, memberData, tokenStore, api}) 
     loadMedia: createMediaLoader(dependencies),
     outbox: createOutbox(dependencies),
     drafts: createDraftStore(dependencies),
+    copies: createCopyStore(dependencies),
     leadCache: createLeadCache(dependencies),
     teamCache: createTeamCache(dependencies),
   };
@@ -55,6 +59,7 @@ async function createContext({platform, memberId, memberData, tokenStore, api}) 
     mediaFiles.deleteTemporaryFiles(),
     context.outbox.loadItems(),
     context.drafts.loadDrafts(),
+    context.copies.loadCopies(),
     context.teamCache.loadTeam(),
     context.leadCache.loadEvents(isCurrentEvent),
   ]);
@@ -109,6 +114,7 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     drafts,
     /** A directory for the session's temporary files. It is emptied on each start. */
     temporaryDirectory: mediaFiles.temporaryDirectory,
+    getAccessToken: () => tokenStore.getTokens().accessToken,
     getRefreshToken: () => tokenStore.getTokens().refreshToken,
 
     saveChanges: withOutboxSend(saveChanges),

@@ -7,6 +7,7 @@ import {
   selectIsStorageFull,
   selectOutboxItems,
   selectSyncErrorCode,
+  selectUnrecoveredLeadIds,
 } from '../../sync';
 import {listChangeItems} from '../../sync/listChangeItems';
 
@@ -42,12 +43,17 @@ export function selectOverallStatus(state) {
   if (selectSyncErrorCode(state) || selectOutboxItems(state).some(item => item.errorCode)) {
     return 'error';
   }
+  if (selectUnrecoveredLeadIds(state).size > 0) {
+    return 'restored';
+  }
   return selectOutboxItems(state).length > 0 ? 'sending' : 'synced';
 }
 
 /** The number that the status's sentence names. */
 export function selectStatusCount(state) {
-  return selectOverallStatus(state) === 'failed'
-    ? selectFailedItems(state).length
-    : selectUnsentCount(state);
+  const status = selectOverallStatus(state);
+  if (status === 'restored') {
+    return selectUnrecoveredLeadIds(state).size;
+  }
+  return status === 'failed' ? selectFailedItems(state).length : selectUnsentCount(state);
 }

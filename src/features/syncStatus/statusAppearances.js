@@ -5,6 +5,7 @@ import {
   CloudOff,
   CloudUpload,
   Database,
+  History,
   Server,
   Smartphone,
 } from '../../design-system/icons';
@@ -16,6 +17,7 @@ export const STATUS_APPEARANCES = {
   offline: {icon: CloudOff, tone: 'warning'},
   storageFull: {icon: Database, tone: 'warning'},
   error: {icon: CloudAlert, tone: 'warning'},
+  restored: {icon: History, tone: 'warning'},
   sending: {icon: CloudUpload, tone: 'primary'},
   synced: {icon: CloudCheck, tone: 'success'},
 };

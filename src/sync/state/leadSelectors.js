@@ -2,6 +2,7 @@ import {getSurvivorId, getUnresolvedConflicts} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectOperationItems, selectOutboxItems} from './outboxSelectors';
 import {applyPendingOperations} from './pendingOperations';
+import {selectUnrecoveredLeadIds} from './recoverySelectors';
 import {selectActor, selectCurrentEventId} from './teamSelectors';
 
 /** @typedef {import('../../api/schema').components['schemas']['Lead']} Lead */
@@ -123,5 +124,5 @@ export function selectLeadSyncState(state, lead) {
   if (unsentState !== 'failed' && getUnresolvedConflicts(lead).length > 0) {
     return 'conflict';
   }
-  return unsentState ?? 'synced';
+  return unsentState ?? (selectUnrecoveredLeadIds(state).has(lead.id) ? 'local' : 'synced');
 }

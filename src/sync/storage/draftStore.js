@@ -12,6 +12,10 @@ const DRAFT_KEY_PREFIX = 'draft:';
  * @property {object} values
  */
 
+export function isDraftKey(key) {
+  return key.startsWith(DRAFT_KEY_PREFIX);
+}
+
 function getDraftKey({form, targetId}) {
   return `${DRAFT_KEY_PREFIX}${form}:${targetId}`;
 }
@@ -54,9 +58,7 @@ export function createDraftStore({storage, store}) {
     deleteDrafts,
 
     async loadDrafts() {
-      const entries = Object.entries(
-        await storage.readEntries(key => key.startsWith(DRAFT_KEY_PREFIX)),
-      );
+      const entries = Object.entries(await storage.readEntries(isDraftKey));
       entries.forEach(([key, draft]) => draftsByKey.set(key, draft));
       store.dispatch(
         draftsRestored(entries.map(([key, {form, targetId}]) => ({key, form, targetId}))),

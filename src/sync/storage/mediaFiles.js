@@ -27,6 +27,7 @@ export function createMediaFiles(files, memberId) {
     `${cacheDirectory}/${id}/${getFileName(variant, kind)}`;
 
   const runningLoads = new Set();
+  let retainedIds = new Set();
 
   function cancelLoads(matchesMediaId) {
     for (const load of runningLoads) {
@@ -34,7 +35,8 @@ export function createMediaFiles(files, memberId) {
     }
   }
 
-  function deleteCachedFiles(mediaIds) {
+  function deleteCachedFiles(allMediaIds) {
+    const mediaIds = allMediaIds.filter(id => !retainedIds.has(id));
     cancelLoads(id => mediaIds.includes(id));
     return Promise.all(mediaIds.map(id => files.deleteDirectory(`${cacheDirectory}/${id}`)));
   }
@@ -42,6 +44,15 @@ export function createMediaFiles(files, memberId) {
   function deleteDirectoryWithCache(directory) {
     cancelLoads(() => true);
     return files.deleteDirectory(directory);
+  }
+
+  async function deleteCache() {
+    if (retainedIds.size === 0) {
+      await deleteDirectoryWithCache(cacheDirectory);
+    } else {
+      const paths = await files.listFileNames(cacheDirectory);
+      await deleteCachedFiles([...new Set(paths.map(path => path.split('/')[0]))]);
+    }
   }
 
   return {
@@ -72,10 +83,15 @@ export function createMediaFiles(files, memberId) {
       await Promise.all(names.map(name => files.deleteFile(`${queuedDirectory}/${name}`)));
     },
 
+    /** Exempts exactly `mediaIds` from cache deletions, since a restored server may lack them. */
+    retainCachedFiles(mediaIds) {
+      retainedIds = new Set(mediaIds);
+    },
+
     deleteQueuedFile: media => files.deleteFile(getQueuedPath(media)),
     deleteCachedFiles,
     deleteTemporaryFiles: () => files.deleteDirectory(temporaryDirectory),
-    deleteCache: () => deleteDirectoryWithCache(cacheDirectory),
+    deleteCache,
     deleteAllFiles: () => deleteDirectoryWithCache(rootDirectory),
   };
 }

@@ -1,4 +1,6 @@
 import {listChangeItems} from '../listChangeItems';
+import {archiveCache, isRecoveryKey} from '../recovery/archiveCache';
+import {readCopyMediaIds} from '../recovery/copyStore';
 import {openEncryptedStorage} from './encryptedStorage';
 import {createMediaFiles} from './mediaFiles';
 import {isOutboxKey} from './outbox';
@@ -12,7 +14,7 @@ export const DEVICE_ID_KEY = 'deviceId';
 export async function openMemberData(platform, memberId) {
   const {storage, version1Storage} = await openEncryptedStorage(platform, memberId);
   const mediaFiles = createMediaFiles(platform.files, memberId);
-  const isKeptKey = key => isOutboxKey(key) || key === DEVICE_ID_KEY;
+  const isKeptKey = key => isOutboxKey(key) || isRecoveryKey(key) || key === DEVICE_ID_KEY;
   let isDeleted = false;
 
   return {
@@ -29,8 +31,13 @@ export async function openMemberData(platform, memberId) {
       return listChangeItems(Object.values(entries)).length;
     },
 
-    /** Deletes drafts and what the server also has. The outbox stays, encrypted, for the next sign-in. */
+    /**
+     * Deletes drafts and what the server also has. The outbox and what a restored server lacks stay
+     * for the next sign-in.
+     */
     async deleteCache() {
+      await archiveCache(storage);
+      mediaFiles.retainCachedFiles(await readCopyMediaIds(storage));
       // On a full device, deleting the files frees the space that the database write needs.
       await mediaFiles.deleteCache();
       await version1Storage.removeEntriesExcept(isKeptKey);

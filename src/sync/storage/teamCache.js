@@ -33,6 +33,15 @@ export function createChunkEntries(snapshot, minChunkCount = 0) {
   return Object.fromEntries(keys.map((key, index) => [key, getChunk(index)]));
 }
 
+function parseChunks(chunks) {
+  const keys = getChunkKeys(Object.keys(chunks).length);
+  return keys.length > 0 ? JSON.parse(keys.map(key => chunks[key]).join('')) : null;
+}
+
+export async function readStoredSnapshot(storage) {
+  return parseChunks(await storage.readEntries(key => key.startsWith(CHUNK_KEY_PREFIX)));
+}
+
 /** Keeps the team configuration, as JSON text that is split over bounded entries. */
 export function createTeamCache({storage, store, api, mediaFiles}) {
   const enqueueTask = createSerialQueue();
@@ -91,11 +100,8 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
       );
       chunkCount = Object.keys(chunks).length;
       if (chunkCount > 0) {
-        const json = getChunkKeys(chunkCount)
-          .map(key => chunks[key])
-          .join('');
         etag = storedEtag;
-        store.dispatch(snapshotStored(JSON.parse(json)));
+        store.dispatch(snapshotStored(parseChunks(chunks)));
       }
     },
 

@@ -1,9 +1,10 @@
 import {LIMITS} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../../contexts';
+import {useAuth, usePlatform} from '../../../contexts';
 import {Button, FormTextField, SegmentedControl} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
+import {listExpiredTokens} from '../../../sync';
 import {logIn, registerAccount} from '../api';
 import {SCHEMAS_BY_MODE} from '../schemas';
 import InviteCodeField from './InviteCodeField';
@@ -16,14 +17,18 @@ const SUBMIT_LABEL_KEYS = {signIn: 'signIn', newTeam: 'createTeam', joinTeam: 'j
 export default function SignInForm({initialMode, onForgotPassword}) {
   const {t, i18n} = useTranslation('auth');
   const {publicApi, signIn} = useAuth();
+  const {keychain} = usePlatform();
   const [mode, setMode] = useState(initialMode);
   const isNewAccount = mode !== 'signIn';
 
-  function requestTokens({inviteCode, companyName, ...account}) {
+  async function requestTokens({inviteCode, companyName, ...account}) {
     if (!isNewAccount) {
       return logIn(publicApi, account);
     }
-    const team = mode === 'joinTeam' ? {inviteCode} : {companyName};
+    const team =
+      mode === 'joinTeam'
+        ? {inviteCode, expiredTokens: await listExpiredTokens(keychain)}
+        : {companyName};
     return registerAccount(publicApi, {...account, ...team, language: i18n.language});
   }
 

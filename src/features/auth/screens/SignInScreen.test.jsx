@@ -88,6 +88,7 @@ test('joins with the normalized invite code and without a company typed earlier'
   await pressControl('Join team');
   expect(http.requests[0].body).toEqual({
     inviteCode: 'K7M4QX',
+    expiredTokens: [],
     displayName: 'Sofia Marin',
     email: 'sofia@acme.example',
     password: 'stand password',
