@@ -17,7 +17,7 @@ export default function CardThumbnail({
       aria-hidden
       style={[
         styles.frame,
-        {width, height, backgroundColor: colors.primaryTintSubtle, borderColor: colors.border},
+        {width, height, backgroundColor: colors.neutralTintSubtle, borderColor: colors.border},
       ]}>
       {uri ? (
         <Image source={{uri}} style={StyleSheet.absoluteFill} />

@@ -2,5 +2,5 @@ import {HIGH_SCORE} from '@fairjot/domain';
 
 /** Returns a key of `theme.tones`. */
 export function getScoreTone(score) {
-  return score >= HIGH_SCORE ? 'success' : 'primary';
+  return score >= HIGH_SCORE ? 'success' : 'neutral';
 }

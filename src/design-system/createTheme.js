@@ -47,7 +47,8 @@ function getPrimaryColors(primaryColor, palette, scheme) {
 }
 
 /**
- * Derives every color from `primaryColor` (#RRGGBB) for `scheme` ('light' or 'dark').
+ * Returns the colors for `scheme` ('light' or 'dark'), with `primaryColor` (#RRGGBB) as the accent.
+ * Surfaces stay neutral, so that a red brand never looks like an error.
  * `primary` is a fill for `onPrimary` text; `primaryText` is the readable form for text and icons.
  */
 export function createTheme(primaryColor, scheme) {
@@ -60,9 +61,13 @@ export function createTheme(primaryColor, scheme) {
   const primaryTintFraction = isDark ? 0.24 : tintFraction;
   const primaryTint = mixColors(palette.surface, hue, primaryTintFraction);
 
+  const neutral = createTone(palette.textSecondary, palette, tintFraction);
+  const getReadableOnTints = color =>
+    [primaryTint, neutral.tint].reduce((readable, tint) => getReadableColor(readable, tint), color);
+
   const tones = {
-    primary: {tint: primaryTint, text: getReadableColor(text, primaryTint)},
-    neutral: createTone(palette.textSecondary, palette, tintFraction),
+    primary: {tint: primaryTint, text: getReadableOnTints(text)},
+    neutral,
     success: createTone(palette.success, palette, tintFraction),
     warning: createTone(palette.warning, palette, tintFraction),
     danger: createTone(palette.danger, palette, tintFraction),
@@ -70,14 +75,14 @@ export function createTheme(primaryColor, scheme) {
 
   const colors = {
     ...palette,
-    background: isDark ? palette.background : mixColors(palette.background, hue, 0.028),
-    border: isDark ? palette.border : mixColors(palette.border, hue, 0.05),
-    textSecondary: getReadableColor(palette.textSecondary, primaryTint),
+    textSecondary: getReadableOnTints(palette.textSecondary),
     primary: fill,
     onPrimary,
     primaryText: tones.primary.text,
     primaryTint,
     primaryTintSubtle: mixColors(palette.surface, hue, primaryTintFraction / 2),
+    neutralTint: tones.neutral.tint,
+    neutralTintSubtle: mixColors(palette.surface, palette.textSecondary, tintFraction / 2),
     success: tones.success.text,
     successTint: tones.success.tint,
     warning: tones.warning.text,

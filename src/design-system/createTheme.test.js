@@ -9,7 +9,12 @@ const examples = [['#FFFFFF'], ['#FFFF00'], ['#000000'], ['#777777'], [DEFAULT_P
 
 function listTextPairs({colors, tones, avatarTones, gradient}) {
   const pageColors = [colors.background, colors.surface];
-  const tintedColors = [...pageColors, colors.primaryTint, colors.primaryTintSubtle];
+  const tintedColors = [
+    ...pageColors,
+    colors.primaryTint,
+    colors.primaryTintSubtle,
+    colors.neutralTint,
+  ];
   const pairWith = (text, backgrounds) => backgrounds.map(background => [text, background]);
   return [
     ...pairWith(colors.onPrimary, [colors.primary, ...gradient]),
@@ -32,6 +37,14 @@ describe.each(['light', 'dark'])('%s theme', scheme => {
     });
     fc.assert(property, {seed: 1, numRuns: 500, examples});
   });
+
+  test.each(['background', 'surface', 'border', 'neutralTint'])(
+    'has the same %s for a red and a green team',
+    name => {
+      const [red, green] = ['#C8102E', '#007A33'].map(color => createTheme(color, scheme).colors);
+      expect(red[name]).toBe(green[name]);
+    },
+  );
 
   test('keeps a primary button distinct from the surface for any team color', () => {
     const property = fc.property(anyColor, color => {

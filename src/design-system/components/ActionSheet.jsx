@@ -22,7 +22,7 @@ export default function ActionSheet({actions, onClose, ...sheetProps}) {
             title={action.label}
             subtitle={action.description}
             icon={action.icon}
-            tone={action.isDestructive ? 'danger' : 'primary'}
+            tone={action.isDestructive ? 'danger' : 'neutral'}
             isDisabled={action.isDisabled}
             hasChevron={false}
             onPress={() => runAction(action)}

@@ -5,7 +5,7 @@ import {MAX_COMPACT_FONT_SCALE} from '../tokens/typography';
 import Text from './Text';
 
 /** `tone`: primary, neutral, success, warning or danger. */
-export default function Badge({label, icon: Icon, tone = 'primary', style, ...props}) {
+export default function Badge({label, icon: Icon, tone = 'neutral', style, ...props}) {
   const {tint, text} = useTheme().tones[tone];
   return (
     <View style={[styles.badge, {backgroundColor: tint}, style]} {...props}>

@@ -7,7 +7,7 @@ import Text from './Text';
 function getVariantColors(variant, colors) {
   return {
     primary: {background: colors.primary, foreground: colors.onPrimary},
-    secondary: {background: colors.primaryTint, foreground: colors.primaryText},
+    secondary: {background: colors.neutralTint, foreground: colors.textPrimary},
     text: {background: 'transparent', foreground: colors.primaryText},
     danger: {background: colors.danger, foreground: colors.onDanger},
     dangerSecondary: {background: colors.dangerTint, foreground: colors.danger},

@@ -9,7 +9,7 @@ export default function EmptyState({
   icon: Icon,
   title,
   message,
-  tone = 'primary',
+  tone = 'neutral',
   action,
   secondaryAction,
   style,

@@ -7,7 +7,7 @@ import Pressable from './Pressable';
 
 function getVariantColors(variant, colors) {
   return {
-    tinted: {background: colors.primaryTint, foreground: colors.primaryText},
+    tinted: {background: colors.neutralTint, foreground: colors.textPrimary},
     filled: {background: colors.primary, foreground: colors.onPrimary},
     plain: {background: 'transparent', foreground: colors.textSecondary},
     danger: {background: colors.dangerTint, foreground: colors.danger},

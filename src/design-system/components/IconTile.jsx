@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../ThemeProvider';
 
 /** A decorative icon on a tinted square. `tone` is a key of `theme.tones`. */
-export default function IconTile({icon: Icon, tone = 'primary', size = 36}) {
+export default function IconTile({icon: Icon, tone = 'neutral', size = 36}) {
   const {tint, text} = useTheme().tones[tone];
   return (
     <View

@@ -33,15 +33,15 @@ export default function LargeHeader({
         </Text>
         {subtitle && onSubtitlePress ? (
           <Pressable onPress={onSubtitlePress} style={styles.subtitleButton}>
-            <Text variant="label" color="primaryText" numberOfLines={1} style={styles.subtitle}>
+            <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
               {subtitle}
             </Text>
             {subtitleDetails.length > 0 && (
-              <Text variant="label" color="primaryText" numberOfLines={1} style={styles.details}>
+              <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.details}>
                 {`· ${subtitleDetails.join(' · ')}`}
               </Text>
             )}
-            <ChevronDown size={16} color={colors.primaryText} style={styles.chevron} />
+            <ChevronDown size={16} color={colors.textSecondary} style={styles.chevron} />
           </Pressable>
         ) : null}
         {subtitle && !onSubtitlePress ? (

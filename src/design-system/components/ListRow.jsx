@@ -13,7 +13,7 @@ export default function ListRow({
   subtitle,
   value,
   icon,
-  tone = 'primary',
+  tone = 'neutral',
   leading,
   accessory,
   trailing,

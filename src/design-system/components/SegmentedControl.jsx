@@ -20,8 +20,8 @@ export default function SegmentedControl({label, options, value, onChange, varia
     variant === 'media'
       ? mediaVariantColors
       : {
-          track: isDark ? colors.surface : colors.primaryTint,
-          thumb: isDark ? colors.primaryTint : colors.surface,
+          track: isDark ? colors.surface : colors.neutralTint,
+          thumb: isDark ? colors.neutralTint : colors.surface,
           text: colors.textSecondary,
           selectedText: colors.textPrimary,
         };

@@ -3,9 +3,9 @@ export const BLACK = '#000000';
 
 /** Base values. `createTheme` derives the tints and adjusts text colors for contrast. */
 export const lightPalette = {
-  background: '#FCFCFD',
+  background: '#F6F7F9',
   surface: WHITE,
-  border: '#EDEDF4',
+  border: '#E4E5EB',
   textPrimary: '#12131C',
   textSecondary: '#565C72',
   iconMuted: '#868BA0',

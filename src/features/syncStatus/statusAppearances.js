@@ -18,6 +18,6 @@ export const STATUS_APPEARANCES = {
   storageFull: {icon: Database, tone: 'warning'},
   error: {icon: CloudAlert, tone: 'warning'},
   restored: {icon: History, tone: 'warning'},
-  sending: {icon: CloudUpload, tone: 'primary'},
+  sending: {icon: CloudUpload, tone: 'neutral'},
   synced: {icon: CloudCheck, tone: 'success'},
 };

@@ -36,8 +36,8 @@ export default function BrandPreview({primaryColor, ...heroProps}) {
           <SampleButton label={t('auth:signIn')} background="primary" color="onPrimary" />
           <SampleButton
             label={t('auth:modes.joinTeam')}
-            background="primaryTint"
-            color="primaryText"
+            background="neutralTint"
+            color="textPrimary"
           />
         </Row>
       </Card>

@@ -19,11 +19,11 @@ export default function ConversationButton({icon: Icon, label, isBusy = false, o
       pressedScale={0.92}
       onPress={onPress}
       style={styles.action}>
-      <View style={[styles.disc, {backgroundColor: colors.primaryTint}]}>
+      <View style={[styles.disc, {backgroundColor: colors.neutralTint}]}>
         {isBusy ? (
-          <ActivityIndicator aria-hidden color={colors.primaryText} />
+          <ActivityIndicator aria-hidden color={colors.textPrimary} />
         ) : (
-          <Icon size={21} color={colors.primaryText} />
+          <Icon size={21} color={colors.textPrimary} />
         )}
       </View>
       <Text

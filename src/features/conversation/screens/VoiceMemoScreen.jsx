@@ -98,7 +98,7 @@ function VoiceMemoScreen({lead, navigation}) {
       {status === 'unsaved' ? (
         <Banner tone="danger" message={t('voice.unsaved')} />
       ) : (
-        <Banner tone="primary" message={t('voice.dictationNotice')} />
+        <Banner tone="neutral" message={t('voice.dictationNotice')} />
       )}
       <ConfirmSheet
         isDestructive

@@ -20,7 +20,7 @@ export default function EventRow({event, isCurrent, onSelect, onEdit}) {
       <ListRow
         aria-selected={isCurrent}
         icon={isCurrent ? Check : eventIcon}
-        tone={event.archived ? 'neutral' : 'primary'}
+        tone={isCurrent ? 'primary' : 'neutral'}
         title={event.name}
         subtitle={formatDateRange(event.startDate, event.endDate)}
         haptic="selection"

@@ -99,7 +99,7 @@ function FollowUpForm({lead, refusedEdit, isOpen, onClose}) {
         onClose={() =>
           form.isDirty || restoredDraft ? setIsConfirmingDiscard(true) : closeSheet()
         }>
-        {restoredDraft && <Banner tone="primary" message={t('draftRestored')} />}
+        {restoredDraft && <Banner tone="neutral" message={t('draftRestored')} />}
         {refusedEdit && <Banner message={getErrorMessage(refusedEdit.errorCode)} />}
         <FollowUpFields control={form.control} eventId={lead.eventId} />
         <SubmitButton form={form} label={t('save')} />

@@ -26,7 +26,7 @@ export default function ConsentEditorScreen() {
         inputStyle={styles.input}
       />
       <CharacterCounter text={form.watch('consentText')} maxLength={LIMITS.consentTextLength} />
-      <Banner tone="primary" icon={ShieldCheck} message={t('consent.signaturesStay')} />
+      <Banner tone="neutral" icon={ShieldCheck} message={t('consent.signaturesStay')} />
     </>
   );
 

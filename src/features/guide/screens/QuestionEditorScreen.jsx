@@ -102,7 +102,7 @@ export default function QuestionEditorScreen({navigation, route}) {
         value={typeField.value}
         onChange={changeType}
       />
-      {isTypeChanged && <Banner tone="primary" message={t('question.typeChanged')} />}
+      {isTypeChanged && <Banner tone="neutral" message={t('question.typeChanged')} />}
       {CHOICE_QUESTION_TYPES.includes(typeField.value) && <OptionFields form={form} />}
       <LostConditionsWarning
         control={control}

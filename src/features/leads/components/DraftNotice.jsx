@@ -34,7 +34,7 @@ export default function DraftNotice({style}) {
     <>
       {draft && (
         <Banner
-          tone="primary"
+          tone="neutral"
           icon={Pencil}
           message={t(`drafts.${draft.form}`, {name: lead && getLeadName(lead)})}
           onPress={openForm}

@@ -162,7 +162,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
   return (
     <Screen header={header} footer={footer}>
       {lead.deleted && <Banner message={t('form.deleted')} />}
-      {draft.restoredDraft && <Banner tone="primary" message={t('draftRestored')} />}
+      {draft.restoredDraft && <Banner tone="neutral" message={t('draftRestored')} />}
       {refusedEdit && <Banner message={getErrorMessage(refusedEdit.errorCode)} />}
       {lead.cardImageId && (
         <RecognitionCard

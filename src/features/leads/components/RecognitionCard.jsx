@@ -22,7 +22,7 @@ function Spinner({size, color}) {
 }
 
 const BADGES_BY_STATUS = {
-  reading: {tone: 'primary', icon: Spinner},
+  reading: {tone: 'neutral', icon: Spinner},
   delayed: {tone: 'warning', icon: Clock},
   offline: {tone: 'warning', icon: CloudOff},
   failed: {tone: 'danger', icon: CircleAlert},

@@ -17,7 +17,7 @@ export default function ReviewBanner({lead, onPress}) {
     return <Banner icon={Eye} message={message} onPress={onPress} />;
   }
   if (listPendingCardPhotos(lead).length > 0) {
-    return <Banner tone="primary" icon={Clock} message={t('detail.pending')} />;
+    return <Banner tone="neutral" icon={Clock} message={t('detail.pending')} />;
   }
   return null;
 }

@@ -14,7 +14,7 @@ import {selectMailOutboxItem} from '../selectors';
 
 const APPEARANCES_BY_STATUS = {
   queued: {tone: 'warning', icon: Clock},
-  sending: {tone: 'primary', icon: Send},
+  sending: {tone: 'neutral', icon: Send},
   sent: {tone: 'success', icon: Check},
   uncertain: {tone: 'warning', icon: CircleAlert},
   failed: {tone: 'danger', icon: CircleAlert},

@@ -70,7 +70,7 @@ export default function SettingsScreen({navigation}) {
       <ListGroup>
         <ListRow
           icon={member.isEmailConfirmed ? MailCheck : Mail}
-          tone={member.isEmailConfirmed ? 'primary' : 'warning'}
+          tone={member.isEmailConfirmed ? 'neutral' : 'warning'}
           title={t('email.title')}
           value={t(member.isEmailConfirmed ? 'email.confirmed.label' : 'email.unconfirmed.label')}
           onPress={() => navigation.navigate(ROUTES.ACCOUNT_EMAIL)}

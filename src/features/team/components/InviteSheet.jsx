@@ -26,7 +26,7 @@ function InviteCode({code}) {
   return (
     <Row accessible role="group" aria-label={`${t('invite.code')}: ${characters.join(' ')}`}>
       {characters.map((character, index) => (
-        <View key={index} style={[styles.cell, {backgroundColor: colors.primaryTintSubtle}]}>
+        <View key={index} style={[styles.cell, {backgroundColor: colors.neutralTintSubtle}]}>
           <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {character}
           </Text>

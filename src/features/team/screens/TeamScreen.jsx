@@ -52,7 +52,7 @@ export default function TeamScreen({navigation}) {
       refreshControl={refreshControl}>
       <SyncBanner />
       {isAdmin && isOnlyMember && (
-        <Banner tone="primary" icon={UserPlus} message={t('invite.prompt')} onPress={openInvite} />
+        <Banner tone="neutral" icon={UserPlus} message={t('invite.prompt')} onPress={openInvite} />
       )}
       {isPulled ? (
         <>

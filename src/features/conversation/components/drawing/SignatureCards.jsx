@@ -52,7 +52,7 @@ function SignatureCard({lead, signature}) {
           {t('signature.signedAt', {time: formatDateTime(signature.signedAt)})}
         </Text>
       </View>
-      <View style={[styles.consent, {backgroundColor: colors.primaryTintSubtle}]}>
+      <View style={[styles.consent, {backgroundColor: colors.neutralTintSubtle}]}>
         <Text selectable variant="bodySmall">
           {signature.consentTextSnapshot}
         </Text>

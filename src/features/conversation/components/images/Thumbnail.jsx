@@ -32,7 +32,7 @@ export default function Thumbnail({lead, attachment, index, count, style}) {
       <View
         style={[
           styles.frame,
-          {backgroundColor: colors.primaryTintSubtle, borderColor: colors.border},
+          {backgroundColor: colors.neutralTintSubtle, borderColor: colors.border},
         ]}>
         <Pressable
           aria-label={t(`images.${attachment.kind}.position`, {position: index + 1, total: count})}
