@@ -5,14 +5,14 @@ import {createMailScreens} from './support/mail.mjs';
 const YELLOW = 'rgb(255, 212, 0)';
 
 test("an uploaded document opens offline on a colleague's device", async ({team, openDevice}) => {
-  const title = 'Übersicht 2027.pdf';
+  const title = 'Übersicht 2027';
   const adminDevice = await openDevice(team.admin);
   const memberDevice = await openDevice(await team.addMember());
   const [adminScreens, memberScreens] = [adminDevice, memberDevice].map(createMailScreens);
 
   await adminScreens.openTab('materials');
   await adminDevice.pickFiles(adminScreens.getButton('materials:addDocument'), {
-    name: title,
+    name: `${title}.pdf`,
     mimeType: 'application/pdf',
     buffer: SAMPLE_PDF.content,
   });

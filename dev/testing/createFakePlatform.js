@@ -23,11 +23,9 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
     images: {resizeImage: jest.fn(createImage)},
     pickers: {
       pickImages: jest.fn(async () => [{uri: createTemporaryFile()}]),
-      pickPdf: jest.fn(async () => ({
-        uri: createTemporaryFile(),
-        name: 'Brochure.pdf',
-        sizeBytes: 120_000,
-      })),
+      pickPdfs: jest.fn(async () => [
+        {uri: createTemporaryFile(), name: 'Brochure.pdf', sizeBytes: 120_000},
+      ]),
     },
     recorder: {
       startRecording: createAsyncMock(),

@@ -52,7 +52,7 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await (await uploadRoute).continue();
   await screens.getText('materials:cached').nth(2).waitFor();
 
-  await screens.getButton('materials:menu', {title: 'Price list.pdf'}).click();
+  await screens.getButton('materials:menu', {title: 'Price list'}).click();
   await saveScreenshot(page, 'materials-menu');
   await screens.getButton('materials:editLabels.document').click();
   await saveScreenshot(page, 'materials-rename');

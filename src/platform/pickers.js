@@ -9,16 +9,29 @@ import {convertUriToPath} from './fileUris';
 const ANDROID_ENCODING = {maxWidth: 4096, maxHeight: 4096, quality: 0.95};
 const DEFAULT_PDF_NAME = 'document.pdf';
 
-async function pickPdfDocument() {
+async function pickPdfDocuments() {
   try {
-    const [pickedDocument] = await pick({type: [types.pdf]});
-    return pickedDocument;
+    return await pick({type: [types.pdf], allowMultiSelection: true});
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
+      return [];
     }
     throw error;
   }
+}
+
+/** The picked URI is a content:// URI on Android and short-lived on iOS. */
+async function copyDocument({uri, name}) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: DEFAULT_PDF_NAME}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`Copying the picked document failed: ${copy.copyError}`);
+  }
+  // Cloud providers may report no size before the copy.
+  const {size} = await stat(convertUriToPath(copy.localUri));
+  return {uri: copy.localUri, name: name ?? DEFAULT_PDF_NAME, sizeBytes: size};
 }
 
 export const pickers = {
@@ -39,21 +52,7 @@ export const pickers = {
     return response.assets.slice(0, limit).map(({uri}) => ({uri}));
   },
 
-  async pickPdf() {
-    const pickedDocument = await pickPdfDocument();
-    if (!pickedDocument) {
-      return null;
-    }
-    // The picked URI is a content:// URI on Android and short-lived on iOS.
-    const [copy] = await keepLocalCopy({
-      files: [{uri: pickedDocument.uri, fileName: DEFAULT_PDF_NAME}],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status !== 'success') {
-      throw new Error(`Copying the picked document failed: ${copy.copyError}`);
-    }
-    // Cloud providers may report no size before the copy.
-    const {size} = await stat(convertUriToPath(copy.localUri));
-    return {uri: copy.localUri, name: pickedDocument.name ?? DEFAULT_PDF_NAME, sizeBytes: size};
+  async pickPdfs() {
+    return Promise.all((await pickPdfDocuments()).map(copyDocument));
   },
 };

@@ -46,24 +46,26 @@ test('rejects with the cause when the image picker fails', async () => {
   await expect(pickers.pickImages({limit: 1})).rejects.toThrow('Activity error');
 });
 
-test('resolves a cancelled document selection to null', async () => {
+test('resolves a cancelled document selection to an empty list', async () => {
   pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
-  expect(await pickers.pickPdf()).toBeNull();
+  expect(await pickers.pickPdfs()).toEqual([]);
 });
 
 test('returns a local copy of the document under its original name', async () => {
   pick.mockResolvedValue([{uri: 'content://drive/7', name: 'Übersicht 2027.pdf', size: null}]);
   keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/document.pdf'}]);
   entries.set('/cache/document.pdf', '%PDF');
-  expect(await pickers.pickPdf()).toEqual({
-    uri: 'file:///cache/document.pdf',
-    name: 'Übersicht 2027.pdf',
-    sizeBytes: 4,
-  });
+  expect(await pickers.pickPdfs()).toEqual([
+    {
+      uri: 'file:///cache/document.pdf',
+      name: 'Übersicht 2027.pdf',
+      sizeBytes: 4,
+    },
+  ]);
 });
 
 test('rejects with the cause when the document cannot be copied', async () => {
   pick.mockResolvedValue([{uri: 'content://drive/7', name: 'a.pdf'}]);
   keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No space left'}]);
-  await expect(pickers.pickPdf()).rejects.toThrow('No space left');
+  await expect(pickers.pickPdfs()).rejects.toThrow('No space left');
 });

@@ -9,3 +9,4 @@ export * from './state/recoverySelectors';
 export * from './state/teamSelectors';
 export {useEventGuide} from './useEventGuide';
 export {useMediaUri} from './useMediaUri';
+export {createSerialQueue} from './scheduling';

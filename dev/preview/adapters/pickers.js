@@ -13,8 +13,12 @@ export const pickers = {
     return chosenFiles.slice(0, limit).map(file => ({uri: URL.createObjectURL(file)}));
   },
 
-  async pickPdf() {
-    const [file] = await chooseFiles({accept: 'application/pdf', multiple: false});
-    return file ? {uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size} : null;
+  async pickPdfs() {
+    const chosenFiles = await chooseFiles({accept: 'application/pdf', multiple: true});
+    return chosenFiles.map(file => ({
+      uri: URL.createObjectURL(file),
+      name: file.name,
+      sizeBytes: file.size,
+    }));
   },
 };

@@ -29,7 +29,7 @@ export default function UploadCard({upload, onRetry, onPickAnother, onDiscard}) 
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <IconTile icon={FileUp} tone={error ? 'danger' : 'primary'} />
+        <IconTile icon={FileUp} tone={error ? 'danger' : 'neutral'} />
         <View style={styles.fill}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="bodySmall" color="textSecondary">

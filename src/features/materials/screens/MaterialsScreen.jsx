@@ -1,4 +1,4 @@
-import {LIMITS} from '@fairjot/domain';
+import {createSearchMatcher, foldSearchText, LIMITS} from '@fairjot/domain';
 import {Fragment, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -11,16 +11,20 @@ import {
   LargeHeader,
   ListGroup,
   Screen,
+  SearchBar,
   SectionHeader,
 } from '../../../design-system';
-import {CloudOff, Files, FileUp, Link, Plus} from '../../../design-system/icons';
+import {CloudOff, Files, FileUp, Link, Plus, SearchX} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {selectIsAdmin, selectIsOnline, selectMaterials, selectTeam} from '../../../sync';
 import MaterialRow from '../components/MaterialRow';
 import MaterialSheets from '../components/MaterialSheets';
 import UploadCard from '../components/UploadCard';
-import {useDocumentUpload} from '../hooks/useDocumentUpload';
+import {useDocumentUploads} from '../hooks/useDocumentUploads';
 import {useOpenMaterial} from '../hooks/useOpenMaterial';
+
+// Fewer materials fit on one screen.
+const MIN_SEARCHABLE_COUNT = 8;
 
 export default function MaterialsScreen() {
   const {t} = useTranslation('materials');
@@ -30,11 +34,15 @@ export default function MaterialsScreen() {
   const isAdmin = useSelector(selectIsAdmin);
   const isOnline = useSelector(selectIsOnline);
   const {openMaterial} = useOpenMaterial();
-  const {upload, isUploading, pickDocument, retryUpload, discardUpload} = useDocumentUpload();
+  const {uploads, pickDocuments, retryUpload, discardUpload} = useDocumentUploads();
+  const [query, setQuery] = useState('');
   const [openSheet, setOpenSheet] = useState(null);
   const [selection, setSelection] = useState(null);
   const scrollRef = useRef(null);
-  const uploadId = upload?.id;
+  const uploadId = uploads.at(-1)?.id;
+  const isSearchable = materials.length >= MIN_SEARCHABLE_COUNT || query !== '';
+  const matchesQuery = createSearchMatcher(query);
+  const matchingMaterials = materials.filter(({title}) => matchesQuery(foldSearchText(title)));
 
   // The upload's progress or refusal appears above the list.
   useEffect(() => {
@@ -49,7 +57,7 @@ export default function MaterialsScreen() {
     setOpenSheet(sheet);
   }
 
-  const uploadAction = {label: t('addDocument'), icon: FileUp, onPress: pickDocument};
+  const uploadAction = {label: t('addDocument'), icon: FileUp, onPress: () => pickDocuments()};
   const linkAction = {
     label: t('addLink'),
     icon: Link,
@@ -57,7 +65,7 @@ export default function MaterialsScreen() {
   };
 
   function renderSection(kind) {
-    const sectionMaterials = materials.filter(material => material.kind === kind);
+    const sectionMaterials = matchingMaterials.filter(material => material.kind === kind);
     return (
       sectionMaterials.length > 0 && (
         <Fragment key={kind}>
@@ -86,16 +94,23 @@ export default function MaterialsScreen() {
       scrollRef={scrollRef}
       header={<LargeHeader title={t('tabs.materials')} subtitle={team.name} actions={addButton} />}>
       {!isOnline && <Banner icon={CloudOff} message={t('offlineNotice')} />}
-      {upload && (
+      {uploads.map(upload => (
         <UploadCard
+          key={upload.id}
           upload={upload}
-          onRetry={retryUpload}
-          onPickAnother={pickDocument}
-          onDiscard={discardUpload}
+          onRetry={() => retryUpload(upload)}
+          onPickAnother={() => pickDocuments(upload)}
+          onDiscard={() => discardUpload(upload)}
         />
+      ))}
+      {isSearchable && (
+        <SearchBar placeholder={t('search.placeholder')} value={query} onChangeText={setQuery} />
       )}
       {['document', 'link'].map(renderSection)}
-      {materials.length === 0 && !upload && (
+      {materials.length > 0 && matchingMaterials.length === 0 && (
+        <EmptyState icon={SearchX} title={t('search.noMatch')} message={t('search.noMatchHint')} />
+      )}
+      {materials.length === 0 && uploads.length === 0 && (
         <EmptyState
           icon={Files}
           title={t('empty.title')}
@@ -111,10 +126,7 @@ export default function MaterialsScreen() {
         actions={[
           {
             ...uploadAction,
-            description: isUploading
-              ? t('upload.busy')
-              : t('addDocumentHint', {limit: formatFileSize(LIMITS.documentBytes)}),
-            isDisabled: isUploading,
+            description: t('addDocumentHint', {limit: formatFileSize(LIMITS.documentBytes)}),
           },
           {...linkAction, description: t('addLinkHint')},
         ]}

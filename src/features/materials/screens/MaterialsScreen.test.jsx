@@ -14,11 +14,16 @@ function renderMaterials(materials = [], role = 'admin') {
 }
 
 describe('an upload', () => {
-  async function renderWithFile(file) {
+  async function renderWithFile(file, ...otherFiles) {
     const result = await renderMaterials();
     const {pickers, controls} = result.platform;
-    const uri = controls.createTemporaryFile();
-    pickers.pickPdf.mockResolvedValue({uri, name: 'Übersicht 2027.pdf', sizeBytes: 1000, ...file});
+    const buildFile = attributes => ({
+      uri: controls.createTemporaryFile(),
+      name: 'Übersicht 2027.pdf',
+      sizeBytes: 1000,
+      ...attributes,
+    });
+    pickers.pickPdfs.mockResolvedValue([file, ...otherFiles].map(buildFile));
     return result;
   }
 
@@ -29,20 +34,30 @@ describe('an upload', () => {
     }));
   }
 
-  test('adds the document under its unchanged name', async () => {
+  test('adds the document under a title from its file name', async () => {
     const {http} = await renderWithFile({sizeBytes: LIMITS.documentBytes});
     acceptUploads(http);
 
-    await pressControl('Upload a PDF');
+    await pressControl('Upload PDFs');
 
-    expect(await screen.findByRole('button', {name: /^Übersicht 2027\.pdf/})).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: /^Übersicht 2027(?!\.pdf)/})).toBeOnTheScreen();
+  });
+
+  test('of several files goes on past one that is refused', async () => {
+    const {http} = await renderWithFile({sizeBytes: LIMITS.documentBytes + 1}, {name: 'Flyer.pdf'});
+    acceptUploads(http);
+
+    await pressControl('Upload PDFs');
+
+    expect(await screen.findByRole('button', {name: /^Flyer/})).toBeOnTheScreen();
+    expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
   });
 
   test('shows its progress', async () => {
     const {http} = await renderWithFile();
     http.respondTo('POST', '/media', () => new Promise(() => {}));
 
-    await pressControl('Upload a PDF');
+    await pressControl('Upload PDFs');
 
     expect(screen.getByRole('progressbar', {name: /Übersicht/})).toBeOnTheScreen();
   });
@@ -50,7 +65,7 @@ describe('an upload', () => {
   test('above the size limit is refused without a request', async () => {
     const {http} = await renderWithFile({sizeBytes: LIMITS.documentBytes + 1});
 
-    await pressControl('Upload a PDF');
+    await pressControl('Upload PDFs');
 
     expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
     expect(http.requests).toEqual([]);
@@ -60,14 +75,14 @@ describe('an upload', () => {
     const {http} = await renderWithFile();
     http.respondTo('POST', '/media', buildErrorResponse(415, 'UNSUPPORTED_FILE_TYPE', 'file'));
 
-    await pressControl('Upload a PDF');
+    await pressControl('Upload PDFs');
 
     expect(await screen.findByText('This file isn’t a PDF.')).toBeOnTheScreen();
   });
 
   test('can be repeated after a network failure', async () => {
     const {http} = await renderWithFile();
-    await pressControl('Upload a PDF');
+    await pressControl('Upload PDFs');
     acceptUploads(http);
 
     await pressControl('Try again');
@@ -134,4 +149,23 @@ test('opens an http link in the system browser', async () => {
   await pressControl(/^Book a demo/);
 
   expect(platform.share.openUrl).toHaveBeenCalledWith('http://acme.example');
+});
+
+describe('the search', () => {
+  const titles = ['Übersicht', ...Array.from({length: 7}, (_, index) => `Flyer ${index}`)];
+  const materials = titles.map(title => buildMaterial({kind: 'document', title}));
+
+  test('is absent while the materials fit on the screen', async () => {
+    await renderMaterials(materials.slice(1));
+
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
+  test('leaves the materials whose title matches', async () => {
+    await renderMaterials(materials, 'member');
+
+    await fillFields({Search: 'uebers'});
+
+    expect(screen.getAllByText(/^(Übersicht|Flyer)/)).toHaveLength(1);
+  });
 });
