@@ -76,6 +76,7 @@ export function createFakeState() {
     filesById: new Map(),
     /** The connection drops during each upload of these media ids. */
     droppedUploadIds: new Set(),
+    pageSize: 100,
     /** A new epoch forces a full pull, as after a backup restore. */
     epoch: randomUUID(),
 
@@ -114,7 +115,8 @@ export function createFakeState() {
       };
     },
 
-    readPage(eventId, since, pageSize) {
+    readPage(eventId, since) {
+      const {pageSize} = state;
       const [epoch, position] = since?.split('.') ?? [state.epoch, 0];
       const isReset = epoch !== state.epoch;
       const firstNumber = isReset ? 0 : Number(position);

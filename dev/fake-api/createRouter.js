@@ -9,8 +9,6 @@ import {
 import express from 'express';
 import {createFakeState} from './createFakeState.js';
 
-const PAGE_SIZE = 100;
-
 export function sendError(response, status, code) {
   response.status(status).json({error: {code, message: code, requestId: randomUUID()}});
 }
@@ -74,7 +72,7 @@ export function createRouter(fake) {
   router.get('/team', (request, response) => response.json(fake.state.snapshot));
   router.get('/leads', ({query}, response) =>
     fake.state.snapshot.events.some(event => event.id === query.eventId)
-      ? response.json(fake.state.readPage(query.eventId, query.since, PAGE_SIZE))
+      ? response.json(fake.state.readPage(query.eventId, query.since))
       : sendError(response, 404, 'NOT_FOUND'),
   );
 

@@ -44,8 +44,9 @@ test('my follow-ups', async ({openDevice, saveScreenshot, team}) => {
     const followUp = {nextStep, dueDate, assigneeId: team.admin.id};
     await team.admin.api.createLead({eventId: event.id, ...CONTACTS[index], ...followUp});
   }
-  await getRow('Send the conveyor quote').waitFor();
-  await getRow(t('followUps:title')).waitFor();
+  for (const [, nextStep] of followUps) {
+    await getRow(nextStep || t('followUps:title')).waitFor();
+  }
   await saveScreenshot(page, 'my-follow-ups');
 
   await device.setOffline(true);

@@ -77,7 +77,7 @@ export function createAuthController({platform, savePreference, onChange}) {
   async function startSession(memberId) {
     session = memberId ? await openSession({platform, memberId, onSessionEnd: endSession}) : null;
     onChange({status: session ? 'signedIn' : 'signedOut', session, endReason: null});
-    session?.startSync();
+    session?.startSync().catch(error => onChange(createFailedState(error)));
   }
 
   async function startRemovedSession(memberId, tokens) {

@@ -113,9 +113,10 @@ export function createSyncEngine(context) {
     return [selectCurrentEventId(store.getState())].filter(Boolean).filter(isExistingEvent);
   }
 
+  /** Includes an event whose first pull is running or has failed. */
   function getKnownEventIds() {
-    const cachedEventIds = leadCache.getCachedEventIds().filter(isExistingEvent);
-    return [...new Set([...getCurrentEventIds(), ...cachedEventIds])];
+    const eventIds = [...leadCache.getCachedEventIds(), ...pullRequestersByEventId.keys()];
+    return [...new Set([...getCurrentEventIds(), ...eventIds.filter(isExistingEvent)])];
   }
 
   const requestFollowUpEventIds = createRequester(async () => {

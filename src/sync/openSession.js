@@ -54,17 +54,15 @@ async function createContext({platform, memberId, memberData, tokenStore, api}) 
     leadCache: createLeadCache(dependencies),
     teamCache: createTeamCache(dependencies),
   };
-  const isCurrentEvent = eventId => eventId === preferences.currentEventId;
   await Promise.all([
     mediaFiles.deleteTemporaryFiles(),
     context.outbox.loadItems(),
     context.drafts.loadDrafts(),
     context.copies.loadCopies(),
     context.teamCache.loadTeam(),
-    context.leadCache.loadEvents(isCurrentEvent),
+    context.leadCache.loadNewestLeads(preferences.currentEventId),
   ]);
-  const loadOtherEvents = () => context.leadCache.loadEvents(eventId => !isCurrentEvent(eventId));
-  return {context, loadOtherEvents};
+  return context;
 }
 
 /**
@@ -83,15 +81,12 @@ export async function openSession({platform, memberId, onSessionEnd}) {
   const {signal} = abortController;
   const api = createApiClient({apiUrl: platform.apiUrl, tokenStore, onSessionEnd, signal});
   const memberData = await openMemberData(platform, memberId);
-  const {context, loadOtherEvents} = await createContext({
-    platform,
-    memberId,
-    memberData,
-    tokenStore,
-    api,
-  });
+  const context = await createContext({platform, memberId, memberData, tokenStore, api});
   const {store, storage, mediaFiles, teamCache, drafts} = context;
   const engine = createSyncEngine(context);
+  // The engine refuses requests until it runs, so those of a screen wait for this.
+  let syncStart = Promise.resolve();
+  const waitForSyncStart = () => Promise.allSettled([syncStart]);
 
   const withOutboxSend =
     editOutbox =>
@@ -121,8 +116,8 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     saveCorrection: withOutboxSend(saveCorrection),
     retryItems: withOutboxSend(retryItems),
     discardItem: withOutboxSend(discardItem),
-    syncNow: engine.syncNow,
-    pullEvent: engine.requestPull,
+    syncNow: () => waitForSyncStart().then(engine.syncNow),
+    pullEvent: eventId => waitForSyncStart().then(() => engine.requestPull(eventId)),
     waitForUploads: engine.requestUpload,
     storeLeads: leads => storeServerLeads(context, leads),
     loadMedia: context.loadMedia,
@@ -145,17 +140,20 @@ export async function openSession({platform, memberId, onSessionEnd}) {
       engine.requestTeamRefresh();
     },
 
-    async startSync() {
-      await loadOtherEvents();
-      if (!signal.aborted) {
-        engine.start();
-      }
+    /** Loads the remaining leads first, and rejects if the storage cannot be read. */
+    startSync() {
+      syncStart = context.leadCache.loadRemainingLeads().then(() => {
+        if (!signal.aborted) {
+          engine.start();
+        }
+      });
+      return syncStart;
     },
 
     /** Stops all activity and keeps everything stored. */
     async close() {
       abortController.abort();
-      await engine.stop();
+      await Promise.all([engine.stop(), waitForSyncStart()]);
       await drafts.close();
     },
 

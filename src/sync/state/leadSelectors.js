@@ -9,7 +9,7 @@ import {selectActor, selectCurrentEventId} from './teamSelectors';
 
 export const selectConfirmedLeadsById = state => state.leads.byId;
 
-/** True while the store holds only the newest of the leads that are on this device. */
+/** True after a start, while the store holds only the newest of the current event's leads. */
 export const selectAreLeadsLoading = state => state.leads.isLoading;
 
 /** Tells whether at least one page of the event's leads is on this device. */

@@ -17,6 +17,9 @@ const leadsSlice = createSlice({
       }
       state.byId = Object.freeze(leadsById);
     },
+    loadingStateChanged(state, {payload: isLoading}) {
+      state.isLoading = isLoading;
+    },
     eventPulled(state, {payload: eventId}) {
       if (!state.pulledEventIds.includes(eventId)) {
         state.pulledEventIds.push(eventId);
@@ -25,5 +28,5 @@ const leadsSlice = createSlice({
   },
 });
 
-export const {leadsStored, eventPulled} = leadsSlice.actions;
+export const {leadsStored, loadingStateChanged, eventPulled} = leadsSlice.actions;
 export default leadsSlice.reducer;

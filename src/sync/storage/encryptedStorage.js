@@ -11,16 +11,20 @@ function createEncryptedStorage(storage, cipher, encryptionKey) {
     return Object.fromEntries(await Promise.all(pairs));
   }
 
+  async function readKeys(keys) {
+    return mapValues(await storage.getMany(keys), async ciphertext =>
+      JSON.parse(await cipher.decryptText(encryptionKey, ciphertext)),
+    );
+  }
+
   return {
     listKeys: () => storage.getAllKeys(),
 
+    /** Returns the entries of `keys`, which must exist, as an object. */
+    readKeys,
+
     /** Returns the entries whose key satisfies `matchesKey`, as an object. */
-    async readEntries(matchesKey) {
-      const keys = (await storage.getAllKeys()).filter(matchesKey);
-      return mapValues(await storage.getMany(keys), async ciphertext =>
-        JSON.parse(await cipher.decryptText(encryptionKey, ciphertext)),
-      );
-    },
+    readEntries: async matchesKey => readKeys((await storage.getAllKeys()).filter(matchesKey)),
 
     /** Writes all of `entries` or none. */
     async writeEntries(entries) {

@@ -2,41 +2,81 @@ import {compactLead, expandLead} from '@fairjot/domain';
 import {getRemovedMediaIds} from '../operationRules';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
-import {eventPulled, leadsStored} from '../state/leadsSlice';
-import {createLeadPageIndex, isPageKey} from './leadPages';
+import {eventPulled, leadsStored, loadingStateChanged} from '../state/leadsSlice';
+import {selectCurrentEventId} from '../state/teamSelectors';
+import {createLeadPageIndex, getFirstPagesKey, isPageKey} from './leadPages';
 
 const CURSOR_KEY_PREFIX = 'cursor:';
+const BATCH_KEY_COUNT = 4;
+
+// Page keys and cursor keys both carry the event id as their second segment.
+const getEventId = key => key.split(':')[1];
 
 /** Keeps the confirmed leads and each event's pull cursor, on disk first and then in the store. */
 export function createLeadCache({storage, store, mediaFiles}) {
   const pageIndex = createLeadPageIndex();
   const cursorsByEventId = new Map();
   const enqueueTask = createSerialQueue();
+  let unloadedKeys = new Set();
 
   function recordCursor(eventId, cursor) {
     cursorsByEventId.set(eventId, cursor);
     store.dispatch(eventPulled(eventId));
   }
 
-  async function loadEvents(matchesEventId) {
-    // Page keys and cursor keys both carry the event id as their second segment.
-    const entries = await storage.readEntries(
-      key =>
-        (isPageKey(key) || key.startsWith(CURSOR_KEY_PREFIX)) && matchesEventId(key.split(':')[1]),
-    );
-    const pages = Object.fromEntries(Object.entries(entries).filter(([key]) => isPageKey(key)));
-    pageIndex.recordPages(pages);
-    store.dispatch(leadsStored(Object.values(pages).flat().map(expandLead)));
-    for (const [key, cursor] of Object.entries(entries)) {
-      if (!isPageKey(key)) {
-        recordCursor(key.slice(CURSOR_KEY_PREFIX.length), cursor);
+  /** Other tasks, such as a tap, run between the batches. The store gets all leads at once. */
+  async function loadEntries(keys) {
+    const leads = [];
+    const cursorEntries = [];
+    for (let index = 0; index < keys.length; index += BATCH_KEY_COUNT) {
+      const entries = await storage.readKeys(keys.slice(index, index + BATCH_KEY_COUNT));
+      for (const [key, value] of Object.entries(entries)) {
+        if (isPageKey(key)) {
+          pageIndex.recordPages({[key]: value});
+          leads.push(...value.map(expandLead));
+        } else {
+          cursorEntries.push([getEventId(key), value]);
+        }
       }
     }
+    store.dispatch(leadsStored(leads));
+    cursorEntries.forEach(([eventId, cursor]) => recordCursor(eventId, cursor));
+    keys.forEach(key => unloadedKeys.delete(key));
+  }
+
+  const listUnloadedKeys = eventId => [...unloadedKeys].filter(key => getEventId(key) === eventId);
+
+  async function loadNewestLeads(eventId) {
+    const keys = await storage.listKeys();
+    unloadedKeys = new Set(keys.filter(key => isPageKey(key) || key.startsWith(CURSOR_KEY_PREFIX)));
+    const entries = await storage.readKeys(keys.filter(key => key === getFirstPagesKey(eventId)));
+    await loadEntries(Object.values(entries).flat());
+    if (listUnloadedKeys(eventId).some(key => isPageKey(key))) {
+      store.dispatch(loadingStateChanged(true));
+    } else {
+      await loadEntries(listUnloadedKeys(eventId));
+    }
+  }
+
+  async function loadRemainingLeads() {
+    if (unloadedKeys.size > 0) {
+      await loadEntries(listUnloadedKeys(selectCurrentEventId(store.getState())));
+      store.dispatch(loadingStateChanged(false));
+      await loadEntries([...unloadedKeys]);
+    }
+  }
+
+  /** A write compares versions and rewrites whole pages, so it needs every stored lead. */
+  function enqueueWrite(write) {
+    return enqueueTask(async () => {
+      await loadRemainingLeads();
+      return write();
+    });
   }
 
   async function writeLeads(leads, otherEntries) {
     const pages = pageIndex.getChangedPages(leads.map(compactLead));
-    const entries = {...pages, ...otherEntries};
+    const entries = {...pages, ...pageIndex.getFirstPagesEntries(pages), ...otherEntries};
     if (Object.keys(entries).length > 0) {
       await storage.writeEntries(entries);
       pageIndex.recordPages(pages);
@@ -78,19 +118,21 @@ export function createLeadCache({storage, store, mediaFiles}) {
   }
 
   return {
-    /** Loads the events that satisfy `matchesEventId`. Later writes wait for it. */
-    loadEvents: matchesEventId => enqueueTask(() => loadEvents(matchesEventId)),
+    /** Loads what the list shows first. Its duration does not depend on the number of leads. */
+    loadNewestLeads: eventId => enqueueTask(() => loadNewestLeads(eventId)),
+    /** Loads the rest of the current event, and then the other events. */
+    loadRemainingLeads: () => enqueueTask(loadRemainingLeads),
 
     getCursor: eventId => cursorsByEventId.get(eventId),
     /** Includes the events that have no cursor because all their leads came from a push. */
     getCachedEventIds: () => [...new Set([...cursorsByEventId.keys(), ...pageIndex.getEventIds()])],
 
     /** Stores the leads that are newer than the cached ones. Returns `{previousLead, lead}[]`. */
-    storeLeads: leads => enqueueTask(() => writeNewerLeads(leads)),
+    storeLeads: leads => enqueueWrite(() => writeNewerLeads(leads)),
 
     /** Like `storeLeads`, and advances the event's cursor in the same write. */
     storePage: (eventId, {leads, cursor, isReset}) =>
-      enqueueTask(async () => {
+      enqueueWrite(async () => {
         if (isReset) {
           await resetVersions(eventId);
         }

@@ -1,5 +1,6 @@
 import {compactLead, upgradeLead, upgradeTeamSnapshot} from '@fairjot/domain';
 import {fetchTeam} from '../api';
+import {createLeadPageIndex} from '../storage/leadPages';
 import {createChunkEntries} from '../storage/teamCache';
 import {upgradeOutboxItem} from './upgradeOutboxItem';
 
@@ -27,13 +28,15 @@ async function copyEntries({version1Storage, storage}, matchesKey, upgradeValue 
 }
 
 async function copyLeadsAndOutbox(dependencies, keys, {questions, members}) {
+  const {version1Storage, storage, memberId} = dependencies;
   const context = {questions, members};
-  const upgradePage = leads => leads.map(lead => compactLead(upgradeLead(lead, context)));
-  // One page at a time bounds the memory use.
+  const pageIndex = createLeadPageIndex();
   for (const pageKey of keys.filter(isPageKey)) {
-    await copyEntries(dependencies, key => key === pageKey, upgradePage);
+    const {[pageKey]: leads} = await version1Storage.readKeys([pageKey]);
+    const pages = {[pageKey]: leads.map(lead => compactLead(upgradeLead(lead, context)))};
+    await storage.writeEntries({...pages, ...pageIndex.getFirstPagesEntries(pages)});
+    pageIndex.recordPages(pages);
   }
-  const {memberId} = dependencies;
   await copyEntries(dependencies, isOutboxKey, item =>
     upgradeOutboxItem(item, {...context, memberId}),
   );

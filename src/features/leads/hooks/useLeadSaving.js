@@ -1,7 +1,7 @@
 import {createMergeChange, getDefaultSourceFields, getDuplicateKeys} from '@fairjot/domain';
 import {useState} from 'react';
-import {shallowEqual, useStore} from 'react-redux';
-import {useSession} from '../../../sync';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
+import {selectAreLeadsLoading, useSession} from '../../../sync';
 import {selectDuplicate} from '../../duplicates';
 
 /**
@@ -11,6 +11,7 @@ import {selectDuplicate} from '../../duplicates';
 export function useLeadSaving({lead, isNew, form, draft, refusedEdit}) {
   const session = useSession();
   const store = useStore();
+  const areLeadsLoading = useSelector(selectAreLeadsLoading);
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState(null);
 
@@ -52,7 +53,8 @@ export function useLeadSaving({lead, isNew, form, draft, refusedEdit}) {
   }
 
   return {
-    isSaving,
+    // Right after a start, Save waits until `findDuplicate` can see every lead of the event.
+    isSaving: isSaving || areLeadsLoading,
     error,
 
     /** An edit of a reviewed lead is checked only when it changes who the lead is. */

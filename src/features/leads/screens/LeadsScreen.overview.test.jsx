@@ -1,5 +1,5 @@
 import {addDays, createAnswerPayload} from '@fairjot/domain';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {
   buildLead,
@@ -13,6 +13,7 @@ import {receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
+import {loadingStateChanged} from '../../../sync/state/leadsSlice';
 import {getToday} from '../../followUps';
 import LeadsScreen from './LeadsScreen';
 
@@ -129,6 +130,25 @@ describe('search', () => {
     await typeText('Search leads', query);
 
     expect(screen.getByRole('button', {name: 'Alex Probe'})).toHaveTextContent(text);
+  });
+});
+
+describe('while the older leads load', () => {
+  beforeEach(async () => {
+    const {session} = await renderList([buildLead()]);
+    act(() => session.store.dispatch(loadingStateChanged(true)));
+  });
+
+  test('shows no count', () => {
+    expect(screen.getByRole('checkbox', {name: 'Incomplete: …'})).toBeOnTheScreen();
+    expect(screen.getByPlaceholderText('Search leads')).toBeOnTheScreen();
+  });
+
+  test('does not claim that nothing matches', async () => {
+    await typeText('Search leads', 'nobody');
+
+    expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+    expect(screen.queryByText('No matching leads')).not.toBeOnTheScreen();
   });
 });
 
