@@ -104,6 +104,8 @@ paths:
     $ref: './openapi/exports.yaml#/paths/~1leads~1{id}~1export'
 
   # Mail
+  /encounter-search:
+    $ref: './openapi/leads.yaml#/paths/~1encounter-search'
   /lead-search:
     $ref: './openapi/leads.yaml#/paths/~1lead-search'
   /mail/documents/{token}:

@@ -20,6 +20,7 @@ export * from './lead.js';
 export * from './leadFields.js';
 export * from './leadFilter.js';
 export * from './limits.js';
+export * from './linkedLeads.js';
 export * from './mails.js';
 export * from './memoizeByLead.js';
 export * from './merge.js';

@@ -35,6 +35,7 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     sentMails: [],
     uploadedMediaIds: [],
     distinctLeadIds: [],
+    conversationIds: [],
     fieldWrites: {},
     createdAt,
     updatedAt: createdAt,

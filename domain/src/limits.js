@@ -31,6 +31,7 @@ export const LIMITS = Object.freeze({
   materialsPerMail: 10,
   mailSubjectLength: 200,
   mailBodyLength: 10000,
+  conversationIdCount: 100,
   mailFooterLength: 2000,
 
   documentBytes: 20 * MEGABYTE,

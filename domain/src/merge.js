@@ -152,6 +152,11 @@ function mergeRecords(survivor, source) {
     sentMails: combineRecords(lead.sentMails, source.sentMails),
     uploadedMediaIds: combineIds(lead.uploadedMediaIds, source.uploadedMediaIds),
     distinctLeadIds: combineIds(lead.distinctLeadIds, source.distinctLeadIds, leadIds),
+    conversationIds: combineIds(
+      lead.conversationIds,
+      [source.id, ...source.conversationIds],
+      [survivor.id],
+    ),
   };
 }
 

@@ -65,6 +65,33 @@ paths:
                 properties:
                   matches: {type: array, items: {$ref: '#/components/schemas/LeadMatch'}}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /encounter-search:
+    post:
+      operationId: searchEncounters
+      summary: Tell when and by whom an address was captured at other events
+      description: A POST, so that the address is in no URL. Deleted leads do not count.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, eventId]
+              properties:
+                email: {type: string, minLength: 1, maxLength: 254}
+                eventId: {$ref: './common.yaml#/components/schemas/Id'}
+      responses:
+        '200':
+          description: One capture per event other than `eventId`, for the latest 10 events.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [encounters]
+                properties:
+                  encounters: {type: array, items: {$ref: '#/components/schemas/Encounter'}}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /leads/{id}/erasure:
     post:
       operationId: eraseLead
@@ -83,6 +110,14 @@ paths:
 
 components:
   schemas:
+    Encounter:
+      type: object
+      additionalProperties: false
+      required: [eventId, ownerId, createdAt]
+      properties:
+        eventId: {$ref: './common.yaml#/components/schemas/Id'}
+        ownerId: {$ref: './common.yaml#/components/schemas/Id'}
+        createdAt: {type: string, format: date-time}
     LeadMatch:
       type: object
       required: [id, eventId, firstName, lastName, company, email, createdAt, deleted]
@@ -203,6 +238,12 @@ components:
         sentMails: {type: array, items: {$ref: '#/components/schemas/SentMail'}}
         uploadedMediaIds:
           description: The referenced files that have arrived on the server.
+          type: array
+          items: {$ref: './common.yaml#/components/schemas/Id'}
+        conversationIds:
+          description: >-
+            The leads to which this one was added as a colleague, or which it has absorbed. Two leads
+            are linked if these lists and their own ids share an id.
           type: array
           items: {$ref: './common.yaml#/components/schemas/Id'}
         distinctLeadIds:

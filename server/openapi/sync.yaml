@@ -136,6 +136,10 @@ components:
             eventId: {$ref: './common.yaml#/components/schemas/Id'}
             fields: {$ref: '#/components/schemas/LeadFields'}
             cardImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
+            conversationIds:
+              type: array
+              maxItems: 100
+              items: {$ref: './common.yaml#/components/schemas/Id'}
     UpdateLead:
       type: object
       properties:

@@ -26,13 +26,14 @@ function assertIdentity(lead) {
 }
 
 export function buildLead(operation, context) {
-  const {eventId, fields, cardImageId} = operation.payload;
+  const {eventId, fields, cardImageId, conversationIds = []} = operation.payload;
   let lead = createLead({
     id: operation.leadId,
     eventId,
     ownerId: context.memberId,
     createdAt: context.actionTime,
   });
+  lead = {...lead, conversationIds};
   for (const [field, value] of Object.entries(fields)) {
     lead = setFieldValue(lead, field, normalizeField(field, value));
   }

@@ -70,7 +70,12 @@ const ATTACHMENT_RULES = {
 
 const PAYLOAD_RULES = new Map(
   Object.entries({
-    'lead.create': {eventId: ID, fields: OBJECT, cardImageId: allowAbsent(allowNull(ID))},
+    'lead.create': {
+      eventId: ID,
+      fields: OBJECT,
+      cardImageId: allowAbsent(allowNull(ID)),
+      conversationIds: allowAbsent(createListRule(LIMITS.conversationIdCount, isUuid)),
+    },
     'lead.update': {fields: OBJECT},
     'lead.merge': {
       survivorId: ID,

@@ -1,4 +1,5 @@
 import {findFollowUpEventIds} from '../services/leads/followUpEvents.js';
+import {findEncounters} from '../services/leads/encounters.js';
 import {readLeadPage} from '../services/leads/leadReader.js';
 import {eraseLead} from '../services/leads/leadRemoval.js';
 import {findLeadsByAddress} from '../services/leads/leadSearch.js';
@@ -14,6 +15,11 @@ export async function listFollowUpEvents(req, res) {
 
 export async function searchLeads(req, res) {
   res.json({matches: await findLeadsByAddress(req.member.teamId, req.body.email)});
+}
+
+export async function searchEncounters(req, res) {
+  const {email: address, eventId} = req.body;
+  res.json({encounters: await findEncounters(req.member.teamId, {address, eventId})});
 }
 
 export async function createErasure(req, res) {

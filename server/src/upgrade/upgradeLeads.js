@@ -3,6 +3,7 @@ import {sequelize} from '../config/database.js';
 import {Event, Lead, Member, Question, Team} from '../models/index.js';
 import {decryptBuffer} from '../services/encryption.js';
 import {reassignAppliedOperations} from '../services/leads/appliedOperations.js';
+import {updateAddressIndex} from '../services/leads/encounters.js';
 import {encryptLead, SCHEMA_VERSION} from '../services/leads/leadDocuments.js';
 import {getTeamKey} from '../services/teamKeys.js';
 import {loadMailUpgrade} from './loadMailUpgrade.js';
@@ -49,6 +50,7 @@ async function upgradeBatch(batch, transaction) {
     raw: true,
     transaction,
   });
+  const changes = [];
   for (const [index, row] of rows.entries()) {
     const lead = upgradeDocument(row, questions);
     const version = lead.version + 1;
@@ -60,11 +62,13 @@ async function upgradeBatch(batch, transaction) {
       document: encryptLead(teamKey, {...lead, version}),
     };
     await Lead.update(values, {where: {id: row.id}, transaction});
+    changes.push({before: null, after: lead});
     if (lead.erased) {
       const survivor = await findSurvivor(lead, teamKey, transaction);
       await reassignAppliedOperations(lead.id, survivor, transaction);
     }
   }
+  await updateAddressIndex({teamId: event.teamId, changes, transaction});
   await event.update({sequenceNumber: event.sequenceNumber + rows.length}, {transaction});
   return rows.length;
 }

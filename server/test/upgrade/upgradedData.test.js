@@ -54,6 +54,13 @@ beforeAll(async () => {
   ];
 });
 
+test('an address is found at the event where version 1 captured it', async () => {
+  const {email, eventId} = upgradedLeads.find(lead => lead.email && !lead.deleted);
+  const otherEventId = eventId === eventIds.current ? eventIds.archived : eventIds.current;
+  const request = requestAs(admin).post('/encounter-search').send({email, eventId: otherEventId});
+  expect((await request.expect(200)).body.encounters).toMatchObject([{eventId}]);
+});
+
 describe('leads', () => {
   test.each(RECORDED_LEAD_NAMES)('keeps everything of the lead "%s"', name => {
     const lead = upgradedLeads.find(({id}) => id === leadIds[name]);

@@ -110,6 +110,7 @@ export const de = {
   message: 'Nachricht',
   photos: 'Fotos',
   sketches: 'Skizzen',
+  linkedLeads: 'Im selben Gespräch',
   voiceMemos: 'Sprachmemos',
   voiceMemoLength: duration => `Aufnahme von ${duration} Min.`,
   optedOut: 'Von E-Mails abgemeldet',

@@ -109,6 +109,7 @@ export const en = {
   message: 'Message',
   photos: 'Photos',
   sketches: 'Sketches',
+  linkedLeads: 'In the same conversation',
   voiceMemos: 'Voice memos',
   voiceMemoLength: duration => `Recording of ${duration} min`,
   optedOut: 'Unsubscribed from emails',

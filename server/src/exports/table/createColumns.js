@@ -1,8 +1,11 @@
 import {
   calculateScore,
   CONTACT_FIELDS,
+  createLinkIndex,
+  getDisplayName,
   listAttachments,
   listDeliveredMails,
+  listLinkedLeads,
   readConsent,
 } from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
@@ -65,6 +68,8 @@ export function createColumns(report, formatter) {
     report.leads.some(getValue) ? [createColumn(header, getValue, options)] : [];
   const createCountColumn = (header, kind) =>
     createColumn(header, lead => listAttachments(lead, kind).length, {width: 12});
+  const linkIndex = createLinkIndex(report.leads);
+  const getLinkedNames = lead => listLinkedLeads(linkIndex, lead).map(getDisplayName).join(', ');
   const getConsent = lead => readConsent(lead, report.getOptOutTime);
   const listSignatures = lead => getConsent(lead).signatures;
   const formatConsent = ({signerName, signedAt, consentTextSnapshot}) =>
@@ -109,5 +114,6 @@ export function createColumns(report, formatter) {
     createCountColumn(labels.photos, 'photo'),
     createCountColumn(labels.sketches, 'sketch'),
     createCountColumn(labels.voiceMemos, 'voice'),
+    ...createOptionalColumn(labels.linkedLeads, getLinkedNames, {width: 28}),
   ];
 }

@@ -3,6 +3,7 @@ import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
 import {deleteBaselineDigests} from '../recovery/baselines.js';
 import {reassignAppliedOperations} from './appliedOperations.js';
+import {updateAddressIndex} from './encounters.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
 
 /**
@@ -13,6 +14,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
   await updateLeadMedia({teamId, changes, transaction});
   await updateRecognitionRequests({teamId, changes, transaction});
   await updatePendingMails({teamId, changes, transaction});
+  await updateAddressIndex({teamId, changes, transaction});
 
   const tombstones = changes
     .filter(({before, after}) => before && !before.erased && after.erased)

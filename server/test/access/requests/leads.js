@@ -15,6 +15,15 @@ export default {
     await saveLead(member, event, {lastName: marker, email});
     return {send: api => api.post('/lead-search').send({email}), foreignStatus: 200};
   },
+  async searchEncounters({member, event}) {
+    const body = {email: 'alex@probe.example', eventId: randomUUID()};
+    await saveLead(member, event, {lastName: 'Probe', email: body.email});
+    return {
+      send: api => api.post('/encounter-search').send(body),
+      foreignStatus: 200,
+      secrets: [event.id],
+    };
+  },
   async pushOperations({member, event, marker}) {
     const lead = await saveLead(member, event, {lastName: marker});
     const createDuplicate = {...createLeadOperation(event), leadId: lead.id};
