@@ -1,4 +1,4 @@
-import {createConversationScreens} from './support/conversation.mjs';
+import {createConversationScreens, VISITOR} from './support/conversation.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {setUpReport} from './support/report.mjs';
 
@@ -76,3 +76,33 @@ test('guided report: at most 32 taps lead from the Scan tab to the sent mail', a
     });
   await inbox.waitForMail(email);
 });
+
+const COLLEAGUE_ENTRIES = {
+  async scanned({takePhoto, waitForRecognition}) {
+    await takePhoto('voltahorn');
+    await waitForRecognition();
+  },
+  async entered({getButton, getField}) {
+    await getButton('leads:enterManually').click();
+    await getField('lastName').fill('Olsen');
+  },
+};
+
+for (const [name, enterColleague] of Object.entries(COLLEAGUE_ENTRIES)) {
+  test(`a colleague who is ${name} is linked and has the rating`, async ({team, openDevice}) => {
+    const {api} = team.admin;
+    const lead = await api.createLead({eventId: team.event.id, ...VISITOR});
+    const screens = createConversationScreens(await openDevice(team.admin));
+    await screens.openLead();
+    await screens.getStars(team.criteria[0].name, 4).click();
+
+    await screens.getButton('report:colleague.title').click();
+    await enterColleague(screens);
+    await screens.getButton('save').click();
+
+    await expect(screens.getText('report:colleague.section')).toBeVisible();
+    await expect
+      .poll(async () => (await api.listLeads(team.event.id)).find(({id}) => id !== lead.id))
+      .toMatchObject({company: VISITOR.company, ratings: [{stars: 4}], conversationIds: [lead.id]});
+  });
+}

@@ -1,7 +1,38 @@
+import {getRelativeDate} from '../../dev/stack/createTeam.mjs';
 import {createConversationScreens, VISITOR} from '../support/conversation.mjs';
 import {test} from '../support/fixtures.mjs';
 import {createUniqueAddress} from '../support/mail.mjs';
 import {setUpReport} from '../support/report.mjs';
+
+test('report with a colleague', async ({team, openDevice, saveScreenshot}) => {
+  const {api} = team.admin;
+  const dates = {startDate: getRelativeDate(-300), endDate: getRelativeDate(-298)};
+  const earlierEvent = await api.createEvent({name: 'Spring Fair', ...dates});
+  const member = await team.addMember();
+  const createdAt = `${dates.startDate}T10:00:00.000Z`;
+  await member.api.createLead({eventId: earlierEvent.id, createdAt, ...VISITOR});
+  await api.createLead({eventId: team.event.id, ...VISITOR});
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const {openLead, getButton, getChoice, getField, getText} = createConversationScreens(device);
+  await openLead();
+  await page.getByText(earlierEvent.name).waitFor();
+  await saveScreenshot(page, 'report-met-before');
+
+  await getButton('report:colleague.title').click();
+  await saveScreenshot(page, 'report-colleague-scan');
+  await getButton('leads:enterManually').click();
+  await getField('lastName').fill('Olsen');
+  await getButton('save').click();
+  await getText('report:colleague.section').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'report-colleague');
+
+  await getButton('report:start').click();
+  await getChoice(team.questions[0].options[0].label).click();
+  await getButton('finish').click();
+  await getButton('report:copy.confirm').waitFor();
+  await saveScreenshot(page, 'report-copy');
+});
 
 test('report stages', async ({team, openDevice, saveScreenshot}) => {
   const {questions, criteria} = await setUpReport(team);

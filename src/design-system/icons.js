@@ -22,7 +22,6 @@ export {default as ChevronUp} from 'lucide-react-native/icons/chevron-up';
 export {default as Circle} from 'lucide-react-native/icons/circle';
 export {default as CircleAlert} from 'lucide-react-native/icons/circle-alert';
 export {default as CircleCheck} from 'lucide-react-native/icons/circle-check';
-export {default as CircleDashed} from 'lucide-react-native/icons/circle-dashed';
 export {default as CircleDot} from 'lucide-react-native/icons/circle-dot';
 export {default as CircleUser} from 'lucide-react-native/icons/circle-user';
 export {default as ClipboardList} from 'lucide-react-native/icons/clipboard-list';

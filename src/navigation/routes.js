@@ -18,14 +18,15 @@ export const ROUTES = Object.freeze({
   FILTERED_LEADS: 'FilteredLeads', // {title, filters, eventId?}
   MY_FOLLOW_UPS: 'MyFollowUps',
   LEAD_DETAIL: 'LeadDetail', // {leadId}
-  LEAD_EDIT: 'LeadEdit', // {leadId?, focusField?, isReviewingBatch?, refusedEdit?}
+  LEAD_EDIT: 'LeadEdit', // {leadId?, colleagueId?, focusField?, isReviewingBatch?, refusedEdit?}
   CARD_RETAKE: 'CardRetake', // {leadId, side?: 'front' | 'back'}
   MERGE: 'Merge', // {leadId, otherLeadId}
   CONTACT_SEARCH: 'ContactSearch', // {email?}
   RECENTLY_DELETED: 'RecentlyDeleted',
   SYNC_STATUS: 'SyncStatus',
 
-  QUESTIONNAIRE: 'Questionnaire', // {leadId, questionId?}
+  REPORT: 'Report', // {leadId, stageName?, questionId?}
+  COLLEAGUE_SCAN: 'ColleagueScan', // {leadId}
   VOICE_MEMO: 'VoiceMemo', // {leadId}
   PHOTO_CAPTURE: 'PhotoCapture', // {leadId}
   PHOTO_GRID: 'PhotoGrid', // {leadId, kind}

@@ -4,6 +4,7 @@ export {default as ConversationSections} from './components/ConversationSections
 export {default as ConsentBadge} from './components/drawing/ConsentBadge';
 export {default as NoteSheet} from './components/notes/NoteSheet';
 export {default as Questionnaire} from './components/questionnaire/Questionnaire';
+export {default as RecentAnswers} from './components/questionnaire/RecentAnswers';
 export {default as StepButtons} from './components/questionnaire/StepButtons';
 export {default as RatingCard} from './components/RatingCard';
 export {useAutoAdvance} from './hooks/useAutoAdvance';

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, spacing} from '../../../design-system';
-import {Camera, Images, Mic, PenTool, Signature, StickyNote} from '../../../design-system/icons';
+import {Camera, Images, Mic, PenTool, StickyNote, UserPlus} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {usePhotoImport} from '../hooks/usePhotoImport';
 import ConversationButton from './ConversationButton';
@@ -42,9 +42,10 @@ export default function ConversationActions({lead}) {
         onPress={() => openScreen(ROUTES.SKETCH)}
       />
       <ConversationButton
-        icon={Signature}
-        label={t('actions.signature')}
-        onPress={() => openScreen(ROUTES.SIGNATURE)}
+        icon={UserPlus}
+        label={t('report:colleague.action')}
+        accessibleLabel={t('report:colleague.title')}
+        onPress={() => openScreen(ROUTES.COLLEAGUE_SCAN)}
       />
 
       <NoteSheet leadId={lead.id} isOpen={openSheet === 'note'} onClose={closeSheet} />

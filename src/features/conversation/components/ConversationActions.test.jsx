@@ -8,7 +8,7 @@ import {fillStorage, renderConversation} from '../testing/renderLeadScreen';
 test.each([
   ['Voice', ROUTES.VOICE_MEMO],
   ['Sketch', ROUTES.SKETCH],
-  ['Signature', ROUTES.SIGNATURE],
+  ['Add a colleague', ROUTES.COLLEAGUE_SCAN],
 ])('%s opens its screen for the lead', async (label, name) => {
   const {getCurrentRoute, getLead} = await renderConversation();
   await pressControl(label);

@@ -8,11 +8,17 @@ import {
   useTheme,
 } from '../../../design-system';
 
-export default function ConversationButton({icon: Icon, label, isBusy = false, onPress}) {
+export default function ConversationButton({
+  icon: Icon,
+  label,
+  accessibleLabel = label,
+  isBusy = false,
+  onPress,
+}) {
   const {colors} = useTheme();
   return (
     <Pressable
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-busy={isBusy}
       isDisabled={isBusy}
       disabledOpacity={1}

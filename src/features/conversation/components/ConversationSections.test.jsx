@@ -43,7 +43,7 @@ describe('the questionnaire card', () => {
     });
     await pressControl('1 of 3 · Continue');
     expect(getCurrentRoute()).toMatchObject({
-      name: ROUTES.QUESTIONNAIRE,
+      name: ROUTES.REPORT,
       params: {questionId: questions[1].id},
     });
   });

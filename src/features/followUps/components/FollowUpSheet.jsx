@@ -1,20 +1,14 @@
-import {findAssignee, getDisplayName, hasFollowUp, LIMITS, NO_FOLLOW_UP} from '@fairjot/domain';
+import {findAssignee, getDisplayName, hasFollowUp, NO_FOLLOW_UP} from '@fairjot/domain';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector} from 'react-redux';
-import {object, string} from 'yup';
 import {Banner, Button, DiscardChangesSheet, Sheet, useToast} from '../../../design-system';
-import {createParagraphsSchema, SubmitButton, useRequestForm} from '../../../forms';
+import {SubmitButton, useRequestForm} from '../../../forms';
 import {useDraft} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {selectMemberId, selectMembers, useSession} from '../../../sync';
+import {followUpSchema, getFollowUpValues} from '../followUpForm';
 import FollowUpFields from './FollowUpFields';
-
-const schema = object({
-  nextStep: createParagraphsSchema(LIMITS.nextStepLength, {isOptional: true}),
-  assigneeId: string().nullable(),
-  dueDate: string().nullable(),
-});
 
 /** `lead` is the lead as it was when the sheet opened. */
 function FollowUpForm({lead, refusedEdit, isOpen, onClose}) {
@@ -33,11 +27,7 @@ function FollowUpForm({lead, refusedEdit, isOpen, onClose}) {
     version: (restoredDraft ?? lead).version,
   };
 
-  const savedValues = {
-    nextStep: lead.nextStep,
-    assigneeId: hasFollowUp(lead) ? (findAssignee(lead, members)?.id ?? null) : memberId,
-    dueDate: lead.dueDate,
-  };
+  const savedValues = getFollowUpValues(lead, members, memberId);
 
   const {nextStep, assigneeId, dueDate} = {
     ...savedValues,
@@ -73,7 +63,7 @@ function FollowUpForm({lead, refusedEdit, isOpen, onClose}) {
     closeSheet();
   }
 
-  const form = useRequestForm({schema, defaultValues, onSubmit: saveFollowUp});
+  const form = useRequestForm({schema: followUpSchema, defaultValues, onSubmit: saveFollowUp});
 
   const {watch} = form;
   useEffect(() => {

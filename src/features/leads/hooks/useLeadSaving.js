@@ -1,7 +1,17 @@
-import {createMergeChange, getDefaultSourceFields, getDuplicateKeys} from '@fairjot/domain';
+import {
+  createColleagueChanges,
+  createMergeChange,
+  getDefaultSourceFields,
+  getDuplicateKeys,
+} from '@fairjot/domain';
 import {useState} from 'react';
 import {shallowEqual, useSelector, useStore} from 'react-redux';
-import {selectAreLeadsLoading, useSession} from '../../../sync';
+import {
+  selectAreLeadsLoading,
+  selectEventQuestions,
+  selectLeadById,
+  useSession,
+} from '../../../sync';
 import {selectDuplicate} from '../../duplicates';
 
 /**
@@ -41,12 +51,28 @@ export function useLeadSaving({lead, isNew, form, draft, refusedEdit}) {
     return hasFields ? [{op: 'lead.update', leadId, version, payload: {fields}}] : [];
   }
 
+  /** A lead that is entered as a colleague names the first one, and shows its company. */
+  function createNewLeadChanges() {
+    const {
+      id: leadId,
+      eventId,
+      company,
+      conversationIds: [colleagueId],
+    } = lead;
+    const fields = {...(colleagueId && {company}), ...form.getChanges(), isReviewed: true};
+    const creation = {op: 'lead.create', leadId, payload: {eventId, fields}};
+    const state = store.getState();
+    const colleague = colleagueId && selectLeadById(state, colleagueId);
+    return colleague
+      ? createColleagueChanges(colleague, creation, selectEventQuestions(state, eventId))
+      : [creation];
+  }
+
   /** The edits start from the first keystroke. The review covers what the form shows now. */
   function createReviewedChanges() {
-    const {id: leadId, eventId, version} = lead;
+    const {id: leadId, version} = lead;
     if (isNew) {
-      const fields = {...form.getChanges(), isReviewed: true};
-      return [{op: 'lead.create', leadId, payload: {eventId, fields}}];
+      return createNewLeadChanges();
     }
     const review = {op: 'lead.update', leadId, version, payload: {fields: {isReviewed: true}}};
     return lead.isReviewed ? createEditChanges() : [...createEditChanges(), review];

@@ -10,7 +10,13 @@ import {DuplicateCard} from '../../duplicates';
 import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
 import {FollowUpSection} from '../../followUps';
 import {MailHistorySection, MailNotices} from '../../mail';
-import {ReportChecklist, ReportFooter, useReportStages} from '../../report';
+import {
+  EncounterNotice,
+  LinkedLeadsSection,
+  ReportChecklist,
+  ReportFooter,
+  useReportStages,
+} from '../../report';
 import ContactCard from '../components/ContactCard';
 import DeletedLeadState from '../components/DeletedLeadState';
 import FavoriteButton from '../components/FavoriteButton';
@@ -53,6 +59,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       onScroll={event => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}>
       <LeadHero lead={lead} />
       <ConversationActions lead={lead} />
+      <EncounterNotice lead={lead} />
       {lead.id !== route.params.leadId && (
         <Banner tone="primary" icon={GitMerge} message={t('detail.merged')} />
       )}
@@ -65,6 +72,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       <ContactCard lead={lead} />
       {hasSections && (
         <>
+          <LinkedLeadsSection lead={lead} />
           <ConversationSections lead={lead} />
           <FollowUpSection lead={lead} />
           <MailHistorySection lead={lead} />

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {withLead} from '../../../components';
-import {selectCurrentEventId, selectMemberId} from '../../../sync';
+import {selectCurrentEventId, selectLeadById, selectMemberId} from '../../../sync';
 import LeadEditor from '../components/LeadEditor';
 
 const StoredLeadEditor = withLead(LeadEditor);
@@ -11,9 +11,16 @@ const StoredLeadEditor = withLead(LeadEditor);
 function NewLeadEditor(props) {
   const eventId = useSelector(selectCurrentEventId);
   const ownerId = useSelector(selectMemberId);
-  const [lead] = useState(() =>
-    createLead({id: createUuid(), eventId, ownerId, createdAt: new Date().toISOString()}),
-  );
+  const colleagueId = props.route.params?.colleagueId;
+  const colleague = useSelector(state => colleagueId && selectLeadById(state, colleagueId));
+  const [lead] = useState(() => ({
+    ...createLead({id: createUuid(), eventId, ownerId, createdAt: new Date().toISOString()}),
+    ...(colleague && {
+      eventId: colleague.eventId,
+      company: colleague.company,
+      conversationIds: [colleague.id],
+    }),
+  }));
   return <LeadEditor {...props} isNew lead={lead} />;
 }
 

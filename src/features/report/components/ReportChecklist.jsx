@@ -1,16 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Card,
   Pressable,
+  radius,
   SectionHeader,
   sizes,
   spacing,
   Text,
   useTheme,
 } from '../../../design-system';
-import {ChevronRight, CircleCheck, CircleDashed} from '../../../design-system/icons';
+import {ChevronRight, CircleCheck} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {useStageSummary} from '../hooks/useStageSummary';
 
@@ -21,7 +22,6 @@ function StageRow({stage, summary, hasDivider, onPress}) {
   const {t} = useTranslation('report');
   const {colors} = useTheme();
   const title = t(`stages.${stage.name}`);
-  const Icon = stage.isDone ? CircleCheck : CircleDashed;
   const needsAttention = stage.missingCount > 0 || stage.status === 'failed';
   return (
     <Pressable
@@ -29,7 +29,11 @@ function StageRow({stage, summary, hasDivider, onPress}) {
       pressedScale={0.99}
       onPress={onPress}
       style={[styles.row, hasDivider && styles.divided, {borderColor: colors.border}]}>
-      <Icon size={20} color={stage.isDone ? colors.success : colors.textSecondary} />
+      {stage.isDone ? (
+        <CircleCheck size={20} color={colors.success} />
+      ) : (
+        <View style={[styles.openMark, {borderColor: colors.textSecondary}]} />
+      )}
       <Text variant="bodyStrong" style={styles.title}>
         {title}
       </Text>
@@ -57,7 +61,7 @@ export default function ReportChecklist({lead, stages}) {
     if (name in ROUTES_BY_STAGE) {
       navigation.navigate(ROUTES_BY_STAGE[name], {leadId: lead.id});
     } else {
-      navigation.navigate(ROUTES.QUESTIONNAIRE, {leadId: lead.id, stageName: name});
+      navigation.navigate(ROUTES.REPORT, {leadId: lead.id, stageName: name});
     }
   }
 
@@ -88,6 +92,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
+  },
+  openMark: {
+    width: 18,
+    height: 18,
+    margin: 1,
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
   },
   divided: {borderTopWidth: 1},
   title: {maxWidth: '55%'},

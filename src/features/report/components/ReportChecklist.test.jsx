@@ -43,8 +43,8 @@ test('omits and does not count the stages that the team does not use', async () 
 });
 
 test.each([
-  ['Start report', ROUTES.QUESTIONNAIRE],
-  [/^Rating/, ROUTES.QUESTIONNAIRE],
+  ['Start report', ROUTES.REPORT],
+  [/^Rating/, ROUTES.REPORT],
   [/^Consent/, ROUTES.SIGNATURE],
   ['Send material', ROUTES.SEND_MATERIAL],
 ])('%s opens %s', async (label, expectedRoute) => {

@@ -19,7 +19,7 @@ export default function ReportFooter({lead, stages}) {
       <SendMaterialButton lead={lead} variant="secondary" style={styles.button} />
       <Button
         label={t(isStarted ? 'continue' : 'start')}
-        onPress={() => navigation.navigate(ROUTES.QUESTIONNAIRE, {leadId: lead.id})}
+        onPress={() => navigation.navigate(ROUTES.REPORT, {leadId: lead.id})}
         style={styles.button}
       />
     </Row>

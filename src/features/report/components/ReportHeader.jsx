@@ -53,7 +53,9 @@ export default function ReportHeader({lead, stages, currentStage, progress, onSe
   const [isNoteOpen, setIsNoteOpen] = useState(false);
 
   function getFraction(stage) {
-    const fraction = stage.isDone ? 1 : 0;
+    const answeredFraction =
+      stage.name === 'questions' ? stage.answerCount / stage.questionCount : 0;
+    const fraction = stage.isDone ? 1 : answeredFraction;
     return stage === currentStage ? Math.max(progress ?? fraction, MIN_CURRENT_FRACTION) : fraction;
   }
 

@@ -1,4 +1,4 @@
-import {readAnswers} from '@fairjot/domain';
+import {hasReport, readAnswers} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
@@ -7,6 +7,7 @@ import {usePlatform} from '../../../contexts';
 import {EmptyState, Header, Screen} from '../../../design-system';
 import {ClipboardList} from '../../../design-system/icons';
 import {selectEventQuestions, selectLeadById} from '../../../sync';
+import CopyReportSheet from '../components/CopyReportSheet';
 import ReportHeader from '../components/ReportHeader';
 import ConsentStage from '../components/stages/ConsentStage';
 import MaterialStage from '../components/stages/MaterialStage';
@@ -14,6 +15,8 @@ import NextStepStage from '../components/stages/NextStepStage';
 import QuestionsStage from '../components/stages/QuestionsStage';
 import RatingStage from '../components/stages/RatingStage';
 import {useReportStages} from '../hooks/useReportStages';
+import {useStageSummary} from '../hooks/useStageSummary';
+import {selectLinkedLeads} from '../selectors';
 
 const STAGE_COMPONENTS = {
   questions: QuestionsStage,
@@ -25,11 +28,12 @@ const STAGE_COMPONENTS = {
 
 const findOpenStage = stages => stages.find(stage => !stage.isDone);
 
-/** Reads the store, because a stage can have saved an answer since the last render. */
-function findMissingQuestion(state, leadId) {
-  const lead = selectLeadById(state, leadId);
-  const questions = lead ? selectEventQuestions(state, lead.eventId) : [];
-  return readAnswers(lead?.answers ?? [], questions).missingQuestions[0];
+function findMissingQuestion(state, lead) {
+  return readAnswers(lead.answers, selectEventQuestions(state, lead.eventId)).missingQuestions[0];
+}
+
+function listCopyTargets(state, lead) {
+  return hasReport(lead) ? selectLinkedLeads(state, lead).filter(other => !hasReport(other)) : [];
 }
 
 /** Walks through the open stages. Each stage stores its input itself, so leaving loses nothing. */
@@ -38,10 +42,12 @@ function ReportScreen({lead, navigation, route}) {
   const {haptics} = usePlatform();
   const store = useStore();
   const stages = useReportStages(lead);
+  const getSummary = useStageSummary(lead);
   const [step, setStep] = useState({
     stageName: route.params.stageName ?? findOpenStage(stages)?.name,
     questionId: route.params.questionId,
   });
+  const [copyTargets, setCopyTargets] = useState([]);
   // An admin can remove the current stage while the report is open.
   const stage = stages.find(({name}) => name === step.stageName) ?? stages[0];
 
@@ -54,6 +60,7 @@ function ReportScreen({lead, navigation, route}) {
   }
 
   function closeScreen() {
+    setCopyTargets([]);
     // A second tap on Finish during the last save must not close the lead too.
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -61,10 +68,16 @@ function ReportScreen({lead, navigation, route}) {
   }
 
   function finishReport() {
-    const missingQuestion = findMissingQuestion(store.getState(), lead.id);
+    // The stage can have saved its input since this render.
+    const state = store.getState();
+    const savedLead = selectLeadById(state, lead.id) ?? lead;
+    const missingQuestion = findMissingQuestion(state, savedLead);
+    const targetLeads = listCopyTargets(state, savedLead);
     if (missingQuestion) {
       haptics.playHaptic('warning');
       setStep({stageName: 'questions', questionId: missingQuestion.id, isBlocked: true});
+    } else if (targetLeads.length > 0) {
+      setCopyTargets(targetLeads);
     } else {
       closeScreen();
     }
@@ -73,25 +86,35 @@ function ReportScreen({lead, navigation, route}) {
   const index = stages.indexOf(stage);
   const previousStage = stages[index - 1];
   const nextStage = findOpenStage(stages.slice(index + 1));
+  const showStage = stageName => setStep({stageName});
   const flow = {
+    earlierStages: stages.slice(0, index).map(earlierStage => ({
+      id: earlierStage.name,
+      text: t(`stages.${earlierStage.name}`),
+      value: getSummary(earlierStage),
+    })),
     renderHeader: ({progress, saveInput}) => (
       <ReportHeader
         lead={lead}
         stages={stages}
         currentStage={stage}
         progress={progress}
-        onSelect={async ({name}) =>
-          (!saveInput || (await saveInput())) && setStep({stageName: name})
-        }
+        onSelect={async ({name}) => (!saveInput || (await saveInput())) && showStage(name)}
       />
     ),
     onBack: previousStage && (() => setStep({stageName: previousStage.name, isReturning: true})),
-    onNext: nextStage && (() => setStep({stageName: nextStage.name})),
+    onNext: nextStage && (() => showStage(nextStage.name)),
+    onSelect: showStage,
     onFinish: finishReport,
   };
   const Stage = STAGE_COMPONENTS[stage.name];
 
-  return <Stage lead={lead} stage={stage} step={step} flow={flow} />;
+  return (
+    <>
+      <Stage lead={lead} stage={stage} step={step} flow={flow} />
+      <CopyReportSheet lead={lead} targetLeads={copyTargets} onClose={closeScreen} />
+    </>
+  );
 }
 
 export default withLead(ReportScreen);

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {buildQuestions} from '../../../app/testing/factories';
+import {buildLead, buildQuestions} from '../../../app/testing/factories';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {BUDGET, renderReportScreen} from '../testing/renderReportScreen';
@@ -206,5 +206,35 @@ describe('the material stage', () => {
   test('disables Send without an address', async () => {
     await renderStage('material');
     expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+  });
+});
+
+describe('finishing with a linked lead', () => {
+  async function finishReport(colleagueValues) {
+    const colleague = buildLead({firstName: 'Kim', ...colleagueValues});
+    const attachments = [{id: createUuid(), kind: 'signature'}];
+    const context = await renderStage('rating', {
+      lead: {ratings: RATINGS, attachments, conversationIds: [colleague.id]},
+      otherLeads: [colleague],
+    });
+    await pressControl('Finish');
+    return {...context, getColleague: () => context.getLead(colleague.id)};
+  }
+
+  test('copies the report to it on request, without the consent', async () => {
+    const {getColleague} = await finishReport();
+    await pressControl('Copy report');
+    expect(getColleague()).toMatchObject({ratings: RATINGS, attachments: []});
+  });
+
+  test('copies nothing when the offer is declined', async () => {
+    const {getColleague} = await finishReport();
+    await pressControl('Don’t copy');
+    expect(getColleague().ratings).toEqual([]);
+  });
+
+  test.each([{ratings: RATINGS}, {deleted: true}])('makes no offer if it has %j', async values => {
+    const {getCurrentRoute} = await finishReport(values);
+    expect(getCurrentRoute().name).toBe('Previous');
   });
 });

@@ -1,4 +1,4 @@
 import {ROUTES} from '../../../navigation/routes';
 import ReportScreen from './ReportScreen';
 
-export const reportScreens = [{name: ROUTES.QUESTIONNAIRE, component: ReportScreen}];
+export const reportScreens = [{name: ROUTES.REPORT, component: ReportScreen}];

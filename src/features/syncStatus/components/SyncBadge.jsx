@@ -7,7 +7,7 @@ import {CircleAlert, CloudCheck, GitCompareArrows, Smartphone} from '../../../de
 import {selectLeadSyncState} from '../../../sync';
 
 const APPEARANCES = {
-  synced: {icon: CloudCheck, tone: 'success'},
+  synced: {icon: CloudCheck, tone: 'neutral'},
   local: {icon: Smartphone, tone: 'warning'},
   conflict: {icon: GitCompareArrows, tone: 'danger'},
   failed: {icon: CircleAlert, tone: 'danger'},

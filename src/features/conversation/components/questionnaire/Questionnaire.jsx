@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../../../contexts';
 import {EmptyState, Screen, useUnsavedChangesGuard} from '../../../../design-system';
 import {ClipboardList} from '../../../../design-system/icons';
+import {formatAnswerValue} from '../../answers';
 import {useAnswerDraft} from '../../hooks/useAnswerDraft';
 import {useAutoAdvance} from '../../hooks/useAutoAdvance';
 import QuestionStep from './QuestionStep';
@@ -125,6 +126,9 @@ export default function Questionnaire({
   }
 
   const reading = findCurrentReading(readings, question.id);
+  const earlierAnswers = listReadings(steps.slice(0, index)).map(
+    ({questionId: id, text, value}) => ({id, text, value: formatAnswerValue(value, t)}),
+  );
   const footer = (
     <StepButtons
       hasInput={reading !== null}
@@ -138,7 +142,7 @@ export default function Questionnaire({
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
       {notice}
-      <RecentAnswers readings={listReadings(steps.slice(0, index))} onSelect={showQuestion} />
+      <RecentAnswers items={earlierAnswers} onSelect={showQuestion} />
       <QuestionStep
         key={question.id}
         question={question}

@@ -89,7 +89,7 @@ export default function QuestionnaireCard({lead}) {
   const missingCount = missingQuestions.length;
   const hasQuestions = questions.length > 0;
   const openQuestionnaire = questionId =>
-    navigation.navigate(ROUTES.QUESTIONNAIRE, {
+    navigation.navigate(ROUTES.REPORT, {
       leadId: lead.id,
       stageName: 'questions',
       questionId,

@@ -1,6 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {Screen, Text} from '../../../../design-system';
-import {StepButtons} from '../../../conversation';
+import {RecentAnswers, StepButtons} from '../../../conversation';
 
 /**
  * The frame of a stage, with its content under the thumb. `saveInput` runs before any step away,
@@ -8,12 +7,11 @@ import {StepButtons} from '../../../conversation';
  */
 export default function StageScreen({flow, title, hasInput, saveInput, children}) {
   const createHandler = action =>
-    action && (async () => (!saveInput || (await saveInput())) && action());
+    action && (async name => (!saveInput || (await saveInput())) && action(name));
 
   return (
     <Screen
       header={flow.renderHeader({saveInput})}
-      contentStyle={styles.content}
       footer={
         <StepButtons
           hasInput={hasInput}
@@ -22,6 +20,7 @@ export default function StageScreen({flow, title, hasInput, saveInput, children}
           onFinish={createHandler(flow.onFinish)}
         />
       }>
+      <RecentAnswers items={flow.earlierStages} onSelect={createHandler(flow.onSelect)} />
       <Text role="heading" aria-live="polite" variant="title">
         {title}
       </Text>
@@ -29,7 +28,3 @@ export default function StageScreen({flow, title, hasInput, saveInput, children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {justifyContent: 'flex-end'},
-});
