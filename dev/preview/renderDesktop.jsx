@@ -31,7 +31,7 @@ function Desktop() {
         <SettingSelect name="photos" label="Photos" options={PERMISSION_STATUSES} />
         <p>
           Language and dark mode follow the browser. Each browser profile or private window is one
-          phone.
+          phone. <a href="?tablet">Open as a tablet</a>
         </p>
       </aside>
     </main>

@@ -35,7 +35,7 @@ export async function createDevice({browser, previewUrl, onError}, options) {
   const setSetting = (name, value) =>
     page.evaluate(args => window.previewControls.setDeviceSetting(...args), [name, value]);
 
-  await page.goto(previewUrl);
+  await page.goto(options.isTablet ? `${previewUrl}?tablet` : previewUrl);
   await waitForPreview();
 
   return {

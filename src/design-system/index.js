@@ -51,6 +51,7 @@ export {default as withLazyMount} from './components/withLazyMount';
 export {createTheme} from './createTheme';
 export {useBackHandler} from './hooks/useBackHandler';
 export {useBottomInset} from './hooks/useBottomInset';
+export {useIsWideWindow} from './hooks/useIsWideWindow';
 export {useLeaveGuard} from './hooks/useLeaveGuard';
 export {useNavigationTheme} from './hooks/useNavigationTheme';
 export {useToast} from './hooks/useToast';

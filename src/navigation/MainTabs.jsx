@@ -1,8 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {TabBar} from '../design-system';
+import {TabBar, useIsWideWindow} from '../design-system';
 import {ChartNoAxesColumn, Contact, Files, ScanLine, Settings2} from '../design-system/icons';
-import LeadsScreen from '../features/leads/screens/LeadsScreen';
+import LeadsTab from '../features/leads/screens/LeadsTab';
 import {useDocumentPrefetch} from '../features/materials';
 import MaterialsScreen from '../features/materials/screens/MaterialsScreen';
 import ScanScreen from '../features/scan/screens/ScanScreen';
@@ -11,11 +11,10 @@ import TeamScreen from '../features/team/screens/TeamScreen';
 import {ROUTES} from './routes';
 
 const Tab = createBottomTabNavigator();
-const SCREEN_OPTIONS = {headerShown: false};
 
 const createIconRenderer = Icon => props => <Icon color={props.color} size={props.size} />;
 const TABS = [
-  {name: ROUTES.LEADS, component: LeadsScreen, titleKey: 'tabs.leads', icon: Contact},
+  {name: ROUTES.LEADS, component: LeadsTab, titleKey: 'tabs.leads', icon: Contact},
   {name: ROUTES.SCAN, component: ScanScreen, titleKey: 'tabs.scan', icon: ScanLine},
   {name: ROUTES.MATERIALS, component: MaterialsScreen, titleKey: 'tabs.materials', icon: Files},
   {name: ROUTES.TEAM, component: TeamScreen, titleKey: 'tabs.team', icon: ChartNoAxesColumn},
@@ -28,9 +27,10 @@ function renderTabBar(props) {
 
 export default function MainTabs() {
   const {t} = useTranslation();
+  const tabBarPosition = useIsWideWindow() ? 'left' : 'bottom';
   useDocumentPrefetch();
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator screenOptions={{headerShown: false, tabBarPosition}} tabBar={renderTabBar}>
       {TABS.map(({name, component, titleKey, icon}) => (
         <Tab.Screen
           key={name}

@@ -1,23 +1,27 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {createPortal} from 'react-dom';
 import {Image, StyleSheet, View} from 'react-native';
+import {getFrameWidth} from '../../../src/features/scan/cardFrame';
 import {useFakeCameraSession} from '../../testing/useFakeCameraSession';
 import {fillCanvas, readBitmap, renderImage} from './blobs';
 import {getCameraImageUri, SAMPLE_NAMES, setCameraImage, useCameraImage} from './cameraImage';
 import {pickers} from './pickers';
 
 // The image lies just inside the scan screen's centered card frame.
-const CARD_WIDTH_FRACTION = 0.84;
+const FRAME_FILL = 0.955;
 const CARD_ASPECT_RATIO = 85 / 55;
 const BACKGROUND_COLOR = '#4a4540';
 const MAX_PHOTO_DIMENSION = 4032;
+
+const getCardWidth = viewSize => getFrameWidth(viewSize) * FRAME_FILL;
 
 /** Renders what the view shows, at the size where the image keeps its own resolution. */
 async function renderPhoto(view) {
   const {clientWidth, clientHeight} = view;
   const bitmap = await readBitmap(getCameraImageUri());
   const cardWidth = Math.max(bitmap.width, bitmap.height * CARD_ASPECT_RATIO);
-  const width = cardWidth / CARD_WIDTH_FRACTION;
+  const width =
+    (cardWidth * clientWidth) / getCardWidth({width: clientWidth, height: clientHeight});
   const height = (width * clientHeight) / clientWidth;
   const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(width, height));
 
@@ -55,6 +59,7 @@ function CameraControls({cameraImage}) {
 
 export default function CameraView({ref, isTorchOn, onReady, style}) {
   const viewRef = useRef(null);
+  const [cardWidth, setCardWidth] = useState(0);
   const cameraImage = useCameraImage();
   const notifyReady = useEffectEvent(() => onReady?.({hasTorch: true}));
 
@@ -65,8 +70,15 @@ export default function CameraView({ref, isTorchOn, onReady, style}) {
   }, []);
 
   return (
-    <View ref={viewRef} style={[styles.view, isTorchOn && styles.lit, style, styles.background]}>
-      <Image source={{uri: getCameraImageUri()}} resizeMode="contain" style={styles.card} />
+    <View
+      ref={viewRef}
+      onLayout={event => setCardWidth(getCardWidth(event.nativeEvent.layout))}
+      style={[styles.view, isTorchOn && styles.lit, style, styles.background]}>
+      <Image
+        source={{uri: getCameraImageUri()}}
+        resizeMode="contain"
+        style={[styles.card, {width: cardWidth}]}
+      />
       <CameraControls cameraImage={cameraImage} />
     </View>
   );
@@ -76,5 +88,5 @@ const styles = StyleSheet.create({
   view: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   background: {backgroundColor: BACKGROUND_COLOR},
   lit: {filter: 'brightness(1.2)'},
-  card: {width: `${CARD_WIDTH_FRACTION * 100}%`, aspectRatio: CARD_ASPECT_RATIO},
+  card: {aspectRatio: CARD_ASPECT_RATIO},
 });

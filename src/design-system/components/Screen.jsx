@@ -2,7 +2,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useTheme} from '../ThemeProvider';
-import {spacing} from '../tokens/layout';
+import {maxWidths, spacing} from '../tokens/layout';
 import FocusedStatusBar from './FocusedStatusBar';
 import FormScrollView from './FormScrollView';
 
@@ -28,7 +28,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
-  const paddingStyle = isPadded && styles.padded;
+  const paddingStyle = isPadded && [styles.padded, styles.column];
 
   // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
   // The negative offset lets the keyboard cover the bottom inset.
@@ -46,7 +46,7 @@ export default function Screen({
         hasTopInset && {paddingTop: insets.top},
       ]}>
       <FocusedStatusBar isLight={isStatusBarLight ?? isDark} />
-      {header}
+      {header ? <View style={styles.column}>{header}</View> : null}
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}
@@ -70,7 +70,7 @@ export default function Screen({
               paddingBottom: bottomInset + spacing.md,
             },
           ]}>
-          {footer}
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -80,10 +80,7 @@ export default function Screen({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   padded: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md},
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
+  column: {width: '100%', maxWidth: maxWidths.content, alignSelf: 'center'},
+  footer: {paddingTop: spacing.md, borderTopWidth: 1},
+  footerContent: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 });

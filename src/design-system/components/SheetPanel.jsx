@@ -4,12 +4,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTapGuard} from '../TapGuardProvider';
 import {useTheme} from '../ThemeProvider';
-import {radius, spacing} from '../tokens/layout';
+import {maxWidths, radius, spacing} from '../tokens/layout';
 import {durations} from '../tokens/motion';
 import Text from './Text';
 
@@ -30,6 +30,7 @@ export default function SheetPanel({isOpen, title, message, onOpened, onClose, c
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const acceptTap = useTapGuard();
+  const sideMargin = Math.max(0, useWindowDimensions().width - maxWidths.sheet) / 2;
   const sheetRef = useRef(null);
   const hasOpenedRef = useRef(false);
   const [dragCloseCount, setDragCloseCount] = useState(0);
@@ -81,6 +82,7 @@ export default function SheetPanel({isOpen, title, message, onOpened, onClose, c
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        style={{marginHorizontal: sideMargin}}
         animationConfigs={animationConfigs}
         enablePanDownToClose
         enableBlurKeyboardOnGesture

@@ -4,9 +4,25 @@ import {radius, spacing} from '../tokens/layout';
 import Pressable from './Pressable';
 import Text from './Text';
 
-/** The `tabBar` of a bottom-tab navigator. It reads the options `title` and `tabBarIcon`. */
+/**
+ * The `tabBar` of a bottom-tab navigator. It reads the options `title` and `tabBarIcon`, and is
+ * a rail when `tabBarPosition` is 'left'.
+ */
 export default function TabBar({state, descriptors, navigation, insets}) {
   const {colors} = useTheme();
+  const isRail = descriptors[state.routes[0].key].options.tabBarPosition === 'left';
+  const railStyle = [
+    styles.rail,
+    {backgroundColor: colors.background, paddingTop: insets.top + spacing.sm},
+  ];
+  const barStyle = [
+    styles.bar,
+    {
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      paddingBottom: Math.max(insets.bottom, spacing.sm),
+    },
+  ];
 
   function selectTab(route, isSelected) {
     const event = navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
@@ -16,16 +32,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
   }
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          paddingBottom: Math.max(insets.bottom, spacing.sm),
-        },
-      ]}>
+    <View role="tablist" style={isRail ? railStyle : barStyle}>
       {state.routes.map((route, index) => {
         const {title = route.name, tabBarIcon} = descriptors[route.key].options;
         const isSelected = state.index === index;
@@ -41,7 +48,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
             haptic="selection"
             pressedScale={0.94}
             onPress={() => selectTab(route, isSelected)}
-            style={styles.tab}>
+            style={[styles.tab, !isRail && styles.barTab]}>
             <View
               collapsable={false}
               style={[styles.indicator, isSelected && {backgroundColor: colors.primaryTint}]}>
@@ -65,7 +72,9 @@ export default function TabBar({state, descriptors, navigation, insets}) {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1},
-  tab: {flexGrow: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.sm},
+  rail: {width: 88, gap: spacing.sm, paddingHorizontal: spacing.xs},
+  barTab: {flexGrow: 1},
+  tab: {alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.sm},
   indicator: {
     width: 56,
     height: 30,

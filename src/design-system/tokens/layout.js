@@ -8,3 +8,9 @@ export const sizes = {touchTarget: 44, field: 48, button: 52};
 
 /** A business card of 85 × 55 mm. */
 export const CARD_ASPECT_RATIO = 85 / 55;
+
+/** From this window width on, the tabs are a rail and a lead opens beside its list. */
+export const WIDE_WINDOW_WIDTH = 700;
+
+/** The widths that keep lines readable in a wide window. */
+export const maxWidths = {content: 760, sheet: 560};

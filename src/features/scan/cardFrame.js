@@ -1,8 +1,19 @@
-export const FRAME_WIDTH_FRACTION = 0.88;
+import {CARD_ASPECT_RATIO} from '../../design-system';
+
+const FRAME_WIDTH_FRACTION = 0.88;
+// Leaves the top of the view to the header, and its bottom to the hint and the shutter.
+const FRAME_HEIGHT_FRACTION = 0.4;
 
 // In frame widths. The region is taller than it is wide, for a QR code or an upright card.
 const CROP_WIDTH = 1.12;
 const CROP_HEIGHT = 1.2;
+
+export function getFrameWidth(viewSize) {
+  return Math.min(
+    viewSize.width * FRAME_WIDTH_FRACTION,
+    viewSize.height * FRAME_HEIGHT_FRACTION * CARD_ASPECT_RATIO,
+  );
+}
 
 /**
  * Returns the centered region of `photo` around the frame, in fractions of the photo. The camera
@@ -10,8 +21,8 @@ const CROP_HEIGHT = 1.2;
  */
 export function getCardCrop(viewSize, photo) {
   const scale = Math.max(viewSize.width / photo.width, viewSize.height / photo.height);
-  const frameWidth = (viewSize.width * FRAME_WIDTH_FRACTION) / scale;
-  const width = Math.min(1, (frameWidth * CROP_WIDTH) / photo.width);
-  const height = Math.min(1, (frameWidth * CROP_HEIGHT) / photo.height);
+  const frameWidth = getFrameWidth(viewSize) / scale;
+  const width = (frameWidth * CROP_WIDTH) / photo.width;
+  const height = (frameWidth * CROP_HEIGHT) / photo.height;
   return {x: (1 - width) / 2, y: (1 - height) / 2, width, height};
 }

@@ -1,4 +1,4 @@
-import {getCardCrop} from './cardFrame';
+import {getCardCrop, getFrameWidth} from './cardFrame';
 
 const viewSize = {width: 400, height: 800};
 
@@ -16,8 +16,23 @@ test('leaves out the sides of a photo that is wider than the view', () => {
   expect(crop.x).toBeCloseTo(0.171, 3);
 });
 
-test('stays inside a photo that is lower than the region', () => {
-  const crop = getCardCrop({width: 800, height: 400}, {width: 4000, height: 3000});
+test('keeps the frame clear of the controls in a landscape view', () => {
+  const frameHeight = (getFrameWidth({width: 1100, height: 800}) * 55) / 85;
 
-  expect(crop).toMatchObject({y: 0, height: 1});
+  expect(frameHeight).toBeCloseTo(320);
+});
+
+test.each([
+  [
+    {width: 800, height: 400},
+    {width: 4000, height: 3000},
+  ],
+  [
+    {width: 400, height: 800},
+    {width: 2000, height: 4000},
+  ],
+])('stays inside the photo for the view %j and the photo %j', (view, photo) => {
+  const {x, y} = getCardCrop(view, photo);
+
+  expect(Math.min(x, y)).toBeGreaterThanOrEqual(0);
 });

@@ -1,15 +1,21 @@
-import {memo} from 'react';
+import {memo, useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {Pressable, spacing, SwipeRow} from '../../../design-system';
+import {Pressable, spacing, SwipeRow, useTheme} from '../../../design-system';
+import {LeadSelectionContext} from '../LeadSelectionContext';
 import GroupedRowSurface from './GroupedRowSurface';
 import LeadRowContent from './LeadRowContent';
 
 /** The functions take the lead. Other props go to LeadRowContent. */
 function LeadRow({lead, isFirst, isLast, getSwipeActions, onOpen, ...contentProps}) {
+  const {colors} = useTheme();
+  const isSelected = useContext(LeadSelectionContext)?.leadId === lead.id;
   return (
     <SwipeRow itemId={lead.id} actions={getSwipeActions(lead)} style={styles.row}>
       {isRevealed => (
-        <GroupedRowSurface isFirst={isFirst} isLast={isLast}>
+        <GroupedRowSurface
+          isFirst={isFirst}
+          isLast={isLast}
+          style={isSelected && {backgroundColor: colors.neutralTint}}>
           <Pressable
             pressedScale={0.99}
             isDisabled={isRevealed}

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {CARD_ASPECT_RATIO, mediaColors, radius, spacing} from '../../../design-system';
-import {FRAME_WIDTH_FRACTION} from '../cardFrame';
+import {getFrameWidth} from '../cardFrame';
 
 /** Fills the camera view, with the frame at its center and `children` below the frame. */
-export default function CardFrame({children}) {
+export default function CardFrame({viewSize, children}) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={styles.half} />
-      <View style={styles.frame} />
+      <View style={[styles.frame, {width: getFrameWidth(viewSize)}]} />
       <View style={styles.half}>
         <View style={styles.caption}>{children}</View>
       </View>
@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
   half: {flex: 1, alignSelf: 'stretch', pointerEvents: 'box-none'},
   caption: {alignItems: 'center', padding: spacing.md, pointerEvents: 'box-none'},
   frame: {
-    width: `${FRAME_WIDTH_FRACTION * 100}%`,
     aspectRatio: CARD_ASPECT_RATIO,
     borderRadius: radius.lg,
     borderWidth: 3,

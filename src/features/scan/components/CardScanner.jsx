@@ -96,7 +96,7 @@ export default function CardScanner({
             {...camera.viewProps}
           />
         )}
-        <CardFrame>
+        <CardFrame viewSize={viewSize}>
           {status ||
             (hasEventNotice ? <EventNotice fallback={hintText} style={styles.notice} /> : hintText)}
         </CardFrame>
