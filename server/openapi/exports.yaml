@@ -137,7 +137,8 @@ components:
         errorCode:
           description: >-
             With status `failed`: EXPORT_EMPTY (no lead matches), EXPORT_TOO_LARGE (above the PDF
-            report's limit), EXPORT_INTERRUPTED (the worker stopped) or EXPORT_FAILED.
+            report's limit), EXPORT_DATA_TOO_LARGE (too many bytes or cells), EXPORT_INTERRUPTED
+            (the worker stopped) or EXPORT_FAILED.
           type: string
           nullable: true
         progress: {type: number, minimum: 0, maximum: 1}

@@ -7,6 +7,8 @@ import {createFileTooLargeError} from '../services/media/processUpload.js';
 const MEGABYTE = 1024 * 1024;
 const MAX_BODY_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
 const MAX_BUFFERED_BYTES_PER_PROCESS = 256 * MEGABYTE;
+// Anyone with the invite code can add members, so their limits alone do not bound a team.
+const MAX_BUFFERED_BYTES_PER_TEAM = 128 * MEGABYTE;
 const MAX_BUFFERED_BYTES_PER_MEMBER = 64 * MEGABYTE;
 // Frees the reservation of a device that has left the network in the middle of an upload.
 const IDLE_TIMEOUT_MS = 60_000;
@@ -32,11 +34,14 @@ function reserveMemory(req) {
   if (byteCount > MAX_BODY_BYTES) {
     throw createFileTooLargeError(MAX_UPLOAD_BYTES);
   }
-  const reservation = {memberId: req.member.id, byteCount};
+  const {id: memberId, teamId} = req.member;
+  const reservation = {memberId, teamId, byteCount};
   const allReservations = [...reservations, reservation];
-  const memberReservations = allReservations.filter(({memberId}) => memberId === req.member.id);
+  const teamReservations = allReservations.filter(other => other.teamId === teamId);
+  const memberReservations = allReservations.filter(other => other.memberId === memberId);
   if (
     sumBytes(allReservations) > MAX_BUFFERED_BYTES_PER_PROCESS ||
+    sumBytes(teamReservations) > MAX_BUFFERED_BYTES_PER_TEAM ||
     sumBytes(memberReservations) > MAX_BUFFERED_BYTES_PER_MEMBER
   ) {
     throw new HttpError(429, 'RATE_LIMITED', 'Too many uploads are in progress', {

@@ -187,6 +187,15 @@ describe('Excel', () => {
     expect(row).toMatchObject({Postcode: '01067', Phone: '+4930000000'});
   });
 
+  test('leaves the cell of an empty field empty', async () => {
+    expect((await exportExcelRow({firstName: ''}))['First name']).toBeNull();
+  });
+
+  test('keeps a row one line high', async () => {
+    const file = await runWriter(writeExcel, [buildLead({firstName: ''})]);
+    expect(readWorkbookPart(file, SHEET_PATH)).toContain('<row r="2" ht="18" customHeight="1">');
+  });
+
   test('shows company =2+3 literally', async () => {
     expect((await exportExcelRow({company: '=2+3'})).Company).toBe('=2+3');
   });

@@ -20,11 +20,11 @@ beforeEach(async () => {
 });
 
 /** Announces a body of `byteCount` bytes and sends none of it. */
-function startStalledUpload(byteCount) {
+function startStalledUpload(byteCount, member = admin) {
   const upload = request(`http://127.0.0.1:${port}/api/v1/media?formatVersion=2`, {
     method: 'POST',
     headers: {
-      Authorization: `Bearer ${admin.accessToken}`,
+      Authorization: `Bearer ${member.accessToken}`,
       'Content-Type': 'multipart/form-data; boundary=boundary',
       'Content-Length': byteCount,
     },
@@ -63,6 +63,15 @@ test("accepts a teammate's upload meanwhile", async () => {
   await exhaustBudget();
 
   expect(await getUploadStatus(await createMember(team, {role: 'admin'}))).toBe(200);
+});
+
+test("accepts another team's upload while a team's members ask for the whole budget", async () => {
+  const members = await Promise.all(Array.from({length: 17}, () => createMember(team)));
+  const {admin: otherTeamAdmin} = await createTeam();
+  const uploads = members.map(member => startStalledUpload(STALLED_UPLOAD_BYTES, member));
+  await Promise.any(uploads.map(upload => once(upload, 'response')));
+
+  expect(await getUploadStatus(otherTeamAdmin)).toBe(200);
 });
 
 test('frees the budget of aborted uploads', async () => {

@@ -7,6 +7,8 @@ const HEADER_ROW_HEIGHT = 34;
 // The fixed height keeps a row with several notes one line high.
 const ROW_HEIGHT = 18;
 const TEXT_FORMAT = '@';
+// Without the text format, Excel turns such text into a number or formula when the cell is edited.
+const CONVERTIBLE_TEXT = /^[\d=+\-@]/;
 const EARLIEST_EXCEL_DATE = new Date('1900-01-01');
 
 function createHeaderCell({header}, backgroundColor) {
@@ -21,38 +23,36 @@ function createHeaderCell({header}, backgroundColor) {
   };
 }
 
-/** Returns the cell's value and number format. A date that Excel cannot hold stays text. */
-function convertValue(value, type, dateFormat) {
-  if (typeof value === 'number') {
-    return {value};
-  }
-  if (type === 'day' || type === 'time') {
+/**
+ * The library spends most of its time on styles and formats, so a cell gets one only if it needs
+ * it. A date that Excel cannot hold stays text.
+ */
+function createCell(value, type, dateFormat) {
+  if (value !== null && (type === 'day' || type === 'time')) {
     // A spreadsheet date has no time zone, so the local time is read as UTC.
     const date = new Date(type === 'day' ? value : `${value}Z`);
     if (date >= EARLIEST_EXCEL_DATE) {
       return {value: date, format: type === 'day' ? dateFormat : `${dateFormat} hh:mm`};
     }
   }
-  return {value, format: TEXT_FORMAT};
+  const isConvertible = typeof value === 'string' && CONVERTIBLE_TEXT.test(value);
+  return isConvertible ? {value, format: TEXT_FORMAT} : {value};
+}
+
+function createRow(columns, rowIndex, dateFormat) {
+  const cells = columns.map(({values, type}) => createCell(values[rowIndex], type, dateFormat));
+  // The library takes a row's height from any of its cells.
+  cells[0].height = ROW_HEIGHT;
+  return cells;
 }
 
 export async function* writeExcel(report) {
   const formatter = createFormatter(report);
   const columns = createTable(report, formatter);
-  const createCell = (value, type) =>
-    value === null
-      ? null
-      : {
-          ...convertValue(value, type, formatter.labels.excelDateFormat),
-          height: ROW_HEIGHT,
-          align: 'left',
-          alignVertical: 'top',
-        };
+  const {excelDateFormat} = formatter.labels;
   const rows = [
     columns.map(column => createHeaderCell(column, report.team.primaryColor)),
-    ...report.leads.map((_, rowIndex) =>
-      columns.map(({values, type}) => createCell(values[rowIndex], type)),
-    ),
+    ...report.leads.map((_, rowIndex) => createRow(columns, rowIndex, excelDateFormat)),
   ];
   yield* await writeExcelFile(rows, {
     sheet: 'Leads',

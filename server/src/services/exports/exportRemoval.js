@@ -2,6 +2,7 @@
 // A job deletes the file, so that a rollback keeps it and a disk error is retried.
 import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
+import {config} from '../../config/index.js';
 import {Export} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 import {deleteExportFilesModifiedBefore} from './exportFiles.js';
@@ -26,6 +27,25 @@ export function deleteExport({id}) {
 export function deleteExportsOfLeads({teamId, tombstones, transaction}) {
   const leadIds = tombstones.map(tombstone => tombstone.id);
   return deleteExports({teamId, leadIds: {[Op.overlap]: leadIds}}, transaction);
+}
+
+/**
+ * Each ZIP export copies the team's files, so repeated ones could fill the disk before they expire.
+ * Keeps the newest finished exports that together fit the team's storage quota.
+ */
+export async function deleteExportsOverQuota(teamId) {
+  const rows = await Export.findAll({
+    attributes: ['id', 'sizeBytes'],
+    where: {teamId, status: 'done'},
+    order: [['createdAt', 'DESC']],
+  });
+  let byteCount = 0;
+  for (const row of rows) {
+    byteCount += Number(row.sizeBytes);
+    if (byteCount > config.teamStorageLimitBytes) {
+      await deleteExport(row);
+    }
+  }
 }
 
 export function deleteExpiredExports() {

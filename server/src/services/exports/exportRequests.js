@@ -77,11 +77,11 @@ export async function requestLeadRecord(teamId, leadId, language) {
 }
 
 export async function requestContactArchive(teamId, leadIds, language) {
-  const leads = [];
+  const eventIds = [];
   for (const leadId of leadIds) {
-    leads.push(await getExportableLead(teamId, leadId));
+    eventIds.push((await getExportableLead(teamId, leadId)).eventId);
   }
-  const event = await getTeamEvent(teamId, leads[0].eventId);
+  const event = await getTeamEvent(teamId, eventIds[0]);
   const attributes = {format: 'contactArchive', leadIds, leadCount: leadIds.length, language};
   return createExport(event, `contact ${leadIds[0].slice(0, 8)}`, attributes);
 }

@@ -1,11 +1,13 @@
 import {Op} from 'sequelize';
 import {logger} from '../../config/logger.js';
+import {ExportRefusal} from '../../exports/ExportRefusal.js';
 import {WRITERS_BY_FORMAT} from '../../exports/writers.js';
 import {Export} from '../../models/index.js';
 import {readMedia} from '../media/mediaReader.js';
 import {deleteExportFile, writeExportFile} from './exportFiles.js';
 import {claimExport, enqueueQueuedExports} from './exportQueue.js';
-import {ExportRefusal, loadContactReports, loadReport} from './loadReport.js';
+import {deleteExportsOverQuota} from './exportRemoval.js';
+import {loadContactReports, loadReport} from './loadReport.js';
 
 const HEARTBEAT_INTERVAL_MS = 500;
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
@@ -42,6 +44,7 @@ function startHeartbeat(exportId) {
 }
 
 async function writeExport(exportRow, onProgress, signal) {
+  await deleteExportsOverQuota(exportRow.teamId);
   const loadInput = exportRow.format === 'contactArchive' ? loadContactReports : loadReport;
   const chunks = WRITERS_BY_FORMAT[exportRow.format](await loadInput(exportRow), {
     onProgress,

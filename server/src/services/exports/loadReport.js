@@ -1,6 +1,8 @@
 import {LIMITS, matchesExportFilter} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
+import {MAX_LEAD_BYTES} from '../../exports/exportLimits.js';
+import {ExportRefusal} from '../../exports/ExportRefusal.js';
 import {Event, Export, Lead} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {decryptLead} from '../leads/leadDocuments.js';
@@ -9,13 +11,16 @@ import {createOptOutLookup} from '../mail/optOuts.js';
 import {getTeamKey} from '../teamKeys.js';
 import {readTeamSnapshot} from '../teamSnapshot.js';
 
-/** An expected reason for not producing a file. `code` is stored and shown to the admin. */
-export class ExportRefusal extends Error {
-  constructor(code, message) {
-    super(message);
-    this.name = 'ExportRefusal';
-    this.code = code;
-  }
+/** Returns `countLead(lead)`, which throws once the counted leads exceed the limit. */
+function createSizeCounter(exportRow) {
+  let byteCount = 0;
+  return function countLead(lead) {
+    byteCount += Buffer.byteLength(JSON.stringify(lead));
+    if (byteCount > MAX_LEAD_BYTES) {
+      const message = `The leads of export ${exportRow.id} exceed ${MAX_LEAD_BYTES} bytes`;
+      throw new ExportRefusal('EXPORT_DATA_TOO_LARGE', message);
+    }
+  };
 }
 
 async function selectLeads(exportRow, criteria) {
@@ -25,10 +30,14 @@ async function selectLeads(exportRow, criteria) {
     return lead.erased ? [] : [lead];
   }
   const leads = [];
+  const countLead = createSizeCounter(exportRow);
   for await (const page of readEventLeads(teamId, eventId)) {
-    const matchingLeads = page.filter(lead => matchesExportFilter(lead, exportRow, criteria));
-    // No writer reads the write history, which is the largest part of a typical lead.
-    leads.push(...matchingLeads.map(({fieldWrites, ...lead}) => lead));
+    const matchingLeads = page
+      .filter(lead => matchesExportFilter(lead, exportRow, criteria))
+      // No writer reads the write history, which is the largest part of a typical lead.
+      .map(({fieldWrites, ...lead}) => lead);
+    matchingLeads.forEach(countLead);
+    leads.push(...matchingLeads);
     if (format === 'pdf' && leads.length > LIMITS.pdfExportLeads) {
       const message = `A PDF report holds at most ${LIMITS.pdfExportLeads} leads`;
       throw new ExportRefusal('EXPORT_TOO_LARGE', message);
@@ -113,8 +122,11 @@ function readLeadUnderLock(teamId, leadId) {
 export async function loadContactReports(exportRow) {
   const {teamId, leadIds} = exportRow;
   const records = [];
+  const countLead = createSizeCounter(exportRow);
   for (const leadId of leadIds) {
-    records.push(await readLeadUnderLock(teamId, leadId));
+    const record = await readLeadUnderLock(teamId, leadId);
+    countLead(record.lead);
+    records.push(record);
   }
   const remainingRecords = records.filter(({lead}) => !lead.erased);
   assertHasLeads(exportRow, remainingRecords);
