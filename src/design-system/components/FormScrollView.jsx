@@ -5,7 +5,7 @@ import {sizes, spacing} from '../tokens/layout';
 // Leaves room below the focused input for its error, or for a button that follows it.
 const CLEARANCE = sizes.button + spacing.xxl;
 
-/** A ScrollView that keeps the focused input visible while the keyboard shrinks the viewport. */
+/** A ScrollView that keeps the focused input and its error clear of the keyboard and the footer. */
 export default function FormScrollView({ref, contentStyle, onScroll, children, ...props}) {
   const ownRef = useRef(null);
   const scrollRef = ref ?? ownRef;
@@ -14,7 +14,7 @@ export default function FormScrollView({ref, contentStyle, onScroll, children, .
   const hasFocusRef = useRef(false);
 
   function revealFocusedInput() {
-    if (!hasFocusRef.current || !Keyboard.isVisible()) {
+    if (!hasFocusRef.current) {
       return;
     }
     const input = TextInput.State.currentlyFocusedInput();

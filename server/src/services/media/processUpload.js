@@ -3,6 +3,7 @@ import {fileTypeFromBuffer} from 'file-type';
 import sharp from 'sharp';
 import {HttpError} from '../../errors/HttpError.js';
 import {runDecodeTask} from './decodeQueue.js';
+import {addPlateToLightLogo} from './lightLogos.js';
 
 const THUMBNAIL_DIMENSION = 400;
 const ORIGINAL_JPEG_QUALITY = 90;
@@ -81,6 +82,9 @@ function encodeImage(content, {format, maxDimension, keepsTransparency, jpegQual
 async function processImage(content, kind) {
   const options = {...kind, jpegQuality: ORIGINAL_JPEG_QUALITY};
   let original = await encodeImage(content, options);
+  if (kind.keepsTransparency) {
+    original = await addPlateToLightLogo(original);
+  }
   // Encoding can enlarge a file several times, above all a photo that is stored as a PNG.
   for (
     let maxDimension = kind.maxDimension / 2;

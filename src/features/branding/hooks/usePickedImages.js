@@ -9,7 +9,7 @@ const IMAGE_OPTIONS_BY_KIND = {
   startImage: {maxDimension: 2048, format: 'jpeg'},
 };
 
-/** Holds picked images, under their future media ids, until the screen closes. */
+/** Holds picked images, under their future media ids, until the server has them. */
 export function usePickedImages() {
   const {files, images, pickers} = usePlatform();
   const session = useSession();
@@ -20,6 +20,11 @@ export function usePickedImages() {
     const temporaryUris = temporaryUrisRef.current;
     return () => temporaryUris.forEach(uri => files.deleteTemporaryFile(uri));
   }, [files]);
+
+  async function uploadImage(file) {
+    await session.uploadFile(file);
+    setFilesById(current => ({...current, [file.id]: undefined}));
+  }
 
   /** Resolves to the media id, or to null when the user cancels. */
   async function pickImage(kind) {
@@ -33,13 +38,16 @@ export function usePickedImages() {
     temporaryUrisRef.current.push(uri);
     const file = {id: createUuid(), kind, uri, mimeType: `image/${options.format}`};
     setFilesById(current => ({...current, [file.id]: file}));
+    // The preview then shows the server's version, in which a light logo has a dark plate. After a
+    // failure, Save uploads again and reports the error.
+    uploadImage(file).catch(() => {});
     return file.id;
   }
 
   /** Skips every id that does not belong to a picked image. */
   async function uploadImages(mediaIds) {
     for (const file of mediaIds.map(id => filesById[id]).filter(Boolean)) {
-      await session.uploadFile(file);
+      await uploadImage(file);
     }
   }
 

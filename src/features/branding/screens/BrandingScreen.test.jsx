@@ -48,7 +48,8 @@ test('uploads a picked logo before it saves its id', async () => {
 
   await pressControl('Save');
 
-  expect(http.requests.slice(0, 2).map(({url}) => url)).toEqual(['/media', '/team']);
+  const urls = http.requests.map(({url}) => url).filter(url => url !== '/media/urls');
+  expect(urls).toEqual(['/media', '/team']);
   expect(getChanges()).toEqual({logoId: expect.any(String)});
 });
 

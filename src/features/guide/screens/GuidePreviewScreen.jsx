@@ -23,7 +23,7 @@ export default function GuidePreviewScreen({navigation, route}) {
   return (
     <Questionnaire
       renderHeader={() => <Header leading="close" title={t('preview.title')} />}
-      notice={<Banner tone="primary" icon={Eye} message={t('preview.notice')} />}
+      notice={<Banner tone="neutral" icon={Eye} message={t('preview.notice')} />}
       questions={questions}
       answers={answers}
       onAnswer={storeAnswer}

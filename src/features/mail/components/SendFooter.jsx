@@ -20,7 +20,7 @@ function useBlockingNotice(lead, template) {
   }
   if (!lead.email) {
     return {
-      tone: 'primary',
+      tone: 'neutral',
       icon: MailPlus,
       message: t('compose.addEmail'),
       onPress: () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id, focusField: 'email'}),
