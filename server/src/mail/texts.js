@@ -37,7 +37,7 @@ const GERMAN_TEXTS = {
   open: 'Öffnen',
   linkExpiry: `Links zu Dokumenten sind ${DAY_COUNT} Tage gültig.`,
   privacy: 'Datenschutzhinweise',
-  optOut: 'Abmelden',
+  optOut: 'E-Mails abbestellen',
   untitledDocument: 'Ihr Dokument',
   downloadDocument: 'PDF herunterladen',
   pages: {
@@ -51,10 +51,10 @@ const GERMAN_TEXTS = {
     }),
     optOutConfirmation: teamName => ({
       title: 'Keine E-Mails mehr?',
-      message: `Wenn Sie sich abmelden, sendet das Messeteam von ${teamName} keine Unterlagen mehr an Ihre Adresse.`,
+      message: `Wenn Sie die E-Mails abbestellen, sendet das Messeteam von ${teamName} keine Unterlagen mehr an Ihre Adresse.`,
     }),
     optOutDone: teamName => ({
-      title: 'Sie sind abgemeldet',
+      title: 'Sie haben die E-Mails abbestellt',
       message: `Das Messeteam von ${teamName} sendet keine Unterlagen mehr an Ihre Adresse. Sie können diese Seite schließen.`,
     }),
     invalid: () => ({

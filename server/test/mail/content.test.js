@@ -105,7 +105,7 @@ test("writes its own texts in the team's language", async () => {
 
   const {text} = await sendMail(admin, event, {materialIds: [await createDocument(admin)]});
 
-  expect(text).toMatch(/30 Tage gültig.*Abmelden:/s);
+  expect(text).toMatch(/30 Tage gültig.*E-Mails abbestellen:/s);
 });
 
 describe('a web address in the text', () => {

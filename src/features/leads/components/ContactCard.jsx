@@ -38,11 +38,11 @@ function ContactLink({icon: Icon, text, isPhone, ...props}) {
   const {colors} = useTheme();
   return (
     <Pressable pressedScale={0.99} style={[styles.link, !isPhone && styles.fullWidth]} {...props}>
-      <Icon size={18} color={colors.primaryText} />
+      <Icon size={18} color={colors.textSecondary} />
       {/* A long email address wraps before the @. */}
       <View style={styles.linkText}>
         {text.split(/(?=@)/).map((part, index) => (
-          <Text key={index} variant="bodySmall" color="primaryText" style={styles.shrink}>
+          <Text key={index} variant="bodySmall" style={styles.shrink}>
             {part}
           </Text>
         ))}

@@ -61,7 +61,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       <ConversationActions lead={lead} />
       <EncounterNotice lead={lead} />
       {lead.id !== route.params.leadId && (
-        <Banner tone="primary" icon={GitMerge} message={t('detail.merged')} />
+        <Banner tone="neutral" icon={GitMerge} message={t('detail.merged')} />
       )}
       <ReviewBanner lead={lead} onPress={openForm} />
       <MailNotices lead={lead} />
