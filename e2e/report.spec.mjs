@@ -1,6 +1,8 @@
 import {createConversationScreens, VISITOR} from './support/conversation.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {overrideLeads} from './support/overrideLeads.mjs';
 import {setUpReport} from './support/report.mjs';
+import {signIn} from './support/signIn.mjs';
 
 const MAX_TAP_COUNT = 32;
 
@@ -75,6 +77,21 @@ test('guided report: at most 32 taps lead from the Scan tab to the sent mail', a
       sentMails: [{status: 'sent', toEmail: email, materialIds: [material.id]}],
     });
   await inbox.waitForMail(email);
+});
+
+test('the Check mark lies above the scanned value', async ({team, openDevice}) => {
+  await team.admin.api.createLead({eventId: team.event.id, ...VISITOR});
+  const device = await openDevice();
+  await overrideLeads(device.page, lead => ({...lead, uncertainFields: ['email']}));
+  await signIn(device, team.admin);
+  const {openLead, getButton, getField, getText} = createConversationScreens(device);
+  await openLead();
+
+  await getButton('edit').click();
+
+  const markBox = await getText('check').boundingBox();
+  const fieldBox = await getField('email').boundingBox();
+  expect(markBox.y + markBox.height).toBeLessThanOrEqual(fieldBox.y);
 });
 
 const COLLEAGUE_ENTRIES = {

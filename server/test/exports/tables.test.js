@@ -69,6 +69,13 @@ describe('columns', () => {
     expect(row['Also captured by']).toBe('Robin Beispiel');
   });
 
+  test('names the leads from the same conversation', async () => {
+    const first = buildLead();
+    const colleague = buildLead({firstName: 'Kim', lastName: 'Olsen', conversationIds: [first.id]});
+    const [row] = parseCsv(await runWriter(writeCsv, [first, colleague]));
+    expect(row['In the same conversation']).toBe('Kim Olsen');
+  });
+
   test('holds the earlier values', async () => {
     const row = await exportExcelRow({
       earlierValues: [{field: 'city', value: 'Ulm', reason: 'card'}],

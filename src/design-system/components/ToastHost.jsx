@@ -10,6 +10,8 @@ import Text from './Text';
 
 // Clears a tab bar or a one-button footer, so a toast never covers the primary action.
 const FOOTER_CLEARANCE = 88;
+// Clears the buttons of a header.
+const HEADER_CLEARANCE = 60;
 
 const ICONS_BY_TYPE = {
   success: {Icon: CircleCheck, color: darkPalette.success},
@@ -55,7 +57,7 @@ export default function ToastHost({isOverlayOpen}) {
     <Toast
       config={toastConfig}
       position={isOverlayOpen || isKeyboardVisible ? 'top' : 'bottom'}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + HEADER_CLEARANCE}
       bottomOffset={insets.bottom + FOOTER_CLEARANCE}
     />
   );

@@ -45,7 +45,7 @@ export default function ConversationButton({
 }
 
 const styles = StyleSheet.create({
-  action: {flex: 1, alignItems: 'center', gap: spacing.xs},
+  action: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs},
   disc: {
     width: 50,
     height: 50,

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Banner, Button} from '../../../design-system';
+import {Banner, Button, spacing} from '../../../design-system';
 import {CloudOff, MailPlus, MailX, Send} from '../../../design-system/icons';
 import {useConsent} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
@@ -65,5 +65,5 @@ export default function SendFooter({lead, template, isSending, error, renderButt
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });

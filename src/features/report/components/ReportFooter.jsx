@@ -15,7 +15,7 @@ export default function ReportFooter({lead, stages}) {
     return <SendMaterialButton lead={lead} />;
   }
   return (
-    <Row align="stretch" isWrapping>
+    <Row align="stretch">
       <SendMaterialButton lead={lead} variant="secondary" style={styles.button} />
       <Button
         label={t(isStarted ? 'continue' : 'start')}
@@ -27,5 +27,5 @@ export default function ReportFooter({lead, stages}) {
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1, paddingHorizontal: spacing.md},
+  button: {flex: 1, paddingHorizontal: spacing.sm},
 });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, IconButton, Row, sizes} from '../../../../design-system';
+import {Button, IconButton, Row, sizes, spacing} from '../../../../design-system';
 import {ArrowLeft} from '../../../../design-system/icons';
 
 /**
@@ -47,5 +47,5 @@ export default function StepButtons({
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1, minWidth: 110},
+  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });
