@@ -1,5 +1,6 @@
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
+import {submitSignIn} from '../support/signIn.mjs';
 
 test('sync status', async ({openDevice, saveScreenshot, team}) => {
   const device = await openDevice(team.admin);
@@ -94,4 +95,28 @@ test('conflict', async ({openDevice, saveScreenshot, team}) => {
 
   await createLeadScreens(device).getRow('Jana Köhler').click();
   await saveScreenshot(device.page, 'conflict');
+});
+
+test('restored server', async ({openDevice, saveScreenshot, team}) => {
+  await team.admin.api.createLead({eventId: team.event.id, firstName: 'Jana', lastName: 'Köhler'});
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  await createLeadScreens(device).getRow('Jana Köhler').waitFor();
+  const headers = {'Access-Control-Allow-Origin': '*'};
+  const error = {code: 'SESSION_EXPIRED', message: 'Restored', requestId: 'screenshot'};
+  await page.route('**/team?*', route => route.fulfill({status: 401, headers, json: {error}}));
+  await team.addMember();
+  await page.getByText(t('auth:notices.SESSION_EXPIRED')).waitFor();
+  await page.unroute('**/team?*');
+  // The server has not been restored, and so it takes no copy back.
+  await page.route('**/auth/login?*', route =>
+    route.fulfill({headers, json: {...team.admin.tokens, restoreId: team.id}}),
+  );
+  await submitSignIn(device, team.admin);
+  const banner = page.getByRole('button', {name: t('sync:banner.restored', {count: 1})});
+  await banner.waitFor();
+  await saveScreenshot(page, 'restored-banner');
+
+  await banner.click();
+  await saveScreenshot(page, 'restored');
 });
