@@ -26,18 +26,18 @@ test('check 12: 5 leads against a member target of 5 show 100% in green', async 
   await getButton('team:targets.edit').click();
   await page.getByLabel(t('team:targets.memberGoal', {name: 'Tom Berger'})).fill('5');
   await getButton('common:save').click();
-  const row = page.getByRole('group', {name: /^Tom Berger: /});
-  const bar = row.getByRole('progressbar').locator('div');
+  const row = page.getByRole('button', {name: /^Tom Berger: /});
+  const bar = row.locator('rect').last();
   await expect(row).toContainText('0%');
-  expect(isGreen(await readStyle(bar, 'backgroundColor'))).toBe(false);
+  expect(isGreen(await readStyle(bar, 'fill'))).toBe(false);
 
   for (const lastName of LAST_NAMES) {
     await member.api.createLead({eventId: team.event.id, lastName});
   }
 
-  await expect(row).toHaveAccessibleName('Tom Berger: 5 of 5 leads, 100%');
+  await expect(row).toHaveAccessibleName('Tom Berger: 5 of 5 leads, 100%, Rank 1');
   expect(isGreen(await readStyle(row.getByText('100%'), 'color'))).toBe(true);
-  expect(isGreen(await readStyle(bar, 'backgroundColor'))).toBe(true);
+  expect(isGreen(await readStyle(bar, 'fill'))).toBe(true);
 });
 
 test('the Team tab shows its figures after an offline restart', async ({openDevice, team}) => {
@@ -50,7 +50,7 @@ test('the Team tab shows its figures after an offline restart', async ({openDevi
   await device.restart();
   await openTab('team');
 
-  await expect(device.page.getByRole('img', {name: 'Rank 1: You, 1 lead'})).toBeVisible();
+  await expect(device.page.getByRole('button', {name: 'You: 1 lead'})).toBeVisible();
 });
 
 test("removing a member signs their device out and deletes the team's data from it", async ({

@@ -32,6 +32,8 @@ function createSnapshot() {
     endDate: '2027-04-21',
     timeZone: 'Europe/Berlin',
     archived: false,
+    cost: null,
+    currency: 'EUR',
   });
   return {
     revision: randomUUID(),
@@ -46,6 +48,7 @@ function createSnapshot() {
       privacyUrl: '',
       language: 'en',
       inviteCode: 'K7M4QX',
+      memberFiguresAudience: 'everyone',
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

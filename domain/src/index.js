@@ -10,6 +10,7 @@ export * from './dates.js';
 export * from './duplicates.js';
 export * from './earlierValues.js';
 export * from './eventPhase.js';
+export * from './eventResults.js';
 export * from './exportFilter.js';
 export * from './fieldFormatter.js';
 export * from './followUps.js';

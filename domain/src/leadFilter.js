@@ -22,7 +22,8 @@ export const FORMER_MEMBERS = 'formerMembers';
  * @property {'complete' | 'incomplete'} [report]
  * @property {'open' | 'overdue' | 'done' | 'missing'} [followUp] as `countFollowUps` counts
  * @property {{questionId: string, optionId?: string | boolean | number}} [answer] A scale's
- *   `optionId` is its value. Without `optionId`, any answer to the question matches.
+ *   `optionId` is its value. Without an option, any answer to the question matches. `optionLabel`
+ *   and `questionText` select a wording that the guide no longer has.
  * @property {true} [mailsSent] The properties below then describe a delivered mail, and otherwise
  *   the capture.
  * @property {string} [memberId]
@@ -31,15 +32,20 @@ export const FORMER_MEMBERS = 'formerMembers';
  * @property {number} [hour] 0 to 23 in the event's time zone
  */
 
-function hasAnswer(lead, {questionId, optionId}, questions) {
+function hasAnswer(lead, {questionId, questionText, optionId, optionLabel}, questions) {
   if (!lead.answers.some(answer => answer.questionId === questionId)) {
     return false;
   }
-  const {status, type, value, options} = readAnswers(lead.answers, questions).readings.find(
+  const {status, text, type, value, options} = readAnswers(lead.answers, questions).readings.find(
     reading => reading.questionId === questionId,
   );
   const selectedIds = type === 'scale' ? [value] : options.map(({id}) => id);
-  return status !== 'withdrawn' && (optionId === undefined || selectedIds.includes(optionId));
+  return (
+    status !== 'withdrawn' &&
+    (questionText === undefined || text === questionText) &&
+    (optionId === undefined || selectedIds.includes(optionId)) &&
+    (optionLabel === undefined || [value].flat().includes(optionLabel))
+  );
 }
 
 function hasFollowUpStatus(lead, expectedStatus, {criteria, today}) {

@@ -27,6 +27,7 @@ export const LIMITS = Object.freeze({
   consentTextLength: 5000,
   targetGoal: 10000,
   eventDays: 366,
+  eventCost: 1_000_000_000,
 
   materialsPerMail: 10,
   mailSubjectLength: 200,

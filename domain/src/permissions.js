@@ -31,3 +31,17 @@ export function canDeleteNote(note, actor) {
 export function canDeleteAttachment(lead, attachment, actor) {
   return attachment.createdBy === actor.memberId || canDeleteLead(lead, actor);
 }
+
+/** Members always see their own figures. This decides on those of the others. */
+export function canSeeMemberFigures({memberFiguresAudience}, actor) {
+  return (
+    memberFiguresAudience === 'everyone' || (memberFiguresAudience === 'admins' && actor.isAdmin)
+  );
+}
+
+/** Admins set the targets, so they see them even if nobody sees the progress. */
+export function canSeeTarget({memberId}, team, actor) {
+  return (
+    actor.isAdmin || [null, actor.memberId].includes(memberId) || canSeeMemberFigures(team, actor)
+  );
+}

@@ -4,6 +4,15 @@ import {LIMITS} from './limits.js';
 
 export const TARGET_METRICS = Object.freeze(['leads', 'favorites', 'mailsSent']);
 
+/** Who sees other members' figures. The first one is the default. */
+export const MEMBER_FIGURES_AUDIENCES = Object.freeze(['everyone', 'admins', 'nobody']);
+
+export const DEFAULT_CURRENCY = 'EUR';
+/** The ISO 4217 codes that the event form offers. */
+export const CURRENCIES = Object.freeze(
+  'EUR USD GBP CHF AED AUD BRL CAD CNY CZK DKK HUF INR JPY MXN NOK PLN SEK SGD TRY'.split(' '),
+);
+
 /** @typedef {{memberId: string, timestamp: string}} Contribution */
 
 const GROUPED_INTEGER_PATTERN = /^(\d+|\d{1,3}([.,'’\s]\d{3})+)$/;
@@ -95,11 +104,21 @@ export function calculateProgress(count, goal) {
   return {percent: isReached ? roundedPercent : Math.min(roundedPercent, 99), isReached};
 }
 
-/** Reads a typed goal, with or without thousands separators. Returns null for an invalid one. */
-export function parseGoal(text) {
+function parseGroupedInteger(text, maxValue) {
   if (!GROUPED_INTEGER_PATTERN.test(text.trim())) {
     return null;
   }
-  const goal = Number(text.replace(/\D/g, ''));
-  return goal >= 1 && goal <= LIMITS.targetGoal ? goal : null;
+  const value = Number(text.replace(/\D/g, ''));
+  return value >= 1 && value <= maxValue ? value : null;
+}
+
+/** Reads a typed goal, with or without thousands separators. Returns null for an invalid one. */
+export function parseGoal(text) {
+  return parseGroupedInteger(text, LIMITS.targetGoal);
+}
+
+/** Reads a typed whole amount, such as `€61,000` or `61.000,00`. Returns null for an invalid one. */
+export function parseCost(text) {
+  const amountText = text.replace(/[€$£]/g, '').trim();
+  return parseGroupedInteger(amountText.replace(/[.,](00|-)$/, ''), LIMITS.eventCost);
 }

@@ -5,6 +5,7 @@ import {
   createDailySeries,
   findGoal,
   listContributions,
+  parseCost,
   parseGoal,
   rankMembers,
 } from './teamStatistics.js';
@@ -142,4 +143,17 @@ test.each([
   ['1e3', null],
 ])('parseGoal reads %j as %s', (text, expectedGoal) => {
   expect(parseGoal(text)).toBe(expectedGoal);
+});
+
+test.each([
+  ['61000', 61000],
+  ['€61,000', 61000],
+  ['61.000,00 €', 61000],
+  ['61.000,-', 61000],
+  ['61,000.50', null],
+  ['61k', null],
+  ['0', null],
+  ['1000000001', null],
+])('parseCost reads %j as %s', (text, expectedCost) => {
+  expect(parseCost(text)).toBe(expectedCost);
 });

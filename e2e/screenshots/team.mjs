@@ -47,6 +47,49 @@ test('team', async ({openDevice, saveScreenshot, demoTeam}) => {
   await saveScreenshot(page, 'team-targets-all');
 });
 
+test('results', async ({openDevice, saveScreenshot, demoTeam}) => {
+  const {admin, event} = demoTeam;
+  await admin.api.put(`/events/${event.id}`, {...event, cost: 24000});
+  const startDate = getRelativeDate(-365);
+  const earlierEvent = await admin.api.createEvent({
+    name: 'Spring Expo',
+    startDate,
+    endDate: getRelativeDate(-362),
+    cost: 31000,
+  });
+  await admin.api.sync(
+    Array.from({length: 52}, () => {
+      const payload = {eventId: earlierEvent.id, fields: {lastName: randomUUID()}};
+      const createdAt = `${startDate}T10:00:00.000Z`;
+      return createOperation('lead.create', randomUUID(), payload, {createdAt});
+    }),
+  );
+  const device = await openDevice(admin);
+  const {page, t} = device;
+  const {getButton, openTab} = createLeadScreens(device);
+  await openTab('team');
+  await page.getByRole('tab', {name: t('team:results.title')}).click();
+  await page.getByText(t('team:results.allLeads')).waitFor();
+  await saveScreenshot(page, 'team-results');
+  await scrollToHeading(device, 'team:results.comparison');
+  await saveScreenshot(page, 'team-results-comparison');
+
+  await openTab('settings');
+  await page.getByRole('button', {name: t('settings:admin.title')}).click();
+  await page.getByRole('button', {name: t('team:audience.title')}).click();
+  await page.getByRole('radio', {name: t('team:audience.nobody.name')}).click();
+  await saveScreenshot(page, 'team-audience');
+  await getButton('common:save').click();
+  await page.getByText(t('team:audience.saved')).waitFor();
+  await admin.api.put(`/events/${event.id}`, {...event, cost: null});
+  await device.restart();
+  await openTab('team');
+  await saveScreenshot(page, 'team-own-figures');
+  await page.getByRole('tab', {name: t('team:results.title')}).click();
+  await page.getByText(t('team:results.addCost')).click();
+  await saveScreenshot(page, 'team-event-cost');
+});
+
 test('one member and one day', async ({openDevice, saveScreenshot, stack}) => {
   const today = getRelativeDate(0);
   const {admin, event} = await createTeam(stack.apiUrl, {
@@ -91,11 +134,11 @@ test('60 members and 14 days', async ({openDevice, saveScreenshot, stack}) => {
   const {page, t} = device;
   const {getButton, openTab} = createLeadScreens(device);
   await openTab('team');
-  await page.getByRole('group', {name: `${LONG_NAME}: 130`}).waitFor();
+  await page.getByRole('button', {name: `${LONG_NAME}: 130`}).waitFor();
   await saveScreenshot(page, 'team-large');
   await page.getByRole('img', {name: t('team:leads.perDay')}).click();
-  await getButton('team:showAll', {count: 60}).last().click();
-  await scrollToHeading(device, 'team:leads.perDay');
+  await getButton('team:showAll', {count: 60}).click();
+  await page.getByText(t('team:formerMembers')).evaluate(element => element.scrollIntoView());
   await saveScreenshot(page, 'team-large-charts');
 
   await getButton('team:manage').click();

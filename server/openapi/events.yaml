@@ -23,6 +23,8 @@ paths:
                 endDate: {type: string, format: date}
                 timeZone: {type: string}
                 archived: {type: boolean}
+                cost: {type: integer, nullable: true}
+                currency: {type: string}
                 guideSourceEventId: {$ref: './common.yaml#/components/schemas/NullableId'}
       responses:
         '200': {$ref: './team.yaml#/components/responses/Snapshot'}
@@ -108,6 +110,8 @@ components:
         endDate: {type: string, format: date}
         timeZone: {type: string}
         archived: {type: boolean}
+        cost: {type: integer, nullable: true, description: In whole units of currency.}
+        currency: {type: string, description: An ISO 4217 code.}
         omittedQuestionCount:
           description: Present if the snapshot leaves out this past event's questions and targets.
           type: integer

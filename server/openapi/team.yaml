@@ -43,6 +43,7 @@ paths:
                 consentText: {type: string}
                 mailFooter: {type: string}
                 privacyUrl: {type: string, nullable: true}
+                memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
       responses:
         '200': {$ref: '#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
@@ -170,6 +171,7 @@ components:
           mailFooter,
           privacyUrl,
           language,
+          memberFiguresAudience,
           inviteCode,
           isStorageFull,
           mediaMissingAt,
@@ -185,6 +187,7 @@ components:
         mailFooter: {type: string}
         privacyUrl: {type: string, description: Empty when unset.}
         language: {$ref: './common.yaml#/components/schemas/Language'}
+        memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
         inviteCode: {type: string, nullable: true, description: Null unless the caller is an admin.}
         isStorageFull: {type: boolean, description: Devices hold their uploads while it is true.}
         mediaMissingAt:
@@ -193,6 +196,12 @@ components:
           format: date-time
           nullable: true
         createdAt: {type: string, format: date-time}
+    MemberFiguresAudience:
+      description: >-
+        Who sees figures per member. Unless it is everyone, only an admin's snapshot holds other
+        members' targets.
+      type: string
+      enum: [everyone, admins, nobody]
     Criterion:
       type: object
       additionalProperties: false

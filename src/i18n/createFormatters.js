@@ -11,6 +11,7 @@ import {parseISO} from 'date-fns/parseISO';
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 const MAX_RELATIVE_DAYS = 6;
+const MIN_WHOLE_AMOUNT = 10;
 
 const FORMATS_BY_LANGUAGE = {
   en: {locale: enGB, day: 'd', dayMonth: 'd MMM', date: 'd MMM yyyy', weekday: 'EEE d'},
@@ -72,6 +73,17 @@ export function createFormatters(language, t) {
     return kilobytes < 1000 ? `${kilobytes} KB` : `${formatNumber(byteCount / MEGABYTE)} MB`;
   }
 
+  /** Shows decimals only for a small amount. */
+  function formatMoney(amount, currency) {
+    const digitCount = amount < MIN_WHOLE_AMOUNT ? 2 : 0;
+    return new Intl.NumberFormat(language, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }).format(amount);
+  }
+
   return {
     formatDate,
     formatDateRange,
@@ -79,6 +91,7 @@ export function createFormatters(language, t) {
     formatDayMonth: value => formatPattern(value, patterns.dayMonth),
     formatDuration,
     formatFileSize,
+    formatMoney,
     formatNumber,
     formatRelativeTime,
     formatTime,

@@ -39,6 +39,7 @@ export const ROUTES = Object.freeze({
   PROFILE: 'Profile',
   ACCOUNT_EMAIL: 'AccountEmail',
   CHANGE_PASSWORD: 'ChangePassword',
+  MEMBER_FIGURES: 'MemberFigures',
   MEMBERS: 'Members',
   TARGETS: 'Targets', // {metric?}
   TEAM_ADMIN: 'TeamAdmin',

@@ -1,8 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {buildQuestions, buildSnapshot, CURRENT_EVENT} from '../app/testing/factories';
+import {buildQuestions, buildSnapshot, COLLEAGUE, CURRENT_EVENT} from '../app/testing/factories';
 import {mockHttp} from '../app/testing/mockHttp';
 import {renderScreen} from '../app/testing/renderScreen';
+import {selectTargets} from './state/teamSelectors';
 import {useEventGuide} from './useEventGuide';
 
 const PAST_EVENT = {...CURRENT_EVENT, id: 'past', archived: true};
@@ -58,4 +59,19 @@ test('reloads a kept guide before it builds a save on it', async () => {
   await act(() => session.saveConfiguration(() => ({method: 'put', url: '/criteria', body: {}})));
 
   expect(http.requests.map(({method}) => method)).toEqual(['GET', 'PUT']);
+});
+
+test("drops a past event's targets of colleagues once they are hidden from the member", async () => {
+  const targets = [{eventId: PAST_EVENT.id, memberId: COLLEAGUE.id, metric: 'leads', goal: 5}];
+  const snapshot = {...includingSnapshot, targets};
+  const {session, getState} = await renderScreen(PastGuide, {snapshot, isOnline: false});
+  const data = buildSnapshot({
+    role: 'member',
+    team: {memberFiguresAudience: 'admins'},
+    events: omittingSnapshot.events,
+  });
+
+  await act(() => session.saveTeamChange({data}));
+
+  expect(selectTargets(getState())).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import {DEFAULT_CURRENCY} from '../teamStatistics.js';
 import {upgradeQuestions} from './upgradeAnswers.js';
 
 /**
@@ -42,10 +43,20 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     ...version1Snapshot,
     // Version 1 did not send it. The server refuses this one, and the device then loads its own.
     revision: 'unknown',
-    team: {...version1Snapshot.team, isStorageFull: false, mediaMissingAt: null},
+    team: {
+      ...version1Snapshot.team,
+      memberFiguresAudience: 'everyone',
+      isStorageFull: false,
+      mediaMissingAt: null,
+    },
     // Version 1 did not send them. They arrive with the device's next request.
     optOuts: null,
     members: upgradeMembers(version1Snapshot.members),
+    events: version1Snapshot.events.map(event => ({
+      ...event,
+      cost: null,
+      currency: DEFAULT_CURRENCY,
+    })),
     questions: upgradeQuestions(version1Snapshot.questions),
   };
 }

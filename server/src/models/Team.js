@@ -17,6 +17,7 @@ export const Team = sequelize.define(
     consentText: DataTypes.TEXT,
     mailFooter: {type: DataTypes.TEXT, defaultValue: ''},
     privacyUrl: {type: DataTypes.TEXT, defaultValue: ''},
+    memberFiguresAudience: {type: DataTypes.TEXT, defaultValue: 'everyone'},
     isStorageFull: {type: DataTypes.BOOLEAN, defaultValue: false},
     // When a media file was last found missing.
     mediaMissingAt: DataTypes.DATE,

@@ -1,4 +1,4 @@
-import {addDays} from '@fairjot/domain';
+import {addDays, canSeeTarget} from '@fairjot/domain';
 import {Transaction} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {
@@ -26,6 +26,7 @@ const TEAM_ATTRIBUTES = [
   'mailFooter',
   'privacyUrl',
   'language',
+  'memberFiguresAudience',
   'inviteCode',
   'isStorageFull',
   'mediaMissingAt',
@@ -49,7 +50,7 @@ const TEAM_COLLECTIONS = {
   },
   events: {
     model: Event,
-    attributes: ['id', 'name', 'startDate', 'endDate', 'timeZone', 'archived'],
+    attributes: ['id', 'name', 'startDate', 'endDate', 'timeZone', 'archived', 'cost', 'currency'],
     order: [['startDate', 'DESC'], 'id'],
   },
   criteria: {model: Criterion, attributes: ['id', 'name', 'weight'], order: ['order']},
@@ -140,6 +141,9 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
         ...teamRows,
         members,
         ...eventRows,
+        targets: eventRows.targets.filter(target =>
+          canSeeTarget(target, team, {memberId, isAdmin}),
+        ),
         optOuts,
       },
     };

@@ -1,6 +1,12 @@
-import {LIMITS, listEventErrors} from '@fairjot/domain';
+import {CURRENCIES, DEFAULT_CURRENCY, LIMITS, listEventErrors} from '@fairjot/domain';
 import {createValidationError} from '../errors/HttpError.js';
-import {assertDistinct, assertNoErrors, cleanLine, parsePositiveInteger} from './fields.js';
+import {
+  assertDistinct,
+  assertField,
+  assertNoErrors,
+  cleanLine,
+  parsePositiveInteger,
+} from './fields.js';
 
 function parseTimeZone(field, timeZone) {
   try {
@@ -12,10 +18,24 @@ function parseTimeZone(field, timeZone) {
   }
 }
 
-export function parseEvent({name, startDate, endDate, timeZone, archived, guideSourceEventId}) {
+function parseCostFields({cost = null, currency = DEFAULT_CURRENCY}) {
+  assertField(CURRENCIES.includes(currency), 'currency', `must be one of ${CURRENCIES.join(', ')}`);
+  return {
+    cost: cost === null ? null : parsePositiveInteger('cost', cost, LIMITS.eventCost),
+    currency,
+  };
+}
+
+export function parseEvent(body) {
+  const {name, startDate, endDate, timeZone, archived, guideSourceEventId} = body;
   const event = {name: cleanLine(name), startDate, endDate, archived: archived ?? false};
   assertNoErrors(listEventErrors(event));
-  return {...event, timeZone: parseTimeZone('timeZone', timeZone), guideSourceEventId};
+  return {
+    ...event,
+    ...parseCostFields(body),
+    timeZone: parseTimeZone('timeZone', timeZone),
+    guideSourceEventId,
+  };
 }
 
 export function parseTargets(targets) {

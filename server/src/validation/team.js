@@ -20,6 +20,7 @@ const keepValue = (_field, value) => value;
 const TEAM_FIELD_PARSERS = {
   name: parseLine,
   language: keepValue,
+  memberFiguresAudience: keepValue,
   logoId: keepValue,
   startImageId: keepValue,
   primaryColor: parseColor,

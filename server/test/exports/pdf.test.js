@@ -35,6 +35,16 @@ describe('report', () => {
     expect(text).toMatch(/Industry Fair 2027 5 ?– ?9 Apr 2027 · Score of 75 or more/);
   });
 
+  test.each([
+    ['everyone', true],
+    ['admins', true],
+    ['nobody', false],
+  ])('with figures per member for %s, has their chart: %s', async (audience, hasChart) => {
+    const team = {name: 'Acme', primaryColor: '#0F766E', memberFiguresAudience: audience};
+    const text = await exportText(writePdfReport, {}, {team});
+    expect(text.includes('Leads per team member')).toBe(hasChart);
+  });
+
   test("fills the banner with the team's color", async () => {
     const page = renderFirstPdfPage(await runWriter(writePdfReport, [buildLead()]));
     const pixel = sharp(page).extract({left: 3, top: 10, width: 1, height: 1}).raw();

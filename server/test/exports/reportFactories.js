@@ -68,7 +68,7 @@ export function runWriter(
   const report = {
     language: 'en',
     filter: 'all',
-    team: {name: 'Acme', primaryColor: '#0F766E', logoId: null},
+    team: {name: 'Acme', primaryColor: '#0F766E', logoId: null, memberFiguresAudience: 'everyone'},
     event: {
       name: 'Industry Fair 2027',
       startDate: '2027-04-05',

@@ -28,6 +28,22 @@ describe('events', () => {
     expect(body.events).toMatchObject([{...buildEventInput(), id}, {id: event.id}]);
   });
 
+  test("stores an event's cost", async () => {
+    const {admin, event} = await createTeam();
+
+    const {body} = await saveEvent(admin, {cost: 61000, currency: 'CHF'}, event.id);
+
+    expect(body.events).toMatchObject([{cost: 61000, currency: 'CHF'}]);
+  });
+
+  test.each([{cost: 0}, {cost: 2 ** 31}, {currency: 'Euro'}])('rejects %j', async attributes => {
+    const {admin} = await createTeam();
+
+    const {body} = await saveEvent(admin, attributes);
+
+    expect(body.error.code).toBe('VALIDATION_FAILED');
+  });
+
   test('archives an event without changing its pull cursor', async () => {
     const {admin, event} = await createTeam();
     const {epoch} = await event.update({sequenceNumber: 7});

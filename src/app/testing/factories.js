@@ -32,6 +32,8 @@ export const CURRENT_EVENT = {
   endDate: '2027-04-21',
   timeZone: 'Europe/Berlin',
   archived: false,
+  cost: null,
+  currency: 'EUR',
 };
 
 /** `role` is the signed-in member's. `team` is merged, and any other part replaces the default. */
@@ -49,6 +51,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       privacyUrl: '',
       language: 'en',
       inviteCode: role === 'admin' ? 'K7M4QX' : null,
+      memberFiguresAudience: 'everyone',
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

@@ -1,8 +1,14 @@
-import {addDays, createDayFormatter, listEventErrors} from '@fairjot/domain';
+import {
+  addDays,
+  createDayFormatter,
+  DEFAULT_CURRENCY,
+  listEventErrors,
+  parseCost,
+} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {object} from 'yup';
+import {object, string} from 'yup';
 import {usePlatform} from '../../contexts';
 import {lineSchema, useTeamForm, withDomainRules} from '../../forms';
 import {useFormatters} from '../../i18n';
@@ -11,7 +17,13 @@ import {createEventRequest} from './api';
 
 const DEFAULT_DAY_COUNT = 3;
 
-const schema = withDomainRules(object({name: lineSchema}), listEventErrors);
+/** An empty text means no cost. `€61,000` becomes `61000`, as it is saved. */
+const costSchema = string()
+  .trim()
+  .transform(text => String(parseCost(text) ?? text))
+  .test({message: 'events:form.invalidCost', test: text => !text || parseCost(text) !== null});
+
+const schema = withDomainRules(object({name: lineSchema, cost: costSchema}), listEventErrors);
 
 function createEventDraft(timeZone) {
   const today = createDayFormatter(timeZone)(Date.now());
@@ -21,12 +33,14 @@ function createEventDraft(timeZone) {
     endDate: addDays(today, DEFAULT_DAY_COUNT - 1),
     timeZone,
     archived: false,
+    cost: '',
+    currency: DEFAULT_CURRENCY,
     guideSourceEventId: null,
   };
 }
 
-function getEventValues({name, startDate, endDate, timeZone, archived}) {
-  return {name, startDate, endDate, timeZone, archived};
+function getEventValues({name, startDate, endDate, timeZone, archived, cost, currency}) {
+  return {name, startDate, endDate, timeZone, archived, cost: String(cost ?? ''), currency};
 }
 
 /** Without `eventId` the form creates an event, from `draftValues`. `onSaved` gets the event's id. */
@@ -57,7 +71,7 @@ export function useEventForm({eventId, draftValues, onSaved}) {
       label: t(`form.${field}`),
       text: formatters[field]?.(value) ?? value,
     }),
-    createRequest: values => createEventRequest(id, values),
+    createRequest: values => createEventRequest(id, {...values, cost: parseCost(values.cost)}),
     onSaved: () => onSaved(id),
   });
 }

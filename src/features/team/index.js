@@ -1,2 +1,2 @@
 export {useOwnProgressText} from './hooks/useOwnProgressText';
-export {selectMembersByName} from './selectors';
+export {selectCanSeeMemberFigures, selectMembersByName} from './selectors';

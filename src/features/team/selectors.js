@@ -1,8 +1,10 @@
 import {
+  canSeeMemberFigures,
   countByDay,
   createDailySeries,
   createDayFormatter,
   findGoal,
+  getEventDayNumber,
   listContributions,
   rankMembers,
   TARGET_METRICS,
@@ -10,11 +12,13 @@ import {
 import {createSelector} from '@reduxjs/toolkit';
 import {
   selectActiveMembers,
+  selectActor,
   selectCurrentEvent,
   selectCurrentLeads,
   selectMemberId,
   selectMembers,
   selectTargets,
+  selectTeam,
 } from '../../sync';
 
 const selectMetricArgument = (state, metric) => metric;
@@ -25,7 +29,17 @@ const selectDayFormatter = createSelector(
 );
 
 /** The current day in the event's time zone. */
-const selectToday = state => selectDayFormatter(state)(Date.now());
+export const selectToday = state => selectDayFormatter(state)(Date.now());
+
+/** 1 on the current event's first day, and null unless the event is running. */
+export const selectDayNumber = state =>
+  getEventDayNumber(selectCurrentEvent(state), selectToday(state));
+
+export const selectCanSeeMemberFigures = state =>
+  canSeeMemberFigures(selectTeam(state), selectActor(state));
+
+export const selectTeamGoal = (state, metric) =>
+  findGoal(selectTargets(state), {eventId: selectCurrentEvent(state).id, metric, memberId: null});
 
 const selectContributions = createSelector(
   [selectCurrentLeads, selectMetricArgument],

@@ -1,6 +1,7 @@
+import {canSeeTarget} from '@fairjot/domain';
 import {fetchTeam} from '../api';
 import {createSerialQueue} from '../scheduling';
-import {isEventOmitted, selectCurrentEventId} from '../state/teamSelectors';
+import {isEventOmitted, selectCurrentEventId, selectMemberId} from '../state/teamSelectors';
 import {snapshotStored} from '../state/teamSlice';
 
 const CHUNK_KEY_PREFIX = 'teamChunk:';
@@ -11,13 +12,15 @@ const ETAG_KEY = 'teamEtag';
 const MAX_OPENED_EVENT_COUNT = 5;
 
 /** Keeps the loaded guides and targets of the past events that `snapshot` leaves out. */
-function keepOmittedEvents(snapshot, previousSnapshot) {
+function keepOmittedEvents(snapshot, previousSnapshot, memberId) {
+  const isAdmin = snapshot.members.some(({id, role}) => id === memberId && role === 'admin');
+  const isVisible = target => canSeeTarget(target, snapshot.team, {memberId, isAdmin});
   const omittedIds = new Set(snapshot.events.filter(isEventOmitted).map(({id}) => id));
   const listKeptRows = (rows = []) => rows.filter(({eventId}) => omittedIds.has(eventId));
   return {
     ...snapshot,
     questions: [...snapshot.questions, ...listKeptRows(previousSnapshot?.questions)],
-    targets: [...snapshot.targets, ...listKeptRows(previousSnapshot?.targets)],
+    targets: [...snapshot.targets, ...listKeptRows(previousSnapshot?.targets).filter(isVisible)],
   };
 }
 
@@ -59,7 +62,8 @@ export function createTeamCache({storage, store, api, mediaFiles}) {
   async function storeSnapshot(receivedSnapshot, newEtag) {
     const previousSnapshot = store.getState().team.snapshot;
     const previousMediaIds = getTeamMediaIds(previousSnapshot);
-    const snapshot = keepOmittedEvents(receivedSnapshot, previousSnapshot);
+    const memberId = selectMemberId(store.getState());
+    const snapshot = keepOmittedEvents(receivedSnapshot, previousSnapshot, memberId);
     const chunks = createChunkEntries(snapshot, chunkCount);
     await storage.writeEntries({...chunks, [ETAG_KEY]: newEtag});
     chunkCount = Object.keys(chunks).length;

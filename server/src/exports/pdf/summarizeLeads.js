@@ -1,21 +1,16 @@
 import {
   calculateScore,
-  getAnswerOptions,
+  canSeeMemberFigures,
+  countAnswers,
+  countScoreBands,
   listDeliveredMails,
-  MAX_SCALE_VALUE,
   readConsent,
   readRatings,
 } from '@fairjot/domain';
-import {groupAnswers} from '../leadRecords.js';
+import {getAnswerLabel} from '../leadRecords.js';
 
 /** @typedef {{title: string, bars: {label: string, count: number}[]}} Chart */
 
-const SCORE_BANDS = [
-  [75, 100],
-  [50, 74],
-  [25, 49],
-  [0, 24],
-];
 const MAX_BAR_COUNT = 14;
 const MAX_MEMBER_BAR_COUNT = 8;
 
@@ -61,16 +56,23 @@ export function listKeyFigures({leads, criteria, getOptOutTime}, formatter) {
   ].map(([label, value]) => ({label, value}));
 }
 
+function createMemberChart(leads, {labels, getMemberName}) {
+  // Counted by id, because two members can have the same name.
+  const bars = countKeys(leads.map(lead => lead.ownerId))
+    .map(bar => ({...bar, label: getMemberName(bar.label)}))
+    .sort((first, second) => second.count - first.count);
+  return {title: labels.leadsPerMember, bars: limitBars(bars, MAX_MEMBER_BAR_COUNT, labels)};
+}
+
 /** @returns {Chart[]} */
-export function listOverviewCharts({leads, criteria}, formatter) {
+export function listOverviewCharts({leads, criteria, team}, formatter) {
   const {labels} = formatter;
-  const bandLabels = SCORE_BANDS.map(band => band.join('–'));
-  const getBandLabel = lead => {
-    const score = getRatedScore(lead, criteria);
-    return score === null
-      ? labels.notRated
-      : bandLabels[SCORE_BANDS.findIndex(([minimum]) => score >= minimum)];
-  };
+  const scoreBars = countScoreBands(leads, criteria)
+    .filter(({filters, count}) => !filters.unrated || count > 0)
+    .map(({filters, count}) => ({
+      label: filters.unrated ? labels.notRated : `${filters.minScore}–${filters.maxScore}`,
+      count,
+    }));
   const statusLabels = {...labels.followUpStatuses, none: labels.noFollowUp};
   const statusBars = countKeys(leads.map(formatter.getFollowUpStatusToday), [
     'open',
@@ -80,36 +82,25 @@ export function listOverviewCharts({leads, criteria}, formatter) {
   ]).map(bar => ({...bar, label: statusLabels[bar.label]}));
   const days = leads.map(lead => formatter.getDay(lead.createdAt)).sort();
   const dayBars = countKeys(days.map(formatter.formatDay));
-  // Counted by id, because two members can have the same name.
-  const memberBars = countKeys(leads.map(lead => lead.ownerId))
-    .map(bar => ({...bar, label: formatter.getMemberName(bar.label)}))
-    .sort((first, second) => second.count - first.count);
+  // Only admins can request a report.
+  const hasMemberChart = canSeeMemberFigures(team, {isAdmin: true});
   return [
     {title: labels.leadsPerDay, bars: limitBars(dayBars, MAX_BAR_COUNT, labels)},
-    {title: labels.leadsPerMember, bars: limitBars(memberBars, MAX_MEMBER_BAR_COUNT, labels)},
-    {title: labels.leadsPerScore, bars: countKeys(leads.map(getBandLabel), bandLabels)},
+    ...(hasMemberChart ? [createMemberChart(leads, formatter)] : []),
+    {title: labels.leadsPerScore, bars: scoreBars},
     {title: labels.followUps, bars: statusBars},
   ];
 }
 
-function listPossibleValues(question) {
-  if (question.type === 'scale') {
-    return Array.from({length: MAX_SCALE_VALUE}, (_, index) => MAX_SCALE_VALUE - index);
-  }
-  return getAnswerOptions(question).map(({label}) => label);
-}
-
 /** @returns {Chart[]} one per answered question that is not free text */
-export function listAnswerCharts(report, formatter) {
-  return groupAnswers(report, formatter.labels)
-    .filter(question => question.type !== 'text')
+export function listAnswerCharts({leads, questions}, {labels, formatValue}) {
+  return countAnswers(leads, questions)
+    .filter(question => question.bars.some(bar => bar.count > 0))
     .map(question => {
-      const values = [...question.readingsByLead.values()].flatMap(reading => reading.value);
-      const bars = countKeys(
-        values.map(formatter.formatValue),
-        listPossibleValues(question).map(formatter.formatValue),
-      );
-      return {title: question.label, bars: limitBars(bars, MAX_BAR_COUNT, formatter.labels)};
-    })
-    .filter(chart => chart.bars.some(bar => bar.count > 0));
+      const bars = question.bars.map(({label, count}) => ({label: formatValue(label), count}));
+      return {
+        title: getAnswerLabel(question, labels),
+        bars: limitBars(bars, MAX_BAR_COUNT, labels),
+      };
+    });
 }

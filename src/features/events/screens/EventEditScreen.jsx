@@ -12,6 +12,7 @@ import {
 import {Archive} from '../../../design-system/icons';
 import {SaveFooter} from '../../../forms';
 import {selectEventById} from '../../../sync';
+import CostFields from '../components/CostFields';
 import EventFields from '../components/EventFields';
 import GuideSourceField from '../components/GuideSourceField';
 import {selectEventsWithGuide} from '../selectors';
@@ -41,6 +42,7 @@ export default function EventEditScreen({navigation, route}) {
       header={<Header leading="close" title={t(event ? 'editEvent' : 'newEvent')} />}
       footer={<SaveFooter form={form} />}>
       <EventFields control={form.control} />
+      <CostFields control={form.control} />
       {event ? (
         <ListGroup>
           <SwitchRow

@@ -37,6 +37,24 @@ test('keeps the dates that another admin has just saved', async () => {
   expect(savedBodies).toMatchObject([{name: 'Renamed Expo', endDate: '2027-04-23'}]);
 });
 
+test.each([
+  ['€61,000', 61000],
+  ['', null],
+])('saves the cost %j as %s', async (text, expectedCost) => {
+  const snapshot = buildSnapshot({events: [{...CURRENT_EVENT, cost: 500}]});
+  const {http} = await renderScreen(EventEditScreen, {params, snapshot});
+  await fillFields({'Cost (optional)': text});
+  await pressControl('Save');
+  expect(getSavedEvent(http)).toMatchObject({cost: expectedCost, currency: 'EUR'});
+});
+
+test('explains a cost that is not a whole amount', async () => {
+  await renderScreen(EventEditScreen, {params});
+  await fillFields({'Cost (optional)': '61k'});
+  await pressControl('Save');
+  expect(screen.getByText(/^Enter a whole amount/)).toBeOnTheScreen();
+});
+
 test('archives an event', async () => {
   const {http} = await renderScreen(EventEditScreen, {params});
   await pressControl('Archived', 'switch');

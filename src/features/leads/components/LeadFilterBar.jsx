@@ -8,7 +8,7 @@ import {CalendarClock, Star} from '../../../design-system/icons';
 import {useMemberName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectMembers} from '../../../sync';
-import {selectMembersByName} from '../../team';
+import {selectCanSeeMemberFigures, selectMembersByName} from '../../team';
 import {NO_FILTERS} from '../listQuery';
 import AnswerChip from './AnswerChip';
 import SelectChip from './SelectChip';
@@ -53,11 +53,13 @@ const MemberChip = memo(function MemberChip({memberId, onChange}) {
   const getMemberName = useMemberName();
   const activeMembers = useSelector(selectMembersByName);
   const memberCount = useSelector(selectMembers).length;
+  const canSeeMemberFigures = useSelector(selectCanSeeMemberFigures);
   const getLabel = id => (id === FORMER_MEMBERS ? t('filters.formerMembers') : getMemberName(id));
   const formerIds = memberCount > activeMembers.length ? [FORMER_MEMBERS] : [];
   const ids = [...activeMembers.map(({id}) => id), ...formerIds];
 
-  if (ids.length === 1 && !memberId) {
+  // The list would count each member's leads.
+  if ((ids.length === 1 || !canSeeMemberFigures) && !memberId) {
     return null;
   }
   return (

@@ -112,6 +112,12 @@ describe('filters', () => {
     expect(listNames()).toEqual(['Alex Muster']);
   });
 
+  test('offer no member while figures per person are turned off', async () => {
+    await renderList(leads, {team: {memberFiguresAudience: 'nobody'}});
+
+    expect(screen.queryByRole('button', {name: 'Member'})).not.toBeOnTheScreen();
+  });
+
   test('offer no answer without a guide', async () => {
     await renderList(leads, {questions: []});
 

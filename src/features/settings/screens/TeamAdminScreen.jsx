@@ -12,6 +12,7 @@ import {
 import {
   Building2,
   CalendarDays,
+  Eye,
   ListChecks,
   Lock,
   Mail,
@@ -91,6 +92,12 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('teamName.title', Building2, ROUTES.TEAM_NAME, team.name)}
         {renderRow('admin.members', Users, ROUTES.MEMBERS, members.length)}
         {renderRow('admin.targets', Target, ROUTES.TARGETS)}
+        {renderRow(
+          'team:audience.title',
+          Eye,
+          ROUTES.MEMBER_FIGURES,
+          t(`team:audience.${team.memberFiguresAudience}.name`),
+        )}
         {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
       </ListGroup>
       <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />

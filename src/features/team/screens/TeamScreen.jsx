@@ -2,7 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Banner, IconButton, LargeHeader, Screen} from '../../../design-system';
+import {Banner, IconButton, LargeHeader, Screen, SegmentedControl} from '../../../design-system';
 import {Target, UserPlus} from '../../../design-system/icons';
 import {useRefresh} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
@@ -14,9 +14,12 @@ import {
 } from '../../../sync';
 import {SyncBanner} from '../../syncStatus';
 import InviteSheet from '../components/InviteSheet';
-import MetricSwitch from '../components/MetricSwitch';
 import StatisticsPlaceholder from '../components/StatisticsPlaceholder';
 import TeamStatistics from '../components/TeamStatistics';
+import EventResults from '../results/EventResults';
+import {selectDayNumber} from '../selectors';
+
+const VIEWS = ['members', 'results'];
 
 export default function TeamScreen({navigation}) {
   const {t} = useTranslation('team');
@@ -25,6 +28,8 @@ export default function TeamScreen({navigation}) {
   const isOnlyMember = useSelector(state => selectActiveMembers(state).length === 1);
   const isPulled = useSelector(state => selectIsEventPulled(state, event?.id));
   const {isRefreshing, refreshLeads, refreshControl} = useRefresh();
+  const dayNumber = useSelector(state => event && selectDayNumber(state));
+  const [view, setView] = useState('members');
   const [metric, setMetric] = useState('leads');
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const scrollRef = useRef(null);
@@ -44,24 +49,32 @@ export default function TeamScreen({navigation}) {
       header={
         <LargeHeader
           title={t('tabs.team')}
-          subtitle={event?.name}
+          subtitle={dayNumber ? t('eventDay', {event: event.name, day: dayNumber}) : event?.name}
           actions={isAdmin && adminActions}
         />
       }
       scrollRef={scrollRef}
       refreshControl={refreshControl}>
       <SyncBanner />
-      {isAdmin && isOnlyMember && (
+      <SegmentedControl
+        label={t('view')}
+        options={VIEWS.map(name => ({value: name, label: t(`${name}.title`)}))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'members' && isAdmin && isOnlyMember && (
         <Banner tone="neutral" icon={UserPlus} message={t('invite.prompt')} onPress={openInvite} />
       )}
-      {isPulled ? (
-        <>
-          <MetricSwitch value={metric} onChange={setMetric} />
-          <TeamStatistics key={event.id} metric={metric} onEditTargets={openTargets} />
-        </>
-      ) : (
-        <StatisticsPlaceholder isRetrying={isRefreshing} onRetry={refreshLeads} />
+      {!isPulled && <StatisticsPlaceholder isRetrying={isRefreshing} onRetry={refreshLeads} />}
+      {isPulled && view === 'members' && (
+        <TeamStatistics
+          key={event.id}
+          metric={metric}
+          onMetricChange={setMetric}
+          onEditTargets={openTargets}
+        />
       )}
+      {isPulled && view === 'results' && <EventResults key={event.id} eventId={event.id} />}
       <InviteSheet isOpen={isInviteOpen} onClose={() => setIsInviteOpen(false)} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {FORMER_MEMBERS} from '@fairjot/domain';
 import {act, screen, within} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {
@@ -20,7 +21,7 @@ function renderTeam({leads, isOnline, ...snapshotParts} = {}) {
   return renderScreen(TeamScreen, {leads, isOnline, snapshot: buildSnapshot(snapshotParts)});
 }
 
-const getMemberRow = name => screen.getByRole('group', {name: new RegExp(`^${name}: `)});
+const getMemberRow = name => screen.getByRole('button', {name: new RegExp(`^${name}: `)});
 
 describe('team target', () => {
   test('shows the count against the goal', async () => {
@@ -62,7 +63,7 @@ describe('team target', () => {
     const targets = [buildTarget(), buildTarget({metric: 'favorites', goal: 2})];
     await renderTeam({targets, leads: [buildLead({favorite: true}), buildLead()]});
 
-    await pressControl('Favorites', 'tab');
+    await pressControl('Favorites', 'radio');
 
     expect(screen.getByLabelText(/^Team target, 1 of 2 favorites, 50%/)).toBeOnTheScreen();
   });
@@ -94,7 +95,7 @@ describe('members', () => {
   test('shortens a large team to its leaders and the signed-in member', async () => {
     await renderTeam({members: [...buildMembers(59), CURRENT_MEMBER]});
 
-    expect(screen.getAllByRole('group', {name: /^(Colleague \d+|You): /})).toHaveLength(6);
+    expect(screen.getAllByRole('button', {name: /^(Colleague \d+|You): /})).toHaveLength(6);
   });
 
   test('shows the whole team on request', async () => {
@@ -102,7 +103,7 @@ describe('members', () => {
 
     await pressControl('Show all 12 members');
 
-    expect(screen.getAllByRole('group', {name: /^(Colleague \d+|You): /})).toHaveLength(12);
+    expect(screen.getAllByRole('button', {name: /^(Colleague \d+|You): /})).toHaveLength(12);
   });
 });
 
@@ -110,11 +111,11 @@ describe('charts', () => {
   test('describes the ranking in order', async () => {
     await renderTeam({leads: [buildLead(), ...buildLeads(2, {ownerId: COLLEAGUE.id})]});
 
-    const bars = screen.getAllByRole('img', {name: /^Rank/});
+    const bars = screen.getAllByRole('button', {name: /Rank \d$/});
 
-    expect(bars.map(bar => bar.props['aria-label'])).toEqual([
-      'Rank 1: Tom Berger, 2 leads',
-      'Rank 2: You, 1 lead',
+    expect(bars.map(bar => bar.props.accessibilityLabel)).toEqual([
+      'Tom Berger: 2 leads, Rank 1',
+      'You: 1 lead, Rank 2',
     ]);
   });
 
@@ -140,6 +141,52 @@ describe('charts', () => {
   });
 });
 
+describe('a figure', () => {
+  const leads = [
+    buildLead({ownerId: COLLEAGUE.id, favorite: true, createdAt: '2026-04-20T10:00:00.000Z'}),
+    buildLead({ownerId: createUuid(), createdAt: '2026-04-25T10:00:00.000Z'}),
+  ];
+  const events = [{...CURRENT_EVENT, startDate: '2026-04-19', endDate: '2026-04-20'}];
+
+  test.each([
+    ['Leads', /^Team total/, {}],
+    ['Leads', /^Former members/, {memberId: FORMER_MEMBERS}],
+    ['Leads', /^After the event/, {fromDay: '2026-04-21'}],
+    ['Favorites', /^Tom Berger/, {favorites: true, memberId: COLLEAGUE.id}],
+    ['Favorites', /^20 Apr/, {favorites: true, fromDay: '2026-04-20', toDay: '2026-04-20'}],
+  ])('of %s named %s opens its leads', async (metricName, name, expectedFilters) => {
+    const {getCurrentRoute} = await renderTeam({leads, events});
+
+    await pressControl(metricName, 'radio');
+    await pressControl(name);
+
+    expect(getCurrentRoute().params.filters).toEqual(expectedFilters);
+  });
+});
+
+describe('figures per person', () => {
+  test.each([
+    ['everyone', 'member', true],
+    ['admins', 'member', false],
+    ['admins', 'admin', true],
+    ['nobody', 'admin', false],
+  ])("for %s show a %s a colleague's row: %s", async (memberFiguresAudience, role, isVisible) => {
+    await renderTeam({role, team: {memberFiguresAudience}});
+
+    expect(screen.queryByText('Tom Berger') !== null).toBe(isVisible);
+  });
+
+  test('for nobody keep the own target, without a rank', async () => {
+    await renderTeam({
+      team: {memberFiguresAudience: 'nobody'},
+      targets: [buildTarget({memberId: CURRENT_MEMBER.id})],
+      leads: buildLeads(1),
+    });
+
+    expect(getMemberRow('You')).toHaveAccessibleName('You: 1 of 5 leads, 20%');
+  });
+});
+
 describe('before the leads are on the device', () => {
   const otherEvent = {...CURRENT_EVENT, id: createUuid()};
 
@@ -160,13 +207,15 @@ describe('admin actions', () => {
   test('are hidden from a member', async () => {
     await renderTeam({role: 'member'});
 
-    expect(screen.queryAllByRole('button', {name: /targets|Invite|Manage|Team/})).toEqual([]);
+    expect(
+      screen.queryAllByRole('button', {name: /Set targets|Give your team|Invite|Manage/}),
+    ).toEqual([]);
   });
 
   test('opens the targets of the selected metric', async () => {
     const {getCurrentRoute} = await renderTeam();
 
-    await pressControl('Emails sent', 'tab');
+    await pressControl('Emails sent', 'radio');
     await pressControl('Set targets');
 
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.TARGETS, params: {metric: 'mailsSent'}});
