@@ -37,7 +37,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       roots: ['<rootDir>/src'],
       testMatch: ['**/*.test.{js,jsx}'],
-      testPathIgnorePatterns: ['<rootDir>/src/sync/'],
+      testPathIgnorePatterns: ['<rootDir>/src/sync/.*\\.js$'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],
