@@ -3,9 +3,9 @@ import {
   canSeeMemberFigures,
   countAnswers,
   countScoreBands,
+  isRated,
   listDeliveredMails,
   readConsent,
-  readRatings,
 } from '@fairjot/domain';
 import {getAnswerLabel} from '../leadRecords.js';
 
@@ -33,8 +33,7 @@ function limitBars(bars, maxBarCount, labels) {
 
 /** Returns null for a lead without a rating that counts, which a score of 0 would misrepresent. */
 export function getRatedScore(lead, criteria) {
-  const isRated = readRatings(lead.ratings, criteria).some(rating => !rating.isRetired);
-  return isRated ? calculateScore(lead.ratings, criteria) : null;
+  return isRated(lead.ratings, criteria) ? calculateScore(lead.ratings, criteria) : null;
 }
 
 export function listKeyFigures({leads, criteria, getOptOutTime}, formatter) {

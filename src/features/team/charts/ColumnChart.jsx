@@ -39,6 +39,6 @@ export default function ColumnChart({columns}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1},
+  content: {flexGrow: 1, justifyContent: 'center'},
   column: {flexGrow: 1, width: 32, maxWidth: 72, justifyContent: 'flex-end', gap: spacing.xs},
 });

@@ -134,7 +134,7 @@ describe('comparison', () => {
   test('counts the earlier event up to the same day', async () => {
     await renderComparison();
 
-    expect(screen.getByText('+100% on day 2 of Spring Expo')).toBeOnTheScreen();
+    expect(screen.getByText('+100% vs. day 2 of Spring Expo')).toBeOnTheScreen();
   });
 
   test("opens the earlier event's leads", async () => {
