@@ -1,6 +1,6 @@
 module.exports = {
-  async up(queryInterface) {
-    await queryInterface.sequelize.query(`
+  async up({sequelize}) {
+    const sql = `
       -- member_id and device_id are null for the ids that format version 1 recorded.
       CREATE TABLE applied_operations (
         id uuid PRIMARY KEY,
@@ -16,7 +16,10 @@ module.exports = {
         ON applied_operations (member_id, device_id, sequence_number);
 
       ALTER TABLE leads DROP COLUMN applied_operation_ids;
-    `);
+    `;
+    // The duration grows with the leads. Without a transaction, PostgreSQL would commit the
+    // statements of an interrupted command, which has not recorded the migration.
+    await sequelize.transaction(transaction => sequelize.query(sql, {transaction}));
   },
 
   async down(queryInterface) {

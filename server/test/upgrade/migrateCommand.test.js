@@ -1,4 +1,7 @@
 import {recording, restoreVersion1Server} from './support.js';
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {fileURLToPath} from 'node:url';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {sequelize} from '../../src/config/database.js';
 import {Lead} from '../../src/models/index.js';
@@ -7,6 +10,7 @@ import {upgradeLeads} from '../../src/upgrade/upgradeLeads.js';
 import {runScript} from '../support/processes.js';
 import {dumpRows} from '../support/tables.js';
 
+const MIGRATE_SCRIPT_PATH = fileURLToPath(new URL('../../src/cli/migrate.js', import.meta.url));
 const OTHER_MASTER_KEY = generateKey().toString('base64');
 // Not the first lead of its event, so that earlier batches commit.
 const DAMAGED_LEAD_ID = recording.leadIds.awaitingRecognition;
@@ -38,6 +42,24 @@ async function damageDocument(id) {
   return () => Lead.update({document}, {where: {id}});
 }
 
+async function countBlockedStatements() {
+  const [rows] = await sequelize.query(
+    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rows.length;
+}
+
+/** Acts like Ctrl-C while the first statement that changes the table `leads` is running. */
+function interruptSqlMigration() {
+  return sequelize.transaction(async transaction => {
+    await sequelize.query('LOCK leads IN ACCESS SHARE MODE', {transaction});
+    const command = spawn(process.execPath, [MIGRATE_SCRIPT_PATH], {detached: true});
+    await expect.poll(countBlockedStatements, {timeout: 50_000}).toBe(1);
+    process.kill(-command.pid, 'SIGINT');
+    await once(command, 'close');
+  });
+}
+
 beforeEach(restoreVersion1Server);
 
 test('changes no row in a second run', async () => {
@@ -60,6 +82,14 @@ test('upgrades each lead once when it continues after an interruption', async ()
   const repairDocument = await damageDocument(DAMAGED_LEAD_ID);
   await expect(upgradeLeads(3)).rejects.toThrow(DAMAGED_LEAD_ID);
   await repairDocument();
+
+  await migrateDatabase();
+
+  expect(await readRowVersions()).toEqual(UPGRADED_ROWS);
+});
+
+test('repeats an SQL migration that was interrupted', async () => {
+  await interruptSqlMigration();
 
   await migrateDatabase();
 
