@@ -29,7 +29,7 @@ export const limiters = {
   loginsByEmailAndIp: createLimiter('login-email-ip', 10, 15 * MINUTE_SECONDS),
   loginsByEmail: createLimiter('login-email', 100, HOUR_SECONDS),
   passwordChecksByAccount: createLimiter('password-account', 10, 15 * MINUTE_SECONDS),
-  inviteCodesByIp: createLimiter('invite-ip', 100, 15 * MINUTE_SECONDS),
+  inviteCodesByNetwork: createLimiter('invite-ip', 100, 15 * MINUTE_SECONDS),
   teamsByNetwork: createLimiter('team-network', config.dailyTeamLimit, DAY_SECONDS),
   resetRequestsByEmail: createLimiter('reset-request', 5, HOUR_SECONDS),
   resetRequestsByNetwork: createLimiter('reset-network', 100, DAY_SECONDS),

@@ -107,7 +107,10 @@ export async function registerTeam(registration) {
 }
 
 function getInvitingTeam({inviteCode, ipAddress}) {
-  return limitFailures(limiters.inviteCodesByIp, ipAddress, () => getTeamByInviteCode(inviteCode));
+  const network = getClientNetwork(ipAddress);
+  return limitFailures(limiters.inviteCodesByNetwork, network, () =>
+    getTeamByInviteCode(inviteCode),
+  );
 }
 
 function addMember({id: teamId, inviteCode}, {account, displayName, expiredTokens = []}) {

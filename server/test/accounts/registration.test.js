@@ -181,3 +181,12 @@ describe('the limit on new teams', () => {
     expect(response.status).toBe(200);
   });
 });
+
+test('limits unknown invite codes per IPv6 network', async () => {
+  const guessCode = index => postRegistration({inviteCode: '000000'}, `2001:db8:1::${index}`);
+  for (let index = 0; index < 100; index++) {
+    await guessCode(index).expect(400);
+  }
+
+  expect((await guessCode(100)).status).toBe(429);
+});
