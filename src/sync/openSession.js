@@ -38,7 +38,7 @@ async function loadDeviceState(storage) {
 /** Creates the dependencies of the sync tasks, and loads the data of the first screen. */
 async function createContext({platform, memberId, memberData, tokenStore, api}) {
   const {storage, version1Storage, mediaFiles} = memberData;
-  await upgradeStorage({version1Storage, storage, api, memberId});
+  await upgradeStorage({version1Storage, storage, api});
   await archiveCache(storage);
   const {deviceId, preferences} = await loadDeviceState(storage);
   const store = createStore();

@@ -25,14 +25,14 @@ function buildAnswer({id, text, type}, value) {
   return {questionId: id, questionText: text, questionType: type, value};
 }
 
-function upgradeParts(parts) {
+function upgradeLeadWith(properties) {
   return upgradeAnswers(
-    {answers: [], attachments: [], notes: [], fieldWrites: {}, ...parts},
+    {answers: [], attachments: [], notes: [], fieldWrites: {}, ...properties},
     questions,
   );
 }
 
-const readUpgraded = answers => readAnswers(upgradeParts({answers}).answers, questions).readings;
+const readUpgraded = answers => readAnswers(upgradeLeadWith({answers}).answers, questions).readings;
 
 test.each([
   ['is unchanged', [buildAnswer(ROLE, 'Prospect')], 'current'],
@@ -68,7 +68,7 @@ test.each([
   ['an answer', [buildAnswer(ROLE, 'Press')]],
   ['a cleared answer', []],
 ])('keeps the last write of %s', (_, answers) => {
-  const {fieldWrites} = upgradeParts({answers, fieldWrites: {[VERSION_1_FIELD]: {version: 2}}});
+  const {fieldWrites} = upgradeLeadWith({answers, fieldWrites: {[VERSION_1_FIELD]: {version: 2}}});
   expect(fieldWrites).toEqual({[VERSION_2_FIELD]: {version: 2}});
 });
 
@@ -78,7 +78,7 @@ test('points a conflict at the upgraded question', () => {
     losingValue: buildAnswer(ROLE, 'Press'),
     winningValue: null,
   };
-  expect(upgradeParts({notes: [{kind: 'conflict', conflict}]}).notes[0].conflict).toMatchObject({
+  expect(upgradeLeadWith({notes: [{kind: 'conflict', conflict}]}).notes[0].conflict).toMatchObject({
     field: VERSION_2_FIELD,
     losingValue: {questionId: questions[0].id, value: 'Press'},
   });
@@ -86,7 +86,7 @@ test('points a conflict at the upgraded question', () => {
 
 test('points a value that a merge discarded at the upgraded question', () => {
   const discardedValues = [{field: VERSION_1_FIELD, value: buildAnswer(ROLE, 'Press')}];
-  expect(upgradeParts({notes: [{kind: 'merge', discardedValues}]}).notes).toMatchObject([
+  expect(upgradeLeadWith({notes: [{kind: 'merge', discardedValues}]}).notes).toMatchObject([
     {discardedValues: [{field: VERSION_2_FIELD, value: {questionId: questions[0].id}}]},
   ]);
 });
@@ -97,7 +97,7 @@ test('removes NUL from a stored answer', () => {
 });
 
 test("removes NUL from a stored signer's name", () => {
-  const {attachments} = upgradeParts({
+  const {attachments} = upgradeLeadWith({
     attachments: [{kind: 'signature', signerName: 'Al\u0000ex'}],
   });
   expect(attachments[0].signerName).toBe('Alex');

@@ -3,7 +3,7 @@ import {createTombstone} from '../lead.js';
 import {buildLead, commitUpdate, OWNER, TIMESTAMP} from '../testing/factories.js';
 import {upgradeLead} from './upgradeLead.js';
 
-const upgradeWithoutGuide = lead => upgradeLead(lead, {questions: [], members: []});
+const upgradeWithoutGuide = lead => upgradeLead(lead, {questions: []});
 
 test('keeps the values and the field writes of a lead', () => {
   const lead = commitUpdate(buildLead(), {city: 'Bonn'});

@@ -4,8 +4,7 @@ import {upgradeAnswerPayload} from './upgradeAnswers.js';
  * Converts an unsent operation of format version 1 to version 2. The result keeps the operation's
  * id, because the server may have applied it already.
  *
- * @param {import('./upgradeTeamSnapshot.js').UpgradeContext & {memberId: string}} context
- *   `memberId` is the operation's author
+ * @param {import('./upgradeTeamSnapshot.js').UpgradeContext} context
  */
 export function upgradeOperation(version1Operation, context) {
   const {op, payload} = version1Operation;

@@ -20,16 +20,16 @@ function listRanges(text, pattern) {
  */
 function createSenderPatterns(templateText) {
   // Literal texts have even indexes, and placeholder names odd ones.
-  const parts = templateText.trim().split(PLACEHOLDER);
-  return parts.flatMap((part, index) => {
-    if (index % 2 === 0 || part.trim() !== 'senderName') {
+  const tokens = templateText.trim().split(PLACEHOLDER);
+  return tokens.flatMap((token, index) => {
+    if (index % 2 === 0 || token.trim() !== 'senderName') {
       return [];
     }
-    const [before, after] = [parts[index - 1], parts[index + 1]];
+    const [before, after] = [tokens[index - 1], tokens[index + 1]];
     const prefix = before.slice(before.trimEnd().lastIndexOf('\n') + 1);
     const [suffix] = after.match(/^\s*.*/);
     const start = prefix.trim() ? escapeRegExp(prefix) : index === 1 && '^';
-    const end = suffix.trim() ? escapeRegExp(suffix) : index === parts.length - 2 && '$';
+    const end = suffix.trim() ? escapeRegExp(suffix) : index === tokens.length - 2 && '$';
     // Beside another placeholder, nothing marks where the name starts or ends.
     return start && end ? new RegExp(`${start}(.{1,${LIMITS.nameLength}}?)${end}`, 'dgu') : [];
   });

@@ -13,13 +13,13 @@ const OUTDATED = {schemaVersion: 1};
 
 /** Returns `upgradeDocument(row, questions)` for the team's lead rows. */
 async function createDocumentUpgrade(teamId, teamKey) {
-  const attributes = ['id', 'previousIds', 'displayName'];
+  const attributes = ['id', 'previousIds'];
   const members = await Member.findAll({attributes, where: {teamId}, raw: true});
   const upgradeMails = await loadMailUpgrade({teamId, teamKey, members});
   return function upgradeDocument({id, document}, questions) {
     try {
       const lead = replaceMemberIds(JSON.parse(decryptBuffer(teamKey, document, id)), members);
-      return upgradeMails(upgradeLead(lead, {questions, members}));
+      return upgradeMails(upgradeLead(lead, {questions}));
     } catch (error) {
       throw new Error(`The document of lead ${id} cannot be upgraded`, {cause: error});
     }

@@ -2,9 +2,9 @@
 //
 // Each operation that is not public needs an entry in requests/, under its operationId. The entry
 // gets `{team, admin, member, event, marker}`, stores data that contains `marker`, and returns:
-//   send(api)      a valid request for that data
-//   foreignStatus  the status that another team's admin gets (default 404)
-//   secrets        further values that the response to that admin must not contain
+//   send(api)        a valid request for that data
+//   otherTeamStatus  the status that another team's admin gets (default 404)
+//   secrets          further values that the response to that admin must not contain
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {requestAnonymously, requestAs} from '../support/api.js';
@@ -111,12 +111,12 @@ describe.each(selectOperations('member', 'admin'))('$route', ({operationId, acce
       admin,
       member,
       marker,
-      foreignStatus = 404,
+      otherTeamStatus = 404,
       secrets = [],
     } = await prepareRequest(operationId);
-    const {admin: foreignAdmin} = await createTeam();
+    const {admin: otherTeamAdmin} = await createTeam();
 
-    const {text} = await send(requestAs(foreignAdmin)).expect(foreignStatus);
+    const {text} = await send(requestAs(otherTeamAdmin)).expect(otherTeamStatus);
 
     const values = [marker, team.id, admin.email, member.email, ...secrets];
     expect(values.filter(value => text.includes(value))).toEqual([]);
@@ -126,9 +126,9 @@ describe.each(selectOperations('member', 'admin'))('$route', ({operationId, acce
     const {send, team, event} = await prepareRequest(operationId);
     const existingRows = await dumpRows();
     const teamRows = await findRowsContaining([team.id, event.id]);
-    const {admin: foreignAdmin} = await createTeam();
+    const {admin: otherTeamAdmin} = await createTeam();
 
-    await send(requestAs(foreignAdmin));
+    await send(requestAs(otherTeamAdmin));
 
     const remainingRows = new Set(await dumpRows());
     expect(existingRows.filter(row => !remainingRows.has(row))).toEqual([]);

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
 import {config} from '../../src/config/index.js';
 import {taskList} from '../../src/jobs/maintenance.js';
@@ -6,6 +7,7 @@ import {requestAs} from '../support/api.js';
 import {createTeam} from '../support/factories.js';
 import {saveLead} from '../support/leads.js';
 import {addAttachment, addPhoto, countMedia, uploadMedia} from '../support/media.js';
+import {markRestored, postCopies} from '../support/restores.js';
 
 const FILE_COUNT = 10;
 
@@ -33,6 +35,15 @@ test('stores no file past the quota', async () => {
 
   expect(response.body.error.code).toBe('STORAGE_FULL');
   expect(await countMedia(team)).toEqual({rowCount: FILE_COUNT, fileCount: 2 * FILE_COUNT});
+});
+
+test("stores no recovered lead's file past the quota", async () => {
+  const [leadId, id] = [randomUUID(), randomUUID()];
+  const card = {cardImageId: id, ocrStatus: 'done', uploadedMediaIds: [id]};
+  await markRestored(team, [admin]);
+  await postCopies(admin, [{...fullLead, id: leadId, ...card}]).expect(200);
+
+  expect((await uploadMedia(admin, {id, kind: 'card', leadId})).status).toBe(507);
 });
 
 test('reports the full storage in the team snapshot', async () => {

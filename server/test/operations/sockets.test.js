@@ -33,10 +33,10 @@ test('notifies members on every server of a configuration change', async () => {
 
 test("does not deliver another team's notification", async () => {
   const {team, admin, event} = await createTeam();
-  const foreign = await createTeam();
+  const otherTeam = await createTeam();
   const firstPayloadPromise = waitForEvent(await connectSocket(admin), 'leadsChanged');
 
-  await notifyTeam(foreign.team.id, 'leadsChanged', {eventId: foreign.event.id});
+  await notifyTeam(otherTeam.team.id, 'leadsChanged', {eventId: otherTeam.event.id});
   await notifyTeam(team.id, 'leadsChanged', {eventId: event.id});
 
   expect(await firstPayloadPromise).toEqual({eventId: event.id});

@@ -49,9 +49,9 @@ describe.each([
 
   test("rejects another team's upload", async () => {
     const {admin} = await createTeam();
-    const {admin: foreignAdmin} = await createTeam();
+    const {admin: otherTeamAdmin} = await createTeam();
 
-    const {body} = await setImage(admin, await uploadTeamFile(foreignAdmin, kind));
+    const {body} = await setImage(admin, await uploadTeamFile(otherTeamAdmin, kind));
 
     expect(body.error.field).toBe(field);
   });

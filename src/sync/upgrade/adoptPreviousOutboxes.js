@@ -7,7 +7,7 @@ import {upgradeStorage} from './upgradeStorage';
 
 async function adoptOutbox({platform, api, outbox, mediaFiles}, member, previousId) {
   const previousData = await openMemberData(platform, previousId);
-  await upgradeStorage({...previousData, api, memberId: member.id});
+  await upgradeStorage({...previousData, api});
   // A kill before the deletion below leaves items that were already adopted.
   const adoptedIds = new Set(outbox.getItems().map(item => item.id));
   const items = Object.values(await previousData.storage.readEntries(isOutboxKey))

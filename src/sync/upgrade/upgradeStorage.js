@@ -27,9 +27,9 @@ async function copyEntries({version1Storage, storage}, matchesKey, upgradeValue 
   }
 }
 
-async function copyLeadsAndOutbox(dependencies, keys, {questions, members}) {
-  const {version1Storage, storage, memberId} = dependencies;
-  const context = {questions, members};
+async function copyLeadsAndOutbox(dependencies, keys, {questions}) {
+  const {version1Storage, storage} = dependencies;
+  const context = {questions};
   const pageIndex = createLeadPageIndex();
   for (const pageKey of keys.filter(isPageKey)) {
     const {[pageKey]: leads} = await version1Storage.readKeys([pageKey]);
@@ -37,9 +37,7 @@ async function copyLeadsAndOutbox(dependencies, keys, {questions, members}) {
     await storage.writeEntries({...pages, ...pageIndex.getFirstPagesEntries(pages)});
     pageIndex.recordPages(pages);
   }
-  await copyEntries(dependencies, isOutboxKey, item =>
-    upgradeOutboxItem(item, {...context, memberId}),
-  );
+  await copyEntries(dependencies, isOutboxKey, item => upgradeOutboxItem(item, context));
 }
 
 /**

@@ -13,14 +13,14 @@ export default {
   async searchLeads({member, event, marker}) {
     const email = 'alex@probe.example';
     await saveLead(member, event, {lastName: marker, email});
-    return {send: api => api.post('/lead-search').send({email}), foreignStatus: 200};
+    return {send: api => api.post('/lead-search').send({email}), otherTeamStatus: 200};
   },
   async searchEncounters({member, event}) {
     const body = {email: 'alex@probe.example', eventId: randomUUID()};
     await saveLead(member, event, {lastName: 'Probe', email: body.email});
     return {
       send: api => api.post('/encounter-search').send(body),
-      foreignStatus: 200,
+      otherTeamStatus: 200,
       secrets: [event.id],
     };
   },
@@ -38,7 +38,7 @@ export default {
     // A batch succeeds even when each of its items is rejected.
     return {
       send: api => api.post('/sync').send({deviceId: randomUUID(), items}),
-      foreignStatus: 200,
+      otherTeamStatus: 200,
     };
   },
   async pullLeads({member, event, marker}) {
@@ -47,7 +47,7 @@ export default {
   },
   async listFollowUpEvents({member, event, marker}) {
     await saveLead(member, event, {lastName: marker, assigneeId: member.id});
-    return {send: api => api.get('/follow-up-events'), foreignStatus: 200, secrets: [event.id]};
+    return {send: api => api.get('/follow-up-events'), otherTeamStatus: 200, secrets: [event.id]};
   },
   async eraseLead({member, event, marker}) {
     const lead = await saveLead(member, event, {lastName: marker});
@@ -62,13 +62,13 @@ export default {
     const id = await addPhoto(member, await saveLead(member, event));
     await deleteMediaFile(member.teamId, id);
     await readMedia(member.teamId, id);
-    return {send: api => api.get('/media/missing'), foreignStatus: 200, secrets: [id]};
+    return {send: api => api.get('/media/missing'), otherTeamStatus: 200, secrets: [id]};
   },
   async createMediaUrls({member, event}) {
     const id = await addPhoto(member, await saveLead(member, event));
     return {
       send: api => api.post('/media/urls').send({items: [{id, variant: 'original'}]}),
-      foreignStatus: 200,
+      otherTeamStatus: 200,
       secrets: [id],
     };
   },

@@ -7,7 +7,7 @@ import {saveLead} from '../../support/leads.js';
 /** The other team has not been restored. recovery.test.js covers one that has. */
 async function prepareRequest(team, path, body) {
   await Team.update({restoreId: randomUUID()}, {where: {id: team.id}});
-  return {send: api => api.post(path).send({restoreId: null, ...body}), foreignStatus: 409};
+  return {send: api => api.post(path).send({restoreId: null, ...body}), otherTeamStatus: 409};
 }
 
 export default {

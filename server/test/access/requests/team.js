@@ -17,13 +17,16 @@ function createLink(team) {
 // Ids of criteria, materials and templates are unique only within a team, so another team's
 // request succeeds on that team's own data.
 export default {
-  getTeam: () => ({send: api => api.get('/team'), foreignStatus: 200}),
-  updateTeam: () => ({send: api => api.patch('/team').send({name: 'Renamed'}), foreignStatus: 200}),
-  regenerateInviteCode: () => ({send: api => api.post('/team/invite-code'), foreignStatus: 200}),
+  getTeam: () => ({send: api => api.get('/team'), otherTeamStatus: 200}),
+  updateTeam: () => ({
+    send: api => api.patch('/team').send({name: 'Renamed'}),
+    otherTeamStatus: 200,
+  }),
+  regenerateInviteCode: () => ({send: api => api.post('/team/invite-code'), otherTeamStatus: 200}),
   async replaceCriteria({team}) {
     const {id} = await Criterion.create({teamId: team.id, order: 0, name: 'Need', weight: 1});
     const criteria = [{id, name: 'Budget', weight: 2}];
-    return {send: api => api.put('/criteria').send({criteria}), foreignStatus: 200};
+    return {send: api => api.put('/criteria').send({criteria}), otherTeamStatus: 200};
   },
 
   saveEvent: ({event}) => ({send: api => api.put(`/events/${event.id}`).send(buildEventInput())}),
@@ -38,19 +41,19 @@ export default {
 
   async saveMaterial({team}) {
     const {id} = await createLink(team);
-    return {send: api => api.put(`/materials/${id}`).send(LINK), foreignStatus: 200};
+    return {send: api => api.put(`/materials/${id}`).send(LINK), otherTeamStatus: 200};
   },
   async deleteMaterial({team}) {
     const {id} = await createLink(team);
-    return {send: api => api.delete(`/materials/${id}`), foreignStatus: 200};
+    return {send: api => api.delete(`/materials/${id}`), otherTeamStatus: 200};
   },
   async saveTemplate({team}) {
     const {id} = await createTemplate(team);
-    return {send: api => api.put(`/templates/${id}`).send(TEMPLATE), foreignStatus: 200};
+    return {send: api => api.put(`/templates/${id}`).send(TEMPLATE), otherTeamStatus: 200};
   },
   async deleteTemplate({team}) {
     const {id} = await createTemplate(team);
-    return {send: api => api.delete(`/templates/${id}`), foreignStatus: 200};
+    return {send: api => api.delete(`/templates/${id}`), otherTeamStatus: 200};
   },
 
   async changeMemberRole({team}) {
@@ -63,30 +66,30 @@ export default {
   },
   async anonymizeMember({team}) {
     const {id} = await createMember(team, {active: false});
-    return {send: api => api.post(`/members/${id}/anonymization`), foreignStatus: 200};
+    return {send: api => api.post(`/members/${id}/anonymization`), otherTeamStatus: 200};
   },
 
   updateAccount: () => ({
     send: api => api.patch('/account').send({displayName: 'Renamed'}),
-    foreignStatus: 200,
+    otherTeamStatus: 200,
   }),
   changePassword() {
     const body = {currentPassword: PASSWORD, newPassword: 'a different password'};
-    return {send: api => api.post('/account/password').send(body), foreignStatus: 204};
+    return {send: api => api.post('/account/password').send(body), otherTeamStatus: 204};
   },
   requestEmailConfirmation() {
     const body = {email: createEmail(), password: PASSWORD, language: 'en'};
-    return {send: api => api.post('/account/email').send(body), foreignStatus: 204};
+    return {send: api => api.post('/account/email').send(body), otherTeamStatus: 204};
   },
   async confirmEmail({member: {id: memberId, email}}) {
     const code = '123456';
     const codeHash = hashCode({purpose: 'email-confirmation', email, code});
     await EmailConfirmation.create({memberId, email, codeHash, expiresAt: getCodeExpiry()});
-    return {send: api => api.post('/account/email/confirm').send({code}), foreignStatus: 400};
+    return {send: api => api.post('/account/email/confirm').send({code}), otherTeamStatus: 400};
   },
   // The other team's admin is its only member, for whom the scope `account` is refused.
   deleteAccount: () => ({
     send: api => api.post('/account/deletion').send({password: PASSWORD, scope: 'account'}),
-    foreignStatus: 409,
+    otherTeamStatus: 409,
   }),
 };
