@@ -8,7 +8,6 @@ import {upgradeQuestions} from './upgradeAnswers.js';
  *
  * @typedef {object} UpgradeContext
  * @property {object[]} questions includes those of the lead's event
- * @property {{id: string, displayName: string}[]} members without deleted accounts
  */
 
 function compareByPrecedence(first, second) {

@@ -44,9 +44,8 @@ function reserveMemory(req) {
     sumBytes(teamReservations) > MAX_BUFFERED_BYTES_PER_TEAM ||
     sumBytes(memberReservations) > MAX_BUFFERED_BYTES_PER_MEMBER
   ) {
-    throw new HttpError(429, 'RATE_LIMITED', 'Too many uploads are in progress', {
-      retryAfterSeconds: 5,
-    });
+    const message = `The uploads in progress leave no memory for ${byteCount} bytes`;
+    throw new HttpError(429, 'RATE_LIMITED', message, {retryAfterSeconds: 5});
   }
   reservations.add(reservation);
   return () => reservations.delete(reservation);

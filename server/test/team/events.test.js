@@ -87,9 +87,9 @@ describe('events', () => {
 
   test("does not copy another team's guide", async () => {
     const {admin} = await createTeam();
-    const {event: foreignEvent} = await createTeam();
+    const {event: otherTeamEvent} = await createTeam();
 
-    const {body} = await saveEvent(admin, {guideSourceEventId: foreignEvent.id});
+    const {body} = await saveEvent(admin, {guideSourceEventId: otherTeamEvent.id});
 
     expect(body.error.code).toBe('NOT_FOUND');
   });
@@ -254,9 +254,9 @@ describe('targets', () => {
 
   test("rejects a target for another team's member", async () => {
     const {admin, event} = await createTeam();
-    const {admin: foreignAdmin} = await createTeam();
+    const {admin: otherTeamAdmin} = await createTeam();
 
-    const {body} = await saveTargets(admin, event, [{...teamTarget, memberId: foreignAdmin.id}]);
+    const {body} = await saveTargets(admin, event, [{...teamTarget, memberId: otherTeamAdmin.id}]);
 
     expect(body.error.code).toBe('NOT_FOUND');
   });
