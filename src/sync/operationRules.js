@@ -20,11 +20,7 @@ function getOperationTarget({op, payload}) {
   }
 }
 
-/**
- * Returns `operation` without the values that `laterOperation` overwrote, or null if none remains.
- * Without this, retrying a failed operation would undo the user's newer change.
- */
-export function removeSupersededValues(operation, laterOperation) {
+function subtractOperation(operation, laterOperation) {
   if (operation.op === 'lead.update' && laterOperation.op === 'lead.update') {
     const entries = Object.entries(operation.payload.fields).filter(
       ([field]) => !(field in laterOperation.payload.fields),
@@ -35,6 +31,21 @@ export function removeSupersededValues(operation, laterOperation) {
   }
   const target = getOperationTarget(operation);
   return target !== null && target === getOperationTarget(laterOperation) ? null : operation;
+}
+
+/**
+ * Returns the operation of `item` without the values that later ones of `items` overwrite, or null
+ * if none remains. Without this, retrying a failed operation would undo the user's newer change.
+ */
+export function removeSupersededValues({operation, leadId, sequenceNumber}, items) {
+  return items
+    .filter(
+      item => item.operation && item.leadId === leadId && item.sequenceNumber > sequenceNumber,
+    )
+    .reduce(
+      (remainder, item) => remainder && subtractOperation(remainder, item.operation),
+      operation,
+    );
 }
 
 export function isFailedCreation(item) {

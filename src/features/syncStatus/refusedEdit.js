@@ -14,13 +14,7 @@ const FIELDS_BY_FORM = {contact: CONTACT_FIELDS, followUp: FOLLOW_UP_FIELDS};
 
 /** Returns the fields of `item` that no later edit on this device has overwritten. */
 function getCurrentFields(state, item) {
-  const operation = selectOperationItems(state)
-    .filter(later => later.leadId === item.leadId && later.sequenceNumber > item.sequenceNumber)
-    .reduce(
-      (remainder, later) => remainder && removeSupersededValues(remainder, later.operation),
-      item.operation,
-    );
-  return operation?.payload.fields ?? {};
+  return removeSupersededValues(item, selectOperationItems(state))?.payload.fields ?? {};
 }
 
 /** @returns {RefusedEdit | null} null if no form can correct `item` */

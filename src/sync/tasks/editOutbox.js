@@ -55,6 +55,17 @@ function correctFailedCreations(outbox, changes) {
 }
 
 /**
+ * The server would send a mail before a cancellation in a later request arrives. The cancellation
+ * stays in the outbox, since the server may have the mail already.
+ */
+function removeCancelledMails(outbox, changes) {
+  const mailIds = changes.filter(({op}) => op === 'mail.cancel').map(({payload}) => payload.mailId);
+  return outbox.removeItems(
+    ({operation}) => operation?.op === 'mail.send' && mailIds.includes(operation.payload.mailId),
+  );
+}
+
+/**
  * Puts all of `changes` and their files on disk, or none.
  * @param {Change[]} changes
  * @throws {import('@fairjot/domain').OperationError | import('../storage/StorageError').StorageError}
@@ -74,16 +85,15 @@ export async function saveChanges({store, outbox, mediaFiles}, changes) {
     await Promise.all(files.map(({upload}) => mediaFiles.deleteQueuedFile(upload)));
     throw error;
   }
+  await removeCancelledMails(outbox, changes);
 }
 
 /** Saves `changes` in place of the failed item `itemId`. What they do not overwrite is sent again. */
 export async function saveCorrection(context, itemId, changes) {
   const {outbox} = context;
   await saveChanges(context, changes);
-  const operation = changes.reduce(
-    (remainder, change) => remainder && removeSupersededValues(remainder, change),
-    outbox.getItems().find(({id}) => id === itemId)?.operation,
-  );
+  const failedItem = outbox.getItems().find(({id}) => id === itemId);
+  const operation = failedItem && removeSupersededValues(failedItem, outbox.getItems());
   if (operation) {
     await outbox.updateItems(item =>
       item.id === itemId ? {...item, ...INITIAL_RETRY_STATE, operation} : item,

@@ -69,12 +69,7 @@ async function removeSupersededChanges(outbox, appliedItems) {
     if (item.status !== 'failed' || !item.operation) {
       return item;
     }
-    const operation = appliedItems
-      .filter(later => later.leadId === item.leadId && later.sequenceNumber > item.sequenceNumber)
-      .reduce(
-        (remainder, later) => remainder && removeSupersededValues(remainder, later.operation),
-        item.operation,
-      );
+    const operation = removeSupersededValues(item, appliedItems);
     if (!operation) {
       supersededItems.push(item);
     }

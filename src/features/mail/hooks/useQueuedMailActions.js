@@ -3,7 +3,6 @@ import {v4 as createUuid} from 'uuid';
 import {useToast} from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
 import {useSession} from '../../../sync';
-import {selectMailOutboxItem} from '../selectors';
 
 /** Actions on a lead's queued mails. Each resolves to true when saved, and shows a toast. */
 export function useQueuedMailActions(lead) {
@@ -13,18 +12,8 @@ export function useQueuedMailActions(lead) {
   const getErrorMessage = useErrorMessage();
   const createChange = (op, payload) => ({op, leadId: lead.id, payload});
 
-  /**
-   * A mail leaves the outbox, since the server would send it before a cancellation in a later
-   * request arrives. The cancellation still follows: the server may have the mail already.
-   */
   async function replaceMails(mails, newChanges, successMessage) {
     try {
-      for (const {id} of mails) {
-        const item = selectMailOutboxItem(session.store.getState(), 'mail.send', id);
-        if (item) {
-          await session.discardItem(item.id);
-        }
-      }
       const cancellations = mails.map(({id}) => createChange('mail.cancel', {mailId: id}));
       await session.saveChanges([...cancellations, ...newChanges]);
     } catch (error) {
