@@ -4,7 +4,7 @@ import {createLeadScreens} from '../support/leads.mjs';
 test('restored draft', async ({openDevice, saveScreenshot, team}) => {
   await team.admin.api.createLead({eventId: team.event.id, firstName: 'Jana', lastName: 'Köhler'});
   const device = await openDevice(team.admin);
-  const {getButton, getField} = createLeadScreens(device);
+  const {getButton, getField, openTab} = createLeadScreens(device);
   await getButton('leads:list.add').click();
   await getField('lastName').fill('Berger');
   await getField('email').fill('t.berger@nord');
@@ -13,6 +13,12 @@ test('restored draft', async ({openDevice, saveScreenshot, team}) => {
   await device.restart();
   await getButton('common:drafts.newLead').waitFor();
   await saveScreenshot(device.page, 'draft-notice');
+
+  await openTab('settings');
+  await getButton('settings:signOut.action').click();
+  await saveScreenshot(device.page, 'draft-sign-out');
+  await getButton('common:cancel').click();
+  await openTab('leads');
 
   await getButton('common:drafts.newLead').click();
   await saveScreenshot(device.page, 'draft-restored');

@@ -3,13 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useAuth} from '../../../contexts';
 import {Banner, ConfirmSheet} from '../../../design-system';
-import {CloudUpload} from '../../../design-system/icons';
+import {CloudUpload, Pencil} from '../../../design-system/icons';
+import {useSession} from '../../../sync';
 import {selectUnsentCount} from '../../syncStatus';
 
 export default function SignOutSheet({isOpen, onClose}) {
   const {t} = useTranslation('settings');
   const {signOut} = useAuth();
   const unsentCount = useSelector(selectUnsentCount);
+  const draftCount = useSession().drafts.listDrafts().length;
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   function confirmSignOut() {
@@ -28,6 +30,9 @@ export default function SignOutSheet({isOpen, onClose}) {
       onClose={onClose}>
       {unsentCount > 0 && (
         <Banner icon={CloudUpload} message={t('signOut.unsent', {count: unsentCount})} />
+      )}
+      {draftCount > 0 && (
+        <Banner icon={Pencil} message={t('signOut.drafts', {count: draftCount})} />
       )}
     </ConfirmSheet>
   );

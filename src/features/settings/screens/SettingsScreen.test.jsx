@@ -42,6 +42,16 @@ test('warns about unsent changes before signing out', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/^1 change hasn’t reached your team/);
 });
 
+test('says that signing out deletes a draft', async () => {
+  const lead = buildLead();
+  const {session} = await renderScreen(SettingsScreen, {leads: [lead]});
+  await session.drafts.saveDraft({form: 'note', targetId: lead.id, values: {text: 'Call'}});
+  await pressControl('Sign out');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /^1 entry that you haven’t saved will be lost/,
+  );
+});
+
 test('counts a photo and its file as one unsent change', async () => {
   const lead = buildLead();
   const {session, platform} = await renderScreen(SettingsScreen, {leads: [lead]});
