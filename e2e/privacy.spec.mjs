@@ -133,8 +133,8 @@ test.describe('the search finds', () => {
     expect(findMarkers(sources.database, [team.name])).toContain(`public.teams: ${team.name}`);
   });
 
-  test("the lead's id in a job that has finished", () => {
-    const {id} = readableData.lead;
+  test("the member's id in a job that has finished", () => {
+    const {id} = team.admin;
 
     expect(findMarkers(sources.database, [id])).toContain(`public.job_history: ${id}`);
   });

@@ -128,6 +128,8 @@ export async function fillTeam(stack, team) {
   await optOut(stack, team, lead.email);
   await sendMail(team, lead, 'failed');
   await sendRefusedRequests(stack, team, lead);
+  // Its job has a payload, which proves that the search covers jobs.
+  await api.post('/auth/password-reset', {email: team.admin.email, language: 'en'});
 
   const exports = [await downloadExport(api, `/leads/${lead.id}/export`)];
   const {matches} = await api.post('/lead-search', {email: lead.email});
@@ -135,5 +137,5 @@ export async function fillTeam(stack, team) {
   for (const format of EXPORT_FORMATS) {
     exports.push(await downloadExport(api, '/exports', {eventId, format, filter: 'all'}));
   }
-  return {lead, leadsJson: JSON.stringify(await api.listLeads(eventId)), exports};
+  return {leadsJson: JSON.stringify(await api.listLeads(eventId)), exports};
 }
