@@ -34,12 +34,14 @@ async function createEvent(api) {
   return api.createEvent({name: 'Expo', startDate: today, endDate: today});
 }
 
-async function startDevices(accounts, eventId) {
+/** Only the device at `socketIndex` follows each change at once. The others act on older data. */
+async function startDevices(accounts, eventId, socketIndex) {
   const devices = [];
   for (const {actor, tokens} of accounts) {
     const disk = createMemoryDisk();
     await storeTokens(createMemoryPlatform({disk}).keychain, actor.memberId, tokens);
-    devices.push(await startDevice({apiUrl, actor, eventId, disk}));
+    const allowsSockets = devices.length === socketIndex;
+    devices.push(await startDevice({apiUrl, actor, eventId, disk, allowsSockets}));
   }
   return devices;
 }
@@ -64,7 +66,7 @@ async function readDeviceState(device, eventId) {
 export async function runScenario({api, accounts}, seed) {
   const {id: eventId} = await createEvent(api);
   const journal = createJournal();
-  const devices = await startDevices(accounts, eventId);
+  const devices = await startDevices(accounts, eventId, seed % accounts.length);
   try {
     await runRandomActions({devices, journal, eventId, recognizeNextCard}, seed);
     await Promise.all(devices.map(device => device.drainOutbox()));

@@ -23,8 +23,8 @@ function observeStorageWrites(platform, onWrite) {
 }
 
 /** Runs the app's own sync code for one member, on `disk` and behind a fault proxy. */
-export async function startDevice({apiUrl, actor, eventId, disk}) {
-  const proxy = await startFaultProxy(apiUrl);
+export async function startDevice({apiUrl, actor, eventId, disk, allowsSockets}) {
+  const proxy = await startFaultProxy(apiUrl, {allowsSockets});
   const savedOperationsById = new Map();
   let onStorageWrite = () => {};
 

@@ -18,9 +18,10 @@ function sendServerError(response) {
 
 /**
  * Forwards one device's traffic to the API at `apiUrl`. Each entry of `faults` spoils the next
- * request whose path contains the entry's `path`. While `isOffline`, nothing passes.
+ * request whose path contains the entry's `path`. While `isOffline`, nothing passes. Without
+ * `allowsSockets` the device gets no change signals, as on a network that blocks WebSockets.
  */
-export async function startFaultProxy(apiUrl) {
+export async function startFaultProxy(apiUrl, {allowsSockets}) {
   const {hostname: host, port, pathname} = new URL(apiUrl);
   const tunnels = new Set();
   const proxy = {faults: [], isOffline: false};
@@ -65,6 +66,10 @@ export async function startFaultProxy(apiUrl) {
   });
 
   server.on('upgrade', (request, socket) => {
+    if (!allowsSockets || proxy.isOffline) {
+      socket.destroy();
+      return;
+    }
     const upstreamSocket = connect({host, port});
     const closeTunnel = () => {
       tunnels.delete(closeTunnel);
