@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createTeam, getRelativeDate} from '../../dev/stack/createTeam.mjs';
 import {createMemoryDisk, createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
 import {storeTokens} from '../../src/sync/tokenStore';
-import {runRandomActions} from './actions';
+import {ALL_ACTIONS, runRandomActions} from './actions';
 import {createJournal} from './oracle/createJournal';
 import {
   downloadImageNumbers,
@@ -62,13 +62,16 @@ async function readDeviceState(device, eventId) {
   };
 }
 
-/** Runs the seed's actions in a new event, ends the faults, and returns the final state. */
+/**
+ * Runs random actions in a new event, ends the faults, and returns the final state. The seed fixes
+ * the choices, but what they apply to also depends on the timing of the background sync.
+ */
 export async function runScenario({api, accounts}, seed) {
   const {id: eventId} = await createEvent(api);
   const journal = createJournal();
   const devices = await startDevices(accounts, eventId, seed % accounts.length);
   try {
-    await runRandomActions({devices, journal, eventId, recognizeNextCard}, seed);
+    await runRandomActions({devices, journal, eventId, recognizeNextCard}, ALL_ACTIONS, seed);
     await Promise.all(devices.map(device => device.drainOutbox()));
     const leads = await waitForSettledLeads(api, eventId);
     const deviceStates = await Promise.all(devices.map(device => readDeviceState(device, eventId)));

@@ -6,6 +6,7 @@ import {
   selectOutboxItems,
 } from '../../src/sync';
 import {openSession} from '../../src/sync/openSession';
+import {createImage} from './images.mjs';
 import {startFaultProxy} from './startFaultProxy';
 
 function copyDisk({secrets, storages, blobs}) {
@@ -45,7 +46,6 @@ export async function startDevice({apiUrl, actor, eventId, disk, allowsSockets})
   }
 
   const device = {
-    proxy,
     sessionEndCodes: [],
     actor,
     getState: () => device.session.store.getState(),
@@ -53,6 +53,18 @@ export async function startDevice({apiUrl, actor, eventId, disk, allowsSockets})
     getLeads: () => selectCurrentLeads(device.getState()),
     getDeletedLeads: () => selectDeletedEventLeads(device.getState(), eventId),
     getItems: () => selectOutboxItems(device.getState()),
+
+    async createImageFile(number) {
+      const uri = device.platform.controls.createTemporaryFile(await createImage(number));
+      return {uri, mimeType: 'image/png'};
+    },
+
+    addFault: fault => proxy.faults.push(fault),
+
+    toggleOffline() {
+      proxy.isOffline = !proxy.isOffline;
+      device.platform.controls.setConnected(!proxy.isOffline);
+    },
 
     /** Resolves once the device has also tried its uploads. */
     async synchronize() {

@@ -14,14 +14,7 @@ export const DEVICE_ACTIONS = {
   restart: {weight: 2, run: ({device, choose}) => device.restartDuringSync(choose([1, 2, 3]))},
   addFault: {
     weight: 8,
-    run: ({device, choose}) =>
-      device.proxy.faults.push({fault: choose(FAULTS), path: choose(FAULT_PATHS)}),
+    run: ({device, choose}) => device.addFault({fault: choose(FAULTS), path: choose(FAULT_PATHS)}),
   },
-  toggleOffline: {
-    weight: 3,
-    run({device: {proxy, platform}}) {
-      proxy.isOffline = !proxy.isOffline;
-      platform.controls.setConnected(!proxy.isOffline);
-    },
-  },
+  toggleOffline: {weight: 3, run: ({device}) => device.toggleOffline()},
 };

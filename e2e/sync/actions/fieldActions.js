@@ -89,7 +89,8 @@ export const FIELD_ACTIONS = {
       const number = context.journal.createNumber();
       return saveFollowUp(context, {
         nextStep: `Step ${number}`,
-        assigneeId: context.device.actor.memberId,
+        // An assignee's device would pull the events of all earlier seeds.
+        assigneeId: null,
         dueDate: addDays('2027-05-01', number),
         isFollowUpDone: false,
       });

@@ -1,14 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {canDeleteNote, findUnresolvedMailFailure} from '@fairjot/domain';
-import {createImage} from '../images.mjs';
 import {listLeads, listRecordTargets} from './targets';
 
 /** Saves a change that attaches a new image as `id`. */
 export async function saveImage({device, journal}, change, {id, isCard}) {
   const {leadId} = change;
   const number = journal.createNumber();
-  const uri = device.platform.controls.createTemporaryFile(await createImage(number));
-  await device.session.saveChanges([{...change, file: {uri, mimeType: 'image/png'}}]);
+  const file = await device.createImageFile(number);
+  await device.session.saveChanges([{...change, file}]);
   journal.entries.push({leadId, field: 'file', value: id});
   journal.files.push({id, leadId, number, isCard});
 }

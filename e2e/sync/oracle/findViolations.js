@@ -36,13 +36,13 @@ function listCardValues(files) {
     );
 }
 
-export function findLostEntries(result) {
+function findLostEntries(result) {
   const leadEntries = result.journal.entries.filter(entry => entry.leadId);
   return filterLostItems(leadEntries, result);
 }
 
 /** A discarded scan and a deleted photo need not be read. */
-export function findLostCardValues(result) {
+function findLostCardValues(result) {
   const {journal, leads} = result;
   const files = journal.files.filter(
     file => !isDeletedFile(journal, file) && !findSurvivor(leads, file.leadId)?.isDiscarded,
@@ -62,7 +62,7 @@ export function findLostConfiguration({journal, configuration}) {
 }
 
 /** The purge destroys a deleted lead, so somebody must have removed each capture in it. */
-export function findUnrequestedDeletions({journal, leads}) {
+function findUnrequestedDeletions({journal, leads}) {
   return journal.captureIds.filter(
     id =>
       findSurvivor(leads, id)?.deleted !== false &&
@@ -71,7 +71,7 @@ export function findUnrequestedDeletions({journal, leads}) {
 }
 
 /** Unlike a deletion, a discard covers only the entries that its user had on screen. */
-export function findUnseenDiscardedEntries({journal, leads}) {
+function findUnseenDiscardedEntries({journal, leads}) {
   const deletedLeads = leads.filter(lead => lead.deleted);
   return deletedLeads.flatMap(lead => {
     const removals = journal.removals.filter(({captureIds}) =>
@@ -88,14 +88,14 @@ export function findUnseenDiscardedEntries({journal, leads}) {
 }
 
 /** Finds, for example, a follow-up that combines one user's step with another's Done. */
-export function findInventedValues({journal, leads}) {
+function findInventedValues({journal, leads}) {
   const knownItems = [...journal.entries, ...listCardValues(journal.files)];
   return listSurvivors(leads)
     .flatMap(listCurrentValues)
     .filter(item => !includesItem(knownItems, item));
 }
 
-export function findUnseenReviewedValues({journal, leads}) {
+function findUnseenReviewedValues({journal, leads}) {
   const cardValues = listCardValues(journal.files);
   return listSurvivors(leads)
     .filter(lead => lead.isReviewed)
@@ -103,7 +103,7 @@ export function findUnseenReviewedValues({journal, leads}) {
     .filter(item => includesItem(cardValues, item) && !includesItem(journal.confirmations, item));
 }
 
-export function findRepeatedRecords({leads}) {
+function findRepeatedRecords({leads}) {
   return listSurvivors(leads)
     .flatMap(listRecords)
     .filter((record, index, records) => includesItem(records.slice(0, index), record));
@@ -116,3 +116,14 @@ export function findUnsentMails({journal, leads}) {
     .filter(({status, error}) => status !== 'sent' && error !== 'LEAD_DELETED')
     .filter(({id}) => !journal.undeliverableMailIds.includes(id));
 }
+
+/** The rules that need only the `journal` and the `leads` of a result. */
+export const LEAD_CHECKS = [
+  ['each entry is current, restorable or knowingly replaced', findLostEntries],
+  ['each card has been read, and its values kept likewise', findLostCardValues],
+  ['a deleted lead holds only captures that somebody removed', findUnrequestedDeletions],
+  ['a discarded scan holds only entries that its user saw', findUnseenDiscardedEntries],
+  ['each current value was entered or read as a whole', findInventedValues],
+  ['a reviewed lead shows no card value that nobody saw', findUnseenReviewedValues],
+  ['no note, file or mail exists twice', findRepeatedRecords],
+];
