@@ -38,11 +38,20 @@ function getPreservationReason(lead, field, operation, context) {
 }
 
 /**
+ * After a lost response, a device replays its operations on a lead that already holds them. One
+ * that left a record is skipped, unless the replay of an earlier one has just overwritten the field.
+ */
+function isWriteStored(lead, field, operation) {
+  const hasRecord = findEarlierValue(lead, getEarlierValueId(operation.id, field)) !== null;
+  return hasRecord && getLastWrite(lead, field).version <= lead.version;
+}
+
+/**
  * Writes one field. The last write wins. The replaced value is preserved if the writer had not
  * seen it, or restores another one. Only a member's unseen value makes a conflict.
  */
 export function writeFieldWithConflictCheck(lead, field, value, operation, context) {
-  if (findEarlierValue(lead, getEarlierValueId(operation.id, field))) {
+  if (isWriteStored(lead, field, operation)) {
     return lead;
   }
   const writtenLead = writeField(lead, field, value, context);

@@ -7,7 +7,7 @@ import {
   getDefaultSourceFields,
   getDifferingFields,
 } from '@fairjot/domain';
-import {listLeadItems} from '../oracle/readItems';
+import {includesItem, listLeadItems} from '../oracle/readItems';
 import {editText, recordReview} from './fieldActions';
 import {saveImage} from './recordActions';
 import {listLeadPairs, listLeads} from './targets';
@@ -33,8 +33,19 @@ export async function scanCard(context) {
   context.journal.captureIds.push(leadId);
 }
 
-function removeLead({device, lead, journal}, op) {
-  const captureIds = journal.captureIds.filter(id => device.getLead(id)?.id === lead.id);
+/** A device can show a merge's result before it has the source's tombstone. */
+function isCaptureShown({device, lead, journal}, captureId) {
+  const firstEntry = journal.entries.find(entry => entry.leadId === captureId);
+  const replacements = journal.replacements.filter(({leadId}) => leadId === lead.id);
+  return (
+    device.getLead(captureId)?.id === lead.id ||
+    includesItem([...listLeadItems(lead), ...replacements], firstEntry)
+  );
+}
+
+function removeLead(context, op) {
+  const {device, lead, journal} = context;
+  const captureIds = journal.captureIds.filter(id => isCaptureShown(context, id));
   const {memberId} = device.actor;
   journal.removals.push({op, memberId, captureIds, items: listLeadItems(lead)});
   return device.session.saveChanges([{op, leadId: lead.id}]);

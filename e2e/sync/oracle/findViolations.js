@@ -1,9 +1,13 @@
 // Each function takes the result of `runScenario`, and returns what breaks one rule.
 import {getCardFields} from '../images.mjs';
-import {listConfigurationItems, listCurrentValues, listLeadItems, listRecords} from './readItems';
+import {
+  includesItem,
+  listConfigurationItems,
+  listCurrentValues,
+  listLeadItems,
+  listRecords,
+} from './readItems';
 
-const includesItem = (items, {field, value}) =>
-  items.some(item => item.field === field && item.value === value);
 const listSurvivors = leads => leads.filter(lead => !lead.erased);
 
 /** Follows merges. Returns undefined if nothing is left of the lead. */

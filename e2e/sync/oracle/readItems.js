@@ -3,6 +3,10 @@
 
 export const TEXT_FIELDS = ['lastName', 'title'];
 
+export function includesItem(items, {field, value}) {
+  return items.some(item => item.field === field && item.value === value);
+}
+
 export function formatFollowUp({nextStep, dueDate, isFollowUpDone}) {
   return nextStep && `${nextStep} by ${dueDate}, ${isFollowUpDone ? 'done' : 'open'}`;
 }

@@ -1,18 +1,25 @@
 import {
   applyOperationToLeads,
-  getConflictValues,
+  getEarlierValueId,
   getOperationLeadIds,
   getSurvivorId,
   OperationError,
 } from '@fairjot/domain';
 import {shallowEqual} from 'react-redux';
 
+function hidesUnseenValue({earlierValues = []}, operation) {
+  return earlierValues.some(
+    ({id, field, reason}) =>
+      id === getEarlierValueId(operation.id, field) && (reason === 'conflict' || reason === 'card'),
+  );
+}
+
 /**
- * When the operation hides another device's value, the user has not seen the confirmed version,
- * and the next edit must not claim to be based on it.
+ * When the operation hides another device's or a card's value, the user has not seen the confirmed
+ * version, and the next edit must not claim to be based on it.
  */
 function limitSeenVersion(lead, operation) {
-  if (!getConflictValues(lead, operation)) {
+  if (!hidesUnseenValue(lead, operation)) {
     return lead;
   }
   const seenVersion = lead.id === operation.leadId ? operation.version : 0;

@@ -1,0 +1,43 @@
+import {randomUUID} from 'node:crypto';
+import {
+  buildLead,
+  buildOperation,
+  buildScan,
+  COLLEAGUE,
+  commitMerge,
+  commitOperation,
+  commitRecognition,
+  commitUpdate,
+  OWNER,
+} from '../../../domain/src/testing/factories';
+import {applyPendingOperations} from './pendingOperations';
+
+const leadId = randomUUID();
+const buildEdit = title => buildOperation('lead.update', {fields: {title}}, {leadId});
+
+function getShownLead(confirmedLead, operations) {
+  const items = operations.map(operation => ({operation}));
+  return applyPendingOperations({[leadId]: confirmedLead}, items, OWNER).get(leadId);
+}
+
+describe('when a pull brings operations whose response was lost', () => {
+  test('the device shows its last edit, also if only that one had a conflict', () => {
+    const edits = [buildEdit('Buyer'), buildEdit('CEO')];
+    const editedLead = commitOperation(buildLead({id: leadId}), edits[0]);
+    const contestedLead = commitUpdate(editedLead, {title: 'CTO'}, COLLEAGUE, editedLead.version);
+
+    expect(getShownLead(commitOperation(contestedLead, edits[1]), edits).title).toBe('CEO');
+  });
+
+  test('the next edit keeps a card value that the replay has hidden', () => {
+    const edit = buildEdit('Buyer');
+    const scan = commitRecognition(buildScan(), {title: 'CTO'});
+    const lead = commitMerge(commitOperation(buildLead({id: leadId}), edit), scan, ['title']);
+
+    const {version} = getShownLead(lead, [edit]);
+
+    expect(commitUpdate(lead, {title: 'CEO'}, OWNER, version).earlierValues).toContainEqual(
+      expect.objectContaining({value: 'CTO'}),
+    );
+  });
+});
