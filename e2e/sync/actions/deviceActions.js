@@ -6,9 +6,10 @@ export const DEVICE_ACTIONS = {
   synchronize: {weight: 5, run: ({device}) => device.synchronize()},
   recognizeCard: {
     weight: 4,
-    async run({device, recognizeNextCard}) {
+    async run({device, eventId, recognizeNextCard}) {
       await device.synchronize();
       await recognizeNextCard();
+      await device.session.pullEvent(eventId);
     },
   },
   restart: {weight: 2, run: ({device, choose}) => device.restartDuringSync(choose([1, 2, 3]))},

@@ -7,7 +7,10 @@ import {RECORD_ACTIONS} from './recordActions';
 
 const STEP_COUNT = 40;
 
-/** An action is `{weight, run(context), listTargets?(device)}`. A target extends the context. */
+/**
+ * An action is `{weight, run(context), listTargets?(device)}`. A target extends the context. The
+ * weight counts only while there is a target, so an action that rarely has one needs a high one.
+ */
 export const LEAD_WORK_ACTIONS = Object.values({
   ...FIELD_ACTIONS,
   ...RECORD_ACTIONS,

@@ -85,7 +85,7 @@ export const RECORD_ACTIONS = {
     run: context => saveCardImage(context, 'cardImage.add'),
   },
   retryRecognition: {
-    weight: 2,
+    weight: 10,
     listTargets: listLeads(lead => lead.ocrStatus === 'failed'),
     run: context => saveOperation(context, 'recognition.retry'),
   },
@@ -98,7 +98,7 @@ export const RECORD_ACTIONS = {
     },
   },
   cancelMail: {
-    weight: 1,
+    weight: 5,
     listTargets: listRecordTargets(lead => lead.sentMails.filter(mail => mail.status === 'queued')),
     run(context) {
       context.journal.undeliverableMailIds.push(context.record.id);
@@ -106,7 +106,7 @@ export const RECORD_ACTIONS = {
     },
   },
   dismissMailFailure: {
-    weight: 2,
+    weight: 20,
     listTargets: listRecordTargets(lead => [findUnresolvedMailFailure(lead)].filter(Boolean)),
     run: context => saveOperation(context, 'mail.dismiss', {mailId: context.record.id}),
   },
