@@ -101,11 +101,10 @@ export function preserveCurrentValue(lead, field, reason, operation, context) {
  */
 export function resolveEarlierValue(lead, operation, context) {
   const {earlierValueId, shownValue, resolution} = operation.payload;
-  const [, field = ''] = earlierValueId.split(':');
+  const namedRecord = findEarlierValue(lead, earlierValueId);
+  const field = namedRecord?.field ?? earlierValueId.split(':')[1] ?? '';
   const earlierValue =
-    shownValue === undefined
-      ? findEarlierValue(lead, earlierValueId)
-      : findEarlierValueByContent(lead, field, shownValue);
+    shownValue === undefined ? namedRecord : findEarlierValueByContent(lead, field, shownValue);
   if (!earlierValue) {
     return resolution === 'keep'
       ? lead
