@@ -2,7 +2,7 @@ import {createDayFormatter, createHourFormatter} from './dates.js';
 import {getFollowUpStatus, needsFollowUp} from './followUps.js';
 import {isCapturedBy} from './lead.js';
 import {findUnresolvedMailFailure} from './mails.js';
-import {readAnswers} from './readAnswers.js';
+import {readAnswer} from './readAnswers.js';
 import {isReportComplete} from './report.js';
 import {calculateScore, isRated} from './score.js';
 import {listContributions} from './teamStatistics.js';
@@ -33,12 +33,11 @@ export const FORMER_MEMBERS = 'formerMembers';
  */
 
 function hasAnswer(lead, {questionId, questionText, optionId, optionLabel}, questions) {
-  if (!lead.answers.some(answer => answer.questionId === questionId)) {
+  const reading = readAnswer(lead.answers, questions, questionId);
+  if (!reading) {
     return false;
   }
-  const {status, text, type, value, options} = readAnswers(lead.answers, questions).readings.find(
-    reading => reading.questionId === questionId,
-  );
+  const {status, text, type, value, options} = reading;
   const selectedIds = type === 'scale' ? [value] : options.map(({id}) => id);
   return (
     status !== 'withdrawn' &&

@@ -37,17 +37,32 @@ function isConditionMet({values}, sourceEntry) {
 }
 
 /** A hidden question hides its dependents. */
-function listVisibleQuestions(questions, entriesById) {
+function listVisibleQuestions(questions, getEntry) {
   const visibleQuestions = [];
-  const visibleEntriesById = new Map();
+  const isShown = condition =>
+    visibleQuestions.some(({id}) => id === condition.questionId) &&
+    isConditionMet(condition, getEntry(condition.questionId));
   for (const question of questions) {
-    const {id, condition} = question;
-    if (!condition || isConditionMet(condition, visibleEntriesById.get(condition.questionId))) {
+    if (!question.condition || isShown(question.condition)) {
       visibleQuestions.push(question);
-      visibleEntriesById.set(id, entriesById.get(id));
     }
   }
   return visibleQuestions;
+}
+
+const findAnswer = (answers, id) => answers.find(answer => answer.questionId === id);
+
+/** Returns the questions that block Finish. It interprets only the answers that conditions name. */
+export function listMissingQuestions(answers, questions) {
+  const isMissing = ({id, type, required}) =>
+    required && findAnswer(answers, id)?.questionType !== type;
+  function getEntry(id) {
+    const answer = findAnswer(answers, id);
+    return answer && createEntry(answer, questions);
+  }
+  return questions.some(isMissing)
+    ? listVisibleQuestions(questions, getEntry).filter(isMissing)
+    : [];
 }
 
 function isAskedConditionRevoked({condition}, entriesById) {
@@ -107,7 +122,7 @@ function createReading({answer, question, options}, status) {
 export function readAnswers(answers, questions) {
   const entries = answers.map(answer => createEntry(answer, questions));
   const entriesById = new Map(entries.map(entry => [entry.answer.questionId, entry]));
-  const visibleQuestions = listVisibleQuestions(questions, entriesById);
+  const visibleQuestions = listVisibleQuestions(questions, id => entriesById.get(id));
   const isAnswered = question => entriesById.get(question.id)?.question === question;
   const currentEntries = visibleQuestions.filter(isAnswered).map(({id}) => entriesById.get(id));
   const hiddenEntries = entries.filter(entry => !currentEntries.includes(entry));
@@ -120,10 +135,21 @@ export function readAnswers(answers, questions) {
       ),
     ],
     visibleQuestions,
-    missingQuestions: visibleQuestions.filter(
-      question => question.required && !isAnswered(question),
-    ),
+    missingQuestions: listMissingQuestions(answers, questions),
   };
+}
+
+/** Returns the reading of one answer, or null. Only a condition makes it depend on the others. */
+export function readAnswer(answers, questions, questionId) {
+  const answer = findAnswer(answers, questionId);
+  if (!answer) {
+    return null;
+  }
+  const entry = createEntry(answer, questions);
+  if (answer.condition || entry.question?.condition) {
+    return readAnswers(answers, questions).readings.find(item => item.questionId === questionId);
+  }
+  return createReading(entry, entry.question ? 'current' : 'retired');
 }
 
 /** Returns the reading of the current answer to a visible question, or null. */

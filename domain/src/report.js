@@ -1,6 +1,6 @@
 import {readConsent} from './consent.js';
 import {hasFollowUp} from './followUps.js';
-import {readAnswers} from './readAnswers.js';
+import {listMissingQuestions, readAnswers} from './readAnswers.js';
 import {calculateScore, isRated} from './score.js';
 
 /** The stages of a visit report, in the order of the guided flow. */
@@ -14,10 +14,14 @@ export const REPORT_STAGES = Object.freeze([
 /** The stages that depend on the visitor's wishes. An admin can disable them. */
 export const OPTIONAL_REPORT_STAGES = Object.freeze(['nextStep', 'consent', 'material']);
 
+function areQuestionsDone({answers}, questions) {
+  return answers.length > 0 && listMissingQuestions(answers, questions).length === 0;
+}
+
 function readQuestionsStage(lead, {questions}) {
   const {readings, visibleQuestions, missingQuestions} = readAnswers(lead.answers, questions);
   return {
-    isDone: missingQuestions.length === 0 && readings.length > 0,
+    isDone: areQuestionsDone(lead, questions),
     answerCount: readings.filter(({status}) => status === 'current').length,
     questionCount: visibleQuestions.length,
     missingCount: missingQuestions.length,
@@ -84,6 +88,6 @@ export function readReportStages(lead, setup) {
 export function isReportComplete(lead, {questions, criteria}) {
   return (
     (criteria.length === 0 || isRated(lead.ratings, criteria)) &&
-    (questions.length === 0 || readQuestionsStage(lead, {questions}).isDone)
+    (questions.length === 0 || areQuestionsDone(lead, questions))
   );
 }

@@ -7,10 +7,18 @@ import {selectCurrentEventId} from '../state/teamSelectors';
 import {createLeadPageIndex, getFirstPagesKey, isPageKey} from './leadPages';
 
 const CURSOR_KEY_PREFIX = 'cursor:';
-const BATCH_KEY_COUNT = 4;
+// Both bound the work between two awaits, during which no tap is handled.
+const PAGES_PER_READ = 4;
+const PAGES_PER_STORE_UPDATE = 24;
 
 // Page keys and cursor keys both carry the event id as their second segment.
 const getEventId = key => key.split(':')[1];
+
+function splitIntoChunks(items, chunkSize) {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
 
 /** Keeps the confirmed leads and each event's pull cursor, on disk first and then in the store. */
 export function createLeadCache({storage, store, mediaFiles}) {
@@ -24,23 +32,24 @@ export function createLeadCache({storage, store, mediaFiles}) {
     store.dispatch(eventPulled(eventId));
   }
 
-  /** Other tasks, such as a tap, run between the batches. The store gets all leads at once. */
-  async function loadEntries(keys) {
-    const leads = [];
-    const cursorEntries = [];
-    for (let index = 0; index < keys.length; index += BATCH_KEY_COUNT) {
-      const entries = await storage.readKeys(keys.slice(index, index + BATCH_KEY_COUNT));
-      for (const [key, value] of Object.entries(entries)) {
-        if (isPageKey(key)) {
-          pageIndex.recordPages({[key]: value});
-          leads.push(...value.map(expandLead));
-        } else {
-          cursorEntries.push([getEventId(key), value]);
-        }
-      }
+  async function loadPages(keys) {
+    const leadsOfBatches = [];
+    for (const batchKeys of splitIntoChunks(keys, PAGES_PER_READ)) {
+      const pages = await storage.readKeys(batchKeys);
+      pageIndex.recordPages(pages);
+      leadsOfBatches.push(Object.values(pages).flat().map(expandLead));
     }
-    store.dispatch(leadsStored(leads));
-    cursorEntries.forEach(([eventId, cursor]) => recordCursor(eventId, cursor));
+    store.dispatch(leadsStored(leadsOfBatches.flat()));
+  }
+
+  /** An event counts as pulled only after its leads are in the store. */
+  async function loadEntries(keys) {
+    const pageKeys = keys.filter(key => isPageKey(key));
+    for (const chunkKeys of splitIntoChunks(pageKeys, PAGES_PER_STORE_UPDATE)) {
+      await loadPages(chunkKeys);
+    }
+    const cursors = await storage.readKeys(keys.filter(key => !isPageKey(key)));
+    Object.entries(cursors).forEach(([key, cursor]) => recordCursor(getEventId(key), cursor));
     keys.forEach(key => unloadedKeys.delete(key));
   }
 

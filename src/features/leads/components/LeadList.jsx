@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {spacing} from '../../../design-system';
@@ -17,13 +18,14 @@ import LeadRow from './LeadRow';
 const KEEP_SCROLL_OFFSET = {disabled: true};
 // The search field is at the top of the list, and a keystroke there replaces every rendered row.
 // So rows beyond the viewport are rendered ahead only once the user scrolls.
-const DRAW_DISTANCE_AT_TOP = 25;
+const DRAW_DISTANCE_AT_TOP = 0;
 const DRAW_DISTANCE_SCROLLED = 250;
 
 const getLeadId = lead => lead.id;
 
 /** One event's rows, and the sheets of their swipe actions. Other props go to the FlashList. */
 export default function LeadList({eventId, leads, search, now, isReviewList, ...listProps}) {
+  const {t} = useTranslation('leads');
   // The lead id outlives `name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({name: null, leadId: null});
   const sheetLead = useSelector(state => sheet.leadId && selectLeadById(state, sheet.leadId));
@@ -42,6 +44,8 @@ export default function LeadList({eventId, leads, search, now, isReviewList, ...
     [getMemberName, formatAge],
   );
 
+  const favoriteLabel = t('favorite');
+
   const renderRow = ({item, index}) => (
     <LeadRow
       lead={item}
@@ -52,6 +56,7 @@ export default function LeadList({eventId, leads, search, now, isReviewList, ...
       getByline={getByline}
       getSwipeActions={getSwipeActions}
       isComplete={isComplete}
+      favoriteLabel={favoriteLabel}
       onOpen={openLead}
     />
   );

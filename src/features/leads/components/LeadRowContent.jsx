@@ -12,12 +12,16 @@ import RecognitionLine from './RecognitionLine';
 
 const AVATAR_SIZE = 40;
 
-const FavoriteMark = memo(function FavoriteMark() {
-  const {t} = useTranslation('leads');
+const StarIcon = memo(function StarIcon() {
   const {colors} = useTheme();
+  return <Star size={14} color={colors.star} fill={colors.star} />;
+});
+
+// Hidden instead of unmounted, since a recycled row would otherwise create the SVG views anew.
+const FavoriteMark = memo(function FavoriteMark({label, isFavorite}) {
   return (
-    <View accessible role="img" aria-label={t('favorite')}>
-      <Star size={14} color={colors.star} fill={colors.star} />
+    <View accessible role="img" aria-label={label} style={!isFavorite && styles.hidden}>
+      <StarIcon />
     </View>
   );
 });
@@ -44,7 +48,14 @@ function MatchedDetail({lead, search}) {
 }
 
 /** `getName` and `getByline` take the lead. `search` is null without a query. */
-export default function LeadRowContent({lead, search, getName, getByline, isComplete}) {
+export default function LeadRowContent({
+  lead,
+  search,
+  getName,
+  getByline,
+  isComplete,
+  favoriteLabel,
+}) {
   const name = getName(lead);
   const isUnnamed = getDisplayName(lead) === '';
 
@@ -60,7 +71,7 @@ export default function LeadRowContent({lead, search, getName, getByline, isComp
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          {lead.favorite && <FavoriteMark />}
+          <FavoriteMark label={favoriteLabel} isFavorite={lead.favorite} />
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.byline}>
             {getByline(lead)}
           </Text>
@@ -86,6 +97,7 @@ export default function LeadRowContent({lead, search, getName, getByline, isComp
 }
 
 const styles = StyleSheet.create({
+  hidden: {display: 'none'},
   lines: {flex: 1},
   line: {flexDirection: 'row', alignItems: 'center', columnGap: 6},
   name: {maxWidth: '70%'},
