@@ -101,8 +101,11 @@ export const RECORD_ACTIONS = {
     weight: 5,
     listTargets: listRecordTargets(lead => lead.sentMails.filter(mail => mail.status === 'queued')),
     run(context) {
-      context.journal.undeliverableMailIds.push(context.record.id);
-      return saveOperation(context, 'mail.cancel', {mailId: context.record.id});
+      const {lead, record, journal} = context;
+      journal.undeliverableMailIds.push(record.id);
+      // A mail that is still in the outbox is removed from it.
+      journal.replacements.push({leadId: lead.id, field: 'mail', value: record.id});
+      return saveOperation(context, 'mail.cancel', {mailId: record.id});
     },
   },
   dismissMailFailure: {
