@@ -64,6 +64,16 @@ describe('a misread name', () => {
     expect(fields).toMatchObject({firstName: 'Mona', lastName: 'Probe'});
   });
 
+  test('gets its space from one of the readings', () => {
+    const {fields} = extractFromReadings(['^JEANSCHERRER', 'JEAN SCHERRER-'], 'Geschäftsführer');
+
+    expect(fields).toMatchObject({firstName: 'Jean', lastName: 'Scherrer'});
+  });
+
+  test('gets no é that every reading lacks', () => {
+    expect(extractFromText('Helene Probe', 'Inhaberin').firstName).toBe('Helene');
+  });
+
   test('stays when the mailbox only abbreviates it', () => {
     const {fields} = extractFromReadings(
       ['^Alexander Probe', 'Alexamder Probe'],

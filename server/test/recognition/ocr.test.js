@@ -107,6 +107,14 @@ describe('assembleLines', () => {
     );
   });
 
+  test('keeps a line of low confidence that two readings share', () => {
+    const readings = ['Alex Probemann', 'Alex-Probemann', 'Alcx Prohemam'].map(text =>
+      createWords(text, 0),
+    );
+
+    expect(assembleLines([{line: LINE, readings}])).toHaveLength(1);
+  });
+
   test('joins letter-spaced capitals', () => {
     expect(assembleTexts('D I G I T A L', 'D I G I T A L')).toEqual(['DIGITAL']);
   });

@@ -53,6 +53,15 @@ describe('uncertain fields', () => {
     expect(extractFromReadings('Tel. +41 44 555 01').uncertainFields).toEqual(['phone']);
   });
 
+  test('include an unknown name that is reordered by its mailbox', () => {
+    const result = extractFromReadings('Elss Aliya', 'Inhaberin', 'aliya.elss@nordlicht.example');
+
+    expect(result).toMatchObject({
+      fields: {firstName: 'Aliya'},
+      uncertainFields: expect.arrayContaining(['firstName']),
+    });
+  });
+
   test('include an unknown city without a postcode', () => {
     expect(extractFromReadings('Radom, ul. Polna 3').uncertainFields).toEqual(['city']);
   });

@@ -63,10 +63,10 @@ function parseMisreadEmail(rawHost, websiteDomain) {
     other => other && host.endsWith(other) && /^.{2,}[^.]$/.test(host.slice(0, -other.length)),
   );
   if (domain) {
-    return {localPart: host.slice(0, -domain.length - 1), host: domain, isRecovered: true};
+    return {localPart: host.slice(0, -domain.length - 1), host: domain};
   }
   const [, localPart, rest] = MAILBOX_BEFORE_E.exec(host) ?? [];
-  return localPart && {localPart, host: rest, isRecovered: true};
+  return localPart && {localPart, host: rest};
 }
 
 function chooseWebsite(websites) {

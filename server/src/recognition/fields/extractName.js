@@ -26,7 +26,7 @@ export function extractName(segments, context) {
     const isPerson = mailboxName && firstNames.has(mailboxName.firstName);
     return isPerson ? {...mailboxName, segments: [], isCertain: false} : undefined;
   }
-  const {firstName, lastName} = repairName(best, context);
+  const {firstName, lastName, isOrderGuessed} = repairName(best, context);
   const isInMailbox = mailboxName && foldText(mailboxName.firstName) === foldText(firstName);
   return {
     firstName,
@@ -34,6 +34,9 @@ export function extractName(segments, context) {
     academicTitle: best.academicTitle,
     segment: best.segment,
     segments: getParts(best.segment),
-    isCertain: best.score >= CERTAIN_SCORE && best.segment.confidence >= CERTAIN_CONFIDENCE,
+    isCertain:
+      !isOrderGuessed &&
+      best.score >= CERTAIN_SCORE &&
+      best.segment.confidence >= CERTAIN_CONFIDENCE,
   };
 }

@@ -1,4 +1,4 @@
-import {capitalizeWord, foldText, getSimilarity, splitTokens} from '../text.js';
+import {capitalizeWord, foldText, getSimilarity, splitTokens, splitWords} from '../text.js';
 import {firstNames, lastNames, roleMailboxes} from '../vocabulary/index.js';
 import {findBelow, findRight, hasSimilarHeight, joinBoxes} from './geometry.js';
 import {hasLegalForm} from './legalForms.js';
@@ -53,6 +53,14 @@ function findAdjacentPair(segment, segments) {
   return isPair ? {...joinBoxes(segment, right), readings: segment.readings} : undefined;
 }
 
+/** Finds a name whose space only some of the readings have. */
+function parseSpacedReading({text, readings}) {
+  const spacedReading = readings
+    .map(reading => splitWords(reading).join(' '))
+    .find(reading => foldText(reading) === foldText(text) && firstNames.has(reading.split(' ')[0]));
+  return countTokens({text}) === 1 && spacedReading ? parsePersonName(spacedReading) : undefined;
+}
+
 /** Script and other decorative type is misread, but stays similar to the mailbox. */
 function parseMisreadName(segment, localPart) {
   const name = parseMailboxName(localPart);
@@ -93,6 +101,7 @@ export function listNameCandidates(segments, context) {
     .flatMap(segment => {
       const name =
         parsePersonName(segment.text, {hasTwoSurnames: context.language === 'spa'}) ??
+        parseSpacedReading(segment) ??
         parseMisreadName(segment, context.localPart) ??
         parseSingleFirstName(segment, context);
       return name ? [{...name, segment}] : [];

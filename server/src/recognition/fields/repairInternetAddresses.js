@@ -24,6 +24,8 @@ const SIGN_REPAIRS = [
   [/\bh[tlcei]{2}p(s?) ?[:;.e]? ?[/Ilf|]{2} ?/gi, 'http$1://'],
   // wvvw, probe.example; ww.probe.example; www probe.example; wwwprobe.example
   [/(?<![\w.@])(?:[wv]{3,5} ?[.,:] ?|ww\.|w{3} (?=\w)|w{3}(?=[a-vx-z][\w-]{2,60}\.))/gi, 'www.'],
+  // wwwi.probe.example
+  [/\bwww[a-z]\.(?=[\w-]{2,60}\.)/g, 'www.'],
   // www.probe.co.)p
   [/(?<=(?:@|www\.)[\w.-]{1,60}\.)[)\]}](?=[a-z]\b)/gi, 'j'],
   // www.probe.p!

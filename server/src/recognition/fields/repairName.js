@@ -10,7 +10,7 @@ import {
 import {firstNames, lastNames} from '../vocabulary/index.js';
 import {isPersonName} from '../vocabulary/wordLists.js';
 import {isLookAlike} from './lookAlikes.js';
-import {isSpelledIn, matchCase, respellFromAddresses} from './respell.js';
+import {isSpelledIn, isStable, matchCase, respellFromAddresses} from './respell.js';
 
 const LOWERCASE_PARTICLES = ['von', 'van', 'den', 'der', 'zu'];
 const MAX_DOUBTFUL_CONFIDENCE = 80;
@@ -46,10 +46,14 @@ function restoreSharpS(word, mailboxWords) {
 }
 
 /** Restores the accents of a known first name, or the name that the mailbox spells alike. */
-function respellFirstName(word, mailboxWords) {
+function respellFirstName(word, readings, mailboxWords) {
   const knownSpelling = firstNames.getSpelling(word);
   if (knownSpelling) {
-    return hasAccent(knownSpelling) && !hasAccent(word) ? matchCase(word, knownSpelling) : word;
+    // The English model knows "é", so it would have read the one of Hélène.
+    const isPrintedPlain = knownSpelling.includes('é') && isStable(word, readings);
+    return hasAccent(knownSpelling) && !hasAccent(word) && !isPrintedPlain
+      ? matchCase(word, knownSpelling)
+      : word;
   }
   const mailboxFirstName = mailboxWords.find(
     other => firstNames.has(other) && isLookAlike(other, foldText(word)),
@@ -73,7 +77,7 @@ function respellFromMailbox(word, mailboxWords) {
 }
 
 /** Tells whether "Huber Alois" is printed for Alois Huber, as in `alois.huber` and `a.huber`. */
-function isReversed({firstName, lastName}, localPart) {
+function isReversed({firstName, lastName}, {localPart, language}) {
   const mailbox = foldText(localPart);
   const givenName = foldText(lastName);
   const endsWithFirstWord = listAsciiSpellings(firstName).some(
@@ -89,14 +93,17 @@ function isReversed({firstName, lastName}, localPart) {
   }
   const hasInitial =
     listAsciiSpellings(firstName).includes(mailbox.slice(1)) && mailbox[0] === givenName[0];
-  return hasInitial || (isSpelledIn(lastName, [localPart]) && firstNames.has(lastName));
+  // German mailboxes start with the first name, but Japanese or Hungarian ones often do not.
+  const isFirstNameFirst = firstNames.has(lastName) || language === 'deu';
+  return hasInitial || (isSpelledIn(lastName, [localPart]) && isFirstNameFirst);
 }
 
 /**
  * Returns the first and last name of `name` in their usual order, case and spelling. The name goes
  * into the salutation of mails, where capitals would look like shouting.
  */
-export function repairName(name, {localPart, domainNames}) {
+export function repairName(name, context) {
+  const {localPart, domainNames} = context;
   const {segment} = name;
   const mailboxWords = splitWords(localPart.toLowerCase()).filter(
     word => word.length >= MIN_MAILBOX_WORD_LENGTH && !/\d/.test(word),
@@ -108,9 +115,13 @@ export function repairName(name, {localPart, domainNames}) {
       return isDoubtful ? respellFromMailbox(recased, mailboxWords) : recased;
     });
   const texts = [name.firstName, name.lastName].map(repairText);
-  const [firstName, lastName] = isReversed(name, localPart) ? texts.reverse() : texts;
+  const isReordered = isReversed(name, context);
+  const [firstName, lastName] = isReordered ? texts.reverse() : texts;
   return {
-    firstName: replaceWords(firstName, word => respellFirstName(word, mailboxWords)),
+    firstName: replaceWords(firstName, word =>
+      respellFirstName(word, segment.readings, mailboxWords),
+    ),
     lastName,
+    isOrderGuessed: isReordered && !firstNames.has(firstName),
   };
 }

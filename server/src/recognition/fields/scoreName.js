@@ -1,13 +1,6 @@
 // Evidence that a segment is the person's name. Each weight is in points; 3 is one strong sign.
 import {getMedian, getSum, sumWeights} from '../statistics.js';
-import {
-  findClosestSubstring,
-  foldText,
-  isCapitalized,
-  listAsciiSpellings,
-  splitTokens,
-  splitWords,
-} from '../text.js';
+import {foldText, isCapitalized, listAsciiSpellings, splitTokens} from '../text.js';
 import {
   addressUnits,
   cities,
@@ -21,7 +14,6 @@ import {
   nameParticles,
   nounEndings,
   organizations,
-  roleMailboxes,
 } from '../vocabulary/index.js';
 import {isEnglishWord, isPersonName} from '../vocabulary/wordLists.js';
 import {countries} from './countries.js';
@@ -29,6 +21,7 @@ import {findAbove, findBelow, findRight, getParts, hasSimilarHeight} from './geo
 import {hasLegalForm} from './legalForms.js';
 import {isSpelledIn} from './respell.js';
 import {scoreDomainMatch} from './scoreDomainMatch.js';
+import {listNameWords, scoreMailbox} from './scoreMailbox.js';
 import {countSloganWords, hasBusinessWord, isOrganization, startsWithFirstName} from './wording.js';
 
 const WORD_SCORES = {
@@ -53,7 +46,6 @@ const WORDING_WEIGHTS = {
   fewLetters: -2,
   noLastName: -2,
 };
-const MAILBOX_WEIGHTS = {lastName: 3, firstName: 2.5, firstInitial: 1.5, initials: 3};
 // A shop's mailbox spells the shop's name, which makes that no more a person's.
 const BUSINESS_MAILBOX_FACTOR = 0.3;
 const MAX_BUSINESS_WORDING_SCORE = -2.5;
@@ -82,9 +74,6 @@ const RELIABLE_CONFIDENCE = 75;
 const MAX_TITLE_GAP = 2.5;
 const MAX_WORD_COUNT = 3;
 const MIN_LETTER_COUNT = 6;
-const MAX_SHORT_MAILBOX_LENGTH = 8;
-const LETTERS_PER_MISREADING = 5;
-const MIN_ABBREVIATION_LENGTH = 5;
 const MAX_LIST_HEIGHT_RATIO = 1.15;
 const MIN_BRAND_DOMAIN_MATCH = 0.8;
 const NON_NAME_VOCABULARIES = [
@@ -96,44 +85,6 @@ const NON_NAME_VOCABULARIES = [
   addressUnits,
   eventWords,
 ];
-
-const listNameWords = text => splitWords(text).filter(word => !nameParticles.has(word));
-
-function occursInMailbox(word, mailbox) {
-  const minLength = mailbox.length <= MAX_SHORT_MAILBOX_LENGTH ? 2 : 3;
-  return listAsciiSpellings(word).some(
-    spelling =>
-      spelling.length >= minLength &&
-      findClosestSubstring(mailbox, spelling).distance <=
-        Math.floor(spelling.length / LETTERS_PER_MISREADING),
-  );
-}
-
-/** Scores how well the part of an email address before the at sign fits the name. */
-function scoreMailbox({firstName, lastName}, localPart) {
-  if (roleMailboxes.has(localPart)) {
-    return 0;
-  }
-  const mailbox = foldText(localPart);
-  const isAbbreviated = word =>
-    word.length > MIN_ABBREVIATION_LENGTH + 1 &&
-    mailbox.includes(foldText(word).slice(0, MIN_ABBREVIATION_LENGTH));
-  const hasLastName = listNameWords(lastName).some(
-    word => occursInMailbox(word, mailbox) || isAbbreviated(word),
-  );
-  const hasFirstName = splitWords(firstName).some(word => occursInMailbox(word, mailbox));
-  const initials = splitWords(`${firstName} ${lastName}`).map(word => foldText(word)[0]);
-  const letters = mailbox.replace(/\d/g, '');
-  return sumWeights(MAILBOX_WEIGHTS, {
-    lastName: hasLastName,
-    firstName: hasFirstName,
-    firstInitial: hasLastName && !hasFirstName && mailbox[0] === initials[0],
-    initials:
-      [2, 3].includes(letters.length) &&
-      letters[0] === initials[0] &&
-      letters.at(-1) === initials.at(-1),
-  });
-}
 
 function scoreWord(word) {
   if (firstNames.has(word)) {

@@ -6,6 +6,7 @@ import {measureType, splitAtStyleChanges} from './splitAtStyleChanges.js';
 const MIN_LINE_CONFIDENCE = 35;
 const MAX_ICON_CONFIDENCE = 72;
 const MIN_READING_SIMILARITY = 0.6;
+const MIN_REPEATED_LETTER_COUNT = 10;
 const MAX_MARK_LENGTH = 3;
 const MIN_MARK_STROKE_RATIO = 1.4;
 const MAX_LINE_LENGTH = 200;
@@ -50,8 +51,15 @@ function hasDivergentReadings({readings}) {
   return keys.length > 1 && !hasAgreement;
 }
 
+/** A line that a curve crosses has a low confidence, but no pattern is read as the same long text. */
+function hasRepeatedReading({readings}) {
+  const keys = readings.map(foldText).filter(key => countLetters(key) >= MIN_REPEATED_LETTER_COUNT);
+  return new Set(keys).size < keys.length;
+}
+
 const isText = line =>
   CONTACT_DETAIL.test(line.text) ||
+  hasRepeatedReading(line) ||
   (foldText(line.text) !== '' &&
     line.confidence >= MIN_LINE_CONFIDENCE &&
     !hasDivergentReadings(line));
