@@ -1,9 +1,14 @@
 import {getEmailKey} from './contact.js';
 
-/** Returns the failed mail that nobody has dismissed or followed with another one, or null. */
+/** Returns the latest failed mail that nobody has dismissed or sent again, or null. */
 export function findUnresolvedMailFailure(lead) {
-  const lastMail = lead.sentMails.filter(mail => mail.status !== 'cancelled').at(-1);
-  return lastMail?.status === 'failed' && !lastMail.isDismissed ? lastMail : null;
+  const mails = lead.sentMails.filter(mail => mail.status !== 'cancelled');
+  const isRepeated = ({templateId}, index) =>
+    mails.slice(index + 1).some(laterMail => laterMail.templateId === templateId);
+  const failures = mails.filter(
+    (mail, index) => mail.status === 'failed' && !mail.isDismissed && !isRepeated(mail, index),
+  );
+  return failures.at(-1) ?? null;
 }
 
 /** Returns the member's queued mails to an address that the lead no longer has. */

@@ -7,6 +7,11 @@ test.each([
   ['a failed mail', [{status: 'sent'}, FAILED_MAIL], FAILED_MAIL],
   ['a failed mail and a cancelled repetition', [FAILED_MAIL, {status: 'cancelled'}], FAILED_MAIL],
   ['a failed mail and its repetition', [FAILED_MAIL, {status: 'queued'}], null],
+  [
+    'a failed mail and another one',
+    [FAILED_MAIL, {status: 'sent', templateId: 'other'}],
+    FAILED_MAIL,
+  ],
   ['a dismissed failure', [{status: 'failed', isDismissed: true}], null],
 ])('finds the unresolved failure among %s', (_, sentMails, expectedMail) => {
   expect(findUnresolvedMailFailure({...createLead({}), sentMails})).toBe(expectedMail);
