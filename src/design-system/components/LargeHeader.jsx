@@ -32,7 +32,10 @@ export default function LargeHeader({
           {title}
         </Text>
         {subtitle && onSubtitlePress ? (
-          <Pressable onPress={onSubtitlePress} style={styles.subtitleButton}>
+          <Pressable
+            aria-label={[subtitle, ...subtitleDetails].join(' · ')}
+            onPress={onSubtitlePress}
+            style={styles.subtitleButton}>
             <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
               {subtitle}
             </Text>
