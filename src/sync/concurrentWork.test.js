@@ -147,3 +147,20 @@ test('applies an offline restore after a colleague has chosen to keep', async ()
 
   expect(first.getLead(firstId).city).toBe('Ulm');
 });
+
+test("does not undo a survivor's newer edit when one of its merged-away lead is retried", async () => {
+  const {firstId, secondId} = await createDuplicates();
+  harness.api.setSwitches({errorStatus: 400, path: '/sync'});
+  await second.saveChange('lead.update', secondId, {fields: {city: 'Ulm'}});
+  await second.synchronize();
+  harness.api.setSwitches();
+  await mergeLeads(first, firstId, secondId);
+  await synchronizeBoth();
+  await second.saveChange('lead.update', firstId, {fields: {city: 'Köln'}});
+  await second.synchronize();
+
+  await second.session.retryItems(second.getItems().map(item => item.id));
+  await second.synchronize();
+
+  expect(second.getLead(firstId).city).toBe('Köln');
+});

@@ -41,7 +41,8 @@ async function deleteSessionData({keychain}, session, endReason) {
     } else if (endReason === 'SESSION_EXPIRED') {
       await storeExpiredToken(keychain, session.memberId, session.getAccessToken());
     } else {
-      await session.deleteCache();
+      // Only the sign-out sheet asks before drafts are deleted.
+      await session.deleteCache({keepsDrafts: endReason === 'MEMBER_REMOVED'});
     }
   } finally {
     await session.deleteTokens();
@@ -83,7 +84,7 @@ export function createAuthController({platform, savePreference, onChange}) {
   async function startRemovedSession(memberId, tokens) {
     session = await openRemovedSession({platform, memberId, tokens, onSessionEnd: endSession});
     // The cache is still there if the session expired before the removal.
-    await session.deleteCache();
+    await session.deleteCache({keepsDrafts: true});
     const unsentCount = await session.countUnsentChanges();
     onChange({status: 'removed', session: null, endReason: 'MEMBER_REMOVED', unsentCount});
   }

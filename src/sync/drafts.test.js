@@ -17,6 +17,10 @@ async function startWithDraft() {
   return {device, leadId, draft};
 }
 
+function setMemberActive(isActive) {
+  harness.api.state.snapshot.members[0].active = isActive;
+}
+
 async function eraseLead(device, leadId) {
   const {leadsById, writeLead} = harness.api.state;
   writeLead(createTombstone(leadsById.get(leadId)));
@@ -33,6 +37,7 @@ test('restores the last of several quick changes after a restart', async () => {
 
 test.each([
   ['keeps a draft when the session expires', 1, () => harness.api.setSwitches({errorStatus: 401})],
+  ['keeps a draft when the member is removed', 1, () => setMemberActive(false)],
   ['deletes a draft on sign-out', 0, controller => controller.signOut()],
 ])('%s', async (_, expectedCount, endSession) => {
   const {device} = await startWithDraft();
@@ -47,6 +52,7 @@ test.each([
     controller.restoreSession(device.session.memberId);
   });
   harness.api.setSwitches();
+  setMemberActive(true);
 
   expect(listDrafts(await startDevice({disk}))).toHaveLength(expectedCount);
 });

@@ -1,4 +1,5 @@
 import {getMediaIds} from '@fairjot/domain';
+import {selectLeadById} from './state/leadSelectors';
 
 /** Returns the id of the file that `operation` attaches to its lead, or null. */
 export function getAttachedMediaId({op, payload}) {
@@ -37,11 +38,12 @@ function subtractOperation(operation, laterOperation) {
  * Returns the operation of `item` without the values that later ones of `items` overwrite, or null
  * if none remains. Without this, retrying a failed operation would undo the user's newer change.
  */
-export function removeSupersededValues({operation, leadId, sequenceNumber}, items) {
+export function removeSupersededValues(state, {operation, leadId, sequenceNumber}, items) {
+  // An edit of a merged-away lead applies to its survivor.
+  const getTargetId = id => selectLeadById(state, id)?.id ?? id;
   return items
-    .filter(
-      item => item.operation && item.leadId === leadId && item.sequenceNumber > sequenceNumber,
-    )
+    .filter(item => item.operation && item.sequenceNumber > sequenceNumber)
+    .filter(item => getTargetId(item.leadId) === getTargetId(leadId))
     .reduce(
       (remainder, item) => remainder && subtractOperation(remainder, item.operation),
       operation,

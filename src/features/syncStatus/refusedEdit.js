@@ -14,7 +14,7 @@ const FIELDS_BY_FORM = {contact: CONTACT_FIELDS, followUp: FOLLOW_UP_FIELDS};
 
 /** Returns the fields of `item` that no later edit on this device has overwritten. */
 function getCurrentFields(state, item) {
-  return removeSupersededValues(item, selectOperationItems(state))?.payload.fields ?? {};
+  return removeSupersededValues(state, item, selectOperationItems(state))?.payload.fields ?? {};
 }
 
 /** @returns {RefusedEdit | null} null if no form can correct `item` */

@@ -1,6 +1,7 @@
 import {listChangeItems} from '../listChangeItems';
 import {archiveCache, isRecoveryKey} from '../recovery/archiveCache';
 import {readCopyMediaIds} from '../recovery/copyStore';
+import {isDraftKey} from './draftStore';
 import {openEncryptedStorage} from './encryptedStorage';
 import {createMediaFiles} from './mediaFiles';
 import {isOutboxKey} from './outbox';
@@ -32,16 +33,16 @@ export async function openMemberData(platform, memberId) {
     },
 
     /**
-     * Deletes drafts and what the server also has. The outbox and what a restored server lacks stay
-     * for the next sign-in.
+     * Deletes what the server also has. The outbox and what a restored server lacks stay for the
+     * next sign-in, and so do drafts with `keepsDrafts`.
      */
-    async deleteCache() {
+    async deleteCache({keepsDrafts = false} = {}) {
       await archiveCache(storage);
       mediaFiles.retainCachedFiles(await readCopyMediaIds(storage));
       // On a full device, deleting the files frees the space that the database write needs.
       await mediaFiles.deleteCache();
       await version1Storage.removeEntriesExcept(isKeptKey);
-      await storage.removeEntriesExcept(isKeptKey);
+      await storage.removeEntriesExcept(key => isKeptKey(key) || (keepsDrafts && isDraftKey(key)));
     },
 
     async deleteAllData() {

@@ -90,10 +90,11 @@ export async function saveChanges({store, outbox, mediaFiles}, changes) {
 
 /** Saves `changes` in place of the failed item `itemId`. What they do not overwrite is sent again. */
 export async function saveCorrection(context, itemId, changes) {
-  const {outbox} = context;
+  const {outbox, store} = context;
   await saveChanges(context, changes);
   const failedItem = outbox.getItems().find(({id}) => id === itemId);
-  const operation = failedItem && removeSupersededValues(failedItem, outbox.getItems());
+  const operation =
+    failedItem && removeSupersededValues(store.getState(), failedItem, outbox.getItems());
   if (operation) {
     await outbox.updateItems(item =>
       item.id === itemId ? {...item, ...INITIAL_RETRY_STATE, operation} : item,

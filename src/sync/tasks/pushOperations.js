@@ -63,13 +63,13 @@ function recordRejections(outbox, rejections) {
 }
 
 /** Removes the values that `appliedItems` supersede from failed items. Returns the emptied items. */
-async function removeSupersededChanges(outbox, appliedItems) {
+async function removeSupersededChanges({outbox, store}, appliedItems) {
   const supersededItems = [];
   await outbox.updateItems(item => {
     if (item.status !== 'failed' || !item.operation) {
       return item;
     }
-    const operation = removeSupersededValues(item, appliedItems);
+    const operation = removeSupersededValues(store.getState(), item, appliedItems);
     if (!operation) {
       supersededItems.push(item);
     }
@@ -95,7 +95,7 @@ async function recordResults(context, batch, {results, leads}) {
   await recordRejections(outbox, rejections);
   const completedItems = [
     ...appliedItems,
-    ...(await removeSupersededChanges(outbox, appliedItems)),
+    ...(await removeSupersededChanges(context, appliedItems)),
   ];
 
   // A file that was attached and removed again before its upload is referenced by no lead.
