@@ -161,6 +161,10 @@ components:
           properties:
             survivorId: {$ref: './common.yaml#/components/schemas/Id'}
             survivorVersion: {type: integer, minimum: 0}
+            keptFields:
+              description: The differing fields for which the member's device shows the survivor's value.
+              type: array
+              items: {type: string}
             sourceFields:
               description: The differing fields whose value comes from the merged-away lead.
               type: array

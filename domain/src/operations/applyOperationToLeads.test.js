@@ -88,6 +88,13 @@ describe('a merge', () => {
     expect(lead.earlierValues).toEqual([]);
   });
 
+  test('makes that edit conflict when the device had shown another value in its place', () => {
+    const merge = buildMerge({...SURVIVOR, city: 'Ulm'}, SOURCE);
+    const leads = commitToLeads([SURVIVOR, SOURCE], merge, COLLEAGUE);
+    const [lead] = commitEdit(leads, SURVIVOR, {city: 'Bonn'});
+    expect(getUnresolvedConflicts(lead)).toMatchObject([{value: 'Köln'}]);
+  });
+
   test('makes that edit conflict when the source’s value had changed unseen', () => {
     const leads = mergeAsColleague([SURVIVOR, commitUpdate(SOURCE, {city: 'Ulm'}, OWNER)]);
     const [lead] = commitEdit(leads, SURVIVOR, {city: 'Bonn'});

@@ -35,7 +35,8 @@ const ID = createRule(isUuid);
 const BOOLEAN = createRule(value => typeof value === 'boolean');
 const OBJECT = createRule(isObject);
 const VERSION = createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER));
-const MAX_SOURCE_FIELD_COUNT = 1000;
+const MAX_FIELD_KEY_COUNT = 1000;
+const FIELD_KEYS = createListRule(MAX_FIELD_KEY_COUNT, field => typeof field === 'string');
 // Merged placeholders can make a mail longer than its template.
 const MERGED_TEXT_FACTOR = 5;
 
@@ -80,7 +81,8 @@ const PAYLOAD_RULES = new Map(
     'lead.merge': {
       survivorId: ID,
       survivorVersion: VERSION,
-      sourceFields: createListRule(MAX_SOURCE_FIELD_COUNT, field => typeof field === 'string'),
+      sourceFields: FIELD_KEYS,
+      keptFields: allowAbsent(FIELD_KEYS),
     },
     'lead.discard': {},
     'lead.delete': {},

@@ -53,11 +53,24 @@ function getPredictedChanges(getLead, operation, context) {
   return resultsByOperation.get(operation).leads;
 }
 
+const FIELD_OPERATIONS = ['lead.update', 'answer.set', 'rating.set', 'earlierValue.resolve'];
+
+/**
+ * After a lost response, such a write may have preceded the server's merge. A prediction would then
+ * hide the survivor's real value, and the next edit would replace that unseen.
+ */
+function isWriteToMergedLead({op, leadId}, confirmedLeadsById) {
+  return FIELD_OPERATIONS.includes(op) && Boolean(confirmedLeadsById[leadId]?.mergedIntoId);
+}
+
 /** Returns the leads and tombstones that the operations of `items` change, by id. */
 export function applyPendingOperations(confirmedLeadsById, items, context) {
   const leadsById = new Map();
   const getLead = id => leadsById.get(id) ?? confirmedLeadsById[id] ?? null;
-  for (const {operation} of items) {
+  const operations = items
+    .map(item => item.operation)
+    .filter(operation => !isWriteToMergedLead(operation, confirmedLeadsById));
+  for (const operation of operations) {
     for (const lead of getPredictedChanges(getLead, operation, context)) {
       leadsById.set(lead.id, lead);
     }

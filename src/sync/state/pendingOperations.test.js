@@ -1,12 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {
   buildLead,
+  buildMerge,
   buildOperation,
   buildScan,
   COLLEAGUE,
   commitMerge,
   commitOperation,
   commitRecognition,
+  commitToLeads,
   commitUpdate,
   OWNER,
 } from '../../../domain/src/testing/factories';
@@ -39,5 +41,14 @@ describe('when a pull brings operations whose response was lost', () => {
     expect(commitUpdate(lead, {title: 'CEO'}, OWNER, version).earlierValues).toContainEqual(
       expect.objectContaining({value: 'CTO'}),
     );
+  });
+
+  test('an edit that a merge has left out does not hide the survivor’s value', () => {
+    const edit = buildEdit('Buyer');
+    const leads = [buildLead({title: 'CTO'}), commitOperation(buildLead({id: leadId}), edit)];
+    const [survivor, tombstone] = commitToLeads(leads, buildMerge(...leads));
+    const leadsById = {[survivor.id]: survivor, [leadId]: tombstone};
+
+    expect(applyPendingOperations(leadsById, [{operation: edit}], OWNER).size).toBe(0);
   });
 });
