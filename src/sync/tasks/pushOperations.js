@@ -22,8 +22,12 @@ function getNextBatch(items, maxItemCount = MAX_BATCH_ITEM_COUNT) {
   if (queuedItems[0].failureCount >= MAX_BATCHED_FAILURE_COUNT) {
     return [queuedItems[0]];
   }
+  // A request names one device, and an adopted item has a `deviceId` of its own.
+  const otherDeviceIndex = queuedItems.findIndex(item => item.deviceId !== queuedItems[0].deviceId);
+  const deviceItems =
+    otherDeviceIndex === -1 ? queuedItems : queuedItems.slice(0, otherDeviceIndex);
   let characterCount = 0;
-  return queuedItems.slice(0, maxItemCount).filter((item, index) => {
+  return deviceItems.slice(0, maxItemCount).filter((item, index) => {
     characterCount += JSON.stringify(item.operation).length;
     return index === 0 || characterCount <= MAX_BATCH_CHARACTERS;
   });
@@ -35,7 +39,8 @@ function listOtherOperationIds(items, batch) {
   return otherItems.length > MAX_BATCH_ITEM_COUNT ? null : otherItems.map(item => item.id);
 }
 
-async function sendBatch({api, outbox, deviceId}, batch) {
+async function sendBatch({api, outbox, deviceId: sessionDeviceId}, batch) {
+  const deviceId = batch[0].deviceId ?? sessionDeviceId;
   const operations = batch.map(item => item.operation);
   const otherOperationIds = listOtherOperationIds(outbox.getItems(), batch);
   try {

@@ -55,3 +55,27 @@ test('moves the unsent files too', async () => {
 test("leaves another member's unsent work alone", async () => {
   expect(await syncAsMember([])).toEqual([]);
 });
+
+test('preserves a newer value that an adopted edit replaces', async () => {
+  harness.api.setSwitches({isOffline: false});
+  const previousDevice = await harness.startDevice({memberIndex: 1});
+  const leadId = await previousDevice.createLead();
+  await previousDevice.synchronize();
+  harness.api.setSwitches({isOffline: true});
+  await previousDevice.saveChange('lead.update', leadId, {fields: {city: 'Older'}});
+  await previousDevice.session.close();
+  harness.api.setSwitches({isOffline: false});
+  const device = await harness.startDevice({disk: previousDevice.platform.controls.disk});
+  ({session} = device);
+  await device.saveChange('lead.update', leadId, {fields: {city: 'Newer'}});
+  await device.synchronize();
+
+  harness.api.state.snapshot.members[0].previousIds = [previousDevice.session.memberId];
+  await device.synchronize();
+  await device.synchronize();
+
+  expect(harness.api.state.getLead(leadId)).toMatchObject({
+    city: 'Older',
+    earlierValues: [{value: 'Newer', isOpen: true}],
+  });
+});
