@@ -1,11 +1,14 @@
+import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/accounts.js';
+import {MailTemplate} from '../../src/models/index.js';
 import {updateMail} from '../../src/services/mail/updateMail.js';
 import {requestAs} from '../support/api.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
 import {listQueuedJobs, makeQueuedJobsDue, runQueuedJobs} from '../support/jobs.js';
-import {createOperation, pullLeads, pushOperations} from '../support/leads.js';
+import {createOperation, pullLeads, pushOperations, reloadLead} from '../support/leads.js';
 import {queueMail, runMailJobs} from '../support/mail.js';
+import {markRestored, postCopies} from '../support/restores.js';
 
 const BODY = 'Hello Alex,\n\nBest wishes from Sam Muster';
 const BODY_WITHOUT_NAME = 'Hello Alex,\n\nBest wishes from […]';
@@ -35,6 +38,20 @@ test("sends devices the mail without a deleted account's name", async () => {
 
   const {leads} = await pullLeads(admin, event, cursor);
   expect(leads).toMatchObject([{sentMails: [{body: BODY_WITHOUT_NAME}]}]);
+});
+
+test('removes the name from a mail that a device returns after a restore', async () => {
+  const template = {teamId: team.id, name: 'Wishes', subject: 'Hello'};
+  const body = 'Hello {{firstName}},\n\nBest wishes from {{senderName}}';
+  const {id: templateId} = await MailTemplate.create({...template, body});
+  const sentMails = [{...(await getMail()), id: randomUUID(), templateId}];
+  const copy = {...(await reloadLead(admin, lead)), id: randomUUID(), sentMails};
+  await markRestored(team, [admin, member]);
+  await deleteAccount();
+
+  await postCopies(admin, [copy]).expect(200);
+
+  expect((await reloadLead(admin, copy)).sentMails).toMatchObject([{body: BODY_WITHOUT_NAME}]);
 });
 
 test("removes an anonymized member's name", async () => {

@@ -5,6 +5,7 @@ import {enqueueJob} from '../jobQueue.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {readLeadRows} from '../leads/readLeadRows.js';
 import {writeLeads} from '../leads/leadWriter.js';
+import {listDeletedSenderIds, recordDeletedSender} from '../recovery/deletedSenders.js';
 import {TEAM_DEFAULTS} from '../teamDefaults.js';
 import {getTeamKey} from '../teamKeys.js';
 
@@ -49,6 +50,21 @@ export async function removeSenderFromMails({teamId, memberId, encryptedNames}) 
   }
 }
 
+/** The server has no record of these names, so a mail that matches its template must reveal them. */
+export async function removeDeletedSendersFromCopies(teamId, copies) {
+  const senderIds = await listDeletedSenderIds(teamId);
+  const templates = await listSenderTemplates(teamId);
+  const mails = copies.flatMap(copy => copy.sentMails ?? []);
+  const inferNames = senderId =>
+    mails
+      .filter(mail => mail.sentBy === senderId)
+      .flatMap(mail => inferSenderNames(mail, templates));
+  const namesBySenderId = new Map(senderIds.map(id => [id, inferNames(id)]));
+  return copies.map(copy =>
+    copy.erased ? copy : removeSenderNames(copy, namesBySenderId, templates),
+  );
+}
+
 /**
  * Removes the member's names from their mails once `transaction` has committed. A job repeats it,
  * in case this process dies or a push of that member was still in progress.
@@ -59,6 +75,7 @@ export async function scheduleSenderRemoval(member, transaction) {
   const names = Buffer.from(JSON.stringify([displayName, ...previousNames]));
   const encryptedNames = encryptBuffer(teamKey, names, memberId).toString('base64');
   const payload = {teamId, memberId, encryptedNames};
+  await recordDeletedSender(member, transaction);
   const runAt = new Date(Date.now() + REPETITION_DELAY_MS);
   await enqueueJob('removeSenderFromMails', payload, {runAt, transaction});
   transaction.afterCommit(() => removeSenderFromMails(payload));

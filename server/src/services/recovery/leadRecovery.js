@@ -5,6 +5,7 @@ import {MAX_RESPONSE_LEAD_BYTES} from '../leads/createPushResponse.js';
 import {exceedsLeadSize} from '../leads/leadSize.js';
 import {writeLeads} from '../leads/leadWriter.js';
 import {hasValidSignature} from '../leads/tombstoneSignatures.js';
+import {removeDeletedSendersFromCopies} from '../mail/senderRemoval.js';
 import {recordMissingFiles} from '../media/missingMedia.js';
 import {getTeamKey} from '../teamKeys.js';
 import {createBaselineRow, findBaselines, hashText, saveBaselineRows} from './baselines.js';
@@ -107,8 +108,9 @@ function takeLoadedCopies(workspace, copies) {
  * Merges a device's copies of leads and tombstones into the restored data, in order. Returns
  * `{id, isComplete}` for each, or for the first ones if the stored leads are large.
  */
-export async function recoverLeads({id: memberId, teamId, role}, restoreId, allCopies) {
+export async function recoverLeads({id: memberId, teamId, role}, restoreId, receivedCopies) {
   const historyId = await getLostHistoryId(teamId, restoreId);
+  const allCopies = await removeDeletedSendersFromCopies(teamId, receivedCopies);
   const history = {historyId, teamKey: await getTeamKey(teamId)};
   const scope = {
     teamId,
