@@ -6,7 +6,7 @@ const MIN_DIGIT_COUNT = 5;
 const MAX_DIGIT_COUNT = 18;
 // `x11`, `ext. 11`, `;ext=102`, `(DW 11)`, and a phone keypad's `,11`, `;11` and `#11`.
 const EXTENSION =
-  /[ ,;(]{0,3}(?:x|ext(?:ension)?|poste|int|dw|durchwahl|[,;#])[.:= ]{0,3}(\d{1,6})\)?$/i;
+  /[ ,;(|–-]{0,3}(?:x|ext(?:ension)?|poste|int|dw|durchwahl|[,;#])[.:=# ]{0,3}(\d{1,6})\)?$/i;
 
 /** Turns brackets, slashes and dots into spaces, and drops the `(0)` after a country code. */
 export function normalizePhone(value) {

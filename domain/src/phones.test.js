@@ -1,6 +1,7 @@
 import {createLead} from './lead.js';
 import {getFieldValue, setFieldValue} from './leadFields.js';
 import {mergeLeads} from './merge.js';
+import {normalizePhoneWithExtension} from './phones.js';
 
 const CREATED_AT = '2027-04-19T08:00:00.000Z';
 
@@ -14,6 +15,10 @@ test('stores the extension beside the number', () => {
     phone: '202-555-0142',
     phoneExtension: '11',
   });
+});
+
+test.each([' - ext 11', ', ext. #11'])('reads "%s" as an extension', extension => {
+  expect(normalizePhoneWithExtension(`202-555-0142${extension}`)).toBe('202-555-0142 x11');
 });
 
 test('drops the extension together with its number', () => {

@@ -1,5 +1,6 @@
 import {CONTACT_FIELDS} from './contact.js';
-import {normalizePhone} from './phones.js';
+import {getFieldValue} from './leadFields.js';
+import {normalizePhone, splitPhoneExtension} from './phones.js';
 import {readAnswers} from './readAnswers.js';
 import {foldAccents, foldUmlauts, normalizeLine} from './text.js';
 
@@ -67,7 +68,10 @@ export function createSearchMatcher(query) {
 function listDetails(lead, questions) {
   const readings = lead.answers.length > 0 ? readAnswers(lead.answers, questions).readings : [];
   return [
-    ...DETAIL_FIELDS.filter(field => lead[field]).map(field => ({field, text: lead[field]})),
+    ...DETAIL_FIELDS.filter(field => lead[field]).map(field => ({
+      field,
+      text: getFieldValue(lead, field),
+    })),
     ...lead.notes.map(({text}) => ({field: 'note', text})),
     ...readings
       .filter(({type, status}) => TEXT_ANSWER_TYPES.includes(type) && status !== 'withdrawn')
@@ -80,7 +84,9 @@ function listDetails(lead, questions) {
 }
 
 function getDetailText({field, text}) {
-  return PHONE_FIELDS.includes(field) ? [text, ...listNumberForms(text)].join(' ') : text;
+  return PHONE_FIELDS.includes(field)
+    ? [text, ...listNumberForms(splitPhoneExtension(text).phone)].join(' ')
+    : text;
 }
 
 const getNameText = lead => foldSearchText(NAME_FIELDS.map(field => lead[field]).join(' '));

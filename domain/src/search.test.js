@@ -31,6 +31,8 @@ test.each([
   ['(202) 555-0142', {phone: '202-555-0142'}],
   ['(202) 555-0142', {phone: '+1 202 555 0142'}],
   ['+1 202 555 0142', {phone: '202-555-0142'}],
+  ['202-555-0142 x11', {phone: '202-555-0142', phoneExtension: '11'}],
+  ['0351 555012', {phone: '+49 351 555012', phoneExtension: '11'}],
   ['probe 0351', {phone: '+49 351 555012'}],
   ['budget', {notes: [{text: 'The budget is approved'}]}],
   ['quote', {nextStep: 'Send a quote'}],

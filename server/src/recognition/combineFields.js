@@ -1,12 +1,11 @@
 import {
   CONTACT_FIELDS,
   getContactFieldError,
-  getFullName,
   normalizeContactField,
   splitPhoneExtension,
 } from '@fairjot/domain';
-import {foldText, getSimilarity, hasAccent, listAsciiSpellings} from './text.js';
-import {firstNames} from './vocabulary/index.js';
+import {removeImplausibleValues} from './qr/removeImplausibleValues.js';
+import {foldText, getSimilarity, hasAccent, isUpperCase, listAsciiSpellings} from './text.js';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
 const MIN_SIMILARITY = 0.7;
@@ -15,11 +14,9 @@ const COMPARED_DIGIT_COUNT = 7;
 // A single character changes what these mean.
 const EXACT_FIELDS = ['email', 'phone', 'mobile', 'postcode'];
 const NUMBER_FIELDS = ['phone', 'mobile'];
+const NAME_FIELDS = ['firstName', 'lastName'];
 // Each group describes one person or one office, so two that differ must not be mixed.
-const FIELD_GROUPS = [
-  ['firstName', 'lastName'],
-  ['street', 'postcode', 'city', 'country'],
-];
+const FIELD_GROUPS = [NAME_FIELDS, ['street', 'postcode', 'city', 'country']];
 
 /** Returns every lead field, normalized, with '' for an absent, invalid or undecodable value. */
 function getValidValues(values) {
@@ -29,16 +26,6 @@ function getValidValues(values) {
       : normalizeContactField(field, value);
   return Object.fromEntries(
     CONTACT_FIELDS.map(field => [field, getValidValue(field, values[field])]),
-  );
-}
-
-/** Tells whether the name in a code is that of the company: `Nordlicht Systeme`. */
-function isCompanyName(code, print) {
-  const nameKey = foldText(getFullName(code));
-  return (
-    !firstNames.has(code.firstName) &&
-    nameKey !== foldText(getFullName(print)) &&
-    [code.company, print.company].some(company => foldText(company).startsWith(nameKey))
   );
 }
 
@@ -52,16 +39,28 @@ function getComparisonKey(field, value) {
   return foldText(field === 'website' ? value.replace(/^https?:\/\/(www\.)?/i, '') : value);
 }
 
+const hasExtension = phone => splitPhoneExtension(phone).phoneExtension !== '';
+const getDigits = text => text.replace(/\D/g, '');
+
+function hasDifferentExtensions(...phones) {
+  const [first, second] = phones.map(phone => splitPhoneExtension(phone).phoneExtension);
+  return phones.every(hasExtension) && first !== second;
+}
+
 /** Tells whether two values differ by more than their notation or a doubtful reading. */
 function isDisagreement(field, codeValue, printedValue, isPrintUncertain) {
   // A code and a card often name the country in different languages.
   if (!codeValue || !printedValue || field === 'country') {
     return false;
   }
+  if (field === 'phone' && hasDifferentExtensions(codeValue, printedValue)) {
+    return true;
+  }
   const codeKey = getComparisonKey(field, codeValue);
   const printedKey = getComparisonKey(field, printedValue);
   const isSimilar = getSimilarity(codeKey, printedKey) >= MIN_SIMILARITY;
-  if (EXACT_FIELDS.includes(field)) {
+  const hasOtherHouseNumber = field === 'street' && getDigits(codeKey) !== getDigits(printedKey);
+  if (EXACT_FIELDS.includes(field) || hasOtherHouseNumber) {
     return codeKey !== printedKey && !(isSimilar && isPrintUncertain);
   }
   return !isSimilar && !codeKey.includes(printedKey) && !printedKey.includes(codeKey);
@@ -76,12 +75,9 @@ function isAsciiSpelling(codeValue, printedValue) {
   );
 }
 
-const hasExtension = phone => splitPhoneExtension(phone).phoneExtension !== '';
-
-/** Returns the code's values that are plausible for their field. */
-function getCodeValues(codeFields, print) {
-  const code = getValidValues(codeFields ?? {});
-  return isCompanyName(code, print) ? {...code, firstName: '', lastName: ''} : code;
+/** Tells whether the code only abbreviates the printed name, or has it in capitals: `A.`, `ALEX`. */
+function isReducedName(codeValue, printedValue) {
+  return isUpperCase(codeValue) && foldText(printedValue).startsWith(foldText(codeValue));
 }
 
 /**
@@ -90,7 +86,7 @@ function getCodeValues(codeFields, print) {
  */
 export function combineFields(printed, codeFields) {
   const print = getValidValues(printed.fields);
-  const code = getCodeValues(codeFields, print);
+  const code = removeImplausibleValues(getValidValues(codeFields ?? {}), print);
   const isPrintUncertain = field => printed.uncertainFields.includes(field);
   const disputedFields = CONTACT_FIELDS.filter(field =>
     isDisagreement(field, code[field], print[field], isPrintUncertain(field)),
@@ -101,6 +97,7 @@ export function combineFields(printed, codeFields) {
     if (code[field]) {
       const isPrintRicher =
         isAsciiSpelling(code[field], print[field]) ||
+        (NAME_FIELDS.includes(field) && isReducedName(code[field], print[field])) ||
         (field === 'phone' && hasExtension(print.phone) && !hasExtension(code.phone));
       return isPrintRicher && !isPrintUncertain(field) && !disputedFields.includes(field);
     }

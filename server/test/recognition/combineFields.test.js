@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {combineFields} from '../../src/recognition/combineFields.js';
+import {extractFromText} from './support/textCards.js';
 
 const combineWithPrint = (fields, codeFields, uncertainFields = []) =>
   combineFields({fields, uncertainFields}, codeFields);
@@ -14,6 +15,16 @@ test("replaces a doubtful reading with the code's value, and clears the doubt", 
 test.each([
   ['is invalid', 'email', 'alex@probe.example', 'none'],
   ['has a replacement character', 'lastName', 'Prüfer', 'Pr\ufffdfer'],
+  ['has a question mark for a letter', 'lastName', 'Prüfer', 'Pr?fer'],
+  ['is UTF-8 decoded as Latin-1', 'lastName', 'Prüfer', 'PrÃ¼fer'],
+  ['is in capitals', 'lastName', 'Probe', 'PROBE'],
+  ['is an initial', 'firstName', 'Alex', 'A.'],
+  ['is a placeholder', 'company', 'Nordlicht', 'undefined'],
+  ['has only punctuation', 'title', 'Buyer', '-'],
+  ['is an honorific', 'title', 'Buyer', 'Dr.'],
+  ['is a phone number', 'title', 'Buyer', '+49 351 555012'],
+  ['is an email address', 'company', 'Nordlicht', 'alex@probe.example'],
+  ['is a web address', 'company', 'Nordlicht', 'www.probe.example'],
   ['only lacks its accents', 'lastName', 'Prüfer', 'Pruefer'],
 ])("keeps the printed value when the code's %s", (_, field, printedValue, codeValue) => {
   const {fields} = combineWithPrint({[field]: printedValue}, {[field]: codeValue});
@@ -30,6 +41,15 @@ test("keeps the printed person when the code's name is the company", () => {
   expect(fields).toMatchObject(print);
 });
 
+test.each([
+  ['a function', {firstName: 'Sales', lastName: 'Team'}],
+  ['in reverse order', {firstName: 'Probe', lastName: 'Alex'}],
+  ['only the first name', {lastName: 'Alex'}],
+])("keeps the printed person when the code's name is %s", (_, codeFields) => {
+  const print = {firstName: 'Alex', lastName: 'Probe'};
+  expect(combineWithPrint(print, codeFields).fields).toMatchObject(print);
+});
+
 test('keeps the name of a person whose company bears it', () => {
   const code = {firstName: 'Alex', lastName: 'Probe', company: 'Alex Probe Consulting'};
   expect(combineWithPrint({}, code).fields).toMatchObject(code);
@@ -39,6 +59,8 @@ test.each([
   ['lastName', 'Probe', 'Brandt'],
   ['email', 'a.probe@probe.example', 'aprobe@probe.example'],
   ['phone', '+49 351 555012', '+49 351 555013'],
+  ['phone', '202-555-0142 x11', '202-555-0142 x12'],
+  ['street', 'Hafenweg 12', 'Hafenweg 13'],
 ])('marks the %s when the card says %s and the code %s', (field, printedValue, codeValue) => {
   const {uncertainFields} = combineWithPrint({[field]: printedValue}, {[field]: codeValue});
   expect(uncertainFields).toEqual([field]);
@@ -72,4 +94,19 @@ test.each([
     phone: '202-555-0142',
     phoneExtension: '11',
   });
+});
+
+test.each([';ext=11', ' extension 11', ' - ext 11', ' | ext. 11', ' Durchwahl 11'])(
+  'keeps an extension that is printed as "%s"',
+  extension => {
+    expect(extractFromText('^Alex Probe', `Tel. 202-555-0142${extension}`)).toMatchObject({
+      phone: '202-555-0142',
+      phoneExtension: '11',
+    });
+  },
+);
+
+test('reads a whole number after "Durchwahl" as the direct line', () => {
+  const fields = extractFromText('^Alex Probe', 'Tel. 0351 555012 | Durchwahl 0351 555013');
+  expect(fields.phone).toBe('0351 555013');
 });

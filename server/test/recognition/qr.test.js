@@ -141,6 +141,16 @@ describe('vCards as generators write them', () => {
     ['FN:Prueba Rivas\\, Elena', {firstName: 'Elena', lastName: 'Prueba Rivas'}],
     ['FN:Probe Jr.\\, Alex', {firstName: 'Alex', lastName: 'Probe'}],
     ['FN:Alex Probe\\, PhD', {firstName: 'Alex', lastName: 'Probe'}],
+    ['FN:Alex Probe\\, CEO', {firstName: 'Alex', lastName: 'Probe'}],
+    ['N:Brandt;Alex Brandt', {firstName: 'Alex', lastName: 'Brandt'}],
+    ['N:Alex Brandt;Alex Brandt', {firstName: 'Alex', lastName: 'Brandt'}],
+    ['N:Probe\\, PhD;Alex', {firstName: 'Alex', lastName: 'Probe'}],
+    ['N:alex@probe.example;Alex\nFN:Alex Probe', {firstName: 'Alex', lastName: 'Probe'}],
+    ['N;CHARSET=ISO-8859-1;ENCODING=QUOTED-PRINTABLE:Prüfer;Alex', {lastName: 'Prüfer'}],
+    ['TEL;TYPE=WORK:351 555012\nEMAIL:a@probe.de', {phone: '351 555012'}],
+    ['ORG:Nordlicht\n email:a@probe.example', {company: 'Nordlicht', email: 'a@probe.example'}],
+    ['URL:https://lnkd.in/a\nURL:probe.example', {website: 'probe.example'}],
+    ['URL:http://\nURL:probe.example', {website: 'probe.example'}],
     ['N:Probe;Dr. Alex', {firstName: 'Alex', lastName: 'Probe'}],
     ['FN:Nordlicht Systeme GmbH', {company: 'Nordlicht Systeme GmbH'}],
     ['N;ENCODING=QUOTED-PRINTABLE:Pr=FCfer;Alex', {lastName: 'Prüfer'}],
@@ -168,6 +178,8 @@ describe('vCards as generators write them', () => {
     'ADR:;;Hafenweg 12;01067;Dresden;;Germany',
     'ADR:;;Hafenweg 12;01067;;Dresden;Germany',
     'ADR:;;Hafenweg 12;01067 Dresden;;;',
+    'ADR:;;Hafenweg 12;Dresden;01067;Germany',
+    'ADR:Hafenweg 12;Dresden;01067;Germany',
     'ADR:;;Hafenweg 12;;;01067 Dresden;',
   ])('finds street, postcode and city in %s', line => {
     expect(parseVCardLines('3.0', line)).toMatchObject({
@@ -188,6 +200,9 @@ describe('vCards as generators write them', () => {
     'BEGIN: vcard\nN:Probe;Alex\nORG:Nordlicht AG\nEND: vcard',
     'BEGIN:VCARD VERSION:3.0 N:Probe;Alex ORG:Nordlicht AG TEL;TYPE=WORK:030 555012 END:VCARD',
     'BEGIN:VCARD\\nN:Probe;Alex\\nORG:Nordlicht AG\\nEND:VCARD',
+    'BEGIN:VCARD\\r\\nN:Probe;Alex\\r\\nORG:Nordlicht AG\\r\\nEND:VCARD',
+    'BEGIN:VCARD N:Probe;Alex BDAY:1990-01-01 ORG:Nordlicht AG X-SKYPE:probe END:VCARD',
+    'BEGIN:VCARDVERSION:3.0N:Probe;AlexFN:Alex ProbeORG:Nordlicht AGEND:VCARD',
   ])('separates the fields of %j', text => {
     expect(parseContactCode(text)).toMatchObject({
       firstName: 'Alex',

@@ -46,8 +46,9 @@ function restorePlusSign(text, region) {
 }
 
 /** Tells whether an unknown word precedes digits that cannot be dialed: a tax or license number. */
-const isUnknownIdentifier = ({kind, label, text}, region) =>
+const isUnknownIdentifier = ({kind, label, text, isFromCode}, region) =>
   !kind &&
+  !isFromCode &&
   TRUNK_PREFIX_REGIONS.includes(region) &&
   countLetters(label) >= MIN_WORD_LENGTH &&
   /^[1-9]/.test(text);

@@ -14,8 +14,9 @@ const MAX_IDENTIFIER_DISTANCE = 16;
 
 // (+49) 351 / 555 012-10
 const NUMBER = /(?:\( ?)?(?:\+ ?)?(?:\( ?)?\d(?:[ ()./·•:–—-]{0,4}\d){5,40}/g;
-// , ext. 11
-const EXTENSION = /^[ ,(]{0,3}(?:ext|x|poste|int|dw)\.?:? ?\d{1,5}\)?/i;
+// ", ext. 11", ";ext=102", " | Extension 11", and " Durchwahl 11" unless a whole number follows
+const EXTENSION =
+  /^[ ,;(|–-]{0,3}(?:(?:ext(?:ension)?|x|poste|int|dw)[.:=# ]{0,3}\d{1,6}|durchwahl:? \d{1,4}(?![ /.-]{0,3}\d))\)?/i;
 // Up to three words ahead of a number: "Direct line: "
 const LEADING_LABEL = /(?:\p{L}{1,14}[ ./&-]{0,3}){1,3}[ .:#|)\]>-]{0,5}$/u;
 // One word after a number, and nothing else: " (fax)"

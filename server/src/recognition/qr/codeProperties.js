@@ -1,17 +1,20 @@
 // Turns the values of a code's properties into lead fields, for every format alike.
-import {splitPhoneExtension} from '@fairjot/domain';
+import {isValidUrl, normalizeUrl, splitPhoneExtension} from '@fairjot/domain';
 import {choosePhoneNumbers} from '../fields/choosePhoneNumbers.js';
 import {parseAddressText} from '../fields/extractAddress.js';
 import {parseHost} from '../fields/hosts.js';
 import {hasLegalForm} from '../fields/legalForms.js';
 import {parsePersonName} from '../fields/parsePersonName.js';
 import {splitTokens} from '../text.js';
-import {addressUnits, degrees, honorifics, socialNetworks} from '../vocabulary/index.js';
+import {addressUnits, degrees, honorifics, jobTitles, socialNetworks} from '../vocabulary/index.js';
 
 // `alex@probe.example`, `https://probe.example`, `Stand 12`
 const NON_NAME_CHARACTER = /[@/:\d]/;
 // `https://de.linkedin.com/in/alex` has the host `de.linkedin.com`.
 const URL_HOST = /^(?:\w+:\/\/)?([^/?#]*)/;
+const SOCIAL_SHORT_DOMAINS = ['lnkd.in', 'wa.me', 't.me', 'youtu.be'];
+// `01067`, `01-067`
+const NUMERIC_POSTCODE = /^\d[\d -]{2,}\d$/;
 const MOBILE_TYPE = /cell|mobil|handy|iphone/i;
 const NON_VOICE_TYPE = /fax|pager/i;
 
@@ -21,7 +24,9 @@ const joinNonEmpty = (texts, separator) => texts.filter(Boolean).join(separator)
 /** Returns `Probe` for `Probe Jr.`, but keeps `Ma`, which is a name as well as a degree. */
 function removeNameSuffix(text) {
   const tokens = splitTokens(text);
-  return tokens.length > 1 && isNameSuffix(tokens.at(-1)) ? tokens.slice(0, -1).join(' ') : text;
+  return tokens.length > 1 && isNameSuffix(tokens.at(-1))
+    ? tokens.slice(0, -1).join(' ').replace(/,$/, '')
+    : text;
 }
 
 function isNameSuffix(text) {
@@ -35,16 +40,17 @@ function removeHonorifics(text) {
     .join(' ');
 }
 
-/** Splits `Alex Probe`, `Alex Probe, PhD` or `Prueba Rivas, Elena`. */
+/** Splits `Alex Probe`, `Alex Probe, PhD`, `Alex Probe, CEO` or `Prueba Rivas, Elena`. */
 function splitFullName(fullName) {
   const [firstSegment, secondSegment] = fullName
     .split(',')
     .map(segment => segment.trim())
     .filter(segment => !isNameSuffix(segment));
-  if (secondSegment) {
+  const isFollowedByTitle = () => firstSegment.includes(' ') && jobTitles.occursIn(secondSegment);
+  if (secondSegment && !isFollowedByTitle()) {
     return {firstName: removeHonorifics(secondSegment), lastName: removeNameSuffix(firstSegment)};
   }
-  return parsePersonName(fullName) ?? {lastName: firstSegment};
+  return parsePersonName(firstSegment ?? '') ?? {lastName: firstSegment};
 }
 
 /**
@@ -52,16 +58,19 @@ function splitFullName(fullName) {
  * @returns {{firstName?: string, lastName?: string, company?: string}}
  */
 export function interpretName({firstName, lastName, fullName}) {
-  const text =
-    firstName && lastName ? `${firstName} ${lastName}` : fullName || firstName || lastName;
+  const hasBothComponents = Boolean(firstName && lastName);
+  const text = hasBothComponents ? `${firstName} ${lastName}` : fullName || firstName || lastName;
   if (!text || NON_NAME_CHARACTER.test(text)) {
-    return {};
+    return hasBothComponents && fullName ? interpretName({fullName}) : {};
   }
   if (hasLegalForm(text)) {
     return {company: text};
   }
-  if (firstName && lastName) {
-    return {firstName: removeHonorifics(firstName), lastName};
+  if (hasBothComponents) {
+    // `N:Brandt;Alex Brandt` and `N:Alex Brandt;Alex Brandt` repeat the last name.
+    return firstName.includes(' ') && ` ${firstName}`.endsWith(` ${lastName}`)
+      ? interpretName({fullName: firstName})
+      : {firstName: removeHonorifics(firstName), lastName: removeNameSuffix(lastName)};
   }
   if (text === firstName && splitTokens(text).length === 1) {
     return {firstName};
@@ -76,13 +85,24 @@ function joinStreet(street, extendedAddress) {
   return joinNonEmpty(isSwapped ? [extendedAddress, street] : [street, extendedAddress], ', ');
 }
 
+/** Moves the components of `street;city;postcode;country` to their indexes in the standard. */
+function alignAddressComponents(components) {
+  const isPostcode = (text = '') => NUMERIC_POSTCODE.test(text);
+  const lacksLeadingComponents = Boolean(components[0]) && isPostcode(components[2]);
+  const paddedComponents = lacksLeadingComponents ? ['', '', ...components] : components;
+  const [box, extendedAddress, street, city, region, postcode = '', country] = paddedComponents;
+  return isPostcode(region) && !hasDigit(postcode)
+    ? [box, extendedAddress, street, city, '', region, country || postcode]
+    : paddedComponents;
+}
+
 /** Takes the seven components of a vCard or MeCard address. Misplaced ones are read as text. */
 export function interpretAddress(components) {
   const [box = '', extendedAddress = '', street = '', city = '', region, postcode = '', country] =
-    components;
+    alignAddressComponents(components);
   const fullStreet = joinStreet(street, extendedAddress) || box;
-  const isCityInPlace = city !== '' && !/^\d|\d{4}/.test(city);
-  if (isCityInPlace && (postcode === '' || hasDigit(postcode))) {
+  const isValidCity = city !== '' && !/^\d|\d{4}/.test(city);
+  if (isValidCity && (postcode === '' || hasDigit(postcode))) {
     return {street: fullStreet, city, postcode, country};
   }
   const locality = hasDigit(city) ? [city, postcode, region] : [postcode, city];
@@ -107,12 +127,18 @@ export function interpretNumbers(numbers, region) {
         extension: phoneExtension && ` x${phoneExtension}`,
         kind: MOBILE_TYPE.test(type) ? 'mobile' : undefined,
         label: type,
+        isFromCode: true,
       };
     });
   return choosePhoneNumbers(voiceNumbers, region);
 }
 
+function isSocialProfile(url) {
+  const {name, domain} = parseHost(URL_HOST.exec(url)[1]);
+  return socialNetworks.has(name) || SOCIAL_SHORT_DOMAINS.includes(domain);
+}
+
 /** A profile on a social network is not the company's site. */
 export function chooseWebsite(urls) {
-  return urls.find(url => !socialNetworks.has(parseHost(URL_HOST.exec(url)[1]).name));
+  return urls.find(url => isValidUrl(normalizeUrl(url)) && !isSocialProfile(url));
 }

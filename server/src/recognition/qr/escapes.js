@@ -1,14 +1,14 @@
 /** Splits `text` at each `separator` that no backslash escapes. The escapes stay. */
 export function splitUnescaped(text, separator) {
-  const parts = [''];
+  const segments = [''];
   for (const token of text.match(/\\.|./gs) ?? []) {
     if (token === separator) {
-      parts.push('');
+      segments.push('');
     } else {
-      parts[parts.length - 1] += token;
+      segments[segments.length - 1] += token;
     }
   }
-  return parts;
+  return segments;
 }
 
 /** Resolves backslash escapes. A line break becomes a comma, because lead fields are one line. */

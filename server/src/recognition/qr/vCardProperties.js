@@ -3,21 +3,36 @@ import {isUtf8} from 'node:buffer';
 import iconv from 'iconv-lite';
 import {splitUnescaped, unescapeValue} from './escapes.js';
 
-const PROPERTY_NAMES = 'VERSION|FN|N|ORG|TITLE|ROLE|EMAIL|TEL|URL|ADR|NOTE|END';
+const PROPERTY_NAMES =
+  'VERSION|FN|N|ORG|TITLE|ROLE|EMAIL|TEL|URL|ADR|NOTE|BDAY|NICKNAME|LABEL|PHOTO|PRODID|REV|UID|X-[A-Za-z-]{1,30}';
 // `EMAIL:`, `TEL;TYPE=CELL:`, `item1.URL:`
 const PROPERTY_START = String.raw`(?:item\d{1,3}\.)?(?:${PROPERTY_NAMES})(?:;[^:\s]{1,80})?:`;
-const INDENTED_PROPERTY = new RegExp(String.raw`^\s+${PROPERTY_START}`);
-// A space, or the two characters `\n`, before a property of a card that has no line breaks.
-const INLINE_SEPARATOR = new RegExp(String.raw`(?:\s|\\n)(?=${PROPERTY_START})`);
+const INDENTED_PROPERTY = new RegExp(String.raw`^\s+${PROPERTY_START}`, 'i');
+// A space, or the characters `\n` or `\r\n`, before a property of a card that has no line breaks.
+const INLINE_SEPARATOR = new RegExp(String.raw`(?:\s|(?:\\r)?\\n)(?=${PROPERTY_START})`);
+// `BEGIN:VCARDVERSION:3.0`, the start of a card whose line breaks were removed
+const UNSEPARATED_START = /^BEGIN:VCARD(?=[A-Z])/;
 // `TEL;TYPE="voice,cell":tel:+49…` splits at the first colon outside quotes.
 const HEADER_AND_VALUE = /^((?:[^:"]|"[^"]*")+):(.*)$/s;
+// `=C3=BC`
+const ENCODED_BYTES = /(?:=[0-9a-f]{2})+/gi;
+// `END:VCARD`, with the escaped line break of a one-line card before it
+const CARD_END = /(?:(?:\\r)?\\n)?END ?: ?VCARD/i;
 
 const isQuotedPrintable = header => /quoted-printable/i.test(header);
+
+function splitLines(text) {
+  if (UNSEPARATED_START.test(text)) {
+    const properties = text.replace(UNSEPARATED_START, '');
+    return properties.replace(new RegExp(PROPERTY_START, 'g'), '\n$&').split('\n');
+  }
+  return text.split(/[\r\n]/.test(text) ? /\r\n|\r|\n/ : INLINE_SEPARATOR);
+}
 
 /** Joins folded lines, and the soft line breaks of quoted-printable values. */
 function splitLogicalLines(text) {
   const lines = [];
-  for (const line of text.split(/[\r\n]/.test(text) ? /\r\n|\r|\n/ : INLINE_SEPARATOR)) {
+  for (const line of splitLines(text)) {
     const previousLine = lines.at(-1) ?? '';
     const isFolded = lines.length > 0 && /^[ \t]/.test(line) && !INDENTED_PROPERTY.test(line);
     const continuation = isFolded ? line.slice(1) : line;
@@ -37,14 +52,12 @@ function splitLogicalLines(text) {
 /** Without a CHARSET parameter, phones write UTF-8 and Outlook writes Windows-1252. */
 function decodeQuotedPrintable(value, header) {
   const declaredCharset = /charset=([\w-]+)/i.exec(header)?.[1];
-  const bytes = Buffer.concat(
-    value
-      .split(/=([0-9a-f]{2})/i)
-      .map((segment, index) => Buffer.from(segment, index % 2 === 1 ? 'hex' : 'utf8')),
-  );
-  const defaultCharset = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
   const isDeclared = declaredCharset && iconv.encodingExists(declaredCharset);
-  return iconv.decode(bytes, isDeclared ? declaredCharset : defaultCharset);
+  return value.replace(ENCODED_BYTES, encodedBytes => {
+    const bytes = Buffer.from(encodedBytes.replaceAll('=', ''), 'hex');
+    const defaultCharset = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+    return iconv.decode(bytes, isDeclared ? declaredCharset : defaultCharset);
+  });
 }
 
 function parseProperty(line) {
@@ -66,7 +79,7 @@ function parseProperty(line) {
  * @returns {{group?: string, name: string, parameters: string[], components: string[], value: string}[]}
  */
 export function parseVCardProperties(text) {
-  const [firstCard] = text.split(/END ?: ?VCARD/i);
+  const [firstCard] = text.split(CARD_END);
   return splitLogicalLines(firstCard)
     .flatMap(parseProperty)
     .filter(property => property.components.some(Boolean));
