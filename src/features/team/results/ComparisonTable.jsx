@@ -80,7 +80,7 @@ export default function ComparisonTable({summaries}) {
 const styles = StyleSheet.create({
   table: {marginBottom: -spacing.sm},
   header: {paddingBottom: spacing.sm},
-  label: {flex: 4},
+  label: {flex: 4, paddingVertical: spacing.xs},
   column: {flex: 3},
   cell: {minHeight: sizes.touchTarget, justifyContent: 'center'},
 });
