@@ -61,6 +61,17 @@ test('an address is found at the event where version 1 captured it', async () =>
   expect((await request.expect(200)).body.encounters).toMatchObject([{eventId}]);
 });
 
+test('the open follow-ups of version 1 are indexed by their assignee', async () => {
+  const [rows] = await sequelize.query(
+    'SELECT id, pending_assignee_id AS "assigneeId" FROM leads WHERE pending_assignee_id IS NOT NULL',
+  );
+  const expectedRows = upgradedLeads
+    .filter(lead => lead.assigneeId && !lead.isFollowUpDone && !lead.deleted)
+    .map(({id, assigneeId}) => ({id, assigneeId}));
+  expect(expectedRows).not.toEqual([]);
+  expect(new Set(rows)).toEqual(new Set(expectedRows));
+});
+
 describe('leads', () => {
   test.each(RECORDED_LEAD_NAMES)('keeps everything of the lead "%s"', name => {
     const lead = upgradedLeads.find(({id}) => id === leadIds[name]);

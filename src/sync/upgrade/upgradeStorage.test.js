@@ -3,7 +3,13 @@ import recording from '../../../dev/fixtures/format-1/recording.json';
 import {restoreDisk} from '../../../dev/fixtures/format-1/restoreDisk';
 import {createMemoryPlatform} from '../../../dev/testing/createMemoryPlatform';
 import {getExpectedLead} from '../../../server/test/fixtures/format-1/getExpectedLead';
-import {selectLeadById, selectOperationItems, selectOutboxItems, selectTeam} from '..';
+import {
+  selectCurrentLeads,
+  selectLeadById,
+  selectOperationItems,
+  selectOutboxItems,
+  selectTeam,
+} from '..';
 import {createAuthController} from '../createAuthController';
 import {openSession} from '../openSession';
 import {setUpDevices} from '../testing/setUpDevices';
@@ -53,6 +59,11 @@ describe('the storage of a signed-in member', () => {
 
   test('opens without a request', () => {
     expect(harness.api.requests).toEqual([]);
+  });
+
+  test('names the pages of the newest leads for the next start', async () => {
+    const {store} = await openSession({platform, memberId, onSessionEnd: jest.fn()});
+    expect(selectCurrentLeads(store.getState())).toEqual(selectCurrentLeads(state));
   });
 
   test('shows every lead with its unsent changes', () => {

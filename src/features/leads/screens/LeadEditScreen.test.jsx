@@ -1,10 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildLead, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
 import {listOperations, receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentLeads, selectLeadById} from '../../../sync';
+import {loadingStateChanged} from '../../../sync/state/leadsSlice';
 import LeadEditScreen from './LeadEditScreen';
 
 const renderForm = (lead, options) =>
@@ -20,6 +21,16 @@ describe('a new lead', () => {
     const [lead] = selectCurrentLeads(getState());
     expect(lead).toMatchObject({company: 'Probe AG', isReviewed: true});
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.LEAD_DETAIL, params: {leadId: lead.id}});
+  });
+
+  test('is not saved before the duplicate check can see every lead', async () => {
+    const {session, getState} = await renderScreen(LeadEditScreen);
+    act(() => session.store.dispatch(loadingStateChanged(true)));
+
+    await typeText('Company', 'Probe AG');
+    await pressControl('Save');
+
+    expect(selectCurrentLeads(getState())).toEqual([]);
   });
 
   test('opens the scanner after "Save and scan next"', async () => {
