@@ -45,7 +45,7 @@ test('lead list filters and search', async ({openDevice, demoTeam, saveScreensho
   await saveScreenshot(page, 'leads-filtered');
 
   await getButton('common:all').click();
-  await page.getByRole('searchbox').fill('ser');
+  await page.getByRole('searchbox').fill('service');
   await saveScreenshot(page, 'leads-search');
 
   await openTab('team');

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     paddingTop: SUBTITLE_OVERLAP,
   },
   subtitle: {flexShrink: 1},
-  details: {flexShrink: 0, maxWidth: '70%'},
+  details: {flexShrink: 0, maxWidth: '50%'},
   chevron: {flexShrink: 0},
 });

@@ -1,7 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Badge} from '../../../design-system';
+import {Badge, spacing} from '../../../design-system';
 import {selectLeadSyncState} from '../../../sync';
 import {DuplicateBadge} from '../../duplicates';
 import {FollowUpBadge} from '../../followUps';
@@ -19,13 +20,23 @@ export default function LeadRowBadges({lead, isComplete}) {
   const isSynced = useSelector(state => selectLeadSyncState(state, lead) === 'synced');
   const hasOpenWork = !lead.isReviewed || !isComplete;
   return (
-    <>
+    <View style={styles.badges}>
       {hasOpenWork && <OpenWorkBadge name={lead.isReviewed ? 'incomplete' : 'toReview'} />}
       <DuplicateBadge lead={lead} />
       <MailBadges lead={lead} />
       <FollowUpBadge lead={lead} isOverdueOnly={hasOpenWork} />
       {!isSynced && <SyncBadge lead={lead} />}
       <ScoreBadge lead={lead} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+});
