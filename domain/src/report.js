@@ -1,6 +1,6 @@
 import {readConsent} from './consent.js';
 import {hasFollowUp} from './followUps.js';
-import {listMissingQuestions, readAnswers} from './readAnswers.js';
+import {listMissingQuestions, readAnswer, readAnswers} from './readAnswers.js';
 import {calculateScore, isRated} from './score.js';
 
 /** The stages of a visit report, in the order of the guided flow. */
@@ -15,7 +15,9 @@ export const REPORT_STAGES = Object.freeze([
 export const OPTIONAL_REPORT_STAGES = Object.freeze(['nextStep', 'consent', 'material']);
 
 function areQuestionsDone({answers}, questions) {
-  return answers.length > 0 && listMissingQuestions(answers, questions).length === 0;
+  const isCounted = ({questionId}) =>
+    readAnswer(answers, questions, questionId).status !== 'withdrawn';
+  return listMissingQuestions(answers, questions).length === 0 && answers.some(isCounted);
 }
 
 function readQuestionsStage(lead, {questions}) {

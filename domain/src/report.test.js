@@ -68,6 +68,14 @@ test.each([
   expect(isReportComplete(buildLead(leadValues), SETUP)).toBe(expected);
 });
 
+test('a report whose only answer is withdrawn is incomplete', () => {
+  const source = {id: 'project', text: 'Project?', type: 'yesno', options: [], required: false};
+  const dependent = {...OPTIONAL, condition: {questionId: source.id, values: [true]}};
+  const lead = buildLead({answers: buildAnswers(dependent), ratings: RATINGS});
+
+  expect(isReportComplete(lead, {...SETUP, questions: [source, dependent]})).toBe(false);
+});
+
 test('every report is complete in a team without a guide and criteria', () => {
   expect(isReportComplete(buildLead(), {questions: [], criteria: []})).toBe(true);
 });

@@ -1,4 +1,4 @@
-import {createLeadFilter, getSearchTexts, isReportComplete, memoizeByLead} from '@fairjot/domain';
+import {createLeadFilter, getSearchTexts, memoizeByLead} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {
   selectCriteria,
@@ -8,6 +8,7 @@ import {
   selectMemberId,
   selectMembers,
 } from '../../sync';
+import {selectCompletionCheck} from '../report';
 
 /** The filter that each tile of the Leads tab applies. */
 export const TILE_FILTERS = Object.freeze({
@@ -15,12 +16,6 @@ export const TILE_FILTERS = Object.freeze({
   incomplete: {report: 'incomplete'},
   mailFailed: {mailFailed: true},
 });
-
-/** `(state, eventId)`: a memoized `isReportComplete` for the event's leads. */
-export const selectCompletionCheck = createSelector(
-  [selectEventQuestions, selectCriteria],
-  (questions, criteria) => memoizeByLead(lead => isReportComplete(lead, {questions, criteria})),
-);
 
 /** `(state, eventId)`: a memoized `getSearchTexts` for the event's leads. */
 export const selectSearchTextGetter = createSelector([selectEventQuestions], questions =>

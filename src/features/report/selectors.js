@@ -1,6 +1,12 @@
-import {createLinkIndex, listLinkedLeads} from '@fairjot/domain';
+import {createLinkIndex, isReportComplete, listLinkedLeads, memoizeByLead} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectEventLeads} from '../../sync';
+import {selectCriteria, selectEventLeads, selectEventQuestions} from '../../sync';
+
+/** `(state, eventId)`: a memoized `isReportComplete` for the event's leads. */
+export const selectCompletionCheck = createSelector(
+  [selectEventQuestions, selectCriteria],
+  (questions, criteria) => memoizeByLead(lead => isReportComplete(lead, {questions, criteria})),
+);
 
 const selectLinkIndex = createSelector([selectEventLeads], createLinkIndex);
 

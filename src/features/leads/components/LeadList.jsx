@@ -7,10 +7,10 @@ import {spacing} from '../../../design-system';
 import {useLeadName, useMemberName} from '../../../hooks';
 import {selectLeadById} from '../../../sync';
 import {FollowUpSheet} from '../../followUps';
+import {selectCompletionCheck} from '../../report';
 import {useAgeFormatter} from '../hooks/useAgeFormatter';
 import {useOpenLead} from '../hooks/useOpenLead';
 import {useSwipeActions} from '../hooks/useSwipeActions';
-import {selectCompletionCheck} from '../listSelectors';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import LeadRow from './LeadRow';
 

@@ -9,7 +9,6 @@ import {
   createHourFormatter,
   createLeadFilter,
   HIGH_SCORE,
-  isReportComplete,
   listEarlierEvents,
   memoizeByLead,
   readAnswers,
@@ -26,17 +25,13 @@ import {
   selectEvents,
   selectIsEventPulled,
 } from '../../../sync';
+import {selectCompletionCheck} from '../../report';
 import {selectDayNumber} from '../selectors';
 
 const selectQuestions = state => selectEventQuestions(state, selectCurrentEventId(state));
 
 const selectReadingsGetter = createSelector([selectQuestions], questions =>
   memoizeByLead(lead => readAnswers(lead.answers, questions).readings),
-);
-
-const selectCompletionCheck = createSelector(
-  [selectQuestions, selectCriteria],
-  (questions, criteria) => memoizeByLead(lead => isReportComplete(lead, {questions, criteria})),
 );
 
 export const selectAnswerTallies = createSelector(
@@ -50,7 +45,7 @@ export const selectScoreBands = createSelector(
 );
 
 export const selectCompleteFigure = createSelector(
-  [selectCurrentLeads, selectCompletionCheck],
+  [selectCurrentLeads, state => selectCompletionCheck(state, selectCurrentEventId(state))],
   (leads, isComplete) => countLeads(leads, {report: 'complete'}, {isComplete}),
 );
 
