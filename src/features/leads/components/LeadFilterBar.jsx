@@ -56,10 +56,10 @@ const MemberChip = memo(function MemberChip({memberId, onChange}) {
   const canSeeMemberFigures = useSelector(selectCanSeeMemberFigures);
   const getLabel = id => (id === FORMER_MEMBERS ? t('filters.formerMembers') : getMemberName(id));
   const formerIds = memberCount > activeMembers.length ? [FORMER_MEMBERS] : [];
-  const ids = [...activeMembers.map(({id}) => id), ...formerIds];
+  // The list counts the chosen member's leads, which is a figure per person.
+  const ids = canSeeMemberFigures ? [...activeMembers.map(({id}) => id), ...formerIds] : [];
 
-  // The list would count each member's leads.
-  if ((ids.length === 1 || !canSeeMemberFigures) && !memberId) {
+  if (ids.length <= 1 && !memberId) {
     return null;
   }
   return (

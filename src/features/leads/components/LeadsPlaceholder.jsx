@@ -6,7 +6,12 @@ import {EmptyState, ErrorState, SkeletonList} from '../../../design-system';
 import {CloudOff, IdCard, ScanLine} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {selectIsEventPulled, selectIsOnline, selectSyncErrorCode} from '../../../sync';
+import {
+  selectAreLeadsLoading,
+  selectIsEventPulled,
+  selectIsOnline,
+  selectSyncErrorCode,
+} from '../../../sync';
 
 /** Stands in for the list while the device has no lead of the event. */
 export default function LeadsPlaceholder({eventId, canCapture = true, isRetrying, onRetry}) {
@@ -15,6 +20,7 @@ export default function LeadsPlaceholder({eventId, canCapture = true, isRetrying
   const getErrorMessage = useErrorMessage();
   const isPulled = useSelector(state => selectIsEventPulled(state, eventId));
   const isOnline = useSelector(selectIsOnline);
+  const areLeadsLoading = useSelector(selectAreLeadsLoading);
   const syncErrorCode = useSelector(selectSyncErrorCode);
   // Another event's pull clears the store's code while this event is still missing.
   const [errorCode, setErrorCode] = useState(null);
@@ -40,7 +46,7 @@ export default function LeadsPlaceholder({eventId, canCapture = true, isRetrying
       />
     );
   }
-  if (!isOnline) {
+  if (!isOnline && !areLeadsLoading) {
     return (
       <EmptyState
         icon={CloudOff}

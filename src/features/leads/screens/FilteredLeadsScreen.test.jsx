@@ -4,6 +4,7 @@ import {buildLead, buildSnapshot, CURRENT_EVENT} from '../../../app/testing/fact
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {selectCurrentEventId} from '../../../sync';
 import {eventPulled} from '../../../sync/state/leadsSlice';
+import {loadingStateChanged} from '../../../sync/state/leadsSlice';
 import FilteredLeadsScreen from './FilteredLeadsScreen';
 
 const otherEvent = {...CURRENT_EVENT, id: createUuid(), name: 'Spring Fair'};
@@ -42,6 +43,14 @@ test('says offline that another event’s leads are missing', async () => {
   await renderList({eventId: otherEvent.id}, {isOnline: false});
 
   expect(screen.getByText('They load as soon as you are online.')).toBeOnTheScreen();
+});
+
+test('does not claim offline that leads are missing while the stored ones load', async () => {
+  const {session} = await renderList({eventId: otherEvent.id}, {isOnline: false});
+
+  act(() => session.store.dispatch(loadingStateChanged(true)));
+
+  expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });
 
 test('says that no lead matches', async () => {

@@ -118,6 +118,18 @@ describe('filters', () => {
     expect(screen.queryByRole('button', {name: 'Member'})).not.toBeOnTheScreen();
   });
 
+  test('offer no other member once figures per person are turned off', async () => {
+    const {session} = await renderList(leads);
+    await pressControl('Member');
+    await pressControl('Tom Berger', 'radio');
+    const snapshot = buildSnapshot({questions, team: {memberFiguresAudience: 'nobody'}});
+    await act(() => session.saveTeamChange({data: {...snapshot, revision: snapshot.revision + 1}}));
+
+    await pressControl('Tom Berger');
+
+    expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+
   test('offer no answer without a guide', async () => {
     await renderList(leads, {questions: []});
 

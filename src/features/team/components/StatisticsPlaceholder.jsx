@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {EmptyState, ErrorState, radius, Skeleton, spacing} from '../../../design-system';
 import {CloudOff} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
-import {selectIsOnline, selectSyncErrorCode} from '../../../sync';
+import {selectAreLeadsLoading, selectIsOnline, selectSyncErrorCode} from '../../../sync';
 
 const SKELETON_HEIGHTS = [104, 220, 200];
 
@@ -13,9 +13,10 @@ export default function StatisticsPlaceholder({isRetrying, onRetry}) {
   const {t} = useTranslation('team');
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
+  const areLeadsLoading = useSelector(selectAreLeadsLoading);
   const errorCode = useSelector(selectSyncErrorCode);
 
-  if (!isOnline) {
+  if (!isOnline && !areLeadsLoading) {
     return (
       <EmptyState
         icon={CloudOff}

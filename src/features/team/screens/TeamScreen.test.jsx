@@ -12,6 +12,7 @@ import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl} from '../../../app/testing/userActions';
 import {createTheme} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
+import {loadingStateChanged} from '../../../sync/state/leadsSlice';
 import {buildLeads, buildMembers, buildTarget} from '../testing/factories';
 import TeamScreen from './TeamScreen';
 
@@ -200,6 +201,15 @@ describe('before the leads are on the device', () => {
     await act(() => session.savePreference('currentEventId', otherEvent.id));
 
     expect(getElement()).toBeOnTheScreen();
+  });
+
+  test('shows a skeleton offline while the stored leads load', async () => {
+    const {session} = await renderTeam({isOnline: false, events: [CURRENT_EVENT, otherEvent]});
+    await act(() => session.savePreference('currentEventId', otherEvent.id));
+
+    act(() => session.store.dispatch(loadingStateChanged(true)));
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 });
 
