@@ -34,7 +34,7 @@ export const de = {
   filters: {
     all: () => 'Alle Leads',
     favorites: () => 'Favoriten',
-    minScore: minScore => `Score ab ${minScore}`,
+    minScore: minScore => `Bewertung ab ${minScore}`,
   },
 
   yes: 'Ja',
