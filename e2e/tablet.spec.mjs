@@ -39,3 +39,21 @@ test('tablet closes a lead that is deleted beside the list', async ({team, openD
 
   await expect(getText('leads:pane.title')).toBeVisible();
 });
+
+test('tablet keeps a half-typed note when the window becomes narrow', async ({
+  team,
+  openDevice,
+}) => {
+  await team.admin.api.createLead({eventId: team.event.id, lastName: 'Probe'});
+  const device = await openDevice(team.admin, LANDSCAPE);
+  const {getButton, getRow} = createLeadScreens(device);
+  const noteField = device.page.getByRole('dialog').getByRole('textbox');
+  await getRow('Probe').click();
+  await getButton('conversation:actions.note').click();
+  await noteField.fill('Call in May');
+
+  await device.page.setViewportSize({width: 600, height: 960});
+
+  await expect(device.page.getByText(device.t('leads:tiles.incomplete')).first()).toBeHidden();
+  await expect(noteField).toHaveValue('Call in May');
+});

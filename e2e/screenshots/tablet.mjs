@@ -15,9 +15,19 @@ for (const [orientation, size] of Object.entries(SIZES)) {
     await getButton('common:more').click();
     await saveStep('sheet');
     await getButton('common:dismiss').click({position: {x: 10, y: 10}});
+    await getButton('leads:filters.myFollowUps').click();
+    await saveStep('follow-ups');
+    await getButton('common:back').click();
     await openTab('scan');
     await saveStep('scan');
     await openTab('settings');
     await saveStep('settings');
   });
 }
+
+test('tablet before sign-in', async ({openDevice, saveScreenshot}) => {
+  const device = await openDevice(null, {...SIZES.landscape, isTablet: true, scale: 1});
+  await saveScreenshot(device.page, 'tablet-start');
+  await createLeadScreens(device).getButton('auth:signIn').click();
+  await saveScreenshot(device.page, 'tablet-sign-in');
+});

@@ -7,6 +7,7 @@ export {default as Card} from './components/Card';
 export {default as Chip} from './components/Chip';
 export {default as ChipRow} from './components/ChipRow';
 export {default as ConfirmSheet} from './components/ConfirmSheet';
+export {default as ContentColumn} from './components/ContentColumn';
 export {default as DateField} from './components/DateField';
 export {default as DiscardChangesSheet} from './components/DiscardChangesSheet';
 export {default as Divider} from './components/Divider';

@@ -2,19 +2,22 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useTheme} from '../ThemeProvider';
-import {maxWidths, spacing} from '../tokens/layout';
+import {spacing} from '../tokens/layout';
+import ContentColumn, {COLUMN_STYLE} from './ContentColumn';
 import FocusedStatusBar from './FocusedStatusBar';
 import FormScrollView from './FormScrollView';
 
 /**
  * The root of every screen: safe areas, status bar, keyboard avoidance and a sticky `footer`.
- * Set `isScrollable` to false for a list or a canvas, and `isPadded` to false for full-width content.
+ * Set `isScrollable` to false for a list or a canvas, and `isPadded` to false for content with its
+ * own margins. In a wide window the content is a centered column, unless `isFullWidth` is set.
  */
 export default function Screen({
   header,
   footer,
   isScrollable = true,
-  isPadded = true,
+  isFullWidth = false,
+  isPadded = !isFullWidth,
   hasTopInset = true,
   backgroundColor,
   isStatusBarLight,
@@ -28,7 +31,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
-  const paddingStyle = isPadded && [styles.padded, styles.column];
+  const layoutStyle = [isPadded && styles.padded, !isFullWidth && COLUMN_STYLE];
 
   // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
   // The negative offset lets the keyboard cover the bottom inset.
@@ -46,17 +49,17 @@ export default function Screen({
         hasTopInset && {paddingTop: insets.top},
       ]}>
       <FocusedStatusBar isLight={isStatusBarLight ?? isDark} />
-      {header ? <View style={styles.column}>{header}</View> : null}
+      {isFullWidth ? header : <ContentColumn>{header}</ContentColumn>}
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}
           onScroll={onScroll}
           refreshControl={refreshControl}
-          contentStyle={[paddingStyle, {paddingBottom: contentInset + spacing.lg}, contentStyle]}>
+          contentStyle={[layoutStyle, {paddingBottom: contentInset + spacing.lg}, contentStyle]}>
           {children}
         </FormScrollView>
       ) : (
-        <View style={[styles.fill, paddingStyle, {paddingBottom: contentInset}, contentStyle]}>
+        <View style={[styles.fill, layoutStyle, {paddingBottom: contentInset}, contentStyle]}>
           {children}
         </View>
       )}
@@ -70,7 +73,7 @@ export default function Screen({
               paddingBottom: bottomInset + spacing.md,
             },
           ]}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          <ContentColumn style={styles.footerContent}>{footer}</ContentColumn>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -80,7 +83,6 @@ export default function Screen({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   padded: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md},
-  column: {width: '100%', maxWidth: maxWidths.content, alignSelf: 'center'},
   footer: {paddingTop: spacing.md, borderTopWidth: 1},
   footerContent: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 });

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
+  ContentColumn,
   GradientSurface,
   mediaColors,
   radius,
@@ -34,23 +35,25 @@ export default function BrandHero({teamName, logoUri, startImageUri, style, chil
         <View style={[styles.ring, {borderColor: colors.onPrimary}]} />
       )}
       {children}
-      <View style={styles.identity}>
+      <View>
         {startImageUri && <Scrim {...TEXT_SCRIM} style={styles.scrim} />}
-        {logoUri ? (
-          <View style={[styles.tile, {backgroundColor: mediaColors.foreground}]}>
-            <TeamLogo uri={logoUri} label={t('logo', {teamName})} />
-          </View>
-        ) : (
-          <View style={[styles.tile, {backgroundColor: colors.onPrimary}]}>
-            <ScanLine size={28} color={colors.primary} />
-          </View>
-        )}
-        <Text role="heading" variant="display" color={textColor} numberOfLines={2}>
-          {teamName ?? t('appName')}
-        </Text>
-        <Text color={textColor} style={styles.tagline}>
-          {t('tagline')}
-        </Text>
+        <ContentColumn style={styles.identity}>
+          {logoUri ? (
+            <View style={[styles.tile, {backgroundColor: mediaColors.foreground}]}>
+              <TeamLogo uri={logoUri} label={t('logo', {teamName})} />
+            </View>
+          ) : (
+            <View style={[styles.tile, {backgroundColor: colors.onPrimary}]}>
+              <ScanLine size={28} color={colors.primary} />
+            </View>
+          )}
+          <Text role="heading" variant="display" color={textColor} numberOfLines={2}>
+            {teamName ?? t('appName')}
+          </Text>
+          <Text color={textColor} style={styles.tagline}>
+            {t('tagline')}
+          </Text>
+        </ContentColumn>
       </View>
     </GradientSurface>
   );

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {
+  ContentColumn,
   mediaColors,
   radius,
   Screen,
@@ -19,7 +20,7 @@ export default function StartLayout({children}) {
   const hasImage = branding.startImageUri !== null;
   return (
     <Screen
-      isPadded={false}
+      isFullWidth
       hasTopInset={false}
       isStatusBarLight={hasImage || colors.onPrimary === mediaColors.foreground}
       backgroundColor={colors.surface}
@@ -32,7 +33,7 @@ export default function StartLayout({children}) {
           styles.panel,
           {backgroundColor: colors.surface, paddingBottom: bottomInset + spacing.lg},
         ]}>
-        {children}
+        <ContentColumn style={styles.actions}>{children}</ContentColumn>
       </View>
     </Screen>
   );
@@ -41,10 +42,10 @@ export default function StartLayout({children}) {
 const styles = StyleSheet.create({
   content: {paddingBottom: 0},
   hero: {flexGrow: 1},
+  actions: {gap: spacing.sm},
   panel: {
     minHeight: 184,
     justifyContent: 'center',
-    gap: spacing.sm,
     marginTop: -HERO_OVERLAP,
     padding: spacing.xl,
     borderTopLeftRadius: radius.xl,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Card, mediaColors, Screen, spacing, useTheme} from '../../../design-system';
+import {Card, ContentColumn, mediaColors, Screen, spacing, useTheme} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import BrandHero, {HERO_OVERLAP} from '../components/BrandHero';
 import SignInForm from '../components/SignInForm';
@@ -19,16 +19,18 @@ export default function SignInScreen({navigation, route}) {
     <Screen
       header={isScrolled && statusBarBackground}
       onScroll={({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > spacing.lg)}
-      isPadded={false}
+      isFullWidth
       hasTopInset={false}
       isStatusBarLight={colors.onPrimary === mediaColors.foreground}>
       <BrandHero teamName={teamName} logoUri={logoUri} />
-      <Card style={styles.card}>
-        <SignInForm
-          initialMode={route.params?.mode ?? 'signIn'}
-          onForgotPassword={email => navigation.navigate(ROUTES.PASSWORD_RESET, {email})}
-        />
-      </Card>
+      <ContentColumn>
+        <Card style={styles.card}>
+          <SignInForm
+            initialMode={route.params?.mode ?? 'signIn'}
+            onForgotPassword={email => navigation.navigate(ROUTES.PASSWORD_RESET, {email})}
+          />
+        </Card>
+      </ContentColumn>
     </Screen>
   );
 }

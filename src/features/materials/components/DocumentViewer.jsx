@@ -54,7 +54,7 @@ export default function DocumentViewer({material}) {
   return (
     <Screen
       isScrollable={Boolean(error) || renderStatus === 'failed'}
-      isPadded={false}
+      isFullWidth
       header={<Header title={material.title} actions={shareButton} />}>
       {renderContent()}
     </Screen>

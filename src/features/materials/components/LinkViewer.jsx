@@ -48,7 +48,7 @@ export default function LinkViewer({material: {title, url}}) {
   return (
     <Screen
       isScrollable={isUnavailable || status === 'failed'}
-      isPadded={false}
+      isFullWidth
       header={
         <Header title={title} actions={<IconButton icon={ExternalLink} {...browserAction} />} />
       }>

@@ -82,7 +82,7 @@ export default function CardScanner({
   return (
     <Screen
       isScrollable={false}
-      isPadded={false}
+      isFullWidth
       hasTopInset={false}
       isStatusBarLight
       backgroundColor={mediaColors.background}

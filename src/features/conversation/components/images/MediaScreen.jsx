@@ -37,7 +37,7 @@ export default function MediaScreen({title, action, children}) {
     <Screen
       header={header}
       isScrollable={false}
-      isPadded={false}
+      isFullWidth
       isStatusBarLight
       backgroundColor={mediaColors.background}>
       {children}
