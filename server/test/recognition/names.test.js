@@ -83,3 +83,10 @@ describe('a misread name', () => {
     expect(fields.firstName).toBe('Alexander');
   });
 });
+
+test("keeps the order of a badge's first name in capitals above its last name", () => {
+  expect(extractFromText('^TIBERIU', 'Vrancea', 'Nordlicht Systeme')).toMatchObject({
+    firstName: 'Tiberiu',
+    lastName: 'Vrancea',
+  });
+});

@@ -2,7 +2,9 @@ import {getCountryCallingCode, parsePhoneNumberFromString} from 'libphonenumber-
 import {countDigits, countLetters} from '../text.js';
 import {mobilePrefixes} from '../vocabulary/index.js';
 
+// "Main:", "Toll free"
 const SWITCHBOARD_LABEL = /main|switchboard|zentrale|hotline|standard|free|home|privat|pager/i;
+// "Direct line:", "Direkt"
 const DIRECT_LINE_LABEL = /dire|durchwahl/i;
 // The numbering plan of these regions does not tell mobile numbers apart.
 const NORTH_AMERICAN_REGIONS = ['US', 'CA'];

@@ -1,11 +1,14 @@
 // Relations between boxes of text: {left, right, top, bottom, height}. Gaps are in text heights.
 import {findMaxBy} from '../statistics.js';
 
+const MAX_ROW_OFFSET = 0.6;
+
 const getCenterY = box => (box.top + box.bottom) / 2;
 
 export function isSameRow(first, second) {
   return (
-    Math.abs(getCenterY(first) - getCenterY(second)) < 0.6 * Math.max(first.height, second.height)
+    Math.abs(getCenterY(first) - getCenterY(second)) <
+    MAX_ROW_OFFSET * Math.max(first.height, second.height)
   );
 }
 

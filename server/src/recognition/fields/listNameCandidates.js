@@ -1,4 +1,11 @@
-import {capitalizeWord, foldText, getSimilarity, splitTokens, splitWords} from '../text.js';
+import {
+  capitalizeWord,
+  foldText,
+  getSimilarity,
+  isUpperCase,
+  splitTokens,
+  splitWords,
+} from '../text.js';
 import {firstNames, lastNames, roleMailboxes} from '../vocabulary/index.js';
 import {findBelow, findRight, hasSimilarHeight, joinBoxes} from './geometry.js';
 import {hasLegalForm} from './legalForms.js';
@@ -30,7 +37,7 @@ export function parseMailboxName(localPart) {
   return name && !hasBusinessWord(name.lastName) ? name : undefined;
 }
 
-function findStackedPair(segment, segments) {
+function findStackedPair(segment, segments, {isBadge}) {
   const below = findBelow(segment, segments, MAX_ROW_GAP);
   if (!below) {
     return undefined;
@@ -44,6 +51,11 @@ function findStackedPair(segment, segments) {
     countTokens(below) <= 3 &&
     segment.height > below.height &&
     hasSimilarHeight(segment, below, MAX_BADGE_HEIGHT_RATIO);
+  if (isBadge && isBadgeName && isUpperCase(segment.text) && !isUpperCase(below.text)) {
+    // parsePersonName takes the only word in capitals as the last name, as in `PROBE Alex`.
+    const firstName = segment.text.replace(/\p{L}+/gu, capitalizeWord);
+    return {...joinBoxes(segment, below), text: `${firstName} ${below.text}`};
+  }
   return isWrapped || isBadgeName ? joinBoxes(segment, below) : undefined;
 }
 
@@ -91,7 +103,7 @@ function parseSingleFirstName(segment, {localPart, textHeight}) {
  */
 export function listNameCandidates(segments, context) {
   const pairs = segments.flatMap(segment => [
-    findStackedPair(segment, segments),
+    findStackedPair(segment, segments, context),
     findAdjacentPair(segment, segments),
   ]);
   const isCompany = ({text}) =>

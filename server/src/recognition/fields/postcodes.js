@@ -6,6 +6,7 @@ const createPattern = source =>
 
 // D-, CH -, and a lost hyphen: FI, "A "
 const COUNTRY_PREFIX = '(?:[A-Z][A-Z1]{0,2} ?[-–] ?|F[IL]|^(?:[AD]|CH) )?';
+// The "D-" of D-01067, the "CH " of CH 8001, and brackets
 const PRINTED_COUNTRY_PREFIX = /^[A-Z][A-Z1]{0,2} ?[-–] ?|^F[IL]|^[A-Z]+ |[()]/gi;
 
 /** `score` is how rarely the format occurs outside an address. The patterns allow misreadings. */

@@ -12,6 +12,8 @@ import {fitLine, scaleLine} from './fitLine.js';
 const COARSE_FACTOR = 3;
 const MIN_IMAGE_SIZE = 24;
 const MAX_LINE_COUNT = 36;
+const MIN_SHARED_HEIGHT_RATIO = 0.68;
+const MAX_FAINT_CONTRAST = 0.45;
 // In line heights. A crowded card has about 300.
 const MAX_TOTAL_LENGTH = 700;
 const MIN_SCORE = 8;
@@ -45,7 +47,7 @@ function isTexture(line, textContrast) {
   if (relativeContrast < (line.isOnCard ? 0.25 : 0.5)) {
     return !isRegular || line.score < MIN_FAINT_SCORE;
   }
-  return (relativeContrast < 0.45 || !line.isOnCard) && line.score < MIN_FAINT_SCORE;
+  return (relativeContrast < MAX_FAINT_CONTRAST || !line.isOnCard) && line.score < MIN_FAINT_SCORE;
 }
 
 /** Tells whether two overlapping lines are the same text, found at two scales or in two pieces. */
@@ -54,7 +56,7 @@ function isSameText(first, second) {
   const sharedHeight = getOverlapArea(first, second) / sharedWidth;
   return (
     first.isDark === second.isDark &&
-    sharedHeight > 0.68 * Math.max(getHeight(first), getHeight(second))
+    sharedHeight > MIN_SHARED_HEIGHT_RATIO * Math.max(getHeight(first), getHeight(second))
   );
 }
 

@@ -15,7 +15,9 @@ const URL_HOST = /^(?:\w+:\/\/)?([^/?#]*)/;
 const SOCIAL_SHORT_DOMAINS = ['lnkd.in', 'wa.me', 't.me', 'youtu.be'];
 // `01067`, `01-067`
 const NUMERIC_POSTCODE = /^\d[\d -]{2,}\d$/;
+// `TYPE=CELL`, `X-ABLabel:Mobile`
 const MOBILE_TYPE = /cell|mobil|handy|iphone/i;
+// `TYPE=workfax`
 const NON_VOICE_TYPE = /fax|pager/i;
 
 const hasDigit = text => /\d/.test(text);
