@@ -45,6 +45,7 @@ function createSnapshot() {
       startImageId: null,
       consentText: 'I agree that Acme stores my contact details.',
       mailFooter: '',
+      disabledStages: [],
       privacyUrl: '',
       language: 'en',
       inviteCode: 'K7M4QX',

@@ -34,6 +34,17 @@ test('report with a colleague', async ({team, openDevice, saveScreenshot}) => {
   await saveScreenshot(page, 'report-copy');
 });
 
+test('report setup', async ({team, openDevice, saveScreenshot}) => {
+  const device = await openDevice(team.admin);
+  const {page, t} = device;
+  const {openTeamAdmin, getRow} = createConversationScreens(device);
+  await openTeamAdmin();
+  await getRow(t('report:setup.title')).click();
+  await page.getByRole('switch', {name: t('report:stages.consent')}).click();
+  await page.getByRole('switch', {checked: false}).waitFor();
+  await saveScreenshot(page, 'report-setup');
+});
+
 test('report stages', async ({team, openDevice, saveScreenshot}) => {
   const {questions, criteria} = await setUpReport(team);
   const contact = {...VISITOR, email: createUniqueAddress(), phone: '+49 40 5550 1280'};

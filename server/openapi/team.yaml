@@ -42,6 +42,7 @@ paths:
                 primaryColor: {type: string}
                 consentText: {type: string}
                 mailFooter: {type: string}
+                disabledStages: {$ref: '#/components/schemas/DisabledStages'}
                 privacyUrl: {type: string, nullable: true}
                 memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
       responses:
@@ -169,6 +170,7 @@ components:
           startImageId,
           consentText,
           mailFooter,
+          disabledStages,
           privacyUrl,
           language,
           memberFiguresAudience,
@@ -185,6 +187,7 @@ components:
         startImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
         consentText: {type: string}
         mailFooter: {type: string}
+        disabledStages: {$ref: '#/components/schemas/DisabledStages'}
         privacyUrl: {type: string, description: Empty when unset.}
         language: {$ref: './common.yaml#/components/schemas/Language'}
         memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
@@ -202,6 +205,11 @@ components:
         members' targets.
       type: string
       enum: [everyone, admins, nobody]
+    DisabledStages:
+      description: The optional stages that the team's reports do not ask for.
+      type: array
+      uniqueItems: true
+      items: {type: string, enum: [nextStep, consent, material]}
     Criterion:
       type: object
       additionalProperties: false

@@ -48,6 +48,7 @@ export const ROUTES = Object.freeze({
   GUIDE_EDITOR: 'GuideEditor', // {eventId?}
   QUESTION_EDITOR: 'QuestionEditor', // {eventId, questionId?}
   GUIDE_PREVIEW: 'GuidePreview', // {eventId}
+  REPORT_STAGES: 'ReportStages',
   CRITERIA_EDITOR: 'CriteriaEditor',
   CONSENT_EDITOR: 'ConsentEditor',
   MAIL_TEMPLATES: 'MailTemplates',

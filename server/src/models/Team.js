@@ -15,6 +15,7 @@ export const Team = sequelize.define(
     startImageId: DataTypes.UUID,
     primaryColor: DataTypes.TEXT,
     consentText: DataTypes.TEXT,
+    disabledStages: {type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: []},
     mailFooter: {type: DataTypes.TEXT, defaultValue: ''},
     privacyUrl: {type: DataTypes.TEXT, defaultValue: ''},
     memberFiguresAudience: {type: DataTypes.TEXT, defaultValue: 'everyone'},

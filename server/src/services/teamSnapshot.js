@@ -23,6 +23,7 @@ const TEAM_ATTRIBUTES = [
   'primaryColor',
   'startImageId',
   'consentText',
+  'disabledStages',
   'mailFooter',
   'privacyUrl',
   'language',

@@ -23,6 +23,7 @@ const TEAM_FIELD_PARSERS = {
   memberFiguresAudience: keepValue,
   logoId: keepValue,
   startImageId: keepValue,
+  disabledStages: keepValue,
   primaryColor: parseColor,
   consentText: (field, value) =>
     parseParagraphs(field, value, {maxLength: LIMITS.consentTextLength}),

@@ -50,6 +50,16 @@ describe('snapshot', () => {
 });
 
 describe('team fields', () => {
+  test('stores the disabled report stages', async () => {
+    const {admin} = await createTeam();
+
+    const {body} = await requestAs(admin)
+      .patch('/team')
+      .send({disabledStages: ['consent']});
+
+    expect(body.team.disabledStages).toEqual(['consent']);
+  });
+
   test.each([
     ['primaryColor', ' f80 ', '#FF8800'],
     ['privacyUrl', 'acme.example/privacy', 'https://acme.example/privacy'],

@@ -48,6 +48,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       startImageId: null,
       consentText: 'I agree that Acme stores my contact details.',
       mailFooter: '',
+      disabledStages: [],
       privacyUrl: '',
       language: 'en',
       inviteCode: role === 'admin' ? 'K7M4QX' : null,

@@ -13,6 +13,7 @@ import {
   Building2,
   CalendarDays,
   Eye,
+  ClipboardList,
   ListChecks,
   Lock,
   Mail,
@@ -81,6 +82,7 @@ export default function TeamAdminScreen({navigation}) {
           t('admin.questionCount', {count: questions.length}),
         )}
         {renderRow('admin.criteria', Star, ROUTES.CRITERIA_EDITOR, criteria.length)}
+        {renderRow('report:setup.title', ClipboardList, ROUTES.REPORT_STAGES)}
         {renderRow('admin.templates', Mail, ROUTES.MAIL_TEMPLATES, templates.length)}
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
