@@ -6,7 +6,15 @@ import {parseHost} from '../fields/hosts.js';
 import {hasLegalForm} from '../fields/legalForms.js';
 import {parsePersonName} from '../fields/parsePersonName.js';
 import {splitTokens} from '../text.js';
-import {addressUnits, degrees, honorifics, jobTitles, socialNetworks} from '../vocabulary/index.js';
+import {
+  addressUnits,
+  degrees,
+  firstNames,
+  honorifics,
+  jobTitles,
+  legalForms,
+  socialNetworks,
+} from '../vocabulary/index.js';
 
 // `alex@probe.example`, `https://probe.example`, `Stand 12`
 const NON_NAME_CHARACTER = /[@/:\d]/;
@@ -55,13 +63,28 @@ function splitFullName(fullName) {
   return parsePersonName(firstSegment ?? '') ?? {lastName: firstSegment};
 }
 
+/** Returns `Alex Probe` for `Alex Probe, Nordlicht GmbH`, but keeps `Alex Probe, Inc.` whole. */
+function removeAffiliation(text) {
+  const [person, affiliation = ''] = text.split(',');
+  const [personTokens, affiliationTokens] = [person, affiliation].map(splitTokens);
+  const isPerson =
+    personTokens.length > 1 && firstNames.has(personTokens[0]) && !hasLegalForm(person);
+  const isAffiliation =
+    affiliationTokens.length > 0 &&
+    !firstNames.has(affiliationTokens[0]) &&
+    !legalForms.has(affiliation);
+  return isPerson && isAffiliation ? person : text;
+}
+
 /**
  * Generators put the whole name into either component, and a company or an address into both.
  * @returns {{firstName?: string, lastName?: string, company?: string}}
  */
 export function interpretName({firstName, lastName, fullName}) {
   const hasBothComponents = Boolean(firstName && lastName);
-  const text = hasBothComponents ? `${firstName} ${lastName}` : fullName || firstName || lastName;
+  const text = hasBothComponents
+    ? `${firstName} ${lastName}`
+    : removeAffiliation(fullName || firstName || lastName || '');
   if (!text || NON_NAME_CHARACTER.test(text)) {
     return hasBothComponents && fullName ? interpretName({fullName}) : {};
   }
