@@ -1,5 +1,12 @@
 import {clearDeletion, createTombstone} from '../lead.js';
-import {getFieldValue, isContentField, isSameFieldValue, UNSEEN_VERSION} from '../leadFields.js';
+import {
+  FOLLOW_UP_FIELD,
+  getFieldValue,
+  hasUnseenWrite,
+  isContentField,
+  isSameFieldValue,
+  UNSEEN_VERSION,
+} from '../leadFields.js';
 import {mergeLeads} from '../merge.js';
 import {canDeleteLead} from '../permissions.js';
 import {applyOperation} from './applyOperation.js';
@@ -32,9 +39,9 @@ function getRedirectedContext(context, leadId) {
   return {...context, deviceId: `${context.deviceId}/${leadId}`};
 }
 
-/** Preserves the values of `survivor` that the member chose to replace and `lead` still has. */
-function preserveUnreplacedValues(lead, survivor, operation, context) {
-  return operation.payload.sourceFields
+/** Preserves the values of `survivor` that the device replaced in `fields` and `lead` still has. */
+function preserveUnreplacedValues(lead, survivor, fields, operation, context) {
+  return fields
     .filter(isContentField)
     .filter(field =>
       isSameFieldValue(field, getFieldValue(lead, field), getFieldValue(survivor, field)),
@@ -46,7 +53,13 @@ function preserveUnreplacedValues(lead, survivor, operation, context) {
 }
 
 function skipMerge(survivor, operation, context) {
-  const lead = preserveUnreplacedValues(survivor, survivor, operation, context);
+  const lead = preserveUnreplacedValues(
+    survivor,
+    survivor,
+    operation.payload.sourceFields,
+    operation,
+    context,
+  );
   return lead === survivor ? [] : [lead];
 }
 
@@ -77,7 +90,13 @@ function applyMerge(getLead, operation, context) {
   };
   const mergeContext = isRedirected ? getRedirectedContext(context, survivorId) : context;
   const mergedLead = mergeLeads(survivor, source, choices, mergeContext);
-  const lead = preserveUnreplacedValues(mergedLead, survivor, operation, context);
+  // The device may have received an open follow-up after the comparison, which replaces a done one.
+  const isFollowUpInDoubt =
+    survivor.isFollowUpDone && hasUnseenWrite(source, FOLLOW_UP_FIELD, operation.version, context);
+  const replacedFields = isFollowUpInDoubt
+    ? [...new Set([...sourceFields, FOLLOW_UP_FIELD])]
+    : sourceFields;
+  const lead = preserveUnreplacedValues(mergedLead, survivor, replacedFields, operation, context);
   return [clearDeletion(lead), createTombstone(source, survivor.id)];
 }
 

@@ -131,3 +131,13 @@ describe('a late operation on the source', () => {
     expect(commitToLeads(leads, buildOperation(op, {}, {leadId: SOURCE.id}))).toEqual(leads);
   });
 });
+
+test("keeps a done follow-up restorable when the source's changed after the comparison", () => {
+  const survivor = {...SURVIVOR, nextStep: 'Call', isFollowUpDone: true};
+  const source = commitUpdate(SOURCE, {nextStep: 'Visit', isFollowUpDone: true}, OWNER);
+  const mergedLeads = commitToLeads([survivor, source], buildMerge(survivor, SOURCE), COLLEAGUE);
+
+  const [lead] = commitEdit(mergedLeads, survivor, {nextStep: 'Send a quote'});
+
+  expect(listEarlierValues(lead).map(({value}) => value.nextStep)).toContain('Call');
+});
