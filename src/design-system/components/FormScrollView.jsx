@@ -14,7 +14,7 @@ export default function FormScrollView({ref, contentStyle, onScroll, children, .
   const hasFocusRef = useRef(false);
 
   function revealFocusedInput() {
-    if (!hasFocusRef.current) {
+    if (!hasFocusRef.current || !contentRef.current) {
       return;
     }
     const input = TextInput.State.currentlyFocusedInput();
@@ -44,7 +44,8 @@ export default function FormScrollView({ref, contentStyle, onScroll, children, .
 
   function handleFocusChange(hasFocus) {
     hasFocusRef.current = hasFocus;
-    revealFocusedInput();
+    // An input can take the focus before it, or its error, has been laid out.
+    requestAnimationFrame(revealFocusedInput);
   }
 
   return (
