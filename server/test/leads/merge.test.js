@@ -1,3 +1,4 @@
+import {createLead} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
 import {Media} from '../../src/models/index.js';
@@ -56,7 +57,7 @@ test('leaves one lead when two merges run in opposite directions', async () => {
 
 test('merges a lead that the same batch creates', async () => {
   const creation = createLeadOperation(event, {lastName: 'Probe', title: 'Buyer'});
-  const merge = createMergeOperation(survivor, {id: creation.leadId, version: 0});
+  const merge = createMergeOperation(survivor, createLead({id: creation.leadId}));
 
   await pushOperations(member, [creation, merge]);
 
