@@ -95,11 +95,11 @@ export function getLastWrite(lead, field) {
   return lead.fieldWrites[field] ?? {version: 0, deviceId: null, memberId: lead.ownerId};
 }
 
-/** Tells whether the field was set after `seenVersion`, and not by the device that asks. */
-export function hasUnseenWrite(lead, field, seenVersion, {deviceId}) {
+/** Tells whether the field was set after `observedVersion`, and not by the device that asks. */
+export function hasUnseenWrite(lead, field, observedVersion, {deviceId}) {
   const isUnset = !lead.fieldWrites[field] && isEmptyValue(getFieldValue(lead, field));
   const lastWrite = getLastWrite(lead, field);
-  return !isUnset && lastWrite.deviceId !== deviceId && lastWrite.version > seenVersion;
+  return !isUnset && lastWrite.deviceId !== deviceId && lastWrite.version > observedVersion;
 }
 
 /**

@@ -68,14 +68,19 @@ export function createMergeChange(survivor, source, pickedFields) {
   const isFollowUpReplaced =
     survivor.isFollowUpDone && hasFollowUp(source) && !source.isFollowUpDone;
   const sourceFields = isFollowUpReplaced ? [...pickedFields, FOLLOW_UP_FIELD] : pickedFields;
-  const keptFields = getMergeableFields([survivor, source]).filter(
+  const retainedFields = getMergeableFields([survivor, source]).filter(
     field => hasDifferingValues(survivor, source, field) && !sourceFields.includes(field),
   );
   return {
     op: 'lead.merge',
     leadId: source.id,
     version: source.version,
-    payload: {survivorId: survivor.id, survivorVersion: survivor.version, sourceFields, keptFields},
+    payload: {
+      survivorId: survivor.id,
+      survivorVersion: survivor.version,
+      sourceFields,
+      retainedFields,
+    },
   };
 }
 
@@ -92,12 +97,12 @@ function isTakenFromSource(survivor, source, field, sourceFields) {
 
 /**
  * The write belongs to the merging device only if that device has seen both leads' values.
- * Otherwise its next edit of the field conflicts, like that of any other device. For `keptFields`,
+ * Otherwise its next edit of the field conflicts, like that of any other device. For `retainedFields`,
  * the device shows another value than the source's.
  */
 function getWriterDeviceId(survivor, source, field, choices, context) {
   const isUnseen =
-    choices.keptFields?.includes(field) ||
+    choices.retainedFields?.includes(field) ||
     hasUnseenWrite(survivor, field, choices.survivorVersion, context) ||
     hasUnseenWrite(source, field, choices.sourceVersion, context);
   return isUnseen ? null : context.deviceId;

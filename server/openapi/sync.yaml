@@ -161,7 +161,7 @@ components:
           properties:
             survivorId: {$ref: './common.yaml#/components/schemas/Id'}
             survivorVersion: {type: integer, minimum: 0}
-            keptFields:
+            retainedFields:
               description: The differing fields for which the member's device shows the survivor's value.
               type: array
               items: {type: string}

@@ -65,7 +65,7 @@ function skipMerge(survivor, operation, context) {
 
 /** Merges nothing when the survivor is erased, or the source is already part of a merge. */
 function applyMerge(getLead, operation, context) {
-  const {survivorId, survivorVersion, sourceFields, keptFields} = operation.payload;
+  const {survivorId, survivorVersion, sourceFields, retainedFields} = operation.payload;
   const source = getLead(getSurvivorId(getLead, operation.leadId));
   const survivor = getLead(getSurvivorId(getLead, survivorId));
   assertLeadExists(source, operation.leadId);
@@ -84,7 +84,7 @@ function applyMerge(getLead, operation, context) {
   const isRedirected = survivor.id !== survivorId;
   const choices = {
     sourceFields,
-    keptFields,
+    retainedFields,
     sourceVersion: operation.version,
     survivorVersion: isRedirected ? UNSEEN_VERSION : survivorVersion,
   };

@@ -78,9 +78,9 @@ function keepCurrentValue(lead, {field, value}, operation, context) {
   const isRestoredUnseen =
     hasUnseenWrite(lead, field, operation.version, context) &&
     isSameFieldValue(field, getFieldValue(lead, field), value);
-  const keptRecord = lead.earlierValues.filter(record => record.field === field).at(-1);
-  return isRestoredUnseen && keptRecord.reason === 'restore'
-    ? updateEarlierValues(lead, field, keptRecord.value, {reason: 'conflict', isOpen: true})
+  const retainedRecord = lead.earlierValues.filter(record => record.field === field).at(-1);
+  return isRestoredUnseen && retainedRecord.reason === 'restore'
+    ? updateEarlierValues(lead, field, retainedRecord.value, {reason: 'conflict', isOpen: true})
     : updateEarlierValues(lead, field, value, {isOpen: false});
 }
 

@@ -134,8 +134,8 @@ describe('a restore', () => {
 
   test('wins when it arrives after another member chose to keep', () => {
     const lead = buildConflictedLead();
-    const keptLead = commitOperation(lead, buildResolution(lead, 'keep'), COLLEAGUE);
-    expect(commitOperation(keptLead, buildResolution(lead, 'restore')).title).toBe('Buyer');
+    const retainedLead = commitOperation(lead, buildResolution(lead, 'keep'), COLLEAGUE);
+    expect(commitOperation(retainedLead, buildResolution(lead, 'restore')).title).toBe('Buyer');
   });
 
   test('conflicts with a choice to keep that arrives after it', () => {

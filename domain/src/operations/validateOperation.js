@@ -82,7 +82,7 @@ const PAYLOAD_RULES = new Map(
       survivorId: ID,
       survivorVersion: VERSION,
       sourceFields: FIELD_KEYS,
-      keptFields: allowAbsent(FIELD_KEYS),
+      retainedFields: allowAbsent(FIELD_KEYS),
     },
     'lead.discard': {},
     'lead.delete': {},

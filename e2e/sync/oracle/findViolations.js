@@ -84,9 +84,9 @@ function findUnseenDiscardedEntries({journal, leads}) {
     if (removals.some(({op}) => op === 'lead.delete')) {
       return [];
     }
-    const seenItems = [...removals.flatMap(({items}) => items), ...journal.replacements];
+    const observedItems = [...removals.flatMap(({items}) => items), ...journal.replacements];
     return filterByLead(journal.entries, lead, leads).filter(
-      entry => !includesItem(seenItems, entry),
+      entry => !includesItem(observedItems, entry),
     );
   });
 }

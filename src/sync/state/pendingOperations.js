@@ -22,8 +22,8 @@ function limitSeenVersion(lead, operation) {
   if (!hidesUnseenValue(lead, operation)) {
     return lead;
   }
-  const seenVersion = lead.id === operation.leadId ? operation.version : 0;
-  return {...lead, version: Math.min(lead.version, seenVersion)};
+  const observedVersion = lead.id === operation.leadId ? operation.version : 0;
+  return {...lead, version: Math.min(lead.version, observedVersion)};
 }
 
 function predictChanges(getLead, operation, context) {
