@@ -29,6 +29,7 @@ export {default as OptionRow} from './components/OptionRow';
 export {default as PermissionDeniedState} from './components/PermissionDeniedState';
 export {default as Pressable} from './components/Pressable';
 export {default as ProgressBar} from './components/ProgressBar';
+export {default as QrCode} from './components/QrCode';
 export {default as Row} from './components/Row';
 export {default as Screen} from './components/Screen';
 export {default as SearchBar} from './components/SearchBar';

@@ -40,4 +40,7 @@ export const mediaColors = {
   control: 'rgba(60, 60, 68, 0.72)',
 };
 
+// The same in both themes: some scanners cannot read an inverted code.
+export const qrCodeColors = {dark: '#000000', light: WHITE};
+
 export const avatarHues = ['#0F766E', '#4338CA', '#BE185D', '#B45309', '#0369A1', '#7E22CE'];
