@@ -22,6 +22,12 @@ export const CONTACT_FIELDS = Object.freeze([
   'country',
 ]);
 
+/** What a barcode holds beside contact data. `badgeCode` can be an entry ticket: never mail it. */
+export const CODE_FIELDS = Object.freeze(['badgeCode', 'profileUrl']);
+
+/** The fields that `normalizeContactField` and `getContactFieldError` accept. */
+export const PERSON_FIELDS = Object.freeze([...CONTACT_FIELDS, ...CODE_FIELDS]);
+
 const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00c0-\u1fff\u3040-\ud7ff-]{1,63}$/i;
 const EMAIL_LOCAL_SEGMENT = /^[a-z0-9\u00c0-\u1fff!#$%&'*+/=?^_`{|}~-]+$/i;
 const URL_SCHEME = /^[a-z][a-z0-9+-]*:(?!\d)/i;
@@ -81,6 +87,21 @@ export function isValidUrl(value) {
   return Boolean(match) && isValidDomain(match[1]);
 }
 
+/** A barcode separates its tokens with control characters, which become spaces. */
+function normalizeBadgeCode(value) {
+  return normalizeLine(value.replace(/\p{Cc}/gu, ' '));
+}
+
+/** Returns the form in which two badge codes are compared. Code 39 has only capitals. */
+export function getBadgeCodeKey(value) {
+  return normalizeBadgeCode(value).toLowerCase();
+}
+
+const URL_FORMAT = {
+  normalize: normalizeUrl,
+  getError: value => (isValidUrl(value) ? null : 'INVALID_URL'),
+};
+
 const FIELD_FORMATS = {
   email: {
     normalize: normalizeEmail,
@@ -91,7 +112,13 @@ const FIELD_FORMATS = {
     getError: value => getPhoneError(splitPhoneExtension(value).phone),
   },
   mobile: {normalize: normalizePhone, getError: getPhoneError},
-  website: {normalize: normalizeUrl, getError: value => (isValidUrl(value) ? null : 'INVALID_URL')},
+  website: URL_FORMAT,
+  profileUrl: {...URL_FORMAT, maxLength: LIMITS.urlLength},
+  badgeCode: {
+    normalize: normalizeBadgeCode,
+    getError: () => null,
+    maxLength: LIMITS.badgeCodeLength,
+  },
 };
 
 export function normalizeContactField(field, value) {
@@ -105,16 +132,25 @@ export function normalizeContactField(field, value) {
  */
 export function getContactFieldError(field, value) {
   const normalizedValue = normalizeContactField(field, value);
-  if (exceedsLength(normalizedValue, LIMITS.contactFieldLength)) {
+  const format = FIELD_FORMATS[field];
+  if (exceedsLength(normalizedValue, format?.maxLength ?? LIMITS.contactFieldLength)) {
     return 'TOO_LONG';
   }
-  const format = FIELD_FORMATS[field];
   return format && normalizedValue !== '' ? format.getError(normalizedValue) : null;
 }
 
-/** A lead needs a last name or a company. */
-export function hasIdentity({lastName, company}) {
+export function hasName({lastName, company}) {
   return normalizeLine(lastName) !== '' || normalizeLine(company) !== '';
+}
+
+/** A lead needs a last name, a company or a badge code. */
+export function hasIdentity(contact) {
+  return hasName(contact) || normalizeBadgeCode(contact.badgeCode ?? '') !== '';
+}
+
+/** Tells whether only its badge code identifies the lead, until a card or a list completes it. */
+export function isAwaitingDetails(lead) {
+  return lead.badgeCode !== '' && !hasName(lead);
 }
 
 export function getFullName({firstName, lastName}) {

@@ -1,9 +1,9 @@
-import {getEmailKey} from './contact.js';
+import {getBadgeCodeKey, getEmailKey} from './contact.js';
 import {foldUmlauts, normalizeLine} from './text.js';
 
 /** Two contacts are likely duplicates when they share a key. */
-export function getDuplicateKeys({email, firstName, lastName, company}) {
-  const keys = [];
+export function getDuplicateKeys({email, firstName, lastName, company, badgeCode}) {
+  const keys = badgeCode ? [`badge:${getBadgeCodeKey(badgeCode)}`] : [];
   const emailKey = getEmailKey(email);
   if (emailKey !== '') {
     keys.push(`email:${emailKey}`);

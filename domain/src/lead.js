@@ -1,9 +1,9 @@
-import {CONTACT_FIELDS} from './contact.js';
+import {PERSON_FIELDS} from './contact.js';
 import {NO_FOLLOW_UP} from './followUps.js';
 
 export const ATTACHMENT_KINDS = Object.freeze(['photo', 'voice', 'sketch', 'signature']);
 
-const EMPTY_CONTACT = Object.fromEntries(CONTACT_FIELDS.map(field => [field, '']));
+const EMPTY_CONTACT = Object.fromEntries(PERSON_FIELDS.map(field => [field, '']));
 
 /**
  * Returns an empty lead. Version 0 means that the server has not stored it. `compactLead` omits

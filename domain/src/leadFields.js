@@ -1,5 +1,5 @@
 import {getSelectedOptions} from './answers.js';
-import {CONTACT_FIELDS} from './contact.js';
+import {PERSON_FIELDS} from './contact.js';
 import {FOLLOW_UP_FIELDS, getFollowUp, NO_FOLLOW_UP} from './followUps.js';
 import {joinPhoneExtension, splitPhoneExtension} from './phones.js';
 
@@ -26,7 +26,7 @@ export function getRatingField(criterionId) {
 /** Tells whether `field` is the key of a contact field, the follow-up, an answer or a rating. */
 export function isContentField(field) {
   return (
-    [...CONTACT_FIELDS, FOLLOW_UP_FIELD].includes(field) || /^(answers|ratings)\.\w/.test(field)
+    [...PERSON_FIELDS, FOLLOW_UP_FIELD].includes(field) || /^(answers|ratings)\.\w/.test(field)
   );
 }
 

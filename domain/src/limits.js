@@ -5,6 +5,7 @@ export const LIMITS = Object.freeze({
   contactFieldLength: 254,
   nameLength: 120,
   urlLength: 2000,
+  badgeCodeLength: 2000,
   passwordMinLength: 8,
   // bcrypt ignores every byte after the 72nd.
   passwordMaxBytes: 72,

@@ -1,5 +1,5 @@
 import {addCardPhoto, getPrimaryCardPhoto} from './cardPhotos.js';
-import {CONTACT_FIELDS} from './contact.js';
+import {PERSON_FIELDS} from './contact.js';
 import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
 import {hasFollowUp} from './followUps.js';
 import {sortByCreation} from './lead.js';
@@ -22,7 +22,7 @@ function getMergeableFields(leads) {
     ...lead.answers.map(answer => getAnswerField(answer.questionId)),
     ...lead.ratings.map(rating => getRatingField(rating.criterionId)),
   ]);
-  return [...CONTACT_FIELDS, FOLLOW_UP_FIELD, ...new Set(recordFields)];
+  return [...PERSON_FIELDS, FOLLOW_UP_FIELD, ...new Set(recordFields)];
 }
 
 function hasDifferingValues(survivor, source, field) {

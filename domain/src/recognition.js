@@ -1,7 +1,7 @@
 import {listPendingCardPhotos, setCardPhotoStatus} from './cardPhotos.js';
-import {CONTACT_FIELDS, hasIdentity} from './contact.js';
+import {CODE_FIELDS, hasIdentity, PERSON_FIELDS} from './contact.js';
 import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
-import {getFieldValue, writeField} from './leadFields.js';
+import {getFieldValue, getLastWrite, writeField} from './leadFields.js';
 import {foldAccents} from './text.js';
 
 const RECOGNITION_WRITER = {memberId: null, deviceId: null};
@@ -48,9 +48,16 @@ function isSimilarText(firstText, secondText) {
   return getKey(firstText) === getKey(secondText);
 }
 
+/** A decoded value cannot be misread, so it is not marked, and follows the lead's review state. */
+function isUnreviewedValue(lead, field) {
+  return CODE_FIELDS.includes(field)
+    ? lead[field] !== '' && !lead.isReviewed && getLastWrite(lead, field).memberId === null
+    : lead.recognizedFields.includes(field);
+}
+
 /** Any photo fills an untouched empty field. The primary one also replaces unreviewed values. */
 function isOpenToRecognition(lead, field, photo) {
-  return lead.recognizedFields.includes(field)
+  return isUnreviewedValue(lead, field)
     ? photo.id === lead.cardImageId
     : lead[field] === '' && !lead.fieldWrites[field];
 }
@@ -69,7 +76,9 @@ function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
     return isDifferent ? addEarlierValue(lead, {...record, value, isOpen: true}) : lead;
   }
   const writtenLead = writeField(lead, field, value, RECOGNITION_WRITER);
-  const filledLead = markRecognized(writtenLead, field, isUncertain);
+  const filledLead = CODE_FIELDS.includes(field)
+    ? writtenLead
+    : markRecognized(writtenLead, field, isUncertain);
   return isDifferent && currentValue !== ''
     ? addEarlierValue(filledLead, {...record, value: currentValue, isOpen: false})
     : filledLead;
@@ -85,7 +94,7 @@ export function applyRecognition(lead, {cardImageId, fields, uncertainFields}) {
   if (!photo) {
     return lead;
   }
-  const results = CONTACT_FIELDS.filter(field => fields[field]).map(field => ({
+  const results = PERSON_FIELDS.filter(field => fields[field]).map(field => ({
     field,
     value: getFieldValue(fields, field),
     isUncertain: uncertainFields.includes(field),

@@ -1,4 +1,4 @@
-import {CONTACT_FIELDS} from './contact.js';
+import {PERSON_FIELDS} from './contact.js';
 import {getFieldValue} from './leadFields.js';
 import {normalizePhone, splitPhoneExtension} from './phones.js';
 import {readAnswers} from './readAnswers.js';
@@ -6,7 +6,7 @@ import {foldAccents, foldUmlauts, normalizeLine} from './text.js';
 
 const NAME_FIELDS = ['firstName', 'lastName', 'company'];
 const PHONE_FIELDS = ['phone', 'mobile'];
-const DETAIL_FIELDS = [...CONTACT_FIELDS.filter(field => !NAME_FIELDS.includes(field)), 'nextStep'];
+const DETAIL_FIELDS = [...PERSON_FIELDS.filter(field => !NAME_FIELDS.includes(field)), 'nextStep'];
 const TEXT_ANSWER_TYPES = ['single', 'multi', 'text'];
 
 const APOSTROPHES = /['‘`´ʼ]/g;
@@ -135,7 +135,7 @@ export function createLeadSearch(query) {
       if (!detail) {
         return null;
       }
-      const isContactField = CONTACT_FIELDS.includes(detail.field);
+      const isContactField = PERSON_FIELDS.includes(detail.field);
       return isContactField ? detail : {...detail, text: createExcerpt(detail.text, isMatch)};
     },
   };

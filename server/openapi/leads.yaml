@@ -209,6 +209,8 @@ components:
         city: {type: string}
         postcode: {type: string}
         country: {type: string}
+        badgeCode: {type: string, description: The text of a badge's barcode. It can be a ticket.}
+        profileUrl: {type: string, description: A link from a code. The server never opens it.}
         cardImageId: {$ref: './common.yaml#/components/schemas/Id'}
         cardAddedBy: {$ref: '#/components/schemas/MemberIndex'}
         cardAddedAt:

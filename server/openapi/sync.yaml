@@ -119,6 +119,8 @@ components:
         city: {type: string}
         postcode: {type: string}
         country: {type: string}
+        badgeCode: {type: string}
+        profileUrl: {type: string}
         nextStep: {type: string}
         isReviewed: {type: boolean}
         favorite: {type: boolean}

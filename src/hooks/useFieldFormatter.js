@@ -1,4 +1,4 @@
-import {CONTACT_FIELDS, createFieldFormatter} from '@fairjot/domain';
+import {createFieldFormatter, PERSON_FIELDS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useFormatters} from '../i18n';
@@ -21,8 +21,6 @@ export function useFieldFormatter() {
     getMemberName: memberId =>
       members.find(member => member.id === memberId)?.displayName ?? t('formerMember'),
     getPropertyLabel: property =>
-      t(
-        CONTACT_FIELDS.includes(property) ? `common:fields.${property}` : `otherFields.${property}`,
-      ),
+      t(PERSON_FIELDS.includes(property) ? `common:fields.${property}` : `otherFields.${property}`),
   });
 }

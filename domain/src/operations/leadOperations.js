@@ -1,4 +1,4 @@
-import {CONTACT_FIELDS, hasIdentity, normalizeContactField} from '../contact.js';
+import {hasIdentity, normalizeContactField, PERSON_FIELDS} from '../contact.js';
 import {FOLLOW_UP_FIELDS, getFollowUp} from '../followUps.js';
 import {createLead} from '../lead.js';
 import {FOLLOW_UP_FIELD, hasUnseenWrite, setFieldValue, writeField} from '../leadFields.js';
@@ -7,7 +7,7 @@ import {writeFieldWithConflictCheck} from './conflicts.js';
 import {OperationError} from './OperationError.js';
 
 function normalizeField(field, value) {
-  if (CONTACT_FIELDS.includes(field)) {
+  if (PERSON_FIELDS.includes(field)) {
     return normalizeContactField(field, value);
   }
   return field === 'nextStep' ? normalizeParagraphs(value) : value;
@@ -19,7 +19,7 @@ function assertIdentity(lead) {
   if (!lead.cardImageId && !hasIdentity(lead)) {
     throw new OperationError(
       'NAME_REQUIRED',
-      `Lead ${lead.id} needs a lastName or a company`,
+      `Lead ${lead.id} needs a lastName, a company or a badgeCode`,
       'lastName',
     );
   }
@@ -78,7 +78,7 @@ export function updateLead(lead, operation, context) {
   for (const [field, value] of listWrites(lead, fields)) {
     updatedLead = writeFieldWithConflictCheck(updatedLead, field, value, operation, context);
   }
-  if ('lastName' in fields || 'company' in fields) {
+  if (['lastName', 'company', 'badgeCode'].some(field => field in fields)) {
     assertIdentity(updatedLead);
   }
   return isReviewed ? reviewLead(updatedLead, operation, context) : updatedLead;

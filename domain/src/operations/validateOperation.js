@@ -1,5 +1,5 @@
 import {isValidAnswerCondition, isValidAnswerValue, isValidOptionIdList} from '../answers.js';
-import {CONTACT_FIELDS, getContactFieldError, isValidEmail} from '../contact.js';
+import {getContactFieldError, isValidEmail, PERSON_FIELDS} from '../contact.js';
 import {isDate, isIntegerBetween, isTimestamp, isUuid} from '../formats.js';
 import {ATTACHMENT_KINDS} from '../lead.js';
 import {LIMITS} from '../limits.js';
@@ -49,7 +49,7 @@ const ENVELOPE_RULES = {
 };
 
 const FIELD_RULES = new Map([
-  ...CONTACT_FIELDS.map(field => [field, createContactRule(field)]),
+  ...PERSON_FIELDS.map(field => [field, createContactRule(field)]),
   ['isReviewed', BOOLEAN],
   ['favorite', BOOLEAN],
   ['nextStep', createTextRule(LIMITS.nextStepLength)],

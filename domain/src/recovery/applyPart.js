@@ -1,5 +1,5 @@
 import {normalizeAnswer} from '../answers.js';
-import {CONTACT_FIELDS, normalizeContactField} from '../contact.js';
+import {normalizeContactField, PERSON_FIELDS} from '../contact.js';
 import {addEarlierValue, getEarlierValueId} from '../earlierValues.js';
 import {clearDeletion, sortByCreation} from '../lead.js';
 import {
@@ -18,7 +18,7 @@ function normalizeFieldValue(field, value) {
   if (isEmptyValue(value)) {
     return value;
   }
-  if (CONTACT_FIELDS.includes(field)) {
+  if (PERSON_FIELDS.includes(field)) {
     return normalizeContactField(field, value);
   }
   if (field === FOLLOW_UP_FIELD) {

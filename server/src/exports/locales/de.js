@@ -17,6 +17,8 @@ export const de = {
     city: 'Ort',
     postcode: 'PLZ',
     country: 'Land',
+    badgeCode: 'Badge-Code',
+    profileUrl: 'Profil',
     favorite: 'Favorit',
     nextStep: 'Nächster Schritt',
     assigneeId: 'Zuständig',

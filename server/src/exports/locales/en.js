@@ -16,6 +16,8 @@ export const en = {
     city: 'City',
     postcode: 'Postcode',
     country: 'Country',
+    badgeCode: 'Badge code',
+    profileUrl: 'Profile',
     favorite: 'Favorite',
     nextStep: 'Next step',
     assigneeId: 'Assigned to',
