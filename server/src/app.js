@@ -2,6 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import {config} from './config/index.js';
+import {showInvitationPage} from './invitation/showInvitationPage.js';
 import {compressResponse} from './middleware/compressResponse.js';
 import {handleError, handleUnknownRoute} from './middleware/handleError.js';
 import {logRequest} from './middleware/logRequest.js';
@@ -31,6 +32,7 @@ export function createApp({validateResponses = false} = {}) {
   );
   app.use(compressResponse);
   app.use(preventCaching);
+  app.get('/join', showInvitationPage);
   app.use('/api/v1', createApiRouter({validateResponses}));
   app.use(handleUnknownRoute);
   app.use(handleError);

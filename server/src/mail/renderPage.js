@@ -15,22 +15,25 @@ export const NEUTRAL_BRAND = {
 };
 
 /**
- * Returns a page without scripts or further requests.
+ * Returns a page that makes no further requests.
  * @param {object} page `icon` is 'document', 'clock', 'mail', 'check' or 'warning'. `link` is a
- *   button of `{label, url}`, and `submitLabel` a button that posts to the page's own URL.
+ *   button of `{label, url}`, and `submitLabel` a button that posts to the page's own URL. `content`
+ *   holds a Mustache `template` that follows the message, and its values.
  */
-export function renderPage({brand, language, icon, title, message, link, submitLabel}) {
-  return Mustache.render(TEMPLATE, {
+export function renderPage({brand, language, icon, title, message, link, submitLabel, content}) {
+  const view = {
     brand,
     language,
     title,
     message,
     link,
     submitLabel,
+    content,
     icons: {[icon]: true},
     texts: TEXTS[language],
     colors: createColors(brand.primaryColor),
     logoBase64: brand.logo?.content.toString('base64'),
     footerLines: splitLines(brand.mailFooter),
-  });
+  };
+  return Mustache.render(TEMPLATE, view, {content: content?.template});
 }
