@@ -36,6 +36,8 @@ paths:
     $ref: './openapi/team.yaml#/paths/~1team'
   /team/invite-code:
     $ref: './openapi/team.yaml#/paths/~1team~1invite-code'
+  /retention:
+    $ref: './openapi/retention.yaml#/paths/~1retention'
   /criteria:
     $ref: './openapi/team.yaml#/paths/~1criteria'
   /events/{id}:

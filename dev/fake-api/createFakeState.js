@@ -50,6 +50,7 @@ function createSnapshot() {
       language: 'en',
       inviteCode: 'K7M4QX',
       memberFiguresAudience: 'everyone',
+      retentionDays: null,
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

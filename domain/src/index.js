@@ -38,6 +38,7 @@ export * from './readAnswers.js';
 export * from './recognition.js';
 export * from './recovery/recoverLead.js';
 export * from './report.js';
+export * from './retention.js';
 export * from './rewording.js';
 export * from './score.js';
 export * from './search.js';

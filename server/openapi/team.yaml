@@ -45,6 +45,7 @@ paths:
                 disabledStages: {$ref: '#/components/schemas/DisabledStages'}
                 privacyUrl: {type: string, nullable: true}
                 memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
+                retentionDays: {$ref: './retention.yaml#/components/schemas/RetentionDays'}
       responses:
         '200': {$ref: '#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
@@ -174,6 +175,7 @@ components:
           privacyUrl,
           language,
           memberFiguresAudience,
+          retentionDays,
           inviteCode,
           isStorageFull,
           mediaMissingAt,
@@ -191,6 +193,7 @@ components:
         privacyUrl: {type: string, description: Empty when unset.}
         language: {$ref: './common.yaml#/components/schemas/Language'}
         memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
+        retentionDays: {$ref: './retention.yaml#/components/schemas/RetentionDays'}
         inviteCode: {type: string, nullable: true, description: Null unless the caller is an admin.}
         isStorageFull: {type: boolean, description: Devices hold their uploads while it is true.}
         mediaMissingAt:

@@ -45,6 +45,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     team: {
       ...version1Snapshot.team,
       memberFiguresAudience: 'everyone',
+      retentionDays: null,
       disabledStages: [],
       isStorageFull: false,
       mediaMissingAt: null,

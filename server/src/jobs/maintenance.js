@@ -3,6 +3,7 @@ import {deleteOrphanedFiles, deleteUnreferencedMedia} from '../services/media/me
 import {deleteMediaFiles, deleteTeamFiles} from '../services/media/mediaFiles.js';
 import {detectMissingFiles} from '../services/media/missingMedia.js';
 import {recheckFullTeams} from '../services/media/storageQuota.js';
+import {enforceRetention} from '../services/retention/enforceRetention.js';
 
 // A long purge does not delay the file deletion of an erasure.
 export const concurrency = 2;
@@ -11,6 +12,7 @@ export const taskList = {
   deleteMediaFiles: ({teamId, fileIds}) => deleteMediaFiles(teamId, fileIds),
   deleteTeamFiles: ({teamId}) => deleteTeamFiles(teamId),
   purgeDeletedLeads,
+  enforceRetention,
   deleteUnreferencedMedia,
   deleteOrphanedFiles,
   detectMissingFiles,
@@ -21,6 +23,7 @@ export const cronItems = [
   {task: 'purgeDeletedLeads', match: '10 * * * *'},
   {task: 'deleteUnreferencedMedia', match: '20 * * * *'},
   {task: 'deleteOrphanedFiles', match: '30 * * * *'},
+  {task: 'enforceRetention', match: '40 * * * *'},
   {task: 'detectMissingFiles', match: '50 * * * *'},
   {task: 'recheckFullTeams', match: '* * * * *'},
 ];

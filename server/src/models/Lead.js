@@ -11,6 +11,8 @@ export const Lead = sequelize.define(
     sequenceNumber: DataTypes.INTEGER,
     version: DataTypes.INTEGER,
     updatedAt: DataTypes.DATE,
+    // The start of the retention period, and null for a tombstone.
+    receivedAt: DataTypes.DATE,
     // Set while the lead is soft-deleted, and null for a tombstone.
     deletedAt: DataTypes.DATE,
     // The member who has yet to do the follow-up.

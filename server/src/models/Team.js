@@ -19,6 +19,8 @@ export const Team = sequelize.define(
     mailFooter: {type: DataTypes.TEXT, defaultValue: ''},
     privacyUrl: {type: DataTypes.TEXT, defaultValue: ''},
     memberFiguresAudience: {type: DataTypes.TEXT, defaultValue: 'everyone'},
+    // Null keeps leads without a time limit.
+    retentionDays: DataTypes.INTEGER,
     isStorageFull: {type: DataTypes.BOOLEAN, defaultValue: false},
     // When a media file was last found missing.
     mediaMissingAt: DataTypes.DATE,

@@ -12,6 +12,7 @@ export {Member} from './Member.js';
 export {PasswordReset} from './PasswordReset.js';
 export {PendingMail} from './PendingMail.js';
 export {Question} from './Question.js';
+export {RetentionNotice} from './RetentionNotice.js';
 export {Session} from './Session.js';
 export {Target} from './Target.js';
 export {Team} from './Team.js';

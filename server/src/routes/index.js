@@ -17,6 +17,7 @@ import {materialsRouter} from './materials.js';
 import {mediaRouter, mediaUploadRouter, publicMediaRouter} from './media.js';
 import {membersRouter} from './members.js';
 import {recoveryRouter} from './recovery.js';
+import {retentionRouter} from './retention.js';
 import {syncRouter} from './sync.js';
 import {teamRouter} from './team.js';
 import {templatesRouter} from './templates.js';
@@ -49,6 +50,6 @@ export function createApiRouter({validateResponses}) {
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
   router.use(membersRouter, accountRouter);
   router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter);
-  router.use(recoveryRouter);
+  router.use(recoveryRouter, retentionRouter);
   return router;
 }

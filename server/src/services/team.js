@@ -1,4 +1,4 @@
-import {Criterion} from '../models/index.js';
+import {Criterion, RetentionNotice} from '../models/index.js';
 import {changeTeam, changeTeamRevision} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {generateInviteCode} from './inviteCodes.js';
@@ -28,6 +28,9 @@ export function updateTeam({teamId, revision}, changes) {
       if (oldMediaId) {
         await scheduleMediaDeletion(teamId, [oldMediaId], {deleteAt: new Date(), transaction});
       }
+    }
+    if (changes.retentionDays !== undefined && changes.retentionDays !== team.retentionDays) {
+      await RetentionNotice.destroy({where: {teamId}, transaction});
     }
     const consentText = getRenamedConsentText(team, changes.name ?? team.name);
     await team.update({consentText, ...changes}, {transaction});

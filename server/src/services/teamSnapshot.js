@@ -28,6 +28,7 @@ const TEAM_ATTRIBUTES = [
   'privacyUrl',
   'language',
   'memberFiguresAudience',
+  'retentionDays',
   'inviteCode',
   'isStorageFull',
   'mediaMissingAt',

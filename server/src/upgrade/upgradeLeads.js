@@ -58,6 +58,7 @@ async function upgradeBatch(batch, transaction) {
       version,
       sequenceNumber: event.sequenceNumber + index + 1,
       pendingAssigneeId: getPendingAssigneeId(lead),
+      ...(lead.erased && {receivedAt: null}),
       schemaVersion: SCHEMA_VERSION,
       document: encryptLead(teamKey, {...lead, version}),
     };

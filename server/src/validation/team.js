@@ -21,6 +21,7 @@ const TEAM_FIELD_PARSERS = {
   name: parseLine,
   language: keepValue,
   memberFiguresAudience: keepValue,
+  retentionDays: keepValue,
   logoId: keepValue,
   startImageId: keepValue,
   disabledStages: keepValue,

@@ -53,6 +53,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       language: 'en',
       inviteCode: role === 'admin' ? 'K7M4QX' : null,
       memberFiguresAudience: 'everyone',
+      retentionDays: null,
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

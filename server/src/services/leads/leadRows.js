@@ -43,9 +43,9 @@ export function selectLeadRows({leadIds, requiredIds, maxBytes}, transaction) {
 export async function upsertLeadRows({teamId, event, rows, timestamp}, transaction) {
   const [, rowCount] = await sequelize.query(
     `WITH updated_event AS (UPDATE events SET sequence_number = $lastNumber WHERE id = $eventId)
-     INSERT INTO leads (team_id, event_id, updated_at, schema_version,
+     INSERT INTO leads (team_id, event_id, received_at, updated_at, schema_version,
                         id, sequence_number, version, deleted_at, pending_assignee_id, document)
-     SELECT $teamId, $eventId, $timestamp, ${SCHEMA_VERSION}, *
+     SELECT $teamId, $eventId, $timestamp, $timestamp, ${SCHEMA_VERSION}, *
      FROM unnest($ids::uuid[], $sequenceNumbers::integer[], $versions::integer[],
                  $deletionTimes::timestamptz[], $assigneeIds::uuid[], $documents::bytea[])
      ON CONFLICT (id) DO UPDATE SET

@@ -2,6 +2,7 @@ import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
 import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
 import {deleteBaselineDigests} from '../recovery/baselines.js';
+import {updateReceiptTimes} from '../retention/receiptTimes.js';
 import {reassignAppliedOperations} from './appliedOperations.js';
 import {updateAddressIndex} from './encounters.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
@@ -15,6 +16,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
   await updateRecognitionRequests({teamId, changes, transaction});
   await updatePendingMails({teamId, changes, transaction});
   await updateAddressIndex({teamId, changes, transaction});
+  await updateReceiptTimes({changes, workspace, transaction});
 
   const tombstones = changes
     .filter(({before, after}) => before && !before.erased && after.erased)

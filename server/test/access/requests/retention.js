@@ -1,0 +1,3 @@
+export default {
+  getRetentionStatus: () => ({send: api => api.get('/retention'), otherTeamStatus: 200}),
+};
