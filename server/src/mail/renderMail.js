@@ -16,16 +16,21 @@ function getUrlHost(url) {
   return url.split(/[/?#]/)[2];
 }
 
-function renderText({brand, body, links, expiryNotice, optOutUrl, texts}) {
+function renderTableText({heading, rows}) {
+  return [heading.toUpperCase(), ...rows.map(({label, value}) => `${label}: ${value}`)].join('\n');
+}
+
+function renderText({brand, body, tables, links, notice, optOutUrl, optOutLabel, texts}) {
   const footerLines = [
     brand.mailFooter || brand.name,
     brand.privacyUrl && `${texts.privacy}: ${brand.privacyUrl}`,
-    `${texts.optOut}: ${optOutUrl}`,
+    optOutUrl && `${optOutLabel}: ${optOutUrl}`,
   ];
   const sections = [
     body,
+    ...tables.map(renderTableText),
     ...links.map(link => `${link.title}\n${link.url}`),
-    expiryNotice,
+    notice,
     `-- \n${footerLines.filter(Boolean).join('\n\n')}`,
   ];
   return `${sections.filter(Boolean).join('\n\n')}\n`;
@@ -33,23 +38,31 @@ function renderText({brand, body, links, expiryNotice, optOutUrl, texts}) {
 
 /**
  * Returns `{html, text}`.
- * @param {object} content `links` is a list of `{title, url, isDocument, sizeBytes}`
+ * @param {object} content `links` is a list of `{title, url, isDocument, sizeBytes}`, in which a
+ *   `detail` replaces the size or host. `tables`, a list of `{heading, rows: [[label, value]]}`,
+ *   `notice`, `optOutUrl` and `optOutLabel` are optional.
  */
 export function renderMail(content) {
-  const {brand, language, body, links} = content;
+  const {brand, language, body, links, tables = []} = content;
   const texts = TEXTS[language];
+  const describeLink = link =>
+    link.isDocument ? describeDocument(link.sizeBytes, language) : getUrlHost(link.url);
   const data = {
+    notice: links.some(link => link.isDocument) ? texts.linkExpiry : '',
+    optOutLabel: texts.optOut,
     ...content,
     texts,
     colors: createColors(brand.primaryColor),
     logoContentId: LOGO_CONTENT_ID,
     bodyLines: createLines(body),
     footerLines: createLines(brand.mailFooter || brand.name),
-    expiryNotice: links.some(link => link.isDocument) ? texts.linkExpiry : '',
-    links: links.map(link => ({
-      ...link,
-      detail: link.isDocument ? describeDocument(link.sizeBytes, language) : getUrlHost(link.url),
-    })),
+    tables: tables
+      .filter(({rows}) => rows.length > 0)
+      .map(({heading, rows}) => ({
+        heading,
+        rows: rows.map(([label, value]) => ({label, value, valueLines: createLines(value)})),
+      })),
+    links: links.map(link => ({detail: describeLink(link), ...link})),
   };
   return {html: Mustache.render(HTML_TEMPLATE, data, PARTIALS), text: renderText(data)};
 }
