@@ -83,19 +83,19 @@ test('check 10: a signature shows its time and consent text, and offers no edit'
   const {page, t, getButton, getStage, drawSignature} = await openDetail(team.admin);
 
   await getStage('consent').click();
-  await expect(page.getByText(team.consentText)).toBeVisible();
+  await expect(page.getByText(team.consentTexts.en)).toBeVisible();
   await drawSignature();
   await getButton('conversation:signature.save').click();
   await getButton('done').click();
 
   const section = page.getByRole('group', {name: t('conversation:signature.section')});
-  await expect(section.getByText(team.consentText)).toBeVisible();
+  await expect(section.getByText(team.consentTexts.en)).toBeVisible();
   await expect(section.getByText(/^Signed \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeVisible();
   await expect(section.getByRole('button')).toHaveCount(2);
   await expect(getButton('conversation:signature.view')).toBeVisible();
   await expect(getButton('conversation:deletion.signature')).toBeVisible();
   await expect.poll(fetchLead).toMatchObject({
-    attachments: [{signerName: VISITOR_NAME, consentTextSnapshot: team.consentText}],
+    attachments: [{signerName: VISITOR_NAME, consentTextSnapshot: team.consentTexts.en}],
     uploadedMediaIds: [expect.any(String)],
   });
 });

@@ -20,6 +20,7 @@ export const AUTHOR_PROPERTY_BY_LIST = Object.freeze({
   notes: 'authorId',
   earlierValues: 'memberId',
   attachments: 'createdBy',
+  consentWithdrawals: 'createdBy',
   sentMails: 'sentBy',
   writers: 'memberId',
 });

@@ -1,5 +1,6 @@
 // The rules that the server's validation and the app's forms share. Each `list…Errors` function
 // takes normalized values and returns `{field, code}` items, where `field` is a dotted path.
+import {listConsentLanguages} from './consentForm.js';
 import {countDaysBetween} from './dates.js';
 import {isDate, isIntegerBetween} from './formats.js';
 import {LIMITS} from './limits.js';
@@ -109,4 +110,40 @@ function listCriterionErrors({name, weight}, earlierCriteria) {
 
 export function listCriteriaErrors(criteria) {
   return listRecordErrors('criteria', criteria, LIMITS.criteriaPerTeam, listCriterionErrors);
+}
+
+function listTextErrors(field, texts, languages, maxLength) {
+  return Object.entries(texts)
+    .filter(([language, text]) => languages.includes(language) || text !== '')
+    .map(([language, text]) => ({
+      field: `${field}.${language}`,
+      code: getTextError(text, maxLength),
+    }))
+    .filter(({code}) => code !== null);
+}
+
+/** A purpose needs a text in each of `languages`. */
+export function listPurposeErrors({name, texts}, otherPurposes, languages) {
+  const isDuplicate = otherPurposes.some(other => other.name.toLowerCase() === name.toLowerCase());
+  return [
+    ...listErrors({
+      name:
+        getTextError(name, LIMITS.purposeNameLength) ?? (isDuplicate ? 'DUPLICATE_PURPOSE' : null),
+    }),
+    ...listTextErrors('texts', texts, languages, LIMITS.purposeTextLength),
+  ];
+}
+
+export function listConsentErrors({consentTexts, consentPurposes}) {
+  const languages = listConsentLanguages({consentTexts});
+  const requiredLanguages = languages.length > 0 ? languages : Object.keys(consentTexts);
+  return [
+    ...listTextErrors('consentTexts', consentTexts, requiredLanguages, LIMITS.consentTextLength),
+    ...listRecordErrors(
+      'consentPurposes',
+      consentPurposes,
+      LIMITS.purposesPerTeam,
+      (purpose, earlierPurposes) => listPurposeErrors(purpose, earlierPurposes, languages),
+    ),
+  ];
 }

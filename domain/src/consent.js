@@ -1,17 +1,135 @@
+import {getEmailKey} from './contact.js';
 import {listAttachments} from './lead.js';
+import {listLeadAddresses} from './mails.js';
 
 /**
- * The one reading of a lead's consent, for screens and exports. An opt-out belongs to the address
- * and cannot be undone, so it outranks any signature. The signatures stay as proof.
+ * @typedef {object} PurposeReading
+ * @property {string} id
+ * @property {'email' | 'phone' | 'other'} channel
+ * @property {string} name
+ * @property {'notAsked' | 'declined' | 'pending' | 'granted' | 'withdrawn'} status only `granted`
+ *   permits the purpose. `pending` waits for the double opt-in
+ * @property {string | null} signedAt of the latest signature that showed the purpose
+ * @property {string | null} confirmedAt of the double opt-in
+ * @property {string | null} withdrawnAt
+ */
+
+const getEarliestTime = times => times.filter(Boolean).sort()[0] ?? null;
+const findPurpose = (signature, id) => signature.purposes?.find(purpose => purpose.id === id);
+
+function listSignatures(lead) {
+  return listAttachments(lead, 'signature').sort(
+    (first, second) => Date.parse(first.signedAt) - Date.parse(second.signedAt),
+  );
+}
+
+/** A withdrawal covers the signatures that its device held, whatever its clock showed. */
+function isCovered(signature, {signatureIds, createdAt}) {
+  return signatureIds.includes(signature.id) || signature.signedAt < createdAt;
+}
+
+/** Returns the times at which a signature's purpose, or for `null` all of it, was withdrawn. */
+function listWithdrawalTimes(lead, signature, purposeId) {
+  return lead.consentWithdrawals
+    .filter(({purposeIds}) => purposeIds === null || purposeIds.includes(purposeId))
+    .filter(withdrawal => !signature || isCovered(signature, withdrawal))
+    .map(withdrawal => withdrawal.createdAt);
+}
+
+/** An opt-out at an earlier address counts too, so that no edit or merge undoes it. */
+function listOptOutTimes(lead, signature, getOptOutTime) {
+  return listLeadAddresses(lead)
+    .map(getOptOutTime)
+    .filter(time => time > signature.signedAt);
+}
+
+function getWithdrawalTime(lead, signature, {id, channel}, getOptOutTime) {
+  return getEarliestTime([
+    ...listWithdrawalTimes(lead, signature, id),
+    ...(channel === 'email' ? listOptOutTimes(lead, signature, getOptOutTime) : []),
+  ]);
+}
+
+/** A confirmation holds for the address that received the link. */
+function getConfirmationTime(lead, signatures) {
+  return getEarliestTime(
+    lead.sentMails
+      .filter(mail => signatures.some(({id}) => id === mail.confirmedSignatureId))
+      .filter(mail => getEmailKey(mail.toEmail) === getEmailKey(lead.email))
+      .map(mail => mail.confirmedAt),
+  );
+}
+
+/** @returns {PurposeReading} */
+function readPurpose(lead, {id, channel, name}, {signatures, optedOutAt, getOptOutTime}) {
+  const purpose = {id, channel, name};
+  const showingSignatures = signatures.filter(signature => findPurpose(signature, id));
+  const getWithdrawnAt = signature => getWithdrawalTime(lead, signature, purpose, getOptOutTime);
+  const latest = showingSignatures.at(-1);
+  const isTicked = latest !== undefined && findPurpose(latest, id).isTicked;
+
+  // The signatures since the visitor last declined or withdrew. One confirmation covers them all.
+  const isInterruption = signature =>
+    !findPurpose(signature, id).isTicked || getWithdrawnAt(signature) !== null;
+  const lastInterruption = showingSignatures.slice(0, -1).filter(isInterruption).at(-1);
+  const grantingSignatures = showingSignatures.slice(
+    showingSignatures.indexOf(lastInterruption) + 1,
+  );
+
+  const isEmail = channel === 'email';
+  const confirmedAt = isEmail && isTicked ? getConfirmationTime(lead, grantingSignatures) : null;
+  const withdrawnAt = getEarliestTime([isTicked && getWithdrawnAt(latest), isEmail && optedOutAt]);
+  const reading = {...purpose, signedAt: latest?.signedAt ?? null, confirmedAt, withdrawnAt};
+  if (withdrawnAt) {
+    return {...reading, status: 'withdrawn'};
+  }
+  if (!isTicked) {
+    return {...reading, status: latest ? 'declined' : 'notAsked'};
+  }
+  const isPending = isEmail && latest.isDoubleOptIn && !confirmedAt;
+  return {...reading, status: isPending ? 'pending' : 'granted'};
+}
+
+/** Returns the team's purposes, and then the removed ones that `signatures` have shown. */
+function listPurposes(teamPurposes, signatures) {
+  const shownPurposes = signatures.flatMap(signature => signature.purposes ?? []).reverse();
+  return [...teamPurposes, ...shownPurposes].filter(
+    (purpose, index, purposes) => purposes.findIndex(({id}) => id === purpose.id) === index,
+  );
+}
+
+function getConsentStatus({signatures, optedOutAt, withdrawnAt}) {
+  if (optedOutAt) {
+    return 'optedOut';
+  }
+  if (withdrawnAt) {
+    return 'withdrawn';
+  }
+  return signatures.length > 0 ? 'signed' : 'none';
+}
+
+/**
+ * The one reading of a lead's consent, for screens and exports. The latest signature that showed a
+ * purpose decides on it. An opt-out belongs to the address and cannot be undone, so it outranks any
+ * signature, and withdraws the email purposes. The signatures stay as proof.
  *
  * @param {(address: string) => string | null} getOptOutTime
- * @returns {{status: 'none' | 'signed' | 'optedOut', signatures: object[], optedOutAt: string | null}}
+ * @param {object[]} [teamPurposes] without them, `purposes` lacks those that were never shown
+ * @returns {{
+ *   status: 'none' | 'signed' | 'withdrawn' | 'optedOut',
+ *   signatures: object[],
+ *   optedOutAt: string | null,
+ *   withdrawnAt: string | null,
+ *   purposes: PurposeReading[],
+ * }} `signatures` are oldest first. `withdrawnAt` is set when the whole consent is withdrawn
  */
-export function readConsent(lead, getOptOutTime) {
-  const signatures = listAttachments(lead, 'signature');
+export function readConsent(lead, getOptOutTime, teamPurposes = []) {
+  const signatures = listSignatures(lead);
   const optedOutAt = lead.email ? getOptOutTime(lead.email) : null;
-  if (optedOutAt) {
-    return {status: 'optedOut', signatures, optedOutAt};
-  }
-  return {status: signatures.length > 0 ? 'signed' : 'none', signatures, optedOutAt};
+  const withdrawnAt = getEarliestTime(listWithdrawalTimes(lead, signatures.at(-1), null));
+  const purposes = listPurposes(teamPurposes, signatures).map(purpose =>
+    readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}),
+  );
+  const consent = {signatures, optedOutAt, withdrawnAt, purposes};
+  return {status: getConsentStatus(consent), ...consent};
 }

@@ -5,6 +5,7 @@ export * from './color.js';
 export * from './compactLead.js';
 export * from './configurationRules.js';
 export * from './consent.js';
+export * from './consentForm.js';
 export * from './contact.js';
 export * from './dates.js';
 export * from './duplicates.js';

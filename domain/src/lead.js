@@ -32,6 +32,7 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     notes: [],
     earlierValues: [],
     attachments: [],
+    consentWithdrawals: [],
     sentMails: [],
     uploadedMediaIds: [],
     distinctLeadIds: [],

@@ -159,6 +159,7 @@ function mergeRecords(survivor, source) {
     notes: combineRecords(lead.notes, source.notes),
     earlierValues: combineRecords(lead.earlierValues, source.earlierValues),
     attachments: combineRecords(lead.attachments, source.attachments),
+    consentWithdrawals: combineRecords(lead.consentWithdrawals, source.consentWithdrawals),
     sentMails: combineRecords(lead.sentMails, source.sentMails),
     uploadedMediaIds: combineIds(lead.uploadedMediaIds, source.uploadedMediaIds),
     distinctLeadIds: combineIds(lead.distinctLeadIds, source.distinctLeadIds, leadIds),

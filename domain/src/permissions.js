@@ -14,6 +14,7 @@ export function canDiscardScan(lead, actor) {
     ...lead.earlierValues.map(earlierValue => earlierValue.memberId),
     ...lead.notes.map(note => note.authorId),
     ...lead.attachments.map(attachment => attachment.createdBy),
+    ...lead.consentWithdrawals.map(withdrawal => withdrawal.createdBy),
     ...lead.sentMails.map(mail => mail.sentBy),
     lead.cardAddedBy,
   ];

@@ -168,7 +168,9 @@ test('an edited question, a running upload and a long consent text', async ({
   saveScreenshot,
 }) => {
   const {api} = team.admin;
-  await api.patch('/team', {consentText: Array(6).fill(team.consentText).join('\n\n')});
+  const repeatText = text => Array(6).fill(text).join('\n\n');
+  const {de, en} = team.consentTexts;
+  await api.patch('/team', {consentTexts: {de: repeatText(de), en: repeatText(en)}});
   const device = await openVisitor(openDevice, team, lead =>
     api.applyOperation(lead, 'answer.set', {
       questionId: team.questions[0].id,

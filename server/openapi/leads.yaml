@@ -237,6 +237,9 @@ components:
         notes: {type: array, items: {$ref: '#/components/schemas/Note'}}
         earlierValues: {type: array, items: {$ref: '#/components/schemas/EarlierValue'}}
         attachments: {type: array, items: {$ref: '#/components/schemas/Attachment'}}
+        consentWithdrawals:
+          type: array
+          items: {$ref: './consent.yaml#/components/schemas/ConsentWithdrawal'}
         sentMails: {type: array, items: {$ref: '#/components/schemas/SentMail'}}
         uploadedMediaIds:
           description: The referenced files that have arrived on the server.
@@ -345,6 +348,10 @@ components:
         signedAt: {type: string, format: date-time}
         signerName: {type: string}
         consentTextSnapshot: {type: string}
+        purposes: {$ref: './consent.yaml#/components/schemas/ShownPurposes'}
+        language: {$ref: './common.yaml#/components/schemas/Language'}
+        privacyUrl: {type: string}
+        isDoubleOptIn: {type: boolean}
     SentMail:
       type: object
       required:
@@ -372,6 +379,11 @@ components:
         subject: {type: string}
         body: {type: string}
         status: {type: string, enum: [queued, sending, sent, failed, cancelled]}
+        confirmedAt:
+          description: When the recipient confirmed the email purposes with this mail's link.
+          type: string
+          format: date-time
+        confirmedSignatureId: {$ref: './common.yaml#/components/schemas/Id'}
         isDismissed: {type: boolean, description: A member has dismissed the failure.}
         error:
           description: >-

@@ -99,6 +99,7 @@ components:
             - $ref: '#/components/schemas/AddAttachment'
             - $ref: '#/components/schemas/DeleteAttachment'
             - $ref: '#/components/schemas/ResolveEarlierValue'
+            - $ref: '#/components/schemas/WithdrawConsent'
             - $ref: '#/components/schemas/DismissDuplicate'
             - $ref: '#/components/schemas/SendMail'
             - $ref: '#/components/schemas/ResolveMail'
@@ -249,6 +250,10 @@ components:
             levels: {type: array, items: {type: integer}, description: Required for a voice memo.}
             signerName: {type: string, description: Required for a signature.}
             consentTextSnapshot: {type: string, description: Required for a signature.}
+            purposes: {$ref: './consent.yaml#/components/schemas/ShownPurposes'}
+            language: {$ref: './common.yaml#/components/schemas/Language'}
+            privacyUrl: {type: string}
+            isDoubleOptIn: {type: boolean}
     DeleteAttachment:
       type: object
       properties:
@@ -258,6 +263,17 @@ components:
           required: [attachmentId]
           properties:
             attachmentId: {$ref: './common.yaml#/components/schemas/Id'}
+    WithdrawConsent:
+      type: object
+      properties:
+        op: {type: string, enum: [consent.withdraw]}
+        payload:
+          type: object
+          required: [withdrawalId, purposeIds, signatureIds]
+          properties:
+            withdrawalId: {$ref: './common.yaml#/components/schemas/Id'}
+            purposeIds: {$ref: './consent.yaml#/components/schemas/WithdrawnPurposeIds'}
+            signatureIds: {$ref: './consent.yaml#/components/schemas/WithdrawnSignatureIds'}
     ResolveEarlierValue:
       type: object
       properties:

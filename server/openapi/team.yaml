@@ -40,7 +40,9 @@ paths:
                 logoId: {$ref: './common.yaml#/components/schemas/NullableId'}
                 startImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
                 primaryColor: {type: string}
-                consentText: {type: string}
+                consentTexts: {$ref: './consent.yaml#/components/schemas/TextsByLanguage'}
+                consentPurposes: {$ref: './consent.yaml#/components/schemas/Purposes'}
+                isDoubleOptIn: {type: boolean}
                 mailFooter: {type: string}
                 disabledStages: {$ref: '#/components/schemas/DisabledStages'}
                 privacyUrl: {type: string, nullable: true}
@@ -169,7 +171,9 @@ components:
           logoId,
           primaryColor,
           startImageId,
-          consentText,
+          consentTexts,
+          consentPurposes,
+          isDoubleOptIn,
           mailFooter,
           disabledStages,
           privacyUrl,
@@ -187,7 +191,9 @@ components:
         logoId: {$ref: './common.yaml#/components/schemas/NullableId'}
         primaryColor: {type: string}
         startImageId: {$ref: './common.yaml#/components/schemas/NullableId'}
-        consentText: {type: string}
+        consentTexts: {$ref: './consent.yaml#/components/schemas/TextsByLanguage'}
+        consentPurposes: {$ref: './consent.yaml#/components/schemas/Purposes'}
+        isDoubleOptIn: {type: boolean}
         mailFooter: {type: string}
         disabledStages: {$ref: '#/components/schemas/DisabledStages'}
         privacyUrl: {type: string, description: Empty when unset.}

@@ -1,7 +1,8 @@
 import {readConsent} from '@fairjot/domain';
 import {useSelector} from 'react-redux';
-import {selectOptOutLookup} from '../sync';
+import {selectOptOutLookup, selectTeam} from '../sync';
 
 export function useConsent(lead) {
-  return readConsent(lead, useSelector(selectOptOutLookup));
+  const purposes = useSelector(state => selectTeam(state).consentPurposes);
+  return readConsent(lead, useSelector(selectOptOutLookup), purposes);
 }

@@ -1,6 +1,7 @@
 import {clearDeletion} from '../lead.js';
 import {addCardImage, retryRecognition, setCardImage} from './cardOperations.js';
 import {resolveEarlierValue} from './conflicts.js';
+import {withdrawConsent} from './consentOperations.js';
 import {
   addAttachment,
   addNote,
@@ -23,6 +24,7 @@ const RECORDING_HANDLERS = {
   'rating.set': setRating,
   'note.add': addNote,
   'attachment.add': addAttachment,
+  'consent.withdraw': withdrawConsent,
   'earlierValue.resolve': resolveEarlierValue,
   'duplicate.dismiss': dismissDuplicate,
   'mail.send': queueMail,

@@ -59,6 +59,7 @@ test.each([
   ['mail.send', MAIL],
   ['cardImage.set', {cardImageId: randomUUID()}],
   ['cardImage.add', {cardImageId: randomUUID()}],
+  ['consent.withdraw', {withdrawalId: randomUUID(), purposeIds: null, signatureIds: []}],
   ['duplicate.dismiss', {otherLeadId: randomUUID()}],
   ['lead.delete', {}],
 ])('changes nothing when %s is applied again', (op, payload) => {

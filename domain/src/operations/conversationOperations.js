@@ -46,6 +46,25 @@ export function deleteNote(lead, operation, context) {
   return {...lead, notes: lead.notes.filter(otherNote => otherNote !== note)};
 }
 
+function createShownPurpose({id, channel, name, text, isTicked}) {
+  return {id, channel, name: normalizeLine(name), text: normalizeLine(text), isTicked};
+}
+
+/** A signature without `purposes` holds only its text, and claims no purpose. */
+function createSignatureContent(payload) {
+  const {language, purposes, privacyUrl, isDoubleOptIn} = payload;
+  return {
+    signerName: normalizeLine(payload.signerName),
+    consentTextSnapshot: normalizeParagraphs(payload.consentTextSnapshot),
+    ...(purposes && {
+      language,
+      purposes: purposes.map(createShownPurpose),
+      privacyUrl,
+      isDoubleOptIn,
+    }),
+  };
+}
+
 function createAttachment(payload, context) {
   const {attachmentId: id, kind} = payload;
   const attachment = {id, kind, createdBy: context.memberId, createdAt: context.actionTime};
@@ -53,9 +72,7 @@ function createAttachment(payload, context) {
     return {...attachment, durationSec: payload.durationSec, levels: payload.levels};
   }
   if (kind === 'signature') {
-    const signerName = normalizeLine(payload.signerName);
-    const consentTextSnapshot = normalizeParagraphs(payload.consentTextSnapshot);
-    return {...attachment, signedAt: context.actionTime, signerName, consentTextSnapshot};
+    return {...attachment, signedAt: context.actionTime, ...createSignatureContent(payload)};
   }
   return attachment;
 }
@@ -66,8 +83,9 @@ export function addAttachment(lead, {payload}, context) {
   if (!existingAttachment) {
     return {...lead, attachments: [...lead.attachments, attachment]};
   }
-  const isEdit = ['kind', 'signerName', 'consentTextSnapshot'].some(
-    property => existingAttachment[property] !== attachment[property],
+  const isEdit = ['kind', 'signerName', 'consentTextSnapshot', 'purposes'].some(
+    property =>
+      JSON.stringify(existingAttachment[property]) !== JSON.stringify(attachment[property]),
   );
   if (isEdit) {
     throw new OperationError('ATTACHMENT_IMMUTABLE', `Attachment ${attachment.id} cannot change`);

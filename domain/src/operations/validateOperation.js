@@ -1,4 +1,5 @@
 import {isValidAnswerCondition, isValidAnswerValue, isValidOptionIdList} from '../answers.js';
+import {PURPOSE_CHANNELS} from '../consentForm.js';
 import {getContactFieldError, isValidEmail, PERSON_FIELDS} from '../contact.js';
 import {isDate, isIntegerBetween, isTimestamp, isUuid} from '../formats.js';
 import {ATTACHMENT_KINDS} from '../lead.js';
@@ -37,6 +38,8 @@ const OBJECT = createRule(isObject);
 const VERSION = createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER));
 const MAX_FIELD_KEY_COUNT = 1000;
 const FIELD_KEYS = createListRule(MAX_FIELD_KEY_COUNT, field => typeof field === 'string');
+const MAX_ID_COUNT = 1000;
+const IDS = createListRule(MAX_ID_COUNT, isUuid);
 // Merged placeholders can make a mail longer than its template.
 const MERGED_TEXT_FACTOR = 5;
 
@@ -58,6 +61,20 @@ const FIELD_RULES = new Map([
   ['isFollowUpDone', BOOLEAN],
 ]);
 
+const SHOWN_PURPOSE_RULES = Object.entries({
+  id: ID,
+  channel: createEnumRule(PURPOSE_CHANNELS),
+  name: createRequiredTextRule(LIMITS.purposeNameLength),
+  text: createRequiredTextRule(LIMITS.purposeTextLength),
+  isTicked: BOOLEAN,
+});
+const isShownPurpose = purpose =>
+  isObject(purpose) && SHOWN_PURPOSE_RULES.every(([field, rule]) => rule(purpose[field]) === null);
+const requireWithPurposes =
+  rule =>
+  (value, {purposes}) =>
+    purposes ? rule(value) : null;
+
 const ATTACHMENT_RULES = {
   voice: {
     durationSec: createRule(value => isIntegerBetween(value, 0, LIMITS.voiceMemoSeconds)),
@@ -66,6 +83,10 @@ const ATTACHMENT_RULES = {
   signature: {
     consentTextSnapshot: createRequiredTextRule(LIMITS.consentTextLength),
     signerName: createTextRule(2 * LIMITS.contactFieldLength + 1),
+    purposes: allowAbsent(createListRule(LIMITS.purposesPerTeam, isShownPurpose)),
+    language: requireWithPurposes(createEnumRule(['de', 'en'])),
+    privacyUrl: requireWithPurposes(createTextRule(LIMITS.urlLength)),
+    isDoubleOptIn: requireWithPurposes(BOOLEAN),
   },
 };
 
@@ -107,6 +128,11 @@ const PAYLOAD_RULES = new Map(
     'note.delete': {noteId: createRequiredTextRule(LIMITS.nameLength)},
     'attachment.add': {attachmentId: ID, kind: createEnumRule(ATTACHMENT_KINDS)},
     'attachment.delete': {attachmentId: ID},
+    'consent.withdraw': {
+      withdrawalId: ID,
+      purposeIds: allowNull(IDS),
+      signatureIds: IDS,
+    },
     'earlierValue.resolve': {
       earlierValueId: createRequiredTextRule(LIMITS.nameLength),
       resolution: createEnumRule(['keep', 'restore']),

@@ -60,6 +60,8 @@ const ITEM_VALIDATORS = {
   notes: note => isValidPayload('note.add', {...note, noteId: note.id}),
   attachments: attachment =>
     isValidPayload('attachment.add', {...attachment, attachmentId: attachment.id}),
+  consentWithdrawals: withdrawal =>
+    isValidPayload('consent.withdraw', {...withdrawal, withdrawalId: withdrawal.id}),
   sentMails: mail => isValidPayload('mail.send', {...mail, mailId: mail.id}),
   earlierValues: ({id, field, value}) =>
     isValidPayload('earlierValue.resolve', {earlierValueId: id, resolution: 'keep'}) &&

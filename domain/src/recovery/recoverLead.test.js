@@ -66,6 +66,11 @@ function buildWorkedLead(scan) {
   lead = commit(lead, 'rating.set', {criterionId: randomUUID(), criterionName: 'Need', stars: 4});
   lead = commit(lead, 'cardImage.set', {cardImageId: randomUUID()}, COLLEAGUE);
   lead = commit(lead, 'attachment.add', {attachmentId: randomUUID(), ...SIGNATURE});
+  lead = commit(lead, 'consent.withdraw', {
+    withdrawalId: randomUUID(),
+    purposeIds: null,
+    signatureIds: [],
+  });
   lead = commit(lead, 'duplicate.dismiss', {otherLeadId: randomUUID()});
   lead = updateSentMail(commit(lead, 'mail.send', MAIL), MAIL.mailId, {status: 'sent'});
   return commit({...lead, uploadedMediaIds: [scan.cardImageId]}, 'lead.delete');

@@ -38,12 +38,16 @@ function upgradeMembers(members) {
  * what `GET /team` returns after the SQL migrations.
  */
 export function upgradeTeamSnapshot(version1Snapshot) {
+  const {consentText, ...team} = version1Snapshot.team;
   return {
     ...version1Snapshot,
     // Version 1 did not send it. The server refuses this one, and the device then loads its own.
     revision: 'unknown',
     team: {
-      ...version1Snapshot.team,
+      ...team,
+      consentTexts: {de: '', en: '', [team.language]: consentText},
+      consentPurposes: [],
+      isDoubleOptIn: false,
       memberFiguresAudience: 'everyone',
       retentionDays: null,
       disabledStages: [],

@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {DEFAULT_PRIMARY_COLOR} from '@fairjot/domain';
+import {
+  createDefaultConsentTexts,
+  createDefaultPurpose,
+  DEFAULT_PRIMARY_COLOR,
+} from '@fairjot/domain';
 import {sequelize} from '../config/database.js';
 import {config} from '../config/index.js';
 import {HttpError} from '../errors/HttpError.js';
@@ -46,7 +50,7 @@ async function getOrCreateAccount({email, password, ipAddress}) {
 
 async function createTeamWithDefaults({name, language}, transaction) {
   const teamId = randomUUID();
-  const {createConsentText, criteria, template} = TEAM_DEFAULTS[language];
+  const {criteria, template} = TEAM_DEFAULTS[language];
   await Team.create(
     {
       id: teamId,
@@ -55,7 +59,10 @@ async function createTeamWithDefaults({name, language}, transaction) {
       inviteCode: await generateInviteCode({transaction}),
       wrappedDataKey: createWrappedDataKey(teamId),
       primaryColor: DEFAULT_PRIMARY_COLOR,
-      consentText: createConsentText(name),
+      consentTexts: createDefaultConsentTexts(name).consent,
+      consentPurposes: ['email', 'phone'].map(channel =>
+        createDefaultPurpose(randomUUID(), channel, {name, language}),
+      ),
     },
     {transaction},
   );

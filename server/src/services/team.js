@@ -1,19 +1,13 @@
+import {listConsentErrors} from '@fairjot/domain';
 import {Criterion, RetentionNotice} from '../models/index.js';
+import {assertNoErrors} from '../validation/fields.js';
 import {changeTeam, changeTeamRevision} from './changeTeam.js';
+import {renameConsentSettings} from './consentSettings.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {generateInviteCode} from './inviteCodes.js';
 import {scheduleMediaDeletion} from './media/mediaDeletion.js';
-import {TEAM_DEFAULTS} from './teamDefaults.js';
 
 const MEDIA_KINDS_BY_FIELD = {logoId: 'logo', startImageId: 'startImage'};
-
-/** A default consent text follows the team's name. One that an admin has edited stays. */
-function getRenamedConsentText({name, consentText}, newName) {
-  const defaults = Object.values(TEAM_DEFAULTS).find(
-    ({createConsentText}) => createConsentText(name) === consentText,
-  );
-  return defaults?.createConsentText(newName) ?? consentText;
-}
 
 export function updateTeam({teamId, revision}, changes) {
   return changeTeamRevision({teamId, revision}, async ({team, transaction}) => {
@@ -32,8 +26,9 @@ export function updateTeam({teamId, revision}, changes) {
     if (changes.retentionDays !== undefined && changes.retentionDays !== team.retentionDays) {
       await RetentionNotice.destroy({where: {teamId}, transaction});
     }
-    const consentText = getRenamedConsentText(team, changes.name ?? team.name);
-    await team.update({consentText, ...changes}, {transaction});
+    const values = {...renameConsentSettings(team, changes.name ?? team.name), ...changes};
+    assertNoErrors(listConsentErrors(values));
+    await team.update(values, {transaction});
   });
 }
 

@@ -1,7 +1,5 @@
 // The editable content that a new team starts with. `dependsOn` is an earlier question's index.
 const ENGLISH_DEFAULTS = {
-  createConsentText: teamName =>
-    `I agree that ${teamName} may store my contact details and the notes from our conversation, and may contact me about its products and services by email or phone. I can withdraw this consent at any time with effect for the future.`,
   criteria: [
     {name: 'Need', weight: 3},
     {name: 'Budget', weight: 2},
@@ -36,8 +34,6 @@ const ENGLISH_DEFAULTS = {
 };
 
 const GERMAN_DEFAULTS = {
-  createConsentText: teamName =>
-    `Ich willige ein, dass ${teamName} meine Kontaktdaten und die Notizen zu unserem Gespräch speichert und mich per E-Mail oder Telefon über Produkte und Leistungen informiert. Diese Einwilligung kann ich jederzeit mit Wirkung für die Zukunft widerrufen.`,
   criteria: [
     {name: 'Bedarf', weight: 3},
     {name: 'Budget', weight: 2},

@@ -31,6 +31,10 @@ export function cleanLine(value) {
   return normalizeLine(value).toWellFormed();
 }
 
+export function cleanParagraphs(value) {
+  return normalizeParagraphs(value).toWellFormed();
+}
+
 export function assertDistinct(field, values) {
   assertField(new Set(values).size === values.length, field, 'must not contain duplicates');
 }

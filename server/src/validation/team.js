@@ -3,6 +3,7 @@ import {
   assertField,
   assertNoErrors,
   cleanLine,
+  cleanParagraphs,
   parseLine,
   parseParagraphs,
   parseUrl,
@@ -12,6 +13,15 @@ function parseColor(field, value) {
   const color = normalizeHexColor(value);
   assertField(isValidHexColor(color), field, 'must be a hex color such as #4338CA');
   return color;
+}
+
+// `updateTeam` validates the consent texts and purposes together, since a request can omit either.
+function cleanTexts({de, en}, cleanText) {
+  return {de: cleanText(de), en: cleanText(en)};
+}
+
+function cleanPurpose({id, channel, name, texts}) {
+  return {id, channel, name: cleanLine(name), texts: cleanTexts(texts, cleanLine)};
 }
 
 // openapi.yaml fully describes these fields.
@@ -26,8 +36,9 @@ const TEAM_FIELD_PARSERS = {
   startImageId: keepValue,
   disabledStages: keepValue,
   primaryColor: parseColor,
-  consentText: (field, value) =>
-    parseParagraphs(field, value, {maxLength: LIMITS.consentTextLength}),
+  consentTexts: (_field, texts) => cleanTexts(texts, cleanParagraphs),
+  consentPurposes: (_field, purposes) => purposes.map(cleanPurpose),
+  isDoubleOptIn: keepValue,
   mailFooter: (field, value) =>
     parseParagraphs(field, value, {maxLength: LIMITS.mailFooterLength, isOptional: true}),
   privacyUrl: (field, value) => parseUrl(field, value ?? '', {isOptional: true}),

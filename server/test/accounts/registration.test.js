@@ -36,11 +36,17 @@ describe('with a company name', () => {
       language,
     });
 
-    expect([team.consentText, criteria[0].name, templates[0].name]).toEqual([
+    expect([team.consentTexts[language], criteria[0].name, templates[0].name]).toEqual([
       expect.stringContaining(consent),
       criterion,
       name,
     ]);
+  });
+
+  test('gives a team the purposes email and phone', async () => {
+    const {team} = await registerAndGetSnapshot({companyName: 'Acme'});
+
+    expect(team.consentPurposes.map(({channel}) => channel)).toEqual(['email', 'phone']);
   });
 
   test.each(['en', 'de'])('accepts its own default content in language %s', async language => {

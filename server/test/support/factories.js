@@ -50,7 +50,7 @@ export async function createTeam(attributes = {}) {
     inviteCode: await generateInviteCode(),
     wrappedDataKey: createWrappedDataKey(id),
     primaryColor: '#0F766E',
-    consentText: 'I agree that Acme stores my contact details.',
+    consentTexts: {de: '', en: 'I agree that Acme stores my contact details.'},
     ...attributes,
   });
   const admin = await createMember(team, {role: 'admin', displayName: 'Robin Beispiel'});

@@ -9,6 +9,7 @@ import {taskList as mailTasks} from '../../src/jobs/mail.js';
 import {recognizeNextCard} from '../../src/services/leads/cardRecognition.js';
 import {createOptOutLookup} from '../../src/services/mail/optOuts.js';
 import {getExpectedLead} from '../fixtures/format-1/getExpectedLead.js';
+import {getExpectedTeam} from '../fixtures/format-1/getExpectedTeam.js';
 import {requestAnonymously, requestAs, requestPublicUrl} from '../support/api.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {pullLeads} from '../support/leads.js';
@@ -149,7 +150,8 @@ describe('team', () => {
         condition: condition && {values: condition.values},
       }),
     );
-    expect(body).toMatchObject({...recording.snapshot, members, questions});
+    const team = getExpectedTeam(recording.snapshot.team);
+    expect(body).toMatchObject({...recording.snapshot, team, members, questions});
   });
 
   test('accepts a password of version 1', async () => {

@@ -3,6 +3,7 @@ import recording from '../../../dev/fixtures/format-1/recording.json';
 import {restoreDisk} from '../../../dev/fixtures/format-1/restoreDisk';
 import {createMemoryPlatform} from '../../../dev/testing/createMemoryPlatform';
 import {getExpectedLead} from '../../../server/test/fixtures/format-1/getExpectedLead';
+import {getExpectedTeam} from '../../../server/test/fixtures/format-1/getExpectedTeam';
 import {
   selectCurrentLeads,
   selectLeadById,
@@ -83,7 +84,7 @@ describe('the storage of a signed-in member', () => {
   });
 
   test('keeps the team', () => {
-    expect(selectTeam(state)).toMatchObject(recording.snapshot.team);
+    expect(selectTeam(state)).toMatchObject(getExpectedTeam(recording.snapshot.team));
   });
 
   test('keeps the device id and the preferences', () => {

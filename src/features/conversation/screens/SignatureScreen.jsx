@@ -1,4 +1,4 @@
-import {getFullName} from '@fairjot/domain';
+import {chooseConsentLanguage, getFullName} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -19,7 +19,7 @@ function SignatureScreen({lead, navigation}) {
   const {haptics} = usePlatform();
   const team = useSelector(selectTeam);
   // Both stay as first shown: a sync must not replace what the visitor has already read.
-  const [consentText] = useState(team.consentText);
+  const [consentText] = useState(team.consentTexts[chooseConsentLanguage(team, [team.language])]);
   const [signerName, setSignerName] = useState(() => getFullName(lead));
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
   const [outcome, setOutcome] = useState(null);

@@ -4,7 +4,7 @@ import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {fillStorage, renderLeadScreen} from '../testing/renderLeadScreen';
 import SignatureScreen from './SignatureScreen';
 
-const CONSENT_TEXT = buildSnapshot().team.consentText;
+const CONSENT_TEXT = buildSnapshot().team.consentTexts.en;
 
 const drawStroke = (stroke = {isDot: false}) =>
   fireEvent(screen.getByTestId('drawing-pad'), 'draw', stroke);
@@ -12,7 +12,9 @@ const getSaveButton = () => screen.getByRole('button', {name: 'Save signature'})
 
 test('stores the text that was shown, even if an admin has changed it since', async () => {
   const {session, getLead} = await renderLeadScreen(SignatureScreen);
-  await act(() => session.saveTeamChange({data: buildSnapshot({team: {consentText: 'Newer'}})}));
+  await act(() =>
+    session.saveTeamChange({data: buildSnapshot({team: {consentTexts: {de: '', en: 'Newer'}}})}),
+  );
   expect(screen.getByText(CONSENT_TEXT)).toBeOnTheScreen();
   drawStroke();
   await pressControl('Save signature');

@@ -7,7 +7,9 @@ import {Banner, FormTextField, Text} from '../../../design-system';
 import {ShieldCheck} from '../../../design-system/icons';
 import {createParagraphsSchema, TeamFieldsForm} from '../../../forms';
 
-const schema = object({consentText: createParagraphsSchema(LIMITS.consentTextLength)});
+const schema = object({
+  consentTexts: object({en: createParagraphsSchema(LIMITS.consentTextLength)}),
+});
 
 export default function ConsentEditorScreen() {
   const {t} = useTranslation('guide');
@@ -19,13 +21,13 @@ export default function ConsentEditorScreen() {
       </Text>
       <FormTextField
         control={form.control}
-        name="consentText"
+        name="consentTexts.en"
         label={t('consent.title')}
         isLabelHidden
         multiline
         inputStyle={styles.input}
       />
-      <CharacterCounter text={form.watch('consentText')} maxLength={LIMITS.consentTextLength} />
+      <CharacterCounter text={form.watch('consentTexts.en')} maxLength={LIMITS.consentTextLength} />
       <Banner tone="neutral" icon={ShieldCheck} message={t('consent.signaturesStay')} />
     </>
   );
@@ -35,7 +37,7 @@ export default function ConsentEditorScreen() {
       title={t('consent.title')}
       savedMessage={t('consent.saved')}
       schema={schema}
-      fieldLabels={{consentText: t('consent.title')}}
+      fieldLabels={{consentTexts: t('consent.title')}}
       renderFields={renderFields}
     />
   );

@@ -7,7 +7,7 @@ test('saves the text with its paragraphs', async () => {
   const {getLastBody} = await renderEditor(ConsentEditorScreen);
   await fillFields({'Consent text': ' I agree.\r\n\r\nI can withdraw. '});
   await pressControl('Save');
-  expect(getLastBody()).toEqual({consentText: 'I agree.\n\nI can withdraw.'});
+  expect(getLastBody()).toEqual({consentTexts: {de: '', en: 'I agree.\n\nI can withdraw.'}});
 });
 
 test('refuses an empty text', async () => {
