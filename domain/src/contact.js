@@ -25,8 +25,17 @@ export const CONTACT_FIELDS = Object.freeze([
 /** What a barcode holds beside contact data. `badgeCode` can be an entry ticket: never mail it. */
 export const CODE_FIELDS = Object.freeze(['badgeCode', 'profileUrl']);
 
+/** The languages of the app, its mails and its exports. */
+export const LANGUAGES = Object.freeze(['en', 'de']);
+
+/** The fields that hold one of these codes, or '' when unknown. */
+export const FIELD_CHOICES = Object.freeze({salutation: ['ms', 'mr'], language: LANGUAGES});
+
+/** How a mail addresses the visitor. */
+export const GREETING_FIELDS = Object.freeze(['salutation', 'academicTitle', 'language']);
+
 /** The fields that `normalizeContactField` and `getContactFieldError` accept. */
-export const PERSON_FIELDS = Object.freeze([...CONTACT_FIELDS, ...CODE_FIELDS]);
+export const PERSON_FIELDS = Object.freeze([...CONTACT_FIELDS, ...GREETING_FIELDS, ...CODE_FIELDS]);
 
 const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00c0-\u1fff\u3040-\ud7ff-]{1,63}$/i;
 const EMAIL_LOCAL_SEGMENT = /^[a-z0-9\u00c0-\u1fff!#$%&'*+/=?^_`{|}~-]+$/i;
@@ -102,7 +111,13 @@ const URL_FORMAT = {
   getError: value => (isValidUrl(value) ? null : 'INVALID_URL'),
 };
 
+const createChoiceFormat = choices => ({
+  getError: value => (choices.includes(value) ? null : 'VALIDATION_FAILED'),
+});
+
 const FIELD_FORMATS = {
+  salutation: createChoiceFormat(FIELD_CHOICES.salutation),
+  language: createChoiceFormat(FIELD_CHOICES.language),
   email: {
     normalize: normalizeEmail,
     getError: value => (isValidEmail(value) ? null : 'INVALID_EMAIL'),
@@ -128,7 +143,7 @@ export function normalizeContactField(field, value) {
 
 /**
  * Validates `value` as typed. An empty value is valid.
- * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_URL' | null}
+ * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_URL' | 'VALIDATION_FAILED' | null}
  */
 export function getContactFieldError(field, value) {
   const normalizedValue = normalizeContactField(field, value);
@@ -155,6 +170,12 @@ export function isAwaitingDetails(lead) {
 
 export function getFullName({firstName, lastName}) {
   return `${firstName} ${lastName}`.trim();
+}
+
+/** Returns `Dr. Anna Köhler`, or '' without a name. */
+export function getTitledName(contact) {
+  const fullName = getFullName(contact);
+  return fullName && contact.academicTitle ? `${contact.academicTitle} ${fullName}` : fullName;
 }
 
 /** Returns the name, or the company when there is none. A scan can have neither. */

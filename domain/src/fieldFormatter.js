@@ -1,3 +1,4 @@
+import {FIELD_CHOICES} from './contact.js';
 import {FOLLOW_UP_FIELD, getEnteredValue} from './leadFields.js';
 
 /**
@@ -12,6 +13,7 @@ import {FOLLOW_UP_FIELD, getEnteredValue} from './leadFields.js';
  * @param {string} wording.listSeparator Joins the options of a multiple choice.
  * @param {(day: string) => string} wording.formatDay Receives `YYYY-MM-DD`.
  * @param {(starCount: number) => string} wording.formatStars
+ * @param {(field: string, code: string) => string} wording.getChoiceLabel See `FIELD_CHOICES`.
  * @param {(memberId: string) => string} wording.getMemberName
  * @param {(property: string) => string} wording.getPropertyLabel
  */
@@ -48,6 +50,9 @@ export function createFieldFormatter(wording) {
     }
     if (field === FOLLOW_UP_FIELD) {
       return formatFollowUp(value);
+    }
+    if (FIELD_CHOICES[field]) {
+      return wording.getChoiceLabel(field, value);
     }
     if (field === 'assigneeId') {
       return wording.getMemberName(value);

@@ -8,6 +8,7 @@ const {formatFieldValue, getFieldLabel} = createFieldFormatter({
   listSeparator: ' / ',
   formatDay: day => `Day ${day}`,
   formatStars: starCount => `${starCount} stars`,
+  getChoiceLabel: (field, code) => `${field} ${code}`,
   getMemberName: memberId => `Member ${memberId}`,
   getPropertyLabel: property => `Label of ${property}`,
 });
@@ -15,6 +16,7 @@ const {formatFieldValue, getFieldLabel} = createFieldFormatter({
 test.each([
   ['company', 'Drivaro', 'Drivaro'],
   ['company', '', 'Empty'],
+  ['salutation', 'ms', 'salutation ms'],
   ['favorite', true, 'Yes'],
   ['assigneeId', 'm1', 'Member m1'],
   ['assigneeId', null, 'Empty'],

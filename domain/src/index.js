@@ -49,3 +49,4 @@ export {upgradeQuestions} from './upgrade/upgradeAnswers.js';
 export * from './upgrade/upgradeLead.js';
 export * from './upgrade/upgradeOperation.js';
 export * from './upgrade/upgradeTeamSnapshot.js';
+export * from './vCard.js';

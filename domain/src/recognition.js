@@ -5,6 +5,8 @@ import {getFieldValue, getLastWrite, writeField} from './leadFields.js';
 import {foldAccents} from './text.js';
 
 const RECOGNITION_WRITER = {memberId: null, deviceId: null};
+// A decoded value cannot be misread, and the language only preselects a template.
+const UNMARKED_FIELDS = [...CODE_FIELDS, 'language'];
 
 /**
  * Returns the id of an uploaded card photo that waits to be read, or null. The primary photo comes
@@ -48,9 +50,9 @@ function isSimilarText(firstText, secondText) {
   return getKey(firstText) === getKey(secondText);
 }
 
-/** A decoded value cannot be misread, so it is not marked, and follows the lead's review state. */
+/** An unmarked field follows the lead's review state. */
 function isUnreviewedValue(lead, field) {
-  return CODE_FIELDS.includes(field)
+  return UNMARKED_FIELDS.includes(field)
     ? lead[field] !== '' && !lead.isReviewed && getLastWrite(lead, field).memberId === null
     : lead.recognizedFields.includes(field);
 }
@@ -64,7 +66,8 @@ function isOpenToRecognition(lead, field, photo) {
 
 function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
   const currentValue = getFieldValue(lead, field);
-  const isDifferent = !isSimilarText(currentValue, value);
+  // The two sides of a card often differ in language, which needs no decision.
+  const isDifferent = field !== 'language' && !isSimilarText(currentValue, value);
   const record = {
     id: getEarlierValueId(photo.id, field),
     field,
@@ -76,7 +79,7 @@ function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
     return isDifferent ? addEarlierValue(lead, {...record, value, isOpen: true}) : lead;
   }
   const writtenLead = writeField(lead, field, value, RECOGNITION_WRITER);
-  const filledLead = CODE_FIELDS.includes(field)
+  const filledLead = UNMARKED_FIELDS.includes(field)
     ? writtenLead
     : markRecognized(writtenLead, field, isUncertain);
   return isDifferent && currentValue !== ''
@@ -86,7 +89,7 @@ function applyRecognizedValue(lead, photo, {field, value, isUncertain}) {
 
 /**
  * Fills the fields that are open to recognition, and suggests the other values that differ. A
- * result without any value fails with `CARD_UNREADABLE`. Returns `lead` itself when the photo no
+ * result without any contact data fails with `CARD_UNREADABLE`. Returns `lead` itself when the photo no
  * longer waits to be read.
  */
 export function applyRecognition(lead, {cardImageId, fields, uncertainFields}) {
@@ -99,7 +102,7 @@ export function applyRecognition(lead, {cardImageId, fields, uncertainFields}) {
     value: getFieldValue(fields, field),
     isUncertain: uncertainFields.includes(field),
   }));
-  if (results.length === 0) {
+  if (results.every(({field}) => field === 'language')) {
     return failRecognition(lead, {cardImageId, errorCode: 'CARD_UNREADABLE'});
   }
   return results.reduce(

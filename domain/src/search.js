@@ -1,4 +1,4 @@
-import {PERSON_FIELDS} from './contact.js';
+import {FIELD_CHOICES, PERSON_FIELDS} from './contact.js';
 import {getFieldValue} from './leadFields.js';
 import {normalizePhone, splitPhoneExtension} from './phones.js';
 import {readAnswers} from './readAnswers.js';
@@ -6,7 +6,10 @@ import {foldAccents, foldUmlauts, normalizeLine} from './text.js';
 
 const NAME_FIELDS = ['firstName', 'lastName', 'company'];
 const PHONE_FIELDS = ['phone', 'mobile'];
-const DETAIL_FIELDS = [...PERSON_FIELDS.filter(field => !NAME_FIELDS.includes(field)), 'nextStep'];
+const DETAIL_FIELDS = [
+  ...PERSON_FIELDS.filter(field => !NAME_FIELDS.includes(field) && !FIELD_CHOICES[field]),
+  'nextStep',
+];
 const TEXT_ANSWER_TYPES = ['single', 'multi', 'text'];
 
 const APOSTROPHES = /['‘`´ʼ]/g;

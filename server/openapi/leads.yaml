@@ -209,6 +209,9 @@ components:
         city: {type: string}
         postcode: {type: string}
         country: {type: string}
+        salutation: {type: string, enum: [ms, mr]}
+        academicTitle: {type: string}
+        language: {type: string, enum: [en, de]}
         badgeCode: {type: string, description: The text of a badge's barcode. It can be a ticket.}
         profileUrl: {type: string, description: A link from a code. The server never opens it.}
         cardImageId: {$ref: './common.yaml#/components/schemas/Id'}

@@ -120,6 +120,9 @@ components:
         city: {type: string}
         postcode: {type: string}
         country: {type: string}
+        salutation: {type: string, description: '`ms`, `mr` or empty'}
+        academicTitle: {type: string}
+        language: {type: string, description: '`en`, `de` or empty'}
         badgeCode: {type: string}
         profileUrl: {type: string}
         nextStep: {type: string}

@@ -18,6 +18,7 @@ export function useFieldFormatter() {
     listSeparator: ', ',
     formatDay: formatDate,
     formatStars: count => t('starCount', {count}),
+    getChoiceLabel: (field, code) => t(`common:choices.${field}.${code}`),
     getMemberName: memberId =>
       members.find(member => member.id === memberId)?.displayName ?? t('formerMember'),
     getPropertyLabel: property =>

@@ -1,7 +1,7 @@
 // After a backup restore, a device holds a copy of a lead with changes that the server has lost,
 // and the server's lead can have changed as well. A three-way merge combines the two. Its base is
 // the baseline: what the server knows of the lost history, at first the state in the backup.
-import {CONTACT_FIELDS} from '../contact.js';
+import {PERSON_FIELDS} from '../contact.js';
 import {clearDeletion, createLead, getMediaIds} from '../lead.js';
 import {
   getFieldValue,
@@ -106,7 +106,7 @@ function isAcceptable(change, context) {
 /** A recognized value stays marked unless a side that holds it has reviewed it. */
 function deriveReviewState(lead, sides) {
   const listMarkedFields = list =>
-    CONTACT_FIELDS.filter(field => {
+    PERSON_FIELDS.filter(field => {
       const value = getFieldValue(lead, field);
       const holders = sides.filter(side => getFieldValue(side, field) === value);
       return holders.length > 0 && holders.every(side => side[list].includes(field));

@@ -63,6 +63,7 @@ export function createFormatter({language, event, members, createdAt, getOptOutT
     listSeparator: '; ',
     formatDay,
     formatStars: String,
+    getChoiceLabel: (field, code) => labels.choices[field][code],
     getMemberName,
     getPropertyLabel: property => labels.fields[property],
   });
@@ -119,6 +120,7 @@ export function createFormatter({language, event, members, createdAt, getOptOutT
     formatDay,
     formatDayRange: (first, last) => dayFormat.formatRange(new Date(first), new Date(last)),
     formatEarlierValues,
+    formatFieldValue,
     formatSortableTime: memoizeByMinute(sortableTimeFormat),
     formatTime,
     formatValue,

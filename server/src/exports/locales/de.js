@@ -17,6 +17,9 @@ export const de = {
     city: 'Ort',
     postcode: 'PLZ',
     country: 'Land',
+    salutation: 'Anrede',
+    academicTitle: 'Akademischer Titel',
+    language: 'Sprache',
     badgeCode: 'Badge-Code',
     profileUrl: 'Profil',
     favorite: 'Favorit',
@@ -25,6 +28,7 @@ export const de = {
     dueDate: 'Fällig am',
     followUp: 'Follow-up',
   },
+  choices: {salutation: {ms: 'Frau', mr: 'Herr'}, language: {en: 'Englisch', de: 'Deutsch'}},
   followUpStatuses: {none: '', open: 'Offen', overdue: 'Überfällig', done: 'Erledigt'},
   mailStatuses: {
     queued: 'Wartet',

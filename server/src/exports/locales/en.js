@@ -16,6 +16,9 @@ export const en = {
     city: 'City',
     postcode: 'Postcode',
     country: 'Country',
+    salutation: 'Salutation',
+    academicTitle: 'Academic title',
+    language: 'Language',
     badgeCode: 'Badge code',
     profileUrl: 'Profile',
     favorite: 'Favorite',
@@ -24,6 +27,7 @@ export const en = {
     dueDate: 'Due date',
     followUp: 'Follow-up',
   },
+  choices: {salutation: {ms: 'Ms', mr: 'Mr'}, language: {en: 'English', de: 'German'}},
   followUpStatuses: {none: '', open: 'Open', overdue: 'Overdue', done: 'Done'},
   mailStatuses: {
     queued: 'Queued',
