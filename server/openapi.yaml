@@ -93,6 +93,10 @@ paths:
   /media/files/{token}:
     $ref: './openapi/media.yaml#/paths/~1media~1files~1{token}'
 
+  # Visitor lists
+  /events/{id}/attendees:
+    $ref: './openapi/attendees.yaml#/paths/~1events~1{id}~1attendees'
+
   # Exports
   /contact-exports:
     $ref: './openapi/exports.yaml#/paths/~1contact-exports'
@@ -156,6 +160,8 @@ components:
       $ref: './openapi/leads.yaml#/components/schemas/Tombstone'
     LeadPage:
       $ref: './openapi/leads.yaml#/components/schemas/LeadPage'
+    Attendee:
+      $ref: './openapi/attendees.yaml#/components/schemas/Attendee'
     Operation:
       $ref: './openapi/sync.yaml#/components/schemas/Operation'
     SyncResponse:

@@ -66,6 +66,7 @@ function createSnapshot() {
     criteria: [],
     materials: [],
     templates: [],
+    attendeeLists: [],
     optOuts: null,
     targets: [],
   };

@@ -122,6 +122,7 @@ components:
           materials,
           templates,
           targets,
+          attendeeLists,
           optOuts,
         ]
       properties:
@@ -148,6 +149,10 @@ components:
         targets:
           type: array
           items: {$ref: './events.yaml#/components/schemas/Target'}
+        attendeeLists:
+          description: One for each event that has a visitor list.
+          type: array
+          items: {$ref: './attendees.yaml#/components/schemas/AttendeeList'}
         optOuts:
           description: >-
             The addresses that have unsubscribed, or null if there are none. A hash is the

@@ -56,6 +56,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     },
     // Version 1 did not send them. They arrive with the device's next request.
     optOuts: null,
+    attendeeLists: [],
     members: upgradeMembers(version1Snapshot.members),
     events: version1Snapshot.events.map(event => ({
       ...event,

@@ -1,3 +1,5 @@
+export {Attendee} from './Attendee.js';
+export {AttendeeList} from './AttendeeList.js';
 export {Criterion} from './Criterion.js';
 export {EmailConfirmation} from './EmailConfirmation.js';
 export {Event} from './Event.js';

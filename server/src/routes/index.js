@@ -7,6 +7,7 @@ import {
 import {createContractValidator} from '../middleware/createContractValidator.js';
 import {requireFormatVersion} from '../middleware/requireFormatVersion.js';
 import {accountRouter, removedMemberRouter} from './account.js';
+import {attendeesRouter} from './attendees.js';
 import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
@@ -49,7 +50,7 @@ export function createApiRouter({validateResponses}) {
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
   router.use(membersRouter, accountRouter);
-  router.use(syncRouter, leadsRouter, mediaRouter, exportsRouter);
+  router.use(syncRouter, leadsRouter, mediaRouter, attendeesRouter, exportsRouter);
   router.use(recoveryRouter, retentionRouter);
   return router;
 }

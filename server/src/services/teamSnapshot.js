@@ -2,6 +2,7 @@ import {addDays, canSeeTarget} from '@fairjot/domain';
 import {Transaction} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {
+  AttendeeList,
   Criterion,
   Event,
   MailTemplate,
@@ -56,6 +57,11 @@ const TEAM_COLLECTIONS = {
     model: Event,
     attributes: ['id', 'name', 'startDate', 'endDate', 'timeZone', 'archived', 'cost', 'currency'],
     order: [['startDate', 'DESC'], 'id'],
+  },
+  attendeeLists: {
+    model: AttendeeList,
+    attributes: ['eventId', 'revision', 'attendeeCount', 'importedAt'],
+    order: ['eventId'],
   },
   criteria: {model: Criterion, attributes: ['id', 'name', 'weight'], order: ['order']},
   materials: {

@@ -68,6 +68,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
     materials: [],
     templates: [],
     targets: [],
+    attendeeLists: [],
     optOuts: null,
     ...parts,
   };

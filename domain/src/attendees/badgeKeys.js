@@ -1,0 +1,28 @@
+import {getBadgeCodeKey} from '../contact.js';
+
+const LAST_URL_TOKEN = /^https?:\/\/[^/?#]+[/?#].*?([^/?#=&]{1,200})\/?$/i;
+const LAST_CARET_TOKEN = /\^([^^]{1,200})\^?$/;
+const LEADING_UUID = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/i;
+const JSON_ID = /"(?:ticket|lead)" ?: ?"([^"]{1,200})"/g;
+
+/** Spreadsheets drop leading zeros. */
+function getBadgeKey(code) {
+  return getBadgeCodeKey(code).replace(/^0+(?=\d+$)/, '');
+}
+
+/**
+ * Returns the keys under which a list can hold a scanned code: its whole text, then the id that
+ * it embeds. That id ends a URL or a `^`-separated record, leads as a UUID, or is a JSON value.
+ */
+export function listScannedBadgeKeys(badgeCode) {
+  const text = badgeCode.trim();
+  const ids = [
+    ...[LAST_URL_TOKEN, LAST_CARET_TOKEN, LEADING_UUID].map(pattern => pattern.exec(text)?.[1]),
+    ...Array.from(text.matchAll(JSON_ID), match => match[1]),
+  ];
+  return [...new Set([text, ...ids].filter(Boolean).map(getBadgeKey))];
+}
+
+export function listAttendeeBadgeKeys({badgeCode, secondBadgeCode}) {
+  return [...new Set([badgeCode, secondBadgeCode].filter(Boolean).map(getBadgeKey))];
+}
