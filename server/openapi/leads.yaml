@@ -377,6 +377,11 @@ components:
         id: {$ref: './common.yaml#/components/schemas/Id'}
         templateId: {$ref: './common.yaml#/components/schemas/Id'}
         templateName: {type: string}
+        language:
+          description: That of the fixed labels and the linked pages. Defaults to the team's.
+          type: string
+          enum: [en, de]
+        hasSenderCard: {type: boolean, description: The sender's vCard is attached.}
         materialIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
         toEmail: {type: string}
         subject: {type: string}

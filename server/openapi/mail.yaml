@@ -58,7 +58,7 @@ components:
     LinkToken: {name: token, in: path, required: true, schema: {type: string}}
   responses:
     Page:
-      description: A page in the team's brand, in the browser's language or else the team's.
+      description: A page in the team's brand, in the language of the mail that links to it.
       content:
         text/html:
           schema: {type: string}

@@ -321,6 +321,11 @@ components:
             mailId: {$ref: './common.yaml#/components/schemas/Id'}
             templateId: {$ref: './common.yaml#/components/schemas/Id'}
             templateName: {type: string}
+            language:
+              description: That of the fixed labels and the linked pages. Defaults to the team's.
+              type: string
+              enum: [en, de]
+            hasSenderCard: {type: boolean, description: The sender's vCard is attached.}
             materialIds:
               {type: array, maxItems: 10, items: {$ref: './common.yaml#/components/schemas/Id'}}
             toEmail: {type: string}

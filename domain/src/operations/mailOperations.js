@@ -18,6 +18,8 @@ export function queueMail(lead, {payload}, context) {
     toEmail: payload.toEmail,
     subject: normalizeLine(payload.subject),
     body: normalizeParagraphs(payload.body),
+    ...(payload.language && {language: payload.language}),
+    ...(payload.hasSenderCard && {hasSenderCard: true}),
     status: lead.deleted ? 'failed' : 'queued',
     error: lead.deleted ? 'LEAD_DELETED' : null,
     providerId: null,

@@ -1,6 +1,6 @@
 import {isValidAnswerCondition, isValidAnswerValue, isValidOptionIdList} from '../answers.js';
 import {PURPOSE_CHANNELS} from '../consentForm.js';
-import {getContactFieldError, isValidEmail, PERSON_FIELDS} from '../contact.js';
+import {getContactFieldError, isValidEmail, LANGUAGES, PERSON_FIELDS} from '../contact.js';
 import {isDate, isIntegerBetween, isTimestamp, isUuid} from '../formats.js';
 import {ATTACHMENT_KINDS} from '../lead.js';
 import {LIMITS} from '../limits.js';
@@ -144,6 +144,8 @@ const PAYLOAD_RULES = new Map(
       mailId: ID,
       templateId: ID,
       templateName: createTextRule(LIMITS.nameLength),
+      language: allowAbsent(createEnumRule(LANGUAGES)),
+      hasSenderCard: allowAbsent(BOOLEAN),
       materialIds: createListRule(LIMITS.materialsPerMail, isUuid),
       toEmail: value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL'),
       subject: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailSubjectLength),

@@ -2,7 +2,7 @@ import {NEUTRAL_BRAND, renderPage} from '../mail/renderPage.js';
 import {TEXTS} from '../mail/texts.js';
 import {verifyLinkToken} from '../services/mail/mailLinks.js';
 
-/** Prefers the browser's language, and otherwise uses `defaultLanguage`. */
+/** For a link that names no language. Prefers the browser's to `defaultLanguage`. */
 function chooseLanguage(req, defaultLanguage) {
   return req.acceptsLanguages(defaultLanguage, ...Object.keys(TEXTS)) || defaultLanguage;
 }
@@ -11,7 +11,7 @@ function chooseLanguage(req, defaultLanguage) {
 export function verifyMailLink(purpose) {
   return async (req, res, next) => {
     const link = await verifyLinkToken(purpose, req.params.token);
-    const language = chooseLanguage(req, link?.team.language ?? 'en');
+    const language = link?.language ?? chooseLanguage(req, link?.team.language ?? 'en');
     if (link) {
       req.mailLink = {...link, language};
       next();

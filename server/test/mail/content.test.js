@@ -100,7 +100,16 @@ test('ends with the footer and the privacy link', async () => {
   expect(html).toMatch(/Acme GmbH<br>HRB 0000.*Privacy notice/s);
 });
 
-test("writes its own texts in the team's language", async () => {
+test("writes its own texts in the template's language", async () => {
+  await team.update({language: 'de'});
+  const materialIds = [await createDocument(admin)];
+
+  const {text} = await sendMail(admin, event, {language: 'en', materialIds});
+
+  expect(text).toMatch(/work for 30 days.*Unsubscribe:/s);
+});
+
+test("writes its own texts in the team's language if the mail names none", async () => {
   await team.update({language: 'de'});
 
   const {text} = await sendMail(admin, event, {materialIds: [await createDocument(admin)]});

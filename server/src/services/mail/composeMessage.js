@@ -1,3 +1,4 @@
+import {createMemberVCard} from '@fairjot/domain';
 import {config} from '../../config/index.js';
 import {LOGO_CONTENT_ID, renderMail} from '../../mail/renderMail.js';
 import {Member, Team} from '../../models/index.js';
@@ -14,13 +15,13 @@ async function findReplyRecipient(teamId, senderId) {
   );
 }
 
-async function createMaterialLink({teamId, kind, title, url, mediaId, sizeBytes}) {
+async function createMaterialLink({teamId, kind, title, url, mediaId, sizeBytes}, language) {
   const isDocument = kind === 'document';
   return {
     title,
     isDocument,
     sizeBytes,
-    url: isDocument ? await createDocumentLink(teamId, mediaId) : url,
+    url: isDocument ? await createDocumentLink(teamId, mediaId, language) : url,
   };
 }
 
@@ -28,26 +29,45 @@ function createLogoAttachment({content}) {
   return {cid: LOGO_CONTENT_ID, filename: 'logo.png', contentType: 'image/png', content};
 }
 
+function createCardAttachment(member, team) {
+  return {
+    filename: `${member.displayName.replace(/[/\\]/g, '-')}.vcf`,
+    contentType: 'text/vcard; charset=utf-8',
+    content: createMemberVCard(member, team),
+  };
+}
+
 /** Returns the nodemailer message for a lead's mail record. */
 export async function composeMessage(teamId, mail, materials) {
   const team = await Team.findByPk(teamId, {rejectOnEmpty: true});
   const brand = await loadBrand(team);
   const member = await findReplyRecipient(teamId, mail.sentBy);
-  const links = await Promise.all(materials.map(createMaterialLink));
-  const optOutUrl = await createOptOutLink(teamId, await hashAddress(teamId, mail.toEmail));
+  const isSenderActive = member.id === mail.sentBy;
+  const language = mail.language ?? team.language;
+  const links = await Promise.all(
+    materials.map(material => createMaterialLink(material, language)),
+  );
+  const optOutUrl = await createOptOutLink(
+    teamId,
+    await hashAddress(teamId, mail.toEmail),
+    language,
+  );
   const {body} = mail;
   const subject = mail.subject || team.name;
   return {
     messageId: `<${mail.id}@${config.mailFrom.split('@')[1]}>`,
     from: {
-      name: member.id === mail.sentBy ? `${member.displayName} | ${team.name}` : team.name,
+      name: isSenderActive ? `${member.displayName} | ${team.name}` : team.name,
       address: config.mailFrom,
     },
     replyTo: {name: member.displayName, address: member.email},
     to: {address: mail.toEmail},
     subject,
-    ...renderMail({brand, language: team.language, subject, body, links, optOutUrl}),
-    attachments: brand.logo ? [createLogoAttachment(brand.logo)] : [],
+    ...renderMail({brand, language, subject, body, links, optOutUrl}),
+    attachments: [
+      brand.logo && createLogoAttachment(brand.logo),
+      mail.hasSenderCard && isSenderActive && createCardAttachment(member, team),
+    ].filter(Boolean),
     list: {unsubscribe: optOutUrl},
     headers: {'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click'},
   };

@@ -20,17 +20,22 @@ async function createLink(teamId, purpose, claims, options) {
   return `${config.publicUrl}/api/v1/mail/${purpose}/${teamId}.${token}`;
 }
 
-export function createDocumentLink(teamId, mediaId) {
-  return createLink(teamId, 'documents', {mediaId}, {expiresIn: `${LIMITS.documentLinkDays}d`});
+export function createDocumentLink(teamId, mediaId, language) {
+  return createLink(
+    teamId,
+    'documents',
+    {mediaId, language},
+    {expiresIn: `${LIMITS.documentLinkDays}d`},
+  );
 }
 
-export function createOptOutLink(teamId, addressHash) {
-  return createLink(teamId, 'opt-out', {addressHash});
+export function createOptOutLink(teamId, addressHash, language) {
+  return createLink(teamId, 'opt-out', {addressHash, language});
 }
 
 /**
- * Resolves to `{team, claims}`, where `claims` is null for an expired link, or to null for a link
- * that this server did not issue or whose team is deleted.
+ * Resolves to `{team, claims, language}`, where `claims` is null for an expired link, or to null for
+ * a link that this server did not issue or whose team is deleted.
  * @param {'documents' | 'opt-out'} purpose
  */
 export async function verifyLinkToken(purpose, linkToken) {
@@ -40,9 +45,14 @@ export async function verifyLinkToken(purpose, linkToken) {
     return null;
   }
   const key = await getSigningKey(teamId, purpose);
+  const token = tokenParts.join('.');
   try {
-    return {team, claims: jwt.verify(tokenParts.join('.'), key, {algorithms: ['HS256']})};
+    const claims = jwt.verify(token, key, {algorithms: ['HS256']});
+    return {team, claims, language: claims.language};
   } catch (error) {
-    return error instanceof jwt.TokenExpiredError ? {team, claims: null} : null;
+    // The signature is checked before the expiry.
+    return error instanceof jwt.TokenExpiredError
+      ? {team, claims: null, language: jwt.decode(token).language}
+      : null;
   }
 }
