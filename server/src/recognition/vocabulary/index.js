@@ -51,7 +51,6 @@ export const businessAreas = loadVocabulary('businessAreas');
 export const cities = loadVocabulary('cities');
 export const commonWords = loadVocabulary('commonWords');
 export const connectors = loadVocabulary('connectors');
-export const countryAliases = loadVocabulary('countryAliases');
 export const degrees = loadVocabulary('degrees');
 export const departments = createVocabulary([
   ...readEntries('departments'),
