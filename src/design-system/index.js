@@ -9,6 +9,7 @@ export {default as ChipRow} from './components/ChipRow';
 export {default as ConfirmSheet} from './components/ConfirmSheet';
 export {default as ContentColumn} from './components/ContentColumn';
 export {default as DateField} from './components/DateField';
+export {default as DeferredMount} from './components/DeferredMount';
 export {default as DiscardChangesSheet} from './components/DiscardChangesSheet';
 export {default as Divider} from './components/Divider';
 export {default as EmptyState} from './components/EmptyState';

@@ -1,13 +1,17 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useReducer, useRef} from 'react';
 import {useSelector} from 'react-redux';
 
 /** Like `useSelector`, but keeps the last result without running `selector` in a hidden screen. */
 export function useFocusedSelector(selector) {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const resultRef = useRef(null);
+  // useIsFocused would also render on blur, which delays the screen that opens.
+  const [, renderAgain] = useReducer(renderCount => renderCount + 1, 0);
+  useEffect(() => navigation.addListener('focus', renderAgain), [navigation]);
+
   return useSelector(state => {
-    if (isFocused || resultRef.current === null) {
+    if (navigation.isFocused() || resultRef.current === null) {
       resultRef.current = {value: selector(state)};
     }
     return resultRef.current.value;

@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 export const fonts = {
   regular: 'PlusJakartaSans-Regular',
   medium: 'PlusJakartaSans-Medium',
@@ -6,7 +8,7 @@ export const fonts = {
   display: 'SpaceGrotesk-Bold',
 };
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: {fontFamily: fonts.display, fontSize: 34, lineHeight: 42},
   title: {fontFamily: fonts.display, fontSize: 28, lineHeight: 34},
   heading: {fontFamily: fonts.display, fontSize: 20, lineHeight: 26},
@@ -17,7 +19,7 @@ export const typography = {
   label: {fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18},
   caption: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 17},
   captionStrong: {fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 17},
-};
+});
 
 export const MAX_FONT_SCALE = 2;
 

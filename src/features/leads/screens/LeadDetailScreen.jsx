@@ -1,7 +1,7 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {withLead} from '../../../components';
-import {Banner, Header, IconButton, Screen} from '../../../design-system';
+import {Banner, DeferredMount, Header, IconButton, Screen} from '../../../design-system';
 import {GitMerge, Pencil} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
@@ -30,8 +30,6 @@ const NAME_SCROLL_OFFSET = 32;
 function LeadDetailScreen({lead, navigation, route}) {
   const {t} = useTranslation('leads');
   const openForm = () => navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead.id});
-  // The sections follow in a second render, so that the screen opens without waiting for them.
-  const hasSections = useDeferredValue(true, false);
   const [isNameHidden, setIsNameHidden] = useState(false);
   const name = useLeadName()(lead);
   const stages = useReportStages(lead);
@@ -67,18 +65,18 @@ function LeadDetailScreen({lead, navigation, route}) {
       <MailNotices lead={lead} />
       <ConflictSection lead={lead} />
       <CardSuggestions lead={lead} />
-      {hasSections && <DuplicateCard lead={lead} />}
+      <DeferredMount>
+        <DuplicateCard lead={lead} />
+      </DeferredMount>
       <ReportChecklist lead={lead} stages={stages} />
       <ContactCard lead={lead} />
-      {hasSections && (
-        <>
-          <LinkedLeadsSection lead={lead} />
-          <ConversationSections lead={lead} />
-          <FollowUpSection lead={lead} />
-          <MailHistorySection lead={lead} />
-          <EarlierValuesSection lead={lead} />
-        </>
-      )}
+      <DeferredMount>
+        <LinkedLeadsSection lead={lead} />
+        <ConversationSections lead={lead} />
+        <FollowUpSection lead={lead} />
+        <MailHistorySection lead={lead} />
+        <EarlierValuesSection lead={lead} />
+      </DeferredMount>
     </Screen>
   );
 }
