@@ -9,7 +9,9 @@ import {listLeadAddresses} from './mails.js';
  * @property {string} name
  * @property {'notAsked' | 'declined' | 'pending' | 'granted' | 'withdrawn'} status only `granted`
  *   permits the purpose. `pending` waits for the double opt-in
- * @property {string | null} signedAt of the latest signature that showed the purpose
+ * @property {boolean} isRetired the team no longer has the purpose
+ * @property {string | null} signatureId of the latest signature that showed the purpose
+ * @property {string | null} signedAt
  * @property {string | null} confirmedAt of the double opt-in
  * @property {string | null} withdrawnAt
  */
@@ -54,15 +56,15 @@ function getWithdrawalTime(lead, signature, {id, channel}, getOptOutTime) {
 function getConfirmationTime(lead, signatures) {
   return getEarliestTime(
     lead.sentMails
-      .filter(mail => signatures.some(({id}) => id === mail.confirmedSignatureId))
+      .filter(mail => signatures.some(({id}) => id === mail.optInSignatureId))
       .filter(mail => getEmailKey(mail.toEmail) === getEmailKey(lead.email))
       .map(mail => mail.confirmedAt),
   );
 }
 
 /** @returns {PurposeReading} */
-function readPurpose(lead, {id, channel, name}, {signatures, optedOutAt, getOptOutTime}) {
-  const purpose = {id, channel, name};
+function readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}) {
+  const {id, channel} = purpose;
   const showingSignatures = signatures.filter(signature => findPurpose(signature, id));
   const getWithdrawnAt = signature => getWithdrawalTime(lead, signature, purpose, getOptOutTime);
   const latest = showingSignatures.at(-1);
@@ -79,7 +81,13 @@ function readPurpose(lead, {id, channel, name}, {signatures, optedOutAt, getOptO
   const isEmail = channel === 'email';
   const confirmedAt = isEmail && isTicked ? getConfirmationTime(lead, grantingSignatures) : null;
   const withdrawnAt = getEarliestTime([isTicked && getWithdrawnAt(latest), isEmail && optedOutAt]);
-  const reading = {...purpose, signedAt: latest?.signedAt ?? null, confirmedAt, withdrawnAt};
+  const reading = {
+    ...purpose,
+    signatureId: latest?.id ?? null,
+    signedAt: latest?.signedAt ?? null,
+    confirmedAt,
+    withdrawnAt,
+  };
   if (withdrawnAt) {
     return {...reading, status: 'withdrawn'};
   }
@@ -92,10 +100,15 @@ function readPurpose(lead, {id, channel, name}, {signatures, optedOutAt, getOptO
 
 /** Returns the team's purposes, and then the removed ones that `signatures` have shown. */
 function listPurposes(teamPurposes, signatures) {
-  const shownPurposes = signatures.flatMap(signature => signature.purposes ?? []).reverse();
-  return [...teamPurposes, ...shownPurposes].filter(
-    (purpose, index, purposes) => purposes.findIndex(({id}) => id === purpose.id) === index,
-  );
+  const shownPurposes = [...signatures].reverse().flatMap(signature => signature.purposes ?? []);
+  return [...teamPurposes, ...shownPurposes]
+    .filter((purpose, index, purposes) => purposes.findIndex(({id}) => id === purpose.id) === index)
+    .map(({id, channel, name}, index) => ({
+      id,
+      channel,
+      name,
+      isRetired: index >= teamPurposes.length,
+    }));
 }
 
 function getConsentStatus({signatures, optedOutAt, withdrawnAt}) {

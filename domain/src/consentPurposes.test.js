@@ -53,8 +53,8 @@ function withdrawAt(hour, lead, purposes, signatures = lead.attachments) {
 }
 
 function confirmAt(hour, lead) {
-  const confirmedSignatureId = lead.attachments.at(-1).id;
-  const mail = {toEmail: ADDRESS, sentBy: null, confirmedSignatureId, confirmedAt: getTime(hour)};
+  const optInSignatureId = lead.attachments.at(-1).id;
+  const mail = {toEmail: ADDRESS, sentBy: null, optInSignatureId, confirmedAt: getTime(hour)};
   return {...lead, sentMails: [mail]};
 }
 
@@ -81,7 +81,7 @@ test('keeps a purpose that the team has removed', () => {
   const lead = signAt(11, buildVisitor(), [EMAIL]);
   expect(readConsent(lead, () => null, [PHONE]).purposes).toMatchObject([
     {name: 'Phone', status: 'declined'},
-    {name: 'Email', status: 'granted'},
+    {name: 'Email', status: 'granted', isRetired: true},
   ]);
 });
 

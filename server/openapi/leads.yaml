@@ -391,7 +391,10 @@ components:
           description: When the recipient confirmed the email purposes with this mail's link.
           type: string
           format: date-time
-        confirmedSignatureId: {$ref: './common.yaml#/components/schemas/Id'}
+        optInSignatureId:
+          description: The signature that the mail's double opt-in link confirms, if it has one.
+          type: string
+          format: uuid
         isDismissed: {type: boolean, description: A member has dismissed the failure.}
         error:
           description: >-

@@ -84,7 +84,7 @@ const ATTACHMENT_RULES = {
     consentTextSnapshot: createRequiredTextRule(LIMITS.consentTextLength),
     signerName: createTextRule(2 * LIMITS.contactFieldLength + 1),
     purposes: allowAbsent(createListRule(LIMITS.purposesPerTeam, isShownPurpose)),
-    language: requireWithPurposes(createEnumRule(['de', 'en'])),
+    language: requireWithPurposes(createEnumRule(LANGUAGES)),
     privacyUrl: requireWithPurposes(createTextRule(LIMITS.urlLength)),
     isDoubleOptIn: requireWithPurposes(BOOLEAN),
   },

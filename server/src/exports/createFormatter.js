@@ -7,8 +7,8 @@ import {
   getFollowUpStatus,
   hasFollowUp,
   listEarlierValues,
-  readConsent,
 } from '@fairjot/domain';
+import {createConsentFormatter} from './createConsentFormatter.js';
 import {LABELS_BY_LANGUAGE} from './locales/index.js';
 
 const DATE_OPTIONS = {dateStyle: 'medium'};
@@ -33,7 +33,8 @@ export function joinNonEmpty(parts, separator) {
 }
 
 /** Returns the functions that turn lead data into text in the export's language and time zone. */
-export function createFormatter({language, event, members, createdAt, getOptOutTime}) {
+export function createFormatter(report) {
+  const {language, event, members, createdAt} = report;
   const labels = LABELS_BY_LANGUAGE[language];
   const {timeZone} = event;
   const namesByMemberId = new Map(members.map(member => [member.id, member.displayName]));
@@ -52,6 +53,7 @@ export function createFormatter({language, event, members, createdAt, getOptOutT
 
   const formatDay = memoizeByMinute(dayFormat);
   const formatTime = memoizeByMinute(timeFormat);
+  const consentFormatter = createConsentFormatter(report, labels, formatTime);
   const getMemberName = memberId => namesByMemberId.get(memberId) ?? labels.formerMember;
   const getFollowUpStatusToday = lead => getFollowUpStatus(lead, today);
 
@@ -93,8 +95,9 @@ export function createFormatter({language, event, members, createdAt, getOptOutT
 
   /** Returns what a reader must know before using the lead's data, one line each. */
   function listWarnings(lead) {
-    const {optedOutAt} = readConsent(lead, getOptOutTime);
+    const {optedOutAt, withdrawnAt} = consentFormatter.getConsent(lead);
     return [
+      withdrawnAt && labels.consentWithdrawnOn(formatTime(withdrawnAt)),
       optedOutAt && labels.optedOutOn(formatTime(optedOutAt)),
       !lead.isReviewed && labels.unreviewedScan,
     ].filter(Boolean);
@@ -115,6 +118,7 @@ export function createFormatter({language, event, members, createdAt, getOptOutT
   }
 
   return {
+    ...consentFormatter,
     labels,
     formatCapture,
     formatDay,

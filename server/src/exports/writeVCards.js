@@ -1,4 +1,4 @@
-import {createVCard, readConsent} from '@fairjot/domain';
+import {createVCard} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from './createFormatter.js';
 import {splitIntoBatches} from './splitIntoBatches.js';
 
@@ -6,18 +6,20 @@ function createNote(lead, event, formatter) {
   const {labels} = formatter;
   const earlierValues = formatter.formatEarlierValues(lead);
   const followUpLines = formatter.listFollowUpFields(lead).map(field => field.join(': '));
+  const purposeLines = formatter.listPurposeRows(lead).map(row => row.join(': '));
   const paragraphs = [
     formatter.listWarnings(lead).join('\n'),
     `${event.name}\n${formatter.formatCapture(lead)}`,
     followUpLines.join('\n'),
+    purposeLines.length > 0 && [labels.consent, ...purposeLines].join('\n'),
     ...lead.notes.map(note => note.text),
     earlierValues && `${labels.earlierValues}\n${earlierValues}`,
   ];
   return joinNonEmpty(paragraphs, '\n\n');
 }
 
-function createLeadVCard(lead, {event, getOptOutTime}, formatter) {
-  const isOptedOut = readConsent(lead, getOptOutTime).status === 'optedOut';
+function createLeadVCard(lead, {event}, formatter) {
+  const isOptedOut = formatter.getConsent(lead).status === 'optedOut';
   return createVCard(lead, {
     fallbackName: formatter.getLeadName(lead),
     category: isOptedOut ? formatter.labels.optedOutCategory : '',

@@ -86,7 +86,7 @@ describe('report', () => {
     const image = await createImage();
     const lead = buildLead({cardImageId: 'card', attachments: [signature]});
     const file = await runWriter(writePdfReport, [lead], {
-      team: {name: 'Acme', primaryColor: '#FFFF00', logoId: 'logo'},
+      team: {name: 'Acme', primaryColor: '#FFFF00', logoId: 'logo', consentPurposes: []},
       media: {logo: image, card: image, [signature.id]: image},
     });
     expect(countPdfImages(file)).toBe(3);

@@ -68,7 +68,13 @@ export function runWriter(
   const report = {
     language: 'en',
     filter: 'all',
-    team: {name: 'Acme', primaryColor: '#0F766E', logoId: null, memberFiguresAudience: 'everyone'},
+    team: {
+      name: 'Acme',
+      primaryColor: '#0F766E',
+      logoId: null,
+      consentPurposes: [],
+      memberFiguresAudience: 'everyone',
+    },
     event: {
       name: 'Industry Fair 2027',
       startDate: '2027-04-05',

@@ -1,6 +1,6 @@
 // The sections that the report and the single-lead record share. An empty section writes nothing.
 // A section that can be long is a generator, which yields the document's bytes after each row.
-import {listAttachments, MAX_SCALE_VALUE, MAX_STARS, readRatings} from '@fairjot/domain';
+import {MAX_SCALE_VALUE, MAX_STARS, readRatings} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
 import {getAnswerLabel, getRatingLabel} from '../leadRecords.js';
 import {PAGE} from './createTheme.js';
@@ -73,17 +73,24 @@ export function* writeEarlierValues(writer, lead, formatter) {
 }
 
 export async function* writeSignatures(writer, lead, formatter, readMedia) {
-  const signatures = listAttachments(lead, 'signature');
-  if (signatures.length > 0) {
+  const {signatures} = formatter.getConsent(lead);
+  const purposeRows = formatter.listPurposeRows(lead);
+  if (signatures.length > 0 || purposeRows.length > 0) {
     writer.writeHeading(writer.labels.consent, SIGNATURE_BOX.height + 2);
   }
-  for (const {id, signerName, signedAt, consentTextSnapshot} of signatures) {
+  purposeRows.forEach(([label, text]) => writer.writeRow(label, text));
+  for (const signature of signatures) {
+    const {id, signerName, signedAt, consentTextSnapshot} = signature;
+    const text = joinNonEmpty(
+      [consentTextSnapshot, formatter.formatShownPurposes(signature)],
+      '\n',
+    );
     const image = await loadImage(readMedia, id, SIGNATURE_BOX);
     writer.reserveHeight(image.height + 2);
     writeBesideImage(writer, image, PAGE.left, () => {
       const caption = joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ');
       writer.writeParagraph(caption, writer.styles.strong, {x: VALUE_X});
-      writer.writeParagraph(consentTextSnapshot, writer.styles.body, {x: VALUE_X});
+      writer.writeParagraph(text, writer.styles.body, {x: VALUE_X});
     });
     yield writer.takeBytes();
   }

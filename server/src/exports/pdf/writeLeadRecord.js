@@ -26,6 +26,7 @@ const IMAGE_LAYOUT = {columnCount: 2, maxHeight: 220, quality: 82};
 
 function listRecordRows(lead, {event, criteria, getOptOutTime}, formatter) {
   const {labels} = formatter;
+  const {withdrawnAt} = formatter.getConsent(lead);
   const optOutLines = listLeadAddresses(lead)
     .filter(getOptOutTime)
     .map(address => `${address}, ${formatter.formatTime(getOptOutTime(address))}`);
@@ -40,6 +41,7 @@ function listRecordRows(lead, {event, criteria, getOptOutTime}, formatter) {
     [labels.score, String(calculateScore(lead.ratings, criteria))],
     [labels.reviewed, formatter.formatValue(lead.isReviewed)],
     [labels.optedOut, optOutLines.join('\n')],
+    [labels.consentWithdrawn, withdrawnAt && formatter.formatTime(withdrawnAt)],
     [labels.leadId, lead.id],
   ].filter(([, value]) => value);
 }
@@ -58,6 +60,10 @@ function* writeMails(writer, lead, {materials}, formatter) {
       [labels.recipient, mail.toEmail],
       [labels.sender, formatter.getMemberName(mail.sentBy)],
       [labels.status, `${labels.mailStatuses[mail.status]}, ${time}`],
+      [
+        labels.doubleOptIn,
+        mail.confirmedAt && labels.confirmedOn(formatter.formatTime(mail.confirmedAt)),
+      ],
       [labels.materials, mail.materialIds.map(getMaterialTitle).join('\n')],
       [labels.message, mail.body],
     ];
@@ -76,6 +82,19 @@ function listVoiceMemoRows(lead, formatter) {
       formatter.labels.voiceMemoLength(duration),
     ];
   });
+}
+
+function listWithdrawalRows(lead, formatter) {
+  const {purposes} = formatter.getConsent(lead);
+  const formatPurposes = purposeIds =>
+    purposes
+      .filter(({id}) => purposeIds.includes(id))
+      .map(formatter.getPurposeLabel)
+      .join(', ');
+  return lead.consentWithdrawals.map(({purposeIds, createdBy, createdAt}) => [
+    formatAuthor(formatter, createdBy, createdAt),
+    purposeIds ? formatPurposes(purposeIds) : formatter.labels.wholeConsent,
+  ]);
 }
 
 /** Writes everything that is held on the report's only lead, for a GDPR access request. */
@@ -108,6 +127,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   yield* writeMails(writer, lead, report, formatter);
   yield* writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
   yield* writeSignatures(writer, lead, formatter, readMedia);
+  yield* writeRows(writer, labels.withdrawals, listWithdrawalRows(lead, formatter));
   for (const [heading, attachments] of [
     [labels.businessCard, cards],
     [labels.photos, listAttachments(lead, 'photo')],

@@ -6,10 +6,10 @@ import {
   listAttachments,
   listDeliveredMails,
   listLinkedLeads,
-  readConsent,
 } from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
 import {groupAnswers, groupRatings} from '../leadRecords.js';
+import {createPurposeColumns} from './createPurposeColumns.js';
 
 /**
  * @typedef {object} Column
@@ -54,7 +54,7 @@ function createConversationColumns(report, formatter) {
 
 /** @returns {Column[]} the columns that the Excel and CSV exports share */
 export function createColumns(report, formatter) {
-  const {labels} = formatter;
+  const {labels, getConsent} = formatter;
   const createTimeColumn = (header, getInstants) =>
     createColumn(
       `${header} (${report.event.timeZone})`,
@@ -70,7 +70,6 @@ export function createColumns(report, formatter) {
     createColumn(header, lead => listAttachments(lead, kind).length, {width: 12});
   const linkIndex = createLinkIndex(report.leads);
   const getLinkedNames = lead => listLinkedLeads(linkIndex, lead).map(getDisplayName).join(', ');
-  const getConsent = lead => readConsent(lead, report.getOptOutTime);
   const listSignatures = lead => getConsent(lead).signatures;
   const formatConsent = ({signerName, signedAt, consentTextSnapshot}) =>
     `${joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ')}: ${consentTextSnapshot}`;
@@ -115,5 +114,10 @@ export function createColumns(report, formatter) {
     createCountColumn(labels.sketches, 'sketch'),
     createCountColumn(labels.voiceMemos, 'voice'),
     ...createOptionalColumn(labels.linkedLeads, getLinkedNames, {width: 28}),
+    ...createPurposeColumns(report, formatter, {
+      createColumn,
+      createOptionalColumn,
+      createTimeColumn,
+    }),
   ];
 }
