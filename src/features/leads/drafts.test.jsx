@@ -46,6 +46,24 @@ describe('Lead edit', () => {
     expect(selectCurrentLeads(getState())).toMatchObject([{company: 'Probe AG'}]);
   });
 
+  test('links a restored colleague to the first person', async () => {
+    const options = {leads: [LEAD], params: {colleagueId: LEAD.id}};
+    const app = await typeInto(LeadEditScreen, 'Last name', 'Muster', options);
+    const {getState} = await restartApp(app, LeadEditScreen, options);
+    await pressControl('Save');
+    expect(selectCurrentLeads(getState())).toContainEqual(
+      expect.objectContaining({lastName: 'Muster', conversationIds: [LEAD.id]}),
+    );
+  });
+
+  test('leads back to an unsaved colleague', async () => {
+    const options = {leads: [LEAD], params: {colleagueId: LEAD.id}};
+    const app = await typeInto(LeadEditScreen, 'Last name', 'Muster', options);
+    const {getCurrentRoute} = await restartApp(app, DraftNotice);
+    await pressControl('Finish the colleague of Alex Probe');
+    expect(getCurrentRoute()).toMatchObject({name: ROUTES.LEAD_EDIT, params: options.params});
+  });
+
   test('bases restored input on the version that the user saw', async () => {
     const app = await typeInto(LeadEditScreen, 'City', 'Bonn');
     await receiveLead(app.session, {...LEAD, city: 'Köln'});

@@ -6,8 +6,9 @@ const DRAFT_KEY_PREFIX = 'draft:';
 
 /**
  * @typedef {object} Draft The unsaved input of one form.
- * @property {'newLead' | 'contact' | 'note' | 'followUp'} form
- * @property {string} targetId the lead's id, or the event's id for `newLead`
+ * @property {'newLead' | 'colleague' | 'contact' | 'note' | 'followUp'} form
+ * @property {string} targetId a lead's id (the first person's for `colleague`), or the event's
+ *   id for `newLead`
  * @property {number} [version] the lead's version that the input is based on
  * @property {object} values
  */

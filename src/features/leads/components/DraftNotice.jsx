@@ -25,6 +25,8 @@ export default function DraftNotice({style}) {
   function openForm() {
     if (draft.form === 'note' || draft.form === 'followUp') {
       setSheet({...draft, isOpen: true});
+    } else if (draft.form === 'colleague') {
+      navigation.navigate(ROUTES.LEAD_EDIT, {colleagueId: lead.id});
     } else {
       navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead?.id});
     }

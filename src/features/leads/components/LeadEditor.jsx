@@ -32,6 +32,13 @@ import DuplicateWarningSheet from './DuplicateWarningSheet';
 import LeaveScanSheet from './LeaveScanSheet';
 import RecognitionCard from './RecognitionCard';
 
+function getDraftIdentity(lead, isNew, colleagueId) {
+  if (!isNew) {
+    return ['contact', lead.id];
+  }
+  return colleagueId ? ['colleague', colleagueId] : ['newLead', lead.eventId];
+}
+
 /** The form for a stored `lead`, or for an empty one that Save creates when `isNew` is true. */
 export default function LeadEditor({lead, isNew = false, route}) {
   const {t} = useTranslation('leads');
@@ -40,9 +47,9 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const {showSuccess, showInfo} = useToast();
   const {discardScan} = useLeadActions();
   const actor = useSelector(selectActor);
-  const {focusField, refusedEdit} = route.params ?? {};
+  const {colleagueId, focusField, refusedEdit} = route.params ?? {};
 
-  const draft = useDraft(isNew ? 'newLead' : 'contact', isNew ? lead.eventId : lead.id);
+  const draft = useDraft(...getDraftIdentity(lead, isNew, colleagueId));
   const form = useLeadForm({lead, draft, refusedEdit});
   const saving = useLeadSaving({lead, isNew, form, draft, refusedEdit});
   const {checkQueuedMails, queuedMailSheet} = useMisaddressedMailPrompt(lead);
@@ -63,10 +70,13 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const openScan = () => navigation.popTo(ROUTES.TABS, {screen: ROUTES.SCAN});
   const openNextLead = () =>
     navigation.replace(ROUTES.LEAD_EDIT, {leadId: nextLeadId, isReviewingBatch: true});
+  // A colleague opens above the first person's Lead detail, which popTo would reuse.
+  const openDetail = leadId =>
+    colleagueId
+      ? navigation.replace(ROUTES.LEAD_DETAIL, {leadId})
+      : navigation.popTo(ROUTES.LEAD_DETAIL, {leadId});
   const closeForm = () =>
-    isFirstReview && !focusField && !refusedEdit
-      ? navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: lead.id})
-      : navigation.goBack();
+    isFirstReview && !focusField && !refusedEdit ? openDetail(lead.id) : navigation.goBack();
 
   async function saveLead(onSaved) {
     setWarning(null);

@@ -20,7 +20,7 @@ function ColleagueScanScreen({lead, navigation}) {
     const creation = {op: 'lead.create', leadId, payload: {cardImageId: createUuid()}, file};
     await session.saveChanges(createColleagueChanges(lead, creation, questions));
     if (navigation.isFocused()) {
-      navigation.replace(ROUTES.LEAD_EDIT, {leadId});
+      navigation.replace(ROUTES.LEAD_EDIT, {leadId, colleagueId: lead.id});
     }
   }
 
