@@ -12,4 +12,5 @@ export {usePermission} from './usePermission';
 export {usePhotoPermission} from './usePhotoPermission';
 export {useRefresh} from './useRefresh';
 export {useSaveChange} from './useSaveChange';
+export {useServerData} from './useServerData';
 export {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
