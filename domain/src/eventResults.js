@@ -134,3 +134,15 @@ export function calculateChangePercent(count, baseCount) {
 export function calculateCostPerLead({cost}, leadCount) {
   return cost && leadCount > 0 ? cost / leadCount : null;
 }
+
+/** Returns an event's key figures. `toDate` ends with day `dayNumber`, unless that is null. */
+export function summarizeEvent(leads, event, criteria, dayNumber) {
+  const context = {criteria, timeZone: event.timeZone};
+  return {
+    event,
+    total: {filters: {}, count: leads.length},
+    toDate: countLeads(leads, createDayLimitFilters(event, dayNumber), context),
+    highScore: countLeads(leads, {minScore: HIGH_SCORE}, context),
+    costPerLead: calculateCostPerLead(event, leads.length),
+  };
+}

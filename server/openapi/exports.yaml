@@ -114,9 +114,10 @@ components:
         format:
           description: >-
             `xls` yields an `.xlsx` workbook, and `zip` that workbook with the leads' files. A `pdf`
-            report holds at most 2,000 leads.
+            report holds at most 2,000 leads. A `summary` is a PDF of figures without visitors'
+            personal data, and needs the filter `all`.
           type: string
-          enum: [xls, csv, vcf, pdf, zip]
+          enum: [xls, csv, vcf, pdf, summary, zip]
         filter:
           type: string
           enum: [all, favorites, minScore]

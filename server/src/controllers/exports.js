@@ -30,6 +30,9 @@ export async function createEventExport(req, res) {
   if (req.body.filter === 'minScore' && req.body.minScore === undefined) {
     throw createValidationError('minScore', 'is required with the filter "minScore"');
   }
+  if (req.body.format === 'summary' && req.body.filter !== 'all') {
+    throw createValidationError('filter', 'must be "all" with the format "summary"');
+  }
   res.status(202).json(serializeExport(await requestEventExport(req.member.teamId, req.body)));
 }
 

@@ -7,6 +7,7 @@ export const EXPORT_FORMATS = {
   csv: {extension: 'csv', mimeType: 'text/csv'},
   vcf: {extension: 'vcf', mimeType: 'text/vcard'},
   pdf: {extension: 'pdf', mimeType: 'application/pdf'},
+  summary: {extension: 'pdf', mimeType: 'application/pdf'},
   zip: {extension: 'zip', mimeType: 'application/zip'},
   contactArchive: {extension: 'zip', mimeType: 'application/zip'},
   leadRecord: {extension: 'pdf', mimeType: 'application/pdf'},

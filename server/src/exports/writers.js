@@ -1,5 +1,6 @@
 import {writeContactArchive, writeEventArchive} from './archive/writeArchives.js';
 import {writeLeadRecord} from './pdf/writeLeadRecord.js';
+import {writeManagementSummary} from './pdf/writeManagementSummary.js';
 import {writePdfReport} from './pdf/writePdfReport.js';
 import {writeCsv} from './table/writeCsv.js';
 import {writeExcel} from './table/writeExcel.js';
@@ -32,6 +33,7 @@ export const WRITERS_BY_FORMAT = {
   csv: writeCsv,
   vcf: writeVCards,
   pdf: writePdfReport,
+  summary: writeManagementSummary,
   zip: writeEventArchive,
   leadRecord: writeLeadRecord,
   contactArchive: writeContactArchive,

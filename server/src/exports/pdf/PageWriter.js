@@ -1,6 +1,6 @@
 import PDFDocument from 'pdfkit';
 import {CONTENT_WIDTH, createTheme, PAGE} from './createTheme.js';
-import {drawText, getLineHeight, truncateText, wrapText} from './text.js';
+import {drawText, getLineHeight, measureText, truncateText, wrapText} from './text.js';
 
 export const LABEL_WIDTH = 160;
 export const COLUMN_GAP = 14;
@@ -50,6 +50,10 @@ export class PageWriter {
     if (this.y + height > PAGE.bottom) {
       this.addPage();
     }
+  }
+
+  measureText(text, style) {
+    return measureText(this.document, text, style);
   }
 
   wrapText(text, style, width) {

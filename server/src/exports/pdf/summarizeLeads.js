@@ -63,8 +63,8 @@ function createMemberChart(leads, {labels, getMemberName}) {
   return {title: labels.leadsPerMember, bars: limitBars(bars, MAX_MEMBER_BAR_COUNT, labels)};
 }
 
-/** @returns {Chart[]} */
-export function listOverviewCharts({leads, criteria, team}, formatter) {
+/** @returns {Chart[]} those that `reader`, an `{isAdmin}`, may see */
+export function listOverviewCharts({leads, criteria, team}, formatter, reader) {
   const {labels} = formatter;
   const scoreBars = countScoreBands(leads, criteria)
     .filter(({filters, count}) => !filters.unrated || count > 0)
@@ -81,8 +81,7 @@ export function listOverviewCharts({leads, criteria, team}, formatter) {
   ]).map(bar => ({...bar, label: statusLabels[bar.label]}));
   const days = leads.map(lead => formatter.getDay(lead.createdAt)).sort();
   const dayBars = countKeys(days.map(formatter.formatDay));
-  // Only admins can request a report.
-  const hasMemberChart = canSeeMemberFigures(team, {isAdmin: true});
+  const hasMemberChart = canSeeMemberFigures(team, reader);
   return [
     {title: labels.leadsPerDay, bars: limitBars(dayBars, MAX_BAR_COUNT, labels)},
     ...(hasMemberChart ? [createMemberChart(leads, formatter)] : []),

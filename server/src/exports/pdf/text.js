@@ -27,7 +27,7 @@ function measureRun(document, run, style) {
   return document.widthOfString(run.text, selectFont(document, run, style));
 }
 
-function measureText(document, text, style) {
+export function measureText(document, text, style) {
   return splitIntoFontRuns(text).reduce((sum, run) => sum + measureRun(document, run, style), 0);
 }
 

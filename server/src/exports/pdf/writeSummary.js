@@ -20,7 +20,7 @@ const BAR_GAP = 3;
 const TOP_LEAD_COUNT = 5;
 const TOP_LEAD_ROW_HEIGHT = 20;
 
-function writeKeyFigures(writer, figures) {
+export function writeKeyFigures(writer, figures) {
   const {document, colors, styles, labels} = writer;
   const width = (CONTENT_WIDTH - (TILES_PER_ROW - 1) * TILE_GAP) / TILES_PER_ROW;
   figures.forEach(({label, value}, index) => {
@@ -94,6 +94,10 @@ function writeChartRows(writer, rows) {
   }
 }
 
+export function writeCharts(writer, charts) {
+  writeChartRows(writer, layOutCharts(writer, charts));
+}
+
 function writeTopLeads(writer, rankedLeads, criteria, formatter) {
   const {colors, styles, labels} = writer;
   const topLeads = rankedLeads
@@ -126,15 +130,19 @@ export function writeTitle(writer, title, contentHeight) {
   writer.y += 10;
 }
 
+export function writeAnswerCharts(writer, report, formatter) {
+  const rows = layOutCharts(writer, listAnswerCharts(report, formatter));
+  if (rows.length > 0) {
+    writeTitle(writer, writer.labels.guideResults, rows[0].height);
+    writeChartRows(writer, rows);
+  }
+}
+
 /** `rankedLeads` are the report's leads, highest score first. */
 export function writeSummary(writer, report, rankedLeads, formatter) {
   writeKeyFigures(writer, listKeyFigures(report, formatter));
-  writeChartRows(writer, layOutCharts(writer, listOverviewCharts(report, formatter)));
+  // Only admins can request a report.
+  writeCharts(writer, listOverviewCharts(report, formatter, {isAdmin: true}));
   writeTopLeads(writer, rankedLeads, report.criteria, formatter);
-
-  const answerRows = layOutCharts(writer, listAnswerCharts(report, formatter));
-  if (answerRows.length > 0) {
-    writeTitle(writer, writer.labels.guideResults, answerRows[0].height);
-    writeChartRows(writer, answerRows);
-  }
+  writeAnswerCharts(writer, report, formatter);
 }

@@ -53,7 +53,8 @@ function createExport(event, fileNameLabel, attributes) {
 
 export async function requestEventExport(teamId, {eventId, format, filter, minScore, language}) {
   const event = await getTeamEvent(teamId, eventId);
-  return createExport(event, `leads ${event.name}`, {format, filter, minScore, language});
+  const fileNameLabel = `${format === 'summary' ? 'summary' : 'leads'} ${event.name}`;
+  return createExport(event, fileNameLabel, {format, filter, minScore, language});
 }
 
 /** A soft-deleted lead is still held, so it can be exported. */

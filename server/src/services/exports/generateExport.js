@@ -8,7 +8,9 @@ import {deleteExportFile, writeExportFile} from './exportFiles.js';
 import {claimExport, enqueueQueuedExports} from './exportQueue.js';
 import {deleteExportsOverQuota} from './exportRemoval.js';
 import {loadContactReports, loadReport} from './loadReport.js';
+import {loadSummaryReport} from './loadSummaryReport.js';
 
+const LOADERS_BY_FORMAT = {contactArchive: loadContactReports, summary: loadSummaryReport};
 const HEARTBEAT_INTERVAL_MS = 500;
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
 
@@ -45,7 +47,7 @@ function startHeartbeat(exportId) {
 
 async function writeExport(exportRow, onProgress, signal) {
   await deleteExportsOverQuota(exportRow.teamId);
-  const loadInput = exportRow.format === 'contactArchive' ? loadContactReports : loadReport;
+  const loadInput = LOADERS_BY_FORMAT[exportRow.format] ?? loadReport;
   const chunks = WRITERS_BY_FORMAT[exportRow.format](await loadInput(exportRow), {
     onProgress,
     readMedia: mediaId => readMedia(exportRow.teamId, mediaId),

@@ -1,17 +1,15 @@
 import {
   calculateChangePercent,
-  calculateCostPerLead,
   countAnswers,
   countByHour,
   countLeads,
   countScoreBands,
-  createDayLimitFilters,
   createHourFormatter,
   createLeadFilter,
-  HIGH_SCORE,
   listEarlierEvents,
   memoizeByLead,
   readAnswers,
+  summarizeEvent,
 } from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {
@@ -70,16 +68,7 @@ export const selectEarlierEvents = createSelector(
 /** `(state, eventId)`: `toDate` ends with the day number that the current event has reached. */
 export const selectEventSummary = createSelector(
   [selectEventLeads, selectEventById, selectCriteria, selectDayNumber],
-  (leads, event, criteria, dayNumber) => {
-    const context = {criteria, timeZone: event.timeZone};
-    return {
-      event,
-      total: {filters: {}, count: leads.length},
-      toDate: countLeads(leads, createDayLimitFilters(event, dayNumber), context),
-      highScore: countLeads(leads, {minScore: HIGH_SCORE}, context),
-      costPerLead: calculateCostPerLead(event, leads.length),
-    };
-  },
+  summarizeEvent,
 );
 
 /** `(state, eventId)`: the summary of an earlier event, or null until its leads are loaded. */
