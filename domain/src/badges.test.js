@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {getContactFieldError, isAwaitingDetails, normalizeContactField} from './contact.js';
+import {
+  abbreviateBadgeCode,
+  getContactFieldError,
+  isAwaitingDetails,
+  normalizeContactField,
+} from './contact.js';
 import {createDuplicateIndex, findDuplicate} from './duplicates.js';
 import {getUnresolvedConflicts, listCardSuggestions} from './earlierValues.js';
 import {LIMITS} from './limits.js';
@@ -91,6 +96,13 @@ test('keeps the code that loses a conflict', () => {
 
 test('finds a lead by a part of its code', () => {
   expect(createLeadSearch('0815').getRank(getSearchTexts(buildBadgeLead(), []))).toBe(1);
+});
+
+test.each([
+  [badgeCode, badgeCode],
+  ['https://badge.example/v/0815-4711', '…5-4711'],
+])('abbreviates %s as %s', (code, expectedText) => {
+  expect(abbreviateBadgeCode(code)).toBe(expectedText);
 });
 
 test('keeps the tokens of a code apart', () => {

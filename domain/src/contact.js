@@ -37,6 +37,8 @@ export const GREETING_FIELDS = Object.freeze(['salutation', 'academicTitle', 'la
 /** The fields that `normalizeContactField` and `getContactFieldError` accept. */
 export const PERSON_FIELDS = Object.freeze([...CONTACT_FIELDS, ...GREETING_FIELDS, ...CODE_FIELDS]);
 
+const MAX_SHOWN_CODE_LENGTH = 12;
+const ABBREVIATED_CODE_LENGTH = 6;
 const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00c0-\u1fff\u3040-\ud7ff-]{1,63}$/i;
 const EMAIL_LOCAL_SEGMENT = /^[a-z0-9\u00c0-\u1fff!#$%&'*+/=?^_`{|}~-]+$/i;
 const URL_SCHEME = /^[a-z][a-z0-9+-]*:(?!\d)/i;
@@ -104,6 +106,14 @@ function normalizeBadgeCode(value) {
 /** Returns the form in which two badge codes are compared. Code 39 has only capitals. */
 export function getBadgeCodeKey(value) {
   return normalizeBadgeCode(value).toLowerCase();
+}
+
+/** Keeps the end of a long code, where codes of one event differ. */
+export function abbreviateBadgeCode(badgeCode) {
+  const characters = Array.from(badgeCode);
+  return characters.length > MAX_SHOWN_CODE_LENGTH
+    ? `…${characters.slice(-ABBREVIATED_CODE_LENGTH).join('')}`
+    : badgeCode;
 }
 
 const URL_FORMAT = {

@@ -15,6 +15,8 @@ export const CONTACT_MARKERS = {
   city: 'Markercityname',
   postcode: 'Markerpostcode',
   country: 'Markercountry',
+  badgeCode: 'Markerbadgecode',
+  profileUrl: 'https://markerprofile.example',
 };
 
 export const MARKERS = {

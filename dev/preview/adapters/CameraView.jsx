@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {createPortal} from 'react-dom';
 import {Image, StyleSheet, View} from 'react-native';
-import {getFrameWidth} from '../../../src/features/scan/cardFrame';
+import {getFrameSize} from '../../../src/features/scan/cardFrame';
 import {useFakeCameraSession} from '../../testing/useFakeCameraSession';
 import {fillCanvas, readBitmap, renderImage} from './blobs';
 import {getCameraImageUri, SAMPLE_NAMES, setCameraImage, useCameraImage} from './cameraImage';
@@ -9,19 +9,20 @@ import {pickers} from './pickers';
 
 // The image lies just inside the scan screen's centered card frame.
 const FRAME_FILL = 0.955;
-const CARD_ASPECT_RATIO = 85 / 55;
 const BACKGROUND_COLOR = '#4a4540';
 const MAX_PHOTO_DIMENSION = 4032;
 
-const getCardWidth = viewSize => getFrameWidth(viewSize) * FRAME_FILL;
+function getImageBox(viewSize) {
+  const {width, height} = getFrameSize(viewSize);
+  return {width: width * FRAME_FILL, height: height * FRAME_FILL};
+}
 
 /** Renders what the view shows, at the size where the image keeps its own resolution. */
 async function renderPhoto(view) {
   const {clientWidth, clientHeight} = view;
   const bitmap = await readBitmap(getCameraImageUri());
-  const cardWidth = Math.max(bitmap.width, bitmap.height * CARD_ASPECT_RATIO);
-  const width =
-    (cardWidth * clientWidth) / getCardWidth({width: clientWidth, height: clientHeight});
+  const box = getImageBox({width: clientWidth, height: clientHeight});
+  const width = clientWidth * Math.max(bitmap.width / box.width, bitmap.height / box.height);
   const height = (width * clientHeight) / clientWidth;
   const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(width, height));
 
@@ -59,7 +60,7 @@ function CameraControls({cameraImage}) {
 
 export default function CameraView({ref, isTorchOn, onReady, style}) {
   const viewRef = useRef(null);
-  const [cardWidth, setCardWidth] = useState(0);
+  const [imageBox, setImageBox] = useState(null);
   const cameraImage = useCameraImage();
   const notifyReady = useEffectEvent(() => onReady?.({hasTorch: true}));
 
@@ -72,13 +73,9 @@ export default function CameraView({ref, isTorchOn, onReady, style}) {
   return (
     <View
       ref={viewRef}
-      onLayout={event => setCardWidth(getCardWidth(event.nativeEvent.layout))}
+      onLayout={event => setImageBox(getImageBox(event.nativeEvent.layout))}
       style={[styles.view, isTorchOn && styles.lit, style, styles.background]}>
-      <Image
-        source={{uri: getCameraImageUri()}}
-        resizeMode="contain"
-        style={[styles.card, {width: cardWidth}]}
-      />
+      <Image source={{uri: getCameraImageUri()}} resizeMode="contain" style={imageBox} />
       <CameraControls cameraImage={cameraImage} />
     </View>
   );
@@ -88,5 +85,4 @@ const styles = StyleSheet.create({
   view: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   background: {backgroundColor: BACKGROUND_COLOR},
   lit: {filter: 'brightness(1.2)'},
-  card: {aspectRatio: CARD_ASPECT_RATIO},
 });

@@ -8,7 +8,8 @@ const DEFAULT_WORKER_COUNT = Math.min(2, availableParallelism());
  * Starts `workerCount` threads and resolves once they are ready.
  *
  * `recognizeCard(imageBuffer)` resolves to `{fields, uncertainFields}`. `fields` has the 12 lead
- * fields, with '' for an absent one; all are empty for an unreadable photo. It rejects with an
+ * fields, with '' for an absent one; all are empty for an unreadable photo. `badgeCode` and
+ * `profileUrl` are present only if a code holds them. It rejects with an
  * error whose `code` is UNSUPPORTED_FILE_TYPE, FILE_CORRUPT or IMAGE_TOO_LARGE.
  */
 export async function createCardRecognizer({workerCount = DEFAULT_WORKER_COUNT} = {}) {

@@ -4,7 +4,7 @@ import {measureWords} from './layout/measureWords.js';
 import {createOcrEngine} from './ocr/engine.js';
 
 export {analyzeLayout} from './layout/analyzeLayout.js';
-export {decodeQrCodes} from './qr/decodeQrCodes.js';
+export {decodeBarcodes} from './qr/decodeBarcodes.js';
 
 const engine = await createOcrEngine({preloadedLanguages: ['eng', 'deu']});
 

@@ -83,6 +83,15 @@ describe('columns', () => {
     expect(row['Earlier values']).toBe('City: Ulm (read from the card)');
   });
 
+  test('holds a badge code as text, and a profile link', async () => {
+    const row = await exportExcelRow({badgeCode: '0047110815', profileUrl: 'https://x.example/a'});
+    expect(row).toMatchObject({'Badge code': '0047110815', 'Profile link': 'https://x.example/a'});
+  });
+
+  test('has no badge column for an event without badges', async () => {
+    expect(await exportCsvRow({})).not.toHaveProperty('Badge code');
+  });
+
   test('holds an extension beside its number', async () => {
     const row = await exportExcelRow({phone: '202-555-0142', phoneExtension: '11'});
     expect(row).toMatchObject({Phone: '202-555-0142', 'Phone extension': '11'});

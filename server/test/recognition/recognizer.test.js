@@ -4,7 +4,7 @@ import {promisify} from 'node:util';
 import sharp from 'sharp';
 import {afterAll, describe, expect, test} from 'vitest';
 import {createCardRecognizer} from '../../src/recognition/index.js';
-import {drawCard, readFixture} from './support/images.js';
+import {drawBadge, drawCard, readFixture} from './support/images.js';
 
 const CARD_FIELDS = {
   firstName: 'Alex',
@@ -97,11 +97,51 @@ describe('QR codes', () => {
   });
 
   test.each(['https://badge.example/4711', '00412345'])(
-    'ignores a code that holds only %s',
+    'keeps a code that holds only %s',
     async codeText => {
-      expect(await recognizeFields(await drawCard({codeText}))).toEqual(CARD_FIELDS);
+      expect(await recognizeFields(await drawCard({codeText}))).toEqual({
+        ...CARD_FIELDS,
+        badgeCode: codeText,
+      });
     },
   );
+});
+
+describe('badges', () => {
+  const badgeCode = '4711081542';
+  const getValues = fields => Object.values(fields).filter(Boolean);
+
+  test.each(['QRCode', 'DataMatrix', 'Aztec', 'PDF417', 'Code128', 'Code39'])(
+    'reads an id in %s, and takes its caption for no phone number',
+    async format => {
+      const badge = await drawBadge({format, codeText: badgeCode, caption: badgeCode});
+
+      const fields = await recognizeFields(badge);
+
+      expect(Object.entries(fields).filter(([, value]) => value)).toEqual([
+        ['badgeCode', badgeCode],
+      ]);
+    },
+  );
+
+  test.each([
+    ['PDF417', 12],
+    ['Code128', -30],
+    ['Code39', 21],
+  ])('reads the name and the %s of a badge that is tilted by %i°', async (format, degrees) => {
+    const lines = [
+      ['Oluwafemi', 96],
+      ['Adegboyega', 60],
+      ['Veltron', 44],
+    ];
+    const badge = sharp(await drawBadge({format, codeText: badgeCode, lines}));
+
+    const fields = await recognizeFields(
+      await badge.rotate(degrees, {background: 'gray'}).toBuffer(),
+    );
+
+    expect(getValues(fields)).toEqual(['Oluwafemi', 'Adegboyega', 'Veltron', badgeCode]);
+  });
 });
 
 describe('recognize-cards', () => {

@@ -1,9 +1,9 @@
 import {
-  CONTACT_FIELDS,
   getContactFieldError,
   getFieldValue,
   hasIdentity,
   normalizeContactField,
+  PERSON_FIELDS,
 } from '@fairjot/domain';
 import {object, string} from 'yup';
 
@@ -18,11 +18,11 @@ function createFieldSchema(field) {
 
 /** Takes `{isNameRequired}` as its context. Its messages are error codes. */
 export const contactSchema = object(
-  Object.fromEntries(CONTACT_FIELDS.map(field => [field, createFieldSchema(field)])),
+  Object.fromEntries(PERSON_FIELDS.map(field => [field, createFieldSchema(field)])),
 );
 
 export function getContactValues(lead) {
-  return Object.fromEntries(CONTACT_FIELDS.map(field => [field, getFieldValue(lead, field)]));
+  return Object.fromEntries(PERSON_FIELDS.map(field => [field, getFieldValue(lead, field)]));
 }
 
 export function getNormalizedValues(values, fields) {

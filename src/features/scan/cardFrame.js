@@ -2,17 +2,17 @@ import {CARD_ASPECT_RATIO} from '../../design-system';
 
 const FRAME_WIDTH_FRACTION = 0.88;
 // Leaves the top of the view to the header, and its bottom to the hint and the shutter.
-const FRAME_HEIGHT_FRACTION = 0.4;
+const FRAME_HEIGHT_FRACTION = 0.44;
 
-// In frame widths. The region is taller than it is wide, for a QR code or an upright card.
+// In frame widths. The margin keeps a card or badge whole that overlaps the frame.
 const CROP_WIDTH = 1.12;
 const CROP_HEIGHT = 1.2;
 
-export function getFrameWidth(viewSize) {
-  return Math.min(
-    viewSize.width * FRAME_WIDTH_FRACTION,
-    viewSize.height * FRAME_HEIGHT_FRACTION * CARD_ASPECT_RATIO,
-  );
+/** The frame is as wide as a card needs. It is square where it fits, for an upright badge. */
+export function getFrameSize(viewSize) {
+  const maxHeight = viewSize.height * FRAME_HEIGHT_FRACTION;
+  const width = Math.min(viewSize.width * FRAME_WIDTH_FRACTION, maxHeight * CARD_ASPECT_RATIO);
+  return {width, height: Math.min(width, maxHeight)};
 }
 
 /**
@@ -21,7 +21,7 @@ export function getFrameWidth(viewSize) {
  */
 export function getCardCrop(viewSize, photo) {
   const scale = Math.max(viewSize.width / photo.width, viewSize.height / photo.height);
-  const frameWidth = getFrameWidth(viewSize) / scale;
+  const frameWidth = getFrameSize(viewSize).width / scale;
   const width = (frameWidth * CROP_WIDTH) / photo.width;
   const height = (frameWidth * CROP_HEIGHT) / photo.height;
   return {x: (1 - width) / 2, y: (1 - height) / 2, width, height};

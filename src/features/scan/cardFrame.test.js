@@ -1,4 +1,4 @@
-import {getCardCrop, getFrameWidth} from './cardFrame';
+import {getCardCrop, getFrameSize} from './cardFrame';
 
 const viewSize = {width: 400, height: 800};
 
@@ -17,9 +17,17 @@ test('leaves out the sides of a photo that is wider than the view', () => {
 });
 
 test('keeps the frame clear of the controls in a landscape view', () => {
-  const frameHeight = (getFrameWidth({width: 1100, height: 800}) * 55) / 85;
+  expect(getFrameSize({width: 1100, height: 800}).height).toBeCloseTo(352);
+});
 
-  expect(frameHeight).toBeCloseTo(320);
+test('makes the frame square on a phone, for an upright badge', () => {
+  expect(getFrameSize(viewSize)).toEqual({width: 352, height: 352});
+});
+
+test("keeps a badge whole that exceeds the frame's height by 15%", () => {
+  const crop = getCardCrop(viewSize, {width: 2000, height: 4000});
+
+  expect(crop.height * viewSize.height).toBeGreaterThan(1.15 * getFrameSize(viewSize).height);
 });
 
 test.each([

@@ -1,7 +1,7 @@
-import {CONTACT_FIELDS, FOLLOW_UP_FIELDS} from '@fairjot/domain';
+import {FOLLOW_UP_FIELDS, PERSON_FIELDS} from '@fairjot/domain';
 import {removeSupersededValues, selectOperationItems} from '../../sync';
 
-const FIELDS_BY_FORM = {contact: CONTACT_FIELDS, followUp: FOLLOW_UP_FIELDS};
+const FIELDS_BY_FORM = {contact: PERSON_FIELDS, followUp: FOLLOW_UP_FIELDS};
 
 /**
  * @typedef {object} RefusedEdit What a form needs to correct a failed outbox item.

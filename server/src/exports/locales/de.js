@@ -21,7 +21,7 @@ export const de = {
     academicTitle: 'Akademischer Titel',
     language: 'Sprache',
     badgeCode: 'Badge-Code',
-    profileUrl: 'Profil',
+    profileUrl: 'Profil-Link',
     favorite: 'Favorit',
     nextStep: 'Nächster Schritt',
     assigneeId: 'Zuständig',

@@ -20,7 +20,7 @@ export const en = {
     academicTitle: 'Academic title',
     language: 'Language',
     badgeCode: 'Badge code',
-    profileUrl: 'Profile',
+    profileUrl: 'Profile link',
     favorite: 'Favorite',
     nextStep: 'Next step',
     assigneeId: 'Assigned to',

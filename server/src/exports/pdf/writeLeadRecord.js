@@ -1,5 +1,6 @@
 import {
   calculateScore,
+  CODE_FIELDS,
   CONTACT_FIELDS,
   getFieldValue,
   getPrimaryCardPhoto,
@@ -109,10 +110,9 @@ export async function* writeLeadRecord(report, {readMedia}) {
   const footerText = `${createdOn} · ${team.name}`;
   const writer = new PageWriter({title, footerText, team, language, labels});
   const banner = {label: labels.recordTitle, title: name, subtitle: team.name, logoId: team.logoId};
-  const contactRows = CONTACT_FIELDS.filter(field => lead[field] !== '').map(field => [
-    labels.fields[field],
-    getFieldValue(lead, field),
-  ]);
+  const contactRows = [...CONTACT_FIELDS, ...CODE_FIELDS]
+    .filter(field => lead[field] !== '')
+    .map(field => [labels.fields[field], getFieldValue(lead, field)]);
   const cards = lead.cardImageId ? [getPrimaryCardPhoto(lead)] : [];
 
   await writeBanner(writer, banner, readMedia);

@@ -1,5 +1,6 @@
 import {
   calculateScore,
+  CODE_FIELDS,
   CONTACT_FIELDS,
   createLinkIndex,
   getDisplayName,
@@ -106,6 +107,9 @@ export function createColumns(report, formatter) {
       listDeliveredMails(lead).map(mail => mail.sentAt),
     ),
     ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
+    ...CODE_FIELDS.flatMap(field =>
+      createOptionalColumn(labels.fields[field], lead => lead[field], {width: 28}),
+    ),
     ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     createColumn(labels.leadId, lead => lead.id, {width: 38}),
     createTimeColumn(labels.optedOut, lead => [getConsent(lead).optedOutAt]),

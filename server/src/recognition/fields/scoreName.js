@@ -165,7 +165,7 @@ function isFollowedByTitle(segment, segments) {
   return [findNextLine(segment, segments), findRight(segment, segments), suffix].some(isTitle);
 }
 
-function scoreLayout({segment, firstName}, segments, {isBadge}) {
+function scoreLayout({segment, firstName, lastName}, segments, {isBadge}) {
   const below = findNextLine(segment, segments);
   const titleFollows = isFollowedByTitle(segment, segments);
   const departmentFollows = !titleFollows && below && departments.occursIn(below.text);
@@ -178,7 +178,7 @@ function scoreLayout({segment, firstName}, segments, {isBadge}) {
     boldPrint: segment.weight > BOLD_PRINT_RATIO * getMedian(segments.map(other => other.weight)),
     relativeHeight: Math.min(relativeHeight, MAX_RELATIVE_HEIGHT),
     missingConfidence: Math.max(0, RELIABLE_CONFIDENCE - segment.confidence),
-    twoParts: getParts(segment).length > 1,
+    twoParts: getParts(segment).length > 1 && !(isBadge && isPersonName(lastName)),
     listItem: !startsWithFirstName(firstName) && isListItem(segment, segments),
     badgeName: isBadge && isBadgeName(segment, segments),
   });

@@ -20,6 +20,11 @@ const MIN_SCORE = 8;
 const MIN_ALIGNMENT = 0.4;
 const MIN_FAINT_SCORE = 28;
 const MAX_OVERLAP = 0.45;
+// Per line height. Condensed type has about 3 glyphs, and a barcode 8 bars or more.
+const MAX_GLYPH_DENSITY = 5;
+const MIN_BAR_COUNT = 15;
+// Across a barcode, each bar passes for a line of up to 3 glyphs.
+const MIN_DIRECTIONAL_GLYPH_COUNT = 4;
 
 const getHeight = line => line.bottom - line.top;
 const getArea = line => (line.right - line.left) * getHeight(line);
@@ -33,11 +38,16 @@ function getOverlapArea(first, second) {
   return Math.max(0, right - left) * Math.max(0, bottom - top);
 }
 
+function isBarcode(line) {
+  const relativeLength = (line.right - line.left) / getHeight(line);
+  return line.glyphCount >= MIN_BAR_COUNT && line.glyphCount > MAX_GLYPH_DENSITY * relativeLength;
+}
+
 function findLines(glyphs, angle) {
   return chainGlyphs(glyphs, angle)
     .map(boxes => fitLine(boxes, angle))
     .filter(line => line.score >= MIN_SCORE && line.alignment >= MIN_ALIGNMENT)
-    .filter(line => line.right - line.left > 1.2 * getHeight(line));
+    .filter(line => line.right - line.left > 1.2 * getHeight(line) && !isBarcode(line));
 }
 
 /** Texture passes for text only as short, faint or ragged chains, mostly beside the card. */
@@ -112,7 +122,9 @@ function findBestLines(image, glyphs, coarseGlyphs) {
     ];
     return selectLines(lines.map(line => checkPolarity(image, line)).filter(Boolean));
   });
-  return findMaxBy(candidates, scoreLines);
+  return findMaxBy(candidates, lines =>
+    scoreLines(lines.filter(line => line.glyphCount >= MIN_DIRECTIONAL_GLYPH_COUNT)),
+  );
 }
 
 /**

@@ -158,12 +158,16 @@ export function interpretNumbers(numbers, region) {
   return choosePhoneNumbers(voiceNumbers, region);
 }
 
-function isSocialProfile(url) {
+export function isSocialProfile(url) {
   const {name, domain} = parseHost(URL_HOST.exec(url)[1]);
   return socialNetworks.has(name) || SOCIAL_SHORT_DOMAINS.includes(domain);
 }
 
 /** A profile on a social network is not the company's site. */
-export function chooseWebsite(urls) {
-  return urls.find(url => isValidUrl(normalizeUrl(url)) && !isSocialProfile(url));
+export function interpretUrls(urls) {
+  const validUrls = urls.filter(url => isValidUrl(normalizeUrl(url)));
+  return {
+    website: validUrls.find(url => !isSocialProfile(url)),
+    profileUrl: validUrls.find(isSocialProfile),
+  };
 }

@@ -1,4 +1,5 @@
 import {detectLocale} from '../detectLocale.js';
+import {interpretNumbers} from './codeProperties.js';
 import {parseBizCard, parseMeCard} from './parseDocomoCodes.js';
 import {parseVCard} from './parseVCard.js';
 
@@ -6,6 +7,8 @@ const FORMATS = [
   {prefix: /^BEGIN ?: ?VCARD/i, parse: parseVCard},
   {prefix: /^MECARD:/i, parse: parseMeCard},
   {prefix: /^BIZCARD:/i, parse: parseBizCard},
+  {prefix: /^mailto:/i, parse: text => ({email: text.split('?')[0]})},
+  {prefix: /^tel:/i, parse: (text, region) => interpretNumbers([{text}], region)},
 ];
 
 /**

@@ -1,9 +1,9 @@
 // MeCard and BIZCARD share one syntax: `PREFIX:NAME:value;NAME:value;;`.
 import {
-  chooseWebsite,
   interpretAddress,
   interpretName,
   interpretNumbers,
+  interpretUrls,
 } from './codeProperties.js';
 import {splitUnescaped, unescapeValue} from './escapes.js';
 
@@ -38,7 +38,7 @@ export function parseMeCard(text, region) {
     company: getValue('ORG') || name.company,
     email: getValue('EMAIL'),
     ...interpretNumbers(numbers, region),
-    website: chooseWebsite(listValues('URL')),
+    ...interpretUrls(listValues('URL')),
     ...interpretAddress(isStructured ? addressComponents : [getValue('ADR')]),
   };
 }

@@ -1,8 +1,8 @@
 import {
-  chooseWebsite,
   interpretAddress,
   interpretName,
   interpretNumbers,
+  interpretUrls,
 } from './codeProperties.js';
 import {parseVCardProperties} from './vCardProperties.js';
 
@@ -35,7 +35,7 @@ export function parseVCard(text, region) {
     company: findProperty('ORG')?.components[0] || name.company,
     email: findProperty('EMAIL')?.value,
     ...interpretNumbers(numbers, region),
-    website: chooseWebsite(listProperties('URL').map(({value}) => value)),
+    ...interpretUrls(listProperties('URL').map(({value}) => value)),
     ...interpretAddress(findProperty('ADR')?.components ?? []),
   };
 }

@@ -50,6 +50,39 @@ export async function drawCard({texts = CARD_TEXTS, codeText, letterSpacing = 0}
     .toBuffer();
 }
 
+async function drawCenteredText([text, size], top, width) {
+  const {data, info} = await sharp({
+    text: {text, font: `Noto Sans ${size}`, fontfile: FONT_PATH, rgba: true},
+  })
+    .png()
+    .toBuffer({resolveWithObject: true});
+  return {input: data, left: Math.round((width - info.width) / 2), top};
+}
+
+/** Draws an upright badge with `lines` of `[text, size]` above its code. Returns a PNG. */
+export async function drawBadge({lines = [], codeText, format = 'QRCode', caption}) {
+  const [width, height] = [900, 1300];
+  const layers = await Promise.all(
+    lines.map((line, index) => drawCenteredText(line, 200 + 130 * index, width)),
+  );
+  const {svg} = await writeBarcode(codeText, {format});
+  const isSquare = ['QRCode', 'DataMatrix', 'Aztec'].includes(format);
+  const size = isSquare ? {width: 320, height: 320} : {width: 720, height: 200};
+  const input = await sharp(Buffer.from(svg), {density: 600})
+    .resize({...size, fit: 'fill'})
+    .png()
+    .toBuffer();
+  layers.push({input, left: (width - size.width) / 2, top: 1120 - size.height});
+  if (caption) {
+    layers.push(await drawCenteredText([caption, 30], 1150, width));
+  }
+  return sharp({create: {width, height, channels: 3, background: 'white'}})
+    .composite(layers)
+    .removeAlpha()
+    .png()
+    .toBuffer();
+}
+
 /** Builds a grayscale image from rows of pixel values. */
 export function createTestImage(rows) {
   return {pixels: Uint8Array.from(rows.flat()), width: rows[0].length, height: rows.length};

@@ -16,7 +16,7 @@ import {
   useTheme,
   useToast,
 } from '../../../design-system';
-import {Globe, Mail, Phone, Plus, Smartphone} from '../../../design-system/icons';
+import {Globe, Link, Mail, Phone, Plus, Smartphone} from '../../../design-system/icons';
 import {useConsent, useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
@@ -27,11 +27,13 @@ const getPhoneUrl = phone => `tel:${getDialNumber(phone)}`;
 // An address may contain `?` and `&`, which would otherwise add headers to the mail.
 const getMailUrl = email => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 
+const MAX_CODE_LINE_COUNT = 4;
 const LINKS = [
   {field: 'email', icon: Mail, labelKey: 'detail.mail', getUrl: getMailUrl},
   {field: 'phone', icon: Phone, labelKey: 'detail.call', getUrl: getPhoneUrl, isPhone: true},
   {field: 'mobile', icon: Smartphone, labelKey: 'detail.call', getUrl: getPhoneUrl, isPhone: true},
-  {field: 'website', icon: Globe, labelKey: 'detail.open', getUrl: website => website},
+  {field: 'website', icon: Globe, labelKey: 'detail.open', getUrl: url => url},
+  {field: 'profileUrl', icon: Link, labelKey: 'detail.open', getUrl: url => url},
 ];
 
 function ContactLink({icon: Icon, text, isPhone, ...props}) {
@@ -105,6 +107,11 @@ export default function ContactCard({lead}) {
               {addressText}
             </Text>
           ) : null}
+          {lead.badgeCode !== '' && (
+            <Text selectable variant="bodySmall" numberOfLines={MAX_CODE_LINE_COUNT}>
+              {t('badge.code', {code: lead.badgeCode})}
+            </Text>
+          )}
           <Text variant="caption" color="textSecondary">
             {getMemberName(lead.ownerId)} · {formatDateTime(lead.createdAt)}
           </Text>

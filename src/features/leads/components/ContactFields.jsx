@@ -1,3 +1,4 @@
+import {CODE_FIELDS} from '@fairjot/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
@@ -16,13 +17,20 @@ const FIELD_ROWS = [
   ['country'],
 ];
 const FIELD_ORDER = FIELD_ROWS.flat();
-const INPUT_TYPES = {email: 'email', phone: 'phone', mobile: 'phone', website: 'url'};
+const INPUT_TYPES = {
+  email: 'email',
+  phone: 'phone',
+  mobile: 'phone',
+  website: 'url',
+  badgeCode: 'url',
+  profileUrl: 'url',
+};
 const MIN_COLUMN_WIDTH = 130;
 
 // The editor renders several times during a save. The fields skip those renders.
 const ContactField = memo(function ContactField({name, flexBasis, setFocus, onEdit, ...props}) {
   const {t} = useTranslation();
-  const nextField = FIELD_ORDER[FIELD_ORDER.indexOf(name) + 1];
+  const nextField = FIELD_ORDER.includes(name) && FIELD_ORDER[FIELD_ORDER.indexOf(name) + 1];
   return (
     <FormTextField
       name={name}
@@ -40,11 +48,13 @@ const ContactField = memo(function ContactField({name, flexBasis, setFocus, onEd
   );
 });
 
-/** The twelve contact fields of a `useLeadForm` form. `focusField` opens with the keyboard. */
+/** The fields of a `useLeadForm` form. `focusField` opens with the keyboard. */
 export default function ContactFields({lead, form, focusField}) {
   const {fontScale} = useWindowDimensions();
 
-  return FIELD_ROWS.map(fields => {
+  const codeRows = CODE_FIELDS.filter(field => lead[field]).map(field => [field]);
+
+  return [...FIELD_ROWS, ...codeRows].map(fields => {
     // A value to check gets the full width. The lead's list keeps the layout still during an edit.
     const hasMark = fields.some(field => lead.uncertainFields.includes(field));
     const flexBasis = hasMark ? '100%' : MIN_COLUMN_WIDTH * fontScale;

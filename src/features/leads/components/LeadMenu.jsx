@@ -33,7 +33,7 @@ export default function LeadMenu({lead}) {
 
   const actions = [
     !lead.deleted && {
-      label: t(lead.cardImageId ? 'menu.retakeCard' : 'menu.addCard'),
+      label: t(lead.cardImageId && !lead.badgeCode ? 'menu.retakeCard' : 'menu.addCard'),
       icon: Camera,
       onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id}),
     },

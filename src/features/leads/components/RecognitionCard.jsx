@@ -1,4 +1,4 @@
-import {isNewScan, listCardPhotos} from '@fairjot/domain';
+import {abbreviateBadgeCode, isAwaitingDetails, isNewScan, listCardPhotos} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ZoomableCard} from '../../../components';
@@ -37,7 +37,13 @@ export default function RecognitionCard({lead, uncertainCount, onRetake, onAddBa
   const {status, errorCode, retry} = useRecognitionStatus(lead);
   const [, ...otherPhotos] = listCardPhotos(lead);
 
+  const isBadgeRead = status === 'done' && lead.badgeCode !== '';
+  const isOnlyBadge = isBadgeRead && otherPhotos.length === 0;
+
   function getMessage() {
+    if (isBadgeRead && isAwaitingDetails(lead)) {
+      return t('badge.awaitingMessage', {code: abbreviateBadgeCode(lead.badgeCode)});
+    }
     if (status === 'done' && uncertainCount > 0) {
       return t('recognition.uncertain', {count: uncertainCount});
     }
@@ -61,7 +67,7 @@ export default function RecognitionCard({lead, uncertainCount, onRetake, onAddBa
         <View accessible aria-live="polite" style={styles.status}>
           <Badge
             {...BADGES_BY_STATUS[status]}
-            label={t(`recognition.${status}.label`)}
+            label={t(isBadgeRead ? 'badge.read' : `recognition.${status}.label`)}
             style={styles.badge}
           />
           <Text variant="caption" color="textSecondary">
@@ -86,8 +92,8 @@ export default function RecognitionCard({lead, uncertainCount, onRetake, onAddBa
             variant="text"
             size="small"
             icon={ImagePlus}
-            label={t('menu.addCardBack')}
-            onPress={onAddBack}
+            label={t(isOnlyBadge ? 'menu.addCard' : 'menu.addCardBack')}
+            onPress={isOnlyBadge ? onRetake : onAddBack}
             style={styles.addBack}
           />
         </Row>

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {CARD_ASPECT_RATIO, mediaColors, radius, spacing} from '../../../design-system';
-import {getFrameWidth} from '../cardFrame';
+import {mediaColors, radius, spacing} from '../../../design-system';
+import {getFrameSize} from '../cardFrame';
 
 /** Fills the camera view, with the frame at its center and `children` below the frame. */
 export default function CardFrame({viewSize, children}) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <View style={styles.half} />
-      <View style={[styles.frame, {width: getFrameWidth(viewSize)}]} />
+      <View style={[styles.frame, getFrameSize(viewSize)]} />
       <View style={styles.half}>
         <View style={styles.caption}>{children}</View>
       </View>
@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
   half: {flex: 1, alignSelf: 'stretch', pointerEvents: 'box-none'},
   caption: {alignItems: 'center', padding: spacing.md, pointerEvents: 'box-none'},
   frame: {
-    aspectRatio: CARD_ASPECT_RATIO,
     borderRadius: radius.lg,
     borderWidth: 3,
     borderColor: mediaColors.foreground,

@@ -7,10 +7,12 @@ import {encodePgm} from '../encodePgm.js';
 const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({overrides: {wasmBinary: await readFile(wasmPath)}});
 
-/** Returns the text of each QR code in the grayscale `image`. */
-export async function decodeQrCodes(image) {
+const FORMATS = ['QRCode', 'DataMatrix', 'Aztec', 'PDF417', 'Code128', 'Code39'];
+
+/** Returns the text of each barcode in the grayscale `image`. */
+export async function decodeBarcodes(image) {
   const results = await readBarcodes(encodePgm(image), {
-    formats: ['QRCode'],
+    formats: FORMATS,
     textMode: 'Plain',
     maxNumberOfSymbols: 4,
   });
