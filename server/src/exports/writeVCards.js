@@ -4,7 +4,11 @@ import {splitIntoBatches} from './splitIntoBatches.js';
 
 function createNote(lead, event, formatter) {
   const {labels} = formatter;
-  const earlierValues = formatter.formatEarlierValues(lead);
+  // A badge code can be an entry ticket, and does not belong in an address book.
+  const earlierValues = formatter.formatEarlierValues({
+    ...lead,
+    earlierValues: lead.earlierValues.filter(({field}) => field !== 'badgeCode'),
+  });
   const followUpLines = formatter.listFollowUpFields(lead).map(field => field.join(': '));
   const purposeLines = formatter.listPurposeRows(lead).map(row => row.join(': '));
   const paragraphs = [

@@ -82,3 +82,11 @@ test.each([
 ])('holds %j in NOTE', async (attributes, expectedText) => {
   expect(await exportValue('note', attributes)).toContain(expectedText);
 });
+
+test('holds no current or earlier badge code', async () => {
+  const earlierValues = [{field: 'badgeCode', value: 'Ticket-2', reason: 'merge'}];
+
+  const file = await runWriter(writeVCards, [buildLead({badgeCode: 'Ticket-1', earlierValues})]);
+
+  expect(file.toString()).not.toContain('Ticket');
+});
