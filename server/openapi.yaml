@@ -56,6 +56,8 @@ paths:
     $ref: './openapi/members.yaml#/paths/~1members~1{id}~1anonymization'
   /account:
     $ref: './openapi/account.yaml#/paths/~1account'
+  /account/notifications:
+    $ref: './openapi/account.yaml#/paths/~1account~1notifications'
   /account/password:
     $ref: './openapi/account.yaml#/paths/~1account~1password'
   /account/email:
@@ -118,6 +120,16 @@ paths:
     $ref: './openapi/mail.yaml#/paths/~1mail~1documents~1{token}'
   /mail/documents/{token}/file:
     $ref: './openapi/mail.yaml#/paths/~1mail~1documents~1{token}~1file'
+  /recipients/{id}:
+    $ref: './openapi/forwarding.yaml#/paths/~1recipients~1{id}'
+  /recipients/{id}/invitation:
+    $ref: './openapi/forwarding.yaml#/paths/~1recipients~1{id}~1invitation'
+  /mail/invitations/{token}:
+    $ref: './openapi/forwarding.yaml#/paths/~1mail~1invitations~1{token}'
+  /mail/unsubscriptions/{token}:
+    $ref: './openapi/forwarding.yaml#/paths/~1mail~1unsubscriptions~1{token}'
+  /mail/leads/{token}:
+    $ref: './openapi/forwarding.yaml#/paths/~1mail~1leads~1{token}'
   /mail/opt-out/{token}:
     $ref: './openapi/mail.yaml#/paths/~1mail~1opt-out~1{token}'
 
@@ -152,6 +164,8 @@ components:
       $ref: './openapi/templates.yaml#/components/schemas/MailTemplate'
     Member:
       $ref: './openapi/members.yaml#/components/schemas/Member'
+    Recipient:
+      $ref: './openapi/forwarding.yaml#/components/schemas/Recipient'
     Role:
       $ref: './openapi/members.yaml#/components/schemas/Role'
     Lead:

@@ -18,6 +18,8 @@ function createMember(displayName, email, role) {
     displayName,
     email,
     isEmailConfirmed: true,
+    isAssignmentMailEnabled: true,
+    isMorningMailEnabled: true,
     role,
     active: true,
     joinedAt: CREATED_AT,
@@ -67,6 +69,7 @@ function createSnapshot() {
     materials: [],
     templates: [],
     attendeeLists: [],
+    recipients: [],
     optOuts: null,
     targets: [],
   };

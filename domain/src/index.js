@@ -18,6 +18,7 @@ export * from './eventPhase.js';
 export * from './eventResults.js';
 export * from './exportFilter.js';
 export * from './fieldFormatter.js';
+export * from './followUpMails.js';
 export * from './followUps.js';
 export * from './formats.js';
 export * from './formatVersion.js';

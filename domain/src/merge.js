@@ -161,6 +161,7 @@ function mergeRecords(survivor, source) {
     attachments: combineRecords(lead.attachments, source.attachments),
     consentWithdrawals: combineRecords(lead.consentWithdrawals, source.consentWithdrawals),
     sentMails: combineRecords(lead.sentMails, source.sentMails),
+    forwards: combineRecords(lead.forwards, source.forwards),
     uploadedMediaIds: combineIds(lead.uploadedMediaIds, source.uploadedMediaIds),
     distinctLeadIds: combineIds(lead.distinctLeadIds, source.distinctLeadIds, leadIds),
     conversationIds: combineIds(

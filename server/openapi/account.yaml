@@ -16,6 +16,23 @@ paths:
       responses:
         '200': {$ref: './team.yaml#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /account/notifications:
+    patch:
+      operationId: updateNotifications
+      summary: Turn the caller's follow-up mails on or off
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                isAssignmentMailEnabled: {type: boolean}
+                isMorningMailEnabled: {type: boolean}
+      responses:
+        '200': {$ref: './team.yaml#/components/responses/Snapshot'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /account/password:
     post:
       operationId: changePassword

@@ -46,7 +46,19 @@ components:
     Member:
       type: object
       additionalProperties: false
-      required: [id, previousIds, displayName, email, isEmailConfirmed, role, active, joinedAt]
+      required:
+        [
+          id,
+          previousIds,
+          displayName,
+          email,
+          isEmailConfirmed,
+          isAssignmentMailEnabled,
+          isMorningMailEnabled,
+          role,
+          active,
+          joinedAt,
+        ]
       properties:
         id: {$ref: './common.yaml#/components/schemas/Id'}
         previousIds:
@@ -56,6 +68,8 @@ components:
         displayName: {type: string}
         email: {type: string, nullable: true, description: Null after removal.}
         isEmailConfirmed: {type: boolean}
+        isAssignmentMailEnabled: {type: boolean}
+        isMorningMailEnabled: {type: boolean}
         role: {$ref: '#/components/schemas/Role'}
         active: {type: boolean, description: False after removal.}
         joinedAt: {type: string, format: date-time}

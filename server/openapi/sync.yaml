@@ -102,6 +102,7 @@ components:
             - $ref: '#/components/schemas/WithdrawConsent'
             - $ref: '#/components/schemas/DismissDuplicate'
             - $ref: '#/components/schemas/SendMail'
+            - $ref: './forwarding.yaml#/components/schemas/ForwardLead'
             - $ref: '#/components/schemas/ResolveMail'
     LeadFields:
       description: The four follow-up properties are written, and conflict, as one field.

@@ -121,6 +121,7 @@ components:
           criteria,
           materials,
           templates,
+          recipients,
           targets,
           attendeeLists,
           optOuts,
@@ -146,6 +147,9 @@ components:
         templates:
           type: array
           items: {$ref: './templates.yaml#/components/schemas/MailTemplate'}
+        recipients:
+          type: array
+          items: {$ref: './forwarding.yaml#/components/schemas/Recipient'}
         targets:
           type: array
           items: {$ref: './events.yaml#/components/schemas/Target'}

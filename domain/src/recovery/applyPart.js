@@ -120,6 +120,8 @@ export function resolvePartConflict(lead, change, context) {
     return resolveFieldConflict(lead, change, context);
   }
   // The restore has marked a pending mail as uncertain, and the copy knows its outcome.
-  const isOutcome = part.name === 'sentMails' && currentPart?.value.error === 'DELIVERY_UNCERTAIN';
+  const isOutcome =
+    ['sentMails', 'forwards'].includes(part.name) &&
+    currentPart?.value.error === 'DELIVERY_UNCERTAIN';
   return isOutcome && part.value ? applyPart(lead, change, context) : lead;
 }

@@ -52,7 +52,7 @@ function failPendingMails(copy) {
     ['queued', 'sending'].includes(mail.status)
       ? {...mail, status: 'failed', error: 'DELIVERY_UNCERTAIN'}
       : mail;
-  return {...copy, sentMails: copy.sentMails.map(failMail)};
+  return {...copy, sentMails: copy.sentMails.map(failMail), forwards: copy.forwards.map(failMail)};
 }
 
 /** Returns `{part, currentPart}` for each part that is newer in the copy than in `baseline`. */

@@ -29,6 +29,8 @@ function upgradeMembers(members) {
       previousIds: previous.map(({id}) => id),
       email: member.active ? member.email : null,
       isEmailConfirmed: false,
+      isAssignmentMailEnabled: true,
+      isMorningMailEnabled: true,
     };
   });
 }
@@ -56,6 +58,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     },
     // Version 1 did not send them. They arrive with the device's next request.
     optOuts: null,
+    recipients: [],
     attendeeLists: [],
     members: upgradeMembers(version1Snapshot.members),
     events: version1Snapshot.events.map(event => ({

@@ -5,6 +5,7 @@ import {
   getDisplayName,
   getFieldValue,
   getFollowUpStatus,
+  getFullName,
   hasFollowUp,
   listEarlierValues,
 } from '@fairjot/domain';
@@ -30,6 +31,11 @@ function memoizeByMinute(dateTimeFormat) {
 
 export function joinNonEmpty(parts, separator) {
   return parts.filter(Boolean).join(separator);
+}
+
+/** Returns the person with their company, or whichever of the two the lead has. */
+export function formatLeadLabel(lead) {
+  return joinNonEmpty([getFullName(lead), lead.company], ', ');
 }
 
 /** Returns the functions that turn lead data into text in the export's language and time zone. */

@@ -11,6 +11,7 @@ import {attendeesRouter} from './attendees.js';
 import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
+import {publicForwardingRouter, recipientsRouter} from './forwarding.js';
 import {healthRouter} from './health.js';
 import {leadsRouter} from './leads.js';
 import {publicMailRouter} from './mail.js';
@@ -30,7 +31,13 @@ export function createApiRouter({validateResponses}) {
   const parseAuthBody = json({limit: MAX_AUTH_BODY_SIZE});
   const router = Router();
 
-  router.use(healthRouter, publicMediaRouter, publicExportsRouter, publicMailRouter);
+  router.use(
+    healthRouter,
+    publicMediaRouter,
+    publicExportsRouter,
+    publicMailRouter,
+    publicForwardingRouter,
+  );
   // An app of another format version cannot sign in. It can refresh and end its session, and the
   // session check precedes the version check, so that it still learns of its member's removal.
   router.use(['/auth/register', '/auth/login', '/auth/password-reset'], requireFormatVersion);
@@ -49,7 +56,7 @@ export function createApiRouter({validateResponses}) {
   router.use(mediaUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
-  router.use(membersRouter, accountRouter);
+  router.use(membersRouter, recipientsRouter, accountRouter);
   router.use(syncRouter, leadsRouter, mediaRouter, attendeesRouter, exportsRouter);
   router.use(recoveryRouter, retentionRouter);
   return router;

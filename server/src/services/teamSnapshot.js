@@ -9,6 +9,7 @@ import {
   Material,
   Member,
   Question,
+  Recipient,
   Target,
   Team,
 } from '../models/index.js';
@@ -47,6 +48,8 @@ const TEAM_COLLECTIONS = {
       'displayName',
       'email',
       'isEmailConfirmed',
+      'isAssignmentMailEnabled',
+      'isMorningMailEnabled',
       'role',
       'active',
       'joinedAt',
@@ -68,6 +71,11 @@ const TEAM_COLLECTIONS = {
     model: Material,
     attributes: ['id', 'kind', 'title', 'url', 'mediaId', 'sizeBytes'],
     order: ['createdAt', 'id'],
+  },
+  recipients: {
+    model: Recipient,
+    attributes: ['id', 'name', 'email', 'status'],
+    order: ['name', 'id'],
   },
   templates: {
     model: MailTemplate,

@@ -11,6 +11,8 @@ export function buildMember(overrides) {
     displayName: 'Tom Berger',
     email: 'tom@acme.example',
     isEmailConfirmed: true,
+    isAssignmentMailEnabled: true,
+    isMorningMailEnabled: true,
     role: 'member',
     active: true,
     joinedAt: CREATED_AT,
@@ -69,6 +71,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
     templates: [],
     targets: [],
     attendeeLists: [],
+    recipients: [],
     optOuts: null,
     ...parts,
   };

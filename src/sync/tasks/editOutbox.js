@@ -61,7 +61,9 @@ function correctFailedCreations(outbox, changes) {
 function removeCancelledMails(outbox, changes) {
   const mailIds = changes.filter(({op}) => op === 'mail.cancel').map(({payload}) => payload.mailId);
   return outbox.removeItems(
-    ({operation}) => operation?.op === 'mail.send' && mailIds.includes(operation.payload.mailId),
+    ({operation}) =>
+      ['mail.send', 'mail.forward'].includes(operation?.op) &&
+      mailIds.includes(operation.payload.mailId),
   );
 }
 

@@ -71,7 +71,7 @@ export function registerLeads(exportRow, event, leads) {
   });
 }
 
-function createReport({language, filter, minScore}, snapshot, event, leads) {
+export function createReport({language, filter, minScore}, snapshot, event, leads) {
   const {team, members, criteria, materials} = snapshot;
   return {
     language,

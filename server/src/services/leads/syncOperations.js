@@ -8,6 +8,7 @@ import {
   validateOperation,
 } from '@fairjot/domain';
 import {createBatchingQueue} from '../createBatchingQueue.js';
+import {recordAssignments} from '../followUps/assignmentMails.js';
 import {findAppliedOperations, pruneAppliedOperations} from './appliedOperations.js';
 import {createPushResponse, MAX_RESPONSE_LEAD_BYTES} from './createPushResponse.js';
 import {exceedsLeadSize} from './leadSize.js';
@@ -140,12 +141,16 @@ async function commitPushes(teamId, pushes) {
       requiredIds: operations.slice(0, 1).flatMap(getOperationLeadIds),
     },
   };
-  let resultLists;
-  const committedWorkspace = await writeLeads(scope, async workspace => {
+  let previousLeads, resultLists;
+  async function applyPushes(workspace) {
+    previousLeads = workspace.listLeads();
     const operationIds = operations.filter(needsAppliedRecord).map(operation => operation.id);
     const leadIdsByAppliedId = await findAppliedOperations(operationIds, workspace.transaction);
     resultLists = pushes.map(push => applyPush(workspace, push, leadIdsByAppliedId));
-  });
+  }
+  const committedWorkspace = await writeLeads(scope, applyPushes, workspace =>
+    recordAssignments(teamId, previousLeads, workspace),
+  );
   return pushes.map((push, pushIndex) =>
     resultLists[pushIndex].map((result, index) => ({
       result,

@@ -2,6 +2,8 @@
 // that SMTP did not accept it makes it `queued` again, so no replay, crash or merge sends it twice.
 import {logger} from '../../config/logger.js';
 import {Material} from '../../models/index.js';
+import {composeForward} from '../forwarding/composeForward.js';
+import {isForwardPermitted} from '../forwarding/recipients.js';
 import {composeMessage} from './composeMessage.js';
 import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
 import {getAttemptCount, holdMail, MAX_ATTEMPT_COUNT, reserveNextMail} from './mailQueue.js';
@@ -15,9 +17,16 @@ async function findMaterials(teamId, materialIds, transaction) {
   return materialIds.map(id => materials.find(material => material.id === id));
 }
 
+function isForward(lead, mail) {
+  return lead.forwards.includes(mail);
+}
+
 async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
   if (lead.deleted) {
     return 'LEAD_DELETED';
+  }
+  if (isForward(lead, mail)) {
+    return (await isForwardPermitted(teamId, mail, transaction)) ? null : 'RECIPIENT_UNAVAILABLE';
   }
   const addressHash = await hashAddress(teamId, mail.toEmail, {transaction});
   if (await isOptedOut(teamId, addressHash, {transaction})) {
@@ -27,16 +36,17 @@ async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
   return materials.includes(undefined) ? 'MATERIAL_REMOVED' : null;
 }
 
-/** Resolves to `{mail, materials}`, or to null when this job must not send the mail. */
+/** Resolves to `{lead, mail, materials}`, or to null when this job must not send the mail. */
 async function claimMail(ids) {
   const {teamId} = ids;
-  let materials;
+  let claim;
   const changedMail = await updateMail(ids, async (mail, lead, {transaction}) => {
     if (mail.status !== 'queued') {
       return null;
     }
-    materials = await findMaterials(teamId, mail.materialIds, transaction);
-    const error = await getRefusalCode({teamId, lead, mail, materials}, transaction);
+    const materials = await findMaterials(teamId, mail.materialIds ?? [], transaction);
+    claim = {lead, mail, materials};
+    const error = await getRefusalCode({teamId, ...claim}, transaction);
     if (error) {
       return {status: 'failed', error};
     }
@@ -48,13 +58,15 @@ async function claimMail(ids) {
     }
     return {status: 'sending', error: null};
   });
-  return changedMail?.status === 'sending' ? {mail: changedMail, materials} : null;
+  return changedMail?.status === 'sending' ? claim : null;
 }
 
-async function attemptDelivery(teamId, {mail, materials}) {
+async function attemptDelivery(teamId, {lead, mail, materials}) {
   let message;
   try {
-    message = await composeMessage(teamId, mail, materials);
+    message = isForward(lead, mail)
+      ? await composeForward(teamId, lead, mail)
+      : await composeMessage(teamId, mail, materials);
   } catch (error) {
     logger.error({err: error, mailId: mail.id}, 'Composing the mail failed');
     return {error: TEMPORARY_FAILURE};

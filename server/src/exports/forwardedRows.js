@@ -1,0 +1,24 @@
+// The `[label, text]` rows that the mail and the PDF of a forwarded lead share.
+import {calculateScore, getFieldValue, getTitledName} from '@fairjot/domain';
+import {joinNonEmpty} from './createFormatter.js';
+
+export function listContactRows(lead, {labels}) {
+  const createRow = field => [labels.fields[field], getFieldValue(lead, field)];
+  const cityLine = joinNonEmpty([lead.postcode, lead.city], ' ');
+  return [
+    [labels.name, getTitledName(lead)],
+    ...['title', 'company', 'email', 'phone', 'mobile', 'website', 'profileUrl'].map(createRow),
+    [labels.address, joinNonEmpty([lead.street, cityLine, lead.country], '\n')],
+  ].filter(([, text]) => text);
+}
+
+export function listCaptureRows(lead, {event, criteria}, formatter) {
+  const {labels} = formatter;
+  return [
+    [labels.warnings, formatter.listWarnings(lead).join('\n')],
+    [labels.event, event.name],
+    [labels.owner, formatter.getMemberName(lead.ownerId)],
+    [labels.capturedAt, formatter.formatTime(lead.createdAt)],
+    [labels.score, lead.ratings.length > 0 && `${calculateScore(lead.ratings, criteria)}/100`],
+  ].filter(([, text]) => text);
+}

@@ -1,0 +1,54 @@
+import {buffer} from 'node:stream/consumers';
+import {setImmediate} from 'node:timers/promises';
+import {getDisplayName} from '@fairjot/domain';
+import pLimit from 'p-limit';
+import {createReport} from '../exports/loadReport.js';
+import {getTeamEvent} from '../getTeamEvent.js';
+import {findSurvivor} from '../leads/findSurvivor.js';
+import {readMedia} from '../media/mediaReader.js';
+import {readTeamSnapshot} from '../teamSnapshot.js';
+import {isForwardPermitted} from './recipients.js';
+
+// The API process writes these PDFs, so one at a time bounds their memory.
+const limitPdfWriting = pLimit(1);
+
+/** Returns the report from which the mail, the vCard and the PDF of a forward are written. */
+export async function loadForwardReport(teamId, lead, language) {
+  const event = await getTeamEvent(teamId, lead.eventId);
+  const {snapshot} = await readTeamSnapshot({teamId}, [event.id]);
+  const sharedLead = {...lead, badgeCode: '', earlierValues: []};
+  return createReport({language, filter: 'all', minScore: null}, snapshot, event, [sharedLead]);
+}
+
+/** Resolves to the link's lead, or to null once the link, the lead or the recipient has ended. */
+export async function findLinkLead({team, claims}) {
+  const lead = claims && (await findSurvivor(team.id, claims.leadId));
+  if (!lead || lead.erased || lead.deleted) {
+    return null;
+  }
+  const forward = lead.forwards.find(({id}) => id === claims.mailId);
+  return forward && (await isForwardPermitted(team.id, forward)) ? lead : null;
+}
+
+/** Replaces the characters that file systems and the Content-Disposition header reserve. */
+export function createFileName(lead, extension) {
+  return `${getDisplayName(lead).replace(/[/\\:*?"<>|]/g, '-') || 'Lead'}.${extension}`;
+}
+
+async function* yieldToEventLoop(chunks) {
+  for await (const chunk of chunks) {
+    yield chunk;
+    await setImmediate();
+  }
+}
+
+export function createForwardPdf(teamId, lead, language) {
+  return limitPdfWriting(async () => {
+    // An API process that serves no such PDF does not load PDFKit.
+    const {writeForwardedLead} = await import('../../exports/pdf/writeForwardedLead.js');
+    const chunks = writeForwardedLead(await loadForwardReport(teamId, lead, language), {
+      readMedia: mediaId => readMedia(teamId, mediaId),
+    });
+    return buffer(yieldToEventLoop(chunks));
+  });
+}
