@@ -33,7 +33,7 @@ test('check 8: material is sent with the logo and a document link', async ({
 
   await expect(screens.getText('mail:history.statuses.sent')).toBeVisible();
   const mailPage = await openMail(device, inbox, address);
-  await expect(mailPage.getByText(`Hello ${LEAD_NAME},`)).toBeVisible();
+  await expect(mailPage.getByText(`Dear ${LEAD_NAME},`)).toBeVisible();
   await expect(mailPage.getByRole('img')).not.toHaveJSProperty('naturalWidth', 0);
   await followLink(mailPage, 'Brochure');
   const downloadPromise = mailPage.waitForEvent('download');

@@ -20,6 +20,8 @@ function createMember(displayName, email, role) {
     isEmailConfirmed: true,
     isAssignmentMailEnabled: true,
     isMorningMailEnabled: true,
+    position: '',
+    phone: '',
     role,
     active: true,
     joinedAt: CREATED_AT,

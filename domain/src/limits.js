@@ -37,6 +37,7 @@ export const LIMITS = Object.freeze({
   mailSubjectLength: 200,
   mailBodyLength: 10000,
   forwardMessageLength: 1000,
+  personalSentenceLength: 1000,
   conversationIdCount: 100,
   mailFooterLength: 2000,
 

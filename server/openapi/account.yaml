@@ -2,7 +2,7 @@ paths:
   /account:
     patch:
       operationId: updateAccount
-      summary: Change the caller's name
+      summary: Change the caller's profile
       x-access: member
       requestBody:
         required: true
@@ -13,6 +13,8 @@ paths:
               required: [displayName]
               properties:
                 displayName: {type: string}
+                position: {type: string}
+                phone: {type: string}
       responses:
         '200': {$ref: './team.yaml#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}

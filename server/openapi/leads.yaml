@@ -381,6 +381,11 @@ components:
           description: That of the fixed labels and the linked pages. Defaults to the team's.
           type: string
           enum: [en, de]
+        personalSentence: {type: string, description: The part of `body` that the sender typed.}
+        senderDetails:
+          description: The sender's position and phone in the text, which an account deletion removes.
+          type: array
+          items: {type: string}
         hasSenderCard: {type: boolean, description: The sender's vCard is attached.}
         materialIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
         toEmail: {type: string}

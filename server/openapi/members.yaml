@@ -51,6 +51,8 @@ components:
           id,
           previousIds,
           displayName,
+          position,
+          phone,
           email,
           isEmailConfirmed,
           isAssignmentMailEnabled,
@@ -66,6 +68,8 @@ components:
           type: array
           items: {$ref: './common.yaml#/components/schemas/Id'}
         displayName: {type: string}
+        position: {type: string}
+        phone: {type: string, description: Empty after removal.}
         email: {type: string, nullable: true, description: Null after removal.}
         isEmailConfirmed: {type: boolean}
         isAssignmentMailEnabled: {type: boolean}

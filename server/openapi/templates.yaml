@@ -21,6 +21,12 @@ paths:
                 name: {type: string}
                 subject: {type: string}
                 body: {type: string}
+                language: {type: string, enum: [en, de], description: Defaults to the team's.}
+                materialIds:
+                  description: The default materials. Those that no longer exist are dropped.
+                  type: array
+                  maxItems: 10
+                  items: {$ref: './common.yaml#/components/schemas/Id'}
       responses:
         '200': {$ref: './team.yaml#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
@@ -38,9 +44,11 @@ components:
     MailTemplate:
       type: object
       additionalProperties: false
-      required: [id, name, subject, body]
+      required: [id, name, subject, body, language, materialIds]
       properties:
         id: {$ref: './common.yaml#/components/schemas/Id'}
         name: {type: string}
         subject: {type: string}
         body: {type: string}
+        language: {type: string, enum: [en, de]}
+        materialIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}

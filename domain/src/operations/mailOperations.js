@@ -31,6 +31,8 @@ export function queueMail(lead, {payload}, context) {
     body: normalizeParagraphs(payload.body),
     ...(payload.language && {language: payload.language}),
     ...(payload.hasSenderCard && {hasSenderCard: true}),
+    ...(payload.personalSentence && {personalSentence: payload.personalSentence}),
+    ...(payload.senderDetails?.length > 0 && {senderDetails: payload.senderDetails}),
     ...createDeliveryState(lead, context),
   };
   return {...lead, sentMails: [...lead.sentMails, mail]};

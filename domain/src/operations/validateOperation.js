@@ -40,6 +40,10 @@ const MAX_FIELD_KEY_COUNT = 1000;
 const FIELD_KEYS = createListRule(MAX_FIELD_KEY_COUNT, field => typeof field === 'string');
 const MAX_ID_COUNT = 1000;
 const IDS = createListRule(MAX_ID_COUNT, isUuid);
+const SENDER_DETAILS = createListRule(
+  2,
+  text => !createRequiredTextRule(LIMITS.contactFieldLength)(text),
+);
 // Merged placeholders can make a mail longer than its template.
 const MERGED_TEXT_FACTOR = 5;
 
@@ -146,6 +150,8 @@ const PAYLOAD_RULES = new Map(
       templateName: createTextRule(LIMITS.nameLength),
       language: allowAbsent(createEnumRule(LANGUAGES)),
       hasSenderCard: allowAbsent(BOOLEAN),
+      personalSentence: allowAbsent(createTextRule(LIMITS.personalSentenceLength)),
+      senderDetails: allowAbsent(SENDER_DETAILS),
       materialIds: createListRule(LIMITS.materialsPerMail, isUuid),
       toEmail: value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL'),
       subject: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailSubjectLength),

@@ -31,6 +31,8 @@ function upgradeMembers(members) {
       isEmailConfirmed: false,
       isAssignmentMailEnabled: true,
       isMorningMailEnabled: true,
+      position: '',
+      phone: '',
     };
   });
 }
@@ -65,6 +67,11 @@ export function upgradeTeamSnapshot(version1Snapshot) {
       ...event,
       cost: null,
       currency: DEFAULT_CURRENCY,
+    })),
+    templates: version1Snapshot.templates.map(template => ({
+      ...template,
+      language: team.language,
+      materialIds: [],
     })),
     questions: upgradeQuestions(version1Snapshot.questions),
   };

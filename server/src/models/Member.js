@@ -9,6 +9,8 @@ export const Member = sequelize.define(
     email: DataTypes.TEXT,
     isEmailConfirmed: {type: DataTypes.BOOLEAN, defaultValue: false},
     displayName: DataTypes.TEXT,
+    position: {type: DataTypes.TEXT, defaultValue: ''},
+    phone: {type: DataTypes.TEXT, defaultValue: ''},
     previousNames: {type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: []},
     // The duplicate members that the upgrade to format version 2 merged into this one.
     previousIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},

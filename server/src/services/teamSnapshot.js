@@ -46,6 +46,8 @@ const TEAM_COLLECTIONS = {
       'id',
       'previousIds',
       'displayName',
+      'position',
+      'phone',
       'email',
       'isEmailConfirmed',
       'isAssignmentMailEnabled',
@@ -79,7 +81,7 @@ const TEAM_COLLECTIONS = {
   },
   templates: {
     model: MailTemplate,
-    attributes: ['id', 'name', 'subject', 'body'],
+    attributes: ['id', 'name', 'subject', 'body', 'language', 'materialIds'],
     order: ['createdAt', 'id'],
   },
 };
@@ -150,7 +152,7 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
     const inviteCode = isAdmin ? team.inviteCode : null;
     const members = teamRows.members.map(member =>
-      member.active ? member : {...member, email: null},
+      member.active ? member : {...member, email: null, phone: ''},
     );
     return {
       snapshot: {

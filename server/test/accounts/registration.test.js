@@ -43,6 +43,12 @@ describe('with a company name', () => {
     ]);
   });
 
+  test('gives a team a template in each language, its own first', async () => {
+    const {templates} = await registerAndGetSnapshot({companyName: 'Acme', language: 'de'});
+
+    expect(templates.map(({language}) => language)).toEqual(['de', 'en']);
+  });
+
   test('gives a team the purposes email and phone', async () => {
     const {team} = await registerAndGetSnapshot({companyName: 'Acme'});
 

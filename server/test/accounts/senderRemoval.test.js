@@ -41,7 +41,7 @@ test("sends devices the mail without a deleted account's name", async () => {
 });
 
 test('removes the name from a mail that a device returns after a restore', async () => {
-  const template = {teamId: team.id, name: 'Wishes', subject: 'Hello'};
+  const template = {teamId: team.id, name: 'Wishes', language: 'en', subject: 'Hello'};
   const body = 'Hello {{firstName}},\n\nBest wishes from {{senderName}}';
   const {id: templateId} = await MailTemplate.create({...template, body});
   const sentMails = [{...(await getMail()), id: randomUUID(), templateId}];
@@ -68,6 +68,18 @@ test('removes a name that the member has changed since', async () => {
   await deleteAccount();
 
   expect((await getMail()).body).toBe(BODY_WITHOUT_NAME);
+});
+
+test("removes the sender's position and phone, and the name in a personal sentence", async () => {
+  const personalSentence = 'Ask for Sam Muster.';
+  const senderDetails = ['Head of Sales', '+49 30 1234567'];
+  const body = [personalSentence, ...senderDetails].join('\n');
+  ({getMail} = await queueMail(member, event, {body, personalSentence, senderDetails}));
+  await runMailJobs();
+
+  await deleteAccount();
+
+  expect(JSON.stringify(await getMail())).not.toMatch(/Muster|Sales|1234567/);
 });
 
 test('removes the name from a deleted lead', async () => {

@@ -86,3 +86,10 @@ test.each([
 ])('with the template %j, infers from %j the names %j', (templateBody, body, expectedNames) => {
   expect(inferSenderNames(buildMail(body), buildTemplates(templateBody))).toEqual(expectedNames);
 });
+
+test("infers a name that the sender's position follows", () => {
+  const templates = buildTemplates('Regards\n{{senderName}}\n{{senderPosition}}');
+  expect(inferSenderNames(buildMail('Regards\nAnna Berg\nSales'), templates)).toEqual([
+    'Anna Berg',
+  ]);
+});

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {buildRegistration, createMember, createTeam} from '../support/factories.js';
+import {createLink} from '../support/mail.js';
 
 describe('snapshot', () => {
   async function getEtag(member) {
@@ -159,7 +160,30 @@ describe('mail templates', () => {
 
     const {body} = await requestAs(admin).put(path).send(template);
 
-    expect(body.templates).toEqual([template]);
+    expect(body.templates).toEqual([{...template, language: 'en', materialIds: []}]);
+  });
+
+  test('stores the language and the default materials that exist', async () => {
+    const {admin} = await createTeam();
+    const materialId = await createLink(admin);
+
+    const {body} = await requestAs(admin)
+      .put(path)
+      .send({...template, language: 'de', materialIds: [randomUUID(), materialId]});
+
+    expect(body.templates).toMatchObject([{language: 'de', materialIds: [materialId]}]);
+  });
+
+  test('drops a deleted material from the default materials', async () => {
+    const {admin} = await createTeam();
+    const materialIds = [await createLink(admin), await createLink(admin)];
+    await requestAs(admin)
+      .put(path)
+      .send({...template, materialIds});
+
+    const {body} = await requestAs(admin).delete(`/materials/${materialIds[0]}`);
+
+    expect(body.templates[0].materialIds).toEqual([materialIds[1]]);
   });
 
   test.each(['subject', 'body'])('names an unknown placeholder in the %s', async field => {

@@ -13,6 +13,8 @@ export function buildMember(overrides) {
     isEmailConfirmed: true,
     isAssignmentMailEnabled: true,
     isMorningMailEnabled: true,
+    position: '',
+    phone: '',
     role: 'member',
     active: true,
     joinedAt: CREATED_AT,

@@ -27,7 +27,7 @@ export const en = {
     dueDate: 'Due date',
     followUp: 'Follow-up',
   },
-  choices: {salutation: {ms: 'Ms', mr: 'Mr'}, language: {en: 'English', de: 'German'}},
+  choices: {salutation: {ms: 'Ms.', mr: 'Mr.'}, language: {en: 'English', de: 'German'}},
   followUpStatuses: {none: '', open: 'Open', overdue: 'Overdue', done: 'Done'},
   mailStatuses: {
     queued: 'Queued',

@@ -7,7 +7,12 @@ const TEMPLATE = {name: 'Thanks', subject: 'Thank you', body: 'Hello'};
 const LINK = {kind: 'link', title: 'Website', url: 'https://probe.example'};
 
 function createTemplate(team) {
-  return MailTemplate.create({...TEMPLATE, teamId: team.id, name: 'Stored template'});
+  return MailTemplate.create({
+    ...TEMPLATE,
+    teamId: team.id,
+    name: 'Stored template',
+    language: 'en',
+  });
 }
 
 function createLink(team) {
