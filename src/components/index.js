@@ -1,6 +1,7 @@
 export {default as CameraAction} from './CameraAction';
 export {default as CardThumbnail} from './CardThumbnail';
 export {default as CharacterCounter} from './CharacterCounter';
+export {default as ChoiceField} from './ChoiceField';
 export {default as EventNotice} from './EventNotice';
 export {default as LoadingScreen} from './LoadingScreen';
 export {getScoreTone} from './scoreTone';

@@ -1,9 +1,11 @@
 import {
   exceedsLength,
+  getContactFieldError,
   getPasswordError,
   isValidEmail,
   isValidUrl,
   LIMITS,
+  normalizeContactField,
   normalizeEmail,
   normalizeLine,
   normalizeParagraphs,
@@ -55,6 +57,14 @@ export const nameSchema = createLineSchema(LIMITS.nameLength);
 export const emailSchema = withErrorCode(string().transform(normalizeEmail), email =>
   isValidEmail(email) ? null : 'INVALID_EMAIL',
 );
+
+/** A phone number as people type it. It may be empty. */
+export const phoneSchema = string()
+  .transform(value => normalizeContactField('phone', value))
+  .test((value, context) => {
+    const code = getContactFieldError('phone', value ?? '');
+    return code === null || context.createError({message: code});
+  });
 
 export const currentPasswordSchema = string().required('REQUIRED');
 

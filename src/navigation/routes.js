@@ -37,6 +37,7 @@ export const ROUTES = Object.freeze({
   MATERIAL_VIEWER: 'MaterialViewer', // {materialId}
 
   PROFILE: 'Profile',
+  MY_CARD: 'MyCard',
   ACCOUNT_EMAIL: 'AccountEmail',
   CHANGE_PASSWORD: 'ChangePassword',
   MEMBER_FIGURES: 'MemberFigures',

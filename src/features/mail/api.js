@@ -1,8 +1,8 @@
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @param {Schemas['MailTemplate']} template */
-export function createTemplateRequest({id, name, subject, body}) {
-  return {method: 'put', url: `/templates/${id}`, body: {name, subject, body}};
+export function createTemplateRequest({id, ...template}) {
+  return {method: 'put', url: `/templates/${id}`, body: template};
 }
 
 export function deleteTemplate(session, id) {

@@ -1,5 +1,5 @@
 import {findBrokenPlaceholders, findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
-import {object} from 'yup';
+import {array, object, string} from 'yup';
 import {createLineSchema, createParagraphsSchema, nameSchema} from '../../forms';
 
 /** `t` translates the namespace 'mail', because the error names the invalid placeholders. */
@@ -17,6 +17,8 @@ export function createTemplateSchema(t) {
 
   return object({
     name: nameSchema,
+    language: string(),
+    materialIds: array(),
     subject: createLineSchema(LIMITS.mailSubjectLength).test(checkPlaceholders),
     body: createParagraphsSchema(LIMITS.mailBodyLength).test(checkPlaceholders),
   });

@@ -2,8 +2,9 @@ import {reportUnknownOutcome} from '../../api/HttpRequestError';
 
 /** @typedef {import('../../api/schema').operations} Operations */
 
-export function saveDisplayName(session, displayName) {
-  return session.saveTeamChange(session.api.patch('/account', {displayName}));
+/** @param {Operations['updateAccount']['requestBody']['content']['application/json']} profile */
+export function saveProfile(session, profile) {
+  return session.saveTeamChange(session.api.patch('/account', profile));
 }
 
 /** @param {Operations['changePassword']['requestBody']['content']['application/json']} passwords */

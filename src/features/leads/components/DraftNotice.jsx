@@ -27,6 +27,8 @@ export default function DraftNotice({style}) {
       setSheet({...draft, isOpen: true});
     } else if (draft.form === 'colleague') {
       navigation.navigate(ROUTES.LEAD_EDIT, {colleagueId: lead.id});
+    } else if (draft.form === 'mail') {
+      navigation.navigate(ROUTES.SEND_MATERIAL, {leadId: lead.id});
     } else {
       navigation.navigate(ROUTES.LEAD_EDIT, {leadId: lead?.id});
     }

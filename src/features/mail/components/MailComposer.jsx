@@ -1,13 +1,15 @@
+import {mergeTemplate} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {Chip, ChipRow, EmptyState, Screen, SectionHeader, useToast} from '../../../design-system';
+import {EmptyState, Screen, SectionHeader, useToast} from '../../../design-system';
 import {Mail} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {
   selectCurrentMember,
+  selectEventById,
   selectIsAdmin,
   selectIsOnline,
   selectTeam,
@@ -15,11 +17,13 @@ import {
   useSession,
 } from '../../../sync';
 import {useMailSelection} from '../hooks/useMailSelection';
-import {mergeTemplate} from '../mergeTemplate';
+import {usePersonalSentence} from '../hooks/usePersonalSentence';
 import EarlierMailNotice from './EarlierMailNotice';
 import MailPreview from './MailPreview';
 import MaterialPicker from './MaterialPicker';
+import PersonalizationFields from './PersonalizationFields';
 import SendFooter from './SendFooter';
+import TemplatePicker from './TemplatePicker';
 
 /** A screen that composes and queues one mail. `renderButtons` goes to `SendFooter`. */
 export default function MailComposer({lead, resentMailId, header, renderButtons, onSent}) {
@@ -31,13 +35,16 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
   const templates = useSelector(selectTemplates);
   const isAdmin = useSelector(selectIsAdmin);
   const isOnline = useSelector(selectIsOnline);
-  const {displayName} = useSelector(selectCurrentMember);
-  const selection = useMailSelection(lead.sentMails.find(({id}) => id === resentMailId));
+  const sender = useSelector(selectCurrentMember);
+  const eventName = useSelector(state => selectEventById(state, lead.eventId)?.name);
+  const resentMail = lead.sentMails.find(({id}) => id === resentMailId);
+  const selection = useMailSelection(lead, resentMail);
+  const sentence = usePersonalSentence(lead, resentMail);
   // One id for the screen's lifetime makes a double tap queue one mail.
   const [mailId] = useState(() => createUuid());
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState(null);
-  const {template, materials, materialIds} = selection;
+  const {template, materials, materialIds, hasSenderCard} = selection;
 
   if (templates.length === 0) {
     const openEditor = () => navigation.navigate(ROUTES.MAIL_TEMPLATE_EDITOR);
@@ -54,8 +61,16 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
   }
 
   function createContent() {
-    const {subject, body} = mergeTemplate(template, lead, displayName);
-    return {toEmail: lead.email, subject: subject || team.name, body};
+    const personalSentence = sentence.text;
+    const merged = mergeTemplate(template, {contact: lead, sender, eventName, personalSentence});
+    return {
+      ...merged,
+      subject: merged.subject || team.name,
+      toEmail: lead.email,
+      language: template.language,
+      personalSentence,
+      hasSenderCard,
+    };
   }
 
   async function sendMail() {
@@ -69,7 +84,7 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
       setIsSending(false);
       return;
     }
-    await selection.storeSelection();
+    await Promise.all([selection.storeSelection(), sentence.deleteDraft()]);
     toast.showSuccess(t(isOnline ? 'compose.handedOver' : 'compose.queued'));
     onSent();
   }
@@ -81,6 +96,7 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
         <SendFooter
           lead={lead}
           template={template}
+          isSentenceTooLong={sentence.isTooLong}
           isSending={isSending}
           error={error}
           renderButtons={renderButtons}
@@ -88,20 +104,20 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
         />
       }>
       {!isSending && <EarlierMailNotice lead={lead} />}
-      <ChipRow role="radiogroup" aria-label={t('compose.template')}>
-        {templates.map(({id, name}) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            isSelected={id === template?.id}
-            onPress={() => selection.setTemplateId(id)}
-          />
-        ))}
-      </ChipRow>
-      <MaterialPicker selection={selection} />
+      <TemplatePicker
+        templates={templates}
+        selectedId={template?.id}
+        leadLanguage={lead.language}
+        onSelect={selection.chooseTemplate}
+      />
+      <MaterialPicker
+        title={t('compose.materials')}
+        materialIds={materialIds}
+        onToggle={selection.toggleMaterial}
+      />
       {template && (
         <>
+          <PersonalizationFields lead={lead} selection={selection} sentence={sentence} />
           <SectionHeader title={t('preview.title')} />
           <MailPreview {...createContent()} materials={materials} />
         </>

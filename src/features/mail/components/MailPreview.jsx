@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {TeamMark} from '../../../components';
 import {Card, Divider, radius, Row, spacing, Text, useTheme} from '../../../design-system';
-import {Download, Link} from '../../../design-system/icons';
-import {selectTeam} from '../../../sync';
+import {Download, IdCard, Link} from '../../../design-system/icons';
+import {selectCurrentMember, selectTeam} from '../../../sync';
 
-const ICONS_BY_KIND = {document: Download, link: Link};
+const ICONS_BY_KIND = {document: Download, link: Link, card: IdCard};
 
 function MaterialLink({material}) {
   const {colors} = useTheme();
@@ -22,14 +22,22 @@ function MaterialLink({material}) {
 }
 
 /** The mail as the recipient gets it. `footer` replaces the team's `{mailFooter, privacyUrl}`. */
-export default function MailPreview({toEmail, subject, body, materials = [], footer}) {
+export default function MailPreview({
+  toEmail,
+  subject,
+  body,
+  language,
+  materials = [],
+  hasSenderCard,
+  footer,
+}) {
   const {t} = useTranslation('mail');
   const team = useSelector(selectTeam);
+  const {displayName} = useSelector(selectCurrentMember);
   const {mailFooter, privacyUrl} = footer ?? team;
-  // The server writes these labels in the team's language.
   const footerLinks = [privacyUrl && 'preview.privacy', 'preview.optOut']
     .filter(Boolean)
-    .map(key => t(key, {lng: team.language}));
+    .map(key => t(key, {lng: language}));
 
   return (
     <Card isPadded={false}>
@@ -50,6 +58,7 @@ export default function MailPreview({toEmail, subject, body, materials = [], foo
         {materials.map(material => (
           <MaterialLink key={material.id} material={material} />
         ))}
+        {hasSenderCard && <MaterialLink material={{kind: 'card', title: `${displayName}.vcf`}} />}
       </View>
       <Divider />
       <View style={styles.envelope}>

@@ -6,16 +6,16 @@ import {OptionRow, SectionHeader, spacing, Text} from '../../../design-system';
 import {selectMaterials} from '../../../sync';
 import {MATERIAL_ICONS} from '../../materials';
 
-/** `selection` is the result of `useMailSelection`. */
-export default function MaterialPicker({selection: {materialIds, isFull, toggleMaterial}}) {
+export default function MaterialPicker({title: sectionTitle, materialIds, onToggle}) {
   const {t} = useTranslation('mail');
   const materials = useSelector(selectMaterials);
   const counts = {selectedCount: materialIds.length, maxCount: LIMITS.materialsPerMail};
+  const isFull = materialIds.length >= LIMITS.materialsPerMail;
   const hasMaterials = materials.length > 0;
   return (
     <View style={styles.list}>
       <SectionHeader
-        title={t('compose.materials')}
+        title={sectionTitle}
         detail={hasMaterials && t('compose.selectedCount', counts)}
       />
       {materials.map(({id, kind, title}) => (
@@ -26,7 +26,7 @@ export default function MaterialPicker({selection: {materialIds, isFull, toggleM
           label={title}
           isSelected={materialIds.includes(id)}
           isDisabled={isFull && !materialIds.includes(id)}
-          onPress={() => toggleMaterial(id)}
+          onPress={() => onToggle(id)}
         />
       ))}
       {(isFull || !hasMaterials) && (

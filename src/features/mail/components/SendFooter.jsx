@@ -38,7 +38,15 @@ function useBlockingNotice(lead, template) {
 }
 
 /** `renderButtons` receives the Send button, and can put others beside it. */
-export default function SendFooter({lead, template, isSending, error, renderButtons, onSend}) {
+export default function SendFooter({
+  lead,
+  template,
+  isSentenceTooLong,
+  isSending,
+  error,
+  renderButtons,
+  onSend,
+}) {
   const {t} = useTranslation('mail');
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
@@ -48,7 +56,7 @@ export default function SendFooter({lead, template, isSending, error, renderButt
       icon={Send}
       label={t('send')}
       isLoading={isSending}
-      isDisabled={blockingNotice !== null}
+      isDisabled={blockingNotice !== null || isSentenceTooLong}
       onPress={onSend}
       style={styles.button}
     />

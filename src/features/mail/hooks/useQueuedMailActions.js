@@ -4,6 +4,18 @@ import {useToast} from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
 import {useSession} from '../../../sync';
 
+const CONTENT_PROPERTIES = [
+  'templateId',
+  'templateName',
+  'language',
+  'materialIds',
+  'hasSenderCard',
+  'subject',
+  'body',
+  'personalSentence',
+  'senderDetails',
+];
+
 /** Actions on a lead's queued mails. Each resolves to true when saved, and shows a toast. */
 export function useQueuedMailActions(lead) {
   const {t} = useTranslation('mail');
@@ -24,8 +36,8 @@ export function useQueuedMailActions(lead) {
     return true;
   }
 
-  function createCopyChange({templateId, templateName, materialIds, subject, body}) {
-    const content = {templateId, templateName, materialIds, subject, body};
+  function createCopyChange(mail) {
+    const content = Object.fromEntries(CONTENT_PROPERTIES.map(name => [name, mail[name]]));
     return createChange('mail.send', {...content, mailId: createUuid(), toEmail: lead.email});
   }
 

@@ -3,7 +3,9 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
+import {ChoiceField} from '../../../components';
 import {
   Chip,
   ChipRow,
@@ -16,8 +18,9 @@ import {
 } from '../../../design-system';
 import {Plus, Trash2} from '../../../design-system/icons';
 import {RequestConfirmSheet, SaveFooter, useTeamForm} from '../../../forms';
-import {selectTemplates, useSession} from '../../../sync';
+import {selectMaterials, selectTeam, selectTemplates, useSession} from '../../../sync';
 import {createTemplateRequest, deleteTemplate} from '../api';
+import MaterialPicker from '../components/MaterialPicker';
 import SamplePreview from '../components/SamplePreview';
 import {createTemplateSchema} from '../createTemplateSchema';
 import {usePlaceholderInsertion} from '../hooks/usePlaceholderInsertion';
@@ -26,25 +29,55 @@ export default function MailTemplateEditorScreen({navigation, route}) {
   const {t} = useTranslation('mail');
   const session = useSession();
   const toast = useToast();
+  const team = useSelector(selectTeam);
+  const materials = useSelector(selectMaterials);
   const isNew = !route.params?.templateId;
   const [id] = useState(() => route.params?.templateId ?? createUuid());
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   const form = useTeamForm({
     schema: createTemplateSchema(t),
-    defaultValues: {name: '', subject: '', body: ''},
+    defaultValues: {name: '', subject: '', body: '', language: team.language, materialIds: []},
     selectValues(state) {
       const template = selectTemplates(state).find(item => item.id === id);
-      return template
-        ? {name: template.name, subject: template.subject, body: template.body}
-        : null;
+      if (!template) {
+        return null;
+      }
+      const {name, subject, body, language, materialIds} = template;
+      return {name, subject, body, language, materialIds};
     },
-    describeValue: (field, text) => ({label: t(`editor.${field}`), text}),
+    describeValue: (field, value) => ({
+      label: t(`editor.${field}`),
+      text: formatValue(field, value),
+    }),
     createRequest: values => createTemplateRequest({id, ...values}),
     onSaved: () => closeScreen(t('editor.saved')),
   });
   const draft = useWatch({control: form.control});
   const {insertPlaceholder, getInputProps} = usePlaceholderInsertion(form);
   const {guardSheet, allowLeave} = useUnsavedChangesGuard(form.isDirty);
+
+  const listMaterials = ids => materials.filter(material => ids.includes(material.id));
+  const setField = (field, value) => form.setValue(field, value, {shouldDirty: true});
+
+  function formatValue(field, value) {
+    if (field === 'materialIds') {
+      return listMaterials(value)
+        .map(({title}) => title)
+        .join(', ');
+    }
+    return field === 'language' ? t(`common:choices.language.${value}`) : value;
+  }
+
+  /** Keeps the order of the team's materials, as the server does. */
+  function toggleMaterial(materialId) {
+    const ids = draft.materialIds.includes(materialId)
+      ? draft.materialIds.filter(otherId => otherId !== materialId)
+      : [...draft.materialIds, materialId];
+    setField(
+      'materialIds',
+      listMaterials(ids).map(material => material.id),
+    );
+  }
 
   function closeScreen(message) {
     toast.showSuccess(message);
@@ -89,6 +122,13 @@ export default function MailTemplateEditorScreen({navigation, route}) {
         hint={t('editor.nameHint')}
         {...form.getNextProps('subject')}
       />
+      <ChoiceField
+        isRequired
+        field="language"
+        hint={t('editor.languageHint')}
+        value={draft.language}
+        onChange={language => setField('language', language)}
+      />
       <FormTextField
         control={form.control}
         name="subject"
@@ -104,6 +144,11 @@ export default function MailTemplateEditorScreen({navigation, route}) {
         hint={t('editor.bodyHint')}
         inputStyle={styles.body}
         {...getInputProps('body')}
+      />
+      <MaterialPicker
+        title={t('editor.materialIds')}
+        materialIds={draft.materialIds}
+        onToggle={toggleMaterial}
       />
       <SamplePreview template={draft} />
       <RequestConfirmSheet

@@ -21,11 +21,12 @@ export default function MailTemplatesScreen({navigation}) {
             {t('templates.introduction')}
           </Text>
           <ListGroup>
-            {templates.map(({id, name, subject}) => (
+            {templates.map(({id, name, subject, language}) => (
               <ListRow
                 key={id}
                 icon={Mail}
                 title={name}
+                value={t(`common:choices.language.${language}`)}
                 subtitle={subject}
                 onPress={() => openEditor(id)}
               />

@@ -49,6 +49,10 @@ test('queues the previewed mail while offline', async () => {
       toEmail: EMAIL,
       subject: 'Good to meet you, Alex',
       body: 'Hello Alex,\nLena Fischer',
+      language: 'en',
+      personalSentence: '',
+      senderDetails: [],
+      hasSenderCard: false,
     },
   ]);
 });

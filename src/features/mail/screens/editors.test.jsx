@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildSnapshot} from '../../../app/testing/factories';
+import {buildMaterial, buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
@@ -38,7 +38,24 @@ describe('the template editor', () => {
       name: 'Prices',
       subject: 'Our prices',
       body: 'Hello {{lastName}}',
+      language: 'en',
+      materialIds: [],
     });
+  });
+
+  test('saves the language and the default materials', async () => {
+    const material = buildMaterial();
+    const {http} = await renderScreen(MailTemplateEditorScreen, {
+      snapshot: {...snapshot, materials: [material]},
+      params: {templateId: template.id},
+    });
+    http.respondTo('PUT', '/templates', {data: snapshot});
+    await pressControl('German', 'tab');
+    await pressControl(material.title, 'checkbox');
+
+    await pressControl('Save');
+
+    expect(http.requests.at(-1).body).toMatchObject({language: 'de', materialIds: [material.id]});
   });
 
   test('names an unknown placeholder and does not save', async () => {

@@ -7,6 +7,8 @@ export function buildTemplate(overrides) {
     name: 'Thank you',
     subject: 'Good to meet you, {{firstName}}',
     body: 'Hello {{firstName}},\n{{senderName}}',
+    language: 'en',
+    materialIds: [],
     ...overrides,
   };
 }

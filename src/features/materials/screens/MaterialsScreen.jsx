@@ -14,8 +14,9 @@ import {
   SearchBar,
   SectionHeader,
 } from '../../../design-system';
-import {CloudOff, Files, FileUp, Link, Plus, SearchX} from '../../../design-system/icons';
+import {CloudOff, Files, FileUp, IdCard, Link, Plus, SearchX} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
+import {ROUTES} from '../../../navigation/routes';
 import {selectIsAdmin, selectIsOnline, selectMaterials, selectTeam} from '../../../sync';
 import MaterialRow from '../components/MaterialRow';
 import MaterialSheets from '../components/MaterialSheets';
@@ -26,7 +27,7 @@ import {useOpenMaterial} from '../hooks/useOpenMaterial';
 // Fewer materials fit on one screen.
 const MIN_SEARCHABLE_COUNT = 8;
 
-export default function MaterialsScreen() {
+export default function MaterialsScreen({navigation}) {
   const {t} = useTranslation('materials');
   const {formatFileSize} = useFormatters();
   const team = useSelector(selectTeam);
@@ -85,14 +86,23 @@ export default function MaterialsScreen() {
     );
   }
 
-  const addButton = isAdmin && (
-    <IconButton icon={Plus} label={t('addMaterial')} onPress={() => setOpenSheet('add')} />
+  const actions = (
+    <>
+      <IconButton
+        icon={IdCard}
+        label={t('settings:myCard.title')}
+        onPress={() => navigation.navigate(ROUTES.MY_CARD)}
+      />
+      {isAdmin && (
+        <IconButton icon={Plus} label={t('addMaterial')} onPress={() => setOpenSheet('add')} />
+      )}
+    </>
   );
 
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<LargeHeader title={t('tabs.materials')} subtitle={team.name} actions={addButton} />}>
+      header={<LargeHeader title={t('tabs.materials')} subtitle={team.name} actions={actions} />}>
       {!isOnline && <Banner icon={CloudOff} message={t('offlineNotice')} />}
       {uploads.map(upload => (
         <UploadCard

@@ -132,7 +132,10 @@ test('removes a material after a confirmation', async () => {
 test('offers a member no changes', async () => {
   await renderMaterials([pdf], 'member');
 
-  expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', {name: /^Price/})]);
+  expect(screen.getAllByRole('button')).toEqual([
+    screen.getByRole('button', {name: 'My card'}),
+    screen.getByRole('button', {name: /^Price/}),
+  ]);
 });
 
 test('opens an https link in the app', async () => {

@@ -1,13 +1,18 @@
+import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import {Avatar, FormTextField, spacing, Text} from '../../../design-system';
-import {nameSchema, SettingsForm} from '../../../forms';
+import {createLineSchema, nameSchema, phoneSchema, SettingsForm} from '../../../forms';
 import {selectCurrentMember, useSession} from '../../../sync';
-import {saveDisplayName} from '../api';
+import {saveProfile} from '../api';
 
-const schema = object({displayName: nameSchema});
+const schema = object({
+  displayName: nameSchema,
+  position: createLineSchema(LIMITS.nameLength, {isOptional: true}),
+  phone: phoneSchema,
+});
 
 export default function ProfileScreen() {
   const {t} = useTranslation('settings');
@@ -18,8 +23,12 @@ export default function ProfileScreen() {
       title={t('profile.title')}
       savedMessage={t('profile.saved')}
       schema={schema}
-      defaultValues={{displayName: member.displayName}}
-      onSave={({displayName}) => saveDisplayName(session, displayName)}
+      defaultValues={{
+        displayName: member.displayName,
+        position: member.position,
+        phone: member.phone,
+      }}
+      onSave={profile => saveProfile(session, profile)}
       renderFields={form => (
         <>
           <View style={styles.identity}>
@@ -35,6 +44,23 @@ export default function ProfileScreen() {
             label={t('profile.name')}
             hint={t('profile.nameHint')}
             autoComplete="name"
+            {...form.getNextProps('position')}
+          />
+          <FormTextField
+            control={form.control}
+            name="position"
+            type="name"
+            label={t('profile.position')}
+            autoComplete="organization-title"
+            {...form.getNextProps('phone')}
+          />
+          <FormTextField
+            control={form.control}
+            name="phone"
+            type="phone"
+            label={t('common:fields.phone')}
+            hint={t('profile.detailsHint')}
+            autoComplete="tel"
             {...form.submitProps}
           />
         </>

@@ -6,6 +6,7 @@ import {LargeHeader, ListGroup, ListRow, Screen, SectionHeader, Text} from '../.
 import {
   ArchiveRestore,
   CalendarDays,
+  IdCard,
   KeyRound,
   Languages,
   LogOut,
@@ -38,6 +39,12 @@ export default function SettingsScreen({navigation}) {
     <Screen header={<LargeHeader title={t('tabs.settings')} subtitle={team.name} />}>
       <ProfileCard member={member} onPress={() => navigation.navigate(ROUTES.PROFILE)} />
       <ListGroup>
+        <ListRow
+          icon={IdCard}
+          title={t('myCard.title')}
+          subtitle={t('myCard.summary')}
+          onPress={() => navigation.navigate(ROUTES.MY_CARD)}
+        />
         <ListRow
           icon={CalendarDays}
           title={t('currentEvent')}

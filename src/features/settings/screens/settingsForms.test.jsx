@@ -8,7 +8,7 @@ import ProfileScreen from './ProfileScreen';
 import TeamNameScreen from './TeamNameScreen';
 
 test.each([
-  ['Your name', ProfileScreen, '/account', {displayName: 'Nord Süd'}],
+  ['Your name', ProfileScreen, '/account', {displayName: 'Nord Süd', position: '', phone: ''}],
   ['Team name', TeamNameScreen, '/team', {name: 'Nord Süd'}],
 ])('saves the trimmed value of "%s" and goes back', async (label, Component, url, body) => {
   const {http, getCurrentRoute} = await renderScreen(Component);
@@ -17,6 +17,21 @@ test.each([
   await pressControl('Save');
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(http.requests).toContainEqual(expect.objectContaining({url, body}));
+});
+
+test('saves the position and the normalized phone number', async () => {
+  const {http} = await renderScreen(ProfileScreen);
+  http.respondTo('PATCH', '/account', {data: buildSnapshot()});
+  await fillFields({Position: 'Sales', Phone: '+49 (0)30 1234567'});
+  await pressControl('Save');
+  expect(http.requests.at(-1).body).toMatchObject({position: 'Sales', phone: '+49 30 1234567'});
+});
+
+test('does not save a phone that is no number', async () => {
+  const {http} = await renderScreen(ProfileScreen);
+  await fillFields({Phone: 'ask me'});
+  await pressControl('Save');
+  expect(http.requests).toEqual([]);
 });
 
 test('shows a wrong current password at its field', async () => {
