@@ -1,4 +1,4 @@
-import {createConversationScreens, VISITOR} from './support/conversation.mjs';
+import {createConversationScreens, VISITOR, VISITOR_NAME} from './support/conversation.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {overrideLeads} from './support/overrideLeads.mjs';
 import {setUpReport} from './support/report.mjs';
@@ -121,5 +121,22 @@ for (const [name, enterColleague] of Object.entries(COLLEAGUE_ENTRIES)) {
     await expect
       .poll(async () => (await api.listLeads(team.event.id)).find(({id}) => id !== lead.id))
       .toMatchObject({company: VISITOR.company, ratings: [{stars: 4}], conversationIds: [lead.id]});
+  });
+
+  test(`Back leads from a colleague who is ${name} to the first person`, async ({
+    team,
+    openDevice,
+  }) => {
+    await team.admin.api.createLead({eventId: team.event.id, ...VISITOR});
+    const device = await openDevice(team.admin);
+    const screens = createConversationScreens(device);
+    await screens.openLead();
+    await screens.getButton('report:colleague.title').click();
+    await enterColleague(screens);
+    await screens.getButton('save').click();
+
+    await screens.getButton('common:back').click();
+
+    await expect(device.page.getByRole('heading', {name: VISITOR_NAME})).toBeVisible();
   });
 }
