@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {withLead} from '../../../components';
-import {Banner, DeferredMount, Header, IconButton, Screen} from '../../../design-system';
+import {Banner, DeferredMount, Header, IconButton, Screen, spacing} from '../../../design-system';
 import {GitMerge, Pencil} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
@@ -68,8 +69,16 @@ function LeadDetailScreen({lead, navigation, route}) {
       <DeferredMount>
         <DuplicateCard lead={lead} />
       </DeferredMount>
-      <ReportChecklist lead={lead} stages={stages} />
-      <ContactCard lead={lead} />
+      <View style={styles.columns}>
+        {stages.length > 0 && (
+          <View style={styles.column}>
+            <ReportChecklist lead={lead} stages={stages} />
+          </View>
+        )}
+        <View style={styles.column}>
+          <ContactCard lead={lead} />
+        </View>
+      </View>
       <DeferredMount>
         <LinkedLeadsSection lead={lead} />
         <ConversationSections lead={lead} />
@@ -82,3 +91,9 @@ function LeadDetailScreen({lead, navigation, route}) {
 }
 
 export default withLead(LeadDetailScreen);
+
+const styles = StyleSheet.create({
+  // The two cards stand side by side where both fit.
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 320},
+});

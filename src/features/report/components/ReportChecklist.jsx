@@ -65,9 +65,6 @@ export default function ReportChecklist({lead, stages}) {
     }
   }
 
-  if (stages.length === 0) {
-    return null;
-  }
   return (
     <Card role="group" aria-label={t('title')} isPadded={false} style={styles.card}>
       <SectionHeader title={t('title')} detail={t('progress', {doneCount, total: stages.length})} />
