@@ -87,11 +87,25 @@ export function createFakeState() {
     snapshot: createSnapshot(),
     leadsById: new Map(),
     filesById: new Map(),
+    attendeesByEventId: new Map(),
     /** The connection drops during each upload of these media ids. */
     droppedUploadIds: new Set(),
     pageSize: 100,
     /** A new epoch forces a full pull, as after a backup restore. */
     epoch: randomUUID(),
+
+    /** Replaces the event's visitor list. Without `people`, it removes the list. */
+    setAttendees(eventId, people = []) {
+      const {snapshot} = state;
+      const attendeeCount = people.length;
+      const list = {eventId, revision: randomUUID(), attendeeCount, importedAt: CREATED_AT};
+      const otherLists = snapshot.attendeeLists.filter(other => other.eventId !== eventId);
+      snapshot.attendeeLists = attendeeCount > 0 ? [...otherLists, list] : otherLists;
+      state.attendeesByEventId.set(
+        eventId,
+        people.map(person => ({id: randomUUID(), ...person})),
+      );
+    },
 
     addMember({displayName, email}, role) {
       const member = createMember(displayName, email, role);

@@ -76,6 +76,16 @@ export function createRouter(fake) {
       : sendError(response, 404, 'NOT_FOUND'),
   );
 
+  router.get('/events/:id/attendees', ({params, query}, response) => {
+    const {snapshot, attendeesByEventId, pageSize} = fake.state;
+    const list = snapshot.attendeeLists.find(({eventId}) => eventId === params.id);
+    const allAttendees = attendeesByEventId.get(params.id) ?? [];
+    const startIndex = allAttendees.findIndex(({id}) => id === query.cursor) + 1;
+    const attendees = allAttendees.slice(startIndex, startIndex + pageSize);
+    const nextCursor = startIndex + pageSize < allAttendees.length ? attendees.at(-1).id : null;
+    response.json({revision: list?.revision ?? null, attendees, nextCursor});
+  });
+
   router.get('/follow-up-events', ({member}, response) => {
     const eventIds = [...fake.state.leadsById.values()]
       .filter(lead => getPendingAssigneeId(lead) === member.id)

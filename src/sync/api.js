@@ -31,6 +31,12 @@ export async function fetchLeadPage(api, eventId, since) {
   return expandLeads(requireProperty(response, 'leads'));
 }
 
+/** @returns {Promise<{revision: string | null, attendees: Schemas['Attendee'][], nextCursor: string | null}>} */
+export async function fetchAttendeePage(api, eventId, cursor) {
+  const response = await api.get(`/events/${eventId}/attendees`, {params: {cursor}});
+  return requireProperty(response, 'attendees');
+}
+
 export async function fetchFollowUpEventIds(api) {
   return requireProperty(await api.get('/follow-up-events'), 'eventIds').eventIds;
 }

@@ -2,6 +2,7 @@ import {fetchFollowUpEventIds} from './api';
 import {createNotificationSocket} from './createNotificationSocket';
 import {createRecovery} from './recovery/createRecovery';
 import {createCoalescedTask} from './scheduling';
+import {selectAttendeeLists} from './state/attendeeSelectors';
 import {selectFormatMismatchCode, selectIsOnline} from './state/outboxSelectors';
 import {backoffSkipped} from './state/outboxSlice';
 import {onlineStateChanged, syncFailed, syncSucceeded} from './state/sessionSlice';
@@ -15,12 +16,25 @@ import {adoptPreviousOutboxes} from './upgrade/adoptPreviousOutboxes';
 
 const POLL_INTERVAL_MS = 10_000;
 
+/** Calls `listener` whenever the result of one of `selectors` changes. Returns the unsubscriber. */
+function subscribeToSelectors(store, selectors, listener) {
+  const readValues = () => selectors.map(selector => selector(store.getState()));
+  let values = readValues();
+  return store.subscribe(() => {
+    const previousValues = values;
+    values = readValues();
+    if (values.some((value, index) => value !== previousValues[index])) {
+      listener();
+    }
+  });
+}
+
 /**
  * Decides when to push, upload and pull. Each of them runs at most once at a time, and none of
  * them rejects: a request resolves to whether it succeeded, and the store holds the reason.
  */
 export function createSyncEngine(context) {
-  const {store, platform, tokenStore, outbox, leadCache, teamCache} = context;
+  const {store, platform, tokenStore, outbox, leadCache, teamCache, attendeeCache} = context;
   const uploadMissingFiles = createMissingFileUploader(context);
   const sendCopies = createRecovery(context);
   const runningTasks = new Set();
@@ -44,12 +58,12 @@ export function createSyncEngine(context) {
     return false;
   }
 
-  function createRequester(task) {
+  function createRequester(task, prepare = sendCopies) {
     return createCoalescedTask(async () => {
       if (!isRunning) {
         return false;
       }
-      const run = sendCopies()
+      const run = prepare()
         .then(task)
         .then(() => true, recordError);
       runningTasks.add(run);
@@ -83,13 +97,22 @@ export function createSyncEngine(context) {
       requestUpload();
     }),
   );
+  // The stored list loads offline too, so it does not wait for the copies to be sent.
+  const requestAttendeeLoad = createRequester(attendeeCache.loadList, () => Promise.resolve());
+  const requestAttendeeDownload = createRequester(attendeeCache.downloadList);
   const requestTeamRefresh = createRequester(async () => {
     await teamCache.refreshTeam();
     recordServerReachable();
+    requestAttendeeDownload();
     if (await adoptPreviousOutboxes(context)) {
       sendOutbox();
     }
   });
+
+  async function pullAttendees() {
+    const results = await Promise.all([requestAttendeeLoad(), requestAttendeeDownload()]);
+    return results.every(Boolean);
+  }
 
   function requestPull(eventId) {
     if (!pullRequestersByEventId.has(eventId)) {
@@ -213,13 +236,16 @@ export function createSyncEngine(context) {
     syncNow,
     sendOutbox,
     requestPull,
+    pullAttendees,
     requestTeamRefresh,
     requestUpload,
 
     start() {
       isRunning = true;
       startLiveUpdates();
+      pullAttendees();
       unsubscribers = [
+        subscribeToSelectors(store, [selectCurrentEventId, selectAttendeeLists], pullAttendees),
         platform.connectivity.subscribe(handleConnectivity),
         platform.lifecycle.subscribe(isForeground =>
           isForeground ? startLiveUpdates() : enterBackground(),

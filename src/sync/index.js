@@ -1,6 +1,7 @@
 export {getAttachedMediaId, removeSupersededValues} from './operationRules';
 export {listExpiredTokens} from './recovery/expiredTokens';
 export {useSession} from './SessionContext';
+export * from './state/attendeeSelectors';
 export * from './state/draftSelectors';
 export * from './state/leadSelectors';
 export * from './state/optOutSelectors';

@@ -7,6 +7,7 @@ import {createCopyStore} from './recovery/copyStore';
 import {updateClockOffset} from './serverClock';
 import {createStore} from './state/createStore';
 import {preferenceStored, sessionOpened} from './state/sessionSlice';
+import {createAttendeeCache} from './storage/attendeeCache';
 import {createDraftStore} from './storage/draftStore';
 import {createLeadCache} from './storage/leadCache';
 import {DEVICE_ID_KEY, openMemberData} from './storage/memberData';
@@ -53,6 +54,7 @@ async function createContext({platform, memberId, memberData, tokenStore, api}) 
     copies: createCopyStore(dependencies),
     leadCache: createLeadCache(dependencies),
     teamCache: createTeamCache(dependencies),
+    attendeeCache: createAttendeeCache(dependencies),
   };
   await Promise.all([
     mediaFiles.deleteTemporaryFiles(),
@@ -118,6 +120,7 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     discardItem: withOutboxSend(discardItem),
     syncNow: () => waitForSyncStart().then(engine.syncNow),
     pullEvent: eventId => waitForSyncStart().then(() => engine.requestPull(eventId)),
+    pullAttendees: () => waitForSyncStart().then(engine.pullAttendees),
     waitForUploads: engine.requestUpload,
     storeLeads: leads => storeServerLeads(context, leads),
     loadMedia: context.loadMedia,
@@ -153,6 +156,7 @@ export async function openSession({platform, memberId, onSessionEnd}) {
     /** Stops all activity and keeps everything stored. */
     async close() {
       abortController.abort();
+      context.attendeeCache.close();
       await Promise.all([engine.stop(), waitForSyncStart()]);
       await drafts.close();
     },
