@@ -98,6 +98,10 @@ paths:
   # Visitor lists
   /events/{id}/attendees:
     $ref: './openapi/attendees.yaml#/paths/~1events~1{id}~1attendees'
+  /events/{id}/attendees/{attendeeId}:
+    $ref: './openapi/attendees.yaml#/paths/~1events~1{id}~1attendees~1{attendeeId}'
+  /events/{id}/attendee-preview:
+    $ref: './openapi/attendees.yaml#/paths/~1events~1{id}~1attendee-preview'
 
   # Exports
   /contact-exports:

@@ -61,9 +61,13 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [matches]
+                required: [matches, attendees]
                 properties:
                   matches: {type: array, items: {$ref: '#/components/schemas/LeadMatch'}}
+                  attendees:
+                    description: The address's entries in visitor lists.
+                    type: array
+                    items: {$ref: './attendees.yaml#/components/schemas/AttendeeMatch'}
         default: {$ref: './common.yaml#/components/responses/Error'}
   /encounter-search:
     post:

@@ -7,7 +7,7 @@ import {
 import {createContractValidator} from '../middleware/createContractValidator.js';
 import {requireFormatVersion} from '../middleware/requireFormatVersion.js';
 import {accountRouter, removedMemberRouter} from './account.js';
-import {attendeesRouter} from './attendees.js';
+import {attendeesRouter, attendeeUploadRouter} from './attendees.js';
 import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
@@ -53,7 +53,7 @@ export function createApiRouter({validateResponses}) {
 
   // Every route below requires an active member's session, which is checked before the body is read.
   router.use(authenticateRequest, requireFormatVersion);
-  router.use(mediaUploadRouter);
+  router.use(mediaUploadRouter, attendeeUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
   router.use(membersRouter, recipientsRouter, accountRouter);

@@ -15,8 +15,12 @@ function createOptions(environment) {
 }
 
 /** Runs a script in src/ to its end. Rejects, with `stderr` in the message, unless it exits 0. */
-export function runScript(scriptPath, environment = {}) {
-  return promisify(execFile)(process.execPath, [scriptPath], createOptions(environment));
+export function runScript(scriptPath, environment = {}, scriptArguments = []) {
+  return promisify(execFile)(
+    process.execPath,
+    [scriptPath, ...scriptArguments],
+    createOptions(environment),
+  );
 }
 
 /** Starts a script in src/ and stops it when the test ends. */

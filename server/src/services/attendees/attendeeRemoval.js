@@ -1,6 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {Attendee, AttendeeList} from '../../models/index.js';
+import {findAttendeeByBadge, listAttendeesByContact} from '@fairjot/domain';
+import {Attendee, AttendeeList, Lead} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
+import {decryptLead} from '../leads/leadDocuments.js';
+import {getTeamKey} from '../teamKeys.js';
+import {loadAttendeeList} from './attendeePages.js';
 
 /** Publishes a change to the event's attendees. A list without attendees ceases to exist. */
 export async function updateListRevision(eventId, transaction) {
@@ -30,4 +34,19 @@ export async function eraseAttendees(teamId, where) {
     }
     return erasedCount;
   });
+}
+
+/** Erases the entries of the lead's contact from the list of the lead's event. */
+export async function eraseAttendeeOfLead(teamId, leadId) {
+  const row = await Lead.findOne({where: {id: leadId, teamId}, raw: true});
+  const lead = row && decryptLead(await getTeamKey(teamId), row);
+  if (!lead || lead.erased) {
+    return;
+  }
+  const {attendeeIndex} = await loadAttendeeList(teamId, lead.eventId);
+  const attendees = [
+    findAttendeeByBadge(attendeeIndex, lead.badgeCode),
+    ...listAttendeesByContact(attendeeIndex, lead),
+  ].filter(Boolean);
+  await eraseAttendees(teamId, {eventId: lead.eventId, id: attendees.map(({id}) => id)});
 }

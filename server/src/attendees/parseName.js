@@ -1,0 +1,70 @@
+import {degrees, firstNames, honorifics, nameParticles} from '../recognition/vocabulary/index.js';
+
+const SALUTATIONS = {
+  ms: /^(frau|fr\.|ms\.?|mrs\.?|miss|madam|mme\.?)$/i,
+  mr: /^(herrn?|hr\.|mr\.?|sir)$/i,
+};
+const ACADEMIC_TITLE = /^(dr|prof|professor|professorin|pd)(\.|$)/i;
+const GENERATION = /^(jr\.?|sr\.?|jun\.|sen\.|ii|iii|iv)$/i;
+
+function getSalutation(token) {
+  return Object.keys(SALUTATIONS).find(code => SALUTATIONS[code].test(token));
+}
+
+/** Dipl.-Ing., rer., Mag. An initial such as `M.` is none. */
+function isOtherHonorific(token) {
+  return /^\p{L}{2,12}\./u.test(token) && honorifics.has(token.split('.')[0]);
+}
+
+/** Splits `Frau Prof. Dr. Jana Berg` into `ms`, `Prof. Dr.` and the remainder `Jana Berg`. */
+export function splitHonorifics(text) {
+  const tokens = text.split(' ').filter(Boolean);
+  const isHonorific = token =>
+    getSalutation(token) || ACADEMIC_TITLE.test(token) || isOtherHonorific(token);
+  const nameIndex = tokens.findIndex(token => !isHonorific(token));
+  const honorificTokens = nameIndex === -1 ? tokens : tokens.slice(0, nameIndex);
+  return {
+    salutation: honorificTokens.map(getSalutation).find(Boolean),
+    academicTitle: honorificTokens.filter(token => ACADEMIC_TITLE.test(token)).join(' '),
+    remainder: tokens.slice(honorificTokens.length).join(' '),
+  };
+}
+
+/** The last name starts at a particle such as `von`, or else is the last word. */
+function splitAtLastName(text) {
+  const tokens = text.split(' ');
+  const lastIndex = tokens.length - (tokens.length > 2 && GENERATION.test(tokens.at(-1)) ? 2 : 1);
+  const isParticle = (token, index) =>
+    index < lastIndex && nameParticles.has(token) && (index > 0 || /^\p{Ll}+ \p{Lu}/u.test(text));
+  const particleIndex = tokens.findIndex(isParticle);
+  const startIndex = particleIndex === -1 ? lastIndex : particleIndex;
+  return {
+    firstName: tokens.slice(0, startIndex).join(' '),
+    lastName: tokens.slice(startIndex).join(' '),
+  };
+}
+
+function isSuffix(text) {
+  return GENERATION.test(text) || (degrees.has(text) && !firstNames.has(text));
+}
+
+/**
+ * Splits `Dr. Jana von Berg` or `von Berg, Dr. Jana`. Unlike `parsePersonName`, which repairs
+ * recognized print, it keeps every word of the name.
+ */
+export function parseFullName(text) {
+  const parts = text
+    .replace(/\.(?=\p{Lu}\p{Ll}{2})/gu, '. ')
+    .split(',')
+    .map(part => part.trim())
+    .filter((part, index) => part !== '' && (index === 0 || !isSuffix(part)))
+    .map(splitHonorifics);
+  const [firstPart = '', ...otherParts] = parts.map(part => part.remainder).filter(Boolean);
+  return {
+    salutation: parts.map(part => part.salutation).find(Boolean),
+    academicTitle: parts.map(part => part.academicTitle).find(Boolean),
+    ...(otherParts.length > 0
+      ? {lastName: firstPart, firstName: otherParts.join(' ')}
+      : splitAtLastName(firstPart)),
+  };
+}

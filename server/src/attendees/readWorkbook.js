@@ -1,0 +1,61 @@
+import {Readable} from 'node:stream';
+import readExcelFile from 'read-excel-file/node';
+import {Parse} from 'unzipper-esm';
+import {AttendeeFileError} from './AttendeeFileError.js';
+
+export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
+const MINUTE_MS = 60_000;
+
+/** Counts what the entries inflate to, because a ZIP bomb can declare any size. */
+function assertUnpackedSize(content) {
+  return new Promise((resolve, reject) => {
+    let byteCount = 0;
+    function countBytes(entry, chunk) {
+      byteCount += chunk.length;
+      if (byteCount > MAX_UNPACKED_BYTES) {
+        const message = `workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes`;
+        entry.destroy(new AttendeeFileError('WORKBOOK_TOO_LARGE', message));
+      }
+    }
+    Readable.from([content])
+      .pipe(Parse())
+      .on('entry', entry => entry.on('data', chunk => countBytes(entry, chunk)).on('error', reject))
+      .on('error', reject)
+      .on('close', resolve);
+  });
+}
+
+/** A date cell holds the displayed time as UTC. A time without a date is on a day of 1899. */
+function formatDate(date) {
+  const text = new Date(Math.round(date / MINUTE_MS) * MINUTE_MS).toISOString();
+  const time = text.slice(11, 16);
+  return date.getUTCFullYear() < 1905 ? time : `${text.slice(0, 10)} ${time}`;
+}
+
+function formatCell(value) {
+  return value instanceof Date ? formatDate(value) : String(value ?? '');
+}
+
+/** Keeps the text of a number that JavaScript would round. */
+function parseNumber(text) {
+  return Math.abs(Number(text)) > Number.MAX_SAFE_INTEGER ? text : Number(text);
+}
+
+/** Returns `{name, rows}` for each sheet of an .xlsx file, with every cell as text. */
+export async function readWorkbook(content) {
+  try {
+    await assertUnpackedSize(content);
+    const sheets = await readExcelFile(content, {parseNumber});
+    return sheets.map(({sheet, data}) => ({
+      name: sheet,
+      rows: data.map(row => row.map(formatCell)),
+    }));
+  } catch (error) {
+    throw error instanceof AttendeeFileError
+      ? error
+      : new AttendeeFileError(
+          'NOT_A_TABLE',
+          `file is no readable .xlsx workbook: ${error.message}`,
+        );
+  }
+}

@@ -1,0 +1,82 @@
+// These lookups go by hash, and decrypt only the matches.
+import {
+  completeLead,
+  createAttendeeIndex,
+  findAttendee,
+  listScannedBadgeKeys,
+  MAX_ATTENDEES_PER_KEY,
+} from '@fairjot/domain';
+import {Op} from 'sequelize';
+import {Attendee, AttendeeList} from '../../models/index.js';
+import {getTeamKey} from '../teamKeys.js';
+import {createAttendeeHasher, decryptAttendee} from './attendeeDocuments.js';
+
+const MAX_SEARCH_RESULT_COUNT = 200;
+
+async function loadCandidates(teamKey, {eventId, badgeCode, email}, transaction) {
+  const {hashAddress, hashBadgeKey} = createAttendeeHasher(teamKey);
+  const badgeHashes = listScannedBadgeKeys(badgeCode).map(hashBadgeKey);
+  const conditions = [
+    badgeCode && {badgeHashes: {[Op.overlap]: badgeHashes}},
+    email && {addressHash: hashAddress(email)},
+  ].filter(Boolean);
+  const attendeesById = new Map();
+  for (const condition of conditions) {
+    const rows = await Attendee.findAll({
+      attributes: ['id', 'document'],
+      where: {eventId, ...condition},
+      limit: MAX_ATTENDEES_PER_KEY + 1,
+      raw: true,
+      transaction,
+    });
+    rows.forEach(row => attendeesById.set(row.id, decryptAttendee(teamKey, row)));
+  }
+  return [...attendeesById.values()];
+}
+
+function hasNewKey({before, after}) {
+  const isNew = field =>
+    after[field] !== '' && (before?.deleted || after[field] !== before?.[field]);
+  return !after.erased && !after.deleted && ['badgeCode', 'email'].some(isNew);
+}
+
+/** Fills, from its event's list, each lead of the workspace that has a new badge code or address. */
+export async function completeChangedLeads({teamId, teamKey}, workspace) {
+  const {transaction} = workspace;
+  const leads = workspace
+    .listChanges()
+    .filter(hasNewKey)
+    .map(({after}) => after);
+  if (leads.length === 0) {
+    return;
+  }
+  const lists = await AttendeeList.findAll({
+    attributes: ['eventId'],
+    where: {teamId},
+    raw: true,
+    transaction,
+  });
+  for (const lead of leads.filter(({eventId}) => lists.some(list => list.eventId === eventId))) {
+    const candidates = await loadCandidates(teamKey, lead, transaction);
+    const attendee = findAttendee(createAttendeeIndex(candidates), lead);
+    if (attendee) {
+      workspace.setLead(completeLead(lead, attendee));
+    }
+  }
+}
+
+/** Returns `{eventId, receivedAt, attendee}` for the entries of `address` in all of the team's lists. */
+export async function findAttendeesByAddress(teamId, address) {
+  const teamKey = await getTeamKey(teamId);
+  const rows = await Attendee.findAll({
+    where: {teamId, addressHash: createAttendeeHasher(teamKey).hashAddress(address)},
+    order: [['receivedAt', 'DESC'], 'id'],
+    limit: MAX_SEARCH_RESULT_COUNT,
+    raw: true,
+  });
+  return rows.map(row => ({
+    eventId: row.eventId,
+    receivedAt: row.receivedAt,
+    attendee: decryptAttendee(teamKey, row),
+  }));
+}

@@ -1,0 +1,89 @@
+import {randomUUID} from 'node:crypto';
+import {
+  ATTENDEE_FIELDS,
+  hasCompatibleName,
+  listAttendeesByBadge,
+  listAttendeesByContact,
+} from '@fairjot/domain';
+import {forEachInSlices} from './forEachInSlices.js';
+
+const getContentKey = attendee => ATTENDEE_FIELDS.map(field => attendee[field] ?? '').join('\t');
+
+function containsValues(stored, attendee) {
+  return Object.entries(attendee).every(([field, value]) => stored[field] === value);
+}
+
+/**
+ * Returns functions from a row's attendee to the stored attendees that it may be, most certain
+ * first. Each runs over all rows before the next, so that no row takes another row's better match.
+ */
+async function createMatchers({attendees, attendeeIndex}) {
+  const attendeesByContent = new Map();
+  await forEachInSlices(attendees, stored => attendeesByContent.set(getContentKey(stored), stored));
+  const listByBadge = attendee => listAttendeesByBadge(attendeeIndex, attendee);
+  const listByContact = attendee => listAttendeesByContact(attendeeIndex, attendee);
+  const keepUnchanged = listCandidates => attendee =>
+    listCandidates(attendee).filter(stored => containsValues(stored, attendee));
+  return [
+    attendee => [attendeesByContent.get(getContentKey(attendee))].filter(Boolean),
+    keepUnchanged(listByBadge),
+    listByBadge,
+    keepUnchanged(listByContact),
+    // A second code is a second ticket, and each must still find its holder.
+    attendee => listByContact(attendee).filter(stored => !stored.badgeCode || !attendee.badgeCode),
+  ];
+}
+
+/** Pairs entries with stored attendees. Entries share one only if none of them changes it. */
+async function pairEntries(entries, storedList) {
+  const storedByEntry = new Map();
+  const pairedIds = new Set();
+  const changedIds = new Set();
+  for (const listCandidates of await createMatchers(storedList)) {
+    const openEntries = entries.filter(entry => !storedByEntry.has(entry));
+    await forEachInSlices(openEntries, entry => {
+      const candidates = listCandidates(entry.attendee).filter(({id}) => !changedIds.has(id));
+      const unchanged = candidates.find(stored => containsValues(stored, entry.attendee));
+      const unpaired = candidates.filter(({id}) => !pairedIds.has(id));
+      const stored = unchanged ?? (unpaired.length === 1 ? unpaired[0] : null);
+      if (stored) {
+        storedByEntry.set(entry, stored);
+        pairedIds.add(stored.id);
+      }
+      if (stored && !unchanged) {
+        changedIds.add(stored.id);
+      }
+    });
+  }
+  return storedByEntry;
+}
+
+/** A corrected or new last name leaves the first name and the address as they were. */
+function isSamePerson(attendee, stored) {
+  const isUnchanged = field => field in attendee && attendee[field] === stored[field];
+  return hasCompatibleName(attendee, stored) || ['firstName', 'email'].every(isUnchanged);
+}
+
+function planEntry({rowNumber, attendee}, stored) {
+  if (!stored) {
+    return {rowNumber, action: 'create', attendee: {id: randomUUID(), ...attendee}};
+  }
+  if (containsValues(stored, attendee)) {
+    return {rowNumber, action: 'none', attendee: stored};
+  }
+  // A ticket that was passed on keeps nothing of its first holder.
+  const keptValues = isSamePerson(attendee, stored) ? stored : {id: stored.id};
+  return {rowNumber, action: 'update', attendee: {...keptValues, ...attendee}};
+}
+
+/**
+ * Returns `{rowNumber, action, attendee}` for each entry of a file. `action` is `create`, `update`
+ * or `none`, and `attendee` is the result. An empty cell clears no stored value.
+ */
+export async function planImport(entries, storedList) {
+  const storedByEntry =
+    storedList.attendees.length > 0 ? await pairEntries(entries, storedList) : new Map();
+  const steps = [];
+  await forEachInSlices(entries, entry => steps.push(planEntry(entry, storedByEntry.get(entry))));
+  return steps;
+}
