@@ -8,6 +8,7 @@ function readSampleFile(fileName) {
 
 export const SAMPLE_PDF = readSampleFile('brochure.pdf');
 export const SAMPLE_LOGO = readSampleFile('logo.png');
+export const SAMPLE_SIGNATURE = readSampleFile('signature.png');
 
 /** The cards of the first entries of `CONTACTS`, in the same order. */
 export const CONTACT_CARDS = Array.from({length: 6}, (_, index) =>

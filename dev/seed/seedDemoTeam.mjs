@@ -4,6 +4,7 @@ import {createTeam, getRelativeDate} from '../stack/createTeam.mjs';
 import {CONTACTS} from './contacts.mjs';
 import {createConversation} from './conversations.mjs';
 import {CONTACT_CARDS, SAMPLE_LOGO, SAMPLE_PDF} from './files.mjs';
+import {seedConsents} from './seedConsents.mjs';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -127,6 +128,7 @@ export async function seedDemoTeam(apiUrl, {language = 'en', hasUniqueEmails = f
   const materials = await seedConfiguration(team, members);
 
   const leads = [...(await seedLeads(team, members)), await seedDuplicate(team, members)];
+  await seedConsents(team, members, leads);
 
   return {...team, members, materials, leads};
 }

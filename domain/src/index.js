@@ -14,6 +14,7 @@ export * from './consent.js';
 export * from './consentForm.js';
 export * from './contact.js';
 export * from './dates.js';
+export * from './doubleOptIn.js';
 export * from './duplicates.js';
 export * from './earlierValues.js';
 export * from './eventPhase.js';

@@ -4,14 +4,17 @@ import {mediaColors, radius, spacing, TeamLogo, Text, useTheme} from '../design-
 import {selectTeam, useMediaUri} from '../sync';
 
 /** The team's logo, or its name when it has none or the file is not on this device. */
-export default function TeamMark() {
+export default function TeamMark({isCompact = false}) {
   const {isDark} = useTheme();
   const {name, logoId} = useSelector(selectTeam);
   const {uri} = useMediaUri({id: logoId, kind: 'logo'});
 
   if (!uri) {
     return (
-      <Text variant="heading" color="primaryText">
+      <Text
+        variant={isCompact ? 'subheading' : 'heading'}
+        color="primaryText"
+        numberOfLines={isCompact ? 2 : undefined}>
         {name}
       </Text>
     );
@@ -24,7 +27,7 @@ export default function TeamMark() {
 }
 
 const styles = StyleSheet.create({
-  box: {alignSelf: 'flex-start'},
+  box: {alignSelf: 'flex-start', maxWidth: '100%'},
   // Logos are made for white paper.
   tile: {padding: spacing.sm, borderRadius: radius.sm, backgroundColor: mediaColors.foreground},
 });

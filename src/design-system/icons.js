@@ -97,6 +97,8 @@ export {default as ShieldUser} from 'lucide-react-native/icons/shield-user';
 export {default as ShieldX} from 'lucide-react-native/icons/shield-x';
 export {default as Signature} from 'lucide-react-native/icons/signature';
 export {default as Smartphone} from 'lucide-react-native/icons/smartphone';
+export {default as Square} from 'lucide-react-native/icons/square';
+export {default as SquareCheck} from 'lucide-react-native/icons/square-check';
 export {default as Star} from 'lucide-react-native/icons/star';
 export {default as StarOff} from 'lucide-react-native/icons/star-off';
 export {default as StickyNote} from 'lucide-react-native/icons/sticky-note';

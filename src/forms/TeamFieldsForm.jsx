@@ -1,9 +1,12 @@
+import isEqual from 'fast-deep-equal';
 import {selectTeam} from '../sync';
 import TeamSettingsForm from './TeamSettingsForm';
 
 /** @returns {{body: import('../api/schema').operations['updateTeam']['requestBody']['content']['application/json']}} */
 function createRequest(values, savedValues) {
-  const changes = Object.entries(values).filter(([field, value]) => value !== savedValues[field]);
+  const changes = Object.entries(values).filter(
+    ([field, value]) => !isEqual(value, savedValues[field]),
+  );
   return {method: 'patch', url: '/team', body: Object.fromEntries(changes)};
 }
 

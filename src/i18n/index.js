@@ -19,5 +19,6 @@ i18n.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
+export {default as LanguageProvider} from './LanguageProvider';
 export {useErrorMessage, useFieldErrorMessage} from './useErrorMessage';
 export {useFormatters} from './useFormatters';

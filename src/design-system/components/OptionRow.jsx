@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {Check} from '../icons';
 import {useTheme} from '../ThemeProvider';
 import {radius, sizes, spacing} from '../tokens/layout';
 import Pressable from './Pressable';
+import SelectionMark from './SelectionMark';
 import Text from './Text';
 
 /** A selectable card. `role` is 'radio' or 'checkbox'. */
@@ -43,15 +43,7 @@ export default function OptionRow({
           </Text>
         ) : null}
       </View>
-      <View
-        style={[
-          styles.indicator,
-          role === 'radio' && styles.round,
-          {borderColor: isSelected ? colors.primary : colors.iconMuted},
-          isSelected && {backgroundColor: colors.primary},
-        ]}>
-        {isSelected && <Check size={15} strokeWidth={3} color={colors.onPrimary} />}
-      </View>
+      <SelectionMark isSelected={isSelected} isRound={role === 'radio'} />
     </Pressable>
   );
 }
@@ -68,13 +60,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   labels: {flex: 1},
-  indicator: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.sm,
-    borderWidth: 1.5,
-  },
-  round: {borderRadius: radius.full},
 });

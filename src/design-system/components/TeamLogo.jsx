@@ -23,5 +23,5 @@ export default function TeamLogo({uri, label}) {
 }
 
 const styles = StyleSheet.create({
-  logo: {height: HEIGHT},
+  logo: {height: HEIGHT, maxWidth: '100%'},
 });

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Sheet} from '../../design-system';
 import RewordingChoices from './components/RewordingChoices';
 
+const MESSAGE_KEYS_BY_KIND = {criterion: 'ratingsMessage', purpose: 'signaturesMessage'};
+
 /**
  * `askForNewMeanings(rewordings)` resolves to the ids of those that the admin declares new instead
  * of corrected, or to null if the admin cancels.
@@ -20,12 +22,12 @@ export function useRewordingSheet() {
     prompt.resolve(newMeaningIds);
   }
 
-  const isForCriteria = prompt?.rewordings[0].kind === 'criterion';
+  const messageKey = MESSAGE_KEYS_BY_KIND[prompt?.rewordings[0].kind] ?? 'answersMessage';
   const rewordingSheet = (
     <Sheet
       isOpen={prompt !== null}
       title={t('rewording.title')}
-      message={t(isForCriteria ? 'rewording.ratingsMessage' : 'rewording.answersMessage')}
+      message={t(`rewording.${messageKey}`)}
       onClose={() => closeSheet(null)}>
       {prompt && <RewordingChoices rewordings={prompt.rewordings} onConfirm={closeSheet} />}
     </Sheet>

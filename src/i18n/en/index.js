@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import branding from './branding.json';
 import common from './common.json';
+import consent from './consent.json';
 import conversation from './conversation.json';
 import duplicates from './duplicates.json';
 import earlierValues from './earlierValues.json';
@@ -22,6 +23,7 @@ export default {
   auth,
   branding,
   common,
+  consent,
   conversation,
   duplicates,
   earlierValues,

@@ -1,3 +1,4 @@
+import ConsentStatusCard from './consent/ConsentStatusCard';
 import SignatureCards from './drawing/SignatureCards';
 import ImagesCard from './images/ImagesCard';
 import NotesCard from './notes/NotesCard';
@@ -14,6 +15,7 @@ export default function ConversationSections({lead}) {
       <VoiceMemosCard lead={lead} />
       <ImagesCard lead={lead} kind="photo" />
       <ImagesCard lead={lead} kind="sketch" />
+      <ConsentStatusCard lead={lead} />
       <SignatureCards lead={lead} />
     </>
   );

@@ -19,5 +19,12 @@ export function useConversationChanges(leadId) {
     addAttachment: (details, file) =>
       saveOperation('attachment.add', {attachmentId: createUuid(), ...details}, {file}),
     deleteAttachment: attachmentId => saveOperation('attachment.delete', {attachmentId}),
+    withdrawConsent: (purposeIds, signatures) =>
+      saveOperation('consent.withdraw', {
+        withdrawalId: createUuid(),
+        purposeIds,
+        signatureIds: signatures.map(({id}) => id),
+      }),
+    saveLanguage: language => saveOperation('lead.update', {fields: {language}}),
   };
 }

@@ -1,26 +1,29 @@
-import {chooseConsentLanguage, getFullName} from '@fairjot/domain';
+import {getTitledName} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {withLead} from '../../../components';
 import {usePlatform} from '../../../contexts';
-import {Button, DiscardChangesSheet, Header, Screen, useLeaveGuard} from '../../../design-system';
-import {selectTeam} from '../../../sync';
-import ConsentCard from '../components/drawing/ConsentCard';
+import {Button, DiscardChangesSheet, Screen, useLeaveGuard} from '../../../design-system';
+import {LanguageProvider} from '../../../i18n';
+import ConsentCard from '../components/consent/ConsentCard';
+import ConsentHeader from '../components/consent/ConsentHeader';
+import PrivacyNotice from '../components/consent/PrivacyNotice';
 import DrawingSurface from '../components/drawing/DrawingSurface';
 import HandBackScreen from '../components/drawing/HandBackScreen';
 import SignerCaption from '../components/drawing/SignerCaption';
 import SignerNameSheet from '../components/drawing/SignerNameSheet';
+import {useConsentForm} from '../hooks/useConsentForm';
+import {useConversationChanges} from '../hooks/useConversationChanges';
 import {useDrawing} from '../hooks/useDrawing';
 
-/** The visitor holds the device, so this screen shows nothing of the lead except their name. */
-function SignatureScreen({lead, navigation}) {
+function SignatureForm({lead, consentForm, onDone}) {
   const {t} = useTranslation('conversation');
   const {haptics} = usePlatform();
-  const team = useSelector(selectTeam);
-  // Both stay as first shown: a sync must not replace what the visitor has already read.
-  const [consentText] = useState(team.consentTexts[chooseConsentLanguage(team, [team.language])]);
-  const [signerName, setSignerName] = useState(() => getFullName(lead));
+  const {snapshot, chosenLanguage} = consentForm;
+  const {saveLanguage} = useConversationChanges(lead.id);
+  // A sync must not replace the name that the visitor has already read.
+  const [signerName, setSignerName] = useState(() => getTitledName(lead));
+  const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
   const [outcome, setOutcome] = useState(null);
   const drawing = useDrawing(lead.id);
@@ -41,21 +44,40 @@ function SignatureScreen({lead, navigation}) {
       setIsNameSheetOpen(true);
       return;
     }
-    const details = {kind: 'signature', signerName, consentTextSnapshot: consentText};
-    if (await drawing.saveDrawing(details)) {
-      haptics.playHaptic('success');
-      setOutcome('signed');
+    if (!(await drawing.saveDrawing({kind: 'signature', signerName, ...snapshot}))) {
+      return;
+    }
+    haptics.playHaptic('success');
+    setOutcome('signed');
+    // The visitor's own choice also selects the language of their mails.
+    if (chosenLanguage && chosenLanguage !== lead.language) {
+      await saveLanguage(chosenLanguage);
     }
   }
 
   if (outcome) {
-    return <HandBackScreen isSigned={outcome === 'signed'} onDone={navigation.goBack} />;
+    const hasEmailPurpose = snapshot.purposes.some(
+      ({channel, isTicked}) => channel === 'email' && isTicked,
+    );
+    return (
+      <HandBackScreen
+        isSigned={outcome === 'signed'}
+        needsConfirmation={snapshot.isDoubleOptIn && hasEmailPurpose}
+        onDone={onDone}
+      />
+    );
   }
 
   return (
     <Screen
       isScrollable={false}
-      header={<Header leading="close" title={t('signature.title')} />}
+      header={
+        <ConsentHeader
+          languages={consentForm.languages}
+          language={snapshot.language}
+          onChangeLanguage={consentForm.chooseLanguage}
+        />
+      }
       footer={
         <Button
           label={t('signature.save')}
@@ -64,7 +86,11 @@ function SignatureScreen({lead, navigation}) {
           onPress={saveSignature}
         />
       }>
-      <ConsentCard text={consentText} />
+      <ConsentCard
+        snapshot={snapshot}
+        onTogglePurpose={consentForm.togglePurpose}
+        onOpenPrivacyNotice={() => setIsNoticeOpen(true)}
+      />
       <DrawingSurface
         drawing={drawing}
         label={t('signature.pad')}
@@ -72,6 +98,9 @@ function SignatureScreen({lead, navigation}) {
         caption={<SignerCaption name={signerName} onPress={() => setIsNameSheetOpen(true)} />}
         onClear={drawing.clearDrawing}
       />
+      {isNoticeOpen && (
+        <PrivacyNotice url={snapshot.privacyUrl} onClose={() => setIsNoticeOpen(false)} />
+      )}
       <SignerNameSheet
         isOpen={isNameSheetOpen}
         initialName={signerName}
@@ -85,6 +114,16 @@ function SignatureScreen({lead, navigation}) {
         onClose={guard.cancelLeave}
       />
     </Screen>
+  );
+}
+
+/** The visitor holds the device, so this screen shows nothing of the lead except their name. */
+function SignatureScreen({lead, navigation}) {
+  const consentForm = useConsentForm(lead);
+  return (
+    <LanguageProvider language={consentForm.labelLanguage}>
+      <SignatureForm lead={lead} consentForm={consentForm} onDone={navigation.goBack} />
+    </LanguageProvider>
   );
 }
 

@@ -10,7 +10,7 @@ test.each([
   [/^Discussion guide/, ROUTES.GUIDE_EDITOR],
   [/^Rating criteria/, ROUTES.CRITERIA_EDITOR],
   [/^Email templates/, ROUTES.MAIL_TEMPLATES],
-  [/^Consent text/, ROUTES.CONSENT_EDITOR],
+  [/^Consent/, ROUTES.CONSENT_EDITOR],
 ])('the row %s opens %s', async (name, expectedRoute) => {
   const {getCurrentRoute} = await renderScreen(TeamAdminScreen);
   await pressControl(name);

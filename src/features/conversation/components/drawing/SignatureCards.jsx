@@ -7,7 +7,6 @@ import {
   radius,
   SectionHeader,
   Skeleton,
-  spacing,
   Text,
   useTheme,
 } from '../../../../design-system';
@@ -15,6 +14,7 @@ import {useFormatters} from '../../../../i18n';
 import {ROUTES} from '../../../../navigation/routes';
 import {listAttachmentsByNewest} from '../../attachments';
 import {useAttachmentFile} from '../../hooks/useAttachmentFile';
+import SignedText from '../consent/SignedText';
 import DeleteAttachmentButton from '../DeleteAttachmentButton';
 import FileNotice from '../FileNotice';
 
@@ -52,11 +52,7 @@ function SignatureCard({lead, signature}) {
           {t('signature.signedAt', {time: formatDateTime(signature.signedAt)})}
         </Text>
       </View>
-      <View style={[styles.consent, {backgroundColor: colors.neutralTintSubtle}]}>
-        <Text selectable variant="bodySmall">
-          {signature.consentTextSnapshot}
-        </Text>
-      </View>
+      <SignedText signature={signature} />
     </Card>
   );
 }
@@ -71,5 +67,4 @@ export default function SignatureCards({lead}) {
 const styles = StyleSheet.create({
   paper: {overflow: 'hidden', borderRadius: radius.md, borderWidth: 1, backgroundColor: 'white'},
   image: {height: IMAGE_HEIGHT},
-  consent: {padding: spacing.md, borderRadius: radius.md},
 });

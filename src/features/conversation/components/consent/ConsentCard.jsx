@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Card, Divider, Pressable, sizes, spacing, Text} from '../../../../design-system';
+import PurposeCheckbox from './PurposeCheckbox';
+
+/** A long text scrolls, so that the pad keeps its share of the screen. */
+export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNotice}) {
+  const {t} = useTranslation('consent');
+  const {consentTextSnapshot, purposes, privacyUrl} = snapshot;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = viewportHeight > 0 && Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  return (
+    <Card
+      role="group"
+      aria-label={t('conversation:signature.title')}
+      isPadded={false}
+      style={styles.card}>
+      <ScrollView
+        persistentScrollbar
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        contentContainerStyle={styles.content}>
+        <Text style={styles.text}>{consentTextSnapshot}</Text>
+        {purposes.length > 0 && (
+          <>
+            <Divider />
+            <View style={styles.purposes}>
+              {purposes.map(purpose => (
+                <PurposeCheckbox
+                  key={purpose.id}
+                  purpose={purpose}
+                  onPress={() => onTogglePurpose(purpose.id)}
+                />
+              ))}
+            </View>
+          </>
+        )}
+        {privacyUrl !== '' && (
+          <>
+            <Divider />
+            <Pressable role="link" onPress={onOpenPrivacyNotice} style={styles.link}>
+              <Text variant="bodySmall" color="textSecondary" style={styles.linkText}>
+                {t('privacy.title')}
+              </Text>
+            </Pressable>
+          </>
+        )}
+      </ScrollView>
+      {isOverflowing && (
+        <Text variant="captionStrong" color="primaryText" align="center" style={styles.scrollHint}>
+          {t('conversation:signature.scrollHint')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {maxHeight: '54%', overflow: 'hidden'},
+  content: {paddingHorizontal: spacing.lg},
+  text: {paddingVertical: spacing.md},
+  purposes: {paddingVertical: spacing.xs},
+  link: {minHeight: sizes.touchTarget, justifyContent: 'center', alignSelf: 'flex-start'},
+  linkText: {textDecorationLine: 'underline'},
+  scrollHint: {padding: spacing.xs},
+});

@@ -1,0 +1,29 @@
+import {isOptInRequested} from '@fairjot/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Banner} from '../../../../design-system';
+import {MailCheck, Send} from '../../../../design-system/icons';
+import {ROUTES} from '../../../../navigation/routes';
+import {selectOptOutLookup} from '../../../../sync';
+
+/** Says what a pending double opt-in waits for. */
+export default function OptInNotice({lead}) {
+  const {t} = useTranslation('consent');
+  const navigation = useNavigation();
+  const getOptOutTime = useSelector(selectOptOutLookup);
+  if (isOptInRequested(lead, getOptOutTime)) {
+    return <Banner tone="neutral" icon={MailCheck} message={t('optIn.sent')} />;
+  }
+  if (lead.sentMails.some(({status}) => status === 'queued' || status === 'sending')) {
+    return <Banner tone="neutral" icon={Send} message={t('optIn.queued')} />;
+  }
+  return (
+    <Banner
+      tone="neutral"
+      icon={Send}
+      message={t('optIn.unsent')}
+      onPress={() => navigation.navigate(ROUTES.SEND_MATERIAL, {leadId: lead.id})}
+    />
+  );
+}
