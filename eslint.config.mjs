@@ -72,6 +72,7 @@ const FEATURE_ORDER = [
   'auth',
   'followUps',
   'syncStatus',
+  'invitation',
   'earlierValues',
   'materials',
   'exports',

@@ -5,9 +5,9 @@ function assertReleaseApiUrl(apiUrl) {
   if (!apiUrl) {
     throw new Error(`A release build needs FAIRJOT_API_URL, for example ${EXAMPLE_URL}.`);
   }
-  if (!/^https:\/\/[^\s?#]+\/api\/v1\/?$/.test(apiUrl) || !URL.canParse(apiUrl)) {
+  if (!/^https:\/\/[^\s/?#@]+\/api\/v1\/?$/.test(apiUrl) || !URL.canParse(apiUrl)) {
     throw new Error(
-      `FAIRJOT_API_URL must start with https:// and end with /api/v1, as in ${EXAMPLE_URL}. ` +
+      `FAIRJOT_API_URL must be https://, a host and /api/v1, as in ${EXAMPLE_URL}. ` +
         `Received "${apiUrl}".`,
     );
   }

@@ -5,6 +5,7 @@ import DatePicker from './adapters/DatePicker';
 import DrawingPad from './adapters/DrawingPad';
 import {files} from './adapters/files';
 import {images} from './adapters/images';
+import {links} from './adapters/links';
 import PdfViewer from './adapters/PdfViewer';
 import {pickers} from './adapters/pickers';
 import {player} from './adapters/player';
@@ -31,6 +32,7 @@ export function createBrowserPlatform({apiUrl}) {
     permissions,
     connectivity,
     lifecycle,
+    links,
     locale,
     CameraView,
     DatePicker,

@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import App from '../../src/app/App';
 import {setCameraImage} from './adapters/cameraImage';
+import {openLink} from './adapters/links';
 import {createBrowserPlatform} from './createBrowserPlatform';
 import {setDeviceSetting} from './deviceSettings';
 
@@ -9,7 +10,7 @@ import {setDeviceSetting} from './deviceSettings';
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 // The end-to-end tests operate the simulated phone through this object.
-window.previewControls = {setDeviceSetting, setCameraImage};
+window.previewControls = {setDeviceSetting, setCameraImage, openLink};
 
 document.body.classList.add('device-screen');
 

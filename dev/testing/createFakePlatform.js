@@ -13,6 +13,7 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
   const takePhoto = jest.fn(createImage);
   const exportDrawing = jest.fn(createImage);
 
+  const linkListeners = new Set();
   const permissionStatuses = {...permissions};
   const permissionRequestResults = {};
   const getPermissionStatus = name => permissionStatuses[name] ?? 'undetermined';
@@ -58,6 +59,12 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
       }),
       openSettings: createAsyncMock(),
     },
+    links: {
+      subscribe(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+    },
     splash: {hideSplash: createAsyncMock()},
     haptics: {playHaptic: jest.fn()},
     accessibility: {isScreenReaderEnabled: jest.fn(async () => false)},
@@ -68,6 +75,8 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
       takePhoto,
       /** The mock behind `DrawingPad`'s `ref.current.exportPng()`. */
       exportDrawing,
+      /** Opens a `fairjot://` link. */
+      openLink: url => linkListeners.forEach(listener => listener(url)),
       /** Changes a permission as the system settings do. */
       setPermission(name, status) {
         permissionStatuses[name] = status;

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {TEST_PASSWORD} from '../../dev/stack/apiClient.mjs';
 import {createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
-import {listExpiredTokens, selectLeadById, selectOutboxItems} from '../../src/sync';
+import {createPublicApiClient} from '../../src/api/createApiClient';
+import {selectLeadById, selectOutboxItems} from '../../src/sync';
 import {createAuthController} from '../../src/sync/createAuthController';
 
 /** Runs the app's sign-in and sync code for the account `email`, on a device of its own. */
@@ -19,7 +20,7 @@ export function startApp(apiUrl, email) {
   const getSession = () => app.authState.session;
 
   async function requestSession(path, values) {
-    const {data} = await controller.publicApi.post(path, {
+    const {data} = await createPublicApiClient(apiUrl).post(path, {
       email,
       password: TEST_PASSWORD,
       ...values,
@@ -41,7 +42,7 @@ export function startApp(apiUrl, email) {
 
     logIn: () => requestSession('/auth/login'),
     async joinTeam(inviteCode) {
-      const expiredTokens = await listExpiredTokens(platform.keychain);
+      const expiredTokens = await controller.listExpiredTokens();
       const values = {displayName: 'Sam Muster', language: 'en', inviteCode, expiredTokens};
       await requestSession('/auth/register', values);
     },

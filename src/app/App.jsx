@@ -4,6 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {PlatformContext} from '../contexts';
 import AppContent from './AppContent';
 import AuthProvider from './AuthProvider';
+import InvitationProvider from './InvitationProvider';
 import PreferencesProvider from './PreferencesProvider';
 
 /** `platform` holds one adapter per device capability; see `src/platform/index.js`. */
@@ -13,9 +14,11 @@ export default function App({platform}) {
       <SafeAreaProvider>
         <PlatformContext.Provider value={platform}>
           <PreferencesProvider>
-            <AuthProvider>
-              <AppContent />
-            </AuthProvider>
+            <InvitationProvider>
+              <AuthProvider>
+                <AppContent />
+              </AuthProvider>
+            </InvitationProvider>
           </PreferencesProvider>
         </PlatformContext.Provider>
       </SafeAreaProvider>

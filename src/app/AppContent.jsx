@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
 import {useAuth, usePlatform, usePreferences} from '../contexts';
 import {OverlayProvider, ThemeProvider, useNavigationTheme} from '../design-system';
+import {InvitationSheet} from '../features/invitation';
 import RootNavigator from '../navigation/RootNavigator';
 import {selectHasTeam, selectTeam} from '../sync';
 import BrandingCache from './BrandingCache';
@@ -22,6 +23,7 @@ function Navigation({hasTeam}) {
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{enabled: false}}>
       <OverlayProvider>
         <RootNavigator hasTeam={hasTeam} />
+        <InvitationSheet />
       </OverlayProvider>
     </NavigationContainer>
   );

@@ -11,7 +11,12 @@ export default function AuthProvider({children}) {
   const [state, setState] = useState(LOADING_STATE);
   const [initialMemberId] = useState(preferences.memberId);
   const [controller] = useState(() =>
-    createAuthController({platform, savePreference, onChange: setState}),
+    createAuthController({
+      platform,
+      servers: preferences.servers,
+      savePreference,
+      onChange: setState,
+    }),
   );
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {PreferencesContext, usePlatform} from '../contexts';
 import {i18n} from '../i18n';
+import {createInitialServers} from '../sync/servers';
 import {throwStorageError} from '../sync/storage/StorageError';
 import CrashScreen from './CrashScreen';
 
@@ -14,6 +15,8 @@ const DEFAULT_PREFERENCES = {
   branding: null,
   /** The signed-in member. Unlike the keychain, this storage does not survive a reinstall. */
   memberId: null,
+  /** The `Servers` of `src/sync/servers.js` */
+  servers: null,
 };
 
 async function loadPreferences(storage) {
@@ -24,8 +27,17 @@ async function loadPreferences(storage) {
   return {...DEFAULT_PREFERENCES, ...Object.fromEntries(storedEntries)};
 }
 
+/** Records whose data this device holds, since a later build may have another built-in server. */
+async function storeInitialServers(storage, platform) {
+  const servers = createInitialServers(platform);
+  // A full device still starts, and the next start repeats the write.
+  await storage.setMany({servers: JSON.stringify(servers)}).catch(() => {});
+  return servers;
+}
+
 export default function PreferencesProvider({children}) {
-  const {openStorage, locale, splash} = usePlatform();
+  const platform = usePlatform();
+  const {openStorage, locale, splash} = platform;
   const storage = useMemo(() => openStorage(STORAGE_NAME), [openStorage]);
   const [preferences, setPreferences] = useState(null);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
@@ -38,6 +50,7 @@ export default function PreferencesProvider({children}) {
   const restorePreferences = useCallback(async () => {
     try {
       const loadedPreferences = await loadPreferences(storage);
+      loadedPreferences.servers ??= await storeInitialServers(storage, platform);
       await applyLanguage(loadedPreferences.language);
       setPreferences(loadedPreferences);
     } catch {
@@ -46,7 +59,7 @@ export default function PreferencesProvider({children}) {
       setHasLoadFailed(true);
       splash.hideSplash();
     }
-  }, [storage, applyLanguage, splash]);
+  }, [storage, platform, applyLanguage, splash]);
 
   useEffect(() => {
     restorePreferences();

@@ -10,7 +10,7 @@ function renderWithOneReadFailure() {
     <PreferencesProvider>
       <Text>Content</Text>
     </PreferencesProvider>,
-    {...createFakePlatform(), openStorage: () => ({getMany})},
+    {...createFakePlatform(), openStorage: () => ({getMany, setMany: async () => {}})},
   );
 }
 
@@ -24,4 +24,19 @@ test('renders its children after a successful retry', async () => {
   renderWithOneReadFailure();
   fireEvent.press(await screen.findByRole('button', {name: 'Try again'}));
   expect(await screen.findByText('Content')).toBeOnTheScreen();
+});
+
+test('records the built-in server on the first start', async () => {
+  const platform = createFakePlatform({apiUrl: 'https://fairjot.example/api/v1'});
+  renderComponent(
+    <PreferencesProvider>
+      <Text>Content</Text>
+    </PreferencesProvider>,
+    platform,
+  );
+  await screen.findByText('Content');
+
+  const {servers} = await platform.openStorage('device-v1').getMany(['servers']);
+
+  expect(JSON.parse(servers).usedOrigins).toEqual(['https://fairjot.example']);
 });

@@ -29,6 +29,7 @@ test.each([
   'http://fairjot.example/api/v1',
   'fairjot.example/api/v1',
   'https://fairjot.example',
+  'https://fairjot.example/leads/api/v1',
   'https://fair jot.example/api/v1',
 ])('refuses a release build for the address %p', apiUrl => {
   expect(() => assertReleaseApiUrl(apiUrl)).toThrow('FAIRJOT_API_URL');

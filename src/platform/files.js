@@ -16,7 +16,13 @@ const PROGRESS_INTERVAL_MS = 100;
 
 // iOS moves the app's container in an update, so callers store only relative paths.
 // AppDelegate.swift and AndroidManifest.xml exclude this directory from backups.
-const resolvePath = path => `${DocumentDirectoryPath}/media/${path}`;
+function resolvePath(path) {
+  // Paths contain ids from a server, which must not reach the files of another server.
+  if (path.split('/').includes('..')) {
+    throw new Error(`path "${path}" contains a parent directory segment`);
+  }
+  return `${DocumentDirectoryPath}/media/${path}`;
+}
 
 async function deleteIfPresent(absolutePath) {
   if (await exists(absolutePath)) {
@@ -84,9 +90,9 @@ export const files = {
 
   createFormPart: async (uri, {name, mimeType}) => ({uri, name, type: mimeType}),
 
-  deleteFile: path => deleteIfPresent(resolvePath(path)),
+  deleteFile: async path => deleteIfPresent(resolvePath(path)),
 
-  deleteDirectory: path => deleteIfPresent(resolvePath(path)),
+  deleteDirectory: async path => deleteIfPresent(resolvePath(path)),
 
   deleteTemporaryFile: uri => deleteIfPresent(convertUriToPath(uri)),
 };

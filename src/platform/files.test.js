@@ -93,3 +93,9 @@ test.each([
   await deleteStaleTemporaryFiles();
   expect(entries.size).toBe(expectedCount);
 });
+
+test('refuses a path that leaves its directory', async () => {
+  await expect(files.deleteDirectory('members/1/cache/../../2')).rejects.toThrow(
+    'parent directory',
+  );
+});

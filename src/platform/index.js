@@ -11,6 +11,7 @@ import {haptics} from './haptics';
 import {images} from './images';
 import {keychain} from './keychain';
 import {lifecycle} from './lifecycle';
+import {links} from './links';
 import {locale} from './locale';
 import PdfViewer from './PdfViewer';
 import {createPermissions} from './permissions';
@@ -52,6 +53,7 @@ export function createNativePlatform() {
     permissions: createPermissions(),
     connectivity: createConnectivity(),
     lifecycle,
+    links,
     locale,
     splash,
     haptics,

@@ -4,13 +4,18 @@ import {
   HttpRequestError,
   reportUnknownOutcome,
 } from '../api/HttpRequestError';
+import {getApiUrl} from '../api/serverAddress';
 import {openRemovedSession} from './openRemovedSession';
 import {openSession} from './openSession';
 import {recordServerRestoreId} from './recovery/archiveCache';
 import {deleteExpiredToken, listExpiredTokens, storeExpiredToken} from './recovery/expiredTokens';
 import {createSerialQueue} from './scheduling';
+import {createInitialServers, createServerPlatform, selectServer} from './servers';
 import {openEncryptedStorage} from './storage/encryptedStorage';
 import {storeTokens} from './tokenStore';
+
+// A member id becomes part of database and directory names.
+const MEMBER_ID_PATTERN = /^[\w-]+$/;
 
 /**
  * @typedef {object} AuthState
@@ -34,15 +39,14 @@ function createFailedState(error) {
 }
 
 /** Deletes the tokens last, so that a killed app detects a removal again and repeats this. */
-async function deleteSessionData({keychain}, session, endReason) {
+async function deleteSessionData({keychain}, session, endReason, keepsDrafts) {
   try {
     if (endReason === 'ACCOUNT_DELETED') {
       await session.deleteAllData();
     } else if (endReason === 'SESSION_EXPIRED') {
       await storeExpiredToken(keychain, session.memberId, session.getAccessToken());
     } else {
-      // Only the sign-out sheet asks before drafts are deleted.
-      await session.deleteCache({keepsDrafts: endReason === 'MEMBER_REMOVED'});
+      await session.deleteCache({keepsDrafts});
     }
   } finally {
     await session.deleteTokens();
@@ -50,22 +54,25 @@ async function deleteSessionData({keychain}, session, endReason) {
 }
 
 /** Opens and ends the device's one session, and reports each new `AuthState` to `onChange`. */
-export function createAuthController({platform, savePreference, onChange}) {
-  const publicApi = createPublicApiClient(platform.apiUrl);
+export function createAuthController({platform, servers: storedServers, savePreference, onChange}) {
+  let servers = storedServers ?? createInitialServers(platform);
+  const getServerPlatform = (origin = servers.currentOrigin) =>
+    createServerPlatform(platform, servers, origin);
   let session = null;
   // A session that is closed while it opens would keep syncing beside the next one.
   const enqueueTask = createSerialQueue();
 
-  async function endSession(endReason) {
+  async function endSession(endReason, {keepsDrafts = true} = {}) {
     const endedSession = session;
     if (!endedSession) {
       return;
     }
+    const serverPlatform = getServerPlatform();
     session = null;
     let unsentCount = 0;
     try {
       await endedSession.close();
-      await deleteSessionData(platform, endedSession, endReason);
+      await deleteSessionData(serverPlatform, endedSession, endReason, keepsDrafts);
       await savePreference('memberId', null);
       if (endReason === 'MEMBER_REMOVED') {
         unsentCount = await endedSession.countUnsentChanges();
@@ -76,41 +83,76 @@ export function createAuthController({platform, savePreference, onChange}) {
   }
 
   async function startSession(memberId) {
-    session = memberId ? await openSession({platform, memberId, onSessionEnd: endSession}) : null;
+    const options = {platform: getServerPlatform(), memberId, onSessionEnd: endSession};
+    session = memberId ? await openSession(options) : null;
     onChange({status: session ? 'signedIn' : 'signedOut', session, endReason: null});
     session?.startSync().catch(error => onChange(createFailedState(error)));
   }
 
   async function startRemovedSession(memberId, tokens) {
-    session = await openRemovedSession({platform, memberId, tokens, onSessionEnd: endSession});
+    session = await openRemovedSession({
+      platform: getServerPlatform(),
+      memberId,
+      tokens,
+      onSessionEnd: endSession,
+    });
     // The cache is still there if the session expired before the removal.
     await session.deleteCache({keepsDrafts: true});
     const unsentCount = await session.countUnsentChanges();
     onChange({status: 'removed', session: null, endReason: 'MEMBER_REMOVED', unsentCount});
   }
 
-  /** Takes the body of a register, login or password reset response. */
-  async function signIn({memberId, isRemoved, restoreId, ...tokens}) {
-    if (!memberId) {
-      throw createNonApiResponseError('/auth');
+  async function switchServer(origin) {
+    const newServers = selectServer(servers, origin);
+    // A second sign-in can answer after the first one has opened its session.
+    await session?.close();
+    session = null;
+    await savePreference('branding', null);
+    await savePreference('servers', newServers);
+    servers = newServers;
+  }
+
+  async function applySignIn({memberId, isRemoved, restoreId, ...tokens}, origin) {
+    if (origin !== servers.currentOrigin) {
+      await switchServer(origin);
     }
+    const serverPlatform = getServerPlatform();
     if (restoreId) {
-      const {storage} = await openEncryptedStorage(platform, memberId);
+      const {storage} = await openEncryptedStorage(serverPlatform, memberId);
       await recordServerRestoreId(storage, restoreId);
     }
-    await deleteExpiredToken(platform.keychain, memberId);
+    await deleteExpiredToken(serverPlatform.keychain, memberId);
     if (isRemoved) {
-      await enqueueTask(() => startRemovedSession(memberId, tokens));
+      await startRemovedSession(memberId, tokens);
       return;
     }
-    await storeTokens(platform.keychain, memberId, tokens);
+    await storeTokens(serverPlatform.keychain, memberId, tokens);
     await savePreference('memberId', memberId);
-    await enqueueTask(() => startSession(memberId));
+    await startSession(memberId);
+  }
+
+  /** Takes the body of a register, login or password reset response from the server at `origin`. */
+  async function signIn(body, origin = servers.currentOrigin) {
+    if (!MEMBER_ID_PATTERN.test(body.memberId ?? '')) {
+      throw createNonApiResponseError('/auth');
+    }
+    await enqueueTask(() => applySignIn(body, origin));
+  }
+
+  async function signOut(options) {
+    const refreshToken = session?.getRefreshToken();
+    const publicApi = createPublicApiClient(getApiUrl(servers.currentOrigin));
+    const sessionEnd = endSession('SIGNED_OUT', options);
+    // Signing out works offline too. The token is gone from the device, and expires by itself.
+    publicApi.post('/auth/logout', {refreshToken}).catch(() => {});
+    await sessionEnd;
   }
 
   return {
-    publicApi,
     signIn,
+    signOut: () => signOut({keepsDrafts: false}),
+    signOutKeepingDrafts: () => signOut({keepsDrafts: true}),
+    listExpiredTokens: origin => listExpiredTokens(getServerPlatform(origin).keychain),
 
     /** Opens the stored session of `memberId`, which is null when nobody is signed in. */
     async restoreSession(memberId) {
@@ -122,17 +164,9 @@ export function createAuthController({platform, savePreference, onChange}) {
 
     /** For the status `removed`. */
     async rejoinTeam(inviteCode) {
-      const expiredTokens = await listExpiredTokens(platform.keychain);
+      const expiredTokens = await listExpiredTokens(getServerPlatform().keychain);
       const {data} = await session.api.post('/account/membership', {inviteCode, expiredTokens});
       await signIn(data);
-    },
-
-    async signOut() {
-      const refreshToken = session?.getRefreshToken();
-      const sessionEnd = endSession('SIGNED_OUT');
-      // Signing out works offline too. The token is gone from the device, and expires by itself.
-      publicApi.post('/auth/logout', {refreshToken}).catch(() => {});
-      await sessionEnd;
     },
 
     /** After a lost response, the session's next request learns of the deletion and ends it. */

@@ -39,6 +39,7 @@ test.each([
   ['keeps a draft when the session expires', 1, () => harness.api.setSwitches({errorStatus: 401})],
   ['keeps a draft when the member is removed', 1, () => setMemberActive(false)],
   ['deletes a draft on sign-out', 0, controller => controller.signOut()],
+  ['keeps a draft for an invitation', 1, controller => controller.signOutKeepingDrafts()],
 ])('%s', async (_, expectedCount, endSession) => {
   const {device} = await startWithDraft();
   await device.session.close();

@@ -1,5 +1,4 @@
 export {getAttachedMediaId, removeSupersededValues} from './operationRules';
-export {listExpiredTokens} from './recovery/expiredTokens';
 export {useSession} from './SessionContext';
 export * from './state/attendeeSelectors';
 export * from './state/draftSelectors';

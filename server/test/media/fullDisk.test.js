@@ -52,3 +52,11 @@ test.each([
 
   expect((await requestAnonymously().get('/health')).status).toBe(expectedStatus);
 });
+
+test('/server identifies a Fairjot server whose disk is full', async () => {
+  vi.mocked(statfs).mockResolvedValueOnce({bsize: 4096, bavail: 0, files: 1000, ffree: 0});
+
+  const response = await requestAnonymously({}).get('/server').expect(200);
+
+  expect(response.body).toEqual({product: 'fairjot', formatVersion: 2});
+});

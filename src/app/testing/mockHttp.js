@@ -11,6 +11,7 @@ export function mockHttp() {
   axios.defaults.adapter = async config => {
     const request = {
       method: config.method.toUpperCase(),
+      baseUrl: config.baseURL,
       url: config.url,
       params: config.params,
       headers: config.headers,

@@ -13,6 +13,7 @@ import {SessionContext} from '../../sync/SessionContext';
 import {eventPulled} from '../../sync/state/leadsSlice';
 import {onlineStateChanged} from '../../sync/state/sessionSlice';
 import {storeTokens} from '../../sync/tokenStore';
+import InvitationProvider from '../InvitationProvider';
 import PreferencesProvider from '../PreferencesProvider';
 import {buildSnapshot, CURRENT_EVENT, CURRENT_MEMBER} from './factories';
 import {mockHttp} from './mockHttp';
@@ -65,14 +66,16 @@ export async function renderScreen(
                 <StoreProvider store={session.store}>
                   <ThemeProvider appearance="light">
                     <NavigationContainer ref={navigationRef} initialState={initialState}>
-                      <OverlayProvider>
-                        <Stack.Navigator screenOptions={{headerShown: false}}>
-                          <Stack.Screen name={TESTED_ROUTE} component={Component} />
-                          {[PREVIOUS_ROUTE, ...Object.values(ROUTES)].map(name => (
-                            <Stack.Screen key={name} name={name} component={EmptyScreen} />
-                          ))}
-                        </Stack.Navigator>
-                      </OverlayProvider>
+                      <InvitationProvider>
+                        <OverlayProvider>
+                          <Stack.Navigator screenOptions={{headerShown: false}}>
+                            <Stack.Screen name={TESTED_ROUTE} component={Component} />
+                            {[PREVIOUS_ROUTE, ...Object.values(ROUTES)].map(name => (
+                              <Stack.Screen key={name} name={name} component={EmptyScreen} />
+                            ))}
+                          </Stack.Navigator>
+                        </OverlayProvider>
+                      </InvitationProvider>
                     </NavigationContainer>
                   </ThemeProvider>
                 </StoreProvider>

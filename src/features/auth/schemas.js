@@ -1,5 +1,6 @@
 import {INVITE_CODE_LENGTH, MAILED_CODE_LENGTH} from '@fairjot/domain';
 import {object, string} from 'yup';
+import {parseServerOrigin} from '../../api/serverAddress';
 import {currentPasswordSchema, emailSchema, nameSchema, newPasswordSchema} from '../../forms';
 
 const inviteCodeSchema = string().length(INVITE_CODE_LENGTH, 'auth:inviteCodeIncomplete');
@@ -12,6 +13,13 @@ export const SCHEMAS_BY_MODE = {
   newTeam: object({companyName: nameSchema, ...newAccountFields}),
   joinTeam: object({inviteCode: inviteCodeSchema, ...newAccountFields}),
 };
+
+export const serverSchema = object({
+  address: string().test({
+    message: 'auth:server.invalid',
+    test: address => parseServerOrigin(address) !== null,
+  }),
+});
 
 export const rejoinSchema = object({inviteCode: inviteCodeSchema});
 

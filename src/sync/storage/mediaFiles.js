@@ -16,8 +16,8 @@ const EXTENSIONS_BY_KIND = {
  * Defines the paths of one member's files. Unsent files have their own directory, so that clearing the cache
  * keeps them. Paths are relative, because iOS moves the app's directory on an update.
  */
-export function createMediaFiles(files, memberId) {
-  const rootDirectory = `members/${memberId}`;
+export function createMediaFiles({files, storagePrefix = ''}, memberId) {
+  const rootDirectory = `${storagePrefix}members/${memberId}`;
   const cacheDirectory = `${rootDirectory}/cache`;
   const queuedDirectory = `${rootDirectory}/queued`;
   const temporaryDirectory = `${cacheDirectory}/temporary`;

@@ -14,7 +14,7 @@ export const DEVICE_ID_KEY = 'deviceId';
  */
 export async function openMemberData(platform, memberId) {
   const {storage, version1Storage} = await openEncryptedStorage(platform, memberId);
-  const mediaFiles = createMediaFiles(platform.files, memberId);
+  const mediaFiles = createMediaFiles(platform, memberId);
   const isKeptKey = key => isOutboxKey(key) || isRecoveryKey(key) || key === DEVICE_ID_KEY;
   let isDeleted = false;
 

@@ -1,6 +1,5 @@
 import {LIMITS} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../../contexts';
 import {FormTextField, Header, Screen, Text, useBackHandler} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {confirmPasswordReset} from '../api';
@@ -8,9 +7,9 @@ import {resetConfirmationSchema} from '../schemas';
 import MailedCodeField from './MailedCodeField';
 import ResendCodeButton from './ResendCodeButton';
 
-export default function ResetConfirmationStep({email, onRequestCode, onBack}) {
+export default function ResetConfirmationStep({server, email, onRequestCode, onBack}) {
   const {t} = useTranslation('auth');
-  const {publicApi, signIn} = useAuth();
+  const {publicApi, signIn} = server;
   const form = useRequestForm({
     schema: resetConfirmationSchema,
     defaultValues: {code: '', password: ''},

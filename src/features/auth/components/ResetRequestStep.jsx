@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {FormTextField, Header, Screen, Text} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {resetRequestSchema} from '../schemas';
+import ServerBox from './ServerBox';
 
-export default function ResetRequestStep({initialEmail, onRequestCode}) {
+export default function ResetRequestStep({serverOrigin, initialEmail, onRequestCode}) {
   const {t} = useTranslation('auth');
   const form = useRequestForm({
     schema: resetRequestSchema,
@@ -18,6 +19,7 @@ export default function ResetRequestStep({initialEmail, onRequestCode}) {
         {t('reset.requestHeading')}
       </Text>
       <Text color="textSecondary">{t('reset.requestMessage')}</Text>
+      <ServerBox origin={serverOrigin} />
       <FormTextField
         control={form.control}
         name="email"

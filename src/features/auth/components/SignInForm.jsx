@@ -1,23 +1,28 @@
 import {LIMITS} from '@fairjot/domain';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAuth, usePlatform} from '../../../contexts';
 import {Button, FormTextField, SegmentedControl} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
-import {listExpiredTokens} from '../../../sync';
 import {logIn, registerAccount} from '../api';
 import {SCHEMAS_BY_MODE} from '../schemas';
+import {useServer} from '../useServer';
 import InviteCodeField from './InviteCodeField';
+import ServerField from './ServerField';
 
 const EMPTY_VALUES = {inviteCode: '', companyName: '', displayName: '', email: '', password: ''};
 const FIELDS_BY_ERROR_CODE = {EMAIL_TAKEN: 'email', INVITE_CODE_INVALID: 'inviteCode'};
 const SUBMIT_LABEL_KEYS = {signIn: 'signIn', newTeam: 'createTeam', joinTeam: 'joinTeam'};
 
 /** One form for the modes signIn, newTeam and joinTeam. Changing the mode keeps the input. */
-export default function SignInForm({initialMode, onForgotPassword}) {
+export default function SignInForm({
+  initialMode,
+  serverOrigin,
+  invitation,
+  onChangeServer,
+  onForgotPassword,
+}) {
   const {t, i18n} = useTranslation('auth');
-  const {publicApi, signIn} = useAuth();
-  const {keychain} = usePlatform();
+  const {publicApi, signIn, listExpiredTokens} = useServer(serverOrigin);
   const [mode, setMode] = useState(initialMode);
   const isNewAccount = mode !== 'signIn';
 
@@ -26,9 +31,7 @@ export default function SignInForm({initialMode, onForgotPassword}) {
       return logIn(publicApi, account);
     }
     const team =
-      mode === 'joinTeam'
-        ? {inviteCode, expiredTokens: await listExpiredTokens(keychain)}
-        : {companyName};
+      mode === 'joinTeam' ? {inviteCode, expiredTokens: await listExpiredTokens()} : {companyName};
     return registerAccount(publicApi, {...account, ...team, language: i18n.language});
   }
 
@@ -39,8 +42,22 @@ export default function SignInForm({initialMode, onForgotPassword}) {
     onSubmit: async values => signIn(await requestTokens(values)),
   });
 
+  const {getValues, reset, setValue} = form;
+
+  // A password or code that was typed for one server is never sent to another.
+  useEffect(() => {
+    reset({...getValues(), inviteCode: '', password: ''});
+  }, [serverOrigin, getValues, reset]);
+
+  useEffect(() => {
+    if (invitation) {
+      setMode('joinTeam');
+      setValue('inviteCode', invitation.inviteCode, {shouldValidate: true});
+    }
+  }, [invitation, setValue]);
+
   function changeMode(newMode) {
-    form.reset(undefined, {keepValues: true});
+    reset(undefined, {keepValues: true});
     setMode(newMode);
   }
 
@@ -51,8 +68,13 @@ export default function SignInForm({initialMode, onForgotPassword}) {
         value={mode}
         onChange={changeMode}
       />
+      <ServerField origin={serverOrigin} isDisabled={form.isSubmitting} onChange={onChangeServer} />
       {mode === 'joinTeam' && (
-        <InviteCodeField control={form.control} {...form.getNextProps('displayName')} />
+        <InviteCodeField
+          control={form.control}
+          serverOrigin={serverOrigin}
+          {...form.getNextProps('displayName')}
+        />
       )}
       {mode === 'newTeam' && (
         <FormTextField
@@ -98,7 +120,7 @@ export default function SignInForm({initialMode, onForgotPassword}) {
           variant="text"
           size="small"
           label={t('forgotPassword')}
-          onPress={() => onForgotPassword(form.getValues('email'))}
+          onPress={() => onForgotPassword(getValues('email'))}
         />
       )}
     </>

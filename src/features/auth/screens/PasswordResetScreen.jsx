@@ -1,29 +1,34 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../../contexts';
 import {requestPasswordReset} from '../api';
 import ResetConfirmationStep from '../components/ResetConfirmationStep';
 import ResetRequestStep from '../components/ResetRequestStep';
+import {useServer} from '../useServer';
 
 export default function PasswordResetScreen({route}) {
   const {i18n} = useTranslation();
-  const {publicApi} = useAuth();
-  const [email, setEmail] = useState(route.params?.email ?? '');
+  const server = useServer(route.params.serverOrigin);
+  const [email, setEmail] = useState(route.params.email);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   async function requestCode(recipient) {
-    await requestPasswordReset(publicApi, {email: recipient, language: i18n.language});
+    await requestPasswordReset(server.publicApi, {email: recipient, language: i18n.language});
     setEmail(recipient);
     setIsCodeSent(true);
   }
 
   return isCodeSent ? (
     <ResetConfirmationStep
+      server={server}
       email={email}
       onRequestCode={requestCode}
       onBack={() => setIsCodeSent(false)}
     />
   ) : (
-    <ResetRequestStep initialEmail={email} onRequestCode={requestCode} />
+    <ResetRequestStep
+      serverOrigin={server.origin}
+      initialEmail={email}
+      onRequestCode={requestCode}
+    />
   );
 }

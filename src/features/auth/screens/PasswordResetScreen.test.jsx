@@ -1,13 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
-import {renderSignedOut, TOKENS} from '../testing/renderSignedOut';
+import {renderSignedOut, SERVER_ORIGIN, TOKENS} from '../testing/renderSignedOut';
 import PasswordResetScreen from './PasswordResetScreen';
 
 const email = 'sofia@acme.example';
 
 async function requestCode(response = {status: 204}) {
-  const result = await renderSignedOut(PasswordResetScreen, {params: {email}});
+  const result = await renderSignedOut(PasswordResetScreen, {
+    params: {email, serverOrigin: SERVER_ORIGIN},
+  });
   result.http.respondTo('POST', '/auth/password-reset', response);
   await pressControl('Send code');
   return result;
@@ -25,7 +27,7 @@ test('signs in with a pasted code that contains spaces', async () => {
   await fillFields({Code: ' 482 190 ', 'New password': 'new password'});
   await pressControl('Save and sign in');
   expect(http.requests.at(-1).body).toEqual({email, code: '482190', password: 'new password'});
-  expect(signIn).toHaveBeenCalledWith(TOKENS);
+  expect(signIn).toHaveBeenCalledWith(TOKENS, SERVER_ORIGIN);
 });
 
 test('explains a wrong code', async () => {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useAuth} from '../../../contexts';
+import {useAuth, usePreferences} from '../../../contexts';
 import {
   Banner,
   Button,
@@ -18,11 +18,13 @@ import {SubmitButton, useRequestForm} from '../../../forms';
 import DeleteAccountForm from '../components/DeleteAccountForm';
 import InviteCodeField from '../components/InviteCodeField';
 import {rejoinSchema} from '../schemas';
+import {useConfirmedInvitation} from '../useConfirmedInvitation';
 
 /** What a removed member can do after signing in: join a team, or delete the account. */
 export default function RemovedMemberScreen() {
   const {t} = useTranslation('auth');
   const {unsentCount, rejoinTeam, signOut} = useAuth();
+  const {currentOrigin} = usePreferences().preferences.servers;
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   const closeDeletion = () => setIsDeletionOpen(false);
   const form = useRequestForm({
@@ -30,6 +32,10 @@ export default function RemovedMemberScreen() {
     defaultValues: {inviteCode: ''},
     onSubmit: ({inviteCode}) => rejoinTeam(inviteCode),
   });
+  useConfirmedInvitation(
+    ({serverOrigin}) => serverOrigin === currentOrigin,
+    ({inviteCode}) => form.reset({inviteCode}),
+  );
 
   return (
     <Screen>
@@ -38,7 +44,11 @@ export default function RemovedMemberScreen() {
         <Banner icon={CloudUpload} message={t('removed.unsent', {count: unsentCount})} />
       )}
       <Card style={styles.card}>
-        <InviteCodeField control={form.control} {...form.submitProps} />
+        <InviteCodeField
+          control={form.control}
+          serverOrigin={currentOrigin}
+          {...form.submitProps}
+        />
         <SubmitButton form={form} label={t('joinTeam')} />
       </Card>
       <ListGroup>

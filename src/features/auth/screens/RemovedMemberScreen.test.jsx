@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {i18n} from '../../../i18n';
-import {renderSignedOut} from '../testing/renderSignedOut';
+import {renderSignedOut, SERVER_ORIGIN} from '../testing/renderSignedOut';
 import RemovedMemberScreen from './RemovedMemberScreen';
 
 function renderRemoved(auth) {
@@ -11,7 +11,8 @@ function renderRemoved(auth) {
 test.each(['en', 'de'])("joins with the app's own %s invitation, pasted whole", async lng => {
   const rejoinTeam = jest.fn();
   await renderRemoved({rejoinTeam});
-  const invitation = i18n.t('team:invite.shareText', {lng, team: 'BRANDT', code: 'K7M4QX'});
+  const link = `${SERVER_ORIGIN}/join#K7M4QX`;
+  const invitation = i18n.t('team:invite.shareText', {lng, team: 'BRANDT', link});
   await fillFields({'Invite code': invitation});
   await pressControl('Join team');
   expect(rejoinTeam).toHaveBeenCalledWith('K7M4QX');

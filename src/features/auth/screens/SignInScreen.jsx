@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePreferences} from '../../../contexts';
 import {Card, ContentColumn, mediaColors, Screen, spacing, useTheme} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import BrandHero, {HERO_OVERLAP} from '../components/BrandHero';
@@ -9,7 +10,11 @@ import {useCachedBranding} from '../useCachedBranding';
 
 export default function SignInScreen({navigation, route}) {
   const {colors} = useTheme();
-  const {teamName, logoUri} = useCachedBranding();
+  const {currentOrigin} = usePreferences().preferences.servers;
+  const {mode = 'signIn', serverOrigin = currentOrigin, invitation} = route.params ?? {};
+  const cachedBranding = useCachedBranding();
+  // The last team's logo must not vouch for another server.
+  const {teamName, logoUri} = serverOrigin === currentOrigin ? cachedBranding : {};
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const statusBarBackground = (
@@ -26,8 +31,13 @@ export default function SignInScreen({navigation, route}) {
       <ContentColumn>
         <Card style={styles.card}>
           <SignInForm
-            initialMode={route.params?.mode ?? 'signIn'}
-            onForgotPassword={email => navigation.navigate(ROUTES.PASSWORD_RESET, {email})}
+            initialMode={mode}
+            serverOrigin={serverOrigin}
+            invitation={invitation}
+            onChangeServer={origin => navigation.setParams({serverOrigin: origin})}
+            onForgotPassword={email =>
+              navigation.navigate(ROUTES.PASSWORD_RESET, {email, serverOrigin})
+            }
           />
         </Card>
       </ContentColumn>

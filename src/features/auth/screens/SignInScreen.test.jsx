@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../app/testing/mockHttp';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
-import {renderSignedOut, TOKENS} from '../testing/renderSignedOut';
+import {renderSignedOut, SERVER_ORIGIN, TOKENS} from '../testing/renderSignedOut';
 import SignInScreen from './SignInScreen';
 
 const CREDENTIALS = {'Work email': 'sofia@acme.example', Password: 'stand password'};
@@ -15,7 +15,7 @@ test('starts the session with the tokens of a login', async () => {
   http.respondTo('POST', '/auth/login', {data: TOKENS});
   await fillFields(CREDENTIALS);
   await pressControl('Sign in');
-  expect(signIn).toHaveBeenCalledWith(TOKENS);
+  expect(signIn).toHaveBeenCalledWith(TOKENS, SERVER_ORIGIN);
 });
 
 test('trims the email but not the password', async () => {

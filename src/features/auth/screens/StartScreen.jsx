@@ -7,6 +7,7 @@ import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import LoadingNotice from '../components/LoadingNotice';
 import StartLayout from '../components/StartLayout';
+import {useConfirmedInvitation} from '../useConfirmedInvitation';
 
 const NOTICE_TONES_BY_END_REASON = {
   SESSION_EXPIRED: 'warning',
@@ -21,6 +22,15 @@ export default function StartScreen({navigation}) {
   const {memberId} = usePreferences().preferences;
   const noticeTone = NOTICE_TONES_BY_END_REASON[endReason];
   const openSignIn = mode => navigation.navigate(ROUTES.SIGN_IN, {mode});
+
+  // This screen stays mounted below the sign-in and password reset screens.
+  useConfirmedInvitation(
+    () => status === 'signedOut',
+    invitation => {
+      const params = {mode: 'joinTeam', serverOrigin: invitation.serverOrigin, invitation};
+      navigation.navigate(ROUTES.SIGN_IN, params, {pop: true});
+    },
+  );
 
   return (
     <StartLayout>

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../contexts';
+import {formatHost} from '../../../api/serverAddress';
+import {usePlatform, usePreferences} from '../../../contexts';
 import {LargeHeader, ListGroup, ListRow, Screen, SectionHeader, Text} from '../../../design-system';
 import {
   ArchiveRestore,
@@ -28,6 +29,7 @@ import SyncStatusRow from '../components/SyncStatusRow';
 export default function SettingsScreen({navigation}) {
   const {t} = useTranslation('settings');
   const {appVersion} = usePlatform();
+  const {currentOrigin} = usePreferences().preferences.servers;
   const team = useSelector(selectTeam);
   const member = useSelector(selectCurrentMember);
   const event = useSelector(selectCurrentEvent);
@@ -103,7 +105,7 @@ export default function SettingsScreen({navigation}) {
       </ListGroup>
 
       <Text variant="caption" color="textSecondary" align="center">
-        {t('version', {version: appVersion})}
+        {`${t('version', {version: appVersion})} · ${formatHost(currentOrigin)}`}
       </Text>
       <SignOutSheet isOpen={sheetName === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet isOpen={sheetName === 'deletion'} onClose={closeSheet} />

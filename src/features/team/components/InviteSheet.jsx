@@ -2,10 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {usePlatform} from '../../../contexts';
+import {createInvitationLink} from '../../../api/invitationLinks';
+import {formatHost} from '../../../api/serverAddress';
+import {usePlatform, usePreferences} from '../../../contexts';
 import {
   Button,
   MAX_COMPACT_FONT_SCALE,
+  QrCode,
   radius,
   Row,
   Sheet,
@@ -18,6 +21,8 @@ import {RefreshCw, Share} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
 import {selectTeam, useSession} from '../../../sync';
 import {regenerateInviteCode} from '../api';
+
+const QR_CODE_SIZE = 200;
 
 function InviteCode({code}) {
   const {t} = useTranslation('team');
@@ -36,18 +41,20 @@ function InviteCode({code}) {
   );
 }
 
-/** Shows, shares and regenerates the invite code, which only an admin's snapshot contains. */
+/** Shows, shares and replaces the invitation, whose code only an admin's snapshot contains. */
 export default function InviteSheet({isOpen, onClose}) {
   const {t} = useTranslation('team');
   const {share} = usePlatform();
   const session = useSession();
   const {showError, showSuccess} = useToast();
   const {name, inviteCode} = useSelector(selectTeam);
+  const {currentOrigin: serverOrigin} = usePreferences().preferences.servers;
+  const link = createInvitationLink({serverOrigin, inviteCode});
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function shareCode() {
+  async function shareLink() {
     try {
-      await share.shareText(t('invite.shareText', {team: name, code: inviteCode}));
+      await share.shareText(t('invite.shareText', {team: name, link}));
     } catch {
       showError(t('invite.shareFailed'));
     }
@@ -68,9 +75,13 @@ export default function InviteSheet({isOpen, onClose}) {
         title={t('invite.title')}
         message={t('invite.message')}
         onClose={onClose}>
+        <QrCode value={link} label={t('invite.qrCode')} size={QR_CODE_SIZE} />
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t('invite.manualSteps', {host: formatHost(serverOrigin)})}
+        </Text>
         <InviteCode code={inviteCode} />
         <View style={styles.buttons}>
-          <Button icon={Share} label={t('invite.share')} onPress={shareCode} />
+          <Button icon={Share} label={t('invite.share')} onPress={shareLink} />
           <Button
             variant="secondary"
             icon={RefreshCw}

@@ -1,5 +1,6 @@
 import {FORMER_MEMBERS} from '@fairjot/domain';
 import {act, screen, within} from '@testing-library/react-native';
+import {readQrCode} from '../../../../dev/testing/readQrCode';
 import {v4 as createUuid} from 'uuid';
 import {
   buildLead,
@@ -231,13 +232,24 @@ describe('admin actions', () => {
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.TARGETS, params: {metric: 'mailsSent'}});
   });
 
-  test('shares the invite code', async () => {
+  test('shares the invitation link', async () => {
     const {platform} = await renderTeam();
 
     await pressControl('Invite colleagues');
-    await pressControl('Share code');
+    await pressControl('Share link');
 
-    expect(platform.share.shareText).toHaveBeenCalledWith(expect.stringMatching(/Acme.*K7M4QX/));
+    expect(platform.share.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/Acme.* http:\/\/127.0.0.1:4000\/join#K7M4QX$/),
+    );
+  });
+
+  test('shows the invitation link as a QR code', async () => {
+    await renderTeam();
+
+    await pressControl('Invite colleagues');
+
+    const qrCode = await screen.findByRole('img', {name: 'QR code of the invitation'});
+    expect(await readQrCode(qrCode)).toBe('http://127.0.0.1:4000/join#K7M4QX');
   });
 
   test('shows the regenerated invite code', async () => {
@@ -258,5 +270,5 @@ test('prompts an admin without colleagues to invite them', async () => {
 
   await pressControl(/^Just you so far/);
 
-  expect(await screen.findByRole('button', {name: 'Share code'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Share link'})).toBeOnTheScreen();
 });
