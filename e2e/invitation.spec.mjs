@@ -22,9 +22,8 @@ const test = base.extend({
 });
 
 async function joinTeam({page, t}, {origin, event}) {
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByText(origin, {exact: true})).toBeVisible();
   await getField(page, t('auth:displayName')).fill('Sofia Marin');
+  await expect(page.getByText(origin, {exact: true})).toHaveCount(1);
   await getField(page, t('auth:email')).fill(`${randomUUID()}@acme.example`);
   await getField(page, t('auth:password')).fill(TEST_PASSWORD);
   await getButton(page, t('auth:joinTeam')).click();

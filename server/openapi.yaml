@@ -8,7 +8,7 @@ info:
     Members and admins reach only their own team's data.
     Every request of an app has the query parameter `formatVersion=2`. With a lower value or none,
     the response is 401 APP_OUTDATED, and with a higher one 400 SERVER_OUTDATED. Only /health,
-    signed links, /auth/refresh and /auth/logout accept any value.
+    /server, signed links, /auth/refresh and /auth/logout accept any value.
 servers:
   - url: /api/v1
 security:
@@ -16,6 +16,8 @@ security:
 paths:
   /health:
     $ref: './openapi/health.yaml#/paths/~1health'
+  /server:
+    $ref: './openapi/health.yaml#/paths/~1server'
 
   # Sessions
   /auth/register:

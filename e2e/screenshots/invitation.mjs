@@ -22,6 +22,7 @@ test('an invitation from its link to the form', async ({
   await saveScreenshot(page, 'invitation-form');
 
   await getButton(page, t('auth:server.title')).click();
+  await saveScreenshot(page, 'auth-server');
   await page.getByLabel(t('auth:server.address')).fill('sofia@acme.example');
   await getButton(page, t('auth:server.use')).click();
   await saveScreenshot(page, 'auth-server-error');

@@ -37,6 +37,7 @@ export default function ServerField({origin, isDisabled, onChange}) {
         message={t('server.message')}
         onClose={() => setIsOpen(false)}>
         <ServerForm origin={origin} verifyServer={verifyServer} onSelect={selectOrigin} />
+        <Button variant="secondary" label={t('cancel')} onPress={() => setIsOpen(false)} />
       </Sheet>
     </>
   );
