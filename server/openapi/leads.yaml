@@ -248,6 +248,7 @@ components:
           type: array
           items: {$ref: './consent.yaml#/components/schemas/ConsentWithdrawal'}
         sentMails: {type: array, items: {$ref: '#/components/schemas/SentMail'}}
+        forwards: {type: array, items: {$ref: './forwarding.yaml#/components/schemas/Forward'}}
         uploadedMediaIds:
           description: The referenced files that have arrived on the server.
           type: array

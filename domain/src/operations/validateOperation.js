@@ -33,6 +33,7 @@ const createContactRule = field => value => {
 
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
 const ID = createRule(isUuid);
+const EMAIL = value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL');
 const BOOLEAN = createRule(value => typeof value === 'boolean');
 const OBJECT = createRule(isObject);
 const VERSION = createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER));
@@ -144,6 +145,13 @@ const PAYLOAD_RULES = new Map(
     'duplicate.dismiss': {otherLeadId: ID},
     'mail.cancel': {mailId: ID},
     'mail.dismiss': {mailId: ID},
+    'mail.forward': {
+      mailId: ID,
+      recipientId: ID,
+      recipientName: createRequiredTextRule(LIMITS.nameLength),
+      toEmail: EMAIL,
+      message: createTextRule(LIMITS.forwardMessageLength),
+    },
     'mail.send': {
       mailId: ID,
       templateId: ID,
@@ -153,7 +161,7 @@ const PAYLOAD_RULES = new Map(
       personalSentence: allowAbsent(createTextRule(LIMITS.personalSentenceLength)),
       senderDetails: allowAbsent(SENDER_DETAILS),
       materialIds: createListRule(LIMITS.materialsPerMail, isUuid),
-      toEmail: value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL'),
+      toEmail: EMAIL,
       subject: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailSubjectLength),
       body: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailBodyLength),
     },

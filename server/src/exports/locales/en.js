@@ -120,6 +120,14 @@ export const en = {
   leadsByScore: 'The leads, highest score first',
   imageMissing: 'Image not on the server',
 
+  conversationReport: 'Conversation report',
+  conversation: 'Conversation',
+  name: 'Name',
+  warnings: 'Please note',
+  partOf: (title, count, totalCount) => `${title} (${count} of ${totalCount})`,
+  forwards: 'Forwarded to colleagues',
+  forwardedTo: 'Forwarded to',
+
   recordTitle: 'Stored personal data',
   contact: 'Contact details',
   record: 'Record',
