@@ -78,6 +78,7 @@ const FEATURE_ORDER = [
   'exports',
   'duplicates',
   'conversation',
+  'attendees',
   'scan',
   'mail',
   'report',

@@ -3,6 +3,7 @@ export {default as CardThumbnail} from './CardThumbnail';
 export {default as CharacterCounter} from './CharacterCounter';
 export {default as ChoiceField} from './ChoiceField';
 export {default as EventNotice} from './EventNotice';
+export {default as GroupedRowSurface} from './GroupedRowSurface';
 export {default as LoadingScreen} from './LoadingScreen';
 export {getScoreTone} from './scoreTone';
 export {default as ShutterButton} from './ShutterButton';

@@ -1,3 +1,4 @@
+import {attendeesScreens} from '../features/attendees/screens';
 import {brandingScreens} from '../features/branding/screens';
 import {conversationScreens} from '../features/conversation/screens';
 import {duplicatesScreens} from '../features/duplicates/screens';
@@ -13,6 +14,7 @@ import {teamScreens} from '../features/team/screens';
 
 /** The stack screens that need a current event, as `{name, component, options?}`. */
 export const featureScreens = [
+  ...attendeesScreens,
   ...brandingScreens,
   ...conversationScreens,
   ...duplicatesScreens,

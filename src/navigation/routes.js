@@ -16,6 +16,7 @@ export const ROUTES = Object.freeze({
   SETTINGS: 'Settings',
 
   FILTERED_LEADS: 'FilteredLeads', // {title, filters, eventId?}
+  ATTENDEES: 'Attendees', // {isSearching?}
   MY_FOLLOW_UPS: 'MyFollowUps',
   LEAD_DETAIL: 'LeadDetail', // {leadId}
   LEAD_EDIT: 'LeadEdit', // {leadId?, colleagueId?, focusField?, isReviewingBatch?, refusedEdit?}

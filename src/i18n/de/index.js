@@ -1,3 +1,4 @@
+import attendees from './attendees.json';
 import auth from './auth.json';
 import branding from './branding.json';
 import common from './common.json';
@@ -20,6 +21,7 @@ import sync from './sync.json';
 import team from './team.json';
 
 export default {
+  attendees,
   auth,
   branding,
   common,

@@ -2,12 +2,12 @@ import {getFollowUpStatus, getFullName} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {GroupedRowSurface} from '../../../components';
 import {IconButton, Pressable, Row, spacing, Text} from '../../../design-system';
 import {Circle} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectEventById} from '../../../sync';
-import GroupedRowSurface from './GroupedRowSurface';
 
 /** An open follow-up: its step, lead, event and due date. The functions take the lead. */
 export default function FollowUpRow({lead, today, isFirst, isLast, onOpen, onComplete}) {

@@ -21,6 +21,7 @@ import {useDraft} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
+import {AttendeeCard} from '../../attendees';
 import {CardSuggestions} from '../../earlierValues';
 import {useMisaddressedMailPrompt} from '../../mail';
 import {useLeadActions} from '../hooks/useLeadActions';
@@ -182,6 +183,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
           onAddBack={openCardBack}
         />
       )}
+      <AttendeeCard lead={lead} filledFields={form.listedFields} />
       <CardSuggestions lead={lead} hiddenFields={form.editedFields} />
       <ContactFields lead={lead} form={form} focusField={focusField} />
       <DuplicateWarningSheet

@@ -1,8 +1,8 @@
 import {memo, useContext} from 'react';
 import {StyleSheet} from 'react-native';
+import {GroupedRowSurface} from '../../../components';
 import {Pressable, spacing, SwipeRow, useTheme} from '../../../design-system';
 import {LeadSelectionContext} from '../LeadSelectionContext';
-import GroupedRowSurface from './GroupedRowSurface';
 import LeadRowContent from './LeadRowContent';
 
 /** The functions take the lead. Other props go to LeadRowContent. */

@@ -1,9 +1,21 @@
+import {getMissingFields} from '@fairjot/domain';
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useForm} from 'react-hook-form';
+import {useSelector} from 'react-redux';
+import {selectLeadAttendee} from '../../attendees';
 import {contactSchema, getChangedValues, getContactValues, getNormalizedValues} from '../leadForm';
 
 const resolver = yupResolver(contactSchema);
+
+/** Returns the visitor list's values for the empty fields of a lead that is under review. */
+function useListedValues(lead) {
+  const attendee = useSelector(state => selectLeadAttendee(state, lead));
+  return useMemo(
+    () => (attendee && !lead.isReviewed ? getMissingFields(lead, attendee) : {}),
+    [lead, attendee],
+  );
+}
 
 /**
  * The contact form of `lead`. A field follows the lead, as recognition or a colleague changes it,
@@ -12,10 +24,11 @@ const resolver = yupResolver(contactSchema);
  */
 export function useLeadForm({lead, draft, refusedEdit}) {
   const {restoredDraft} = draft;
+  const listedValues = useListedValues(lead);
   const initialValues = {...refusedEdit?.values, ...restoredDraft?.values};
   const form = useForm({
     resolver,
-    defaultValues: {...getContactValues(lead), ...initialValues},
+    defaultValues: {...getContactValues(lead), ...listedValues, ...initialValues},
     // Recognition may still supply the name.
     context: {isNameRequired: lead.ocrStatus !== 'pending'},
   });
@@ -29,12 +42,12 @@ export function useLeadForm({lead, draft, refusedEdit}) {
   }));
 
   useEffect(() => {
-    for (const [field, value] of Object.entries(getContactValues(lead))) {
+    for (const [field, value] of Object.entries({...getContactValues(lead), ...listedValues})) {
       if (!edits.fields.includes(field) && getValues(field) !== value) {
         resetField(field, {defaultValue: value});
       }
     }
-  }, [lead, edits, getValues, resetField]);
+  }, [lead, listedValues, edits, getValues, resetField]);
 
   const markEdited = useCallback(
     field => {
@@ -57,11 +70,16 @@ export function useLeadForm({lead, draft, refusedEdit}) {
     [lead, edits, draft, getValues, getFieldState, trigger],
   );
 
-  /** The lead shows a refused value as if it were saved, so it is sent even when it is equal. */
+  /**
+   * The lead shows a refused value as if it were saved, so it is sent even when it is equal. So is
+   * a listed value that the user has cleared, which the list would otherwise fill in again.
+   */
   function getChanges() {
     const refusedFields = Object.keys(refusedEdit?.values ?? {});
+    const replacedFields = edits.fields.filter(field => field in listedValues);
     return {
-      ...getNormalizedValues(getValues(), refusedFields),
+      ...listedValues,
+      ...getNormalizedValues(getValues(), [...refusedFields, ...replacedFields]),
       ...getChangedValues(lead, getValues(), edits.fields),
     };
   }
@@ -71,6 +89,7 @@ export function useLeadForm({lead, draft, refusedEdit}) {
     markEdited,
     getChanges,
     editedFields: edits.fields,
+    listedFields: Object.keys(listedValues).filter(field => !edits.fields.includes(field)),
     editOrigin: edits.origin ?? lead,
     hasUnsavedInput: form.formState.isDirty || restoredDraft !== null,
     uncertainFields: lead.uncertainFields.filter(field => !edits.fields.includes(field)),

@@ -6,6 +6,7 @@ import {Banner, DeferredMount, Header, IconButton, Screen, spacing} from '../../
 import {GitMerge, Pencil} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
+import {AttendeeCard} from '../../attendees';
 import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
 import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
@@ -58,6 +59,7 @@ function LeadDetailScreen({lead, navigation, route}) {
       onScroll={event => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}>
       <LeadHero lead={lead} />
       <ConversationActions lead={lead} />
+      <AttendeeCard lead={lead} />
       <EncounterNotice lead={lead} />
       {lead.id !== route.params.leadId && (
         <Banner tone="neutral" icon={GitMerge} message={t('detail.merged')} />

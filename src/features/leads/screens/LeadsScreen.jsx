@@ -6,6 +6,7 @@ import {EventNotice} from '../../../components';
 import {Screen, spacing} from '../../../design-system';
 import {useCurrentTime, useRefresh} from '../../../hooks';
 import {selectAreLeadsLoading, selectCurrentEvent} from '../../../sync';
+import {AttendeeListCard} from '../../attendees';
 import {OwnMailFailureBanner} from '../../mail';
 import {SyncBanner} from '../../syncStatus';
 import DraftNotice from '../components/DraftNotice';
@@ -90,6 +91,7 @@ function EventLeads({event, navigation, route}) {
         <Notices />
         {/* Follow-ups from earlier events can be due before this one has a lead. */}
         {tiles}
+        <AttendeeListCard event={event} />
         <LeadsPlaceholder eventId={event.id} isRetrying={isRefreshing} onRetry={refreshLeads} />
       </Screen>
     );
@@ -111,6 +113,7 @@ function EventLeads({event, navigation, route}) {
               <Notices />
               <LeadSearchBar leadCount={leadCount} query={query} onChange={setQuery} />
               {tiles}
+              <AttendeeListCard event={event} />
             </View>
             <LeadFilterBar eventId={event.id} filters={filters} onChange={setFilters} />
           </View>

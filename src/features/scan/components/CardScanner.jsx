@@ -25,6 +25,7 @@ import CardFrame from './CardFrame';
  * A full-screen camera for cards, with the gallery as its alternative.
  *
  * @param {(file: {uri: string, mimeType: string}) => Promise<void>} props.onCard stores one card
+ * @param {(variant?: 'media') => import('react').ReactNode} [props.renderAction] a header button
  * @param [props.modeControl] shown under the title
  * @param {boolean} [props.hasEventNotice] lets an EventNotice replace `hint`
  * @param [props.status] shown under the frame, in place of `hint`
@@ -33,6 +34,7 @@ export default function CardScanner({
   title,
   subtitle,
   hint,
+  renderAction,
   modeControl,
   hasEventNotice = false,
   status,
@@ -52,13 +54,17 @@ export default function CardScanner({
   const {isCapturing, capturePhoto, pickImages} = useCardCapture(onCard);
   const openGallery = () => pickImages(galleryLimit);
 
-  const renderCloseButton = variant =>
-    onClose && <IconButton variant={variant} icon={X} label={t('close')} onPress={onClose} />;
+  const renderActions = variant => (
+    <>
+      {renderAction?.(variant)}
+      {onClose && <IconButton variant={variant} icon={X} label={t('close')} onPress={onClose} />}
+    </>
+  );
 
   if (camera.status === 'denied' || camera.status === 'failed') {
     return (
       <CameraUnavailable
-        header={<LargeHeader title={title} subtitle={subtitle} actions={renderCloseButton()} />}
+        header={<LargeHeader title={title} subtitle={subtitle} actions={renderActions()} />}
         camera={camera}
         notice={hasEventNotice && <EventNotice />}
         status={status}
@@ -108,7 +114,7 @@ export default function CardScanner({
             actions={
               <>
                 <TorchButton camera={camera} />
-                {renderCloseButton('media')}
+                {renderActions('media')}
               </>
             }
           />

@@ -9,6 +9,7 @@ import {Button, SegmentedControl} from '../../../design-system';
 import {Layers} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentEvent, selectLeadById, useSession} from '../../../sync';
+import {AttendeeSearchButton} from '../../attendees';
 import CardScanner from '../components/CardScanner';
 
 function countUnreviewedLeads(state, leadIds, eventId) {
@@ -57,6 +58,7 @@ export default function ScanScreen({navigation}) {
       hint={t(isBatchCapture ? 'batchHint' : 'hint')}
       status={batchCounter}
       hasEventNotice
+      renderAction={variant => <AttendeeSearchButton variant={variant} />}
       modeControl={
         <SegmentedControl
           variant="media"

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {radius, useTheme} from '../../../design-system';
+import {radius, useTheme} from '../design-system';
 
 /** One row's part of a card that spans the rows of a virtualized list. */
 export default function GroupedRowSurface({isFirst, isLast, style, children}) {

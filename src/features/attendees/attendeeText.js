@@ -1,0 +1,14 @@
+import {getDisplayName} from '@fairjot/domain';
+
+const EMPTY_NAME = {firstName: '', lastName: '', company: ''};
+
+export const getAttendeeName = attendee => getDisplayName({...EMPTY_NAME, ...attendee});
+
+/** Returns those of `fields` that have a value, as one line. The company can already be the name. */
+export function joinAttendeeFields(attendee, fields) {
+  const name = getAttendeeName(attendee);
+  return fields
+    .map(field => attendee[field])
+    .filter(value => value && value !== name)
+    .join(' · ');
+}
