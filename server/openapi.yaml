@@ -136,6 +136,8 @@ paths:
     $ref: './openapi/forwarding.yaml#/paths/~1mail~1unsubscriptions~1{token}'
   /mail/leads/{token}:
     $ref: './openapi/forwarding.yaml#/paths/~1mail~1leads~1{token}'
+  /mail/opt-in/{token}:
+    $ref: './openapi/mail.yaml#/paths/~1mail~1opt-in~1{token}'
   /mail/opt-out/{token}:
     $ref: './openapi/mail.yaml#/paths/~1mail~1opt-out~1{token}'
 

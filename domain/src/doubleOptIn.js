@@ -2,15 +2,15 @@ import {readConsent} from './consent.js';
 import {getEmailKey} from './contact.js';
 import {listAttachments, updateSentMail} from './lead.js';
 
-/** Returns the id of the signature that a mail to `toEmail` asks to confirm, or null. */
+/** Returns the id of the signature that a mail to `toEmail` asks to confirm, if there is one. */
 export function findOptInSignatureId(lead, toEmail, getOptOutTime) {
   if (getEmailKey(toEmail) !== getEmailKey(lead.email)) {
-    return null;
+    return undefined;
   }
   const {signatures, purposes} = readConsent(lead, getOptOutTime);
   const isPending = ({id}) =>
     purposes.some(({status, signatureId}) => status === 'pending' && signatureId === id);
-  return signatures.filter(isPending).at(-1)?.id ?? null;
+  return signatures.filter(isPending).at(-1)?.id;
 }
 
 /** Tells whether a mail that asks for the pending confirmation has been sent. */

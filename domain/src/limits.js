@@ -53,5 +53,6 @@ export const LIMITS = Object.freeze({
   pdfExportLeads: 2000,
   deletedLeadRetentionDays: 30,
   documentLinkDays: 30,
+  optInLinkDays: 30,
   forwardLinkDays: 14,
 });

@@ -30,6 +30,33 @@ paths:
         '404': {$ref: '#/components/responses/InvalidLinkPage'}
         '410': {$ref: '#/components/responses/ExpiredLinkPage'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /mail/opt-in/{token}:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: showMailOptIn
+      summary: Ask the recipient to confirm the email purposes that they ticked
+      description: >-
+        Changes nothing. The link works for 30 days, and not after a withdrawal, an unsubscribe, a
+        change of the address or the deletion of the lead.
+      x-access: public
+      security: []
+      responses:
+        '200': {$ref: '#/components/responses/Page'}
+        '404': {$ref: '#/components/responses/InvalidLinkPage'}
+        '410': {$ref: '#/components/responses/ExpiredLinkPage'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+    post:
+      operationId: confirmMailOptIn
+      summary: Record the double opt-in
+      description: A repeated request keeps the first time.
+      x-access: public
+      security: []
+      responses:
+        '200': {$ref: '#/components/responses/Page'}
+        '404': {$ref: '#/components/responses/InvalidLinkPage'}
+        '410': {$ref: '#/components/responses/ExpiredLinkPage'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /mail/opt-out/{token}:
     parameters:
       - $ref: '#/components/parameters/LinkToken'

@@ -1,8 +1,9 @@
 import {createMemberVCard} from '@fairjot/domain';
 import {config} from '../../config/index.js';
+import {OPT_IN_TEXTS} from '../../mail/optInTexts.js';
 import {Member, Team} from '../../models/index.js';
 import {createBrandedMessage} from './createBrandedMessage.js';
-import {createDocumentLink, createOptOutLink} from './mailLinks.js';
+import {createDocumentLink, createOptInLink, createOptOutLink} from './mailLinks.js';
 import {hashAddress} from './optOuts.js';
 
 /** Replies to the mail of a member who has left go to the team's longest-serving admin. */
@@ -36,6 +37,15 @@ async function createMaterialLink({teamId, kind, title, url, mediaId, sizeBytes}
   };
 }
 
+async function createOptInRequest(team, ids, language) {
+  const {request, confirm} = OPT_IN_TEXTS[language];
+  return {
+    text: request(team.name),
+    label: confirm,
+    url: await createOptInLink(team.id, ids, language),
+  };
+}
+
 function createCardAttachment(member, team) {
   return {
     filename: `${member.displayName.replace(/[/\\]/g, '-')}.vcf`,
@@ -45,7 +55,7 @@ function createCardAttachment(member, team) {
 }
 
 /** Returns the nodemailer message for a lead's mail record. */
-export async function composeMessage(teamId, mail, materials) {
+export async function composeMessage(teamId, lead, mail, materials) {
   const team = await Team.findByPk(teamId, {rejectOnEmpty: true});
   const member = await findReplyRecipient(teamId, mail.sentBy);
   const isSenderActive = member.id === mail.sentBy;
@@ -58,9 +68,12 @@ export async function composeMessage(teamId, mail, materials) {
     await hashAddress(teamId, mail.toEmail),
     language,
   );
+  const optIn =
+    mail.optInSignatureId &&
+    (await createOptInRequest(team, {leadId: lead.id, mailId: mail.id}, language));
   const {body} = mail;
   const subject = mail.subject || team.name;
-  const content = {language, subject, body, links, optOutUrl};
+  const content = {language, subject, body, links, optIn, optOutUrl};
   const message = await createBrandedMessage(team, mail.toEmail, content);
   const cards = mail.hasSenderCard && isSenderActive ? [createCardAttachment(member, team)] : [];
   return {

@@ -29,6 +29,11 @@ export function createDocumentLink(teamId, mediaId, language) {
   );
 }
 
+export function createOptInLink(teamId, {leadId, mailId}, language) {
+  const options = {expiresIn: `${LIMITS.optInLinkDays}d`};
+  return createLink(teamId, 'opt-in', {leadId, mailId, language}, options);
+}
+
 export function createOptOutLink(teamId, addressHash, language) {
   return createLink(teamId, 'opt-out', {addressHash, language});
 }

@@ -6,6 +6,7 @@ import {composeForward} from '../forwarding/composeForward.js';
 import {isForwardPermitted} from '../forwarding/recipients.js';
 import {composeMessage} from './composeMessage.js';
 import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
+import {chooseOptInSignatureId} from './doubleOptIn.js';
 import {getAttemptCount, holdMail, MAX_ATTEMPT_COUNT, reserveNextMail} from './mailQueue.js';
 import {consumeMailQuota} from './mailQuota.js';
 import {hashAddress, isOptedOut} from './optOuts.js';
@@ -56,7 +57,12 @@ async function claimMail(ids) {
       await holdMail({leadId: lead.id, mailId: mail.id}, waitReason, transaction);
       return waitReason === mail.error ? null : {error: waitReason};
     }
-    return {status: 'sending', error: null};
+    if (isForward(lead, mail)) {
+      return {status: 'sending', error: null};
+    }
+    const optInSignatureId = await chooseOptInSignatureId(teamId, lead, mail, transaction);
+    claim.mail = {...mail, optInSignatureId};
+    return {status: 'sending', error: null, optInSignatureId};
   });
   return changedMail?.status === 'sending' ? claim : null;
 }
@@ -66,7 +72,7 @@ async function attemptDelivery(teamId, {lead, mail, materials}) {
   try {
     message = isForward(lead, mail)
       ? await composeForward(teamId, lead, mail)
-      : await composeMessage(teamId, mail, materials);
+      : await composeMessage(teamId, lead, mail, materials);
   } catch (error) {
     logger.error({err: error, mailId: mail.id}, 'Composing the mail failed');
     return {error: TEMPORARY_FAILURE};

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {EmptyState, Screen, SectionHeader, useToast} from '../../../design-system';
 import {Mail} from '../../../design-system/icons';
+import {useConsent} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {
   selectCurrentMember,
@@ -44,6 +45,7 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
   const [mailId] = useState(() => createUuid());
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState(null);
+  const hasOptInLink = useConsent(lead).purposes.some(({status}) => status === 'pending');
   const {template, materials, materialIds, hasSenderCard} = selection;
 
   if (templates.length === 0) {
@@ -119,7 +121,7 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
         <>
           <PersonalizationFields lead={lead} selection={selection} sentence={sentence} />
           <SectionHeader title={t('preview.title')} />
-          <MailPreview {...createContent()} materials={materials} />
+          <MailPreview {...createContent()} materials={materials} hasOptInLink={hasOptInLink} />
         </>
       )}
     </Screen>

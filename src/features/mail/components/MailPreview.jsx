@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {TeamMark} from '../../../components';
 import {Card, Divider, radius, Row, spacing, Text, useTheme} from '../../../design-system';
-import {Download, IdCard, Link} from '../../../design-system/icons';
+import {Download, IdCard, Link, ShieldCheck} from '../../../design-system/icons';
 import {selectCurrentMember, selectTeam} from '../../../sync';
 
-const ICONS_BY_KIND = {document: Download, link: Link, card: IdCard};
+const ICONS_BY_KIND = {optIn: ShieldCheck, document: Download, link: Link, card: IdCard};
 
 function MaterialLink({material}) {
   const {colors} = useTheme();
@@ -29,6 +29,7 @@ export default function MailPreview({
   language,
   materials = [],
   hasSenderCard,
+  hasOptInLink,
   footer,
 }) {
   const {t} = useTranslation('mail');
@@ -59,6 +60,11 @@ export default function MailPreview({
           <MaterialLink key={material.id} material={material} />
         ))}
         {hasSenderCard && <MaterialLink material={{kind: 'card', title: `${displayName}.vcf`}} />}
+        {hasOptInLink && (
+          <MaterialLink
+            material={{kind: 'optIn', title: t('consent:optIn.link', {lng: language})}}
+          />
+        )}
       </View>
       <Divider />
       <View style={styles.envelope}>

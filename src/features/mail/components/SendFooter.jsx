@@ -51,6 +51,7 @@ export default function SendFooter({
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
   const blockingNotice = useBlockingNotice(lead, template);
+  const {withdrawnAt} = useConsent(lead);
   const sendButton = (
     <Button
       icon={Send}
@@ -65,6 +66,7 @@ export default function SendFooter({
   return (
     <>
       {blockingNotice && <Banner {...blockingNotice} />}
+      {!blockingNotice && withdrawnAt && <Banner message={t('consent:withdrawal.sendWarning')} />}
       {!blockingNotice && !isOnline && <Banner icon={CloudOff} message={t('compose.offline')} />}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       {renderButtons ? renderButtons(sendButton) : sendButton}

@@ -14,7 +14,10 @@ import ConsentStatusCard from './ConsentStatusCard';
 const ADDRESS = 'alex@probe.example';
 
 const renderLead = lead =>
-  renderLeadScreen(withLead(ConsentStatusCard), {lead: {email: ADDRESS, ...lead}, snapshot: {team: CONSENT_SETTINGS}});
+  renderLeadScreen(withLead(ConsentStatusCard), {
+    lead: {email: ADDRESS, ...lead},
+    snapshot: {team: CONSENT_SETTINGS},
+  });
 const getCard = () => screen.getByLabelText('Consent status');
 const listStatuses = () =>
   within(getCard())

@@ -1,0 +1,32 @@
+import {confirmOptIn, findOptInSignatureId, listAttachments, readOptIn} from '@fairjot/domain';
+import {findSurvivor} from '../leads/findSurvivor.js';
+import {updateLead} from '../leads/leadWriter.js';
+import {createOptOutLookup, readOptOuts} from './optOuts.js';
+
+const VOID_OPT_IN = {status: 'void', purposeTexts: []};
+
+async function loadOptOutLookup(teamId, transaction) {
+  return createOptOutLookup(await readOptOuts(teamId, transaction));
+}
+
+/** Resolves to the id of the signature that `mail` must ask to confirm, or to undefined. */
+export async function chooseOptInSignatureId(teamId, lead, mail, transaction) {
+  if (!listAttachments(lead, 'signature').some(({isDoubleOptIn}) => isDoubleOptIn)) {
+    return undefined;
+  }
+  return findOptInSignatureId(lead, mail.toEmail, await loadOptOutLookup(teamId, transaction));
+}
+
+/** Resolves to `readOptIn`'s result. `claims` are those of the link, or null once it has expired. */
+export async function loadOptIn(teamId, claims) {
+  const lead = claims && (await findSurvivor(teamId, claims.leadId));
+  return lead && !lead.erased
+    ? readOptIn(lead, claims.mailId, await loadOptOutLookup(teamId))
+    : VOID_OPT_IN;
+}
+
+export async function recordOptIn(teamId, {leadId, mailId}) {
+  await updateLead(teamId, leadId, async (lead, {transaction, timestamp}) =>
+    confirmOptIn(lead, mailId, await loadOptOutLookup(teamId, transaction), timestamp),
+  );
+}
