@@ -3,11 +3,11 @@ info:
   title: Fairjot API
   version: 1.0.0
   description: >-
-    Each operation states who may call it in `x-access`: `public`, `member`, `admin`, or
-    `removed` for a removed member who has signed in again.
+    Each operation states who may call it in `x-access`: `public`, `member`, `admin`, `token` for
+    an API token, or `removed` for a removed member who has signed in again.
     Members and admins reach only their own team's data.
     Every request of an app has the query parameter `formatVersion=2`. With a lower value or none,
-    the response is 401 APP_OUTDATED, and with a higher one 400 SERVER_OUTDATED. Only /health,
+    the response is 401 APP_OUTDATED, and with a higher one 400 SERVER_OUTDATED. Only /health, /feed,
     /server, signed links, /auth/refresh and /auth/logout accept any value.
 servers:
   - url: /api/v1
@@ -117,6 +117,14 @@ paths:
   /leads/{id}/export:
     $ref: './openapi/exports.yaml#/paths/~1leads~1{id}~1export'
 
+  # Integrations
+  /feed:
+    $ref: './openapi/feed.yaml#/paths/~1feed'
+  /api-tokens:
+    $ref: './openapi/feed.yaml#/paths/~1api-tokens'
+  /api-tokens/{id}:
+    $ref: './openapi/feed.yaml#/paths/~1api-tokens~1{id}'
+
   # Mail
   /encounter-search:
     $ref: './openapi/leads.yaml#/paths/~1encounter-search'
@@ -147,6 +155,9 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    apiToken:
+      type: http
+      scheme: bearer
   schemas:
     TeamSnapshot:
       $ref: './openapi/team.yaml#/components/schemas/TeamSnapshot'
@@ -192,6 +203,10 @@ components:
       $ref: './openapi/exports.yaml#/components/schemas/Export'
     ExportRequest:
       $ref: './openapi/exports.yaml#/components/schemas/ExportRequest'
+    ApiToken:
+      $ref: './openapi/feed.yaml#/components/schemas/ApiToken'
+    RetentionStatus:
+      $ref: './openapi/retention.yaml#/components/schemas/RetentionStatus'
     ErrorResponse:
       $ref: './openapi/common.yaml#/components/schemas/ErrorResponse'
     SessionTokens:

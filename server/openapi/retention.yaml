@@ -16,7 +16,7 @@ components:
   schemas:
     RetentionDays:
       description: >-
-        For how long the server keeps a lead after receiving it. Null keeps it without a limit.
+        For how long the server keeps a lead or an attendee after receiving it. Null means no limit.
         A change voids the notices that the admins have received.
       type: integer
       nullable: true
@@ -32,10 +32,11 @@ components:
           items:
             type: object
             additionalProperties: false
-            required: [retentionDays, leadCount]
+            required: [retentionDays, leadCount, attendeeCount]
             properties:
               retentionDays: {type: integer}
               leadCount: {type: integer}
+              attendeeCount: {type: integer}
         isNoticeDue:
           description: The admins have yet to get a notice. The server tries every hour.
           type: boolean

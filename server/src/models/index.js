@@ -1,3 +1,4 @@
+export {ApiToken} from './ApiToken.js';
 export {Attendee} from './Attendee.js';
 export {AttendeeList} from './AttendeeList.js';
 export {Criterion} from './Criterion.js';

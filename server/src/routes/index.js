@@ -2,6 +2,7 @@ import {LIMITS} from '@fairjot/domain';
 import {json, Router} from 'express';
 import {
   authenticateAccountRequest,
+  authenticateFeedRequest,
   authenticateRequest,
 } from '../middleware/authenticateRequest.js';
 import {createContractValidator} from '../middleware/createContractValidator.js';
@@ -12,6 +13,7 @@ import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
 import {publicForwardingRouter, recipientsRouter} from './forwarding.js';
+import {apiTokensRouter, feedRouter} from './feed.js';
 import {healthRouter} from './health.js';
 import {leadsRouter} from './leads.js';
 import {publicMailRouter} from './mail.js';
@@ -50,6 +52,7 @@ export function createApiRouter({validateResponses}) {
     validateContract,
     removedMemberRouter,
   );
+  router.get('/feed', authenticateFeedRequest, validateContract, feedRouter);
 
   // Every route below requires an active member's session, which is checked before the body is read.
   router.use(authenticateRequest, requireFormatVersion);
@@ -58,6 +61,6 @@ export function createApiRouter({validateResponses}) {
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
   router.use(membersRouter, recipientsRouter, accountRouter);
   router.use(syncRouter, leadsRouter, mediaRouter, attendeesRouter, exportsRouter);
-  router.use(recoveryRouter, retentionRouter);
+  router.use(recoveryRouter, retentionRouter, apiTokensRouter);
   return router;
 }

@@ -1,6 +1,6 @@
 import {Op} from 'sequelize';
 import {createNotFoundError, HttpError} from '../errors/HttpError.js';
-import {EmailConfirmation, Member, Target} from '../models/index.js';
+import {ApiToken, EmailConfirmation, Member, Target} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {generateInviteCode} from './inviteCodes.js';
 import {scheduleSenderRemoval} from './mail/senderRemoval.js';
@@ -40,6 +40,7 @@ export function changeRole(teamId, id, role) {
     const member = await getMember({teamId, id, active: true}, transaction);
     if (role !== 'admin') {
       await assertAnotherAdminRemains(member, transaction);
+      await ApiToken.destroy({where: {memberId: id}, transaction});
     }
     await member.update({role}, {transaction});
   });
@@ -54,6 +55,7 @@ export function removeMember(teamId, id) {
     await assertAnotherAdminRemains(member, transaction);
     await member.update({active: false, role: 'member'}, {transaction});
     await Target.destroy({where: {memberId: id}, transaction});
+    await ApiToken.destroy({where: {memberId: id}, transaction});
     await EmailConfirmation.destroy({where: {memberId: id}, transaction});
     // The removed member knows the current code.
     await team.update({inviteCode: await generateInviteCode({transaction})}, {transaction});

@@ -39,6 +39,7 @@ export const limiters = {
   // Joining has no limit, so a limit per member alone would not bound a team's mails.
   confirmationMailsByTeam: createLimiter('confirmation-team', 100, DAY_SECONDS),
   confirmationCodesByMember: createLimiter('confirmation-code', 10, DAY_SECONDS),
+  feedRequestsByToken: createLimiter('feed-token', 60, MINUTE_SECONDS),
   invitationsByRecipient: createLimiter('invitation-recipient', 5, DAY_SECONDS),
   downloadsByForward: createLimiter('forward-download', 30, HOUR_SECONDS),
 };

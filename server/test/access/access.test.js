@@ -1,6 +1,6 @@
 // Calls every operation of openapi.yaml as each kind of caller, and compares with its `x-access`.
 //
-// Each operation that is not public needs an entry in requests/, under its operationId. The entry
+// Each operation of a member or admin needs an entry in requests/, under its operationId. The entry
 // gets `{team, admin, member, event, marker}`, stores data that contains `marker`, and returns:
 //   send(api)        a valid request for that data
 //   otherTeamStatus  the status that another team's admin gets (default 404)
@@ -39,7 +39,7 @@ test('openapi.yaml lists exactly the routes that the server handles', () => {
 });
 
 test('every operation has an access rule', () => {
-  expect(selectOperations('public', 'removed', 'member', 'admin')).toEqual(operations);
+  expect(selectOperations('public', 'token', 'removed', 'member', 'admin')).toEqual(operations);
 });
 
 test('exactly the public operations declare no security', () => {

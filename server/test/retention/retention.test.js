@@ -2,9 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {RETENTION_PERIODS} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
-import {Member, Team} from '../../src/models/index.js';
+import {Attendee, Member, Team} from '../../src/models/index.js';
 import {createSession} from '../../src/services/sessions.js';
 import {requestAs} from '../support/api.js';
+import {saveAttendees} from '../support/attendees.js';
 import {advanceClock, DAY_MS, HOUR_MS} from '../support/clock.js';
 import {createMember, createTeam} from '../support/factories.js';
 import {
@@ -295,6 +296,42 @@ describe('a merged lead', () => {
     await runJobAfterDays(14);
 
     expect(await isErased()).toBe(true);
+  });
+});
+
+describe('a visitor list', () => {
+  const countAttendees = () => Attendee.count({where: {teamId: team.id}});
+
+  beforeEach(async () => {
+    await requestAs(admin).post(`/leads/${lead.id}/erasure`).expect(200);
+    await saveAttendees(event, [{lastName: 'Probe'}, {lastName: 'Muster'}]);
+    await setPeriod(90);
+  });
+
+  test('is counted in the status', async () => {
+    await advanceDays(76);
+
+    expect((await getStatus()).periods[0]).toMatchObject({leadCount: 0, attendeeCount: 2});
+  });
+
+  test('gets a notice of its own', async () => {
+    await runJobAfterDays(76);
+
+    expect(smtpListener.messages[0].text).toContain('\n\nPeople on visitor lists: 2\n');
+  });
+
+  test('stays until 14 days after the notice', async () => {
+    await runJobAfterDays(200);
+    await runJobAfterDays(13);
+
+    expect(await countAttendees()).toBe(2);
+  });
+
+  test('is erased when the period has ended', async () => {
+    await runJobAfterDays(76);
+    await runJobAfterDays(14);
+
+    expect(await countAttendees()).toBe(0);
   });
 });
 

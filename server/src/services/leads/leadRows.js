@@ -52,6 +52,7 @@ export async function upsertLeadRows({teamId, event, rows, timestamp}, transacti
        sequence_number = excluded.sequence_number, version = excluded.version,
        updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
        pending_assignee_id = excluded.pending_assignee_id,
+       feed_number = NULL, feed_address_hashes = NULL,
        schema_version = excluded.schema_version, document = excluded.document
      WHERE leads.event_id = excluded.event_id`,
     {
