@@ -75,6 +75,7 @@ const FEATURE_ORDER = [
   'invitation',
   'earlierValues',
   'materials',
+  'attendeeImport',
   'exports',
   'duplicates',
   'conversation',

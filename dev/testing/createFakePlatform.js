@@ -24,6 +24,11 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
     images: {resizeImage: jest.fn(createImage)},
     pickers: {
       pickImages: jest.fn(async () => [{uri: createTemporaryFile()}]),
+      pickTable: jest.fn(async () => ({
+        uri: createTemporaryFile(),
+        name: 'Guests.csv',
+        sizeBytes: 4200,
+      })),
       pickPdfs: jest.fn(async () => [
         {uri: createTemporaryFile(), name: 'Brochure.pdf', sizeBytes: 120_000},
       ]),

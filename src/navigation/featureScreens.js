@@ -1,3 +1,4 @@
+import {attendeeImportScreens} from '../features/attendeeImport/screens';
 import {attendeesScreens} from '../features/attendees/screens';
 import {brandingScreens} from '../features/branding/screens';
 import {conversationScreens} from '../features/conversation/screens';
@@ -14,6 +15,7 @@ import {teamScreens} from '../features/team/screens';
 
 /** The stack screens that need a current event, as `{name, component, options?}`. */
 export const featureScreens = [
+  ...attendeeImportScreens,
   ...attendeesScreens,
   ...brandingScreens,
   ...conversationScreens,

@@ -22,6 +22,8 @@ export const ROUTES = Object.freeze({
   LEAD_EDIT: 'LeadEdit', // {leadId?, colleagueId?, focusField?, isReviewingBatch?, refusedEdit?}
   CARD_RETAKE: 'CardRetake', // {leadId, side?: 'front' | 'back'}
   MERGE: 'Merge', // {leadId, otherLeadId}
+  ATTENDEE_LIST: 'AttendeeList',
+  ATTENDEE_IMPORT: 'AttendeeImport', // {eventId, file, keepsAllRows}
   CONTACT_SEARCH: 'ContactSearch', // {email?}
   RECENTLY_DELETED: 'RecentlyDeleted',
   SYNC_STATUS: 'SyncStatus',

@@ -8,10 +8,11 @@ import {convertUriToPath} from './fileUris';
 // turns HEIC into JPEG. iOS would re-encode all at once, so it hands over the files as they are.
 const ANDROID_ENCODING = {maxWidth: 4096, maxHeight: 4096, quality: 0.95};
 const DEFAULT_PDF_NAME = 'document.pdf';
+const DEFAULT_TABLE_NAME = 'list';
 
-async function pickPdfDocuments() {
+async function pickDocuments(options) {
   try {
-    return await pick({type: [types.pdf], allowMultiSelection: true});
+    return await pick(options);
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return [];
@@ -21,9 +22,9 @@ async function pickPdfDocuments() {
 }
 
 /** The picked URI is a content:// URI on Android and short-lived on iOS. */
-async function copyDocument({uri, name}) {
+async function copyDocument({uri, name}, defaultName) {
   const [copy] = await keepLocalCopy({
-    files: [{uri, fileName: DEFAULT_PDF_NAME}],
+    files: [{uri, fileName: defaultName}],
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') {
@@ -31,7 +32,7 @@ async function copyDocument({uri, name}) {
   }
   // Cloud providers may report no size before the copy.
   const {size} = await stat(convertUriToPath(copy.localUri));
-  return {uri: copy.localUri, name: name ?? DEFAULT_PDF_NAME, sizeBytes: size};
+  return {uri: copy.localUri, name: name ?? defaultName, sizeBytes: size};
 }
 
 export const pickers = {
@@ -53,6 +54,13 @@ export const pickers = {
   },
 
   async pickPdfs() {
-    return Promise.all((await pickPdfDocuments()).map(copyDocument));
+    const documents = await pickDocuments({type: [types.pdf], allowMultiSelection: true});
+    return Promise.all(documents.map(document => copyDocument(document, DEFAULT_PDF_NAME)));
+  },
+
+  /** Offers every file, because Android's providers report many different types for a CSV file. */
+  async pickTable() {
+    const [document] = await pickDocuments({type: [types.allFiles]});
+    return document ? copyDocument(document, DEFAULT_TABLE_NAME) : null;
   },
 };

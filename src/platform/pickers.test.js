@@ -69,3 +69,19 @@ test('rejects with the cause when the document cannot be copied', async () => {
   keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No space left'}]);
   await expect(pickers.pickPdfs()).rejects.toThrow('No space left');
 });
+
+test('resolves a cancelled table selection to null', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await pickers.pickTable()).toBeNull();
+});
+
+test('returns a local copy of the table', async () => {
+  pick.mockResolvedValue([{uri: 'content://drive/8', name: 'Gäste.csv'}]);
+  keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///cache/list'}]);
+  entries.set('/cache/list', 'Name');
+  expect(await pickers.pickTable()).toEqual({
+    uri: 'file:///cache/list',
+    name: 'Gäste.csv',
+    sizeBytes: 4,
+  });
+});

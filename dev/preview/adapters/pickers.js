@@ -7,6 +7,10 @@ function chooseFiles({accept, multiple}) {
   });
 }
 
+function describeFile(file) {
+  return {uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size};
+}
+
 export const pickers = {
   async pickImages({limit}) {
     const chosenFiles = await chooseFiles({accept: 'image/*', multiple: limit > 1});
@@ -15,10 +19,11 @@ export const pickers = {
 
   async pickPdfs() {
     const chosenFiles = await chooseFiles({accept: 'application/pdf', multiple: true});
-    return chosenFiles.map(file => ({
-      uri: URL.createObjectURL(file),
-      name: file.name,
-      sizeBytes: file.size,
-    }));
+    return chosenFiles.map(describeFile);
+  },
+
+  async pickTable() {
+    const [file] = await chooseFiles({accept: '', multiple: false});
+    return file ? describeFile(file) : null;
   },
 };

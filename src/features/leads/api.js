@@ -12,7 +12,7 @@ export async function eraseLead({session, platform}, leadId) {
   await platform.share.deleteSharedFiles();
 }
 
-/** @returns {Promise<LeadMatch[]>} */
-export async function searchLeadsByEmail(api, email) {
-  return (await api.post('/lead-search', {email})).data.matches;
+/** @returns {Promise<{matches: LeadMatch[], attendees: object[]}>} leads, and listed people */
+export async function searchByEmail(api, email) {
+  return (await api.post('/lead-search', {email})).data;
 }

@@ -1,3 +1,4 @@
+import attendeeImport from './attendeeImport.json';
 import attendees from './attendees.json';
 import auth from './auth.json';
 import branding from './branding.json';
@@ -21,6 +22,7 @@ import sync from './sync.json';
 import team from './team.json';
 
 export default {
+  attendeeImport,
   attendees,
   auth,
   branding,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../design-system';
 import {Users} from '../../../design-system/icons';
 import {useSession} from '../../../sync';
-import {searchLeadsByEmail} from '../api';
+import {searchByEmail} from '../api';
 
 /** Says how many other leads of any event have the lead's address. */
 export default function SameAddressNotice({lead: {id, email}, onPress}) {
@@ -12,8 +12,8 @@ export default function SameAddressNotice({lead: {id, email}, onPress}) {
   const [search, setSearch] = useState({status: 'pending'});
 
   useEffect(() => {
-    searchLeadsByEmail(api, email).then(
-      matches =>
+    searchByEmail(api, email).then(
+      ({matches}) =>
         setSearch({status: 'done', count: matches.filter(match => match.id !== id).length}),
       () => setSearch({status: 'failed'}),
     );

@@ -3,13 +3,15 @@ import {object} from 'yup';
 import {usePlatform} from '../../../contexts';
 import {emailSchema, useRequestForm} from '../../../forms';
 import {selectOutboxItems, useSession} from '../../../sync';
-import {eraseLead, searchLeadsByEmail} from '../api';
+import {eraseAttendee} from '../../attendeeImport';
+import {eraseLead, searchByEmail} from '../api';
 
 const schema = object({email: emailSchema});
 
 /**
- * The search for a person's leads, and the choice among them. `result` is `{email, matches}`, or
- * null before a search has succeeded. With `initialEmail`, it searches at once.
+ * The search for a person's leads and visitor list entries, and the choice among them. `result` is
+ * `{email, matches, attendees}`, or null before a search has succeeded.
+ * With `initialEmail`, it searches at once.
  */
 export function useContactSearch(initialEmail) {
   const session = useSession();
@@ -19,13 +21,13 @@ export function useContactSearch(initialEmail) {
   const [selectedIds, setSelectedIds] = useState([]);
 
   async function searchLeads({email}) {
-    setResult(null);
     setSelectedIds([]);
+    setResult(null);
     // The server finds only what it has received.
     if (selectOutboxItems(session.store.getState()).length > 0) {
       await session.syncNow();
     }
-    setResult({email, matches: await searchLeadsByEmail(session.api, email)});
+    setResult({email, ...(await searchByEmail(session.api, email))});
   }
 
   const form = useRequestForm({
@@ -38,25 +40,40 @@ export function useContactSearch(initialEmail) {
     submitInitialRef.current?.();
   }, []);
 
-  function toggleLead(leadId) {
+  function toggleMatch(matchId) {
     setSelectedIds(ids =>
-      ids.includes(leadId) ? ids.filter(id => id !== leadId) : [...ids, leadId],
+      ids.includes(matchId) ? ids.filter(id => id !== matchId) : [...ids, matchId],
     );
   }
 
-  /** After a failure, the leads that have not been erased stay listed and selected. */
-  async function eraseSelectedLeads() {
+  const selectedLeadIds = selectedIds.filter(id => result.matches.some(match => match.id === id));
+
+  /** After a failure, what has not been erased stays listed and selected. */
+  async function eraseSelection() {
     const erasedIds = [];
+    let {attendees} = result;
     try {
-      for (const leadId of selectedIds) {
+      for (const match of attendees.filter(({attendee}) => selectedIds.includes(attendee.id))) {
+        await eraseAttendee(session, match);
+        erasedIds.push(match.attendee.id);
+      }
+      for (const leadId of selectedLeadIds) {
         await eraseLead({session, platform}, leadId);
         erasedIds.push(leadId);
       }
+      // The server erases a lead's own entry with it.
+      if (selectedLeadIds.length > 0 && attendees.length > 0) {
+        ({attendees} = await searchByEmail(session.api, result.email).catch(() => result));
+      }
     } finally {
       setSelectedIds(selectedIds.filter(id => !erasedIds.includes(id)));
-      setResult({...result, matches: result.matches.filter(({id}) => !erasedIds.includes(id))});
+      setResult({
+        ...result,
+        matches: result.matches.filter(({id}) => !erasedIds.includes(id)),
+        attendees: attendees.filter(({attendee}) => !erasedIds.includes(attendee.id)),
+      });
     }
   }
 
-  return {form, result, selectedIds, toggleLead, eraseSelectedLeads};
+  return {form, result, selectedIds, selectedLeadIds, toggleMatch, eraseSelection};
 }

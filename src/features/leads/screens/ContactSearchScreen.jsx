@@ -16,23 +16,13 @@ import {
 } from '../../../design-system';
 import {Search, UserRoundSearch} from '../../../design-system/icons';
 import {RequestConfirmSheet} from '../../../forms';
+import {AttendeeMatches} from '../../attendeeImport';
 import {ContactExportSheet} from '../../exports';
 import LeadMatchRow from '../components/LeadMatchRow';
 import {useContactSearch} from '../hooks/useContactSearch';
 
-function SearchResult({search: {result, selectedIds, toggleLead}}) {
+function LeadMatches({result: {email, matches}, selectedIds, toggleMatch}) {
   const {t} = useTranslation('leads');
-  const {email, matches} = result;
-  if (matches.length === 0) {
-    return (
-      <EmptyState
-        tone="neutral"
-        icon={UserRoundSearch}
-        title={t('contactSearch.emptyTitle')}
-        message={t('contactSearch.empty', {email})}
-      />
-    );
-  }
   return (
     <>
       <SectionHeader title={t('contactSearch.matches', {count: matches.length})} />
@@ -45,9 +35,38 @@ function SearchResult({search: {result, selectedIds, toggleLead}}) {
           match={match}
           email={email}
           isSelected={selectedIds.includes(match.id)}
-          onPress={() => toggleLead(match.id)}
+          onPress={() => toggleMatch(match.id)}
         />
       ))}
+    </>
+  );
+}
+
+const hasMatches = ({matches, attendees}) => matches.length + attendees.length > 0;
+
+function SearchResult({search}) {
+  const {t} = useTranslation('leads');
+  const {result, selectedIds, toggleMatch} = search;
+  if (!hasMatches(result)) {
+    return (
+      <EmptyState
+        tone="neutral"
+        icon={UserRoundSearch}
+        title={t('contactSearch.emptyTitle')}
+        message={t('contactSearch.empty', {email: result.email})}
+      />
+    );
+  }
+  return (
+    <>
+      {result.matches.length > 0 && <LeadMatches {...search} />}
+      {result.attendees.length > 0 && (
+        <AttendeeMatches
+          matches={result.attendees}
+          selectedIds={selectedIds}
+          onToggle={toggleMatch}
+        />
+      )}
     </>
   );
 }
@@ -59,15 +78,16 @@ export default function ContactSearchScreen({route}) {
   const search = useContactSearch(route.params?.email);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
-  const {form, result, selectedIds} = search;
+  const {form, result, selectedIds, selectedLeadIds} = search;
   const count = selectedIds.length;
+  const keyPrefix = count === selectedLeadIds.length ? 'contactSearch' : 'attendeeImport:search';
 
   async function confirmErasure() {
-    await search.eraseSelectedLeads();
-    showSuccess(t('contactSearch.erased', {count}));
+    await search.eraseSelection();
+    showSuccess(t(`${keyPrefix}.erased`, {count}));
   }
 
-  const footer = result?.matches.length > 0 && (
+  const footer = result && hasMatches(result) && (
     <Row align="stretch">
       <Button
         variant="danger"
@@ -78,7 +98,7 @@ export default function ContactSearchScreen({route}) {
       />
       <Button
         label={t('contactSearch.export')}
-        isDisabled={count === 0}
+        isDisabled={selectedLeadIds.length === 0}
         onPress={() => setSheetName('export')}
         style={styles.button}
       />
@@ -106,15 +126,15 @@ export default function ContactSearchScreen({route}) {
       {form.submitError && <Banner tone="danger" message={form.submitError} />}
       {result && <SearchResult search={search} />}
       <ContactExportSheet
-        leadIds={selectedIds}
+        leadIds={selectedLeadIds}
         isOpen={sheetName === 'export'}
         onClose={closeSheet}
       />
       <RequestConfirmSheet
         isDestructive
         isOpen={sheetName === 'erase' && count > 0}
-        title={t('contactSearch.erasureTitle', {count})}
-        message={t('contactSearch.erasureMessage', {count})}
+        title={t(`${keyPrefix}.erasureTitle`, {count})}
+        message={t(`${keyPrefix}.erasureMessage`, {count})}
         confirmLabel={t('erasure.confirm')}
         onConfirm={confirmErasure}
         onClose={closeSheet}

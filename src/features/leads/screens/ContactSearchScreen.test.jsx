@@ -1,7 +1,7 @@
 import {createTombstone} from '@fairjot/domain';
 import {screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {buildLead} from '../../../app/testing/factories';
+import {buildLead, buildSnapshot} from '../../../app/testing/factories';
 import {buildErrorResponse, mockHttp} from '../../../app/testing/mockHttp';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
@@ -14,9 +14,9 @@ const EMAIL = 'info@probe.example';
 const lead = buildLead({email: EMAIL});
 const otherEventLead = buildLead({firstName: 'Kim', email: EMAIL, eventId: createUuid()});
 
-function mockServer(matches = [lead, otherEventLead]) {
+function mockServer(matches = [lead, otherEventLead], attendees = []) {
   const http = mockHttp();
-  http.respondTo('POST', '/lead-search', {data: {matches}});
+  http.respondTo('POST', '/lead-search', {data: {matches, attendees}});
   for (const match of matches) {
     const leads = [createTombstone({...match, version: match.version + 1})];
     http.respondTo('POST', `/leads/${match.id}/erasure`, {data: {leads}});
@@ -124,4 +124,35 @@ test("a lead's erasure points to the other leads with its address", async () => 
   await pressControl(/^1 other lead has this address/);
 
   expect(getCurrentRoute()).toMatchObject({name: ROUTES.CONTACT_SEARCH, params: {email: EMAIL}});
+});
+
+describe('a person on a visitor list', () => {
+  const attendee = {id: createUuid(), firstName: 'Jana', lastName: 'Berg', note: 'Wants a demo'};
+  const match = {eventId: lead.eventId, receivedAt: lead.createdAt, attendee};
+
+  test('is shown with what the list holds', async () => {
+    await renderSearch(mockServer([], [match]));
+
+    expect(screen.getByText(/Note: Wants a demo/)).toBeOnTheScreen();
+  });
+
+  test('can be erased', async () => {
+    const {http} = await renderSearch(mockServer([], [match]));
+    http.respondTo('DELETE', `/events/${lead.eventId}/attendees/${attendee.id}`, {
+      data: buildSnapshot(),
+    });
+
+    await eraseLeads(['Jana Berg']);
+
+    expect(screen.getByText('1 entry erased')).toBeOnTheScreen();
+  });
+
+  test('disappears when the server has erased them with their lead', async () => {
+    const {http} = await renderSearch(mockServer([lead], [match]));
+    http.respondTo('POST', '/lead-search', {data: {matches: [], attendees: []}});
+
+    await eraseLeads(['Alex Probe']);
+
+    expect(screen.queryByRole('checkbox', {name: 'Jana Berg'})).not.toBeOnTheScreen();
+  });
 });

@@ -14,6 +14,7 @@ import {
   CalendarDays,
   Eye,
   ClipboardList,
+  Contact,
   ListChecks,
   Lock,
   Mail,
@@ -87,6 +88,7 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
         <ListRow icon={Share} title={t('admin.export')} onPress={() => setIsExportOpen(true)} />
+        {renderRow('attendeeImport:title', Contact, ROUTES.ATTENDEE_LIST)}
         {renderRow('leads:contactSearch.title', UserRoundSearch, ROUTES.CONTACT_SEARCH)}
       </ListGroup>
       <SectionHeader title={t('tabs.team')} />

@@ -1,0 +1,41 @@
+import {Avatar, ListGroup, ListRow, SectionHeader} from '../../../design-system';
+import {useFormatters} from '../../../i18n';
+import {useImportTexts} from '../hooks/useImportTexts';
+
+const joinValues = (values, separator) => values.filter(Boolean).join(separator);
+
+function AttendeeRow({attendee}) {
+  const {formatDayMonth} = useFormatters();
+  const {academicTitle, firstName, lastName, company, meetingDate, meetingTime} = attendee;
+  const name = joinValues([firstName, lastName], ' ');
+  const meeting = joinValues([meetingDate && formatDayMonth(meetingDate), meetingTime], ', ');
+  const lines = [
+    joinValues([attendee.title, name && company], ' · '),
+    attendee.email ?? attendee.phone,
+    joinValues([meeting, attendee.badgeCode], ' · '),
+  ];
+  return (
+    <ListRow
+      leading={<Avatar name={name || company} />}
+      title={joinValues([academicTitle, name || company], ' ')}
+      subtitle={joinValues(lines, '\n')}
+    />
+  );
+}
+
+export default function FirstAttendees({attendees}) {
+  const {t} = useImportTexts();
+  if (attendees.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('firstRows')} />
+      <ListGroup>
+        {attendees.map((attendee, index) => (
+          <AttendeeRow key={index} attendee={attendee} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export {eraseAttendee} from './api';
+export {default as AttendeeMatches} from './components/AttendeeMatches';
