@@ -108,6 +108,14 @@ paths:
   # Exports
   /contact-exports:
     $ref: './openapi/exports.yaml#/paths/~1contact-exports'
+  /crm-preview:
+    $ref: './openapi/crm.yaml#/paths/~1crm-preview'
+  /crm-exports/{id}/delivery:
+    $ref: './openapi/crm.yaml#/paths/~1crm-exports~1{id}~1delivery'
+  /leads/{id}/crm-status:
+    $ref: './openapi/crm.yaml#/paths/~1leads~1{id}~1crm-status'
+  /export-links/{token}:
+    $ref: './openapi/exports.yaml#/paths/~1export-links~1{token}'
   /exports:
     $ref: './openapi/exports.yaml#/paths/~1exports'
   /exports/{id}:
@@ -201,6 +209,8 @@ components:
       $ref: './openapi/sync.yaml#/components/schemas/SyncResponse'
     Export:
       $ref: './openapi/exports.yaml#/components/schemas/Export'
+    CrmPreview:
+      $ref: './openapi/crm.yaml#/components/schemas/CrmPreview'
     ExportRequest:
       $ref: './openapi/exports.yaml#/components/schemas/ExportRequest'
     ApiToken:

@@ -57,6 +57,7 @@ function createSnapshot() {
       inviteCode: 'K7M4QX',
       memberFiguresAudience: 'everyone',
       retentionDays: null,
+      crmSettings: null,
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

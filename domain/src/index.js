@@ -13,6 +13,8 @@ export * from './configurationRules.js';
 export * from './consent.js';
 export * from './consentForm.js';
 export * from './contact.js';
+export * from './crm/crmPresets.js';
+export * from './crm/crmSettings.js';
 export * from './dates.js';
 export * from './doubleOptIn.js';
 export * from './duplicates.js';

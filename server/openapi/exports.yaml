@@ -5,7 +5,9 @@ paths:
       summary: Start an export of an event's leads
       description: >-
         A worker writes the file. Poll `GET /exports/{id}` until `status` is `done` or `failed`.
-        409 TOO_MANY_EXPORTS when the team has 5 unfinished exports.
+        409 TOO_MANY_EXPORTS when the team has 5 unfinished exports, and EMAIL_UNCONFIRMED for the
+        delivery `email` to an unconfirmed address. A `crm` export replaces the caller's undelivered
+        one of the event, and gets 409 CRM_EXPORT_IN_PROGRESS while another admin has one.
       x-access: admin
       requestBody:
         required: true
@@ -96,6 +98,32 @@ paths:
             '*/*':
               schema: {type: string, format: binary}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /export-links/{token}:
+    parameters:
+      - {name: token, in: path, required: true, schema: {type: string}}
+    get:
+      operationId: showExportLink
+      summary: Show the download page of a mailed export
+      description: Changes nothing. The link works for 15 minutes.
+      x-access: public
+      security: []
+      responses:
+        '200': {$ref: './mail.yaml#/components/responses/Page'}
+        '410': {$ref: './mail.yaml#/components/responses/InvalidLinkPage'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
+    post:
+      operationId: downloadLinkedExport
+      summary: Download a mailed export, once
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The file, with its own content type.
+          content:
+            '*/*':
+              schema: {type: string, format: binary}
+        '410': {$ref: './mail.yaml#/components/responses/InvalidLinkPage'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
 
 components:
   responses:
@@ -105,6 +133,14 @@ components:
         application/json:
           schema: {$ref: '#/components/schemas/Export'}
   schemas:
+    ExportFilter:
+      type: string
+      enum: [all, favorites, minScore]
+    MinScore:
+      description: Required with the filter `minScore`.
+      type: integer
+      minimum: 0
+      maximum: 100
     ExportRequest:
       type: object
       required: [eventId, format, filter, language]
@@ -117,15 +153,15 @@ components:
             report holds at most 2,000 leads. A `summary` is a PDF of figures without visitors'
             personal data, and needs the filter `all`.
           type: string
-          enum: [xls, csv, vcf, pdf, summary, zip]
-        filter:
+          enum: [xls, csv, crm, vcf, pdf, summary, zip]
+        filter: {$ref: '#/components/schemas/ExportFilter'}
+        minScore: {$ref: '#/components/schemas/MinScore'}
+        scope: {$ref: './crm.yaml#/components/schemas/CrmScope'}
+        repeatedExportId: {$ref: './common.yaml#/components/schemas/Id'}
+        delivery:
+          description: With `email`, the caller gets a link by mail, and the export has no `url`.
           type: string
-          enum: [all, favorites, minScore]
-        minScore:
-          description: Required with the filter `minScore`.
-          type: integer
-          minimum: 0
-          maximum: 100
+          enum: [download, email]
         language: {$ref: './common.yaml#/components/schemas/Language'}
     Export:
       type: object
@@ -139,7 +175,7 @@ components:
           description: >-
             With status `failed`: EXPORT_EMPTY (no lead matches), EXPORT_TOO_LARGE (above the PDF
             report's limit), EXPORT_DATA_TOO_LARGE (too many bytes or cells), EXPORT_INTERRUPTED
-            (the worker stopped) or EXPORT_FAILED.
+            (the worker stopped), EXPORT_MAIL_FAILED (the link was not sent) or EXPORT_FAILED.
           type: string
           nullable: true
         progress: {type: number, minimum: 0, maximum: 1}

@@ -48,6 +48,7 @@ paths:
                 privacyUrl: {type: string, nullable: true}
                 memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
                 retentionDays: {$ref: './retention.yaml#/components/schemas/RetentionDays'}
+                crmSettings: {$ref: './crm.yaml#/components/schemas/CrmSettings'}
       responses:
         '200': {$ref: '#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
@@ -189,6 +190,7 @@ components:
           language,
           memberFiguresAudience,
           retentionDays,
+          crmSettings,
           inviteCode,
           isStorageFull,
           mediaMissingAt,
@@ -209,6 +211,7 @@ components:
         language: {$ref: './common.yaml#/components/schemas/Language'}
         memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
         retentionDays: {$ref: './retention.yaml#/components/schemas/RetentionDays'}
+        crmSettings: {$ref: './crm.yaml#/components/schemas/CrmSettings'}
         inviteCode: {type: string, nullable: true, description: Null unless the caller is an admin.}
         isStorageFull: {type: boolean, description: Devices hold their uploads while it is true.}
         mediaMissingAt:

@@ -54,6 +54,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
       isDoubleOptIn: false,
       memberFiguresAudience: 'everyone',
       retentionDays: null,
+      crmSettings: null,
       disabledStages: [],
       isStorageFull: false,
       mediaMissingAt: null,

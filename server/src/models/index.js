@@ -2,6 +2,7 @@ export {ApiToken} from './ApiToken.js';
 export {Attendee} from './Attendee.js';
 export {AttendeeList} from './AttendeeList.js';
 export {Criterion} from './Criterion.js';
+export {CrmExport} from './CrmExport.js';
 export {EmailConfirmation} from './EmailConfirmation.js';
 export {Event} from './Event.js';
 export {Export} from './Export.js';

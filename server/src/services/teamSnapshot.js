@@ -33,6 +33,7 @@ const TEAM_ATTRIBUTES = [
   'language',
   'memberFiguresAudience',
   'retentionDays',
+  'crmSettings',
   'inviteCode',
   'isStorageFull',
   'mediaMissingAt',

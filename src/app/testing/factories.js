@@ -60,6 +60,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       inviteCode: role === 'admin' ? 'K7M4QX' : null,
       memberFiguresAudience: 'everyone',
       retentionDays: null,
+      crmSettings: null,
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

@@ -1,3 +1,4 @@
+import {reassignLedgerEntries} from '../crm/crmLedger.js';
 import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
 import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
@@ -23,6 +24,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
     .map(({after}) => after);
   for (const {id} of tombstones) {
     await reassignAppliedOperations(id, workspace.getSurvivor(id), transaction);
+    await reassignLedgerEntries(id, workspace.getSurvivor(id), transaction);
   }
   if (tombstones.length > 0) {
     await deleteExportsOfLeads({teamId, tombstones, transaction});

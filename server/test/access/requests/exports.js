@@ -1,3 +1,4 @@
+import {chooseCrm, downloadCrmExport} from '../../support/crm.js';
 import {requestExport} from '../../support/exports.js';
 import {saveLead} from '../../support/leads.js';
 
@@ -18,6 +19,21 @@ export default {
   async createContactExport({member, event, marker}) {
     const lead = await saveLead(member, event, {lastName: marker});
     return {send: api => api.post('/contact-exports').send({leadIds: [lead.id], language: 'en'})};
+  },
+  async previewCrmExport({admin, event}) {
+    await chooseCrm(admin);
+    const body = {eventId: event.id, filter: 'all', language: 'en'};
+    return {send: api => api.post('/crm-preview').send(body)};
+  },
+  async confirmCrmExport({admin, event, marker}) {
+    await chooseCrm(admin);
+    await saveLead(admin, event, {lastName: marker, company: 'Nordwerk', isReviewed: true});
+    const {id} = await downloadCrmExport(admin, event);
+    return {send: api => api.put(`/crm-exports/${id}/delivery`)};
+  },
+  async getLeadCrmStatus({member, event, marker}) {
+    const lead = await saveLead(member, event, {lastName: marker});
+    return {send: api => api.get(`/leads/${lead.id}/crm-status`)};
   },
   async getExport(context) {
     const path = await createExportPath(context);
