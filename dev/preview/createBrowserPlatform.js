@@ -14,6 +14,7 @@ import {share} from './adapters/share';
 import {keychain, openStorage} from './adapters/storage';
 import {connectivity, lifecycle, locale, permissions} from './adapters/system';
 import WebViewer from './adapters/WebViewer';
+import withSimulatedFailure from './adapters/withSimulatedFailure';
 
 /** The browser counterpart of `createNativePlatform` in src/platform. */
 export function createBrowserPlatform({apiUrl}) {
@@ -34,11 +35,11 @@ export function createBrowserPlatform({apiUrl}) {
     lifecycle,
     links,
     locale,
-    CameraView,
+    CameraView: withSimulatedFailure('camera', CameraView),
     DatePicker,
     DrawingPad,
     PdfViewer,
-    WebViewer,
+    WebViewer: withSimulatedFailure('webViewer', WebViewer),
     // A browser has neither a launch screen nor a haptic engine.
     splash: {async hideSplash() {}},
     haptics: {playHaptic() {}},

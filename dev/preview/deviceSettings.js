@@ -6,6 +6,7 @@ const DEFAULT_SETTINGS = {
   camera: 'undetermined',
   microphone: 'undetermined',
   photos: 'undetermined',
+  failingView: 'none',
 };
 
 /**

@@ -4,6 +4,9 @@ import {SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {createMailScreens} from '../support/mail.mjs';
 
+const LINKED_PAGE = `<body style="font-family: sans-serif; margin: 0; padding: 24px; background: white">
+  <h1>Book a demo</h1><p>See our conveyors at work in your own plant.</p>`;
+
 async function drawStartImage({context}) {
   const page = await context.newPage();
   const background = `radial-gradient(circle at 75% 45%, #FFE9A8 9%, transparent 30%),
@@ -72,6 +75,25 @@ test('materials', async ({team, openDevice, saveScreenshot}, testInfo) => {
   await screens.getButton('common:back').click();
   await screens.getRow('Book a demo').click();
   await saveScreenshot(page, 'materials-link-offline');
+});
+
+test('link viewer', async ({team, openDevice, saveScreenshot}) => {
+  const url = 'https://nordlicht.example/demo';
+  await team.admin.api.createMaterial({title: 'Book a demo', url});
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const screens = createMailScreens(device);
+  await page.route(url, route => route.fulfill({contentType: 'text/html', body: LINKED_PAGE}));
+  await device.setFailingView('webViewer');
+  await screens.openTab('materials');
+  await screens.getRow('Book a demo').click();
+  await screens.getText('materials:viewer.linkFailed').waitFor();
+  await saveScreenshot(page, 'materials-link-error');
+
+  await device.setFailingView('none');
+  await screens.getButton('common:retry').click();
+  await page.frameLocator('iframe').getByRole('heading').waitFor();
+  await saveScreenshot(page, 'materials-link');
 });
 
 test('viewer errors', async ({team, openDevice, saveScreenshot}) => {

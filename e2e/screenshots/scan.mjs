@@ -78,6 +78,15 @@ test('unreadable and offline scans', async ({openDevice, team, saveScreenshot}) 
   await saveScreenshot(page, 'lead-edit-stack');
 });
 
+test('camera error', async ({openDevice, team, saveScreenshot}) => {
+  const device = await openDevice(team.admin);
+  const {getButton, openTab} = createLeadScreens(device);
+  await device.setFailingView('camera');
+  await openTab('scan');
+  await getButton('common:retry').waitFor();
+  await saveScreenshot(device.page, 'scan-camera-error');
+});
+
 test('denied camera and manual entry', async ({openDevice, team, saveScreenshot}) => {
   const device = await openDevice(team.admin);
   const {page} = device;

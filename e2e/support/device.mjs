@@ -48,6 +48,8 @@ export async function createDevice({browser, previewUrl, onError}, options) {
       setSetting('appState', isForeground ? 'foreground' : 'background'),
     /** `name` is 'camera', 'microphone' or 'photos'. A prompt grants an undetermined one. */
     setPermission: setSetting,
+    /** `name` is 'camera', 'webViewer' or 'none'. */
+    setFailingView: name => setSetting('failingView', name),
 
     /** Kills and starts the app. Stored data, the network state and permissions remain. */
     async restart() {
