@@ -42,6 +42,17 @@ const TITLES = [
   'Project Manager',
 ];
 
+const GERMAN_SPEAKING_COUNTRIES = ['Germany', 'Austria', 'Switzerland'];
+// As at a real stand, only some leads have been given a salutation.
+const FORMS_OF_ADDRESS = {
+  Brandl: {salutation: 'ms'},
+  Herrera: {salutation: 'mr'},
+  Drechsler: {salutation: 'mr'},
+  Lindner: {salutation: 'ms', academicTitle: 'Dr.'},
+  Rothe: {salutation: 'mr', academicTitle: 'Prof. Dr.'},
+  Whitcombe: {salutation: 'ms', academicTitle: 'Dr.'},
+};
+
 function convertToAscii(text) {
   return foldAccents(text).replace(/[^a-z]/g, '');
 }
@@ -68,3 +79,8 @@ function createContact(name, index) {
 
 /** 60 contacts with all 12 fields of a lead. */
 export const CONTACTS = NAMES.split(',').map(createContact);
+
+export function getGreetingFields({lastName, country}) {
+  const language = GERMAN_SPEAKING_COUNTRIES.includes(country) ? 'de' : 'en';
+  return {language, ...FORMS_OF_ADDRESS[lastName]};
+}

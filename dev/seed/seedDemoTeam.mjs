@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createOperation} from '../stack/apiClient.mjs';
 import {createTeam, getRelativeDate} from '../stack/createTeam.mjs';
-import {CONTACTS} from './contacts.mjs';
+import {CONTACTS, getGreetingFields} from './contacts.mjs';
 import {createConversation} from './conversations.mjs';
 import {CONTACT_CARDS, SAMPLE_LOGO, SAMPLE_PDF} from './files.mjs';
 import {seedConsents} from './seedConsents.mjs';
@@ -22,6 +22,8 @@ export const DEMO_MEMBERS = [
   {displayName: 'Tim Okafor', email: 'tim@nordlicht.example'},
   {displayName: 'Sofia Brandt', email: 'sofia@nordlicht.example'},
 ];
+
+const POSITIONS = ['Head of Sales', 'Account Manager', 'Sales Engineer'];
 
 function getCaptureTime(contactIndex) {
   let dayIndex = 0;
@@ -63,9 +65,25 @@ async function seedConfiguration({admin: {api}, event}, members) {
   ];
 }
 
+async function seedMailSettings({admin, templates}, members, [brochure]) {
+  for (const {id, ...template} of templates) {
+    await admin.api.put(`/templates/${id}`, {...template, materialIds: [brochure.id]});
+  }
+  for (const [index, position] of POSITIONS.entries()) {
+    const {api, displayName} = members[index];
+    await api.patch('/account', {displayName, position, phone: `+49 30 23125 90${index}`});
+  }
+}
+
 function createLeadOperations(team, owner, contactIndex, leadId) {
   const cardImageId = CONTACT_CARDS[contactIndex] ? randomUUID() : null;
-  const fields = {...CONTACTS[contactIndex], isReviewed: true, favorite: contactIndex % 7 === 0};
+  const contact = CONTACTS[contactIndex];
+  const fields = {
+    ...contact,
+    ...getGreetingFields(contact),
+    isReviewed: true,
+    favorite: contactIndex % 7 === 0,
+  };
   const createdAt = getCaptureTime(contactIndex);
   return [
     ['lead.create', {eventId: team.event.id, fields, cardImageId}],
@@ -126,6 +144,7 @@ export async function seedDemoTeam(apiUrl, {language = 'en', hasUniqueEmails = f
     members.push(await team.addMember(values));
   }
   const materials = await seedConfiguration(team, members);
+  await seedMailSettings(team, members, materials);
 
   const leads = [...(await seedLeads(team, members)), await seedDuplicate(team, members)];
   await seedConsents(team, members, leads);

@@ -30,6 +30,7 @@ export const LANGUAGES = Object.freeze(['en', 'de']);
 
 /** The fields that hold one of these codes, or '' when unknown. */
 export const FIELD_CHOICES = Object.freeze({salutation: ['ms', 'mr'], language: LANGUAGES});
+export const CHOICE_FIELDS = Object.freeze(Object.keys(FIELD_CHOICES));
 
 /** How a mail addresses the visitor. */
 export const GREETING_FIELDS = Object.freeze(['salutation', 'academicTitle', 'language']);

@@ -4,7 +4,7 @@ import {SAMPLE_LOGO} from '../../dev/seed/files.mjs';
 import {createOperation} from '../../dev/stack/apiClient.mjs';
 import {createInbox} from '../support/inbox.mjs';
 import {RECOGNITION_TIMEOUT} from '../support/leads.mjs';
-import {CONTACT_MARKERS, MARKER_CARD, MARKERS} from './markers.mjs';
+import {CHOICE_MARKERS, CONTACT_MARKERS, MARKER_CARD, MARKERS} from './markers.mjs';
 
 const EXPORT_FORMATS = ['csv', 'vcf', 'xls', 'pdf', 'zip'];
 // The server checks only an audio file's type box, and stores the file unchanged.
@@ -69,6 +69,9 @@ async function sendMail(team, lead, expectedStatus) {
     toEmail: lead.email,
     subject: MARKERS.mailSubject,
     body: MARKERS.mailBody,
+    personalSentence: MARKERS.personalSentence,
+    senderDetails: [MARKERS.senderDetail],
+    hasSenderCard: true,
   });
   await expect
     .poll(
@@ -120,7 +123,7 @@ async function sendRefusedRequests({apiUrl}, {admin: {api, tokens}}, lead) {
 export async function fillTeam(stack, team) {
   const {api} = team.admin;
   const eventId = team.event.id;
-  const lead = await api.createLead({eventId, ...CONTACT_MARKERS});
+  const lead = await api.createLead({eventId, ...CONTACT_MARKERS, ...CHOICE_MARKERS});
   await addConversation(team, lead);
   await addConflict(team, lead);
   await scanCard(team);

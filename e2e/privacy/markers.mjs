@@ -3,6 +3,7 @@ import {SAMPLE_CARDS} from '../../dev/stack/sampleCards.mjs';
 // Each value has at least 10 bytes, so that ciphertext does not contain it by chance.
 
 export const CONTACT_MARKERS = {
+  academicTitle: 'Markeracademic',
   firstName: 'Markerfirstname',
   lastName: 'Markerlastname',
   title: 'Markerjobtitle',
@@ -29,16 +30,22 @@ export const MARKERS = {
   signerName: 'Markersigner',
   mailSubject: 'Markersubject',
   mailBody: 'Markermailbody',
+  personalSentence: 'Markersentence',
+  senderDetail: 'Markersenderdetail',
   fileName: 'Markerfilename',
   refusedValue: 'Markerrefused',
   unsentLastName: 'Markerunsent',
 };
+
+// A code is too short for a marker, so its property's JSON is searched.
+export const CHOICE_MARKERS = {salutation: 'ms', language: 'de'};
 
 export const MARKER_CARD = SAMPLE_CARDS.stadtwerke;
 
 export const ALL_MARKERS = [
   ...Object.values(CONTACT_MARKERS),
   ...Object.values(MARKERS),
+  `"salutation":"${CHOICE_MARKERS.salutation}"`,
   ...CONTACT_MARKERS.email.split('@'),
   ...['lastName', 'email', 'street', 'city'].map(field => MARKER_CARD.fields[field]),
 ];

@@ -126,6 +126,8 @@ test('templates and footer', async ({team, openDevice, saveScreenshot}) => {
   await saveScreenshot(page, 'mail-templates');
   await screens.getRow(team.templates[0].name).click();
   await saveScreenshot(page, 'mail-template-editor');
+  await screens.getText('mail:preview.sample').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'mail-template-materials');
   await screens.getInput('mail:editor.subject').fill('{{name}}, ');
   await screens.getButton('mail:editor.placeholders.company').click();
   await page.keyboard.type('!');
@@ -156,7 +158,9 @@ test('uncertain delivery and no templates', async ({team, openDevice, saveScreen
   await saveScreenshot(page, 'mail-history-uncertain');
   await page.unrouteAll({behavior: 'ignoreErrors'});
 
-  await api.delete(`/templates/${team.templates[0].id}`);
+  for (const {id} of team.templates) {
+    await api.delete(`/templates/${id}`);
+  }
   await screens.getButton('mail:compose.title').click();
   await screens.getText('mail:templates.emptyTitle').waitFor();
   await saveScreenshot(page, 'mail-send-no-templates');

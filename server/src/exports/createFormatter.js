@@ -2,10 +2,10 @@ import {
   createDayFormatter,
   createFieldFormatter,
   findAssignee,
-  getDisplayName,
   getFieldValue,
   getFollowUpStatus,
   getFullName,
+  getTitledName,
   hasFollowUp,
   listEarlierValues,
 } from '@fairjot/domain';
@@ -109,6 +109,13 @@ export function createFormatter(report) {
     ].filter(Boolean);
   }
 
+  /** Returns the lead's non-empty `fields` as `[label, text]` pairs. */
+  function listFieldRows(lead, fields) {
+    return fields
+      .filter(field => lead[field] !== '')
+      .map(field => [labels.fields[field], formatFieldValue(field, getFieldValue(lead, field))]);
+  }
+
   function getAssigneeName(lead) {
     return hasFollowUp(lead) ? (findAssignee(lead, members)?.displayName ?? labels.unassigned) : '';
   }
@@ -138,9 +145,10 @@ export function createFormatter(report) {
     getCoCapturerNames,
     getDay,
     getFollowUpStatusToday,
-    getLeadName: lead => getDisplayName(lead) || lead.email || labels.unnamedLead,
+    getLeadName: lead => getTitledName(lead) || lead.company || lead.email || labels.unnamedLead,
     getMemberName,
     listEarlierValueRows,
+    listFieldRows,
     listFollowUpFields,
     listWarnings,
   };

@@ -1,14 +1,22 @@
 // The `[label, text]` rows that the mail and the PDF of a forwarded lead share.
-import {calculateScore, getFieldValue, getTitledName} from '@fairjot/domain';
+import {calculateScore, CHOICE_FIELDS, getTitledName} from '@fairjot/domain';
 import {joinNonEmpty} from './createFormatter.js';
 
-export function listContactRows(lead, {labels}) {
-  const createRow = field => [labels.fields[field], getFieldValue(lead, field)];
+export function listContactRows(lead, {labels, listFieldRows}) {
   const cityLine = joinNonEmpty([lead.postcode, lead.city], ' ');
   return [
     [labels.name, getTitledName(lead)],
-    ...['title', 'company', 'email', 'phone', 'mobile', 'website', 'profileUrl'].map(createRow),
+    ...listFieldRows(lead, [
+      'title',
+      'company',
+      'email',
+      'phone',
+      'mobile',
+      'website',
+      'profileUrl',
+    ]),
     [labels.address, joinNonEmpty([lead.street, cityLine, lead.country], '\n')],
+    ...listFieldRows(lead, CHOICE_FIELDS),
   ].filter(([, text]) => text);
 }
 

@@ -1,4 +1,4 @@
-import {createVCard} from '@fairjot/domain';
+import {CHOICE_FIELDS, createVCard} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from './createFormatter.js';
 import {splitIntoBatches} from './splitIntoBatches.js';
 
@@ -9,11 +9,13 @@ function createNote(lead, event, formatter) {
     ...lead,
     earlierValues: lead.earlierValues.filter(({field}) => field !== 'badgeCode'),
   });
+  const greetingLines = formatter.listFieldRows(lead, CHOICE_FIELDS).map(row => row.join(': '));
   const followUpLines = formatter.listFollowUpFields(lead).map(field => field.join(': '));
   const purposeLines = formatter.listPurposeRows(lead).map(row => row.join(': '));
   const paragraphs = [
     formatter.listWarnings(lead).join('\n'),
     `${event.name}\n${formatter.formatCapture(lead)}`,
+    greetingLines.join('\n'),
     followUpLines.join('\n'),
     purposeLines.length > 0 && [labels.consent, ...purposeLines].join('\n'),
     ...lead.notes.map(note => note.text),

@@ -88,6 +88,12 @@ describe('columns', () => {
     expect(row).toMatchObject({'Badge code': '0047110815', 'Profile link': 'https://x.example/a'});
   });
 
+  test('holds the salutation, the academic title and the language in words', async () => {
+    const attributes = {salutation: 'ms', academicTitle: 'Dr.', language: 'en'};
+    const row = await exportExcelRow(attributes, {language: 'de'});
+    expect(row).toMatchObject({Anrede: 'Frau', 'Akademischer Titel': 'Dr.', Sprache: 'Englisch'});
+  });
+
   test('has no badge column for an event without badges', async () => {
     expect(await exportCsvRow({})).not.toHaveProperty('Badge code');
   });

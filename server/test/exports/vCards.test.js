@@ -77,6 +77,7 @@ test('holds the follow-up in NOTE', async () => {
 });
 
 test.each([
+  [{salutation: 'ms', language: 'de'}, 'Salutation: Ms.\nLanguage: German'],
   [{coCapturerIds: [MEMBER.id]}, 'Also captured by: Robin Beispiel'],
   [{earlierValues: [{field: 'city', value: 'Ulm', reason: 'merge'}]}, 'City: Ulm (from a merge)'],
 ])('holds %j in NOTE', async (attributes, expectedText) => {

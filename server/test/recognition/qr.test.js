@@ -19,6 +19,7 @@ describe('vCard', () => {
     );
 
     expect(fields).toEqual({
+      academicTitle: 'Dr.',
       firstName: 'Alex',
       lastName: 'Probe',
       title: 'Buyer',

@@ -19,6 +19,7 @@ const CARD_FIELDS = {
   city: 'Dresden',
   postcode: '01067',
   country: '',
+  language: 'de',
 };
 
 const recognizer = await createCardRecognizer({workerCount: 1});

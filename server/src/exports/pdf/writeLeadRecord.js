@@ -1,11 +1,9 @@
 import {
   calculateScore,
-  CODE_FIELDS,
-  CONTACT_FIELDS,
-  getFieldValue,
   getPrimaryCardPhoto,
   listAttachments,
   listLeadAddresses,
+  PERSON_FIELDS,
   readAnswers,
 } from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
@@ -110,9 +108,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   const footerText = `${createdOn} · ${team.name}`;
   const writer = new PageWriter({title, footerText, team, language, labels});
   const banner = {label: labels.recordTitle, title: name, subtitle: team.name, logoId: team.logoId};
-  const contactRows = [...CONTACT_FIELDS, ...CODE_FIELDS]
-    .filter(field => lead[field] !== '')
-    .map(field => [labels.fields[field], getFieldValue(lead, field)]);
+  const contactRows = formatter.listFieldRows(lead, PERSON_FIELDS);
   const cards = lead.cardImageId ? [getPrimaryCardPhoto(lead)] : [];
 
   await writeBanner(writer, banner, readMedia);

@@ -1,4 +1,5 @@
 import {
+  CHOICE_FIELDS,
   calculateScore,
   getFullName,
   listAttachments,
@@ -60,9 +61,11 @@ function writeLeadHeader(writer, lead, {criteria}, formatter) {
   const {document, colors, styles} = writer;
   const textWidth = CONTENT_WIDTH - 2 * HEADER_PADDING - SCORE_BADGE.width - 32;
   const position = joinNonEmpty([lead.title, getFullName(lead) && lead.company], ' · ');
+  const choiceTexts = formatter.listFieldRows(lead, CHOICE_FIELDS).map(row => row.join(': '));
   const lines = [
     [formatter.getLeadName(lead), styles.leadName],
     [position, styles.body],
+    [choiceTexts.join(' · '), styles.caption],
     [formatter.formatCapture(lead), styles.caption],
     ...formatter.listWarnings(lead).map(warning => [warning, styles.warning]),
   ]

@@ -4,6 +4,7 @@ import {
   CONTACT_FIELDS,
   createLinkIndex,
   getDisplayName,
+  GREETING_FIELDS,
   listAttachments,
   listDeliveredMails,
   listLinkedLeads,
@@ -123,5 +124,11 @@ export function createColumns(report, formatter) {
       createOptionalColumn,
       createTimeColumn,
     }),
+    ...GREETING_FIELDS.flatMap(field =>
+      createOptionalColumn(
+        labels.fields[field],
+        lead => lead[field] && formatter.formatFieldValue(field, lead[field]),
+      ),
+    ),
   ];
 }

@@ -1,4 +1,4 @@
-import {getDialNumber, getFieldValue} from '@fairjot/domain';
+import {CHOICE_FIELDS, getDialNumber, getFieldValue} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -65,6 +65,9 @@ export default function ContactCard({lead}) {
   const {optedOutAt} = useConsent(lead);
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const addressText = getAddressText(lead);
+  const choiceText = CHOICE_FIELDS.filter(field => lead[field])
+    .map(field => t(`common:choices.${field}.${lead[field]}`))
+    .join(' · ');
   const isReachable = Boolean(lead.email || lead.phone || lead.mobile);
 
   const openUrl = url => share.openUrl(url).catch(() => showError(t('detail.openFailed')));
@@ -107,6 +110,7 @@ export default function ContactCard({lead}) {
               {addressText}
             </Text>
           ) : null}
+          {choiceText !== '' && <Text variant="bodySmall">{choiceText}</Text>}
           {lead.badgeCode !== '' && (
             <Text selectable variant="bodySmall" numberOfLines={MAX_CODE_LINE_COUNT}>
               {t('badge.code', {code: lead.badgeCode})}

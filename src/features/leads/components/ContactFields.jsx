@@ -1,10 +1,13 @@
-import {CODE_FIELDS} from '@fairjot/domain';
+import {CODE_FIELDS, FIELD_CHOICES} from '@fairjot/domain';
 import {memo} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {ChoiceField} from '../../../components';
 import {FormTextField, Row} from '../../../design-system';
 
 const FIELD_ROWS = [
+  ['salutation', 'academicTitle'],
   ['firstName', 'lastName'],
   ['title'],
   ['company'],
@@ -15,8 +18,9 @@ const FIELD_ROWS = [
   ['street'],
   ['postcode', 'city'],
   ['country'],
+  ['language'],
 ];
-const FIELD_ORDER = FIELD_ROWS.flat();
+const FIELD_ORDER = FIELD_ROWS.flat().filter(field => !FIELD_CHOICES[field]);
 const INPUT_TYPES = {
   email: 'email',
   phone: 'phone',
@@ -48,6 +52,24 @@ const ContactField = memo(function ContactField({name, flexBasis, setFocus, onEd
   );
 });
 
+const ContactChoice = memo(function ContactChoice({control, name, flexBasis, onEdit}) {
+  const {field} = useController({control, name});
+
+  function handleChange(code) {
+    field.onChange(code);
+    onEdit(name);
+  }
+
+  return (
+    <ChoiceField
+      field={name}
+      value={field.value}
+      onChange={handleChange}
+      style={[styles.field, {flexBasis}]}
+    />
+  );
+});
+
 /** The fields of a `useLeadForm` form. `focusField` opens with the keyboard. */
 export default function ContactFields({lead, form, focusField}) {
   const {fontScale} = useWindowDimensions();
@@ -60,18 +82,28 @@ export default function ContactFields({lead, form, focusField}) {
     const flexBasis = hasMark ? '100%' : MIN_COLUMN_WIDTH * fontScale;
     return (
       <Row key={fields[0]} gap="md" align="flex-start" isWrapping>
-        {fields.map(field => (
-          <ContactField
-            key={field}
-            control={form.control}
-            name={field}
-            isUncertain={form.uncertainFields.includes(field)}
-            autoFocus={field === focusField}
-            flexBasis={flexBasis}
-            setFocus={form.setFocus}
-            onEdit={form.markEdited}
-          />
-        ))}
+        {fields.map(field =>
+          FIELD_CHOICES[field] ? (
+            <ContactChoice
+              key={field}
+              control={form.control}
+              name={field}
+              flexBasis={flexBasis}
+              onEdit={form.markEdited}
+            />
+          ) : (
+            <ContactField
+              key={field}
+              control={form.control}
+              name={field}
+              isUncertain={form.uncertainFields.includes(field)}
+              autoFocus={field === focusField}
+              flexBasis={flexBasis}
+              setFocus={form.setFocus}
+              onEdit={form.markEdited}
+            />
+          ),
+        )}
       </Row>
     );
   });

@@ -1,4 +1,4 @@
-import {getDisplayName} from '@fairjot/domain';
+import {getDisplayName, getTitledName} from '@fairjot/domain';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Row, spacing, Text} from '../../../design-system';
 import {useLeadName} from '../../../hooks';
@@ -8,7 +8,8 @@ import {SyncBadge} from '../../syncStatus';
 import {getPositionParts} from '../leadText';
 
 export default function LeadHero({lead}) {
-  const name = useLeadName()(lead);
+  const getLeadName = useLeadName();
+  const name = getTitledName(lead) || getLeadName(lead);
   const positionText = getPositionParts(lead).join(' · ');
   return (
     <Row gap="md">

@@ -30,6 +30,13 @@ describe('contact details', () => {
     expect(platform.share.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
+  test('shows the academic title, the salutation and the language', async () => {
+    await renderDetail(buildLead({salutation: 'ms', academicTitle: 'Dr.', language: 'de'}));
+
+    expect(screen.getByRole('heading', {name: 'Dr. Alex Probe'})).toBeOnTheScreen();
+    expect(screen.getByText('Ms. · German')).toBeOnTheScreen();
+  });
+
   test('names the colleague whose duplicate was merged into the lead', async () => {
     await renderDetail(buildLead({coCapturerIds: [COLLEAGUE.id]}));
 

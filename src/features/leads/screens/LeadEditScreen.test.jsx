@@ -23,6 +23,20 @@ describe('a new lead', () => {
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.LEAD_DETAIL, params: {leadId: lead.id}});
   });
 
+  test('stores the salutation, the academic title and the language', async () => {
+    const {getState} = await renderScreen(LeadEditScreen);
+
+    await pressControl('Ms.', 'tab');
+    await typeText('Academic title', 'Dr.');
+    await typeText('Last name', 'Köhler');
+    await pressControl('German', 'tab');
+    await pressControl('Save');
+
+    expect(selectCurrentLeads(getState())).toMatchObject([
+      {salutation: 'ms', academicTitle: 'Dr.', language: 'de'},
+    ]);
+  });
+
   test('is not saved before the duplicate check can see every lead', async () => {
     const {session, getState} = await renderScreen(LeadEditScreen);
     act(() => session.store.dispatch(loadingStateChanged(true)));
