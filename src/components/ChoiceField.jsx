@@ -1,6 +1,7 @@
 import {FIELD_CHOICES} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
-import {Field, SegmentedControl} from '../design-system';
+import {StyleSheet} from 'react-native';
+import {Field, SegmentedControl, sizes} from '../design-system';
 
 /** Chooses the code of a `FIELD_CHOICES` field, or '' unless `isRequired`. */
 export default function ChoiceField({field, value, onChange, isRequired = false, hint, style}) {
@@ -13,7 +14,17 @@ export default function ChoiceField({field, value, onChange, isRequired = false,
   }));
   return (
     <Field label={label} hint={hint} style={style}>
-      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+      <SegmentedControl
+        label={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        style={styles.control}
+      />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  control: {minHeight: sizes.field},
+});

@@ -75,7 +75,7 @@ describe('recognition', () => {
     const {session, getState} = await renderForm(scan);
     await receiveRecognition(session, scan, {lastName: 'Probe', title: 'Since 1952'});
 
-    await typeText('Title', '');
+    await typeText('Job title', '');
     await pressControl('Save');
 
     expect(selectLeadById(getState(), scan.id).title).toBe('');

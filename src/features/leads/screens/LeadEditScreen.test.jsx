@@ -108,7 +108,7 @@ describe('typed and pasted input', () => {
     ['Email', 'alex@probe', /Enter an email address/],
     // eslint-disable-next-line no-script-url
     ['Website', 'javascript:alert(1)', /Enter a web address/],
-    ['Title', 'x'.repeat(255), /too long/],
+    ['Job title', 'x'.repeat(255), /too long/],
   ])('refuses an invalid %s', async (label, text, expectedMessage) => {
     const {getState} = await renderForm(buildLead());
 
@@ -133,7 +133,7 @@ describe('a stored lead', () => {
   test('sends the version that the user saw when typing began', async () => {
     const lead = buildLead({version: 3});
     const {session, getState} = await renderForm(lead);
-    await typeText('Title', 'CTO');
+    await typeText('Job title', 'CTO');
     await receiveLead(session, {...lead, title: 'CEO'});
 
     await pressControl('Save');
@@ -152,7 +152,7 @@ describe('a stored lead', () => {
 
   test('asks before unsaved changes are lost', async () => {
     await renderForm(buildLead());
-    await typeText('Title', 'CTO');
+    await typeText('Job title', 'CTO');
 
     await pressControl('Close');
 
@@ -172,7 +172,7 @@ describe('a stored lead', () => {
   test('saves the input when the lead is deleted meanwhile', async () => {
     const lead = buildLead();
     const {session, getState} = await renderForm(lead);
-    await typeText('Title', 'CTO');
+    await typeText('Job title', 'CTO');
     await receiveLead(session, {...lead, deleted: true, deletedAt: lead.createdAt});
 
     await pressControl('Save');
@@ -233,7 +233,7 @@ describe('duplicate warning', () => {
     const lead = buildLead();
     const {getCurrentRoute} = await renderForm(lead, {leads: [lead, existingLead]});
 
-    await typeText('Title', 'CTO');
+    await typeText('Job title', 'CTO');
     await pressControl('Save');
 
     expect(getCurrentRoute().name).toBe('Previous');
