@@ -6,7 +6,7 @@ import {createInbox} from '../support/inbox.mjs';
 import {RECOGNITION_TIMEOUT} from '../support/leads.mjs';
 import {CHOICE_MARKERS, CONTACT_MARKERS, MARKER_CARD, MARKERS} from './markers.mjs';
 
-const EXPORT_FORMATS = ['csv', 'vcf', 'xls', 'pdf', 'zip'];
+const EXPORT_FORMATS = ['csv', 'vcf', 'xls', 'pdf', 'summary', 'zip'];
 // The server checks only an audio file's type box, and stores the file unchanged.
 const M4A_TYPE_BOX = Buffer.from('\0\0\0\x18ftypM4A \0\0\0\0M4A mp42', 'latin1');
 
@@ -95,6 +95,12 @@ async function downloadExport(api, path, body) {
   return Buffer.from(await response.arrayBuffer());
 }
 
+async function readFeed({apiUrl}, {admin: {api}}) {
+  const {secret} = await api.post('/api-tokens', {name: 'CRM'});
+  const response = await fetch(`${apiUrl}/feed`, {headers: {Authorization: `Bearer ${secret}`}});
+  expect(await response.text()).toContain(MARKERS.note);
+}
+
 async function sendRefusedRequests({apiUrl}, {admin: {api, tokens}}, lead) {
   const marker = MARKERS.refusedValue;
   const invalidUpdate = createOperation('lead.update', lead.id, {fields: {email: marker}});
@@ -130,6 +136,7 @@ export async function fillTeam(stack, team) {
   await sendMail(team, lead, 'sent');
   await optOut(stack, team, lead.email);
   await sendMail(team, lead, 'failed');
+  await readFeed(stack, team);
   await sendRefusedRequests(stack, team, lead);
   // Its job has a payload, which proves that the search covers jobs.
   await api.post('/auth/password-reset', {email: team.admin.email, language: 'en'});
