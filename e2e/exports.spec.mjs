@@ -1,5 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {openExportSheet, openLeadDataSheet} from './support/exports.mjs';
+import {openExportScreen, openLeadDataSheet} from './support/exports.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {createLeadScreens} from './support/leads.mjs';
 
@@ -12,12 +12,13 @@ test('check 11: a vCard export of the favorites holds 1 of 3 leads', async ({tea
   await createLead(team, {lastName: 'Dubois'});
   await createLead(team, {lastName: 'Romano'});
   const device = await openDevice(team.admin);
-  const sheet = await openExportSheet(device);
-  await expect(sheet.getByRole('button', {name: 'Export 3 leads'})).toBeVisible();
+  const {page} = device;
+  await openExportScreen(device);
+  await expect(page.getByRole('button', {name: 'Export 3 leads'})).toBeVisible();
 
-  await sheet.getByRole('radio', {name: 'vCard'}).click();
-  await sheet.getByRole('tab', {name: 'Favorites'}).click();
-  const file = await device.receiveSharedFile(sheet.getByRole('button', {name: 'Export 1 lead'}));
+  await page.getByRole('radio', {name: 'vCard'}).click();
+  await page.getByRole('tab', {name: 'Favorites'}).click();
+  const file = await device.receiveSharedFile(page.getByRole('button', {name: 'Export 1 lead'}));
 
   expect(file.fileName).toMatch(/^leads-automation-expo-.*\.vcf$/);
   expect(file.content.toString().match(/^(BEGIN|FN):.*/gm)).toEqual([
@@ -36,14 +37,14 @@ test('an export first sends the changes that wait on the device', async ({team, 
   const {getButton, getRow, swipeRow} = createLeadScreens(device);
   await swipeRow(getRow('Alex Köhler'));
   await getButton('leads:favorite').click();
-  const sheet = await openExportSheet(device);
-  await sheet.getByRole('radio', {name: 'vCard'}).click();
-  await sheet.getByRole('tab', {name: 'Favorites'}).click();
-  await sheet.getByRole('button', {name: 'Export 1 lead'}).click();
-  await expect(sheet.getByText(/missing from the file: Alex Köhler/)).toBeVisible();
+  await openExportScreen(device);
+  await page.getByRole('radio', {name: 'vCard'}).click();
+  await page.getByRole('tab', {name: 'Favorites'}).click();
+  await page.getByRole('button', {name: 'Export 1 lead'}).click();
+  await expect(page.getByText(/missing from the file: Alex Köhler/)).toBeVisible();
 
   await page.unroute('**/sync?*');
-  const file = await device.receiveSharedFile(sheet.getByRole('button', {name: t('common:retry')}));
+  const file = await device.receiveSharedFile(page.getByRole('button', {name: t('common:retry')}));
 
   expect(file.content.toString()).toContain('FN:Alex Köhler');
 });

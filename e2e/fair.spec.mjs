@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {CONTACTS} from '../dev/seed/contacts.mjs';
 import {SAMPLE_PDF} from '../dev/seed/files.mjs';
 import {TEST_PASSWORD} from '../dev/stack/apiClient.mjs';
-import {openExportSheet} from './support/exports.mjs';
+import {openExportScreen} from './support/exports.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {RECOGNITION_TIMEOUT} from './support/leads.mjs';
 import {createMailScreens, createUniqueAddress} from './support/mail.mjs';
@@ -164,10 +164,10 @@ test('an admin and two members work a whole fair', async ({browser, inbox, openD
   });
 
   await test.step("export every lead, also the removed member's", async () => {
-    const sheet = await openExportSheet(admin);
-    await sheet.getByRole('radio', {name: t('exports:formats.vcf.name')}).click();
+    await openExportScreen(admin);
+    await admin.page.getByRole('radio', {name: t('exports:formats.vcf.name')}).click();
     const file = await admin.receiveSharedFile(
-      sheet.getByRole('button', {name: 'Export 21 leads'}),
+      admin.page.getByRole('button', {name: 'Export 21 leads'}),
     );
     const vCards = file.content.toString();
     expect(contacts.filter(({phone}) => !vCards.includes(phone))).toEqual([]);

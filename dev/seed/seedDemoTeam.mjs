@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {applyCrmPreset} from '../../domain/src/index.js';
 import {createOperation} from '../stack/apiClient.mjs';
 import {createTeam, getRelativeDate} from '../stack/createTeam.mjs';
 import {CONTACTS, getGreetingFields} from './contacts.mjs';
@@ -40,11 +41,19 @@ function getOwner(members, contactIndex) {
   return members[OWNER_INDEXES[contactIndex % OWNER_INDEXES.length]];
 }
 
+function createCrmSettings(event) {
+  const {preset, columns} = applyCrmPreset(null, 'salesforce');
+  const setCampaign = column =>
+    column.id === 'campaign' ? {...column, valuesByEventId: {[event.id]: 'EXPO-27'}} : column;
+  return {preset, columns: columns.map(setCampaign)};
+}
+
 async function seedConfiguration({admin: {api}, event}, members) {
   await api.patch('/team', {
     logoId: await api.uploadMedia({kind: 'logo', content: SAMPLE_LOGO.content}),
     mailFooter: 'Nordlicht Robotics GmbH · Werftallee 8 · 24143 Kiel',
     privacyUrl: 'https://nordlicht.example/privacy',
+    crmSettings: createCrmSettings(event),
   });
   await api.createEvent({
     name: 'Packaging Days',

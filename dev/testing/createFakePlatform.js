@@ -49,7 +49,7 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
       stopPlayback: createAsyncMock(),
     },
     share: {
-      shareFile: createAsyncMock(),
+      shareFile: jest.fn(async () => true),
       deleteSharedFiles: createAsyncMock(),
       shareText: createAsyncMock(),
       openUrl: createAsyncMock(),

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {applyCrmPreset} from '../../domain/src/index.js';
 import {randomUUID} from 'node:crypto';
 import {SAMPLE_LOGO} from '../../dev/seed/files.mjs';
 import {createOperation} from '../../dev/stack/apiClient.mjs';
@@ -147,5 +148,8 @@ export async function fillTeam(stack, team) {
   for (const format of EXPORT_FORMATS) {
     exports.push(await downloadExport(api, '/exports', {eventId, format, filter: 'all'}));
   }
+  await api.patch('/team', {crmSettings: applyCrmPreset(null, 'salesforce')});
+  const crmRequest = {eventId, format: 'crm', scope: 'new', filter: 'all'};
+  exports.push(await downloadExport(api, '/exports', crmRequest));
   return {leadsJson: JSON.stringify(await api.listLeads(eventId)), exports};
 }

@@ -8,13 +8,13 @@ async function waitForSheet(page, title, lastButtonName) {
   return sheet;
 }
 
-/** Opens Settings, Team admin and the export sheet, and returns the sheet. */
-export async function openExportSheet(device) {
+/** Opens Settings, Team admin and the export. */
+export async function openExportScreen(device) {
   const {page, t} = device;
   const {openTeamAdmin, getButton} = createLeadScreens(device);
   await openTeamAdmin();
   await getButton('settings:admin.export').click();
-  return waitForSheet(page, t('exports:title'), /leads?\b/i);
+  await page.getByRole('heading', {name: t('exports:title')}).waitFor();
 }
 
 /** Opens the lead from the Leads tab, then its data export, and returns the sheet. */

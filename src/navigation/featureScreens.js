@@ -3,6 +3,7 @@ import {attendeesScreens} from '../features/attendees/screens';
 import {brandingScreens} from '../features/branding/screens';
 import {conversationScreens} from '../features/conversation/screens';
 import {duplicatesScreens} from '../features/duplicates/screens';
+import {exportsScreens} from '../features/exports/screens';
 import {guideScreens} from '../features/guide/screens';
 import {leadsScreens} from '../features/leads/screens';
 import {mailScreens} from '../features/mail/screens';
@@ -20,6 +21,7 @@ export const featureScreens = [
   ...brandingScreens,
   ...conversationScreens,
   ...duplicatesScreens,
+  ...exportsScreens,
   ...guideScreens,
   ...leadsScreens,
   ...mailScreens,

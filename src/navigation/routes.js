@@ -49,6 +49,8 @@ export const ROUTES = Object.freeze({
   TEAM_ADMIN: 'TeamAdmin',
   TEAM_NAME: 'TeamName',
   BRANDING: 'Branding',
+  EXPORT: 'Export',
+  CRM_COLUMNS: 'CrmColumns', // {eventId}
   GUIDE_EDITOR: 'GuideEditor', // {eventId?}
   QUESTION_EDITOR: 'QuestionEditor', // {eventId, questionId?}
   GUIDE_PREVIEW: 'GuidePreview', // {eventId}

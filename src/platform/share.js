@@ -7,6 +7,7 @@ import {createTemporaryDirectory} from './temporaryFiles';
 const sharedDirectories = new Set();
 
 export const share = {
+  /** Resolves to false if the user has dismissed the share sheet. */
   async shareFile({uri, fileName, mimeType}) {
     // The receiver sees the name on disk, and Android's file provider exposes only the cache
     // directory. The copy stays until the next launch because the receiver may read it late.
@@ -14,7 +15,12 @@ export const share = {
     sharedDirectories.add(directory);
     const path = `${directory}/${fileName.replace(/[/\\:*?"<>|]/g, '-')}`;
     await copyFile(convertUriToPath(uri), path);
-    await FileShare.open({url: convertPathToUri(path), type: mimeType, failOnCancel: false});
+    const {success} = await FileShare.open({
+      url: convertPathToUri(path),
+      type: mimeType,
+      failOnCancel: false,
+    });
+    return success;
   },
 
   /** Deletes the copies that `shareFile` has made since the launch. */

@@ -5,6 +5,8 @@ import {entries} from './testing/fileSystemMock';
 jest.mock('@dr.pogodin/react-native-fs', () => require('./testing/fileSystemMock'));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
+beforeEach(() => FileShare.open.mockResolvedValue({success: true}));
+
 async function shareExport(fileName) {
   entries.set('/app/Documents/media/1', 'content');
   await share.shareFile({uri: 'file:///app/Documents/media/1', fileName, mimeType: 'text/vcard'});
@@ -17,6 +19,13 @@ test.each([
 ])('shares a temporary copy named after %s', async (fileName, expectedName) => {
   const {url} = await shareExport(fileName);
   expect(url).toMatch(new RegExp(`^file:///app/tmp/[^/]+/${expectedName}$`));
+});
+
+test.each([true, false])('tells whether the file was shared: %s', async success => {
+  FileShare.open.mockResolvedValue({success});
+  entries.set('/app/Documents/media/1', 'content');
+  const file = {uri: 'file:///app/Documents/media/1', fileName: 'leads.csv', mimeType: 'text/csv'};
+  expect(await share.shareFile(file)).toBe(success);
 });
 
 test('does not treat a dismissed share sheet as a failure', async () => {

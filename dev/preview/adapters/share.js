@@ -3,6 +3,7 @@ import {showSystemNotice} from './showSystemNotice';
 export const share = {
   async shareFile({uri, fileName}) {
     Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
+    return true;
   },
   // A download leaves no copy in the app.
   async deleteSharedFiles() {},

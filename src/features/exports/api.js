@@ -1,5 +1,6 @@
 /** @typedef {import('../../api/schema').components['schemas']['Export']} Export */
 /** @typedef {import('../../api/schema').components['schemas']['ExportRequest']} ExportRequest */
+/** @typedef {import('../../api/schema').components['schemas']['CrmPreview']} CrmPreview */
 
 /**
  * @param {ExportRequest} request
@@ -26,4 +27,17 @@ export async function fetchExport(api, exportId) {
 
 export function deleteExport(api, exportId) {
   return api.delete(`/exports/${exportId}`);
+}
+
+/** @returns {Promise<CrmPreview>} */
+export async function fetchCrmPreview(api, request) {
+  return (await api.post('/crm-preview', request)).data;
+}
+
+export function confirmCrmExport(api, exportId) {
+  return api.put(`/crm-exports/${exportId}/delivery`);
+}
+
+export async function fetchLeadCrmStatus(api, leadId) {
+  return (await api.get(`/leads/${leadId}/crm-status`)).data;
 }

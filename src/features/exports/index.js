@@ -1,3 +1,3 @@
 export {default as ContactExportSheet} from './components/ContactExportSheet';
-export {default as ExportSheet} from './components/ExportSheet';
+export {default as CrmStatusSection} from './components/CrmStatusSection';
 export {useLeadDataExport} from './hooks/useLeadDataExport';

@@ -1,4 +1,6 @@
-import {selectLeadById, selectOutboxItems} from '../../sync';
+import {selectLeadById, selectOutboxItems, selectTeam} from '../../sync';
+
+export const selectCrmSettings = state => selectTeam(state).crmSettings;
 
 /** Returns the leads for which `isIncluded` holds and whose changes or files have not been sent. */
 export function selectUnsentLeads(state, isIncluded) {

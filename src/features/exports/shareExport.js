@@ -18,6 +18,11 @@ function throwIfAborted(signal) {
   }
 }
 
+function discardExport(api, {id}) {
+  // When this request fails, the export expires on the server within an hour.
+  deleteExport(api, id).catch(() => {});
+}
+
 /** Polls until the server has written the file, and returns the export with its download URL. */
 async function waitForFile(api, createdExport, {signal, onProgress}) {
   let serverExport = createdExport;
@@ -58,7 +63,8 @@ async function downloadFile(files, url, path, onProgress) {
 
 /**
  * Waits for `createdExport`, downloads it and opens the share sheet. Whatever the outcome, it then
- * deletes the download and the server's copy, since both hold contact data.
+ * deletes the download and the server's copy, since both hold contact data. Resolves to the
+ * finished export, or to null if the user has dismissed the share sheet.
  *
  * @param {{signal: AbortSignal, onProgress: (progress: {step: string, fraction: number}) => void}} options
  */
@@ -66,13 +72,24 @@ export async function shareExport({session, platform}, createdExport, options) {
   const {files, share} = platform;
   const directory = `${session.temporaryDirectory}/exports/${createdExport.id}`;
   try {
-    const {url, fileName, mimeType} = await waitForFile(session.api, createdExport, options);
+    const finishedExport = await waitForFile(session.api, createdExport, options);
+    const {url, fileName, mimeType} = finishedExport;
     const uri = await downloadFile(files, url, `${directory}/${fileName}`, options.onProgress);
     throwIfAborted(options.signal);
-    await share.shareFile({uri, fileName, mimeType});
+    const isShared = await share.shareFile({uri, fileName, mimeType});
+    return isShared ? finishedExport : null;
   } finally {
-    // When this request fails, the export expires on the server within an hour.
-    deleteExport(session.api, createdExport.id).catch(() => {});
+    discardExport(session.api, createdExport);
     await files.deleteDirectory(directory);
+  }
+}
+
+/** Like `shareExport`, for an export that the server mails. Only a failure deletes it. */
+export async function waitForMailedExport({session}, createdExport, options) {
+  try {
+    return await waitForFile(session.api, createdExport, options);
+  } catch (error) {
+    discardExport(session.api, createdExport);
+    throw error;
   }
 }

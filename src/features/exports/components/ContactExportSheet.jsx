@@ -11,7 +11,7 @@ function ContactExportForm({leadIds, onShared}) {
   const exportRun = useExportRun({
     createExport: () => createContactExport(api, leadIds, i18n.language),
     isLeadAffected: lead => leadIds.includes(lead.id),
-    onShared,
+    onDelivered: onShared,
   });
   return <ExportActions exportRun={exportRun} label={t('contact.action')} />;
 }

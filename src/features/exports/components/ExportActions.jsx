@@ -32,19 +32,34 @@ function FailureBanner({error}) {
 }
 
 /** The export button, or what takes its place while `exportRun` (from `useExportRun`) proceeds. */
-export default function ExportActions({exportRun, label, isDisabled = false, isLoading = false}) {
+export default function ExportActions({
+  exportRun,
+  icon = Share,
+  label,
+  isDisabled = false,
+  isLoading = false,
+}) {
   const {t} = useTranslation('exports');
   const isOnline = useSelector(selectIsOnline);
   const {run, isBusy, startRun, cancelRun} = exportRun;
 
   if (isBusy) {
-    return <ExportProgress step={run.step} fraction={run.fraction} onCancel={cancelRun} />;
+    const onCancel = run.step === 'confirming' ? undefined : cancelRun;
+    return <ExportProgress step={run.step} fraction={run.fraction} onCancel={onCancel} />;
+  }
+  if (run.step === 'unconfirmed') {
+    return (
+      <>
+        <Banner message={t('crm.unconfirmed')} />
+        <Button label={t('crm.confirm')} onPress={run.retry} />
+      </>
+    );
   }
   if (!isOnline) {
     return (
       <>
         <Banner icon={CloudOff} message={t('offline')} />
-        <Button icon={Share} label={label} isDisabled />
+        <Button icon={icon} label={label} isDisabled />
       </>
     );
   }
@@ -65,7 +80,7 @@ export default function ExportActions({exportRun, label, isDisabled = false, isL
     <>
       {run.step === 'failed' && <FailureBanner error={run.error} />}
       <Button
-        icon={Share}
+        icon={icon}
         label={run.step === 'failed' ? t('retry') : label}
         isDisabled={isDisabled && !isLoading}
         isLoading={isLoading}

@@ -21,7 +21,7 @@ export default function ExportProgress({step, fraction, onCancel}) {
       </Row>
       {/* The key restarts the bar for each step, so that it does not animate backwards. */}
       <ProgressBar key={step} label={label} fraction={fraction} />
-      <Button variant="secondary" label={t('cancel')} onPress={onCancel} />
+      {onCancel && <Button variant="secondary" label={t('cancel')} onPress={onCancel} />}
     </View>
   );
 }

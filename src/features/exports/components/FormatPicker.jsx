@@ -10,14 +10,22 @@ import {
   Text,
   useTheme,
 } from '../../../design-system';
-import {Contact, Database, FileText, FolderArchive, Table} from '../../../design-system/icons';
+import {
+  Contact,
+  Database,
+  FileText,
+  FolderArchive,
+  Table,
+  Type,
+} from '../../../design-system/icons';
 
 const ICONS_BY_FORMAT = {
   xls: Table,
   pdf: FileText,
   vcf: Contact,
-  csv: Database,
+  csv: Type,
   zip: FolderArchive,
+  crm: Database,
 };
 
 export default function FormatPicker({value, onChange}) {

@@ -10,7 +10,7 @@ export default function LeadDataExportForm({leadId, onShared}) {
   const exportRun = useExportRun({
     createExport: () => createLeadExport(api, leadId, i18n.language),
     isLeadAffected: lead => lead.id === leadId,
-    onShared,
+    onDelivered: onShared,
   });
   return <ExportActions exportRun={exportRun} label={t('leadData.action')} />;
 }

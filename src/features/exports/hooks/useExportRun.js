@@ -2,17 +2,19 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {usePlatform} from '../../../contexts';
 import {useSession} from '../../../sync';
 import {selectUnsentLeads} from '../selectors';
-import {shareExport} from '../shareExport';
+import {shareExport, waitForMailedExport} from '../shareExport';
 
 /**
  * @typedef {object} ExportRun
- * @property {'idle' | 'syncing' | 'unsent' | 'queued' | 'running' | 'downloading' | 'failed'} step
+ * @property {'idle' | 'syncing' | 'unsent' | 'queued' | 'running' | 'downloading' | 'confirming' | 'unconfirmed' | 'failed'} step
  * @property {number} [fraction] the progress of the step
  * @property {object[]} [unsentLeads] with step `unsent`
+ * @property {() => void} [retry] with step `unconfirmed`
  * @property {Error} [error] with step `failed`
  */
 
 const IDLE_RUN = {step: 'idle'};
+const WAITING_STEPS = ['idle', 'unsent', 'unconfirmed', 'failed'];
 
 /**
  * Runs one export at a time, from sending this device's changes to the share sheet. Unmounting
@@ -20,9 +22,17 @@ const IDLE_RUN = {step: 'idle'};
  *
  * @param {() => Promise<import('../api').Export>} options.createExport
  * @param {(lead: object) => boolean} options.isLeadAffected whether a lead's unsent changes matter
- * @param {() => void} options.onShared
+ * @param {boolean} [options.isMailed] whether the server mails a link instead
+ * @param {(finishedExport) => Promise} [options.confirmDelivery] tells the server of the delivery
+ * @param {(finishedExport) => void} options.onDelivered
  */
-export function useExportRun({createExport, isLeadAffected, onShared}) {
+export function useExportRun({
+  createExport,
+  isLeadAffected,
+  isMailed,
+  confirmDelivery,
+  onDelivered,
+}) {
   const session = useSession();
   const platform = usePlatform();
   const [run, setRun] = useState(IDLE_RUN);
@@ -46,6 +56,24 @@ export function useExportRun({createExport, isLeadAffected, onShared}) {
     return listUnsentLeads();
   }
 
+  /** The file has left the app, so the server learns of it even after a cancellation. */
+  async function finishRun(finishedExport, signal) {
+    const updateRun = nextRun => !signal.aborted && setRun(nextRun);
+    if (confirmDelivery) {
+      updateRun({step: 'confirming', fraction: 0});
+      try {
+        await confirmDelivery(finishedExport);
+      } catch {
+        updateRun({step: 'unconfirmed', retry: () => finishRun(finishedExport, signal)});
+        return;
+      }
+    }
+    if (!signal.aborted) {
+      setRun(IDLE_RUN);
+      onDelivered(finishedExport);
+    }
+  }
+
   async function startRun({ignoresUnsentChanges = false} = {}) {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
@@ -58,15 +86,22 @@ export function useExportRun({createExport, isLeadAffected, onShared}) {
         return;
       }
       updateRun({step: 'queued', fraction: 0});
-      await shareExport({session, platform}, await createExport(), {signal, onProgress: updateRun});
-      if (!signal.aborted) {
-        setRun(IDLE_RUN);
-        onShared();
+      const deliverExport = isMailed ? waitForMailedExport : shareExport;
+      const options = {signal, onProgress: updateRun};
+      const finishedExport = await deliverExport(
+        {session, platform},
+        await createExport(),
+        options,
+      );
+      if (finishedExport) {
+        await finishRun(finishedExport, signal);
+      } else {
+        updateRun(IDLE_RUN);
       }
     } catch (error) {
       updateRun({step: 'failed', error});
     }
   }
 
-  return {run, startRun, cancelRun, isBusy: !['idle', 'unsent', 'failed'].includes(run.step)};
+  return {run, startRun, cancelRun, isBusy: !WAITING_STEPS.includes(run.step)};
 }

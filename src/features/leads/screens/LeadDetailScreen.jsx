@@ -10,6 +10,7 @@ import {AttendeeCard} from '../../attendees';
 import {ConversationActions, ConversationSections} from '../../conversation';
 import {DuplicateCard} from '../../duplicates';
 import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
+import {CrmStatusSection} from '../../exports';
 import {FollowUpSection} from '../../followUps';
 import {MailHistorySection, MailNotices} from '../../mail';
 import {
@@ -87,6 +88,7 @@ function LeadDetailScreen({lead, navigation, route}) {
         <FollowUpSection lead={lead} />
         <MailHistorySection lead={lead} />
         <EarlierValuesSection lead={lead} />
+        <CrmStatusSection lead={lead} />
       </DeferredMount>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {
@@ -38,7 +37,6 @@ import {
   selectTeam,
   selectTemplates,
 } from '../../../sync';
-import {ExportSheet} from '../../exports';
 
 export default function TeamAdminScreen({navigation}) {
   const {t} = useTranslation('settings');
@@ -49,7 +47,6 @@ export default function TeamAdminScreen({navigation}) {
   const templates = useSelector(selectTemplates);
   const members = useSelector(selectActiveMembers);
   const events = useSelector(selectEvents);
-  const [isExportOpen, setIsExportOpen] = useState(false);
   const header = <Header title={t('admin.title')} />;
 
   // Another admin can change this member's role while the screen is open.
@@ -87,7 +84,7 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('admin.templates', Mail, ROUTES.MAIL_TEMPLATES, templates.length)}
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
-        <ListRow icon={Share} title={t('admin.export')} onPress={() => setIsExportOpen(true)} />
+        {renderRow('admin.export', Share, ROUTES.EXPORT)}
         {renderRow('attendeeImport:title', Contact, ROUTES.ATTENDEE_LIST)}
         {renderRow('leads:contactSearch.title', UserRoundSearch, ROUTES.CONTACT_SEARCH)}
       </ListGroup>
@@ -104,7 +101,6 @@ export default function TeamAdminScreen({navigation}) {
         )}
         {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
       </ListGroup>
-      <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </Screen>
   );
 }

@@ -17,10 +17,10 @@ test.each([
   expect(getCurrentRoute().name).toBe(expectedRoute);
 });
 
-test('the row Export opens the export sheet', async () => {
-  await renderScreen(TeamAdminScreen);
+test('the row Export opens the export', async () => {
+  const {getCurrentRoute} = await renderScreen(TeamAdminScreen);
   await pressControl('Export');
-  expect(screen.getByRole('heading', {name: 'Export leads'})).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('Export');
 });
 
 test('shows no rows to a member', async () => {

@@ -6,22 +6,21 @@ import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl} from '../../../app/testing/userActions';
 import {eventPulled} from '../../../sync/state/leadsSlice';
 import {buildExport, listRequests, mockExportServer} from '../testing/mockExportServer';
-import ExportSheet from './ExportSheet';
+import ExportScreen from './ExportScreen';
 
 const OTHER_EVENT = {...CURRENT_EVENT, id: createUuid(), name: 'Spring Fair'};
 const CRITERION = {id: createUuid(), name: 'Budget', weight: 1};
 
-async function renderSheet(options) {
-  const onClose = jest.fn();
+async function renderExportScreen(options) {
   const ratings = [{criterionId: CRITERION.id, criterionName: CRITERION.name, stars: 3}];
   const leads = [buildLead({favorite: true}), buildLead({ratings}), buildLead({ratings})];
-  const result = await renderScreen(() => <ExportSheet isOpen onClose={onClose} />, {
+  const result = await renderScreen(ExportScreen, {
     snapshot: buildSnapshot({events: [CURRENT_EVENT, OTHER_EVENT], criteria: [CRITERION]}),
     leads,
     ...options,
   });
   mockExportServer(result.http);
-  return {...result, leads, onClose};
+  return {...result, leads};
 }
 
 async function selectOtherEvent() {
@@ -36,32 +35,32 @@ function addUnsentNote(session, lead) {
 
 describe('lead count', () => {
   test('counts all leads at first', async () => {
-    await renderSheet();
+    await renderExportScreen();
     expect(screen.getByRole('button', {name: 'Export 3 leads'})).toBeEnabled();
   });
 
   test('counts the favorites', async () => {
-    await renderSheet();
+    await renderExportScreen();
     await pressControl('Favorites', 'tab');
     expect(screen.getByRole('button', {name: 'Export 1 lead'})).toBeEnabled();
   });
 
   test('counts the leads that reach the minimum score', async () => {
-    await renderSheet();
+    await renderExportScreen();
     await pressControl('Min. score', 'tab');
     await pressControl('50+', 'radio');
     expect(screen.getByRole('button', {name: 'Export 2 leads'})).toBeEnabled();
   });
 
   test('disables the export when no lead matches', async () => {
-    await renderSheet();
+    await renderExportScreen();
     await pressControl('Min. score', 'tab');
     expect(screen.getByText(/No lead matches this filter/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Export leads'})).toBeDisabled();
   });
 
   test('pulls another event to count its leads', async () => {
-    const {session} = await renderSheet();
+    const {session} = await renderExportScreen();
     jest.spyOn(session, 'pullEvent').mockImplementation(async eventId => {
       await session.storeLeads([buildLead({eventId})]);
       session.store.dispatch(eventPulled(eventId));
@@ -72,7 +71,7 @@ describe('lead count', () => {
   });
 
   test("offers a retry when another event's leads do not load", async () => {
-    const {session} = await renderSheet();
+    const {session} = await renderExportScreen();
     jest.spyOn(session, 'pullEvent').mockResolvedValue(false);
     await selectOtherEvent();
     await pressControl(/leads didn’t load/);
@@ -80,7 +79,9 @@ describe('lead count', () => {
   });
 
   test('refuses a PDF above the lead limit', async () => {
-    await renderSheet({leads: Array.from({length: LIMITS.pdfExportLeads + 1}, () => buildLead())});
+    await renderExportScreen({
+      leads: Array.from({length: LIMITS.pdfExportLeads + 1}, () => buildLead()),
+    });
     await pressControl('PDF', 'radio');
     expect(screen.getByText(/A PDF holds up to 2,000 leads/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Export 2,001 leads'})).toBeDisabled();
@@ -89,7 +90,7 @@ describe('lead count', () => {
 
 describe('exporting', () => {
   test('requests the chosen event, format and filter', async () => {
-    const {http} = await renderSheet();
+    const {http} = await renderExportScreen();
     await pressControl('vCard', 'radio');
     await pressControl('Favorites', 'tab');
     await pressControl('Export 1 lead');
@@ -102,14 +103,14 @@ describe('exporting', () => {
   });
 
   test('closes after the share sheet', async () => {
-    const {platform, onClose} = await renderSheet();
+    const {platform, getCurrentRoute} = await renderExportScreen();
     await pressControl('Export 3 leads');
-    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(platform.share.shareFile).toHaveBeenCalledTimes(1);
   });
 
   test('shows the progress of a long export', async () => {
-    const {http} = await renderSheet();
+    const {http} = await renderExportScreen();
     http.respondTo('POST', '/exports', {data: buildExport({status: 'running', progress: 0.4})});
     await pressControl('Export 3 leads');
     const progressBar = await screen.findByRole('progressbar', {name: 'Creating the file'});
@@ -117,7 +118,7 @@ describe('exporting', () => {
   });
 
   test('returns to the form on Cancel', async () => {
-    const {http} = await renderSheet();
+    const {http} = await renderExportScreen();
     http.respondTo('POST', '/exports', {data: buildExport({status: 'queued'})});
     await pressControl('Export 3 leads');
     await pressControl('Cancel');
@@ -125,7 +126,7 @@ describe('exporting', () => {
   });
 
   test("names the server's reason for a failure and offers a retry", async () => {
-    const {http} = await renderSheet();
+    const {http} = await renderExportScreen();
     const data = buildExport({status: 'failed', errorCode: 'EXPORT_INTERRUPTED'});
     http.respondTo('POST', '/exports', {data});
     await pressControl('Export 3 leads');
@@ -134,7 +135,7 @@ describe('exporting', () => {
   });
 
   test('is disabled offline', async () => {
-    await renderSheet({isOnline: false});
+    await renderExportScreen({isOnline: false});
     expect(screen.getByText(/Exporting needs a connection/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Export 3 leads'})).toBeDisabled();
   });
@@ -142,7 +143,7 @@ describe('exporting', () => {
 
 describe('unsent changes', () => {
   test('names the leads whose changes could not be sent, and requests nothing', async () => {
-    const {session, leads, http} = await renderSheet();
+    const {session, leads, http} = await renderExportScreen();
     await addUnsentNote(session, leads[0]);
     await pressControl('Export 3 leads');
     expect(await screen.findByText(/missing from the file: Alex Probe\./)).toBeOnTheScreen();
@@ -150,7 +151,7 @@ describe('unsent changes', () => {
   });
 
   test('exports without them on request', async () => {
-    const {session, leads, platform} = await renderSheet();
+    const {session, leads, platform} = await renderExportScreen();
     await addUnsentNote(session, leads[0]);
     await pressControl('Export 3 leads');
     await pressControl('Export without them');
@@ -159,7 +160,7 @@ describe('unsent changes', () => {
 
   test("ignores another event's unsent changes", async () => {
     const otherLead = buildLead({eventId: OTHER_EVENT.id});
-    const {session, platform} = await renderSheet({leads: [buildLead(), otherLead]});
+    const {session, platform} = await renderExportScreen({leads: [buildLead(), otherLead]});
     await addUnsentNote(session, otherLead);
     await pressControl('Export 1 lead');
     await waitFor(() => expect(platform.share.shareFile).toHaveBeenCalled());
