@@ -6,6 +6,7 @@ export * from './state/leadSelectors';
 export * from './state/optOutSelectors';
 export * from './state/outboxSelectors';
 export * from './state/recoverySelectors';
+export * from './state/reportSelectors';
 export * from './state/teamSelectors';
 export {useEventGuide} from './useEventGuide';
 export {useMediaUri} from './useMediaUri';

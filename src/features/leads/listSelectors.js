@@ -1,6 +1,7 @@
 import {createLeadFilter, getSearchTexts, memoizeByLead} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  selectCompletionCheck,
   selectCriteria,
   selectEventById,
   selectEventLeads,
@@ -8,7 +9,6 @@ import {
   selectMemberId,
   selectMembers,
 } from '../../sync';
-import {selectCompletionCheck} from '../report';
 
 /** The filter that each tile of the Leads tab applies. */
 export const TILE_FILTERS = Object.freeze({

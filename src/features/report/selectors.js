@@ -1,12 +1,6 @@
-import {createLinkIndex, isReportComplete, listLinkedLeads, memoizeByLead} from '@fairjot/domain';
+import {createLinkIndex, listLinkedLeads} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectCriteria, selectEventLeads, selectEventQuestions} from '../../sync';
-
-/** `(state, eventId)`: a memoized `isReportComplete` for the event's leads. */
-export const selectCompletionCheck = createSelector(
-  [selectEventQuestions, selectCriteria],
-  (questions, criteria) => memoizeByLead(lead => isReportComplete(lead, {questions, criteria})),
-);
+import {selectEventLeads} from '../../sync';
 
 const selectLinkIndex = createSelector([selectEventLeads], createLinkIndex);
 

@@ -13,6 +13,7 @@ import {
 } from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  selectCompletionCheck,
   selectCriteria,
   selectCurrentEvent,
   selectCurrentEventId,
@@ -23,7 +24,6 @@ import {
   selectEvents,
   selectIsEventPulled,
 } from '../../../sync';
-import {selectCompletionCheck} from '../../report';
 import {selectDayNumber} from '../selectors';
 
 const selectQuestions = state => selectEventQuestions(state, selectCurrentEventId(state));
