@@ -90,7 +90,7 @@ describe('before the first sync', () => {
   test('the device and the server have upgraded each lead to the same result', () => {
     // A colleague changed `lostResponse` after the device's last pull, and only the server
     // removes a deleted account's name from its mails.
-    const deviceLeads = Object.values(selectConfirmedLeadsById(beforeSync.device)).filter(
+    const deviceLeads = [...selectConfirmedLeadsById(beforeSync.device).values()].filter(
       lead => ![leadIds.lostResponse, leadIds.ofDeletedAccount].includes(lead.id),
     );
 
@@ -110,11 +110,13 @@ describe('before the first sync', () => {
 
 describe('after the first sync', () => {
   test('the device equals the server', () => {
-    expect(selectConfirmedLeadsById(afterSync.device)).toEqual(afterSync.serverLeads);
+    expect(Object.fromEntries(selectConfirmedLeadsById(afterSync.device))).toEqual(
+      afterSync.serverLeads,
+    );
   });
 
   test("the device no longer holds a deleted account's name", () => {
-    const lead = selectConfirmedLeadsById(afterSync.device)[leadIds.ofDeletedAccount];
+    const lead = selectConfirmedLeadsById(afterSync.device).get(leadIds.ofDeletedAccount);
 
     expect(JSON.stringify(lead.sentMails)).not.toContain('Sofia Brandt');
   });

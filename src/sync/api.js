@@ -1,5 +1,5 @@
-import {expandLead} from '@fairjot/domain';
 import {createNonApiResponseError} from '../api/HttpRequestError';
+import {expandReceivedLead} from './compactForms';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
@@ -16,7 +16,7 @@ function requireProperty({data, config}, property) {
 
 /** @param {Schemas['LeadList']} body */
 function expandLeads(body) {
-  return {...body, leads: body.leads.map(expandLead)};
+  return {...body, leads: body.leads.map(expandReceivedLead)};
 }
 
 /** Resolves to a `SyncResponse` with whole leads. */

@@ -26,7 +26,11 @@ export function createDeviceModel({server, actor, choose, onSave}) {
   function storeLeads(leads) {
     const entries = leads.map(lead => [lead.id, lead]);
     confirmedLeadsById = {...confirmedLeadsById, ...Object.fromEntries(entries)};
-    const pendingLeadsById = applyPendingOperations(confirmedLeadsById, items, sender);
+    const pendingLeadsById = applyPendingOperations(
+      new Map(Object.entries(confirmedLeadsById)),
+      items,
+      sender,
+    );
     shownLeadsById = {...confirmedLeadsById, ...Object.fromEntries(pendingLeadsById)};
   }
 

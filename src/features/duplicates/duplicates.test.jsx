@@ -4,7 +4,7 @@ import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl} from '../../app/testing/userActions';
 import {withLead} from '../../components';
 import {selectCurrentLeads} from '../../sync';
-import {DuplicateCard} from '.';
+import {DuplicateCard, selectDuplicate} from '.';
 import MergeScreen from './screens/MergeScreen';
 
 const EARLIER = buildLead({title: 'Buyer', ownerId: COLLEAGUE.id});
@@ -54,4 +54,25 @@ test('keeps the choices when the merge cannot be stored', async () => {
 test('says so when the other lead is gone', async () => {
   await renderPair(MergeScreen, {leads: [LATER]});
   expect(screen.getByText('Nothing left to merge')).toBeOnTheScreen();
+});
+
+describe('after a change to the duplicate', () => {
+  async function getDuplicateAfter(changes) {
+    const {session, getState} = await renderPair(() => null);
+    selectDuplicate(getState(), LATER);
+    await session.storeLeads([{...EARLIER, ...changes, version: EARLIER.version + 1}]);
+    return selectDuplicate(getState(), LATER);
+  }
+
+  test('returns its current values', async () => {
+    expect(await getDuplicateAfter({title: 'CEO'})).toMatchObject({id: EARLIER.id, title: 'CEO'});
+  });
+
+  test.each([
+    ['is corrected to another person', {lastName: 'Muster'}],
+    ['is marked as distinct', {distinctLeadIds: [LATER.id]}],
+    ['is deleted', {deleted: true}],
+  ])('finds none when it %s', async (_description, changes) => {
+    expect(await getDuplicateAfter(changes)).toBeNull();
+  });
 });

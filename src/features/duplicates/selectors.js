@@ -4,16 +4,34 @@ import {
   getDuplicateKeys,
   memoizeByLead,
 } from '@fairjot/domain';
-import {createSelector} from '@reduxjs/toolkit';
-import {selectEventLeads} from '../../sync';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+import {selectEventLeads, selectLeadById} from '../../sync';
+
+const MAX_INDEXED_EVENT_COUNT = 5;
 
 const getCachedKeys = memoizeByLead(getDuplicateKeys);
+const getIndexedValues = lead => [lead.id, getCachedKeys(lead), lead.distinctLeadIds];
 
-const selectDuplicateIndex = createSelector([selectEventLeads], leads =>
-  createDuplicateIndex(leads, getCachedKeys),
-);
+function areIndexedAlike(leads, otherLeads) {
+  const isIndexedAlike = (lead, index) =>
+    lead === otherLeads[index] ||
+    isEqual(getIndexedValues(lead), getIndexedValues(otherLeads[index]));
+  return leads.length === otherLeads.length && leads.every(isIndexedAlike);
+}
+
+// Most changes, such as an answer or a note, keep the index. Its leads can thus be outdated.
+const getDuplicateIndex = lruMemoize(leads => createDuplicateIndex(leads, getCachedKeys), {
+  equalityCheck: areIndexedAlike,
+  maxSize: MAX_INDEXED_EVENT_COUNT,
+});
+
+const selectDuplicateIndex = createSelector([selectEventLeads], getDuplicateIndex);
 
 /** Returns another lead of the same event that is likely the same person, or null. */
 export function selectDuplicate(state, lead) {
-  return lead.deleted ? null : findDuplicate(selectDuplicateIndex(state, lead.eventId), lead);
+  const duplicate = lead.deleted
+    ? null
+    : findDuplicate(selectDuplicateIndex(state, lead.eventId), lead);
+  return duplicate && selectLeadById(state, duplicate.id);
 }

@@ -1,10 +1,10 @@
 import {getPendingAssigneeId} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectAllLeads, selectMemberId} from '../../sync';
+import {selectLeadsWithDeleted, selectMemberId} from '../../sync';
 
 /** The leads of all events on this device whose open follow-up is assigned to the member. */
 export const selectOwnFollowUpLeads = createSelector(
-  [selectAllLeads, selectMemberId],
+  [selectLeadsWithDeleted, selectMemberId],
   (leads, memberId) => leads.filter(lead => getPendingAssigneeId(lead) === memberId),
 );
 

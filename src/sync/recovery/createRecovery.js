@@ -39,8 +39,8 @@ function getPrecondition(state, {lead, ...entry}) {
   return JSON.stringify([
     selectIsAdmin(state),
     snapshot && isInSnapshot(snapshot, lead ? {event: {id: lead.eventId}} : entry),
-    leadsById[lead?.id]?.version,
-    leadsById[lead?.mergedIntoId]?.version,
+    leadsById.get(lead?.id)?.version,
+    leadsById.get(lead?.mergedIntoId)?.version,
   ]);
 }
 

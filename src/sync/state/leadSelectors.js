@@ -3,6 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectOperationItems, selectOutboxItems} from './outboxSelectors';
 import {applyPendingOperations} from './pendingOperations';
 import {selectUnrecoveredLeadIds} from './recoverySelectors';
+import {replaceSortedLeads} from './sortedLeads';
 import {selectActor, selectCurrentEventId} from './teamSelectors';
 
 /** @typedef {import('../../api/schema').components['schemas']['Lead']} Lead */
@@ -17,7 +18,7 @@ export const selectIsEventPulled = (state, eventId) => state.leads.pulledEventId
 
 /** Tells whether the server has erased the lead, or the lead that it was merged into. */
 export function selectIsLeadErased(state, leadId) {
-  const getLead = id => selectConfirmedLeadsById(state)[id];
+  const getLead = id => selectConfirmedLeadsById(state).get(id);
   return getLead(getSurvivorId(getLead, leadId))?.erased === true;
 }
 
@@ -36,7 +37,7 @@ const selectPendingLeadsById = createSelector(
 const selectLeadGetter = createSelector(
   [selectConfirmedLeadsById, selectPendingLeadsById],
   (confirmedLeadsById, pendingLeadsById) => id =>
-    pendingLeadsById.get(id) ?? confirmedLeadsById[id],
+    pendingLeadsById.get(id) ?? confirmedLeadsById.get(id),
 );
 
 /**
@@ -50,55 +51,24 @@ export function selectLeadById(state, leadId) {
   return lead && !lead.erased ? lead : null;
 }
 
-function compareNewestFirst(first, second) {
-  if (first.createdAt === second.createdAt) {
-    return first.id < second.id ? 1 : -1;
-  }
-  return first.createdAt < second.createdAt ? 1 : -1;
-}
-
 const selectEventIdArgument = (state, eventId) => eventId;
 
-export const selectConfirmedEventLeads = createSelector(
-  [selectConfirmedLeadsById, selectEventIdArgument],
-  (leadsById, eventId) =>
-    Object.values(leadsById)
-      .filter(lead => lead.eventId === eventId && !lead.erased)
-      .sort(compareNewestFirst),
-);
-
-const selectEventLeadsWithDeleted = createSelector(
-  [selectConfirmedEventLeads, selectPendingLeadsById, selectEventIdArgument],
-  (confirmedLeads, pendingLeadsById, eventId) => {
-    if (pendingLeadsById.size === 0) {
-      return confirmedLeads;
-    }
-    const pendingLeads = [...pendingLeadsById.values()].filter(
-      lead => lead.eventId === eventId && !lead.erased,
-    );
-    const otherLeads = confirmedLeads.filter(lead => !pendingLeadsById.has(lead.id));
-    return [...pendingLeads, ...otherLeads].sort(compareNewestFirst);
-  },
+/** The leads of all events on this device, soft-deleted or not, newest first. */
+export const selectLeadsWithDeleted = createSelector(
+  [state => state.leads.newestFirst, selectPendingLeadsById],
+  replaceSortedLeads,
 );
 
 /** `(state, eventId)`: the event's leads without the deleted ones, newest first. */
-export const selectEventLeads = createSelector([selectEventLeadsWithDeleted], leads =>
-  leads.filter(lead => !lead.deleted),
+export const selectEventLeads = createSelector(
+  [selectLeadsWithDeleted, selectEventIdArgument],
+  (leads, eventId) => leads.filter(lead => !lead.deleted && lead.eventId === eventId),
 );
 
 /** `(state, eventId)`: the event's soft-deleted leads. */
-export const selectDeletedEventLeads = createSelector([selectEventLeadsWithDeleted], leads =>
-  leads.filter(lead => lead.deleted),
-);
-
-/** The leads of all events on this device without the deleted ones, in no particular order. */
-export const selectAllLeads = createSelector(
-  [selectConfirmedLeadsById, selectPendingLeadsById],
-  (confirmedLeadsById, pendingLeadsById) =>
-    Object.values(confirmedLeadsById)
-      .filter(lead => !pendingLeadsById.has(lead.id))
-      .concat([...pendingLeadsById.values()])
-      .filter(lead => !lead.erased && !lead.deleted),
+export const selectDeletedEventLeads = createSelector(
+  [selectLeadsWithDeleted, selectEventIdArgument],
+  (leads, eventId) => leads.filter(lead => lead.deleted && lead.eventId === eventId),
 );
 
 export const selectCurrentLeads = state => selectEventLeads(state, selectCurrentEventId(state));

@@ -60,13 +60,13 @@ const FIELD_OPERATIONS = ['lead.update', 'answer.set', 'rating.set', 'earlierVal
  * hide the survivor's real value, and the next edit would replace that unseen.
  */
 function isWriteToMergedLead({op, leadId}, confirmedLeadsById) {
-  return FIELD_OPERATIONS.includes(op) && Boolean(confirmedLeadsById[leadId]?.mergedIntoId);
+  return FIELD_OPERATIONS.includes(op) && Boolean(confirmedLeadsById.get(leadId)?.mergedIntoId);
 }
 
 /** Returns the leads and tombstones that the operations of `items` change, by id. */
 export function applyPendingOperations(confirmedLeadsById, items, context) {
   const leadsById = new Map();
-  const getLead = id => leadsById.get(id) ?? confirmedLeadsById[id] ?? null;
+  const getLead = id => leadsById.get(id) ?? confirmedLeadsById.get(id) ?? null;
   const operations = items
     .map(item => item.operation)
     .filter(operation => !isWriteToMergedLead(operation, confirmedLeadsById));

@@ -19,7 +19,7 @@ const buildEdit = title => buildOperation('lead.update', {fields: {title}}, {lea
 
 function getShownLead(confirmedLead, operations) {
   const items = operations.map(operation => ({operation}));
-  return applyPendingOperations({[leadId]: confirmedLead}, items, OWNER).get(leadId);
+  return applyPendingOperations(new Map([[leadId, confirmedLead]]), items, OWNER).get(leadId);
 }
 
 describe('when a pull brings operations whose response was lost', () => {
@@ -47,7 +47,7 @@ describe('when a pull brings operations whose response was lost', () => {
     const edit = buildEdit('Buyer');
     const leads = [buildLead({title: 'CTO'}), commitOperation(buildLead({id: leadId}), edit)];
     const [survivor, tombstone] = commitToLeads(leads, buildMerge(...leads));
-    const leadsById = {[survivor.id]: survivor, [leadId]: tombstone};
+    const leadsById = new Map([survivor, tombstone].map(lead => [lead.id, lead]));
 
     expect(applyPendingOperations(leadsById, [{operation: edit}], OWNER).size).toBe(0);
   });

@@ -1,4 +1,5 @@
-import {compactLead, expandLead} from '@fairjot/domain';
+import {expandLead} from '@fairjot/domain';
+import {getCompactForm} from '../compactForms';
 import {getRemovedMediaIds} from '../operationRules';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
@@ -84,7 +85,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
   }
 
   async function writeLeads(leads, otherEntries) {
-    const pages = pageIndex.getChangedPages(leads.map(compactLead));
+    const pages = pageIndex.getChangedPages(leads.map(getCompactForm));
     const entries = {...pages, ...pageIndex.getFirstPagesEntries(pages), ...otherEntries};
     if (Object.keys(entries).length > 0) {
       await storage.writeEntries(entries);
@@ -95,7 +96,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
 
   /** The files of a merged-away lead stay only if its survivor is known to reference them. */
   function deleteUnreferencedFiles(changes, leadsById) {
-    const findLead = id => changes.find(({lead}) => lead.id === id)?.lead ?? leadsById[id];
+    const findLead = id => changes.find(({lead}) => lead.id === id)?.lead ?? leadsById.get(id);
     const mediaIds = changes.flatMap(({previousLead, lead}) => {
       const survivor = lead.mergedIntoId ? findLead(lead.mergedIntoId) : null;
       return getRemovedMediaIds(previousLead, survivor ?? lead);
@@ -106,7 +107,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
   async function writeNewerLeads(leads, otherEntries) {
     const leadsById = selectConfirmedLeadsById(store.getState());
     const changes = leads
-      .map(lead => ({previousLead: leadsById[lead.id] ?? null, lead}))
+      .map(lead => ({previousLead: leadsById.get(lead.id) ?? null, lead}))
       .filter(({previousLead, lead}) => !previousLead || lead.version > previousLead.version);
     // The write replaces the only record of these files, so a kill after it must not leave them.
     await deleteUnreferencedFiles(changes, leadsById);
@@ -120,7 +121,7 @@ export function createLeadCache({storage, store, mediaFiles}) {
   // After a backup restore the server's versions can be lower than the cached ones. Version 0
   // is lower than every server version, and stays on the leads that the backup does not hold.
   function resetVersions(eventId) {
-    const leads = Object.values(selectConfirmedLeadsById(store.getState()))
+    const leads = [...selectConfirmedLeadsById(store.getState()).values()]
       .filter(lead => lead.eventId === eventId)
       .map(lead => ({...lead, version: 0}));
     return writeLeads(leads);
