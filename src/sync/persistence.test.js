@@ -135,6 +135,8 @@ describe('a team snapshot of 2 MB', () => {
   const createTemplate = () => ({
     id: createUuid(),
     name: 'A',
+    language: 'en',
+    materialIds: [],
     subject: 'B',
     body: '😀ü'.repeat(3333),
   });
