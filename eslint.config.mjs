@@ -71,6 +71,7 @@ const LAYER_ORDER = [
 const FEATURE_ORDER = [
   'auth',
   'followUps',
+  'forwarding',
   'syncStatus',
   'invitation',
   'earlierValues',

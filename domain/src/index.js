@@ -6,6 +6,7 @@ export * from './attendees/badgeKeys.js';
 export * from './attendees/completeLead.js';
 export * from './attendees/expectedAttendees.js';
 export * from './attendees/matchAttendee.js';
+export * from './bulkActions.js';
 export * from './cardPhotos.js';
 export * from './color.js';
 export * from './compactLead.js';

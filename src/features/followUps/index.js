@@ -1,3 +1,4 @@
+export {default as AssignSheet} from './components/AssignSheet';
 export {default as FollowUpBadge} from './components/FollowUpBadge';
 export {default as FollowUpFields} from './components/FollowUpFields';
 export {default as FollowUpSection} from './components/FollowUpSection';

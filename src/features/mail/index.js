@@ -1,3 +1,4 @@
+export {default as BulkMailSheet} from './components/BulkMailSheet';
 export {default as MailBadges} from './components/MailBadges';
 export {default as MailComposer} from './components/MailComposer';
 export {default as MailHistorySection} from './components/MailHistorySection';

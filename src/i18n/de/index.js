@@ -11,6 +11,7 @@ import errors from './errors.json';
 import events from './events.json';
 import exportsNamespace from './exports.json';
 import followUps from './followUps.json';
+import forwarding from './forwarding.json';
 import guide from './guide.json';
 import leads from './leads.json';
 import mail from './mail.json';
@@ -35,6 +36,7 @@ export default {
   events,
   exports: exportsNamespace,
   followUps,
+  forwarding,
   guide,
   leads,
   mail,

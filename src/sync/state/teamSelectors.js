@@ -11,6 +11,7 @@ export const selectEvents = state => state.team.snapshot.events;
 export const selectCriteria = state => state.team.snapshot.criteria;
 export const selectMaterials = state => state.team.snapshot.materials;
 export const selectTemplates = state => state.team.snapshot.templates;
+export const selectRecipients = state => state.team.snapshot.recipients;
 export const selectTargets = state => state.team.snapshot.targets;
 
 export const selectIsStorageFull = state => selectHasTeam(state) && selectTeam(state).isStorageFull;

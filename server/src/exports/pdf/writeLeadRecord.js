@@ -72,6 +72,15 @@ function* writeMails(writer, lead, {materials}, formatter) {
   }
 }
 
+function listForwardRows(lead, formatter) {
+  return lead.forwards.map(
+    ({sentBy, sentAt, createdAt, recipientName, toEmail, status, message}) => [
+      formatAuthor(formatter, sentBy, sentAt ?? createdAt),
+      `${recipientName}, ${toEmail} (${formatter.labels.mailStatuses[status]})\n${message}`.trim(),
+    ],
+  );
+}
+
 function listVoiceMemoRows(lead, formatter) {
   return listAttachments(lead, 'voice').map(({createdBy, createdAt, durationSec}) => {
     const seconds = Math.round(durationSec);
@@ -121,6 +130,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   yield* writeNotes(writer, lead, formatter);
   yield* writeEarlierValues(writer, lead, formatter);
   yield* writeMails(writer, lead, report, formatter);
+  yield* writeRows(writer, labels.forwards, listForwardRows(lead, formatter));
   yield* writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
   yield* writeSignatures(writer, lead, formatter, readMedia);
   yield* writeRows(writer, labels.withdrawals, listWithdrawalRows(lead, formatter));

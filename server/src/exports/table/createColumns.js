@@ -54,6 +54,11 @@ function createConversationColumns(report, formatter) {
   ];
 }
 
+function formatForwardRecipients({forwards}) {
+  const addresses = forwards.filter(({status}) => status === 'sent').map(({toEmail}) => toEmail);
+  return [...new Set(addresses)].join('; ');
+}
+
 /** @returns {Column[]} the columns that the Excel and CSV exports share */
 export function createColumns(report, formatter) {
   const {labels, getConsent} = formatter;
@@ -130,5 +135,6 @@ export function createColumns(report, formatter) {
         lead => lead[field] && formatter.formatFieldValue(field, lead[field]),
       ),
     ),
+    ...createOptionalColumn(labels.forwardedTo, formatForwardRecipients, {width: 28}),
   ];
 }

@@ -1,5 +1,6 @@
 // A mail goes to SMTP only after its change from `queued` to `sending` has committed. Only proof
 // that SMTP did not accept it makes it `queued` again, so no replay, crash or merge sends it twice.
+import {isForward} from '@fairjot/domain';
 import {logger} from '../../config/logger.js';
 import {Material} from '../../models/index.js';
 import {composeForward} from '../forwarding/composeForward.js';
@@ -18,15 +19,11 @@ async function findMaterials(teamId, materialIds, transaction) {
   return materialIds.map(id => materials.find(material => material.id === id));
 }
 
-function isForward(lead, mail) {
-  return lead.forwards.includes(mail);
-}
-
 async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
   if (lead.deleted) {
     return 'LEAD_DELETED';
   }
-  if (isForward(lead, mail)) {
+  if (isForward(mail)) {
     return (await isForwardPermitted(teamId, mail, transaction)) ? null : 'RECIPIENT_UNAVAILABLE';
   }
   const addressHash = await hashAddress(teamId, mail.toEmail, {transaction});
@@ -57,7 +54,7 @@ async function claimMail(ids) {
       await holdMail({leadId: lead.id, mailId: mail.id}, waitReason, transaction);
       return waitReason === mail.error ? null : {error: waitReason};
     }
-    if (isForward(lead, mail)) {
+    if (isForward(mail)) {
       return {status: 'sending', error: null};
     }
     const optInSignatureId = await chooseOptInSignatureId(teamId, lead, mail, transaction);
@@ -70,7 +67,7 @@ async function claimMail(ids) {
 async function attemptDelivery(teamId, {lead, mail, materials}) {
   let message;
   try {
-    message = isForward(lead, mail)
+    message = isForward(mail)
       ? await composeForward(teamId, lead, mail)
       : await composeMessage(teamId, lead, mail, materials);
   } catch (error) {

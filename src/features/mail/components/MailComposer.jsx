@@ -1,4 +1,3 @@
-import {mergeTemplate} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,15 +7,8 @@ import {EmptyState, Screen, SectionHeader, useToast} from '../../../design-syste
 import {Mail} from '../../../design-system/icons';
 import {useConsent} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
-import {
-  selectCurrentMember,
-  selectEventById,
-  selectIsAdmin,
-  selectIsOnline,
-  selectTeam,
-  selectTemplates,
-  useSession,
-} from '../../../sync';
+import {selectIsAdmin, selectIsOnline, selectTemplates, useSession} from '../../../sync';
+import {useMailContent} from '../hooks/useMailContent';
 import {useMailSelection} from '../hooks/useMailSelection';
 import {usePersonalSentence} from '../hooks/usePersonalSentence';
 import EarlierMailNotice from './EarlierMailNotice';
@@ -32,21 +24,19 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
   const navigation = useNavigation();
   const session = useSession();
   const toast = useToast();
-  const team = useSelector(selectTeam);
   const templates = useSelector(selectTemplates);
   const isAdmin = useSelector(selectIsAdmin);
   const isOnline = useSelector(selectIsOnline);
-  const sender = useSelector(selectCurrentMember);
-  const eventName = useSelector(state => selectEventById(state, lead.eventId)?.name);
   const resentMail = lead.sentMails.find(({id}) => id === resentMailId);
   const selection = useMailSelection(lead, resentMail);
+  const createContent = useMailContent(lead.eventId, selection);
   const sentence = usePersonalSentence(lead, resentMail);
   // One id for the screen's lifetime makes a double tap queue one mail.
   const [mailId] = useState(() => createUuid());
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState(null);
   const hasOptInLink = useConsent(lead).purposes.some(({status}) => status === 'pending');
-  const {template, materials, materialIds, hasSenderCard} = selection;
+  const {template, materials, materialIds} = selection;
 
   if (templates.length === 0) {
     const openEditor = () => navigation.navigate(ROUTES.MAIL_TEMPLATE_EDITOR);
@@ -62,22 +52,8 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
     );
   }
 
-  function createContent() {
-    const personalSentence = sentence.text;
-    const merged = mergeTemplate(template, {contact: lead, sender, eventName, personalSentence});
-    return {
-      ...merged,
-      subject: merged.subject || team.name,
-      toEmail: lead.email,
-      language: template.language,
-      personalSentence,
-      hasSenderCard,
-    };
-  }
-
   async function sendMail() {
-    const {id: templateId, name: templateName} = template;
-    const payload = {mailId, templateId, templateName, materialIds, ...createContent()};
+    const payload = {...createContent(lead, sentence.text), mailId};
     setIsSending(true);
     try {
       await session.saveChanges([{op: 'mail.send', leadId: lead.id, payload}]);
@@ -121,7 +97,11 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
         <>
           <PersonalizationFields lead={lead} selection={selection} sentence={sentence} />
           <SectionHeader title={t('preview.title')} />
-          <MailPreview {...createContent()} materials={materials} hasOptInLink={hasOptInLink} />
+          <MailPreview
+            {...createContent(lead, sentence.text)}
+            materials={materials}
+            hasOptInLink={hasOptInLink}
+          />
         </>
       )}
     </Screen>

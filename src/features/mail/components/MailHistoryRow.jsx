@@ -1,15 +1,17 @@
+import {isForward} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge, Button, Row, spacing, Text} from '../../../design-system';
-import {Check, CircleAlert, Clock, RefreshCw, Send, X} from '../../../design-system/icons';
+import {Check, CircleAlert, Clock, Send, X} from '../../../design-system/icons';
 import {useMemberName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsAdmin, selectIsOnline, selectMaterials} from '../../../sync';
 import {formatFailureReason, getFailureKind} from '../formatFailure';
 import {useQueuedMailActions} from '../hooks/useQueuedMailActions';
+import {useResendAction} from '../hooks/useResendAction';
 import {selectMailOutboxItem} from '../selectors';
 
 const APPEARANCES_BY_STATUS = {
@@ -23,21 +25,17 @@ const APPEARANCES_BY_STATUS = {
 };
 
 /** Returns the `status` to show, and an optional `reason` and `action`. */
-function useMailState(lead, mail) {
+function useMailState(mail, resendAction) {
   const {t} = useTranslation('mail');
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
   const isAdmin = useSelector(selectIsAdmin);
-  const outboxItem = useSelector(state => selectMailOutboxItem(state, 'mail.send', mail.id));
+  const op = isForward(mail) ? 'mail.forward' : 'mail.send';
+  const outboxItem = useSelector(state => selectMailOutboxItem(state, op, mail.id));
   const cancellationItem = useSelector(state =>
     selectMailOutboxItem(state, 'mail.cancel', mail.id),
   );
-  const resendAction = {
-    label: t('history.resend'),
-    icon: RefreshCw,
-    onPress: () => navigation.navigate(ROUTES.SEND_MATERIAL, {leadId: lead.id, mailId: mail.id}),
-  };
 
   if (mail.status === 'failed') {
     return {
@@ -81,7 +79,8 @@ export default function MailHistoryRow({lead, mail}) {
   const {formatDateTime} = useFormatters();
   const getMemberName = useMemberName();
   const materials = useSelector(selectMaterials);
-  const {status, reason, action} = useMailState(lead, mail);
+  const {resendAction, resendSheet} = useResendAction(lead, mail);
+  const {status, reason, action} = useMailState(mail, resendAction);
   const {cancelMails} = useQueuedMailActions(lead);
   const cancelAction = {
     label: t('queued.cancel', {count: 1}),
@@ -90,9 +89,11 @@ export default function MailHistoryRow({lead, mail}) {
   };
   const actions = [action, status === 'queued' && cancelAction].filter(Boolean);
   const appearance = APPEARANCES_BY_STATUS[status];
-  const materialTitles = mail.materialIds.map(
-    id => materials.find(material => material.id === id)?.title ?? t('history.removedMaterial'),
-  );
+  const getMaterialTitle = id =>
+    materials.find(material => material.id === id)?.title ?? t('history.removedMaterial');
+  const [title, detail] = isForward(mail)
+    ? [mail.recipientName, mail.message]
+    : [mail.subject || mail.templateName, mail.materialIds.map(getMaterialTitle).join(', ')];
 
   return (
     <View style={styles.row}>
@@ -102,9 +103,9 @@ export default function MailHistoryRow({lead, mail}) {
           {getMemberName(mail.sentBy)} · {formatDateTime(mail.sentAt ?? mail.createdAt)}
         </Text>
       </Row>
-      <Text variant="bodyStrong">{mail.subject || mail.templateName}</Text>
+      <Text variant="bodyStrong">{title}</Text>
       <Text variant="bodySmall" color="textSecondary">
-        {[mail.toEmail, materialTitles.join(', ')].filter(Boolean).join('\n')}
+        {[mail.toEmail, detail].filter(Boolean).join('\n')}
       </Text>
       {reason ? (
         <Text variant="label" color={appearance.tone}>
@@ -120,6 +121,7 @@ export default function MailHistoryRow({lead, mail}) {
           {...props}
         />
       ))}
+      {resendSheet}
     </View>
   );
 }

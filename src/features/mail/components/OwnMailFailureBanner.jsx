@@ -1,4 +1,4 @@
-import {findUnresolvedMailFailure} from '@fairjot/domain';
+import {findUnresolvedMailFailure, isForward} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,8 +22,10 @@ export default function OwnMailFailureBanner() {
   const knownMailIdsRef = useRef(leads.map(getFailedMailId));
 
   function formatFailure(lead) {
-    const kind = getFailureKind(findUnresolvedMailFailure(lead));
-    return t(`failure.${kind}.own`, {name: getLeadName(lead)});
+    const mail = findUnresolvedMailFailure(lead);
+    const kind = getFailureKind(mail);
+    const key = isForward(mail) ? `forwarding:history.${kind}` : `failure.${kind}.own`;
+    return t(key, {name: getLeadName(lead)});
   }
 
   useEffect(() => {

@@ -1,4 +1,3 @@
-import {findBrokenPlaceholders} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -9,6 +8,7 @@ import {useConsent} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectIsOnline} from '../../../sync';
+import {getTemplateNotice} from '../getTemplateNotice';
 
 /** Returns the Banner props of the reason why the lead cannot be mailed, or null. */
 function useBlockingNotice(lead, template) {
@@ -29,12 +29,7 @@ function useBlockingNotice(lead, template) {
   if (consent.status === 'optedOut') {
     return {tone: 'danger', icon: MailX, message: t('history.reasons.OPTED_OUT')};
   }
-  if (!template) {
-    return {tone: 'warning', message: t('compose.templateDeleted')};
-  }
-  // Format version 1 accepted such templates.
-  const [brokenText] = findBrokenPlaceholders(`${template.subject}\n${template.body}`);
-  return brokenText ? {tone: 'danger', message: t('compose.templateBroken', {brokenText})} : null;
+  return getTemplateNotice(t, template);
 }
 
 /** `renderButtons` receives the Send button, and can put others beside it. */

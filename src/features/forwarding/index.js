@@ -1,0 +1,2 @@
+export {default as ForwardSheet} from './components/ForwardSheet';
+export {selectCanForward} from './selectors';
