@@ -85,6 +85,8 @@ const FEATURE_ORDER = [
   'mail',
   'report',
   'branding',
+  'retention',
+  'integrations',
   'settings',
   'events',
   'guide',

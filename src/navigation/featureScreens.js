@@ -5,10 +5,12 @@ import {conversationScreens} from '../features/conversation/screens';
 import {duplicatesScreens} from '../features/duplicates/screens';
 import {exportsScreens} from '../features/exports/screens';
 import {guideScreens} from '../features/guide/screens';
+import {integrationsScreens} from '../features/integrations/screens';
 import {leadsScreens} from '../features/leads/screens';
 import {mailScreens} from '../features/mail/screens';
 import {materialsScreens} from '../features/materials/screens';
 import {reportScreens} from '../features/report/screens';
+import {retentionScreens} from '../features/retention/screens';
 import {scanScreens} from '../features/scan/screens';
 import {settingsScreens} from '../features/settings/screens';
 import {syncStatusScreens} from '../features/syncStatus/screens';
@@ -23,10 +25,12 @@ export const featureScreens = [
   ...duplicatesScreens,
   ...exportsScreens,
   ...guideScreens,
+  ...integrationsScreens,
   ...leadsScreens,
   ...mailScreens,
   ...materialsScreens,
   ...reportScreens,
+  ...retentionScreens,
   ...scanScreens,
   ...settingsScreens,
   ...syncStatusScreens,

@@ -48,6 +48,8 @@ export const ROUTES = Object.freeze({
   TARGETS: 'Targets', // {metric?}
   TEAM_ADMIN: 'TeamAdmin',
   TEAM_NAME: 'TeamName',
+  RETENTION: 'Retention',
+  API_TOKENS: 'ApiTokens',
   BRANDING: 'Branding',
   EXPORT: 'Export',
   CRM_COLUMNS: 'CrmColumns', // {eventId}

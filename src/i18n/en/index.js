@@ -13,10 +13,12 @@ import exportsNamespace from './exports.json';
 import followUps from './followUps.json';
 import forwarding from './forwarding.json';
 import guide from './guide.json';
+import integrations from './integrations.json';
 import leads from './leads.json';
 import mail from './mail.json';
 import materials from './materials.json';
 import report from './report.json';
+import retention from './retention.json';
 import scan from './scan.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -38,10 +40,12 @@ export default {
   followUps,
   forwarding,
   guide,
+  integrations,
   leads,
   mail,
   materials,
   report,
+  retention,
   scan,
   settings,
   sync,

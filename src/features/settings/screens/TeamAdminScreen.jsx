@@ -10,10 +10,12 @@ import {
 } from '../../../design-system';
 import {
   Building2,
+  CalendarClock,
   CalendarDays,
   Eye,
   ClipboardList,
   Contact,
+  KeyRound,
   ListChecks,
   Lock,
   Mail,
@@ -37,6 +39,7 @@ import {
   selectTeam,
   selectTemplates,
 } from '../../../sync';
+import {useRetentionTexts} from '../../retention';
 
 export default function TeamAdminScreen({navigation}) {
   const {t} = useTranslation('settings');
@@ -47,6 +50,7 @@ export default function TeamAdminScreen({navigation}) {
   const templates = useSelector(selectTemplates);
   const members = useSelector(selectActiveMembers);
   const events = useSelector(selectEvents);
+  const {formatPeriod} = useRetentionTexts();
   const header = <Header title={t('admin.title')} />;
 
   // Another admin can change this member's role while the screen is open.
@@ -86,7 +90,14 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
         {renderRow('admin.export', Share, ROUTES.EXPORT)}
         {renderRow('attendeeImport:title', Contact, ROUTES.ATTENDEE_LIST)}
+        {renderRow('integrations:title', KeyRound, ROUTES.API_TOKENS)}
         {renderRow('leads:contactSearch.title', UserRoundSearch, ROUTES.CONTACT_SEARCH)}
+        {renderRow(
+          'retention:title',
+          CalendarClock,
+          ROUTES.RETENTION,
+          formatPeriod(team.retentionDays),
+        )}
       </ListGroup>
       <SectionHeader title={t('tabs.team')} />
       <ListGroup>

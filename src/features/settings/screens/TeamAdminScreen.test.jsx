@@ -11,6 +11,8 @@ test.each([
   [/^Rating criteria/, ROUTES.CRITERIA_EDITOR],
   [/^Email templates/, ROUTES.MAIL_TEMPLATES],
   [/^Consent/, ROUTES.CONSENT_EDITOR],
+  [/^API tokens/, ROUTES.API_TOKENS],
+  [/^Retention/, ROUTES.RETENTION],
 ])('the row %s opens %s', async (name, expectedRoute) => {
   const {getCurrentRoute} = await renderScreen(TeamAdminScreen);
   await pressControl(name);

@@ -1,0 +1,1 @@
+export {useRetentionTexts} from './useRetentionTexts';
