@@ -1,4 +1,5 @@
 import {createConversationScreens, VISITOR, VISITOR_NAME} from './support/conversation.mjs';
+import {createTranslator} from './support/createTranslator.mjs';
 import {expect, test} from './support/fixtures.mjs';
 import {overrideLeads} from './support/overrideLeads.mjs';
 import {setUpReport} from './support/report.mjs';
@@ -60,8 +61,10 @@ test('guided report: at most 32 taps lead from the Scan tab to the sent mail', a
   await getButton('next').click();
   await getButton('report:consent.ask').click();
   await screens.drawSignature();
-  await getButton('conversation:signature.save').click();
-  await getButton('done').click();
+  // The card is German, and so is the visitor's screen.
+  for (const key of ['conversation:signature.save', 'done']) {
+    await page.getByRole('button', {name: createTranslator('de')(key), exact: true}).click();
+  }
   await getCheckbox(material.title).click();
   await getButton('send').click();
 

@@ -64,7 +64,7 @@ describe('a scan that matches', () => {
   test('records a filled field that the member clears', async () => {
     const saveLead = await renderScan(NAME);
 
-    await typeText('Title', '');
+    await typeText('Job title', '');
 
     expect(await saveLead()).toMatchObject({title: '', fieldWrites: {title: expect.anything()}});
   });
