@@ -1,5 +1,5 @@
 import {listPendingCardPhotos, setCardPhotoStatus} from './cardPhotos.js';
-import {CODE_FIELDS, hasIdentity, PERSON_FIELDS} from './contact.js';
+import {CODE_FIELDS, CONTACT_FIELDS, hasIdentity, PERSON_FIELDS} from './contact.js';
 import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
 import {getFieldValue, getLastWrite, writeField} from './leadFields.js';
 import {foldAccents} from './text.js';
@@ -50,11 +50,20 @@ function isSimilarText(firstText, secondText) {
   return getKey(firstText) === getKey(secondText);
 }
 
-/** An unmarked field follows the lead's review state. */
+function isServerValue(lead, field) {
+  return lead[field] !== '' && getLastWrite(lead, field).memberId === null;
+}
+
+/**
+ * An unmarked field follows the lead's review state. It stays once a visitor list has completed
+ * the lead, since another badge code would then mix two people.
+ */
 function isUnreviewedValue(lead, field) {
-  return UNMARKED_FIELDS.includes(field)
-    ? lead[field] !== '' && !lead.isReviewed && getLastWrite(lead, field).memberId === null
-    : lead.recognizedFields.includes(field);
+  if (!UNMARKED_FIELDS.includes(field)) {
+    return lead.recognizedFields.includes(field);
+  }
+  const isFromList = name => isServerValue(lead, name) && !lead.recognizedFields.includes(name);
+  return !lead.isReviewed && isServerValue(lead, field) && !CONTACT_FIELDS.some(isFromList);
 }
 
 /** Any photo fills an untouched empty field. The primary one also replaces unreviewed values. */

@@ -115,6 +115,12 @@ test('returns each list of a merged lead', () => {
   expect(lists.map(name => server.lead[name].length)).toEqual(lists.map(name => lead[name].length));
 });
 
+test('returns a lead that has only a badge code', () => {
+  const server = restoreServer(null);
+  server.receiveCopy(commitRecognition(buildScan(), {badgeCode: '4711'}));
+  expect(server.lead).toMatchObject({badgeCode: '4711', lastName: ''});
+});
+
 describe('copies of different age', () => {
   const backup = buildLead({title: 'Buyer'});
   const olderCopy = addNote(edit(backup, {title: 'CTO'}), 'Typo');

@@ -2,7 +2,9 @@ import {CARD_ASPECT_RATIO} from '../../design-system';
 
 const FRAME_WIDTH_FRACTION = 0.88;
 // Leaves the top of the view to the header, and its bottom to the hint and the shutter.
-const FRAME_HEIGHT_FRACTION = 0.44;
+const FRAME_HEIGHT_FRACTION = 0.4;
+// A view that leaves this much above and below the frame allows a taller one.
+const CONTROLS_HEIGHT = 200;
 
 // In frame widths. The margin keeps a card or badge whole that overlaps the frame.
 const CROP_WIDTH = 1.12;
@@ -10,8 +12,9 @@ const CROP_HEIGHT = 1.2;
 
 /** The frame is as wide as a card needs. It is square where it fits, for an upright badge. */
 export function getFrameSize(viewSize) {
-  const maxHeight = viewSize.height * FRAME_HEIGHT_FRACTION;
-  const width = Math.min(viewSize.width * FRAME_WIDTH_FRACTION, maxHeight * CARD_ASPECT_RATIO);
+  const cardHeight = viewSize.height * FRAME_HEIGHT_FRACTION;
+  const width = Math.min(viewSize.width * FRAME_WIDTH_FRACTION, cardHeight * CARD_ASPECT_RATIO);
+  const maxHeight = Math.max(cardHeight, viewSize.height - 2 * CONTROLS_HEIGHT);
   return {width, height: Math.min(width, maxHeight)};
 }
 

@@ -16,8 +16,11 @@ test('leaves out the sides of a photo that is wider than the view', () => {
   expect(crop.x).toBeCloseTo(0.171, 3);
 });
 
-test('keeps the frame clear of the controls in a landscape view', () => {
-  expect(getFrameSize({width: 1100, height: 800}).height).toBeCloseTo(352);
+test.each([
+  ['a landscape view', {width: 1100, height: 800}, 400],
+  ['a small phone', {width: 320, height: 550}, 220],
+])('keeps the frame clear of the controls on %s', (name, view, expectedHeight) => {
+  expect(getFrameSize(view).height).toBeCloseTo(expectedHeight);
 });
 
 test('makes the frame square on a phone, for an upright badge', () => {

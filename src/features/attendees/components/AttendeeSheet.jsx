@@ -34,7 +34,7 @@ function StartLeadButton({catalog, attendee, onCreated}) {
       setIsSaving(false);
       return;
     }
-    showSuccess(t('leads:form.saved'), {isAtTop: true});
+    showSuccess(t('leads:form.saved'));
     onCreated(leadId);
   }
 
