@@ -39,6 +39,7 @@ test('double opt-in: the email purpose counts once the visitor has confirmed it'
   await getRow(t('settings:admin.consent')).click();
   await page.getByRole('switch', {name: t('consent:editor.doubleOptIn')}).click();
   await getButton('save').click();
+  await getButton('save').waitFor({state: 'hidden'});
   await getButton('back').click();
   await device.openTab('leads');
 

@@ -31,7 +31,7 @@ export function readOptIn(lead, mailId, getOptOutTime) {
   const signature = listAttachments(lead, 'signature').find(
     ({id}) => id === mail?.optInSignatureId,
   );
-  if (!signature || lead.deleted) {
+  if (!signature?.purposes || lead.deleted) {
     return {status: 'void', purposeTexts: []};
   }
   function listConfirmedPurposes(leadState) {

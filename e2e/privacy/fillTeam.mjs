@@ -38,6 +38,10 @@ async function addConversation(team, lead) {
     content: SAMPLE_LOGO.content,
     consentTextSnapshot: MARKERS.consentText,
     signerName: MARKERS.signerName,
+    language: 'en',
+    purposes: [{id: randomUUID(), channel: 'email', name: MARKERS.purposeName, text: MARKERS.purposeText, isTicked: true}],
+    privacyUrl: `https://example.com/${MARKERS.privacyLink}`,
+    isDoubleOptIn: true,
   });
 }
 
@@ -79,6 +83,14 @@ async function sendMail(team, lead, expectedStatus) {
       async () => (await readLead(team, lead.id)).sentMails.find(({id}) => id === mailId).status,
     )
     .toBe(expectedStatus);
+}
+
+async function confirmAndWithdraw(stack, team, lead) {
+  const mail = await createInbox(stack.inboxUrl).waitForMail(lead.email);
+  const [link] = mail.text.match(/http\S+\/mail\/opt-in\/[\w.-]+/);
+  expect((await fetch(link, {method: 'POST'})).status).toBe(200);
+  const withdrawal = {withdrawalId: randomUUID(), purposeIds: null, signatureIds: []};
+  await team.admin.api.applyOperation(lead, 'consent.withdraw', withdrawal);
 }
 
 async function optOut(stack, team, email) {
@@ -135,6 +147,7 @@ export async function fillTeam(stack, team) {
   await addConflict(team, lead);
   await scanCard(team);
   await sendMail(team, lead, 'sent');
+  await confirmAndWithdraw(stack, team, lead);
   await optOut(stack, team, lead.email);
   await sendMail(team, lead, 'failed');
   await readFeed(stack, team);

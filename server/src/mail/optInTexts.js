@@ -1,7 +1,7 @@
 const ENGLISH_TEXTS = {
   confirm: 'Confirm consent',
   request: teamName =>
-    `You agreed at our stand to receive emails from ${teamName}. Please confirm this. Otherwise, you need not do anything.`,
+    `You agreed at our stand to receive emails from ${teamName}. This applies only once you confirm it.`,
   pages: {
     unconfirmed: teamName => ({
       title: 'Please confirm your consent',
@@ -22,7 +22,7 @@ const ENGLISH_TEXTS = {
 const GERMAN_TEXTS = {
   confirm: 'Einwilligung bestätigen',
   request: teamName =>
-    `Sie haben an unserem Stand eingewilligt, E-Mails von ${teamName} zu erhalten. Bitte bestätigen Sie das. Andernfalls müssen Sie nichts tun.`,
+    `Sie haben an unserem Stand eingewilligt, E-Mails von ${teamName} zu erhalten. Das gilt erst, wenn Sie es bestätigen.`,
   pages: {
     unconfirmed: teamName => ({
       title: 'Bitte bestätigen Sie Ihre Einwilligung',

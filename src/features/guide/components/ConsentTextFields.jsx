@@ -42,7 +42,7 @@ export default function ConsentTextFields({form}) {
             label={t(`editor.textIn.${language}`)}
             placeholder={t('editor.notOffered')}
             onChangeText={revalidateForm}
-            inputStyle={texts[language] !== '' && styles.input}
+            inputStyle={texts[language] === '' ? styles.emptyInput : styles.input}
           />
           {texts[language] === '' ? (
             <Chip
@@ -62,5 +62,6 @@ export default function ConsentTextFields({form}) {
 
 const styles = StyleSheet.create({
   input: {minHeight: 140},
+  emptyInput: {minHeight: 68},
   suggestion: {alignSelf: 'flex-start'},
 });

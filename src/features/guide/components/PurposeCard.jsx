@@ -40,5 +40,5 @@ export default function PurposeCard({control, index, channel, languages, onChang
 
 const styles = StyleSheet.create({
   card: {padding: spacing.md},
-  input: {minHeight: 68},
+  input: {minHeight: 92},
 });

@@ -46,6 +46,12 @@ test("requires a purpose's wording in each offered language", async () => {
   expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
 });
 
+test('refuses two purposes with one name', async () => {
+  await renderEditor(ConsentEditorScreen, {team: {consentPurposes: [PURPOSE, {...PURPOSE, id: randomUUID()}]}});
+  await pressControl('Save');
+  expect(screen.getByText('Another purpose has this name.')).toBeOnTheScreen();
+});
+
 test('removes a purpose', async () => {
   const {getLastBody} = await renderWithPurpose();
   await pressControl(/^Remove/);
@@ -58,7 +64,7 @@ test.each([
   ['Asks for something new', false],
 ])('after "%s", a reworded purpose keeps its id: %s', async (choice, isSameId) => {
   const {getLastBody} = await renderWithPurpose();
-  await fillFields({'English box': 'Acme and its partners may email me'});
+  await fillFields({'English wording': 'Acme and its partners may email me'});
   await pressControl('Save');
   await pressControl(choice, 'radio');
   await pressControl('Confirm and save');

@@ -58,7 +58,7 @@ export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNot
 }
 
 const styles = StyleSheet.create({
-  card: {maxHeight: '54%', overflow: 'hidden'},
+  card: {flexShrink: 1, maxHeight: '54%', overflow: 'hidden'},
   content: {paddingHorizontal: spacing.lg},
   text: {paddingVertical: spacing.md},
   purposes: {paddingVertical: spacing.xs},

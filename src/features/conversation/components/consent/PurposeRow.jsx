@@ -11,12 +11,13 @@ const TONES_BY_STATUS = {
   signed: 'success',
   withdrawn: 'danger',
 };
+const TIME_PROPERTIES_BY_STATUS = {signed: 'signedAt', granted: 'confirmedAt', withdrawn: 'withdrawnAt'};
 
 /** `reading` is one of `readConsent`'s purposes, or has their `status` and times. */
 export default function PurposeRow({label, reading}) {
   const {t} = useTranslation('consent');
   const {formatDateTime} = useFormatters();
-  const timeProperty = ['withdrawnAt', 'confirmedAt', 'signedAt'].find(name => reading[name]);
+  const timeProperty = TIME_PROPERTIES_BY_STATUS[reading.status];
   return (
     <View accessible style={styles.purpose}>
       <Row isWrapping style={styles.titleLine}>
@@ -25,7 +26,7 @@ export default function PurposeRow({label, reading}) {
         </Text>
         <Badge tone={TONES_BY_STATUS[reading.status]} label={t(`statuses.${reading.status}`)} />
       </Row>
-      {timeProperty && (
+      {reading[timeProperty] && (
         <Text variant="caption" color="textSecondary">
           {t(`status.${timeProperty}`, {time: formatDateTime(reading[timeProperty])})}
         </Text>
@@ -35,7 +36,7 @@ export default function PurposeRow({label, reading}) {
 }
 
 const styles = StyleSheet.create({
-  purpose: {gap: spacing.xxs},
+  purpose: {gap: spacing.xxs, paddingVertical: spacing.xs},
   titleLine: {justifyContent: 'space-between'},
   label: {flexShrink: 1},
 });

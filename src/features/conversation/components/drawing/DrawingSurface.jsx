@@ -8,6 +8,7 @@ import {Eraser, Pencil, RotateCcw} from '../../../../design-system/icons';
 // The pad is white in both themes, as the saved PNG is.
 const INK_COLOR = '#12131C';
 const HINT_COLOR = '#6B7085';
+const MIN_CARD_HEIGHT = 164;
 const TOOL_ICONS = {pen: Pencil, eraser: Eraser};
 
 /** The pad with its tools. `drawing` comes from `useDrawing`, and `caption` goes under the pad. */
@@ -68,7 +69,7 @@ export default function DrawingSurface({drawing, label, hint, caption, onClear})
 }
 
 const styles = StyleSheet.create({
-  card: {flex: 1, overflow: 'hidden'},
+  card: {flex: 1, minHeight: MIN_CARD_HEIGHT, overflow: 'hidden'},
   viewport: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
   hint: {padding: spacing.lg, pointerEvents: 'none'},
   tools: {justifyContent: 'space-between', marginTop: -spacing.xs, marginBottom: spacing.sm},
