@@ -43,3 +43,12 @@ test("export of one contact's data", async ({team, openDevice, saveScreenshot}) 
   await openLeadDataSheet(device, 'Jana Köhler');
   await saveScreenshot(device.page, 'exports-lead-data');
 });
+
+test('summary for management', async ({demoTeam, openDevice, saveScreenshot}) => {
+  const device = await openDevice(demoTeam.admin);
+  const {page, t} = device;
+  await openExportScreen(device);
+  await page.getByRole('radio', {name: 'PDF'}).click();
+  await page.getByRole('tab', {name: t('exports:formats.summary.content')}).click();
+  await saveScreenshot(page, 'exports-summary');
+});

@@ -6,6 +6,7 @@ import {
   Pressable,
   radius,
   Row,
+  SegmentedControl,
   spacing,
   Text,
   useTheme,
@@ -28,14 +29,18 @@ const ICONS_BY_FORMAT = {
   crm: Database,
 };
 
+// These share the PDF tile.
+const PDF_FORMATS = ['pdf', 'summary'];
+
 export default function FormatPicker({value, onChange}) {
   const {t} = useTranslation('exports');
   const {colors} = useTheme();
+  const isPdf = PDF_FORMATS.includes(value);
   return (
     <Field hint={t(`formats.${value}.description`)}>
       <Row role="radiogroup" aria-label={t('format')} align="stretch" gap="xs">
         {Object.entries(ICONS_BY_FORMAT).map(([format, Icon]) => {
-          const isSelected = format === value;
+          const isSelected = format === (isPdf ? 'pdf' : value);
           const foreground = isSelected ? colors.primaryText : colors.textSecondary;
           const tileColors = {
             backgroundColor: isSelected ? colors.primaryTint : colors.surface,
@@ -63,11 +68,24 @@ export default function FormatPicker({value, onChange}) {
           );
         })}
       </Row>
+      {isPdf && (
+        <SegmentedControl
+          style={styles.pdfContent}
+          label={t('pdfContent')}
+          options={PDF_FORMATS.map(format => ({
+            value: format,
+            label: t(`formats.${format}.content`),
+          }))}
+          value={value}
+          onChange={onChange}
+        />
+      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  pdfContent: {marginTop: spacing.xs},
   tile: {
     flex: 1,
     minHeight: 76,

@@ -48,6 +48,7 @@ export default function ExportScreen({navigation}) {
     format: crmSettings ? 'crm' : 'xls',
   });
   const isCrm = options.format === 'crm';
+  const isSummary = options.format === 'summary';
   const isMailed = options.delivery === 'email';
   const count = useExportLeadCount(options);
   const crmPreview = useCrmPreview(options);
@@ -75,18 +76,25 @@ export default function ExportScreen({navigation}) {
     setOptions({...options, ...changes});
   }
 
+  // A summary counts all leads.
+  function changeFormat(format) {
+    changeOptions({format, ...(format === 'summary' && {filter: 'all'})});
+  }
+
   const leadCount = isCrm ? (scopePreview?.exportableCount ?? null) : count.leadCount;
   const isCounting = isCrm ? crmPreview.isLoading : leadCount === null && !count.hasCountFailed;
   const isOverLimit = options.format === 'pdf' && leadCount > LIMITS.pdfExportLeads;
   const labelValues = {count: leadCount, formattedCount: formatNumber(leadCount ?? 0)};
   const downloadLabel = leadCount ? t('action', labelValues) : t('actionWithoutCount');
+  const leadsLabel = isMailed && leadCount ? t('delivery.action', labelValues) : downloadLabel;
+  const summaryLabel = t(isMailed ? 'delivery.summaryAction' : 'summaryAction');
   const isLocked = exportRun.isBusy || exportRun.run.step === 'unconfirmed';
 
   const footer = (
     <ExportActions
       exportRun={exportRun}
       icon={isMailed ? Mail : Share}
-      label={isMailed && leadCount ? t('delivery.action', labelValues) : downloadLabel}
+      label={isSummary ? summaryLabel : leadsLabel}
       isDisabled={!leadCount || isOverLimit}
       isLoading={isCounting && isOnline}
     />
@@ -98,12 +106,12 @@ export default function ExportScreen({navigation}) {
           value={options.eventId}
           onChange={eventId => changeOptions({eventId, ...DEFAULT_SCOPE})}
         />
-        <FormatPicker value={options.format} onChange={format => changeOptions({format})} />
+        <FormatPicker value={options.format} onChange={changeFormat} />
         {isCrm && <CrmSettingsRow eventId={options.eventId} />}
         {isCrm && crmSettings && (
           <CrmScopePicker options={options} crmPreview={crmPreview} onChange={changeOptions} />
         )}
-        <FilterPicker options={options} onChange={changeOptions} />
+        {!isSummary && <FilterPicker options={options} onChange={changeOptions} />}
         {scopePreview && <CrmNotices eventId={options.eventId} scopePreview={scopePreview} />}
         {!isCrm && leadCount === 0 && (
           <Banner tone="neutral" message={t(options.filter === 'all' ? 'noLeads' : 'noMatches')} />

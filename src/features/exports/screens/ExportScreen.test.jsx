@@ -166,3 +166,29 @@ describe('unsent changes', () => {
     await waitFor(() => expect(platform.share.shareFile).toHaveBeenCalled());
   });
 });
+
+describe('the summary for management', () => {
+  async function chooseSummary() {
+    await pressControl('PDF', 'radio');
+    await pressControl('Summary', 'tab');
+  }
+
+  test('is requested for all leads, whatever filter was chosen', async () => {
+    const {http} = await renderExportScreen();
+    await pressControl('Favorites', 'tab');
+    await chooseSummary();
+
+    await pressControl('Export the summary');
+
+    const request = http.requests.find(({method}) => method === 'POST');
+    expect(request.body).toMatchObject({format: 'summary', filter: 'all'});
+  });
+
+  test('offers no filter', async () => {
+    await renderExportScreen();
+
+    await chooseSummary();
+
+    expect(screen.queryByRole('tab', {name: 'Favorites'})).not.toBeOnTheScreen();
+  });
+});

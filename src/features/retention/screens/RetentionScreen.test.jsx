@@ -97,7 +97,7 @@ test('offers no period while offline', async () => {
   await renderScreen(RetentionScreen, {isOnline: false});
 
   expect(await screen.findByRole('heading', {name: 'Offline'})).toBeOnTheScreen();
-  expect(screen.queryByText('Retention period')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^Retention period/})).not.toBeOnTheScreen();
 });
 
 test('loads the counts again after a failure', async () => {
@@ -108,5 +108,5 @@ test('loads the counts again after a failure', async () => {
 
   await pressControl('Try again');
 
-  expect(await screen.findByText('Retention period')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: /^Retention period/})).toBeOnTheScreen();
 });
