@@ -1,14 +1,13 @@
-import {stat} from '@dr.pogodin/react-native-fs';
+import {moveFile, stat} from '@dr.pogodin/react-native-fs';
 import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {convertUriToPath} from './fileUris';
+import {convertPathToUri, convertUriToPath} from './fileUris';
+import {createTemporaryPath} from './temporaryFiles';
 
 // Android re-encodes one photo after the other, which bounds the memory of decoding it later and
 // turns HEIC into JPEG. iOS would re-encode all at once, so it hands over the files as they are.
 const ANDROID_ENCODING = {maxWidth: 4096, maxHeight: 4096, quality: 0.95};
-const DEFAULT_PDF_NAME = 'document.pdf';
-const DEFAULT_TABLE_NAME = 'list';
 
 async function pickDocuments(options) {
   try {
@@ -22,7 +21,8 @@ async function pickDocuments(options) {
 }
 
 /** The picked URI is a content:// URI on Android and short-lived on iOS. */
-async function copyDocument({uri, name}, defaultName) {
+async function copyDocument({uri, name}, extension) {
+  const defaultName = `document.${extension}`;
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: defaultName}],
     destination: 'cachesDirectory',
@@ -30,9 +30,12 @@ async function copyDocument({uri, name}, defaultName) {
   if (copy.status !== 'success') {
     throw new Error(`Copying the picked document failed: ${copy.copyError}`);
   }
+  // The next launch empties the temporary directory, which on iOS is not the caches directory.
+  const path = createTemporaryPath(extension);
+  await moveFile(convertUriToPath(copy.localUri), path);
   // Cloud providers may report no size before the copy.
-  const {size} = await stat(convertUriToPath(copy.localUri));
-  return {uri: copy.localUri, name: name ?? defaultName, sizeBytes: size};
+  const {size} = await stat(path);
+  return {uri: convertPathToUri(path), name: name ?? defaultName, sizeBytes: size};
 }
 
 export const pickers = {
@@ -55,12 +58,12 @@ export const pickers = {
 
   async pickPdfs() {
     const documents = await pickDocuments({type: [types.pdf], allowMultiSelection: true});
-    return Promise.all(documents.map(document => copyDocument(document, DEFAULT_PDF_NAME)));
+    return Promise.all(documents.map(document => copyDocument(document, 'pdf')));
   },
 
   /** Offers every file, because Android's providers report many different types for a CSV file. */
   async pickTable() {
     const [document] = await pickDocuments({type: [types.allFiles]});
-    return document ? copyDocument(document, DEFAULT_TABLE_NAME) : null;
+    return document ? copyDocument(document, 'table') : null;
   },
 };
