@@ -64,7 +64,7 @@ async function downloadFile(files, url, path, onProgress) {
 /**
  * Waits for `createdExport`, downloads it and opens the share sheet. Whatever the outcome, it then
  * deletes the download and the server's copy, since both hold contact data. Resolves to the
- * finished export, or to null if the user has dismissed the share sheet.
+ * finished export with `isDeliveryUnknown`, or to null if the user has dismissed the share sheet.
  *
  * @param {{signal: AbortSignal, onProgress: (progress: {step: string, fraction: number}) => void}} options
  */
@@ -77,7 +77,7 @@ export async function shareExport({session, platform}, createdExport, options) {
     const uri = await downloadFile(files, url, `${directory}/${fileName}`, options.onProgress);
     throwIfAborted(options.signal);
     const isShared = await share.shareFile({uri, fileName, mimeType});
-    return isShared ? finishedExport : null;
+    return isShared === false ? null : {...finishedExport, isDeliveryUnknown: isShared === null};
   } finally {
     discardExport(session.api, createdExport);
     await files.deleteDirectory(directory);

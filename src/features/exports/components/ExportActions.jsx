@@ -47,6 +47,15 @@ export default function ExportActions({
     const onCancel = run.step === 'confirming' ? undefined : cancelRun;
     return <ExportProgress step={run.step} fraction={run.fraction} onCancel={onCancel} />;
   }
+  if (run.step === 'deliveryUnknown') {
+    return (
+      <>
+        <Banner tone="neutral" message={t('crm.deliveryQuestion')} />
+        <Button label={t('crm.confirm')} onPress={run.confirm} />
+        <Button variant="secondary" label={t('crm.notDelivered')} onPress={cancelRun} />
+      </>
+    );
+  }
   if (run.step === 'unconfirmed') {
     return (
       <>

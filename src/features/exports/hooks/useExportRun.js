@@ -6,15 +6,16 @@ import {shareExport, waitForMailedExport} from '../shareExport';
 
 /**
  * @typedef {object} ExportRun
- * @property {'idle' | 'syncing' | 'unsent' | 'queued' | 'running' | 'downloading' | 'confirming' | 'unconfirmed' | 'failed'} step
+ * @property {'idle' | 'syncing' | 'unsent' | 'queued' | 'running' | 'downloading' | 'deliveryUnknown' | 'confirming' | 'unconfirmed' | 'failed'} step
  * @property {number} [fraction] the progress of the step
  * @property {object[]} [unsentLeads] with step `unsent`
+ * @property {() => void} [confirm] with step `deliveryUnknown`
  * @property {() => void} [retry] with step `unconfirmed`
  * @property {Error} [error] with step `failed`
  */
 
 const IDLE_RUN = {step: 'idle'};
-const WAITING_STEPS = ['idle', 'unsent', 'unconfirmed', 'failed'];
+const WAITING_STEPS = ['idle', 'unsent', 'deliveryUnknown', 'unconfirmed', 'failed'];
 
 /**
  * Runs one export at a time, from sending this device's changes to the share sheet. Unmounting
@@ -93,7 +94,9 @@ export function useExportRun({
         await createExport(),
         options,
       );
-      if (finishedExport) {
+      if (finishedExport?.isDeliveryUnknown && confirmDelivery) {
+        updateRun({step: 'deliveryUnknown', confirm: () => finishRun(finishedExport, signal)});
+      } else if (finishedExport) {
         await finishRun(finishedExport, signal);
       } else {
         updateRun(IDLE_RUN);

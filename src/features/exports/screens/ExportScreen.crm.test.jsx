@@ -119,6 +119,17 @@ describe('the marks', () => {
     expect(listConfirmations(http)).toEqual([]);
   });
 
+  test.each([
+    ['Mark as exported', 1],
+    ['Not sent', 0],
+  ])('follow the answer "%s" when the system reports no outcome', async (answer, expectedCount) => {
+    const {http, platform} = await renderExportScreen();
+    platform.share.shareFile.mockResolvedValue(null);
+    await pressControl('Export 3 leads');
+    await pressControl(answer);
+    expect(listConfirmations(http)).toHaveLength(expectedCount);
+  });
+
   test('can be retried without a second file', async () => {
     const {http, platform, getCurrentRoute} = await renderExportScreen();
     http.respondTo('PUT', '/crm-exports/', buildErrorResponse(500, 'INTERNAL_ERROR'));

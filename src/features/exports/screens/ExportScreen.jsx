@@ -88,7 +88,8 @@ export default function ExportScreen({navigation}) {
   const downloadLabel = leadCount ? t('action', labelValues) : t('actionWithoutCount');
   const leadsLabel = isMailed && leadCount ? t('delivery.action', labelValues) : downloadLabel;
   const summaryLabel = t(isMailed ? 'delivery.summaryAction' : 'summaryAction');
-  const isLocked = exportRun.isBusy || exportRun.run.step === 'unconfirmed';
+  const isLocked =
+    exportRun.isBusy || ['deliveryUnknown', 'unconfirmed'].includes(exportRun.run.step);
 
   const footer = (
     <ExportActions
