@@ -27,6 +27,9 @@ const MAIL = {
   templateName: 'Thank you',
   materialIds: [],
   toEmail: 'alex@probe.example',
+  language: 'de',
+  hasSenderCard: true,
+  personalSentence: 'Hello',
   subject: 'Thank you',
   body: 'Hello',
 };
@@ -61,6 +64,7 @@ function restoreServer(backup) {
 function buildWorkedLead(scan) {
   let lead = commitRecognition(scan, {lastName: 'Probe', title: 'CEO', phone: '202-555-0142 x11'});
   lead = commitUpdate(edit(lead, {city: 'Köln'}, OWNER), {city: 'Bonn'}, COLLEAGUE);
+  lead = edit(lead, {salutation: 'ms', academicTitle: 'Dr.', language: 'de'});
   lead = edit(lead, {nextStep: 'Call', assigneeId: COLLEAGUE.memberId, favorite: true});
   lead = commit(addNote(lead, 'Quote', COLLEAGUE), 'answer.set', ANSWER, COLLEAGUE);
   lead = commit(lead, 'rating.set', {criterionId: randomUUID(), criterionName: 'Need', stars: 4});

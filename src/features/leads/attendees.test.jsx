@@ -52,7 +52,7 @@ describe('a scan that matches', () => {
   test('names the filled fields', async () => {
     await renderScan(NAME);
 
-    expect(screen.getByText('Filled in from the list: Title, Email')).toBeOnTheScreen();
+    expect(screen.getByText('Filled in from the list: Job title, Email')).toBeOnTheScreen();
   });
 
   test("keeps the card's values", async () => {

@@ -4,7 +4,14 @@ import {renderScreen} from '../../../app/testing/renderScreen';
 import {selectLeadById} from '../../../sync';
 
 export const BUDGET = {id: createUuid(), name: 'Budget', weight: 1};
-const TEMPLATE = {id: createUuid(), name: 'Thank you', subject: 'Thanks', body: 'Hello'};
+const TEMPLATE = {
+  id: createUuid(),
+  name: 'Thank you',
+  subject: 'Thanks',
+  body: 'Hello',
+  language: 'en',
+  materialIds: [],
+};
 
 /**
  * Renders a screen of one lead, in a team that uses every stage but the questions. `lead` and
