@@ -63,7 +63,7 @@ test('double opt-in: the email purpose counts once the visitor has confirmed it'
 
   await expect(mailPage.getByRole('heading', {name: 'Vielen Dank'})).toBeVisible();
   await expect(getStatusCard()).toContainText(/Email\s*Granted\s*Confirmed \d/);
-  expect(await exportCsv(team)).toMatch(/,Granted,\d{4}-\d\d-\d\d \d\d:\d\d,,Declined,/);
+  expect(await exportCsv(team)).toMatch(/"Granted","\d{4}-\d\d-\d\d \d\d:\d\d",,"Declined"/);
 });
 
 test('a withdrawal that is recorded offline reaches the team and keeps the proof', async ({

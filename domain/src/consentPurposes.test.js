@@ -89,21 +89,28 @@ test('keeps a purpose that the team has removed', () => {
 test('refuses a change to the ticks of a stored signature', () => {
   const lead = signAt(11, buildVisitor(), []);
   const [signature] = lead.attachments;
-  const payload = {...signature, attachmentId: signature.id, ...createConsentSnapshot(TEAM, 'en', [EMAIL.id])};
+  const payload = {
+    ...signature,
+    attachmentId: signature.id,
+    ...createConsentSnapshot(TEAM, 'en', [EMAIL.id]),
+  };
   expect(() => commitAt(12, lead, 'attachment.add', payload)).toThrow('cannot change');
 });
 
-test.each([{text: ''}, {channel: 'fax'}, {isTicked: 'yes'}])('refuses a purpose with %j', change => {
-  const snapshot = createConsentSnapshot(TEAM, 'en', []);
-  const operation = buildOperation('attachment.add', {
-    attachmentId: randomUUID(),
-    kind: 'signature',
-    signerName: '',
-    ...snapshot,
-    purposes: [{...snapshot.purposes[0], ...change}],
-  });
-  expect(() => validateOperation(operation)).toThrow('"purposes"');
-});
+test.each([{text: ''}, {channel: 'fax'}, {isTicked: 'yes'}])(
+  'refuses a purpose with %j',
+  change => {
+    const snapshot = createConsentSnapshot(TEAM, 'en', []);
+    const operation = buildOperation('attachment.add', {
+      attachmentId: randomUUID(),
+      kind: 'signature',
+      signerName: '',
+      ...snapshot,
+      purposes: [{...snapshot.purposes[0], ...change}],
+    });
+    expect(() => validateOperation(operation)).toThrow('"purposes"');
+  },
+);
 
 describe('a withdrawal', () => {
   const signedLead = signAt(12, buildVisitor(), [EMAIL, PHONE]);

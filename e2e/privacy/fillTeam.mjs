@@ -39,7 +39,15 @@ async function addConversation(team, lead) {
     consentTextSnapshot: MARKERS.consentText,
     signerName: MARKERS.signerName,
     language: 'en',
-    purposes: [{id: randomUUID(), channel: 'email', name: MARKERS.purposeName, text: MARKERS.purposeText, isTicked: true}],
+    purposes: [
+      {
+        id: randomUUID(),
+        channel: 'email',
+        name: MARKERS.purposeName,
+        text: MARKERS.purposeText,
+        isTicked: true,
+      },
+    ],
     privacyUrl: `https://example.com/${MARKERS.privacyLink}`,
     isDoubleOptIn: true,
   });

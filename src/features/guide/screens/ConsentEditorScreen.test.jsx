@@ -47,7 +47,9 @@ test("requires a purpose's wording in each offered language", async () => {
 });
 
 test('refuses two purposes with one name', async () => {
-  await renderEditor(ConsentEditorScreen, {team: {consentPurposes: [PURPOSE, {...PURPOSE, id: randomUUID()}]}});
+  await renderEditor(ConsentEditorScreen, {
+    team: {consentPurposes: [PURPOSE, {...PURPOSE, id: randomUUID()}]},
+  });
   await pressControl('Save');
   expect(screen.getByText('Another purpose has this name.')).toBeOnTheScreen();
 });

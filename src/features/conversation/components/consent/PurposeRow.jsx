@@ -11,7 +11,11 @@ const TONES_BY_STATUS = {
   signed: 'success',
   withdrawn: 'danger',
 };
-const TIME_PROPERTIES_BY_STATUS = {signed: 'signedAt', granted: 'confirmedAt', withdrawn: 'withdrawnAt'};
+const TIME_PROPERTIES_BY_STATUS = {
+  signed: 'signedAt',
+  granted: 'confirmedAt',
+  withdrawn: 'withdrawnAt',
+};
 
 /** `reading` is one of `readConsent`'s purposes, or has their `status` and times. */
 export default function PurposeRow({label, reading}) {
