@@ -51,6 +51,7 @@ export function createFakePlatform({permissions = {}, ...memoryOptions} = {}) {
     share: {
       shareFile: jest.fn(async () => true),
       deleteSharedFiles: createAsyncMock(),
+      shareTextFile: createAsyncMock(),
       shareText: createAsyncMock(),
       openUrl: createAsyncMock(),
     },

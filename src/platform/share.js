@@ -1,4 +1,4 @@
-import {copyFile, exists, unlink} from '@dr.pogodin/react-native-fs';
+import {copyFile, exists, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {Linking, Share as TextShare} from 'react-native';
 import FileShare from 'react-native-share';
 import {convertPathToUri, convertUriToPath} from './fileUris';
@@ -6,24 +6,32 @@ import {createTemporaryDirectory} from './temporaryFiles';
 
 const sharedDirectories = new Set();
 
+/**
+ * The receiver sees the name on disk, and Android's file provider exposes only the cache directory.
+ * The file stays until the next launch because the receiver may read it late.
+ */
+async function shareTemporaryFile({fileName, mimeType}, createFile) {
+  const directory = await createTemporaryDirectory();
+  sharedDirectories.add(directory);
+  const path = `${directory}/${fileName.replace(/[/\\:*?"<>|]/g, '-')}`;
+  await createFile(path);
+  const {success} = await FileShare.open({
+    url: convertPathToUri(path),
+    type: mimeType,
+    failOnCancel: false,
+  });
+  return success;
+}
+
 export const share = {
   /** Resolves to false if the user has dismissed the share sheet. */
-  async shareFile({uri, fileName, mimeType}) {
-    // The receiver sees the name on disk, and Android's file provider exposes only the cache
-    // directory. The copy stays until the next launch because the receiver may read it late.
-    const directory = await createTemporaryDirectory();
-    sharedDirectories.add(directory);
-    const path = `${directory}/${fileName.replace(/[/\\:*?"<>|]/g, '-')}`;
-    await copyFile(convertUriToPath(uri), path);
-    const {success} = await FileShare.open({
-      url: convertPathToUri(path),
-      type: mimeType,
-      failOnCancel: false,
-    });
-    return success;
-  },
+  shareFile: ({uri, ...file}) =>
+    shareTemporaryFile(file, path => copyFile(convertUriToPath(uri), path)),
 
-  /** Deletes the copies that `shareFile` has made since the launch. */
+  shareTextFile: ({text, ...file}) =>
+    shareTemporaryFile(file, path => writeFile(path, text, 'utf8')),
+
+  /** Deletes the files that were shared since the launch. */
   async deleteSharedFiles() {
     for (const directory of [...sharedDirectories]) {
       // The system may have emptied the cache directory.

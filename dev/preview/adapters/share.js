@@ -5,6 +5,8 @@ export const share = {
     Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
     return true;
   },
+  shareTextFile: ({text, fileName, mimeType}) =>
+    share.shareFile({uri: URL.createObjectURL(new Blob([text], {type: mimeType})), fileName}),
   // A download leaves no copy in the app.
   async deleteSharedFiles() {},
   shareText: async text => showSystemNotice(`The phone shares: ${text}`),

@@ -23,7 +23,15 @@ const DRAW_DISTANCE_SCROLLED = 250;
 const getLeadId = lead => lead.id;
 
 /** One event's rows, and the sheets of their swipe actions. Other props go to the FlashList. */
-export default function LeadList({eventId, leads, search, now, isReviewList, ...listProps}) {
+export default function LeadList({
+  eventId,
+  leads,
+  search,
+  now,
+  isReviewList,
+  selection,
+  ...listProps
+}) {
   const {t} = useTranslation('leads');
   // The lead id outlives `name`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState({name: null, leadId: null});
@@ -57,6 +65,8 @@ export default function LeadList({eventId, leads, search, now, isReviewList, ...
       isComplete={isComplete}
       favoriteLabel={favoriteLabel}
       onOpen={openLead}
+      isChecked={selection.checkedIds?.has(item.id)}
+      onToggle={selection.toggleLead}
     />
   );
 

@@ -1,4 +1,4 @@
-import {canDeleteLead, LIMITS} from '@fairjot/domain';
+import {canDeleteLead, hasName, LIMITS} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,8 +6,10 @@ import {useSelector} from 'react-redux';
 import {ActionSheet, IconButton} from '../../../design-system';
 import {
   Camera,
+  Contact,
   Ellipsis,
   FileDown,
+  Forward,
   ImagePlus,
   ShieldX,
   Signature,
@@ -17,6 +19,8 @@ import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectActor} from '../../../sync';
 import {useLeadDataExport} from '../../exports';
+import {ForwardSheet, selectCanForward} from '../../forwarding';
+import {useShareContact} from '../hooks/useShareContact';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import EraseLeadSheet from './EraseLeadSheet';
 
@@ -27,11 +31,26 @@ export default function LeadMenu({lead}) {
   const actor = useSelector(selectActor);
   const name = useLeadName()(lead);
   const {startExport, exportSheet} = useLeadDataExport(lead);
+  const canForward = useSelector(selectCanForward);
+  const shareContact = useShareContact(lead);
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const isDeletable = canDeleteLead(lead, actor);
+  const isShareable = !lead.deleted && hasName(lead);
 
   const actions = [
+    isShareable &&
+      canForward && {
+        label: t('forwarding:menu'),
+        icon: Forward,
+        onPress: () => setSheetName('forward'),
+      },
+    isShareable && {
+      label: t('forwarding:share.menu'),
+      description: t('forwarding:share.hint'),
+      icon: Contact,
+      onPress: shareContact,
+    },
     !lead.deleted && {
       label: t(lead.cardImageId && !lead.badgeCode ? 'menu.retakeCard' : 'menu.addCard'),
       icon: Camera,
@@ -92,6 +111,7 @@ export default function LeadMenu({lead}) {
         onDeleted={() => navigation.goBack()}
       />
       <EraseLeadSheet lead={lead} isOpen={sheetName === 'erase'} onClose={closeSheet} />
+      <ForwardSheet leads={[lead]} isOpen={sheetName === 'forward'} onClose={closeSheet} />
       {exportSheet}
     </>
   );

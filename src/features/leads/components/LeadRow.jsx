@@ -5,24 +5,44 @@ import {Pressable, spacing, SwipeRow, useTheme} from '../../../design-system';
 import {LeadSelectionContext} from '../LeadSelectionContext';
 import LeadRowContent from './LeadRowContent';
 
-/** The functions take the lead. Other props go to LeadRowContent. */
-function LeadRow({lead, isFirst, isLast, getSwipeActions, onOpen, ...contentProps}) {
+const CHECKBOX_PROPS = {role: 'checkbox', haptic: 'selection', isRepeatable: true};
+
+/**
+ * The functions take the lead. `isChecked` is undefined while the selection is off. Other props go
+ * to LeadRowContent.
+ */
+function LeadRow({
+  lead,
+  isFirst,
+  isLast,
+  getSwipeActions,
+  isChecked,
+  onOpen,
+  onToggle,
+  ...contentProps
+}) {
   const {colors} = useTheme();
   const isSelected = useContext(LeadSelectionContext)?.leadId === lead.id;
+  const isSelecting = isChecked !== undefined;
   return (
-    <SwipeRow itemId={lead.id} actions={getSwipeActions(lead)} style={styles.row}>
+    <SwipeRow
+      itemId={lead.id}
+      actions={isSelecting ? [] : getSwipeActions(lead)}
+      style={styles.row}>
       {isRevealed => (
         <GroupedRowSurface
           isFirst={isFirst}
           isLast={isLast}
-          style={isSelected && {backgroundColor: colors.neutralTint}}>
+          style={(isChecked ?? isSelected) && {backgroundColor: colors.neutralTint}}>
           <Pressable
             pressedScale={0.99}
             isDisabled={isRevealed}
             disabledOpacity={1}
-            onPress={() => onOpen(lead)}
+            {...(isSelecting && {...CHECKBOX_PROPS, 'aria-checked': isChecked})}
+            onPress={() => (isSelecting ? onToggle(lead) : onOpen(lead))}
+            onLongPress={() => onToggle(lead)}
             style={styles.content}>
-            <LeadRowContent lead={lead} {...contentProps} />
+            <LeadRowContent lead={lead} isChecked={isChecked} {...contentProps} />
           </Pressable>
         </GroupedRowSurface>
       )}

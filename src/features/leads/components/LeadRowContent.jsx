@@ -7,6 +7,7 @@ import {CardThumbnail} from '../../../components';
 import {Avatar, spacing, Text, useTheme} from '../../../design-system';
 import {Star} from '../../../design-system/icons';
 import {selectEventQuestions} from '../../../sync';
+import CheckMark from '../multiSelection/CheckMark';
 import LeadRowBadges from './LeadRowBadges';
 import RecognitionLine from './RecognitionLine';
 
@@ -54,18 +55,20 @@ export default function LeadRowContent({
   getName,
   getByline,
   isComplete,
+  isChecked,
   favoriteLabel,
 }) {
   const name = getName(lead);
   const isUnnamed = getDisplayName(lead) === '';
+  const picture = isUnnamed ? (
+    <CardThumbnail lead={lead} width={AVATAR_SIZE} height={AVATAR_SIZE} />
+  ) : (
+    <Avatar name={name} size={AVATAR_SIZE} />
+  );
 
   return (
     <>
-      {isUnnamed ? (
-        <CardThumbnail lead={lead} width={AVATAR_SIZE} height={AVATAR_SIZE} />
-      ) : (
-        <Avatar name={name} size={AVATAR_SIZE} />
-      )}
+      {isChecked === undefined ? picture : <CheckMark isChecked={isChecked} size={AVATAR_SIZE} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>

@@ -28,12 +28,18 @@ import LeadsPlaceholder from '../components/LeadsPlaceholder';
 import NoMatchingLeads from '../components/NoMatchingLeads';
 import SortButton from '../components/SortButton';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
+import SelectButton from '../multiSelection/SelectButton';
+import SelectionActions from '../multiSelection/SelectionActions';
+import SelectionHeader from '../multiSelection/SelectionHeader';
+import {useMultiSelection} from '../multiSelection/useMultiSelection';
 
-function Results({eventId, filters, sortOrder}) {
+function ResultsScreen({title, eventId, filters}) {
   const {t} = useTranslation('leads');
   const {refreshControl} = useRefresh();
   const now = useCurrentTime();
   const [query, setQuery] = useState('');
+  const [sortOrder, setSortOrder] = useState('newest');
+  const selection = useMultiSelection();
   const eventName = useSelector(state => selectEventById(state, eventId)?.name);
   const {filteredCount, visibleLeads, search} = useVisibleLeads(eventId, {
     query,
@@ -42,27 +48,52 @@ function Results({eventId, filters, sortOrder}) {
   });
 
   if (filteredCount === 0) {
-    return <EmptyState icon={SearchX} title={t('list.noResultsTitle')} message={eventName} />;
+    return (
+      <Screen header={<Header title={title} />}>
+        <EmptyState icon={SearchX} title={t('list.noResultsTitle')} message={eventName} />
+      </Screen>
+    );
   }
+
+  const selectionProps = selection.checkedIds && {eventId, selection, visibleLeads};
+  const actions = (
+    <>
+      <SelectButton onPress={selection.startSelection} />
+      <SortButton sortOrder={sortOrder} onChange={setSortOrder} />
+    </>
+  );
   return (
-    <LeadList
-      // The key returns to the first row when the order changes.
-      key={sortOrder}
-      eventId={eventId}
-      leads={visibleLeads}
-      search={search}
-      now={now}
-      refreshControl={refreshControl}
-      ListHeaderComponent={
-        <View style={styles.controls}>
-          <LeadSearchBar leadCount={filteredCount} query={query} onChange={setQuery} />
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {eventName}
-          </Text>
-        </View>
+    <Screen
+      header={
+        selectionProps ? (
+          <SelectionHeader {...selectionProps} />
+        ) : (
+          <Header title={title} actions={actions} />
+        )
       }
-      ListEmptyComponent={<NoMatchingLeads onShowAll={() => setQuery('')} />}
-    />
+      footer={selectionProps && <SelectionActions {...selectionProps} />}
+      isScrollable={false}
+      isPadded={false}>
+      <LeadList
+        // The key returns to the first row when the order changes.
+        key={sortOrder}
+        eventId={eventId}
+        leads={visibleLeads}
+        search={search}
+        now={now}
+        selection={selection}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <View style={styles.controls}>
+            <LeadSearchBar leadCount={filteredCount} query={query} onChange={setQuery} />
+            <Text variant="label" color="textSecondary" numberOfLines={1}>
+              {eventName}
+            </Text>
+          </View>
+        }
+        ListEmptyComponent={<NoMatchingLeads onShowAll={() => setQuery('')} />}
+      />
+    </Screen>
   );
 }
 
@@ -75,7 +106,6 @@ export default function FilteredLeadsScreen({route}) {
   const isPulled = useSelector(state => selectIsEventPulled(state, eventId));
   const isOnline = useSelector(selectIsOnline);
   const guide = useEventGuide(eventId);
-  const [sortOrder, setSortOrder] = useState('newest');
 
   useEffect(() => {
     session.pullEvent(eventId);
@@ -102,15 +132,7 @@ export default function FilteredLeadsScreen({route}) {
     );
   }
 
-  const sortButton = <SortButton sortOrder={sortOrder} onChange={setSortOrder} />;
-  return (
-    <Screen
-      header={<Header title={title} actions={sortButton} />}
-      isScrollable={false}
-      isPadded={false}>
-      <Results eventId={eventId} filters={filters} sortOrder={sortOrder} />
-    </Screen>
-  );
+  return <ResultsScreen title={title} eventId={eventId} filters={filters} />;
 }
 
 const styles = StyleSheet.create({

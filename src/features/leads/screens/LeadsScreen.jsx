@@ -21,6 +21,9 @@ import NoMatchingLeads from '../components/NoMatchingLeads';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
 import {selectTileCounts, TILE_FILTERS} from '../listSelectors';
+import SelectionActions from '../multiSelection/SelectionActions';
+import SelectionHeader from '../multiSelection/SelectionHeader';
+import {useMultiSelection} from '../multiSelection/useMultiSelection';
 
 // The list header renders on every keystroke and filter change. This part skips that render.
 const Notices = memo(function Notices() {
@@ -53,6 +56,7 @@ function EventLeads({event, navigation, route}) {
   const {leadCount, visibleLeads, search} = useVisibleLeads(event.id, {query, filters, sortOrder});
   const isLoading = useSelector(selectAreLeadsLoading);
   const selectedTile = findSelectedTile(filters);
+  const selection = useMultiSelection();
 
   const resetList = useCallback(newFilters => {
     setQuery('');
@@ -79,6 +83,7 @@ function EventLeads({event, navigation, route}) {
       now={now}
       sortOrder={sortOrder}
       onSortOrderChange={changeSortOrder}
+      onSelect={leadCount > 0 && selection.startSelection}
     />
   );
   const tiles = (
@@ -97,8 +102,13 @@ function EventLeads({event, navigation, route}) {
     );
   }
 
+  const selectionProps = selection.checkedIds && {eventId: event.id, selection, visibleLeads};
   return (
-    <Screen header={header} isScrollable={false} isPadded={false}>
+    <Screen
+      header={selectionProps ? <SelectionHeader {...selectionProps} /> : header}
+      footer={selectionProps && <SelectionActions {...selectionProps} />}
+      isScrollable={false}
+      isPadded={false}>
       <LeadList
         ref={listRef}
         eventId={event.id}
@@ -106,6 +116,7 @@ function EventLeads({event, navigation, route}) {
         search={search}
         now={now}
         isReviewList={filters.toReview}
+        selection={selection}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.controls}>
