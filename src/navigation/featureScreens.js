@@ -4,6 +4,7 @@ import {brandingScreens} from '../features/branding/screens';
 import {conversationScreens} from '../features/conversation/screens';
 import {duplicatesScreens} from '../features/duplicates/screens';
 import {exportsScreens} from '../features/exports/screens';
+import {forwardingScreens} from '../features/forwarding/screens';
 import {guideScreens} from '../features/guide/screens';
 import {integrationsScreens} from '../features/integrations/screens';
 import {leadsScreens} from '../features/leads/screens';
@@ -24,6 +25,7 @@ export const featureScreens = [
   ...conversationScreens,
   ...duplicatesScreens,
   ...exportsScreens,
+  ...forwardingScreens,
   ...guideScreens,
   ...integrationsScreens,
   ...leadsScreens,

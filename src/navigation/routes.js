@@ -42,6 +42,7 @@ export const ROUTES = Object.freeze({
   PROFILE: 'Profile',
   MY_CARD: 'MyCard',
   ACCOUNT_EMAIL: 'AccountEmail',
+  NOTIFICATIONS: 'Notifications',
   CHANGE_PASSWORD: 'ChangePassword',
   MEMBER_FIGURES: 'MemberFigures',
   MEMBERS: 'Members',
@@ -62,4 +63,6 @@ export const ROUTES = Object.freeze({
   MAIL_TEMPLATES: 'MailTemplates',
   MAIL_TEMPLATE_EDITOR: 'MailTemplateEditor', // {templateId?}
   MAIL_FOOTER: 'MailFooter',
+  RECIPIENTS: 'Recipients',
+  RECIPIENT_EDIT: 'RecipientEdit', // {recipientId?}
 });

@@ -31,7 +31,7 @@ test.each([true, false])('tells whether the file was shared: %s', async success 
 test('shares a text as a file', async () => {
   await share.shareTextFile({text: 'BEGIN:VCARD', fileName: 'Probe.vcf', mimeType: 'text/vcard'});
   const {url} = FileShare.open.mock.lastCall[0];
-  expect(entries.get(url.replace('file://', ''))).toBe('BEGIN:VCARD');
+  expect(entries.get(url.replace('file://', '')).toString()).toBe('BEGIN:VCARD');
 });
 
 test('does not treat a dismissed share sheet as a failure', async () => {

@@ -61,6 +61,14 @@ function restoreServer(backup) {
   return server;
 }
 
+const FORWARD = {
+  mailId: randomUUID(),
+  recipientId: randomUUID(),
+  recipientName: 'Kim Vertrieb',
+  toEmail: 'kim@probe.example',
+  message: 'Please call',
+};
+
 function buildWorkedLead(scan) {
   let lead = commitRecognition(scan, {lastName: 'Probe', title: 'CEO', phone: '202-555-0142 x11'});
   lead = commitUpdate(edit(lead, {city: 'Köln'}, OWNER), {city: 'Bonn'}, COLLEAGUE);
@@ -77,6 +85,7 @@ function buildWorkedLead(scan) {
   });
   lead = commit(lead, 'duplicate.dismiss', {otherLeadId: randomUUID()});
   lead = updateSentMail(commit(lead, 'mail.send', MAIL), MAIL.mailId, {status: 'sent'});
+  lead = updateSentMail(commit(lead, 'mail.forward', FORWARD), FORWARD.mailId, {status: 'sent'});
   return commit({...lead, uploadedMediaIds: [scan.cardImageId]}, 'lead.delete');
 }
 

@@ -21,3 +21,8 @@ export async function requestEmailConfirmation(session, body) {
 export function confirmEmail(session, code) {
   return session.saveTeamChange(session.api.post('/account/email/confirm', {code}));
 }
+
+/** @param {Operations['updateNotifications']['requestBody']['content']['application/json']} settings */
+export function saveNotifications(session, settings) {
+  return session.saveTeamChange(session.api.patch('/account/notifications', settings));
+}

@@ -21,7 +21,7 @@ function renderLead(lead = buildLead(), snapshotParts) {
 }
 
 async function chooseMenuAction(name) {
-  await pressControl('More');
+  await pressControl('More actions');
   await pressControl(name);
 }
 
@@ -44,7 +44,7 @@ describe('forwarding', () => {
   ])('is not offered in a team with %s', async (_name, recipients) => {
     await renderLead(buildLead(), {recipients});
 
-    await pressControl('More');
+    await pressControl('More actions');
 
     expect(screen.queryByRole('button', {name: /Forward/})).toBeNull();
   });

@@ -6,6 +6,7 @@ import {usePlatform, usePreferences} from '../../../contexts';
 import {LargeHeader, ListGroup, ListRow, Screen, SectionHeader, Text} from '../../../design-system';
 import {
   ArchiveRestore,
+  Bell,
   CalendarDays,
   IdCard,
   KeyRound,
@@ -83,6 +84,11 @@ export default function SettingsScreen({navigation}) {
           title={t('email.title')}
           value={t(member.isEmailConfirmed ? 'email.confirmed.label' : 'email.unconfirmed.label')}
           onPress={() => navigation.navigate(ROUTES.ACCOUNT_EMAIL)}
+        />
+        <ListRow
+          icon={Bell}
+          title={t('notifications.title')}
+          onPress={() => navigation.navigate(ROUTES.NOTIFICATIONS)}
         />
         <ListRow
           icon={KeyRound}

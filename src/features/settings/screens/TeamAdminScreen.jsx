@@ -13,6 +13,7 @@ import {
   CalendarClock,
   CalendarDays,
   Eye,
+  Forward,
   ClipboardList,
   Contact,
   KeyRound,
@@ -87,6 +88,7 @@ export default function TeamAdminScreen({navigation}) {
         {renderRow('report:setup.title', ClipboardList, ROUTES.REPORT_STAGES)}
         {renderRow('admin.templates', Mail, ROUTES.MAIL_TEMPLATES, templates.length)}
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
+        {renderRow('forwarding:recipients.title', Forward, ROUTES.RECIPIENTS)}
         {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
         {renderRow('admin.export', Share, ROUTES.EXPORT)}
         {renderRow('attendeeImport:title', Contact, ROUTES.ATTENDEE_LIST)}
