@@ -16,12 +16,14 @@ module.exports = {
         team_id uuid NOT NULL,
         received_at timestamptz NOT NULL,
         address_hash text,
-        badge_hashes text[] NOT NULL,
+        badge_hash text,
+        second_badge_hash text,
         document bytea NOT NULL,
         PRIMARY KEY (event_id, id)
       );
       CREATE INDEX attendees_address_hash ON attendees (address_hash);
-      CREATE INDEX attendees_badge_hashes ON attendees USING gin (badge_hashes);
+      CREATE INDEX attendees_badge_hash ON attendees (badge_hash);
+      CREATE INDEX attendees_second_badge_hash ON attendees (second_badge_hash);
       CREATE INDEX attendees_received_at ON attendees (team_id, received_at);
     `);
   },

@@ -34,7 +34,7 @@ paths:
       summary: Add a CSV or .xlsx file's people to the list, and complete the leads with their badges
       description: >-
         A repeated request changes nothing. Errors: 413 FILE_TOO_LARGE, 409 LIST_CHANGED, and 422
-        NOT_A_TABLE, LEGACY_WORKBOOK, WORKBOOK_TOO_LARGE, UNCLOSED_QUOTE, NO_ROWS, TOO_MANY_ROWS,
+        NOT_A_TABLE, LEGACY_WORKBOOK, TOO_MANY_CELLS, UNCLOSED_QUOTE, NO_ROWS, TOO_MANY_ROWS,
         TOO_MANY_COLUMNS or TOO_MANY_ATTENDEES.
       x-access: admin
       requestBody: {$ref: '#/components/requestBodies/AttendeeFile'}

@@ -16,7 +16,9 @@ const PLACEHOLDER = /^(?:[-–—?.]{1,3}|#?[nN]\/[aA]|#NV|NULL|k\. ?A\.|0\.0\.0
 const TEXT_GUARD = /^="(.*)"$|^'(?=[=+@\d-])/;
 const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const NUMBER_FIELDS = ['phone', 'mobile', 'badgeCode', 'secondBadgeCode', 'customerNumber'];
-const PLAIN_FIELDS = [...new Set([...CONTACT_FIELDS, ...NUMBER_FIELDS, 'accountOwner'])];
+const PLAIN_FIELDS = [
+  ...new Set([...CONTACT_FIELDS, ...NUMBER_FIELDS, 'academicTitle', 'accountOwner']),
+];
 const CANCELLED_STATUS =
   /^(?:not attending|refunded|cancell?ed|declined|expired|deleted|storniert|(?:rück)?erstattet|abgesagt|absage|abgelaufen|nimmt nicht teil)$/i;
 const LANGUAGES = {de: /^(?:de(?:[-_].+)?|deutsch|german)$/i, en: /^(?:en(?:[-_].+)?|englisc?h)$/i};
@@ -26,9 +28,9 @@ const GERMANY = /^(?:de?|deu|deutschland|germany)$/i;
 
 function readCells(cells, mapping) {
   const texts = {};
-  for (const [field, index] of Object.entries(mapping)) {
+  for (const field of Object.keys(mapping)) {
     const normalize = field === 'note' ? normalizeParagraphs : normalizeLine;
-    const text = normalize(cells[index] ?? '').replace(TEXT_GUARD, '$1');
+    const text = normalize(cells[mapping[field]] ?? '').replace(TEXT_GUARD, '$1');
     if (text !== '' && !PLACEHOLDER.test(text)) {
       texts[field] = text;
     }
@@ -70,7 +72,7 @@ function getValueError(field, text) {
 
 function readPlainFields(texts, addWarning) {
   const values = {};
-  for (const field of [...PLAIN_FIELDS, 'academicTitle'].filter(name => texts[name])) {
+  for (const field of PLAIN_FIELDS.filter(name => texts[name])) {
     const error = getValueError(field, texts[field]);
     values[field] = error ? '' : normalizeContactField(getRuleField(field), texts[field]);
     if (error) {
@@ -117,21 +119,26 @@ function hasName({lastName = '', company = ''}) {
  * is doubtful: `{code, field, text}`.
  */
 export function parseRow(cells, mapping, parseMeeting) {
-  const cellTexts = readCells(cells, mapping);
-  if (CANCELLED_STATUS.test(cellTexts.status ?? '')) {
+  const texts = readCells(cells, mapping);
+  if (CANCELLED_STATUS.test(texts.status ?? '')) {
     return {skipReason: 'CANCELLED'};
   }
-  const texts = {...cellTexts, ...readName(cellTexts), ...readAddress(cellTexts)};
+  // Object spread would double the time per row.
+  Object.assign(texts, readName(texts), readAddress(texts));
   const warnings = [];
   const addWarning = (code, field) => warnings.push({code, field, text: texts[field]});
-  const values = {
-    ...readPlainFields(texts, addWarning),
-    ...readMeeting(texts, parseMeeting, addWarning),
-    salutation: texts.salutation,
-    language: Object.keys(LANGUAGES).find(code => LANGUAGES[code].test(texts.language ?? '')),
-    note: readNote(texts, addWarning),
-  };
-  const fields = ATTENDEE_FIELDS.filter(field => values[field]);
-  const attendee = Object.fromEntries(fields.map(field => [field, values[field]]));
+  const values = Object.assign(
+    readPlainFields(texts, addWarning),
+    readMeeting(texts, parseMeeting, addWarning),
+    {
+      salutation: texts.salutation,
+      language: Object.keys(LANGUAGES).find(code => LANGUAGES[code].test(texts.language ?? '')),
+      note: readNote(texts, addWarning),
+    },
+  );
+  const attendee = {};
+  for (const field of ATTENDEE_FIELDS.filter(name => values[name])) {
+    attendee[field] = values[field];
+  }
   return hasName(attendee) ? {attendee, warnings} : {skipReason: 'NO_NAME'};
 }

@@ -43,7 +43,7 @@ function getLayoutFault(cells, headers) {
 }
 
 /** Namesakes differ in one of DISTINGUISHING_FIELDS, and so do two tickets of one person. */
-function findEarlierEntry(attendeeIndex, attendee) {
+function findEarlierEntry(attendeeIndex, attendee, badgeHolders) {
   const isConsistent = other =>
     DISTINGUISHING_FIELDS.every(
       field =>
@@ -52,9 +52,8 @@ function findEarlierEntry(attendeeIndex, attendee) {
         attendee[field].toLowerCase() === other[field].toLowerCase(),
     );
   return (
-    listAttendeesByBadge(attendeeIndex, attendee).find(other =>
-      hasCompatibleName(attendee, other),
-    ) ?? listAttendeesByContact(attendeeIndex, attendee).find(isConsistent)
+    badgeHolders.find(other => hasCompatibleName(attendee, other)) ??
+    listAttendeesByContact(attendeeIndex, attendee).find(isConsistent)
   );
 }
 
@@ -77,14 +76,15 @@ function parseRows({headers, rows}, mapping, event) {
     }
     const {attendee} = row;
     row.warnings.forEach(warning => warnings.add(rowNumber, warning));
-    const earlierAttendee = findEarlierEntry(attendeeIndex, attendee);
+    const badgeHolders = listAttendeesByBadge(attendeeIndex, attendee);
+    const earlierAttendee = findEarlierEntry(attendeeIndex, attendee, badgeHolders);
     if (earlierAttendee) {
       Object.assign(earlierAttendee, {...attendee, ...earlierAttendee});
       indexAttendee(attendeeIndex, earlierAttendee);
       skips.add(rowNumber, {code: 'DUPLICATE'});
       continue;
     }
-    if (listAttendeesByBadge(attendeeIndex, attendee).length > 0) {
+    if (badgeHolders.length > 0) {
       warnings.add(rowNumber, {code: 'SHARED_CODE', field: 'badgeCode', text: attendee.badgeCode});
     }
     indexAttendee(attendeeIndex, attendee);

@@ -14,7 +14,7 @@ function assertUnpackedSize(content) {
       byteCount += chunk.length;
       if (byteCount > MAX_UNPACKED_BYTES) {
         const message = `workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes`;
-        entry.destroy(new AttendeeFileError('WORKBOOK_TOO_LARGE', message));
+        entry.destroy(new AttendeeFileError('TOO_MANY_CELLS', message));
       }
     }
     Readable.from([content])

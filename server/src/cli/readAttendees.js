@@ -4,8 +4,12 @@ import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {ATTENDEE_FIELDS, hasNameColumn} from '@fairjot/domain';
 import {AttendeeFileError} from '../attendees/AttendeeFileError.js';
-import {readInChildProcess} from '../attendees/readInChildProcess.js';
+import {runFileTask} from '../attendees/runFileTask.js';
 
+const READ_TASK = {
+  moduleUrl: new URL('../attendees/readAttendees.js', import.meta.url),
+  exportName: 'readAttendees',
+};
 const EMPTY_ATTENDEE = Object.fromEntries(ATTENDEE_FIELDS.map(field => [field, '']));
 const EXPLANATIONS = {
   NO_NAME: 'skipped: no last name and no company',
@@ -37,7 +41,7 @@ async function printAttendees(file) {
     startDate: new Date().toISOString().slice(0, 10),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   };
-  const list = await readInChildProcess(content, {event});
+  const list = await runFileTask(READ_TASK, content, {event});
   if (!hasNameColumn(list.mapping)) {
     const names = JSON.stringify(list.columns.map(column => column.name));
     throw new AttendeeFileError('NO_NAME_COLUMN', `no header names a name or a company: ${names}`);

@@ -1,6 +1,6 @@
-import * as attendeeImport from '../services/attendees/attendeeImport.js';
 import {readAttendeePage} from '../services/attendees/attendeePages.js';
 import {eraseAttendees} from '../services/attendees/attendeeRemoval.js';
+import {runImport} from '../services/attendees/importQueue.js';
 import {getTeamEvent} from '../services/getTeamEvent.js';
 import {parseImportRequest} from '../validation/attendees.js';
 import {sendTeamSnapshot} from './sendTeamSnapshot.js';
@@ -10,15 +10,11 @@ export async function pullAttendees(req, res) {
 }
 
 export async function previewImport(req, res) {
-  const {eventId, options} = parseImportRequest(req);
-  const scope = {teamId: req.member.teamId, eventId};
-  res.json(await attendeeImport.previewImport(scope, req.file.buffer, options));
+  res.json(await runImport(req.file.buffer, {...parseImportRequest(req), isPreview: true}));
 }
 
 export async function importAttendees(req, res) {
-  const {eventId, options} = parseImportRequest(req);
-  const scope = {teamId: req.member.teamId, eventId};
-  res.json(await attendeeImport.importAttendees(scope, req.file.buffer, options));
+  res.json(await runImport(req.file.buffer, parseImportRequest(req)));
 }
 
 export async function deleteAttendeeList({member, params}, res) {

@@ -21,9 +21,9 @@ function parseJson(field, text) {
 }
 
 /** The contract validator does not see multipart requests. */
-export function parseImportRequest({params, body}) {
+export function parseImportRequest({member, params, body}) {
   assertField(isUuid(params.id), 'id', 'must be a UUID');
   const {error, value} = OPTIONS_SCHEMA.validate(parseJson('options', body.options ?? '{}'));
   assertField(!error, 'options', `is invalid: ${error?.message}`);
-  return {eventId: params.id, options: value};
+  return {...value, teamId: member.teamId, eventId: params.id};
 }

@@ -119,7 +119,7 @@ describe('refusals', () => {
       async () => (await createWorkbook({List: [['Name']]})).subarray(0, 700),
     ],
     ['an .xls workbook', 'LEGACY_WORKBOOK', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
-    ['a ZIP bomb', 'WORKBOOK_TOO_LARGE', createZipBomb],
+    ['a ZIP bomb', 'TOO_MANY_CELLS', createZipBomb],
   ])('%s gets %s', async (_name, code, createContent) => {
     await expect(readList(await createContent())).rejects.toMatchObject({code});
   });

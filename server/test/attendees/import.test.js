@@ -91,7 +91,7 @@ describe('a preview', () => {
 
     const {body} = await sendPreview(Buffer.from(zipSync(files))).expect(422);
 
-    expect(body.error.code).toBe('WORKBOOK_TOO_LARGE');
+    expect(body.error.code).toBe('TOO_MANY_CELLS');
   });
 });
 

@@ -1,4 +1,3 @@
-import {createAttendeeIndex} from '@fairjot/domain';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {planImport} from '../../src/services/attendees/planImport.js';
@@ -9,10 +8,7 @@ const HEADER = 'First name,Last name,Company,Email,Barcode,Note';
 /** Returns the actions of the import, and the resulting attendees. */
 async function applyFile(attendees, lines) {
   const {entries} = await readList(createCsv(HEADER, ...lines));
-  const steps = await planImport(entries, {
-    attendees,
-    attendeeIndex: createAttendeeIndex(attendees),
-  });
+  const steps = planImport(entries, attendees);
   const results = [...attendees, ...steps.map(step => step.attendee)];
   return {
     actions: steps.map(step => step.action),

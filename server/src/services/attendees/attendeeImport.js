@@ -1,21 +1,15 @@
-import {ATTENDEE_LIMITS, indexAttendee} from '@fairjot/domain';
+// These functions block their process for seconds. The API calls them through importQueue.js.
+import {ATTENDEE_LIMITS, createBadgeIndex} from '@fairjot/domain';
 import {AttendeeFileError} from '../../attendees/AttendeeFileError.js';
 import {FindingList} from '../../attendees/FindingList.js';
-import {readInChildProcess} from '../../attendees/readInChildProcess.js';
 import {AttendeeList} from '../../models/index.js';
-import {createTeamQueue} from '../createTeamQueue.js';
-import {getTeamEvent} from '../getTeamEvent.js';
-import {loadAttendeeList} from './attendeePages.js';
+import {readAttendeePages} from './attendeePages.js';
 import {writeAttendees} from './attendeeWriter.js';
-import {forEachInSlices} from './forEachInSlices.js';
 import {completeBadgeLeads, matchBadgeLeads} from './leadCompletion.js';
 import {planImport} from './planImport.js';
 
 const PREVIEW_ROW_COUNT = 3;
 const MAX_ATTENDEES_PER_TEAM = 500_000;
-
-// One file at a time bounds the memory of the process.
-const runInTurn = createTeamQueue();
 
 async function assertCapacity(teamId, storedCount, createdCount) {
   if (storedCount + createdCount > ATTENDEE_LIMITS.rowCount) {
@@ -29,24 +23,23 @@ async function assertCapacity(teamId, storedCount, createdCount) {
   }
 }
 
-async function readAndPlan({teamId, eventId}, content, {sheetName, mapping}) {
-  const {startDate, endDate, timeZone} = await getTeamEvent(teamId, eventId);
-  const event = {startDate, endDate, timeZone};
-  const {entries, ...file} = await readInChildProcess(content, {event, sheetName, mapping});
-  const storedList = await loadAttendeeList(teamId, eventId);
+async function planAgainstList(entries, scope) {
+  const pages = [];
+  for await (const page of readAttendeePages(scope.teamId, scope.eventId)) {
+    pages.push(page);
+  }
+  const storedAttendees = pages.flatMap(page => page.attendees);
   return {
-    file,
-    steps: await planImport(entries, storedList),
-    baseRevision: storedList.revision,
-    storedCount: storedList.attendees.length,
+    steps: planImport(entries, storedAttendees),
+    baseRevision: pages[0].revision,
+    storedCount: storedAttendees.length,
   };
 }
 
 /** Returns the `report` of what the import would do, and what it needs to do it. */
-async function prepareImport(scope, content, options) {
-  const {file, steps, baseRevision, storedCount} = await readAndPlan(scope, content, options);
-  const attendeeIndex = new Map();
-  await forEachInSlices(steps, step => indexAttendee(attendeeIndex, step.attendee));
+async function prepareImport({entries, ...file}, {scope, keepsAllRows}) {
+  const {steps, baseRevision, storedCount} = await planAgainstList(entries, scope);
+  const attendeeIndex = createBadgeIndex(steps.map(step => step.attendee));
   const {attendeeIds, incompleteLeadIds} = await matchBadgeLeads(scope, attendeeIndex);
 
   const skips = new FindingList();
@@ -54,7 +47,7 @@ async function prepareImport(scope, content, options) {
   for (const step of steps) {
     if (step.action === 'none') {
       skips.add(step.rowNumber, {code: 'UNCHANGED'});
-    } else if (options.keepsAllRows || attendeeIds.has(step.attendee.id)) {
+    } else if (keepsAllRows || attendeeIds.has(step.attendee.id)) {
       changes.push(step);
     } else {
       skips.add(step.rowNumber, {code: 'NO_LEAD'});
@@ -74,27 +67,23 @@ async function prepareImport(scope, content, options) {
 }
 
 /** Reports what `importAttendees` would do, and stores nothing. */
-export function previewImport(scope, content, options) {
-  return runInTurn(scope.teamId, async () => (await prepareImport(scope, content, options)).report);
+export async function previewImport(file, options) {
+  return (await prepareImport(file, options)).report;
 }
 
 /**
  * Adds a file's people to the event's list, and completes the leads with their badge codes. A
  * repeated call writes only what an interrupted one has left.
  *
- * @param {{teamId: string, eventId: string}} scope
+ * @param {object} file the result of `readAttendees`
+ * @param {{teamId: string, eventId: string}} options.scope
  * @param {boolean} options.keepsAllRows false keeps only the people whose badge is on a lead
  */
-export function importAttendees(scope, content, options) {
-  return runInTurn(scope.teamId, async () => {
-    const {report, baseRevision, attendeeIndex, attendees} = await prepareImport(
-      scope,
-      content,
-      options,
-    );
-    if (attendees.length > 0) {
-      await writeAttendees({...scope, baseRevision}, attendees);
-    }
-    return {...report, completedLeadCount: await completeBadgeLeads(scope, attendeeIndex)};
-  });
+export async function importAttendees(file, options) {
+  const {scope} = options;
+  const {report, baseRevision, attendeeIndex, attendees} = await prepareImport(file, options);
+  if (attendees.length > 0) {
+    await writeAttendees({...scope, baseRevision}, attendees);
+  }
+  return {...report, completedLeadCount: await completeBadgeLeads(scope, attendeeIndex)};
 }

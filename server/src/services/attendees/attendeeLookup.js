@@ -17,7 +17,7 @@ async function loadCandidates(teamKey, {eventId, badgeCode, email}, transaction)
   const {hashAddress, hashBadgeKey} = createAttendeeHasher(teamKey);
   const badgeHashes = listScannedBadgeKeys(badgeCode).map(hashBadgeKey);
   const conditions = [
-    badgeCode && {badgeHashes: {[Op.overlap]: badgeHashes}},
+    badgeCode && {[Op.or]: {badgeHash: badgeHashes, secondBadgeHash: badgeHashes}},
     email && {addressHash: hashAddress(email)},
   ].filter(Boolean);
   const attendeesById = new Map();

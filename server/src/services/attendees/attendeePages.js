@@ -1,11 +1,10 @@
-import {ATTENDEE_LIMITS, indexAttendee} from '@fairjot/domain';
+import {ATTENDEE_LIMITS} from '@fairjot/domain';
 import {Op, Transaction} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {Attendee, AttendeeList} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {getTeamKey} from '../teamKeys.js';
 import {decryptAttendee} from './attendeeDocuments.js';
-import {forEachInSlices} from './forEachInSlices.js';
 
 /** Returns the event's attendees that follow the id `cursor`, and the revision they belong to. */
 export async function readAttendeePage(teamId, eventId, cursor) {
@@ -30,15 +29,11 @@ export async function readAttendeePage(teamId, eventId, cursor) {
   });
 }
 
-/** Returns all of the event's `attendees`, their index, and the revision of the first page. */
-export async function loadAttendeeList(teamId, eventId) {
-  let page = await readAttendeePage(teamId, eventId);
-  const {revision, attendees} = page;
-  while (page.nextCursor) {
-    page = await readAttendeePage(teamId, eventId, page.nextCursor);
-    attendees.push(...page.attendees);
-  }
-  const attendeeIndex = new Map();
-  await forEachInSlices(attendees, attendee => indexAttendee(attendeeIndex, attendee));
-  return {revision, attendees, attendeeIndex};
+/** Yields every page of the event's list, and at least one. */
+export async function* readAttendeePages(teamId, eventId) {
+  let page = null;
+  do {
+    page = await readAttendeePage(teamId, eventId, page?.nextCursor);
+    yield page;
+  } while (page.nextCursor);
 }

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {findAttendeeByBadge, listAttendeesByContact} from '@fairjot/domain';
+import {createAttendeeIndex, findAttendeeByBadge, listAttendeesByContact} from '@fairjot/domain';
 import {Attendee, AttendeeList, Lead} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {getTeamKey} from '../teamKeys.js';
-import {loadAttendeeList} from './attendeePages.js';
+import {readAttendeePages} from './attendeePages.js';
 
 /** Publishes a change to the event's attendees. A list without attendees ceases to exist. */
 export async function updateListRevision(eventId, transaction) {
@@ -43,10 +43,15 @@ export async function eraseAttendeeOfLead(teamId, leadId) {
   if (!lead || lead.erased) {
     return;
   }
-  const {attendeeIndex} = await loadAttendeeList(teamId, lead.eventId);
-  const attendees = [
-    findAttendeeByBadge(attendeeIndex, lead.badgeCode),
-    ...listAttendeesByContact(attendeeIndex, lead),
-  ].filter(Boolean);
+  // Names have no hash to look up, so this reads the whole list.
+  const attendees = [];
+  for await (const page of readAttendeePages(teamId, lead.eventId)) {
+    const attendeeIndex = createAttendeeIndex(page.attendees);
+    const badgeHolder = findAttendeeByBadge(attendeeIndex, lead.badgeCode);
+    attendees.push(
+      ...listAttendeesByContact(attendeeIndex, lead),
+      ...(badgeHolder ? [badgeHolder] : []),
+    );
+  }
   await eraseAttendees(teamId, {eventId: lead.eventId, id: attendees.map(({id}) => id)});
 }

@@ -11,13 +11,14 @@ const BATCH_ROW_COUNT = 500;
 
 function upsertRows({teamId, eventId, receivedAt}, rows, transaction) {
   return sequelize.query(
-    `INSERT INTO attendees (team_id, event_id, received_at, id, address_hash, badge_hashes, document)
-     SELECT $teamId, $eventId, $receivedAt, id, address_hash, string_to_array(badge_hashes, ' '), document
-     FROM unnest($ids::uuid[], $addressHashes::text[], $badgeHashes::text[], $documents::bytea[])
-       AS entry (id, address_hash, badge_hashes, document)
+    `INSERT INTO attendees (team_id, event_id, received_at,
+                            id, address_hash, badge_hash, second_badge_hash, document)
+     SELECT $teamId, $eventId, $receivedAt, *
+     FROM unnest($ids::uuid[], $addressHashes::text[], $badgeHashes::text[],
+                 $secondBadgeHashes::text[], $documents::bytea[])
      ON CONFLICT (event_id, id) DO UPDATE SET
-       address_hash = excluded.address_hash, badge_hashes = excluded.badge_hashes,
-       document = excluded.document`,
+       address_hash = excluded.address_hash, badge_hash = excluded.badge_hash,
+       second_badge_hash = excluded.second_badge_hash, document = excluded.document`,
     {
       bind: {
         teamId,
@@ -25,7 +26,8 @@ function upsertRows({teamId, eventId, receivedAt}, rows, transaction) {
         receivedAt,
         ids: rows.map(row => row.id),
         addressHashes: rows.map(row => row.addressHash),
-        badgeHashes: rows.map(row => row.badgeHashes.join(' ')),
+        badgeHashes: rows.map(row => row.badgeHash),
+        secondBadgeHashes: rows.map(row => row.secondBadgeHash),
         documents: rows.map(row => row.document),
       },
       transaction,
@@ -52,4 +54,8 @@ export async function writeAttendees({teamId, eventId, baseRevision}, attendees)
     }
     await updateListRevision(eventId, transaction);
   });
+  // Until autovacuum counts the new rows, the planner would scan them all for each lookup.
+  await sequelize.query(
+    'ANALYZE (SKIP_LOCKED) attendees (event_id, address_hash, badge_hash, second_badge_hash)',
+  );
 }

@@ -1,13 +1,16 @@
-import {randomUUID} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 import {
   ATTENDEE_FIELDS,
+  createAttendeeIndex,
   hasCompatibleName,
   listAttendeesByBadge,
   listAttendeesByContact,
 } from '@fairjot/domain';
-import {forEachInSlices} from './forEachInSlices.js';
 
-const getContentKey = attendee => ATTENDEE_FIELDS.map(field => attendee[field] ?? '').join('\t');
+function hashContent(attendee) {
+  const values = ATTENDEE_FIELDS.map(field => attendee[field] ?? '');
+  return createHash('sha256').update(values.join('\t')).digest('base64');
+}
 
 function containsValues(stored, attendee) {
   return Object.entries(attendee).every(([field, value]) => stored[field] === value);
@@ -17,15 +20,15 @@ function containsValues(stored, attendee) {
  * Returns functions from a row's attendee to the stored attendees that it may be, most certain
  * first. Each runs over all rows before the next, so that no row takes another row's better match.
  */
-async function createMatchers({attendees, attendeeIndex}) {
-  const attendeesByContent = new Map();
-  await forEachInSlices(attendees, stored => attendeesByContent.set(getContentKey(stored), stored));
+function createMatchers(attendees) {
+  const attendeeIndex = createAttendeeIndex(attendees);
+  const attendeesByContent = new Map(attendees.map(stored => [hashContent(stored), stored]));
   const listByBadge = attendee => listAttendeesByBadge(attendeeIndex, attendee);
   const listByContact = attendee => listAttendeesByContact(attendeeIndex, attendee);
   const keepUnchanged = listCandidates => attendee =>
     listCandidates(attendee).filter(stored => containsValues(stored, attendee));
   return [
-    attendee => [attendeesByContent.get(getContentKey(attendee))].filter(Boolean),
+    attendee => [attendeesByContent.get(hashContent(attendee))].filter(Boolean),
     keepUnchanged(listByBadge),
     listByBadge,
     keepUnchanged(listByContact),
@@ -35,13 +38,12 @@ async function createMatchers({attendees, attendeeIndex}) {
 }
 
 /** Pairs entries with stored attendees. Entries share one only if none of them changes it. */
-async function pairEntries(entries, storedList) {
+function pairEntries(entries, storedAttendees) {
   const storedByEntry = new Map();
   const pairedIds = new Set();
   const changedIds = new Set();
-  for (const listCandidates of await createMatchers(storedList)) {
-    const openEntries = entries.filter(entry => !storedByEntry.has(entry));
-    await forEachInSlices(openEntries, entry => {
+  for (const listCandidates of createMatchers(storedAttendees)) {
+    for (const entry of entries.filter(other => !storedByEntry.has(other))) {
       const candidates = listCandidates(entry.attendee).filter(({id}) => !changedIds.has(id));
       const unchanged = candidates.find(stored => containsValues(stored, entry.attendee));
       const unpaired = candidates.filter(({id}) => !pairedIds.has(id));
@@ -53,7 +55,7 @@ async function pairEntries(entries, storedList) {
       if (stored && !unchanged) {
         changedIds.add(stored.id);
       }
-    });
+    }
   }
   return storedByEntry;
 }
@@ -80,10 +82,8 @@ function planEntry({rowNumber, attendee}, stored) {
  * Returns `{rowNumber, action, attendee}` for each entry of a file. `action` is `create`, `update`
  * or `none`, and `attendee` is the result. An empty cell clears no stored value.
  */
-export async function planImport(entries, storedList) {
+export function planImport(entries, storedAttendees) {
   const storedByEntry =
-    storedList.attendees.length > 0 ? await pairEntries(entries, storedList) : new Map();
-  const steps = [];
-  await forEachInSlices(entries, entry => steps.push(planEntry(entry, storedByEntry.get(entry))));
-  return steps;
+    storedAttendees.length > 0 ? pairEntries(entries, storedAttendees) : new Map();
+  return entries.map(entry => planEntry(entry, storedByEntry.get(entry)));
 }

@@ -1,0 +1,19 @@
+// The child of `runFileTask`. Usage: node fileTaskProcess.js MODULE_URL EXPORT_NAME OPTIONS < FILE
+import {buffer} from 'node:stream/consumers';
+import {HttpError} from '../errors/HttpError.js';
+
+async function runTask([moduleUrl, exportName, optionsJson]) {
+  const {[exportName]: task} = await import(moduleUrl);
+  try {
+    return {result: await task(await buffer(process.stdin), JSON.parse(optionsJson))};
+  } catch (error) {
+    if (!(error instanceof HttpError)) {
+      throw error;
+    }
+    return {error: {status: error.status, code: error.code, message: error.message}};
+  }
+}
+
+// Open database connections would keep the process alive.
+process.on('disconnect', () => process.exit(1));
+process.send(await runTask(process.argv.slice(2)), () => process.exit(0));
