@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {applyCrmPreset} from '../../domain/src/index.js';
 import {createOperation} from '../stack/apiClient.mjs';
 import {createTeam, getRelativeDate} from '../stack/createTeam.mjs';
+import {createVisitorList} from './attendees.mjs';
 import {CONTACTS, getGreetingFields} from './contacts.mjs';
 import {createConversation} from './conversations.mjs';
 import {CONTACT_CARDS, SAMPLE_LOGO, SAMPLE_PDF} from './files.mjs';
@@ -157,6 +158,7 @@ export async function seedDemoTeam(apiUrl, {language = 'en', hasUniqueEmails = f
 
   const leads = [...(await seedLeads(team, members)), await seedDuplicate(team, members)];
   await seedConsents(team, members, leads);
+  await team.admin.api.importAttendees(team.event.id, createVisitorList());
 
   return {...team, members, materials, leads};
 }
