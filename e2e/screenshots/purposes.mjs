@@ -78,8 +78,8 @@ test('consent status, confirmation and withdrawal', async ({
   await page.bringToFront();
   await getText('consent:statuses.pending').waitFor({state: 'hidden'});
   await getButton('consent:withdrawal.open').click();
-  await page.getByRole('checkbox', {name: t('consent:withdrawal.whole')}).click();
   await saveScreenshot(page, 'consent-withdrawal');
+  await page.getByRole('checkbox', {name: t('consent:withdrawal.whole')}).click();
   await getButton('consent:withdrawal.confirm').click();
   await scrollToStatus();
   await saveScreenshot(page, 'consent-status-withdrawn');

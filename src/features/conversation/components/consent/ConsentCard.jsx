@@ -50,7 +50,7 @@ export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNot
       </ScrollView>
       {isOverflowing && (
         <Text variant="captionStrong" color="primaryText" align="center" style={styles.scrollHint}>
-          {t('conversation:signature.scrollHint')}
+          {t(purposes.length > 0 ? 'form.scrollHint' : 'conversation:signature.scrollHint')}
         </Text>
       )}
     </Card>
