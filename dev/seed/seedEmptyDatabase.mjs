@@ -1,5 +1,6 @@
 import {runQuery} from '../stack/database.mjs';
 import {seedDemoTeam} from './seedDemoTeam.mjs';
+import {seedForwarding} from './seedForwarding.mjs';
 
 /** Seeds the demo team unless the database has a team. Returns whether it did. */
 export async function seedEmptyDatabase({apiUrl, databaseUrl}) {
@@ -8,7 +9,7 @@ export async function seedEmptyDatabase({apiUrl, databaseUrl}) {
     return false;
   }
   try {
-    await seedDemoTeam(apiUrl);
+    await seedForwarding(await seedDemoTeam(apiUrl), databaseUrl);
     return true;
   } catch (error) {
     // Without this, the next start would take an interrupted seed for a complete one.

@@ -65,8 +65,7 @@ const LEAD_RULES = {
   mine: (_value, context) => lead => isCapturedBy(lead, context.memberId),
   favorites: () => lead => lead.favorite,
   toReview: () => lead => !lead.isReviewed,
-  mailFailed: () => lead =>
-    lead.sentMails.length + lead.forwards.length > 0 && findUnresolvedMailFailure(lead) !== null,
+  mailFailed: () => lead => findUnresolvedMailFailure(lead) !== null,
   unrated: (_value, context) => lead => !isRated(lead.ratings, context.criteria),
   minScore(minScore, {criteria}) {
     return ({ratings}) =>

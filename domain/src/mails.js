@@ -11,6 +11,10 @@ export function isForward(mail) {
  * template, so any later forward repeats it.
  */
 export function findUnresolvedMailFailure(lead) {
+  // Lists call this for every lead, and most leads have no mail.
+  if (lead.sentMails.length + lead.forwards.length === 0) {
+    return null;
+  }
   const mails = listMails(lead).filter(mail => mail.status !== 'cancelled');
   const isRepeated = ({templateId}, index) =>
     mails.slice(index + 1).some(laterMail => laterMail.templateId === templateId);

@@ -3,6 +3,7 @@ import {applyCrmPreset} from '../../domain/src/index.js';
 import {randomUUID} from 'node:crypto';
 import {SAMPLE_LOGO} from '../../dev/seed/files.mjs';
 import {createOperation} from '../../dev/stack/apiClient.mjs';
+import {addRecipient, findLink} from '../support/forwarding.mjs';
 import {createInbox} from '../support/inbox.mjs';
 import {RECOGNITION_TIMEOUT} from '../support/leads.mjs';
 import {CHOICE_MARKERS, CONTACT_MARKERS, MARKER_CARD, MARKERS} from './markers.mjs';
@@ -101,6 +102,21 @@ async function confirmAndWithdraw(stack, team, lead) {
   await team.admin.api.applyOperation(lead, 'consent.withdraw', withdrawal);
 }
 
+async function forwardLead(stack, team, lead) {
+  const inbox = createInbox(stack.inboxUrl);
+  const {id, name, email} = await addRecipient(team, inbox, {name: 'Kim Weber'});
+  await team.admin.api.applyOperation(lead, 'mail.forward', {
+    mailId: randomUUID(),
+    recipientId: id,
+    recipientName: name,
+    toEmail: email,
+    message: MARKERS.forwardMessage,
+  });
+  await expect.poll(() => inbox.listMails(email)).toHaveLength(2);
+  const response = await fetch(findLink(await inbox.waitForMail(email), 'leads'));
+  expect(response.status).toBe(200);
+}
+
 async function optOut(stack, team, email) {
   const mail = await createInbox(stack.inboxUrl).waitForMail(email);
   const [link] = mail.text.match(/http\S+\/mail\/opt-out\/[\w.-]+/);
@@ -156,6 +172,7 @@ export async function fillTeam(stack, team) {
   await scanCard(team);
   await sendMail(team, lead, 'sent');
   await confirmAndWithdraw(stack, team, lead);
+  await forwardLead(stack, team, lead);
   await optOut(stack, team, lead.email);
   await sendMail(team, lead, 'failed');
   await readFeed(stack, team);

@@ -33,6 +33,7 @@ export const MARKERS = {
   signerName: 'Markersigner',
   mailSubject: 'Markersubject',
   mailBody: 'Markermailbody',
+  forwardMessage: 'Markerforwardmessage',
   personalSentence: 'Markersentence',
   senderDetail: 'Markersenderdetail',
   fileName: 'Markerfilename',

@@ -24,8 +24,5 @@ export function selectMailOutboxItem(state, op, mailId) {
 /** Returns the current event's leads on which a mail of this member has failed. */
 export const selectLeadsWithOwnMailFailure = createSelector(
   [selectCurrentLeads, selectMemberId],
-  (leads, memberId) =>
-    leads.filter(
-      lead => lead.sentMails.length > 0 && findUnresolvedMailFailure(lead)?.sentBy === memberId,
-    ),
+  (leads, memberId) => leads.filter(lead => findUnresolvedMailFailure(lead)?.sentBy === memberId),
 );
