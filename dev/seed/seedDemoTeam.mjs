@@ -56,6 +56,7 @@ async function seedConfiguration({admin: {api}, event}, members) {
     privacyUrl: 'https://nordlicht.example/privacy',
     crmSettings: createCrmSettings(event),
   });
+  await api.post('/api-tokens', {name: 'CRM sync'});
   await api.createEvent({
     name: 'Packaging Days',
     startDate: getRelativeDate(45),
