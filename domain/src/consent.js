@@ -62,9 +62,19 @@ function getConfirmationTime(lead, signatures) {
   );
 }
 
+function getPurposeStatus({withdrawnAt, isShown, isTicked, isPending}) {
+  if (withdrawnAt) {
+    return 'withdrawn';
+  }
+  if (!isTicked) {
+    return isShown ? 'declined' : 'notAsked';
+  }
+  return isPending ? 'pending' : 'granted';
+}
+
 /** @returns {PurposeReading} */
 function readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}) {
-  const {id, channel} = purpose;
+  const {id, channel, name, isRetired} = purpose;
   const showingSignatures = signatures.filter(signature => findPurpose(signature, id));
   const getWithdrawnAt = signature => getWithdrawalTime(lead, signature, purpose, getOptOutTime);
   const latest = showingSignatures.at(-1);
@@ -81,21 +91,18 @@ function readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}) {
   const isEmail = channel === 'email';
   const confirmedAt = isEmail && isTicked ? getConfirmationTime(lead, grantingSignatures) : null;
   const withdrawnAt = getEarliestTime([isTicked && getWithdrawnAt(latest), isEmail && optedOutAt]);
-  const reading = {
-    ...purpose,
+  const isPending = isEmail && latest?.isDoubleOptIn && !confirmedAt;
+  return {
+    id,
+    channel,
+    name,
+    isRetired,
     signatureId: latest?.id ?? null,
     signedAt: latest?.signedAt ?? null,
     confirmedAt,
     withdrawnAt,
+    status: getPurposeStatus({withdrawnAt, isShown: latest !== undefined, isTicked, isPending}),
   };
-  if (withdrawnAt) {
-    return {...reading, status: 'withdrawn'};
-  }
-  if (!isTicked) {
-    return {...reading, status: latest ? 'declined' : 'notAsked'};
-  }
-  const isPending = isEmail && latest.isDoubleOptIn && !confirmedAt;
-  return {...reading, status: isPending ? 'pending' : 'granted'};
 }
 
 /** Returns the team's purposes, and then the removed ones that `signatures` have shown. */

@@ -35,6 +35,7 @@ function getOwnerEmail(lead, members) {
 export function createValueReaders(report, formatter) {
   const {event, members, criteria} = report;
   const getContact = memoizeByLead(standardizeContact);
+  const getConsentText = memoizeByLead(lead => describeConsent(lead, formatter));
   const getScore = ({ratings}) =>
     isRated(ratings, criteria) ? calculateScore(ratings, criteria) : null;
   const getOptOut = (lead, channel) => readOptOut(formatter.getConsent(lead), channel);
@@ -53,14 +54,15 @@ export function createValueReaders(report, formatter) {
         ', ',
       ),
     topic: lead => `${lead.company || getDisplayName(lead)} · ${event.name}`,
-    description: lead => describeLead(lead, report, formatter),
+    // The consent is first, so that no length limit cuts it.
+    description: lead => `${getConsentText(lead)}\n\n${describeLead(lead, report, formatter)}`,
     notes: lead => lead.notes.map(note => note.text).join('\n\n'),
     score: getScore,
     rating: lead => getRating(getScore(lead)),
     owner: lead => getOwnerEmail(lead, members),
     event: () => event.name,
     captureDate: lead => formatter.getDay(lead.createdAt),
-    consent: lead => describeConsent(lead, formatter),
+    consent: getConsentText,
     emailConsent: lead => getOptOut(lead, 'email') === false,
     emailOptOut: lead => getOptOut(lead, 'email'),
     phoneOptOut: lead => getOptOut(lead, 'phone'),

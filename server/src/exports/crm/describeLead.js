@@ -21,12 +21,11 @@ export function describeConsent(lead, formatter) {
   ].join(' · ');
 }
 
-/** Returns what a CRM has no standard field for. The consent is first, so no length limit cuts it. */
+/** Returns what a CRM has no standard field for. */
 export function describeLead(lead, {event, questions, criteria}, formatter) {
   const {labels} = formatter;
   const {ratings} = lead;
   const paragraphs = [
-    describeConsent(lead, formatter),
     `${event.name}\n${formatter.formatCapture(lead)}`,
     formatRows([
       [labels.fields.academicTitle, lead.academicTitle],

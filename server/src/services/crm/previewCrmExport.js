@@ -3,7 +3,6 @@ import {createDuplicateIndex, findDuplicate, matchesExportFilter} from '@fairjot
 import {createFormatter} from '../../exports/createFormatter.js';
 import {createCrmColumns} from '../../exports/crm/createCrmColumns.js';
 import {isTooLong} from '../../exports/crm/fitText.js';
-import {splitIntoBatches} from '../../exports/splitIntoBatches.js';
 import {createReport} from '../exports/loadReport.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {readEventLeads} from '../leads/leadReader.js';
@@ -60,8 +59,8 @@ export async function previewCrmExport(teamId, {eventId, repeatedExportId, ...op
   );
   const items = [];
   for await (const leads of readEventLeads(teamId, eventId)) {
-    for (const indexes of splitIntoBatches(leads.length)) {
-      items.push(...indexes.map(index => inspectLead(leads[index])));
+    for (const lead of leads) {
+      items.push(inspectLead(lead));
       // This runs in the API process, whose other requests must not wait for a whole page.
       await setImmediate();
     }

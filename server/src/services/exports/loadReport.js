@@ -32,10 +32,7 @@ async function selectLeads(exportRow, criteria) {
   const leads = [];
   const countLead = createSizeCounter(exportRow);
   for await (const page of readEventLeads(teamId, eventId)) {
-    const matchingLeads = page
-      .filter(lead => matchesExportFilter(lead, exportRow, criteria))
-      // No writer reads the write history, which is the largest part of a typical lead.
-      .map(({fieldWrites, ...lead}) => lead);
+    const matchingLeads = page.filter(lead => matchesExportFilter(lead, exportRow, criteria));
     matchingLeads.forEach(countLead);
     leads.push(...matchingLeads);
     if (format === 'pdf' && leads.length > LIMITS.pdfExportLeads) {
