@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListGroup, ListRow, SwitchRow} from '../../../design-system';
-import {Mail} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentMember} from '../../../sync';
 
@@ -15,7 +14,6 @@ export default function DeliveryRow({value, onChange}) {
     <ListGroup>
       {isEmailConfirmed ? (
         <SwitchRow
-          icon={Mail}
           label={t('delivery.title')}
           description={t('delivery.description', {email})}
           value={value === 'email'}
@@ -23,7 +21,6 @@ export default function DeliveryRow({value, onChange}) {
         />
       ) : (
         <ListRow
-          icon={Mail}
           title={t('delivery.title')}
           subtitle={t('errors.EMAIL_UNCONFIRMED')}
           onPress={() => navigation.navigate(ROUTES.ACCOUNT_EMAIL)}

@@ -52,6 +52,11 @@ describe('before the export', () => {
     expect(await screen.findByRole('button', {name: 'Export 3 leads'})).toBeEnabled();
   });
 
+  test('says beside the button how many are held back', async () => {
+    await renderExportScreen();
+    expect(await screen.findByText('2 leads are held back')).toBeOnTheScreen();
+  });
+
   test('opens the leads of a notice', async () => {
     const {getCurrentRoute} = await renderExportScreen();
     await pressControl('2 unreviewed scans stay for the next export');

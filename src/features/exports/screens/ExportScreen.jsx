@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Banner, Header, Screen, spacing, useToast} from '../../../design-system';
+import {Banner, Header, Screen, spacing, Text, useToast} from '../../../design-system';
 import {Mail, Share} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {selectCurrentEventId, selectCurrentMember, selectIsOnline, useSession} from '../../../sync';
@@ -83,6 +83,7 @@ export default function ExportScreen({navigation}) {
 
   const leadCount = isCrm ? (scopePreview?.exportableCount ?? null) : count.leadCount;
   const isCounting = isCrm ? crmPreview.isLoading : leadCount === null && !count.hasCountFailed;
+  const heldCount = scopePreview ? scopePreview.leadCount - leadCount : 0;
   const isOverLimit = options.format === 'pdf' && leadCount > LIMITS.pdfExportLeads;
   const labelValues = {count: leadCount, formattedCount: formatNumber(leadCount ?? 0)};
   const downloadLabel = leadCount ? t('action', labelValues) : t('actionWithoutCount');
@@ -92,13 +93,20 @@ export default function ExportScreen({navigation}) {
     exportRun.isBusy || ['deliveryUnknown', 'unconfirmed'].includes(exportRun.run.step);
 
   const footer = (
-    <ExportActions
-      exportRun={exportRun}
-      icon={isMailed ? Mail : Share}
-      label={isSummary ? summaryLabel : leadsLabel}
-      isDisabled={!leadCount || isOverLimit}
-      isLoading={isCounting && isOnline}
-    />
+    <>
+      {heldCount > 0 && !isLocked && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('crm.heldBack', {count: heldCount})}
+        </Text>
+      )}
+      <ExportActions
+        exportRun={exportRun}
+        icon={isMailed ? Mail : Share}
+        label={isSummary ? summaryLabel : leadsLabel}
+        isDisabled={!leadCount || isOverLimit}
+        isLoading={isCounting && isOnline}
+      />
+    </>
   );
   return (
     <Screen header={<Header title={t('title')} />} footer={footer}>
