@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, Badge, ListRow} from '../../../design-system';
+import {StyleSheet, View} from 'react-native';
+import {Avatar, Badge, Pressable, spacing, Text} from '../../../design-system';
 import {Check, CircleAlert, Clock, MailX} from '../../../design-system/icons';
 
 const APPEARANCES_BY_STATUS = {
@@ -12,18 +13,25 @@ const APPEARANCES_BY_STATUS = {
 export default function RecipientRow({recipient: {name, email, status}, onPress}) {
   const {t} = useTranslation('forwarding');
   return (
-    <ListRow
-      leading={<Avatar name={name} size={40} />}
-      title={name}
-      subtitle={email}
-      accessory={
+    <Pressable pressedScale={0.99} onPress={onPress} style={styles.row}>
+      <Avatar name={name} size={40} />
+      <View style={styles.lines}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          {email}
+        </Text>
         <Badge
           {...APPEARANCES_BY_STATUS[status]}
           label={t(`recipients.statuses.${status}.label`)}
+          style={styles.badge}
         />
-      }
-      hasChevron={false}
-      onPress={onPress}
-    />
+      </View>
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md},
+  lines: {flex: 1},
+  badge: {alignSelf: 'flex-start', marginTop: spacing.xs},
+});

@@ -24,6 +24,7 @@ function LeadRow({
   const {colors} = useTheme();
   const isSelected = useContext(LeadSelectionContext)?.leadId === lead.id;
   const isSelecting = isChecked !== undefined;
+  const highlightColor = isSelecting ? colors.primaryTintSubtle : colors.neutralTint;
   return (
     <SwipeRow
       itemId={lead.id}
@@ -33,7 +34,7 @@ function LeadRow({
         <GroupedRowSurface
           isFirst={isFirst}
           isLast={isLast}
-          style={(isChecked ?? isSelected) && {backgroundColor: colors.neutralTint}}>
+          style={(isChecked ?? isSelected) && {backgroundColor: highlightColor}}>
           <Pressable
             pressedScale={0.99}
             isDisabled={isRevealed}

@@ -6,7 +6,6 @@ import {IconButton, LargeHeader} from '../../../design-system';
 import {Plus} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {useOwnProgressText} from '../../team';
-import SelectButton from '../multiSelection/SelectButton';
 import SortButton from './SortButton';
 
 /** Counts from 1 in the event's time zone. Returns null before and after the event. */
@@ -15,7 +14,7 @@ function getEventDay({startDate, endDate, timeZone}, now) {
   return startDate <= today && today <= endDate ? countDaysBetween(startDate, today) + 1 : null;
 }
 
-function LeadsHeader({event, now, sortOrder, onSortOrderChange, onSelect}) {
+function LeadsHeader({event, now, sortOrder, onSortOrderChange}) {
   const {t} = useTranslation('leads');
   const navigation = useNavigation();
   const day = useMemo(() => getEventDay(event, now), [event, now]);
@@ -29,7 +28,6 @@ function LeadsHeader({event, now, sortOrder, onSortOrderChange, onSelect}) {
       onSubtitlePress={() => navigation.navigate(ROUTES.EVENT_PICKER)}
       actions={
         <>
-          {onSelect && <SelectButton onPress={onSelect} />}
           <SortButton sortOrder={sortOrder} onChange={onSortOrderChange} />
           <IconButton
             icon={Plus}

@@ -3,7 +3,7 @@ import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {EventNotice} from '../../../components';
-import {Screen, spacing} from '../../../design-system';
+import {Row, Screen, spacing} from '../../../design-system';
 import {useCurrentTime, useRefresh} from '../../../hooks';
 import {selectAreLeadsLoading, selectCurrentEvent} from '../../../sync';
 import {AttendeeListCard} from '../../attendees';
@@ -21,6 +21,7 @@ import NoMatchingLeads from '../components/NoMatchingLeads';
 import {useVisibleLeads} from '../hooks/useVisibleLeads';
 import {NO_FILTERS} from '../listQuery';
 import {selectTileCounts, TILE_FILTERS} from '../listSelectors';
+import SelectButton from '../multiSelection/SelectButton';
 import SelectionActions from '../multiSelection/SelectionActions';
 import SelectionHeader from '../multiSelection/SelectionHeader';
 import {useMultiSelection} from '../multiSelection/useMultiSelection';
@@ -83,7 +84,6 @@ function EventLeads({event, navigation, route}) {
       now={now}
       sortOrder={sortOrder}
       onSortOrderChange={changeSortOrder}
-      onSelect={leadCount > 0 && selection.startSelection}
     />
   );
   const tiles = (
@@ -122,7 +122,12 @@ function EventLeads({event, navigation, route}) {
           <View style={styles.controls}>
             <View style={styles.overview}>
               <Notices />
-              <LeadSearchBar leadCount={leadCount} query={query} onChange={setQuery} />
+              <Row>
+                <View style={styles.search}>
+                  <LeadSearchBar leadCount={leadCount} query={query} onChange={setQuery} />
+                </View>
+                {!selectionProps && <SelectButton onPress={selection.startSelection} />}
+              </Row>
               {tiles}
               <AttendeeListCard event={event} />
             </View>
@@ -152,5 +157,6 @@ export default function LeadsScreen(props) {
 
 const styles = StyleSheet.create({
   controls: {gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  search: {flex: 1},
   overview: {gap: spacing.sm},
 });

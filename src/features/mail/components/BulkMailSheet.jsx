@@ -35,6 +35,7 @@ function BulkMailSheet({leads, isOpen, onClose, onSaved}) {
   const createContent = useMailContent(leads[0].eventId, selection);
   const {includedLeads, skippedCounts} = useMailPlan(leads, selection.template);
   const [isSending, setIsSending] = useState(false);
+  const [isPreviewShown, setIsPreviewShown] = useState(false);
   const count = includedLeads.length;
   const notice =
     templates.length === 0
@@ -80,7 +81,15 @@ function BulkMailSheet({leads, isOpen, onClose, onSaved}) {
           onChange={selection.setHasSenderCard}
         />
       </ListGroup>
-      {count > 0 && (
+      {count > 0 && !isPreviewShown && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('bulkMail.showPreview')}
+          onPress={() => setIsPreviewShown(true)}
+        />
+      )}
+      {count > 0 && isPreviewShown && (
         <>
           <SectionHeader title={t('bulkMail.preview')} />
           <MailPreview {...createContent(includedLeads[0])} materials={selection.materials} />

@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, Header, ListGroup, Screen, SwitchRow, Text} from '../../../design-system';
-import {CalendarClock, UserPlus} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentMember, selectEvents, useSession} from '../../../sync';
@@ -45,13 +44,11 @@ export default function NotificationsScreen({navigation}) {
       )}
       <ListGroup>
         <SwitchRow
-          icon={UserPlus}
           label={t('notifications.assignment')}
           description={t('notifications.assignmentHint', {minutes: ASSIGNMENT_MAIL_DELAY_MINUTES})}
           {...getSwitchProps('isAssignmentMailEnabled')}
         />
         <SwitchRow
-          icon={CalendarClock}
           label={t('notifications.morning')}
           description={t('notifications.morningHint', {hour: MORNING_MAIL_HOUR, timeZone})}
           {...getSwitchProps('isMorningMailEnabled')}
