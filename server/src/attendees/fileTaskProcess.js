@@ -10,7 +10,8 @@ async function runTask([moduleUrl, exportName, optionsJson]) {
     if (!(error instanceof HttpError)) {
       throw error;
     }
-    return {error: {status: error.status, code: error.code, message: error.message}};
+    const {status, code, message, field} = error;
+    return {error: {status, code, message, field}};
   }
 }
 

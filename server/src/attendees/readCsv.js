@@ -56,7 +56,8 @@ export function readCsv(content) {
     if (!(error instanceof CsvError)) {
       throw error;
     }
-    const message = `row ${error.records + 1} opens a quotation mark that is never closed`;
-    throw new AttendeeFileError('UNCLOSED_QUOTE', message);
+    const rowNumber = error.records + 1;
+    const message = `row ${rowNumber} opens a quotation mark that is never closed`;
+    throw new AttendeeFileError('UNCLOSED_QUOTE', message, {rowNumber});
   }
 }

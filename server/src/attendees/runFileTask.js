@@ -37,8 +37,8 @@ export async function runFileTask({moduleUrl, exportName}, content, options) {
   ]);
 
   if (outcome?.error) {
-    const {status, code, message} = outcome.error;
-    throw new HttpError(status, code, message);
+    const {status, code, message, field} = outcome.error;
+    throw new HttpError(status, code, message, {field});
   }
   // V8 aborts when the heap is full.
   if (signal === 'SIGABRT') {

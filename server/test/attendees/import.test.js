@@ -73,7 +73,9 @@ describe('a preview', () => {
   });
 
   test('names why a file cannot be read', async () => {
-    expect((await sendPreview(createCsv(HEADER)).expect(422)).body.error.code).toBe('NO_ROWS');
+    const {body} = await sendPreview(createCsv(HEADER, '', '"Jana Berg,Acme')).expect(422);
+
+    expect(body.error).toMatchObject({code: 'UNCLOSED_QUOTE', field: 'rows.3'});
   });
 
   test('refuses a file above the size limit', async () => {

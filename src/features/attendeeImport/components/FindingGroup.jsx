@@ -20,7 +20,7 @@ function FindingRow({finding: {code, field, example, rowCount, rowNumbers}, tone
         <Text variant="label">{t(`findings.${code}`)}</Text>
         {details.length > 0 && (
           <Text variant="bodySmall" color="textSecondary">
-            {details.join(' · ')}
+            {details.join('\n')}
           </Text>
         )}
       </View>

@@ -1,4 +1,5 @@
 import {hasNameColumn} from '@fairjot/domain';
+import {useState} from 'react';
 import {Banner, ListGroup, SelectField, SwitchRow} from '../../../design-system';
 import {useImportTexts} from '../hooks/useImportTexts';
 import ColumnMapping from './ColumnMapping';
@@ -19,6 +20,16 @@ export default function ImportPreview({listImport, hasRowsSwitch, isDisabled}) {
   const {t} = useImportTexts();
   const {report, mapping, sheetName} = listImport;
   const hint = getMappingHint(listImport);
+  // Decided once, so that the rows do not move away under the admin's finger.
+  const [startsWithColumns] = useState(hint !== null);
+  const columns = (
+    <ColumnMapping
+      columns={report.columns}
+      mapping={mapping}
+      isDisabled={isDisabled || sheetName !== report.sheetName}
+      onChange={listImport.mapColumn}
+    />
+  );
   return (
     <>
       {report.sheetNames.length > 1 && (
@@ -31,6 +42,7 @@ export default function ImportPreview({listImport, hasRowsSwitch, isDisabled}) {
         />
       )}
       {hint && <Banner message={t(hint)} />}
+      {startsWithColumns && columns}
       <ImportCounts
         report={report}
         isOutdated={listImport.isPreviewing || Boolean(listImport.error)}
@@ -49,12 +61,7 @@ export default function ImportPreview({listImport, hasRowsSwitch, isDisabled}) {
       <FindingGroup title={t('skips')} tone="neutral" findings={report.skips} />
       <FindingGroup title={t('warnings')} tone="warning" findings={report.warnings} />
       <FirstAttendees attendees={report.firstAttendees} />
-      <ColumnMapping
-        columns={report.columns}
-        mapping={mapping}
-        isDisabled={isDisabled || sheetName !== report.sheetName}
-        onChange={listImport.mapColumn}
-      />
+      {!startsWithColumns && columns}
     </>
   );
 }

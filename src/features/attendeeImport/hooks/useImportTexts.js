@@ -20,6 +20,8 @@ export function useImportTexts() {
     formatCount: (key, count) => t(key, {count, formattedCount: formatNumber(count)}),
     getFieldLabel: field => t([`fields.${field}`, `common:fields.${field}`]),
     getErrorMessage: error =>
-      isFileError(error) ? t(`fileErrors.${error.code}`, limits) : getGeneralErrorMessage(error),
+      isFileError(error)
+        ? t(`fileErrors.${error.code}`, {...limits, rowNumber: error.field?.split('.')[1]})
+        : getGeneralErrorMessage(error),
   };
 }

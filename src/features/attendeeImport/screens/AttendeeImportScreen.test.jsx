@@ -110,6 +110,12 @@ test('names why a file cannot be read', async () => {
   expect(screen.getByText(/old \.xls file/)).toBeOnTheScreen();
 });
 
+test('names the row of an unclosed quotation mark', async () => {
+  await openPreview({response: buildErrorResponse(422, 'UNCLOSED_QUOTE', 'rows.17')});
+
+  expect(screen.getByText(/in row 17 and is never closed/)).toBeOnTheScreen();
+});
+
 test('refuses an oversized file without uploading it', async () => {
   const {http} = await openPreview({sizeBytes: ATTENDEE_LIMITS.fileBytes + 1});
 
