@@ -159,6 +159,12 @@ async function sendRefusedRequests({apiUrl}, {admin: {api, tokens}}, lead) {
   expect(response.status).toBe(400);
 }
 
+async function importVisitorList({admin, event}) {
+  const {lastName, email, badgeCode} = CONTACT_MARKERS;
+  const csv = `Name,Email,Barcode,Note\n${lastName},${email},${badgeCode},${MARKERS.nextStep}`;
+  expect(await admin.api.importAttendees(event.id, csv)).toMatchObject({createdCount: 1});
+}
+
 /**
  * Sends every kind of contact data through the API and the job worker.
  * Returns what an admin can read back: the leads as JSON, and each export's content.
@@ -170,6 +176,7 @@ export async function fillTeam(stack, team) {
   await addConversation(team, lead);
   await addConflict(team, lead);
   await scanCard(team);
+  await importVisitorList(team);
   await sendMail(team, lead, 'sent');
   await confirmAndWithdraw(stack, team, lead);
   await forwardLead(stack, team, lead);
