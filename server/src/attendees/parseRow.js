@@ -8,6 +8,7 @@ import {
   normalizeContactField,
   normalizeLine,
   normalizeParagraphs,
+  removeDigitGrouping,
 } from '@fairjot/domain';
 import {parseFullName, splitHonorifics} from './parseName.js';
 
@@ -15,7 +16,9 @@ const PLACEHOLDER = /^(?:[-–—?.]{1,3}|#?[nN]\/[aA]|#NV|NULL|k\. ?A\.|0\.0\.0
 // `="0123"` and `'+49` keep a spreadsheet from converting a text.
 const TEXT_GUARD = /^="(.*)"$|^'(?=[=+@\d-])/;
 const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
-const NUMBER_FIELDS = ['phone', 'mobile', 'badgeCode', 'secondBadgeCode', 'customerNumber'];
+const ZERO_FRACTION = /(?<=^[1-9]\d{0,20})[.,]00?$/;
+const CODE_FIELDS = ['badgeCode', 'secondBadgeCode', 'postcode'];
+const NUMBER_FIELDS = [...CODE_FIELDS, 'phone', 'mobile', 'customerNumber'];
 const PLAIN_FIELDS = [
   ...new Set([...CONTACT_FIELDS, ...NUMBER_FIELDS, 'academicTitle', 'accountOwner']),
 ];
@@ -26,13 +29,18 @@ const LANGUAGES = {de: /^(?:de(?:[-_].+)?|deutsch|german)$/i, en: /^(?:en(?:[-_]
 const GARBLED_TEXT = /\ufffd|Ã[\u00a0-\u00bfŸœ]|\p{L}[Ÿ§³¹±]/u;
 const GERMANY = /^(?:de?|deu|deutschland|germany)$/i;
 
+function removeNumberFormat(field, text) {
+  const integerText = text.replace(ZERO_FRACTION, '');
+  return CODE_FIELDS.includes(field) ? removeDigitGrouping(integerText) : integerText;
+}
+
 function readCells(cells, mapping) {
   const texts = {};
   for (const field of Object.keys(mapping)) {
     const normalize = field === 'note' ? normalizeParagraphs : normalizeLine;
     const text = normalize(cells[mapping[field]] ?? '').replace(TEXT_GUARD, '$1');
     if (text !== '' && !PLACEHOLDER.test(text)) {
-      texts[field] = text;
+      texts[field] = NUMBER_FIELDS.includes(field) ? removeNumberFormat(field, text) : text;
     }
   }
   return texts;

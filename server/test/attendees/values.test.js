@@ -33,6 +33,8 @@ describe('columns', () => {
     ['Straße;Hausnr.', 'Hafenweg;2a', {street: 'Hafenweg 2a'}],
     ['ID', '="0042"', {badgeCode: '0042'}],
     ['Telefon', "'+49 431 5550100", {phone: '+49 431 5550100'}],
+    ['Barcode', '441.234', {badgeCode: '441234'}],
+    ['PLZ', '24103.0', {postcode: '24103'}],
     ['Telefon', 'n/a', {}],
     ['Datum', '05.01.2027', {}],
     ['Email;Attendee email', 'ann@lee.example;', {email: 'ann@lee.example'}],
