@@ -6,6 +6,8 @@ const DEFAULT_SETTINGS = {
   camera: 'undetermined',
   microphone: 'undetermined',
   photos: 'undetermined',
+  // 'unknown' is what Android reports after most shares.
+  shareOutcome: 'shared',
   failingView: 'none',
 };
 

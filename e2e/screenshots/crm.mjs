@@ -11,7 +11,11 @@ test('CRM export', async ({demoTeam, inbox, openDevice, saveScreenshot}) => {
   const {page, t} = device;
   const {getButton, getRow} = createLeadScreens(device);
   await openExportScreen(device);
+  await page.evaluate(() => window.previewControls.setDeviceSetting('shareOutcome', 'unknown'));
   await device.receiveSharedFile(page.getByRole('button', {name: /\d+ leads/i}).last());
+  await getButton('exports:crm.notDelivered').waitFor();
+  await saveScreenshot(page, 'crm-delivery-question');
+  await getButton('exports:crm.confirm').click();
   await getButton('settings:admin.export').waitFor();
 
   await api.createLead({eventId, lastName: 'Romano', company: 'Polmet'});

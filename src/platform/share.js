@@ -1,5 +1,5 @@
 import {copyFile, exists, unlink, writeFile} from '@dr.pogodin/react-native-fs';
-import {Linking, Share as TextShare} from 'react-native';
+import {Linking, Platform, Share as TextShare} from 'react-native';
 import FileShare from 'react-native-share';
 import {convertPathToUri, convertUriToPath} from './fileUris';
 import {createTemporaryDirectory} from './temporaryFiles';
@@ -20,11 +20,12 @@ async function shareTemporaryFile({fileName, mimeType}, createFile) {
     type: mimeType,
     failOnCancel: false,
   });
-  return success;
+  // Android passes on the receiving app's result, and most report a cancellation after sending.
+  return !success && Platform.OS === 'android' ? null : success;
 }
 
 export const share = {
-  /** Resolves to false if the user has dismissed the share sheet. */
+  /** Resolves to whether the user has shared the file, or to null if the system does not tell. */
   shareFile: ({uri, ...file}) =>
     shareTemporaryFile(file, path => copyFile(convertUriToPath(uri), path)),
 

@@ -1,9 +1,10 @@
+import {getDeviceSetting} from '../deviceSettings';
 import {showSystemNotice} from './showSystemNotice';
 
 export const share = {
   async shareFile({uri, fileName}) {
     Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
-    return true;
+    return getDeviceSetting('shareOutcome') === 'shared' ? true : null;
   },
   shareTextFile: ({text, fileName, mimeType}) =>
     share.shareFile({uri: URL.createObjectURL(new Blob([text], {type: mimeType})), fileName}),
