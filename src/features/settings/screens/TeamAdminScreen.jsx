@@ -76,43 +76,53 @@ export default function TeamAdminScreen({navigation}) {
 
   return (
     <Screen header={header}>
+      <SectionHeader title={t('admin.groups.event')} />
       <ListGroup>
-        {renderRow('admin.branding', Palette, ROUTES.BRANDING)}
+        {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
         {renderRow(
           'admin.guide',
           ListChecks,
           ROUTES.GUIDE_EDITOR,
           t('admin.questionCount', {count: questions.length}),
         )}
+        {renderRow('admin.targets', Target, ROUTES.TARGETS)}
+        {renderRow('attendeeImport:title', Contact, ROUTES.ATTENDEE_LIST)}
+      </ListGroup>
+      <SectionHeader title={t('admin.groups.handover')} />
+      <ListGroup>
+        {renderRow('admin.export', Share, ROUTES.EXPORT)}
+        {renderRow('forwarding:recipients.title', Forward, ROUTES.RECIPIENTS)}
+        {renderRow('integrations:title', KeyRound, ROUTES.API_TOKENS)}
+      </ListGroup>
+      <SectionHeader title={t('admin.groups.conversation')} />
+      <ListGroup>
         {renderRow('admin.criteria', Star, ROUTES.CRITERIA_EDITOR, criteria.length)}
         {renderRow('report:setup.title', ClipboardList, ROUTES.REPORT_STAGES)}
         {renderRow('admin.templates', Mail, ROUTES.MAIL_TEMPLATES, templates.length)}
         {renderRow('admin.mailFooter', PanelBottom, ROUTES.MAIL_FOOTER)}
-        {renderRow('forwarding:recipients.title', Forward, ROUTES.RECIPIENTS)}
-        {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
-        {renderRow('admin.export', Share, ROUTES.EXPORT)}
-        {renderRow('attendeeImport:title', Contact, ROUTES.ATTENDEE_LIST)}
-        {renderRow('integrations:title', KeyRound, ROUTES.API_TOKENS)}
-        {renderRow('leads:contactSearch.title', UserRoundSearch, ROUTES.CONTACT_SEARCH)}
-        {renderRow(
-          'retention:title',
-          CalendarClock,
-          ROUTES.RETENTION,
-          formatPeriod(team.retentionDays),
-        )}
       </ListGroup>
       <SectionHeader title={t('tabs.team')} />
       <ListGroup>
         {renderRow('teamName.title', Building2, ROUTES.TEAM_NAME, team.name)}
+        {renderRow('admin.branding', Palette, ROUTES.BRANDING)}
         {renderRow('admin.members', Users, ROUTES.MEMBERS, members.length)}
-        {renderRow('admin.targets', Target, ROUTES.TARGETS)}
         {renderRow(
           'team:audience.title',
           Eye,
           ROUTES.MEMBER_FIGURES,
           t(`team:audience.${team.memberFiguresAudience}.name`),
         )}
-        {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
+      </ListGroup>
+      <SectionHeader title={t('admin.groups.privacy')} />
+      <ListGroup>
+        {renderRow('admin.consent', ShieldCheck, ROUTES.CONSENT_EDITOR)}
+        {renderRow(
+          'retention:title',
+          CalendarClock,
+          ROUTES.RETENTION,
+          formatPeriod(team.retentionDays),
+        )}
+        {renderRow('leads:contactSearch.title', UserRoundSearch, ROUTES.CONTACT_SEARCH)}
       </ListGroup>
     </Screen>
   );
