@@ -49,6 +49,6 @@ export default function ImportCounts({report, isOutdated}) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
   outdated: {opacity: 0.5},
-  count: {flexGrow: 1, flexBasis: 'auto', minWidth: 72, alignItems: 'center'},
+  count: {flexGrow: 1, flexBasis: 'auto', minWidth: 48, alignItems: 'center'},
   note: {flex: 1},
 });
