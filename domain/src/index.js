@@ -12,6 +12,7 @@ export * from './color.js';
 export * from './compactLead.js';
 export * from './configurationRules.js';
 export * from './consent.js';
+export * from './consentWithdrawals.js';
 export * from './consentForm.js';
 export * from './contact.js';
 export * from './crm/crmPresets.js';

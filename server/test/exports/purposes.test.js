@@ -75,6 +75,18 @@ describe('the tables', () => {
     expect(row).toMatchObject({Consent: 'Yes', 'Consent: Email': 'Not asked'});
   });
 
+  test.each([
+    ['a box for email', 'Yes', SIGNATURE],
+    ['only a text', 'No', buildSignature()],
+  ])('after an unsubscribe, read a signature with %s as %s', async (_, expectedText, signature) => {
+    const lead = buildLead({email: 'alex@probe.example', attachments: [signature]});
+    const getOptOutTime = () => '2027-04-08T10:00:00.000Z';
+
+    const [row] = parseCsv(await runWriter(writeCsv, [lead], {team: TEAM, getOptOutTime}));
+
+    expect(row).toMatchObject({Consent: expectedText, 'Consent: Email': 'Withdrawn'});
+  });
+
   test('mark a purpose that the team has removed', async () => {
     const row = await readRow(CONFIRMED_LEAD, {...TEAM, consentPurposes: []});
     expect(row['Consent: Email (removed)']).toBe('Granted');

@@ -99,9 +99,7 @@ export function createColumns(report, formatter) {
       labels.followUpStatus,
       lead => labels.followUpStatuses[formatter.getFollowUpStatusToday(lead)],
     ),
-    createColumn(labels.consent, lead =>
-      formatter.formatValue(getConsent(lead).status === 'signed'),
-    ),
+    createColumn(labels.consent, lead => formatter.formatValue(getConsent(lead).isInForce)),
     createTimeColumn(labels.consentSignedAt, lead =>
       listSignatures(lead).map(signature => signature.signedAt),
     ),

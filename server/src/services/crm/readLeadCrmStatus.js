@@ -1,6 +1,6 @@
 import {createNotFoundError} from '../../errors/HttpError.js';
 import {findLead} from '../leads/leadReader.js';
-import {createOptOutLookup, readOptOuts} from '../mail/optOuts.js';
+import {loadOptOutLookup} from '../mail/optOuts.js';
 import {findExportedEntry} from './crmLedger.js';
 import {createLedgerEntry, getExportState} from './crmSelection.js';
 
@@ -10,7 +10,7 @@ export async function readLeadCrmStatus(teamId, leadId) {
     throw createNotFoundError('Lead', leadId);
   }
   const exportedEntry = await findExportedEntry(leadId);
-  const entry = createLedgerEntry(lead, createOptOutLookup(await readOptOuts(teamId)));
+  const entry = createLedgerEntry(lead, await loadOptOutLookup(teamId));
   return {
     state: getExportState(entry, exportedEntry),
     exportedAt: exportedEntry?.deliveredAt.toISOString() ?? null,

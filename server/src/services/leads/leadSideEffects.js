@@ -7,6 +7,7 @@ import {updateReceiptTimes} from '../retention/receiptTimes.js';
 import {reassignAppliedOperations} from './appliedOperations.js';
 import {updateAddressIndex} from './encounters.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
+import {enqueueWithdrawalPropagation} from './withdrawalQueue.js';
 
 /**
  * Derives every consequence of a lead write from `changes`, a list of `{before, after}`, so that
@@ -17,6 +18,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
   await updateRecognitionRequests({teamId, changes, transaction});
   await updatePendingMails({teamId, changes, transaction});
   await updateAddressIndex({teamId, changes, transaction});
+  await enqueueWithdrawalPropagation({teamId, changes, transaction});
   await updateReceiptTimes({changes, workspace, transaction});
 
   const tombstones = changes

@@ -1,13 +1,9 @@
 import {confirmOptIn, findOptInSignatureId, listAttachments, readOptIn} from '@fairjot/domain';
 import {findSurvivor} from '../leads/findSurvivor.js';
 import {updateLead} from '../leads/leadWriter.js';
-import {createOptOutLookup, readOptOuts} from './optOuts.js';
+import {loadOptOutLookup} from './optOuts.js';
 
 const VOID_OPT_IN = {status: 'void', purposeTexts: []};
-
-async function loadOptOutLookup(teamId, transaction) {
-  return createOptOutLookup(await readOptOuts(teamId, transaction));
-}
 
 /** Resolves to the id of the signature that `mail` must ask to confirm, or to undefined. */
 export async function chooseOptInSignatureId(teamId, lead, mail, transaction) {

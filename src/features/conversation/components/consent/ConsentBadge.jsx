@@ -5,9 +5,9 @@ import {useConsent} from '../../../../hooks';
 
 export default function ConsentBadge({lead}) {
   const {t} = useTranslation('conversation');
-  const {status, withdrawnAt} = useConsent(lead);
+  const {isInForce, withdrawnAt} = useConsent(lead);
   if (withdrawnAt) {
     return <Badge tone="warning" icon={ShieldOff} label={t('consent:status.withdrawnBadge')} />;
   }
-  return status === 'signed' ? <Badge icon={Signature} label={t('signature.badge')} /> : null;
+  return isInForce ? <Badge icon={Signature} label={t('signature.badge')} /> : null;
 }
