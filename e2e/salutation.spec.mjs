@@ -22,6 +22,7 @@ test('a salutation, a title and a language give each visitor their own mail', as
 
   async function sendToNewLead(fields, choices) {
     await screens.getButton('leads:list.add').click();
+    await screens.getButton('leads:form.greeting').click();
     for (const [field, value] of Object.entries(fields)) {
       await screens.getField(field).fill(value);
     }

@@ -2,6 +2,11 @@ import {readConsent} from './consent.js';
 import {getEmailKey} from './contact.js';
 import {listAttachments, updateSentMail} from './lead.js';
 
+/** `consent` is a result of `readConsent`. */
+export function hasPendingOptIn(consent) {
+  return consent.purposes.some(({status}) => status === 'pending');
+}
+
 /** Returns the id of the signature that a mail to `toEmail` asks to confirm, if there is one. */
 export function findOptInSignatureId(lead, toEmail, getOptOutTime) {
   if (getEmailKey(toEmail) !== getEmailKey(lead.email)) {

@@ -22,6 +22,10 @@ test('salutation and personal sentence', async ({team, openDevice, saveScreensho
   await screens.getRow('Jana Köhler').click();
   await saveScreenshot(page, 'salutation-detail');
   await screens.getButton('common:edit').click();
+  await screens.getText('leads:form.greeting').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'salutation-form-collapsed');
+  await screens.getText('leads:form.greeting').click();
+  await page.getByRole('tablist').last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'salutation-form');
   await screens.getButton('common:close').click();
   await screens.getButton('mail:compose.title').click();

@@ -60,6 +60,12 @@ export default function SegmentedControl({label, options, value, onChange, varia
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', paddingHorizontal: 3, borderRadius: radius.md},
-  target: {flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 3},
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 3,
+  },
   segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: 10},
 });

@@ -1,5 +1,6 @@
 export {formatAnswerValue} from './answers';
 export {default as ConsentBadge} from './components/consent/ConsentBadge';
+export {default as OptInNotice} from './components/consent/OptInNotice';
 export {default as ConversationActions} from './components/ConversationActions';
 export {default as ConversationSections} from './components/ConversationSections';
 export {default as NoteSheet} from './components/notes/NoteSheet';

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectTeam} from '../../../sync';
+import {toggleId} from '../toggleId';
 
 /** The visitor's choices on the signature screen. `snapshot` is both shown and stored. */
 export function useConsentForm(lead) {
@@ -24,7 +25,6 @@ export function useConsentForm(lead) {
     // Without a switch, the labels stay in the language of the member who hands the device over.
     labelLanguage: languages.length > 1 ? snapshot.language : i18n.language,
     chooseLanguage,
-    togglePurpose: id =>
-      setTickedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])),
+    togglePurpose: id => setTickedIds(ids => toggleId(ids, id)),
   };
 }

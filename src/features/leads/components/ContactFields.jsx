@@ -1,13 +1,13 @@
-import {CODE_FIELDS, FIELD_CHOICES} from '@fairjot/domain';
-import {memo} from 'react';
+import {CODE_FIELDS, FIELD_CHOICES, GREETING_FIELDS} from '@fairjot/domain';
+import {memo, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {ChoiceField} from '../../../components';
 import {FormTextField, Row} from '../../../design-system';
+import GreetingSummary from './GreetingSummary';
 
 const FIELD_ROWS = [
-  ['salutation', 'academicTitle'],
   ['firstName', 'lastName'],
   ['title'],
   ['company'],
@@ -18,9 +18,8 @@ const FIELD_ROWS = [
   ['street'],
   ['postcode', 'city'],
   ['country'],
-  ['language'],
 ];
-const FIELD_ORDER = FIELD_ROWS.flat().filter(field => !FIELD_CHOICES[field]);
+const FIELD_ORDER = FIELD_ROWS.flat();
 const INPUT_TYPES = {
   email: 'email',
   phone: 'phone',
@@ -73,10 +72,14 @@ const ContactChoice = memo(function ContactChoice({control, name, flexBasis, onE
 /** The fields of a `useLeadForm` form. `focusField` opens with the keyboard. */
 export default function ContactFields({lead, form, focusField}) {
   const {fontScale} = useWindowDimensions();
+  const [isGreetingExpanded, setIsGreetingExpanded] = useState(false);
+  const needsAttention = field =>
+    lead.uncertainFields.includes(field) || form.formState.errors[field];
+  if (!isGreetingExpanded && GREETING_FIELDS.some(needsAttention)) {
+    setIsGreetingExpanded(true);
+  }
 
-  const codeRows = CODE_FIELDS.filter(field => lead[field]).map(field => [field]);
-
-  return [...FIELD_ROWS, ...codeRows].map(fields => {
+  function renderRow(fields) {
     // A value to check gets the full width. The lead's list keeps the layout still during an edit.
     const hasMark = fields.some(field => lead.uncertainFields.includes(field));
     const flexBasis = hasMark ? '100%' : MIN_COLUMN_WIDTH * fontScale;
@@ -106,7 +109,19 @@ export default function ContactFields({lead, form, focusField}) {
         )}
       </Row>
     );
-  });
+  }
+
+  return (
+    <>
+      {FIELD_ROWS.map(renderRow)}
+      {CODE_FIELDS.filter(field => lead[field]).map(field => renderRow([field]))}
+      {isGreetingExpanded ? (
+        GREETING_FIELDS.map(field => renderRow([field]))
+      ) : (
+        <GreetingSummary control={form.control} onPress={() => setIsGreetingExpanded(true)} />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -26,6 +26,7 @@ describe('a new lead', () => {
   test('stores the salutation, the academic title and the language', async () => {
     const {getState} = await renderScreen(LeadEditScreen);
 
+    await pressControl('Salutation and language');
     await pressControl('Ms.', 'tab');
     await typeText('Academic title', 'Dr.');
     await typeText('Last name', 'Köhler');
@@ -35,6 +36,24 @@ describe('a new lead', () => {
     expect(selectCurrentLeads(getState())).toMatchObject([
       {salutation: 'ms', academicTitle: 'Dr.', language: 'de'},
     ]);
+  });
+
+  test('has no greeting fields until they are asked for', async () => {
+    await renderScreen(LeadEditScreen);
+    expect(screen.queryByRole('tab', {name: 'Ms.'})).toBeNull();
+  });
+
+  test('shows a language that arrives while the greeting fields are collapsed', async () => {
+    const lead = buildLead();
+    const {session} = await renderScreen(LeadEditScreen, {
+      params: {leadId: lead.id},
+      leads: [lead],
+    });
+    const change = {op: 'lead.update', leadId: lead.id, payload: {fields: {language: 'de'}}};
+
+    await act(() => session.saveChanges([change]));
+
+    expect(screen.getByText('German')).toBeOnTheScreen();
   });
 
   test('is not saved before the duplicate check can see every lead', async () => {

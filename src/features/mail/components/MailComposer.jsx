@@ -1,13 +1,20 @@
+import {hasPendingOptIn, isOptInRequested} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {EmptyState, Screen, SectionHeader, useToast} from '../../../design-system';
-import {Mail} from '../../../design-system/icons';
+import {Banner, EmptyState, Screen, SectionHeader, useToast} from '../../../design-system';
+import {Mail, ShieldCheck} from '../../../design-system/icons';
 import {useConsent} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
-import {selectIsAdmin, selectIsOnline, selectTemplates, useSession} from '../../../sync';
+import {
+  selectIsAdmin,
+  selectIsOnline,
+  selectOptOutLookup,
+  selectTemplates,
+  useSession,
+} from '../../../sync';
 import {useMailContent} from '../hooks/useMailContent';
 import {useMailSelection} from '../hooks/useMailSelection';
 import {usePersonalSentence} from '../hooks/usePersonalSentence';
@@ -35,7 +42,8 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
   const [mailId] = useState(() => createUuid());
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState(null);
-  const hasOptInLink = useConsent(lead).purposes.some(({status}) => status === 'pending');
+  const hasOptInLink = hasPendingOptIn(useConsent(lead));
+  const getOptOutTime = useSelector(selectOptOutLookup);
   const {template, materials, materialIds} = selection;
 
   if (templates.length === 0) {
@@ -82,6 +90,9 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
         />
       }>
       {!isSending && <EarlierMailNotice lead={lead} />}
+      {hasOptInLink && !isOptInRequested(lead, getOptOutTime) && (
+        <Banner tone="neutral" icon={ShieldCheck} message={t('consent:optIn.needed')} />
+      )}
       <TemplatePicker
         templates={templates}
         selectedId={template?.id}

@@ -52,13 +52,20 @@ export function useMailSelection(lead, resentMail) {
     ),
   );
 
-  function chooseTemplate({id, language, materialIds}) {
+  // `leadLanguage` marks a choice that the member has not made.
+  function preselectTemplate({id, language, materialIds}, leadLanguage) {
     const lastIds = selectLastSelection(store.getState(), language)?.materialIds ?? [];
-    setPreselection({templateId: id, materialIds: materialIds.length > 0 ? materialIds : lastIds});
+    setPreselection({
+      templateId: id,
+      materialIds: materialIds.length > 0 ? materialIds : lastIds,
+      leadLanguage,
+    });
   }
 
-  if (!preselection && templates.length > 0) {
-    chooseTemplate(selectInitialTemplate(store.getState(), lead));
+  // Recognition can supply the language while the screen is open.
+  const hasLanguageChanged = (preselection?.leadLanguage ?? lead.language) !== lead.language;
+  if ((!preselection || hasLanguageChanged) && templates.length > 0) {
+    preselectTemplate(selectInitialTemplate(store.getState(), lead), lead.language);
   }
   const template = templates.find(({id}) => id === preselection?.templateId);
   const materials = allMaterials
@@ -80,7 +87,7 @@ export function useMailSelection(lead, resentMail) {
     materials,
     materialIds,
     hasSenderCard,
-    chooseTemplate,
+    chooseTemplate: chosenTemplate => preselectTemplate(chosenTemplate),
     toggleMaterial: id => setChoicesById({...choicesById, [id]: !materialIds.includes(id)}),
     setHasSenderCard,
     storeSelection,

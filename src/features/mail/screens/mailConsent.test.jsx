@@ -27,6 +27,11 @@ test('previews the confirmation link of a pending double opt-in', async () => {
   expect(screen.getByText('Confirm consent')).toBeOnTheScreen();
 });
 
+test('says that a pending double opt-in depends on this mail', async () => {
+  await renderComposer({attachments: [buildSignature(true)]});
+  expect(screen.getByText(/^Without an email, your visitor gets no link/)).toBeOnTheScreen();
+});
+
 test('warns that the consent has been withdrawn', async () => {
   const consentWithdrawals = [
     {purposeIds: null, signatureIds: [], createdBy: null, createdAt: SIGNED_AT},

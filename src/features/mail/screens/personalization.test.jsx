@@ -1,5 +1,5 @@
 import {LIMITS} from '@fairjot/domain';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildLead, buildMaterial, buildSnapshot} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
@@ -55,6 +55,29 @@ test.each([
     templateId: template.id,
     language: template.language,
     materialIds: template.materialIds,
+  });
+});
+
+describe('a language that arrives while the screen is open', () => {
+  const saveGerman = ({session}, {id}) =>
+    act(() =>
+      session.saveChanges([{op: 'lead.update', leadId: id, payload: {fields: {language: 'de'}}}]),
+    );
+
+  test('changes the preselected template', async () => {
+    const lead = buildVisitor();
+    await saveGerman(await renderComposer(lead), lead);
+
+    expect(screen.getByRole('radio', {name: 'Danke · DE'})).toBeChecked();
+  });
+
+  test('leaves a template that the member has chosen', async () => {
+    const lead = buildVisitor();
+    const composer = await renderComposer(lead);
+    await pressControl(/· EN$/, 'radio');
+    await saveGerman(composer, lead);
+
+    expect(screen.getByRole('radio', {name: /· EN$/})).toBeChecked();
   });
 });
 

@@ -193,6 +193,15 @@ test('the consent stage opens the signature screen', async () => {
   expect(getCurrentRoute().name).toBe(ROUTES.SIGNATURE);
 });
 
+test('the consent stage asks for the mail that a double opt-in needs', async () => {
+  const purposes = [{id: 'email', channel: 'email', name: 'Email', text: 'Yes', isTicked: true}];
+  const signedAt = '2020-04-20T10:00:00.000Z';
+  const signature = {id: 'signature', kind: 'signature', signedAt, purposes, isDoubleOptIn: true};
+  const {getCurrentRoute} = await renderStage('consent', {lead: {attachments: [signature]}});
+  await pressControl(/^Send an email/);
+  expect(getCurrentRoute().name).toBe(ROUTES.SEND_MATERIAL);
+});
+
 describe('the material stage', () => {
   test('finishes the report by sending the mail', async () => {
     const {getLead, getCurrentRoute} = await renderStage('material', {

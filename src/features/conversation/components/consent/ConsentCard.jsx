@@ -4,6 +4,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Card, Divider, Pressable, sizes, spacing, Text} from '../../../../design-system';
 import PurposeCheckbox from './PurposeCheckbox';
 
+const END_TOLERANCE = spacing.sm;
+
 /** A long text scrolls, so that the pad keeps its share of the screen. */
 export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNotice}) {
   const {t} = useTranslation('consent');
@@ -11,6 +13,8 @@ export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNot
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = viewportHeight > 0 && Math.floor(contentHeight) > Math.ceil(viewportHeight);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const isAtEnd = scrollOffset + viewportHeight >= contentHeight - END_TOLERANCE;
   return (
     <Card
       role="group"
@@ -19,6 +23,8 @@ export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNot
       style={styles.card}>
       <ScrollView
         persistentScrollbar
+        scrollEventThrottle={16}
+        onScroll={event => setScrollOffset(event.nativeEvent.contentOffset.y)}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}>
@@ -49,7 +55,12 @@ export default function ConsentCard({snapshot, onTogglePurpose, onOpenPrivacyNot
         )}
       </ScrollView>
       {isOverflowing && (
-        <Text variant="captionStrong" color="primaryText" align="center" style={styles.scrollHint}>
+        <Text
+          variant="captionStrong"
+          color="primaryText"
+          align="center"
+          aria-hidden={isAtEnd}
+          style={[styles.scrollHint, isAtEnd && styles.hidden]}>
           {t(purposes.length > 0 ? 'form.scrollHint' : 'conversation:signature.scrollHint')}
         </Text>
       )}
@@ -65,4 +76,6 @@ const styles = StyleSheet.create({
   link: {minHeight: sizes.touchTarget, justifyContent: 'center', alignSelf: 'flex-start'},
   linkText: {textDecorationLine: 'underline'},
   scrollHint: {padding: spacing.xs},
+  // The hint keeps its space, so that the boxes do not move under the visitor's finger.
+  hidden: {opacity: 0},
 });

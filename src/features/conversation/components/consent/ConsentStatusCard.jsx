@@ -43,7 +43,7 @@ export default function ConsentStatusCard({lead}) {
       {purposes.map(purpose => (
         <PurposeRow key={purpose.id} label={getLabel(purpose)} reading={purpose} />
       ))}
-      {purposes.some(purpose => purpose.status === 'pending') && <OptInNotice lead={lead} />}
+      <OptInNotice lead={lead} />
       {signedAt && !withdrawnAt && (
         <Button
           variant="secondary"

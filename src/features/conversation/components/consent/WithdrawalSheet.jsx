@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, OptionRow, Sheet} from '../../../../design-system';
+import {toggleId} from '../../toggleId';
 
 function WithdrawalChoices({purposes, getLabel, onConfirm}) {
   const {t} = useTranslation('consent');
@@ -9,7 +10,7 @@ function WithdrawalChoices({purposes, getLabel, onConfirm}) {
 
   function togglePurpose(id) {
     setIsWhole(false);
-    setPurposeIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
+    setPurposeIds(ids => toggleId(ids, id));
   }
 
   function toggleWhole() {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Button, Text} from '../../../../design-system';
 import {Signature} from '../../../../design-system/icons';
 import {ROUTES} from '../../../../navigation/routes';
+import {OptInNotice} from '../../../conversation';
 import StageScreen from './StageScreen';
 
 /** The member's side of the consent. The visitor gets a screen that shows nothing of the report. */
@@ -31,6 +32,7 @@ export default function ConsentStage({lead, stage, flow}) {
       ) : (
         <Text color="textSecondary">{t('consent.hint')}</Text>
       )}
+      <OptInNotice lead={lead} />
       <Button
         variant={stage.isDone ? 'secondary' : 'primary'}
         icon={Signature}
