@@ -84,7 +84,7 @@ function readPlainFields(texts, addWarning) {
     const error = getValueError(field, texts[field]);
     values[field] = error ? '' : normalizeContactField(getRuleField(field), texts[field]);
     if (error) {
-      addWarning(error === 'INVALID_PHONE_LENGTH' ? 'INVALID_PHONE' : error, field);
+      addWarning(error.startsWith('INVALID_PHONE') ? 'INVALID_PHONE' : error, field);
     } else if (['phone', 'mobile'].includes(field) && /^[1-9]\d+$/.test(texts[field])) {
       addWarning('MISSING_PREFIX', field);
     } else if (GARBLED_TEXT.test(texts[field])) {
