@@ -69,8 +69,8 @@ components:
         code:
           description: >-
             VALIDATION_FAILED, UNKNOWN_OPERATION, REQUIRED, TOO_LONG, INVALID_EMAIL, INVALID_PHONE,
-            INVALID_URL, NAME_REQUIRED, FORBIDDEN, ATTACHMENT_IMMUTABLE, LEAD_NOT_FOUND,
-            LEAD_ERASED, LEAD_TOO_LARGE, EVENT_NOT_FOUND or MEMBER_NOT_FOUND.
+            INVALID_PHONE_EXTENSION, INVALID_URL, NAME_REQUIRED, FORBIDDEN, ATTACHMENT_IMMUTABLE,
+            LEAD_NOT_FOUND, LEAD_ERASED, LEAD_TOO_LARGE, EVENT_NOT_FOUND or MEMBER_NOT_FOUND.
           type: string
         field: {type: string}
         serverValues: {type: object, additionalProperties: true}
@@ -301,8 +301,8 @@ components:
             otherLeadId: {$ref: './common.yaml#/components/schemas/Id'}
     ResolveMail:
       description: >-
-        `mail.cancel` stops a mail that is still queued. `mail.dismiss` marks a failed one as seen.
-        Neither changes a mail in another status.
+        `mail.cancel` stops a mail that is still queued, or has yet to arrive. `mail.dismiss` marks
+        a failed one as seen. Neither changes a mail in another status.
       type: object
       properties:
         op: {type: string, enum: [mail.cancel, mail.dismiss]}
