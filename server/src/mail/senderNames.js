@@ -1,6 +1,6 @@
 // A stored mail holds its text with the placeholders filled in. These functions find the sender's
 // name in that text, and tell it from the contact's name, which can be the same.
-import {LIMITS} from '@fairjot/domain';
+import {LIMITS, listMails} from '@fairjot/domain';
 
 const REMOVAL_MARK = '[…]';
 const TEXT_PROPERTIES = ['subject', 'body'];
@@ -91,7 +91,7 @@ function removeFromMail(context, senderNames) {
   if (names.length === 0) {
     return context.mail;
   }
-  const changes = [...TEXT_PROPERTIES, 'personalSentence']
+  const changes = [...TEXT_PROPERTIES, 'personalSentence', 'message']
     .filter(property => mail[property])
     .map(property => [property, removeFromText({...context, property, names})])
     .filter(([property, text]) => text !== mail[property]);
@@ -101,17 +101,20 @@ function removeFromMail(context, senderNames) {
 }
 
 /**
- * Returns `lead` without the senders' names, positions and phones in their mails, or `lead` itself
- * if it holds none.
+ * Returns `lead` without the senders' names, positions and phones in their mails and forwards, or
+ * `lead` itself if it holds none.
  * @param {Map<string, string[]>} namesBySenderId
  */
 export function removeSenderNames(lead, namesBySenderId, templates) {
-  const sentMails = lead.sentMails.map(mail =>
+  const removeNames = mail =>
     namesBySenderId.has(mail.sentBy)
       ? removeFromMail({mail, lead, templates}, namesBySenderId.get(mail.sentBy))
-      : mail,
-  );
-  return sentMails.every((mail, index) => mail === lead.sentMails[index])
-    ? lead
-    : {...lead, sentMails};
+      : mail;
+  const changedLead = {
+    ...lead,
+    sentMails: lead.sentMails.map(removeNames),
+    forwards: lead.forwards.map(removeNames),
+  };
+  const mails = listMails(lead);
+  return listMails(changedLead).every((mail, index) => mail === mails[index]) ? lead : changedLead;
 }

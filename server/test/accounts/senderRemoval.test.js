@@ -5,8 +5,15 @@ import {MailTemplate} from '../../src/models/index.js';
 import {updateMail} from '../../src/services/mail/updateMail.js';
 import {requestAs} from '../support/api.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
+import {createRecipient, forwardLead} from '../support/forwarding.js';
 import {listQueuedJobs, makeQueuedJobsDue, runQueuedJobs} from '../support/jobs.js';
-import {createOperation, pullLeads, pushOperations, reloadLead} from '../support/leads.js';
+import {
+  createOperation,
+  pullLeads,
+  pushOperations,
+  reloadLead,
+  saveLead,
+} from '../support/leads.js';
 import {queueMail, runMailJobs} from '../support/mail.js';
 import {markRestored, postCopies} from '../support/restores.js';
 
@@ -80,6 +87,17 @@ test("removes the sender's position and phone, and the name in a personal senten
   await deleteAccount();
 
   expect(JSON.stringify(await getMail())).not.toMatch(/Muster|Sales|1234567/);
+});
+
+test('removes the name from the message of a forward', async () => {
+  const forwardedLead = await saveLead(admin, event);
+  await forwardLead(member, forwardedLead, await createRecipient(team), {message: BODY});
+
+  await deleteAccount();
+
+  expect((await reloadLead(admin, forwardedLead)).forwards).toMatchObject([
+    {message: BODY_WITHOUT_NAME},
+  ]);
 });
 
 test('removes the name from a deleted lead', async () => {

@@ -19,7 +19,7 @@ function buildTemplates(body) {
 }
 
 function removeName(name, mail, {contact, templateBody} = {}) {
-  const lead = {...CONTACT, ...contact, sentMails: [mail]};
+  const lead = {...CONTACT, ...contact, sentMails: [mail], forwards: []};
   const names = new Map([['sender', [name]]]);
   return removeSenderNames(lead, names, buildTemplates(templateBody)).sentMails[0];
 }
