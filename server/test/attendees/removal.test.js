@@ -6,7 +6,7 @@ import {rewrapDataKeys} from '../../src/services/teamKeys.js';
 import {requestAs} from '../support/api.js';
 import {pullAttendees, saveAttendees} from '../support/attendees.js';
 import {createTeam, PASSWORD} from '../support/factories.js';
-import {reloadLead, saveLead} from '../support/leads.js';
+import {pushMerge, reloadLead, saveLead} from '../support/leads.js';
 import {findRowsContaining} from '../support/tables.js';
 
 const JANA = {
@@ -59,6 +59,19 @@ test.each([
   ['name', {firstName: 'Jana', lastName: 'Berg', company: 'Acme'}],
 ])('erasing a lead erases the listed person with its %s', async (_name, fields) => {
   const lead = await saveLead(admin, event, fields);
+
+  await requestAs(admin).post(`/leads/${lead.id}/erasure`).expect(200);
+
+  expect(await pullAttendees(admin, event)).toEqual([tom]);
+});
+
+test('erasing a lead erases the listed person whose badge was merged into it', async () => {
+  const lead = await saveLead(admin, event, {
+    lastName: 'Probe',
+    email: 'a@probe.example',
+    badgeCode: 'Z9',
+  });
+  await pushMerge(admin, lead, await saveLead(admin, event, {badgeCode: 'A1'}));
 
   await requestAs(admin).post(`/leads/${lead.id}/erasure`).expect(200);
 

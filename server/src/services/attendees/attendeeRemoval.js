@@ -36,6 +36,14 @@ export async function eraseAttendees(teamId, where) {
   });
 }
 
+/** A merge states that the code it left out belongs to this person too. */
+function listBadgeCodes({badgeCode, earlierValues}) {
+  const mergedCodes = earlierValues
+    .filter(({field, reason}) => field === 'badgeCode' && reason === 'merge')
+    .map(({value}) => value);
+  return [badgeCode, ...mergedCodes];
+}
+
 /** Erases the entries of the lead's contact from the list of the lead's event. */
 export async function eraseAttendeeOfLead(teamId, leadId) {
   const row = await Lead.findOne({where: {id: leadId, teamId}, raw: true});
@@ -47,10 +55,9 @@ export async function eraseAttendeeOfLead(teamId, leadId) {
   const attendees = [];
   for await (const page of readAttendeePages(teamId, lead.eventId)) {
     const attendeeIndex = createAttendeeIndex(page.attendees);
-    const badgeHolder = findAttendeeByBadge(attendeeIndex, lead.badgeCode);
     attendees.push(
       ...listAttendeesByContact(attendeeIndex, lead),
-      ...(badgeHolder ? [badgeHolder] : []),
+      ...listBadgeCodes(lead).flatMap(code => findAttendeeByBadge(attendeeIndex, code) ?? []),
     );
   }
   await eraseAttendees(teamId, {eventId: lead.eventId, id: attendees.map(({id}) => id)});
