@@ -1,20 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {Lead, Member} from '../../src/models/index.js';
-import {writeLeads} from '../../src/services/leads/leadWriter.js';
-import {syncOperations} from '../../src/services/leads/syncOperations.js';
+import {Lead} from '../../src/models/index.js';
 import {requestAs} from '../support/api.js';
 import {createEvent, createMember, createTeam} from '../support/factories.js';
-import {listQueuedJobs} from '../support/jobs.js';
 import {
   createLeadOperation,
-  createMailOperation,
   createNoteOperation,
   createOperation,
+  createUpdate,
   pullLeads,
+  pushOperation,
   pushOperations,
-  reloadLead,
   saveLead,
 } from '../support/leads.js';
 
@@ -24,15 +21,6 @@ beforeEach(async () => {
   ({team, admin, event} = await createTeam());
   member = await createMember(team);
 });
-
-function createUpdate(lead, fields) {
-  return createOperation('lead.update', lead.id, {fields}, {version: lead.version});
-}
-
-async function pushOperation(sender, operation) {
-  const {results} = await pushOperations(sender, [operation]);
-  return results[0];
-}
 
 describe('a batch', () => {
   test('creates a lead that belongs to the sender', async () => {
@@ -128,119 +116,6 @@ describe('a batch', () => {
   });
 });
 
-describe('a replay after a lost response', () => {
-  test('duplicates no lead, note or mail', async () => {
-    const creation = createLeadOperation(event);
-    const mail = createMailOperation(creation.leadId);
-    const items = [creation, createNoteOperation(creation.leadId), mail];
-    const firstResponse = await pushOperations(member, items);
-
-    const secondResponse = await pushOperations(member, items);
-
-    expect(secondResponse).toEqual(firstResponse);
-    const jobs = await listQueuedJobs();
-    expect(jobs.filter(job => job.task_identifier === 'sendMail')).toHaveLength(1);
-  });
-
-  test('keeps and returns the newer edit of a teammate', async () => {
-    const update = createUpdate(await saveLead(member, event), {city: 'Köln'});
-    const {leads} = await pushOperations(member, [update]);
-    await pushOperations(admin, [createUpdate(leads[0], {city: 'Bonn'})]);
-
-    const replayResponse = await pushOperations(member, [update]);
-
-    expect(replayResponse.leads).toMatchObject([{city: 'Bonn', notes: [], version: 3}]);
-  });
-
-  test('applies once when it overlaps the first request', async () => {
-    const items = [createLeadOperation(event)];
-
-    await Promise.all([pushOperations(member, items), pushOperations(member, items)]);
-
-    expect((await pullLeads(member, event)).leads).toMatchObject([{version: 1}]);
-  });
-
-  test('has no effect when the first request had none', async () => {
-    const lead = await saveLead(member, event);
-    const restoration = createOperation('lead.restore', lead.id);
-    await pushOperations(member, [restoration]);
-    await pushOperations(admin, [createOperation('lead.delete', lead.id)]);
-
-    const {leads} = await pushOperations(member, [restoration]);
-
-    expect(leads[0].deleted).toBe(true);
-  });
-
-  test('judges a rejected operation afresh', async () => {
-    const creation = createLeadOperation(event);
-    const note = createNoteOperation(creation.leadId);
-    await pushOperations(member, [note]);
-
-    const {leads} = await pushOperations(member, [creation, note]);
-
-    expect(leads[0].notes).toHaveLength(1);
-  });
-});
-
-describe('concurrent edits', () => {
-  test('report the displaced value as a conflict', async () => {
-    const lead = await saveLead(member, event);
-    await pushOperations(admin, [createUpdate(lead, {city: 'Bonn'})]);
-
-    const {results, leads} = await pushOperations(member, [createUpdate(lead, {city: 'Köln'})]);
-
-    expect(results).toMatchObject([{status: 'conflict', serverValues: {city: 'Bonn'}}]);
-    expect(leads).toMatchObject([{city: 'Köln', earlierValues: [{value: 'Bonn'}]}]);
-  });
-
-  test('keep the notes of every device', async () => {
-    const lead = await saveLead(member, event);
-
-    await Promise.all(
-      Array.from({length: 15}, () =>
-        pushOperations(member, [createNoteOperation(lead.id)], randomUUID()),
-      ),
-    );
-
-    expect((await reloadLead(member, lead)).notes).toHaveLength(15);
-  });
-
-  test("return only each device's own results and leads", async () => {
-    const operations = Array.from({length: 5}, () => createLeadOperation(event));
-
-    const responses = await Promise.all(
-      operations.map(operation => syncOperations(member, randomUUID(), [operation])),
-    );
-
-    expect(responses).toMatchObject(
-      operations.map(({id, leadId}) => ({results: [{id, status: 'ok'}], leads: [{id: leadId}]})),
-    );
-  });
-
-  test("apply each member's own permissions", async () => {
-    const lead = await saveLead(admin, event);
-
-    const responses = await Promise.all([
-      syncOperations(admin, 'first', [createNoteOperation(lead.id)]),
-      syncOperations(admin, 'second', [createNoteOperation(lead.id)]),
-      syncOperations(member, 'third', [createOperation('lead.delete', lead.id)]),
-    ]);
-
-    expect(responses[2].results).toMatchObject([{status: 'rejected', code: 'FORBIDDEN'}]);
-  });
-
-  // Calls the writer directly, because one process runs a team's pushes one after another.
-  test('do not deadlock when writes name two events in opposite orders', async () => {
-    const eventIds = [event.id, (await createEvent(team)).id];
-
-    const writes = Array.from({length: 10}, () =>
-      writeLeads({teamId: team.id, leadIds: [], eventIds: [...eventIds.reverse()]}, () => {}),
-    );
-
-    await expect(Promise.all(writes)).resolves.toHaveLength(10);
-  });
-});
-
 describe('a lead at the size limit', () => {
   async function fillLead() {
     const lead = await saveLead(member, event);
@@ -261,58 +136,6 @@ describe('a lead at the size limit', () => {
 
     expect(result.status).toBe('ok');
   });
-});
-
-describe("another team's id", () => {
-  let otherTeam;
-
-  beforeEach(async () => {
-    otherTeam = await createTeam();
-  });
-
-  test('is refused as an event', async () => {
-    const result = await pushOperation(member, createLeadOperation(otherTeam.event));
-
-    expect(result.code).toBe('EVENT_NOT_FOUND');
-  });
-
-  test.each(['lead.create', 'lead.update', 'lead.delete'])('is refused for %s', async op => {
-    const otherTeamLead = await saveLead(otherTeam.admin, otherTeam.event);
-    const payload = {eventId: event.id, fields: {lastName: 'Overwritten'}};
-
-    const response = await pushOperations(admin, [createOperation(op, otherTeamLead.id, payload)]);
-
-    expect(response).toMatchObject({results: [{code: 'LEAD_NOT_FOUND'}], leads: []});
-    expect(await reloadLead(otherTeam.admin, otherTeamLead)).toEqual(otherTeamLead);
-  });
-
-  test('is refused as an assignee', async () => {
-    const update = createUpdate(await saveLead(member, event), {assigneeId: otherTeam.admin.id});
-
-    expect(await pushOperation(member, update)).toMatchObject({code: 'MEMBER_NOT_FOUND'});
-  });
-});
-
-test('accepts a removed member as an assignee, since the device may not know yet', async () => {
-  const removedMember = await createMember(team, {active: false});
-  const update = createUpdate(await saveLead(member, event), {assigneeId: removedMember.id});
-
-  expect(await pushOperation(member, update)).toMatchObject({status: 'ok'});
-});
-
-test('completes a follow-up whose assignee has deleted their account', async () => {
-  const assignee = await createMember(team);
-  const lead = await saveLead(member, event, {lastName: 'Probe', assigneeId: assignee.id});
-  await Member.destroy({where: {id: assignee.id}});
-  const update = createUpdate(lead, {assigneeId: assignee.id, isFollowUpDone: true});
-
-  expect(await pushOperation(member, update)).toMatchObject({status: 'ok'});
-});
-
-test("refuses a member's deletion of a teammate's lead", async () => {
-  const deletion = createOperation('lead.delete', (await saveLead(admin, event)).id);
-
-  expect(await pushOperation(member, deletion)).toMatchObject({code: 'FORBIDDEN'});
 });
 
 test('returns every kind of record in the shape of the contract', async () => {

@@ -65,3 +65,12 @@ export function createMergeOperation(survivor, source, sourceFields = []) {
 export function pushMerge(member, survivor, source, sourceFields) {
   return pushOperations(member, [createMergeOperation(survivor, source, sourceFields)]);
 }
+
+export function createUpdate(lead, fields) {
+  return createOperation('lead.update', lead.id, {fields}, {version: lead.version});
+}
+
+export async function pushOperation(sender, operation) {
+  const {results} = await pushOperations(sender, [operation]);
+  return results[0];
+}
