@@ -35,6 +35,15 @@ export function markRecognized(lead, field, isUncertain) {
   };
 }
 
+/** Writes an unreviewed value again, so that no review of an earlier version covers it. */
+export function renewRecognizedValue(lead, field) {
+  if (!lead.recognizedFields.includes(field)) {
+    return lead;
+  }
+  const writtenLead = writeField(lead, field, getFieldValue(lead, field), RECOGNITION_WRITER);
+  return markRecognized(writtenLead, field, lead.uncertainFields.includes(field));
+}
+
 /** Returns `lead` itself when the photo no longer waits to be read. */
 export function failRecognition(lead, {cardImageId, errorCode}) {
   if (!findPendingPhoto(lead, cardImageId)) {

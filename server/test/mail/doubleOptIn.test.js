@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {createConsentSnapshot, createDefaultPurpose, readConsent} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {writeLeads} from '../../src/services/leads/leadWriter.js';
 import {createOptOutLookup} from '../../src/services/mail/optOuts.js';
 import {requestAs, requestPublicUrl} from '../support/api.js';
 import {advanceClock, DAY_MS} from '../support/clock.js';
-import {createTeam} from '../support/factories.js';
+import {createMember, createTeam} from '../support/factories.js';
 import {
   createMailOperation,
   createOperation,
@@ -13,6 +14,7 @@ import {
   saveLead,
 } from '../support/leads.js';
 import {findLink, runMailJobs} from '../support/mail.js';
+import {markRestored, postCopies} from '../support/restores.js';
 import {smtpListener} from '../support/smtp.js';
 
 const ADDRESS = 'alex@probe.example';
@@ -158,6 +160,48 @@ describe('the link', () => {
     const {status, text} = await postLink();
 
     expect([status, text]).toEqual([410, expect.stringContaining('This link no longer works')]);
+  });
+
+  describe('after a backup restore that lost its mail', () => {
+    let copy;
+
+    beforeEach(async () => {
+      copy = await reloadLead(admin, lead);
+      await writeLeads({teamId: team.id, leadIds: [lead.id]}, workspace =>
+        workspace.setLead({...copy, sentMails: []}),
+      );
+      await markRestored(team, [admin]);
+    });
+
+    async function returnMailAsMember(changes) {
+      const member = await createMember(team);
+      const sentMails = [{...copy.sentMails[0], sentBy: member.id, ...changes}];
+      await postCopies(member, [{...copy, sentMails, version: 100}]).expect(200);
+    }
+
+    test('works once a member has returned the mail', async () => {
+      await returnMailAsMember();
+
+      await postLink().expect(200);
+
+      expect((await readEmailPurpose()).status).toBe('granted');
+    });
+
+    test('does not confirm a mail that returns with another address', async () => {
+      const email = 'kim@probe.example';
+      await returnMailAsMember({toEmail: email});
+      await applyChange('lead.update', {fields: {email}});
+
+      await postLink().expect(410);
+
+      expect((await readEmailPurpose()).status).toBe('pending');
+    });
+
+    test("cannot be replaced by a time in a member's copy", async () => {
+      await returnMailAsMember({confirmedAt: new Date().toISOString()});
+
+      expect((await readEmailPurpose()).status).toBe('pending');
+    });
   });
 
   test("cannot be replaced by the unsubscribe link's token", async () => {

@@ -63,14 +63,11 @@ export async function composeMessage(teamId, lead, mail, materials) {
   const links = await Promise.all(
     materials.map(material => createMaterialLink(material, language)),
   );
-  const optOutUrl = await createOptOutLink(
-    teamId,
-    await hashAddress(teamId, mail.toEmail),
-    language,
-  );
+  const addressHash = await hashAddress(teamId, mail.toEmail);
+  const optOutUrl = await createOptOutLink(teamId, addressHash, language);
   const optIn =
     mail.optInSignatureId &&
-    (await createOptInRequest(team, {leadId: lead.id, mailId: mail.id}, language));
+    (await createOptInRequest(team, {leadId: lead.id, mailId: mail.id, addressHash}, language));
   const {body} = mail;
   const subject = mail.subject || team.name;
   const content = {language, subject, body, links, optIn, optOutUrl};

@@ -29,9 +29,9 @@ export function createDocumentLink(teamId, mediaId, language) {
   );
 }
 
-export function createOptInLink(teamId, {leadId, mailId}, language) {
+export function createOptInLink(teamId, {leadId, mailId, addressHash}, language) {
   const options = {expiresIn: `${LIMITS.optInLinkDays}d`};
-  return createLink(teamId, 'opt-in', {leadId, mailId, language}, options);
+  return createLink(teamId, 'opt-in', {leadId, mailId, addressHash, language}, options);
 }
 
 export function createOptOutLink(teamId, addressHash, language) {
