@@ -35,7 +35,6 @@ module.exports = {
   async down(queryInterface) {
     await queryInterface.sequelize.query(`
       DROP TABLE crm_export_leads, crm_exports;
-      DELETE FROM exports WHERE format = 'crm';
       ALTER TABLE exports DROP COLUMN member_id, DROP COLUMN delivery, DROP COLUMN link_hash;
       ALTER TABLE teams DROP COLUMN crm_settings;
     `);

@@ -38,6 +38,11 @@ export function formatLeadLabel(lead) {
   return joinNonEmpty([getFullName(lead), lead.company], ', ');
 }
 
+/** A badge code can be an entry ticket, so only tables and a contact's own record hold it. */
+export function omitEarlierBadgeCodes(lead) {
+  return {...lead, earlierValues: lead.earlierValues.filter(({field}) => field !== 'badgeCode')};
+}
+
 /** Returns the functions that turn lead data into text in the export's language and time zone. */
 export function createFormatter(report) {
   const {language, event, members, createdAt} = report;

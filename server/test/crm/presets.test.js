@@ -15,6 +15,7 @@ import {
   buildLead,
   buildNote,
   buildSignature,
+  CAPTURED_AT,
   MEMBER,
   runWriter,
 } from '../exports/reportFactories.js';
@@ -131,6 +132,12 @@ describe.each(Object.entries(CRM_RULES))('%s', (preset, {required, maxLengths, c
     expect(row['Fairjot Consent']).toMatch(/^Consent signed: .+ Email: Granted · Phone: Declined$/);
   });
 
+  test('gets the salutation, the academic title, the language and the profile link', async () => {
+    const fields = {salutation: 'ms', academicTitle: 'Dr.', language: 'de'};
+    const row = await exportRow({...fields, profileUrl: 'https://x.example/a'}, {preset});
+    expect(Object.values(row).join()).toMatch(/Ms.*Dr\..*German.*https:\/\/x\.example\/a/s);
+  });
+
   test("does not get the badge's code", async () => {
     const file = await exportFile([buildLead({badgeCode: '4711081542'})], {preset});
     expect(file.toString()).not.toContain('4711081542');
@@ -157,6 +164,12 @@ describe('consent', () => {
   ])('sets the flags of a visitor who %s', async (_name, fields, expectedFlags) => {
     const row = await exportRow(fields);
     expect([row['Email Opt Out'], row['Do Not Call']]).toEqual(expectedFlags);
+  });
+
+  test('names the withdrawn purpose of a lead without a signature', async () => {
+    const withdrawal = {purposeIds: [PHONE.id], signatureIds: [], createdAt: CAPTURED_AT};
+    const row = await exportRow({consentWithdrawals: [withdrawal]}, {preset: 'hubspot'});
+    expect(row['Fairjot Consent']).toContain('Phone: Withdrawn');
   });
 
   test('survives the cut of a long description', async () => {
@@ -213,6 +226,15 @@ describe('values', () => {
     'the note "%s" gets no apostrophe, and starts no formula',
     async text => {
       expect(await exportCell({source: 'notes'}, {notes: [buildNote({text})]})).toBe(` ${text}`);
+    },
+  );
+
+  test.each(['=2+3', 'a\n=2+3', 'a;=2+3', 'a;"=2+3', 'a\r\n- 2+3'])(
+    'the note %j starts no formula in a spreadsheet that expects semicolons',
+    async text => {
+      const file = await exportFile([buildLead({notes: [buildNote({text})]})]);
+      const cells = file.toString().split(/[;\r\n]/);
+      expect(cells.filter(cell => /^"*[=+\-@]/.test(cell))).toEqual([]);
     },
   );
 

@@ -45,6 +45,17 @@ describe('report', () => {
     expect(text.includes('Leads per team member')).toBe(hasChart);
   });
 
+  test('holds the profile link', async () => {
+    const text = await exportText(writePdfReport, {profileUrl: 'https://x.example/a'});
+    expect(text).toContain('https://x.example/a');
+  });
+
+  test('holds neither the current nor an earlier badge code', async () => {
+    const earlierValues = [{field: 'badgeCode', value: 'TICKET-1', reason: 'card'}];
+    const text = await exportText(writePdfReport, {badgeCode: 'TICKET-2', earlierValues});
+    expect(text).not.toContain('TICKET');
+  });
+
   test("fills the banner with the team's color", async () => {
     const page = renderFirstPdfPage(await runWriter(writePdfReport, [buildLead()]));
     const pixel = sharp(page).extract({left: 3, top: 10, width: 1, height: 1}).raw();

@@ -64,6 +64,22 @@ describe('columns', () => {
     });
   });
 
+  test('keeps the columns of the first release at their indexes', async () => {
+    const listHeaders = async attributes => {
+      const headers = Object.keys(await exportCsvRow(attributes));
+      return headers.slice(0, headers.indexOf('Lead ID'));
+    };
+    const headers = await listHeaders({
+      coCapturerIds: [MEMBER.id],
+      phoneExtension: '11',
+      badgeCode: '4711',
+      profileUrl: 'https://x.example/a',
+      salutation: 'ms',
+      earlierValues: [{field: 'city', value: 'Ulm', reason: 'card'}],
+    });
+    expect(headers).toEqual(await listHeaders({}));
+  });
+
   test('names who else captured a merged lead', async () => {
     const row = await exportExcelRow({ownerId: randomUUID(), coCapturerIds: [MEMBER.id]});
     expect(row['Also captured by']).toBe('Robin Beispiel');

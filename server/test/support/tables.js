@@ -1,9 +1,4 @@
-import {QueryTypes} from 'sequelize';
-import {sequelize} from '../../src/config/database.js';
-
-function selectRows(sql, bind) {
-  return sequelize.query(sql, {bind, type: QueryTypes.SELECT});
-}
+import {selectRows} from '../../src/config/database.js';
 
 /** Returns every row of every table, including the job queue, as `table: (values)` text. */
 export async function dumpRows() {

@@ -1,4 +1,5 @@
 import {CRM_PRESETS, findCrmQuestion, getCrmConstant, readAnswer} from '@fairjot/domain';
+import {escapeInnerFormulas} from '../table/formatCsvRows.js';
 import {createValueReaders} from './createValueReaders.js';
 
 const PHONE_SOURCES = ['phone', 'mobile'];
@@ -48,7 +49,8 @@ export function createCrmColumns(report, formatter) {
       type: PHONE_SOURCES.includes(column.source) ? 'phone' : 'text',
       maxLength: field?.maxLength ?? Infinity,
       isIndivisible: INDIVISIBLE_SOURCES.includes(column.source),
-      getText: lead => formatValue(readValue(lead), field?.texts ?? booleanTexts),
+      getText: lead =>
+        escapeInnerFormulas(formatValue(readValue(lead), field?.texts ?? booleanTexts)),
     };
   });
 }

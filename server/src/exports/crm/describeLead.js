@@ -1,4 +1,4 @@
-import {calculateScore, isRated} from '@fairjot/domain';
+import {calculateScore, GREETING_FIELDS, isRated} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
 import {getAnswerLabel, listCountedAnswers} from '../leadRecords.js';
 
@@ -28,7 +28,7 @@ export function describeLead(lead, {event, questions, criteria}, formatter) {
   const paragraphs = [
     `${event.name}\n${formatter.formatCapture(lead)}`,
     formatRows([
-      [labels.fields.academicTitle, lead.academicTitle],
+      ...formatter.listFieldRows(lead, [...GREETING_FIELDS, 'profileUrl']),
       [labels.phoneExtension, lead.phoneExtension],
       [labels.score, isRated(ratings, criteria) ? calculateScore(ratings, criteria) : ''],
       ...formatter.listFollowUpFields(lead),

@@ -6,7 +6,7 @@ import {
   listDeliveredMails,
   getFieldValue,
 } from '@fairjot/domain';
-import {createFormatter, joinNonEmpty} from '../createFormatter.js';
+import {createFormatter, joinNonEmpty, omitEarlierBadgeCodes} from '../createFormatter.js';
 import {listCountedAnswers} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBanner, writeBesideImage} from './graphics.js';
@@ -89,7 +89,7 @@ async function writeContact(writer, lead, readMedia) {
   const {labels} = writer;
   const cityLine = joinNonEmpty([lead.postcode, lead.city], ' ');
   const rows = [
-    ...['email', 'phone', 'mobile', 'website'].map(field => [
+    ...['email', 'phone', 'mobile', 'website', 'profileUrl'].map(field => [
       labels.fields[field],
       getFieldValue(lead, field),
     ]),
@@ -118,7 +118,7 @@ async function* writeLead(writer, lead, report, formatter, readMedia) {
   writeRatings(writer, lead, report);
   yield* writeAnswers(writer, listCountedAnswers(lead, report.questions), formatter);
   yield* writeNotes(writer, lead, formatter);
-  yield* writeEarlierValues(writer, lead, formatter);
+  yield* writeEarlierValues(writer, omitEarlierBadgeCodes(lead), formatter);
   const mailRows = listDeliveredMails(lead).map(mail => [
     formatAuthor(formatter, mail.sentBy, mail.sentAt),
     mail.subject,

@@ -87,7 +87,6 @@ export function createColumns(report, formatter) {
     ),
     createColumn(labels.event, () => report.event.name, {width: 24}),
     createColumn(labels.owner, lead => formatter.getMemberName(lead.ownerId), {width: 20}),
-    ...createOptionalColumn(labels.coCapturers, formatter.getCoCapturerNames, {width: 20}),
     createTimeColumn(labels.capturedAt, lead => [lead.createdAt]),
     createColumn(labels.fields.favorite, lead => formatter.formatValue(lead.favorite), {width: 12}),
     createColumn(labels.score, lead => calculateScore(lead.ratings, report.criteria), {width: 10}),
@@ -110,17 +109,19 @@ export function createColumns(report, formatter) {
     createTimeColumn(labels.lastMailSentAt, lead =>
       listDeliveredMails(lead).map(mail => mail.sentAt),
     ),
-    ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
-    ...CODE_FIELDS.flatMap(field =>
-      createOptionalColumn(labels.fields[field], lead => lead[field], {width: 28}),
-    ),
-    ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     createColumn(labels.leadId, lead => lead.id, {width: 38}),
+    // Spreadsheets and scripts address the columns above by index, so add new ones only below.
     createTimeColumn(labels.optedOut, lead => [getConsent(lead).optedOutAt]),
     createColumn(labels.reviewed, lead => formatter.formatValue(lead.isReviewed), {width: 12}),
     createCountColumn(labels.photos, 'photo'),
     createCountColumn(labels.sketches, 'sketch'),
     createCountColumn(labels.voiceMemos, 'voice'),
+    ...createOptionalColumn(labels.coCapturers, formatter.getCoCapturerNames, {width: 20}),
+    ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
+    ...CODE_FIELDS.flatMap(field =>
+      createOptionalColumn(labels.fields[field], lead => lead[field], {width: 28}),
+    ),
+    ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     ...createOptionalColumn(labels.linkedLeads, getLinkedNames, {width: 28}),
     ...createPurposeColumns(report, formatter, {
       createColumn,

@@ -1,10 +1,5 @@
 // Which version of which lead each CRM export holds. An entry counts once its export is delivered.
-import {QueryTypes} from 'sequelize';
-import {sequelize} from '../../config/database.js';
-
-function selectRows(sql, bind) {
-  return sequelize.query(sql, {bind, type: QueryTypes.SELECT});
-}
+import {selectRows, sequelize} from '../../config/database.js';
 
 function selectLatestEntries(condition, value) {
   return selectRows(

@@ -2,8 +2,7 @@
 // waits for a lock of the whole team. A feed request numbers the cleared leads under the lock of the
 // team's `feeds` row, which makes the numbers commit in ascending order: a cursor skips none.
 import {listLeadAddresses} from '@fairjot/domain';
-import {QueryTypes} from 'sequelize';
-import {sequelize} from '../../config/database.js';
+import {selectRows, sequelize} from '../../config/database.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {MAX_PAGE_BYTES} from '../leads/leadReader.js';
 import {lockEvents, selectLeadRows} from '../leads/leadRows.js';
@@ -14,10 +13,6 @@ export const MAX_FEED_PAGE_LEAD_COUNT = 200;
 
 // A subquery as the limit makes the planner read the index in order, even with outdated statistics.
 const PAGE_LIMIT_SQL = `LIMIT (SELECT ${MAX_FEED_PAGE_LEAD_COUNT})`;
-
-function selectRows(sql, bind, transaction) {
-  return sequelize.query(sql, {bind, type: QueryTypes.SELECT, transaction});
-}
 
 /** Returns the first leads and tombstones of `rows`, up to the one that crosses the page size. */
 async function loadLeads(teamId, rows, transaction) {

@@ -1,11 +1,7 @@
 // The statements of the lead writer. Each handles all leads of a write at once.
 import {QueryTypes} from 'sequelize';
-import {sequelize} from '../../config/database.js';
+import {selectRows, sequelize} from '../../config/database.js';
 import {SCHEMA_VERSION} from './leadDocuments.js';
-
-function selectRows(sql, bind, transaction) {
-  return sequelize.query(sql, {bind, type: QueryTypes.SELECT, transaction});
-}
 
 /**
  * Locks the team's events among `eventIds` and the events of `leadIds`. The lock makes an event's
