@@ -1,3 +1,4 @@
+import {listMails} from '@fairjot/domain';
 import {readImageNumber} from './images.mjs';
 import {listFileIds} from './oracle/readItems';
 
@@ -15,7 +16,7 @@ export async function waitForSettledLeads(api, eventId) {
   for (;;) {
     if (!(await recognizeNextCard())) {
       const leads = await api.listLeads(eventId);
-      if (!leads.some(lead => lead.sentMails?.some(isInProgress))) {
+      if (!leads.some(lead => !lead.erased && listMails(lead).some(isInProgress))) {
         return leads;
       }
     }

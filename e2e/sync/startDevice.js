@@ -23,16 +23,6 @@ function observeStorageWrites(platform, onWrite) {
   return {...platform, openStorage};
 }
 
-/** A cancellation removes its mail from the outbox, so that one may never have been sent. */
-function omitCancelledMails(operations) {
-  const mailIds = operations
-    .filter(({op}) => op === 'mail.cancel')
-    .map(({payload}) => payload.mailId);
-  return operations.filter(
-    ({op, payload}) => op !== 'mail.send' || !mailIds.includes(payload.mailId),
-  );
-}
-
 /** Runs the app's own sync code for one member, on `disk` and behind a fault proxy. */
 export async function startDevice({apiUrl, actor, eventId, disk, allowsSockets}) {
   const proxy = await startFaultProxy(apiUrl, {allowsSockets});
@@ -112,8 +102,7 @@ export async function startDevice({apiUrl, actor, eventId, disk, allowsSockets})
     replayOperations() {
       const {api, store} = device.session;
       const {deviceId} = store.getState().session;
-      const items = omitCancelledMails([...savedOperationsById.values()]);
-      return api.post('/sync', {deviceId, items});
+      return api.post('/sync', {deviceId, items: [...savedOperationsById.values()]});
     },
 
     async stop() {

@@ -29,6 +29,20 @@ export function editText(context) {
   return saveField(context, field, value, createUpdate({[field]: value}));
 }
 
+const VALUE_CREATORS = {
+  salutation: ({choose}) => choose(['ms', 'mr', '']),
+  language: ({choose}) => choose(['en', 'de', '']),
+  academicTitle: ({journal}) => `Dr. ${journal.createNumber()}`,
+  badgeCode: ({journal}) => `B${journal.createNumber()}`,
+  profileUrl: ({journal}) => `https://profile.example/${journal.createNumber()}`,
+};
+
+function editPersonField(context) {
+  const field = context.choose(Object.keys(VALUE_CREATORS));
+  const value = VALUE_CREATORS[field](context);
+  return saveField(context, field, value, createUpdate({[field]: value}));
+}
+
 function saveAnswer(context, value) {
   return saveField(context, 'answers', value, {op: 'answer.set', payload: {...QUESTION, value}});
 }
@@ -50,6 +64,7 @@ function resolveEarlierValue({lead, record, saveForm}, resolution) {
 
 export const FIELD_ACTIONS = {
   editText: {weight: 8, listTargets: listLeads(), run: editText},
+  editPersonField: {weight: 5, listTargets: listLeads(), run: editPersonField},
   clearTitle: {
     weight: 1,
     listTargets: listLeads(lead => lead.title),

@@ -1,6 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {canDeleteNote, findUnresolvedMailFailure} from '@fairjot/domain';
+import {
+  canDeleteNote,
+  findUnresolvedMailFailure,
+  listAttachments,
+  listMails,
+} from '@fairjot/domain';
 import {listLeads, listRecordTargets} from './targets';
+
+const PURPOSE = {id: randomUUID(), channel: 'email', name: 'Email', text: 'Send me news'};
 
 /** Saves a change that attaches a new image as `id`. */
 export async function saveImage({device, journal}, change, {id, isCard}) {
@@ -22,13 +29,45 @@ function saveOperation({device, lead}, op, payload) {
   return device.session.saveChanges([{op, leadId: lead.id, payload}]);
 }
 
-async function sendMail(context, materialIds) {
+async function saveMail(context, op, content) {
   const mailId = randomUUID();
-  const template = {templateId: randomUUID(), templateName: 'Thanks', subject: 'Hi', body: 'Hi'};
-  const toEmail = `${mailId}@visitor.example`;
-  await saveOperation(context, 'mail.send', {...template, mailId, toEmail, materialIds});
+  await saveOperation(context, op, {...content, mailId, toEmail: `${mailId}@visitor.example`});
   context.journal.entries.push({leadId: context.lead.id, field: 'mail', value: mailId});
+  context.journal.contentsById.set(mailId, content);
   return mailId;
+}
+
+function sendMail(context, materialIds) {
+  const template = {templateId: randomUUID(), templateName: 'Thanks', subject: 'Hi', body: 'Hi'};
+  const language = context.choose(['en', 'de']);
+  return saveMail(context, 'mail.send', {...template, materialIds, language, hasSenderCard: true});
+}
+
+function addSignature(context) {
+  const {lead, journal, choose} = context;
+  const id = randomUUID();
+  const content = {
+    signerName: 'Alex Probe',
+    consentTextSnapshot: `Consent ${journal.createNumber()}`,
+    language: choose(['en', 'de']),
+    purposes: [{...PURPOSE, isTicked: choose([true, false])}],
+    privacyUrl: 'https://exhibitor.example/privacy',
+    isDoubleOptIn: choose([true, false]),
+  };
+  journal.contentsById.set(id, content);
+  const payload = {attachmentId: id, kind: 'signature', ...content};
+  return saveImage(context, {op: 'attachment.add', leadId: lead.id, payload}, {id, isCard: false});
+}
+
+async function withdrawConsent(context) {
+  const {lead, journal, choose} = context;
+  const withdrawalId = randomUUID();
+  await saveOperation(context, 'consent.withdraw', {
+    withdrawalId,
+    purposeIds: choose([null, [PURPOSE.id]]),
+    signatureIds: listAttachments(lead, 'signature').map(({id}) => id),
+  });
+  journal.entries.push({leadId: lead.id, field: 'withdrawal', value: withdrawalId});
 }
 
 export const RECORD_ACTIONS = {
@@ -62,6 +101,8 @@ export const RECORD_ACTIONS = {
       return saveImage(context, change, {id, isCard: false});
     },
   },
+  addSignature: {weight: 2, listTargets: listLeads(), run: addSignature},
+  withdrawConsent: {weight: 2, listTargets: listLeads(), run: withdrawConsent},
   // An owner's right to delete a colleague's file can end with a merge, which makes a refusal.
   deleteAttachment: {
     weight: 1,
@@ -97,9 +138,19 @@ export const RECORD_ACTIONS = {
       context.journal.undeliverableMailIds.push(await sendMail(context, [randomUUID()]));
     },
   },
+  forwardToUnlistedRecipient: {
+    weight: 1,
+    listTargets: listLeads(),
+    run(context) {
+      const content = {recipientId: randomUUID(), recipientName: 'Kim', message: 'Please call'};
+      return saveMail(context, 'mail.forward', content);
+    },
+  },
   cancelMail: {
     weight: 5,
-    listTargets: listRecordTargets(lead => lead.sentMails.filter(mail => mail.status === 'queued')),
+    listTargets: listRecordTargets(lead =>
+      listMails(lead).filter(mail => mail.status === 'queued'),
+    ),
     run(context) {
       const {lead, record, journal} = context;
       journal.undeliverableMailIds.push(record.id);

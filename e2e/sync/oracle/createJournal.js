@@ -17,6 +17,8 @@ export function createJournal() {
     confirmations: [],
     /** `{id, leadId, number, isCard}` */
     files: [],
+    /** The content of each signature and mail as it was saved, by id. */
+    contentsById: new Map(),
     /** `{op, memberId, captureIds, items}`: a deletion or discard, with what was displayed. */
     removals: [],
     /** The ids of the mails that were cancelled, or that name a missing material. */

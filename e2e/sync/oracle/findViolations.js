@@ -113,6 +113,16 @@ function findRepeatedRecords({leads}) {
     .filter((record, index, records) => includesItem(records.slice(0, index), record));
 }
 
+function findChangedRecords({journal, leads}) {
+  const isChanged = record =>
+    Object.entries(journal.contentsById.get(record.id) ?? {}).some(
+      ([property, value]) => JSON.stringify(record[property]) !== JSON.stringify(value),
+    );
+  return listSurvivors(leads)
+    .flatMap(lead => [...lead.attachments, ...lead.sentMails, ...lead.forwards])
+    .filter(isChanged);
+}
+
 /** The server may also refuse a mail because its lead is deleted at the time. */
 export function findUnsentMails({journal, leads}) {
   return listSurvivors(leads)
@@ -129,5 +139,6 @@ export const LEAD_CHECKS = [
   ['a discarded scan holds only entries that its user saw', findUnseenDiscardedEntries],
   ['each current value was entered or read as a whole', findInventedValues],
   ['a reviewed lead shows no card value that nobody saw', findUnseenReviewedValues],
-  ['no note, file or mail exists twice', findRepeatedRecords],
+  ['no note, file, mail or withdrawal exists twice', findRepeatedRecords],
+  ['each signature and mail holds the content that was saved', findChangedRecords],
 ];

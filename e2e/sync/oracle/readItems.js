@@ -16,6 +16,11 @@ export function readFields(lead) {
   return {
     lastName: lead.lastName,
     title: lead.title,
+    salutation: lead.salutation,
+    academicTitle: lead.academicTitle,
+    language: lead.language,
+    badgeCode: lead.badgeCode,
+    profileUrl: lead.profileUrl,
     favorite: lead.favorite,
     followUp: formatFollowUp(lead),
     answers: lead.answers[0]?.value,
@@ -48,7 +53,8 @@ export function listRecords(lead) {
   return [
     ...lead.notes.map(note => ({field: 'note', value: note.text})),
     ...listFileIds(lead).map(id => ({field: 'file', value: id})),
-    ...lead.sentMails.map(mail => ({field: 'mail', value: mail.id})),
+    ...[...lead.sentMails, ...lead.forwards].map(mail => ({field: 'mail', value: mail.id})),
+    ...lead.consentWithdrawals.map(withdrawal => ({field: 'withdrawal', value: withdrawal.id})),
   ];
 }
 
