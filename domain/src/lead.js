@@ -34,7 +34,6 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     attachments: [],
     consentWithdrawals: [],
     sentMails: [],
-    forwards: [],
     uploadedMediaIds: [],
     distinctLeadIds: [],
     conversationIds: [],
@@ -89,18 +88,11 @@ export function markMediaUploaded(lead, mediaId) {
     : {...lead, uploadedMediaIds: [...lead.uploadedMediaIds, mediaId]};
 }
 
-/** Returns the records that the mail queue handles: mails to the visitor, then forwards. */
-export function listMails(lead) {
-  return [...lead.sentMails, ...lead.forwards];
-}
-
-/** Merges `changes`, such as `status` and `error`, into one record of `listMails`. */
+/** Merges `changes`, such as `status` and `error`, into one record of the mail history. */
 export function updateSentMail(lead, mailId, changes) {
-  const updateMail = mail => (mail.id === mailId ? {...mail, ...changes} : mail);
   return {
     ...lead,
-    sentMails: lead.sentMails.map(updateMail),
-    forwards: lead.forwards.map(updateMail),
+    sentMails: lead.sentMails.map(mail => (mail.id === mailId ? {...mail, ...changes} : mail)),
   };
 }
 

@@ -12,7 +12,6 @@ export const FORMER_MEMBERS = 'formerMembers';
 
 /**
  * @typedef {object} LeadFilters A lead must satisfy each property that is not undefined.
- * @property {string[]} [leadIds]
  * @property {true} [mine]
  * @property {true} [favorites]
  * @property {true} [toReview]
@@ -58,14 +57,10 @@ function hasFollowUpStatus(lead, expectedStatus, {criteria, today}) {
 
 // Each rule takes the filter's value and the context, and returns a predicate.
 const LEAD_RULES = {
-  leadIds(leadIds) {
-    const idSet = new Set(leadIds);
-    return lead => idSet.has(lead.id);
-  },
   mine: (_value, context) => lead => isCapturedBy(lead, context.memberId),
   favorites: () => lead => lead.favorite,
   toReview: () => lead => !lead.isReviewed,
-  mailFailed: () => lead => findUnresolvedMailFailure(lead) !== null,
+  mailFailed: () => lead => lead.sentMails.length > 0 && findUnresolvedMailFailure(lead) !== null,
   unrated: (_value, context) => lead => !isRated(lead.ratings, context.criteria),
   minScore(minScore, {criteria}) {
     return ({ratings}) =>

@@ -40,35 +40,21 @@ function hasSameEmployer(contact, attendee) {
         getEmailKey(contact.email) === getEmailKey(attendee.email);
 }
 
-function addToGroup(attendeeIndex, key, attendee) {
-  const group = attendeeIndex.get(key);
-  if (!group) {
-    attendeeIndex.set(key, [attendee]);
-  } else if (group.at(-1) !== attendee) {
-    group.push(attendee);
-  }
-}
-
-function indexBadges(attendeeIndex, attendee) {
-  for (const key of listAttendeeBadgeKeys(attendee)) {
-    addToGroup(attendeeIndex, `badge:${key}`, attendee);
-  }
-}
-
 /** Adds the attendee under each key by which a contact can match it. */
 export function indexAttendee(attendeeIndex, attendee) {
-  indexBadges(attendeeIndex, attendee);
-  addToGroup(attendeeIndex, getNameKey(attendee), attendee);
+  const keys = listAttendeeBadgeKeys(attendee).map(key => `badge:${key}`);
+  keys.push(getNameKey(attendee));
   if (attendee.email) {
-    addToGroup(attendeeIndex, `email:${getEmailKey(attendee.email)}`, attendee);
+    keys.push(`email:${getEmailKey(attendee.email)}`);
   }
-}
-
-/** A smaller index that serves only `findAttendeeByBadge`. */
-export function createBadgeIndex(attendees) {
-  const attendeeIndex = new Map();
-  attendees.forEach(attendee => indexBadges(attendeeIndex, attendee));
-  return attendeeIndex;
+  for (const key of keys) {
+    const group = attendeeIndex.get(key);
+    if (!group) {
+      attendeeIndex.set(key, [attendee]);
+    } else if (group.at(-1) !== attendee) {
+      group.push(attendee);
+    }
+  }
 }
 
 /** Takes linear time. `indexAttendee` builds the same index in steps, starting from `new Map()`. */

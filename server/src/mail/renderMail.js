@@ -20,7 +20,7 @@ function renderTableText({heading, rows}) {
   return [heading.toUpperCase(), ...rows.map(({label, value}) => `${label}: ${value}`)].join('\n');
 }
 
-function renderText({brand, body, tables, links, notice, optIn, optOutUrl, optOutLabel, texts}) {
+function renderText({brand, body, tables, links, notice, optOutUrl, optOutLabel, texts}) {
   const footerLines = [
     brand.mailFooter || brand.name,
     brand.privacyUrl && `${texts.privacy}: ${brand.privacyUrl}`,
@@ -31,7 +31,6 @@ function renderText({brand, body, tables, links, notice, optIn, optOutUrl, optOu
     ...tables.map(renderTableText),
     ...links.map(link => `${link.title}\n${link.url}`),
     notice,
-    optIn && `${optIn.text}\n${optIn.url}`,
     `-- \n${footerLines.filter(Boolean).join('\n\n')}`,
   ];
   return `${sections.filter(Boolean).join('\n\n')}\n`;
@@ -41,7 +40,7 @@ function renderText({brand, body, tables, links, notice, optIn, optOutUrl, optOu
  * Returns `{html, text}`.
  * @param {object} content `links` is a list of `{title, url, isDocument, sizeBytes}`, in which a
  *   `detail` replaces the size or host. `tables`, a list of `{heading, rows: [[label, value]]}`,
- *   `notice`, `optIn` (`{text, label, url}`), `optOutUrl` and `optOutLabel` are optional.
+ *   `notice`, `optOutUrl` and `optOutLabel` are optional.
  */
 export function renderMail(content) {
   const {brand, language, body, links, tables = []} = content;

@@ -11,8 +11,7 @@ export const Attendee = sequelize.define(
     receivedAt: DataTypes.DATE,
     // HMACs, so that a lookup decrypts only the matches.
     addressHash: DataTypes.TEXT,
-    badgeHash: DataTypes.TEXT,
-    secondBadgeHash: DataTypes.TEXT,
+    badgeHashes: DataTypes.ARRAY(DataTypes.TEXT),
     document: DataTypes.BLOB,
   },
   {tableName: 'attendees'},

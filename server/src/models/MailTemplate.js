@@ -9,8 +9,6 @@ export const MailTemplate = sequelize.define(
     name: DataTypes.TEXT,
     subject: DataTypes.TEXT,
     body: DataTypes.TEXT,
-    language: DataTypes.TEXT,
-    materialIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
   },
   {tableName: 'mail_templates'},

@@ -1,6 +1,5 @@
 import {LIMITS} from '@fairjot/domain';
-import {col, fn} from 'sequelize';
-import {MailTemplate, Material} from '../models/index.js';
+import {Material} from '../models/index.js';
 import {changeTeam, changeTeamRevision} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {scheduleMediaDeletion} from './media/mediaDeletion.js';
@@ -41,10 +40,6 @@ export function deleteMaterial(teamId, id) {
     const material = await Material.findOne({where: {teamId, id}, transaction});
     if (material) {
       await material.destroy({transaction});
-      await MailTemplate.update(
-        {materialIds: fn('array_remove', col('material_ids'), id)},
-        {where: {teamId}, transaction},
-      );
       await releaseDocument(teamId, material.mediaId, transaction);
     }
   });

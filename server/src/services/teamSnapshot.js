@@ -9,7 +9,6 @@ import {
   Material,
   Member,
   Question,
-  Recipient,
   Target,
   Team,
 } from '../models/index.js';
@@ -33,7 +32,6 @@ const TEAM_ATTRIBUTES = [
   'language',
   'memberFiguresAudience',
   'retentionDays',
-  'crmSettings',
   'inviteCode',
   'isStorageFull',
   'mediaMissingAt',
@@ -47,12 +45,8 @@ const TEAM_COLLECTIONS = {
       'id',
       'previousIds',
       'displayName',
-      'position',
-      'phone',
       'email',
       'isEmailConfirmed',
-      'isAssignmentMailEnabled',
-      'isMorningMailEnabled',
       'role',
       'active',
       'joinedAt',
@@ -75,14 +69,9 @@ const TEAM_COLLECTIONS = {
     attributes: ['id', 'kind', 'title', 'url', 'mediaId', 'sizeBytes'],
     order: ['createdAt', 'id'],
   },
-  recipients: {
-    model: Recipient,
-    attributes: ['id', 'name', 'email', 'status'],
-    order: ['name', 'id'],
-  },
   templates: {
     model: MailTemplate,
-    attributes: ['id', 'name', 'subject', 'body', 'language', 'materialIds'],
+    attributes: ['id', 'name', 'subject', 'body'],
     order: ['createdAt', 'id'],
   },
 };
@@ -153,7 +142,7 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
     const inviteCode = isAdmin ? team.inviteCode : null;
     const members = teamRows.members.map(member =>
-      member.active ? member : {...member, email: null, phone: ''},
+      member.active ? member : {...member, email: null},
     );
     return {
       snapshot: {

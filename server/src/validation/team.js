@@ -1,5 +1,4 @@
 import {isValidHexColor, LIMITS, listCriteriaErrors, normalizeHexColor} from '@fairjot/domain';
-import {parseCrmSettings} from './exports.js';
 import {
   assertField,
   assertNoErrors,
@@ -33,7 +32,6 @@ const TEAM_FIELD_PARSERS = {
   language: keepValue,
   memberFiguresAudience: keepValue,
   retentionDays: keepValue,
-  crmSettings: parseCrmSettings,
   logoId: keepValue,
   startImageId: keepValue,
   disabledStages: keepValue,

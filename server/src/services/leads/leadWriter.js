@@ -1,6 +1,5 @@
 import {getPendingAssigneeId} from '@fairjot/domain';
 import {sequelize} from '../../config/database.js';
-import {completeChangedLeads} from '../attendees/attendeeLookup.js';
 import {notifyTeam} from '../notifications.js';
 import {getTeamKey} from '../teamKeys.js';
 import {insertAppliedOperations} from './appliedOperations.js';
@@ -80,7 +79,6 @@ export async function writeLeads(scope, changeLeads, afterWrite) {
       transaction,
     );
     await changeLeads(workspace);
-    await completeChangedLeads({teamId, teamKey}, workspace);
 
     const changes = workspace.finishChanges(tombstone => signTombstone(teamKey, tombstone));
     for (const event of events) {

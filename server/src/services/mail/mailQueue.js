@@ -1,4 +1,3 @@
-import {listMails} from '@fairjot/domain';
 import {Op, QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {PendingMail} from '../../models/index.js';
@@ -34,7 +33,7 @@ const MAIL_QUEUE = {
 };
 
 function getPendingStatuses(lead) {
-  const mails = (lead && !lead.erased ? listMails(lead) : []).filter(({status}) =>
+  const mails = (lead?.sentMails ?? []).filter(({status}) =>
     ['queued', 'sending'].includes(status),
   );
   return new Map(mails.map(mail => [mail.id, mail.status]));
