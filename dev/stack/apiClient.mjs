@@ -117,6 +117,14 @@ export function createApiClient({apiUrl, accessToken}) {
       return materials.find(material => material.id === id);
     },
 
+    /** Imports every row of a CSV or Excel file's `content`, and returns the report. */
+    importAttendees(eventId, content) {
+      const form = new FormData();
+      form.append('options', JSON.stringify({keepsAllRows: true}));
+      form.append('file', new Blob([content]), 'list');
+      return client.post(`/events/${eventId}/attendees`, form);
+    },
+
     async createEvent(values) {
       const id = randomUUID();
       const {events} = await client.put(`/events/${id}`, {timeZone: EVENT_TIME_ZONE, ...values});

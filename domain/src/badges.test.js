@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {completeLead} from './attendees/completeLead.js';
 import {
   abbreviateBadgeCode,
   getContactFieldError,
@@ -67,6 +68,14 @@ test('replaces the code of an unreviewed scan on a retake', () => {
   const lead = commitRecognition(commitPhoto(buildBadgeLead()), {badgeCode: '815'});
 
   expect(lead.badgeCode).toBe('815');
+});
+
+test('keeps the code that a visitor list has resolved on a retake', () => {
+  const completedLead = completeLead(buildBadgeLead(), {lastName: 'Probe'});
+
+  expect(commitRecognition(commitPhoto(completedLead), {badgeCode: '815'}).badgeCode).toBe(
+    badgeCode,
+  );
 });
 
 test('only suggests another code for a reviewed lead', () => {

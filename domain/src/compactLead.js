@@ -22,6 +22,7 @@ export const AUTHOR_PROPERTY_BY_LIST = Object.freeze({
   attachments: 'createdBy',
   consentWithdrawals: 'createdBy',
   sentMails: 'sentBy',
+  forwards: 'sentBy',
   writers: 'memberId',
 });
 const MEMBER_PROPERTY_BY_LIST = Object.entries(AUTHOR_PROPERTY_BY_LIST);

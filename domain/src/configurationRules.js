@@ -123,7 +123,7 @@ function listTextErrors(field, texts, languages, maxLength) {
 }
 
 /** A purpose needs a text in each of `languages`. */
-export function listPurposeErrors({name, texts}, otherPurposes, languages) {
+function listPurposeErrors({name, texts}, otherPurposes, languages) {
   const isDuplicate = otherPurposes.some(other => other.name.toLowerCase() === name.toLowerCase());
   return [
     ...listErrors({

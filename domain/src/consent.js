@@ -26,7 +26,7 @@ function listSignatures(lead) {
 }
 
 /** A withdrawal covers the signatures that its device held, whatever its clock showed. */
-function isCovered(signature, {signatureIds, createdAt}) {
+export function isSignatureCovered(signature, {signatureIds, createdAt}) {
   return signatureIds.includes(signature.id) || signature.signedAt < createdAt;
 }
 
@@ -34,7 +34,7 @@ function isCovered(signature, {signatureIds, createdAt}) {
 function listWithdrawalTimes(lead, signature, purposeId) {
   return lead.consentWithdrawals
     .filter(({purposeIds}) => purposeIds === null || purposeIds.includes(purposeId))
-    .filter(withdrawal => !signature || isCovered(signature, withdrawal))
+    .filter(withdrawal => !signature || isSignatureCovered(signature, withdrawal))
     .map(withdrawal => withdrawal.createdAt);
 }
 
@@ -52,6 +52,14 @@ function getWithdrawalTime(lead, signature, {id, channel}, getOptOutTime) {
   ]);
 }
 
+/** A withdrawal from another lead of the address can name a purpose that this one never showed. */
+function getUnaskedWithdrawalTime(lead, purposeId) {
+  const withdrawals = lead.consentWithdrawals.filter(({purposeIds}) =>
+    purposeIds?.includes(purposeId),
+  );
+  return getEarliestTime(withdrawals.map(({createdAt}) => createdAt));
+}
+
 /** A confirmation holds for the address that received the link. */
 function getConfirmationTime(lead, signatures) {
   return getEarliestTime(
@@ -62,9 +70,19 @@ function getConfirmationTime(lead, signatures) {
   );
 }
 
+function getPurposeStatus({withdrawnAt, isShown, isTicked, isPending}) {
+  if (withdrawnAt) {
+    return 'withdrawn';
+  }
+  if (!isTicked) {
+    return isShown ? 'declined' : 'notAsked';
+  }
+  return isPending ? 'pending' : 'granted';
+}
+
 /** @returns {PurposeReading} */
 function readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}) {
-  const {id, channel} = purpose;
+  const {id, channel, name, isRetired} = purpose;
   const showingSignatures = signatures.filter(signature => findPurpose(signature, id));
   const getWithdrawnAt = signature => getWithdrawalTime(lead, signature, purpose, getOptOutTime);
   const latest = showingSignatures.at(-1);
@@ -80,22 +98,22 @@ function readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}) {
 
   const isEmail = channel === 'email';
   const confirmedAt = isEmail && isTicked ? getConfirmationTime(lead, grantingSignatures) : null;
-  const withdrawnAt = getEarliestTime([isTicked && getWithdrawnAt(latest), isEmail && optedOutAt]);
-  const reading = {
-    ...purpose,
+  const withdrawnAt = getEarliestTime([
+    latest ? isTicked && getWithdrawnAt(latest) : getUnaskedWithdrawalTime(lead, id),
+    isEmail && optedOutAt,
+  ]);
+  const isPending = isEmail && latest?.isDoubleOptIn && !confirmedAt;
+  return {
+    id,
+    channel,
+    name,
+    isRetired,
     signatureId: latest?.id ?? null,
     signedAt: latest?.signedAt ?? null,
     confirmedAt,
     withdrawnAt,
+    status: getPurposeStatus({withdrawnAt, isShown: latest !== undefined, isTicked, isPending}),
   };
-  if (withdrawnAt) {
-    return {...reading, status: 'withdrawn'};
-  }
-  if (!isTicked) {
-    return {...reading, status: latest ? 'declined' : 'notAsked'};
-  }
-  const isPending = isEmail && latest.isDoubleOptIn && !confirmedAt;
-  return {...reading, status: isPending ? 'pending' : 'granted'};
 }
 
 /** Returns the team's purposes, and then the removed ones that `signatures` have shown. */
@@ -109,6 +127,15 @@ function listPurposes(teamPurposes, signatures) {
       name,
       isRetired: index >= teamPurposes.length,
     }));
+}
+
+/** An opt-out ends a signed text that has no box for email, since such a text can permit mails. */
+function isTextInForce({signatures, optedOutAt, withdrawnAt}) {
+  const latest = signatures.at(-1);
+  if (!latest || withdrawnAt) {
+    return false;
+  }
+  return !optedOutAt || (latest.purposes ?? []).some(({channel}) => channel === 'email');
 }
 
 function getConsentStatus({signatures, optedOutAt, withdrawnAt}) {
@@ -130,11 +157,13 @@ function getConsentStatus({signatures, optedOutAt, withdrawnAt}) {
  * @param {object[]} [teamPurposes] without them, `purposes` lacks those that were never shown
  * @returns {{
  *   status: 'none' | 'signed' | 'withdrawn' | 'optedOut',
+ *   isInForce: boolean,
  *   signatures: object[],
  *   optedOutAt: string | null,
  *   withdrawnAt: string | null,
  *   purposes: PurposeReading[],
- * }} `signatures` are oldest first. `withdrawnAt` is set when the whole consent is withdrawn
+ * }} `isInForce` concerns the signed text, and permits no purpose. `signatures` are oldest first.
+ *   `withdrawnAt` is set when the whole consent is withdrawn
  */
 export function readConsent(lead, getOptOutTime, teamPurposes = []) {
   const signatures = listSignatures(lead);
@@ -144,5 +173,5 @@ export function readConsent(lead, getOptOutTime, teamPurposes = []) {
     readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}),
   );
   const consent = {signatures, optedOutAt, withdrawnAt, purposes};
-  return {status: getConsentStatus(consent), ...consent};
+  return {status: getConsentStatus(consent), isInForce: isTextInForce(consent), ...consent};
 }

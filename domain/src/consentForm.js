@@ -1,4 +1,5 @@
 // What a team shows above the signature pad. Texts are objects with one property per language.
+import {LANGUAGES} from './contact.js';
 
 /** An unsubscribe and the double opt-in concern the purposes of the `email` channel. */
 export const PURPOSE_CHANNELS = Object.freeze(['email', 'phone', 'other']);
@@ -30,6 +31,11 @@ export function createDefaultConsentTexts(teamName) {
 export function createDefaultPurpose(id, channel, team) {
   const name = DEFAULT_PURPOSE_NAMES[channel][team.language];
   return {id, channel, name, texts: createDefaultConsentTexts(team.name)[channel]};
+}
+
+/** Returns all languages, the team's own first. */
+export function sortLanguages(team) {
+  return [team.language, ...LANGUAGES.filter(language => language !== team.language)];
 }
 
 /** A team offers the languages in which it has a consent text. */

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {readConsent} from './consent.js';
 import {createConsentSnapshot, createDefaultPurpose} from './consentForm.js';
+import {shareWithdrawals} from './consentWithdrawals.js';
+import {validateOperation} from './operations/validateOperation.js';
 import {
   buildLead,
   buildOperation,
@@ -62,6 +64,11 @@ test('reads no purpose as asked without a signature', () => {
   expect(listStatuses(buildVisitor())).toEqual(['notAsked', 'notAsked']);
 });
 
+test('reads a purpose as withdrawn that a withdrawal names and no signature has shown', () => {
+  const lead = signAt(11, buildVisitor(), [], {...TEAM, consentPurposes: []});
+  expect(listStatuses(withdrawAt(12, lead, [EMAIL]))).toEqual(['withdrawn', 'notAsked']);
+});
+
 test('grants only the ticked purposes', () => {
   expect(listStatuses(signAt(11, buildVisitor(), [EMAIL]))).toEqual(['granted', 'declined']);
 });
@@ -84,6 +91,32 @@ test('keeps a purpose that the team has removed', () => {
     {name: 'Email', status: 'granted', isRetired: true},
   ]);
 });
+
+test('refuses a change to the ticks of a stored signature', () => {
+  const lead = signAt(11, buildVisitor(), []);
+  const [signature] = lead.attachments;
+  const payload = {
+    ...signature,
+    attachmentId: signature.id,
+    ...createConsentSnapshot(TEAM, 'en', [EMAIL.id]),
+  };
+  expect(() => commitAt(12, lead, 'attachment.add', payload)).toThrow('cannot change');
+});
+
+test.each([{text: ''}, {channel: 'fax'}, {isTicked: 'yes'}])(
+  'refuses a purpose with %j',
+  change => {
+    const snapshot = createConsentSnapshot(TEAM, 'en', []);
+    const operation = buildOperation('attachment.add', {
+      attachmentId: randomUUID(),
+      kind: 'signature',
+      signerName: '',
+      ...snapshot,
+      purposes: [{...snapshot.purposes[0], ...change}],
+    });
+    expect(() => validateOperation(operation)).toThrow('"purposes"');
+  },
+);
 
 describe('a withdrawal', () => {
   const signedLead = signAt(12, buildVisitor(), [EMAIL, PHONE]);
@@ -176,5 +209,41 @@ describe('with double opt-in', () => {
   test('a signature after a withdrawal needs a new confirmation', () => {
     const lead = signAt(14, withdrawAt(13, confirmedLead, [EMAIL]), [EMAIL], DOUBLE_OPT_IN_TEAM);
     expect(listStatuses(lead)[0]).toBe('pending');
+  });
+});
+
+describe("a withdrawal at the address's other lead", () => {
+  const OTHER_EMAIL = {...EMAIL, id: randomUUID(), name: 'Invitations'};
+
+  function shareEmailWithdrawal(lead, teamPurposes) {
+    const source = withdrawAt(13, signAt(12, buildVisitor(), [EMAIL]), [EMAIL]);
+    return shareWithdrawals([lead, source], [], teamPurposes)[0];
+  }
+
+  function readOtherEmailStatus(teamPurposes) {
+    const team = {...TEAM, consentPurposes: [OTHER_EMAIL]};
+    const lead = shareEmailWithdrawal(
+      signAt(11, buildVisitor(), [OTHER_EMAIL], team),
+      teamPurposes,
+    );
+    return readConsent(lead, () => null).purposes[0].status;
+  }
+
+  test('covers a removed purpose of the same channel', () => {
+    expect(readOtherEmailStatus([EMAIL])).toBe('withdrawn');
+  });
+
+  test('leaves another purpose of the channel that the team still has', () => {
+    expect(readOtherEmailStatus([EMAIL, OTHER_EMAIL])).toBe('granted');
+  });
+
+  test('changes nothing the second time', () => {
+    const lead = shareEmailWithdrawal(signAt(11, buildVisitor(), [EMAIL]), [EMAIL]);
+    expect(shareWithdrawals([lead], lead.consentWithdrawals, [EMAIL])[0]).toBe(lead);
+  });
+
+  test('leaves a lead without a signature', () => {
+    const lead = buildVisitor();
+    expect(shareEmailWithdrawal(lead, [EMAIL])).toBe(lead);
   });
 });

@@ -30,6 +30,7 @@ export const LANGUAGES = Object.freeze(['en', 'de']);
 
 /** The fields that hold one of these codes, or '' when unknown. */
 export const FIELD_CHOICES = Object.freeze({salutation: ['ms', 'mr'], language: LANGUAGES});
+export const CHOICE_FIELDS = Object.freeze(Object.keys(FIELD_CHOICES));
 
 /** How a mail addresses the visitor. */
 export const GREETING_FIELDS = Object.freeze(['salutation', 'academicTitle', 'language']);
@@ -125,6 +126,12 @@ const createChoiceFormat = choices => ({
   getError: value => (choices.includes(value) ? null : 'VALIDATION_FAILED'),
 });
 
+/** Only `phone` stores an extension. */
+function getMobileError(value) {
+  const {phoneExtension} = splitPhoneExtension(value);
+  return phoneExtension ? 'INVALID_PHONE_EXTENSION' : getPhoneError(value);
+}
+
 const FIELD_FORMATS = {
   salutation: createChoiceFormat(FIELD_CHOICES.salutation),
   language: createChoiceFormat(FIELD_CHOICES.language),
@@ -136,7 +143,7 @@ const FIELD_FORMATS = {
     normalize: normalizePhoneWithExtension,
     getError: value => getPhoneError(splitPhoneExtension(value).phone),
   },
-  mobile: {normalize: normalizePhone, getError: getPhoneError},
+  mobile: {normalize: normalizePhone, getError: getMobileError},
   website: URL_FORMAT,
   profileUrl: {...URL_FORMAT, maxLength: LIMITS.urlLength},
   badgeCode: {
@@ -153,7 +160,7 @@ export function normalizeContactField(field, value) {
 
 /**
  * Validates `value` as typed. An empty value is valid.
- * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_URL' | 'VALIDATION_FAILED' | null}
+ * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_PHONE_EXTENSION' | 'INVALID_URL' | 'VALIDATION_FAILED' | null}
  */
 export function getContactFieldError(field, value) {
   const normalizedValue = normalizeContactField(field, value);

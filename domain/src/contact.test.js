@@ -39,6 +39,8 @@ test.each([
   ['phone', '030 CALL ME', 'INVALID_PHONE'],
   ['phone', '+49 +30 000', 'INVALID_PHONE'],
   ['phone', 'x11', 'INVALID_PHONE'],
+  ['mobile', '202-555-0142 ext. 11', 'INVALID_PHONE_EXTENSION'],
+  ['mobile', '+49 171 0000000 (DW 11)', 'INVALID_PHONE_EXTENSION'],
   ['phone', '12', 'INVALID_PHONE_LENGTH'],
   ['phone', '---123', 'INVALID_PHONE_LENGTH'],
   ['mobile', '1'.repeat(40), 'INVALID_PHONE_LENGTH'],

@@ -34,6 +34,7 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     attachments: [],
     consentWithdrawals: [],
     sentMails: [],
+    forwards: [],
     uploadedMediaIds: [],
     distinctLeadIds: [],
     conversationIds: [],
@@ -88,11 +89,18 @@ export function markMediaUploaded(lead, mediaId) {
     : {...lead, uploadedMediaIds: [...lead.uploadedMediaIds, mediaId]};
 }
 
-/** Merges `changes`, such as `status` and `error`, into one record of the mail history. */
+/** Returns the records that the mail queue handles: mails to the visitor, then forwards. */
+export function listMails(lead) {
+  return [...lead.sentMails, ...lead.forwards];
+}
+
+/** Merges `changes`, such as `status` and `error`, into one record of `listMails`. */
 export function updateSentMail(lead, mailId, changes) {
+  const updateMail = mail => (mail.id === mailId ? {...mail, ...changes} : mail);
   return {
     ...lead,
-    sentMails: lead.sentMails.map(mail => (mail.id === mailId ? {...mail, ...changes} : mail)),
+    sentMails: lead.sentMails.map(updateMail),
+    forwards: lead.forwards.map(updateMail),
   };
 }
 

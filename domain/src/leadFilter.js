@@ -12,6 +12,7 @@ export const FORMER_MEMBERS = 'formerMembers';
 
 /**
  * @typedef {object} LeadFilters A lead must satisfy each property that is not undefined.
+ * @property {string[]} [leadIds]
  * @property {true} [mine]
  * @property {true} [favorites]
  * @property {true} [toReview]
@@ -57,10 +58,14 @@ function hasFollowUpStatus(lead, expectedStatus, {criteria, today}) {
 
 // Each rule takes the filter's value and the context, and returns a predicate.
 const LEAD_RULES = {
+  leadIds(leadIds) {
+    const idSet = new Set(leadIds);
+    return lead => idSet.has(lead.id);
+  },
   mine: (_value, context) => lead => isCapturedBy(lead, context.memberId),
   favorites: () => lead => lead.favorite,
   toReview: () => lead => !lead.isReviewed,
-  mailFailed: () => lead => lead.sentMails.length > 0 && findUnresolvedMailFailure(lead) !== null,
+  mailFailed: () => lead => findUnresolvedMailFailure(lead) !== null,
   unrated: (_value, context) => lead => !isRated(lead.ratings, context.criteria),
   minScore(minScore, {criteria}) {
     return ({ratings}) =>

@@ -37,6 +37,7 @@ const afterMidnight = {createdAt: '2027-04-19T22:10:00Z'};
 const beforeMidnight = {createdAt: '2027-04-19T21:50:00Z'};
 
 test.each([
+  [{leadIds: ['listed']}, {id: 'listed'}, {}],
   [{mine: true}, {}, ofColleague],
   [{mine: true}, {...ofColleague, coCapturerIds: [OWNER.memberId]}, ofColleague],
   [{favorites: true}, {favorite: true}, {}],

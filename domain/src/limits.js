@@ -36,6 +36,8 @@ export const LIMITS = Object.freeze({
   materialsPerMail: 10,
   mailSubjectLength: 200,
   mailBodyLength: 10000,
+  forwardMessageLength: 1000,
+  personalSentenceLength: 1000,
   conversationIdCount: 100,
   mailFooterLength: 2000,
 
@@ -51,4 +53,6 @@ export const LIMITS = Object.freeze({
   pdfExportLeads: 2000,
   deletedLeadRetentionDays: 30,
   documentLinkDays: 30,
+  optInLinkDays: 30,
+  forwardLinkDays: 14,
 });

@@ -1,8 +1,21 @@
 import {getEmailKey} from './contact.js';
+import {listMails} from './lead.js';
 
-/** Returns the latest failed mail that nobody has dismissed or sent again, or null. */
+/** Tells a record of `lead.forwards` from one of `lead.sentMails`. */
+export function isForward(mail) {
+  return 'recipientId' in mail;
+}
+
+/**
+ * Returns a failed mail that nobody has dismissed or sent again, or null. A forward has no
+ * template, so any later forward repeats it.
+ */
 export function findUnresolvedMailFailure(lead) {
-  const mails = lead.sentMails.filter(mail => mail.status !== 'cancelled');
+  // Lists call this for every lead, and most leads have no mail.
+  if (lead.sentMails.length + lead.forwards.length === 0) {
+    return null;
+  }
+  const mails = listMails(lead).filter(mail => mail.status !== 'cancelled');
   const isRepeated = ({templateId}, index) =>
     mails.slice(index + 1).some(laterMail => laterMail.templateId === templateId);
   const failures = mails.filter(

@@ -15,6 +15,7 @@ import {
   writeField,
 } from './leadFields.js';
 import {canDeleteLead} from './permissions.js';
+import {combineWithdrawals} from './proofRecords.js';
 import {markRecognized} from './recognition.js';
 
 function getMergeableFields(leads) {
@@ -137,10 +138,12 @@ function mergeField(lead, source, field, choices, context) {
   });
 }
 
-function combineRecords(firstRecords, secondRecords) {
-  const recordsById = new Map(
-    [...firstRecords, ...secondRecords].map(record => [record.id, record]),
-  );
+function combineRecords(firstRecords, secondRecords, combineCopies = (_first, second) => second) {
+  const recordsById = new Map(firstRecords.map(record => [record.id, record]));
+  for (const record of secondRecords) {
+    const firstRecord = recordsById.get(record.id);
+    recordsById.set(record.id, firstRecord ? combineCopies(firstRecord, record) : record);
+  }
   return sortByCreation([...recordsById.values()]);
 }
 
@@ -159,8 +162,13 @@ function mergeRecords(survivor, source) {
     notes: combineRecords(lead.notes, source.notes),
     earlierValues: combineRecords(lead.earlierValues, source.earlierValues),
     attachments: combineRecords(lead.attachments, source.attachments),
-    consentWithdrawals: combineRecords(lead.consentWithdrawals, source.consentWithdrawals),
+    consentWithdrawals: combineRecords(
+      lead.consentWithdrawals,
+      source.consentWithdrawals,
+      combineWithdrawals,
+    ),
     sentMails: combineRecords(lead.sentMails, source.sentMails),
+    forwards: combineRecords(lead.forwards, source.forwards),
     uploadedMediaIds: combineIds(lead.uploadedMediaIds, source.uploadedMediaIds),
     distinctLeadIds: combineIds(lead.distinctLeadIds, source.distinctLeadIds, leadIds),
     conversationIds: combineIds(

@@ -49,7 +49,7 @@ test('keeps the source’s star', () => {
   expect(mergeFields({}, {favorite: true}).favorite).toBe(true);
 });
 
-test.each(['notes', 'earlierValues', 'attachments', 'sentMails'])(
+test.each(['notes', 'earlierValues', 'attachments', 'sentMails', 'forwards'])(
   'keeps the %s of both leads',
   property => {
     const records = [randomUUID(), randomUUID()].map(id => ({id, createdAt: TIMESTAMP}));

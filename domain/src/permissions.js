@@ -1,4 +1,4 @@
-import {isNewScan} from './lead.js';
+import {isNewScan, listMails} from './lead.js';
 
 /** @typedef {{memberId: string, isAdmin: boolean}} Actor */
 
@@ -15,7 +15,7 @@ export function canDiscardScan(lead, actor) {
     ...lead.notes.map(note => note.authorId),
     ...lead.attachments.map(attachment => attachment.createdBy),
     ...lead.consentWithdrawals.map(withdrawal => withdrawal.createdBy),
-    ...lead.sentMails.map(mail => mail.sentBy),
+    ...listMails(lead).map(mail => mail.sentBy),
     lead.cardAddedBy,
   ];
   return (

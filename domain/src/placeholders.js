@@ -1,11 +1,24 @@
 import {normalizeLine} from './text.js';
 
-export const PLACEHOLDERS = Object.freeze(['firstName', 'lastName', 'company', 'senderName']);
+export const PLACEHOLDERS = Object.freeze([
+  'greeting',
+  'firstName',
+  'lastName',
+  'company',
+  'eventName',
+  'senderName',
+  'senderPosition',
+  'senderPhone',
+]);
 
 const PLACEHOLDER = /\{\{([^{}]*)\}\}/g;
 const WELL_FORMED_TOKEN = /^\{\{[^{}]*\}\}$/;
 // A word with the braces around it.
 const TOKEN = /\{{1,4}[^{}\n]{0,40}\}+|\{+\w*|\w+\}*|\}+/g;
+
+// `Tel. {{senderPhone}}`: a detail of the sender on its own line, after a label of up to two words.
+const SENDER_DETAIL_LINE =
+  /^\s*(?:[^\s{}]{1,20} +){0,2}\{\{ *(senderPosition|senderPhone) *\}\}\s*$/;
 
 const SEPARATORS = [...',;:|·/-–—'];
 const SENTENCE_ENDS = [...'.!?'];
@@ -59,12 +72,14 @@ function removePlaceholders(line, emptyNames) {
 /**
  * Replaces placeholders with `values`, as plain text on one line. An empty value takes its
  * punctuation along: `Hello {{firstName}},` becomes `Hello,`, and `{{firstName}}, thanks` `Thanks`.
+ * An empty position or phone takes its own line along.
  */
 export function mergePlaceholders(text, values) {
   const valuesByName = new Map(PLACEHOLDERS.map(name => [name, normalizeLine(values[name] ?? '')]));
   const emptyNames = PLACEHOLDERS.filter(name => valuesByName.get(name) === '');
   return text
     .split('\n')
+    .filter(line => !emptyNames.includes(SENDER_DETAIL_LINE.exec(line)?.[1]))
     .map(line => (emptyNames.length > 0 ? removePlaceholders(line, emptyNames) : line))
     .join('\n')
     .replace(PLACEHOLDER, (match, name) => valuesByName.get(name.trim()) ?? match);

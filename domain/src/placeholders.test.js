@@ -57,3 +57,12 @@ test('leaves text without a known placeholder unchanged', () => {
     {seed: 1, numRuns: 1000},
   );
 });
+
+test.each([
+  [{senderPosition: 'Sales', senderPhone: '030 1'}, 'Sam\nSales\nTel. 030 1\nAcme'],
+  [{senderPhone: '030 1'}, 'Sam\nTel. 030 1\nAcme'],
+  [{}, 'Sam\nAcme'],
+])('keeps only the signature lines that %j fills', (values, expected) => {
+  const text = 'Sam\n{{senderPosition}}\nTel. {{senderPhone}}\nAcme';
+  expect(mergePlaceholders(text, values)).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import {listPendingCardPhotos, setCardPhotoStatus} from './cardPhotos.js';
-import {CODE_FIELDS, hasIdentity, PERSON_FIELDS} from './contact.js';
+import {CODE_FIELDS, CONTACT_FIELDS, hasIdentity, PERSON_FIELDS} from './contact.js';
 import {addEarlierValue, getEarlierValueId} from './earlierValues.js';
 import {getFieldValue, getLastWrite, writeField} from './leadFields.js';
 import {foldAccents} from './text.js';
@@ -35,6 +35,15 @@ export function markRecognized(lead, field, isUncertain) {
   };
 }
 
+/** Writes an unreviewed value again, so that no review of an earlier version covers it. */
+export function renewRecognizedValue(lead, field) {
+  if (!lead.recognizedFields.includes(field)) {
+    return lead;
+  }
+  const writtenLead = writeField(lead, field, getFieldValue(lead, field), RECOGNITION_WRITER);
+  return markRecognized(writtenLead, field, lead.uncertainFields.includes(field));
+}
+
 /** Returns `lead` itself when the photo no longer waits to be read. */
 export function failRecognition(lead, {cardImageId, errorCode}) {
   if (!findPendingPhoto(lead, cardImageId)) {
@@ -50,11 +59,20 @@ function isSimilarText(firstText, secondText) {
   return getKey(firstText) === getKey(secondText);
 }
 
-/** An unmarked field follows the lead's review state. */
+function isServerValue(lead, field) {
+  return lead[field] !== '' && getLastWrite(lead, field).memberId === null;
+}
+
+/**
+ * An unmarked field follows the lead's review state. It stays once a visitor list has completed
+ * the lead, since another badge code would then mix two people.
+ */
 function isUnreviewedValue(lead, field) {
-  return UNMARKED_FIELDS.includes(field)
-    ? lead[field] !== '' && !lead.isReviewed && getLastWrite(lead, field).memberId === null
-    : lead.recognizedFields.includes(field);
+  if (!UNMARKED_FIELDS.includes(field)) {
+    return lead.recognizedFields.includes(field);
+  }
+  const isFromList = name => isServerValue(lead, name) && !lead.recognizedFields.includes(name);
+  return !lead.isReviewed && isServerValue(lead, field) && !CONTACT_FIELDS.some(isFromList);
 }
 
 /** Any photo fills an untouched empty field. The primary one also replaces unreviewed values. */

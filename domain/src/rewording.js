@@ -1,8 +1,8 @@
-// Only an admin can tell whether changed wording corrects a question, option or criterion, or
-// means something new. Any saved one can have answers, because devices hold unsent ones.
+// Only an admin can tell whether changed wording corrects a question, option, criterion or purpose,
+// or means something new. Any saved one can have answers, because devices hold unsent ones.
 import {createOptionId} from './questions.js';
 
-/** @typedef {{kind: 'question' | 'option' | 'criterion', id: string, before: string, after: string}} Rewording */
+/** @typedef {{kind: 'question' | 'option' | 'criterion' | 'purpose', id: string, before: string, after: string}} Rewording */
 
 function listRewordings(kind, property, savedItems, editedItems) {
   return editedItems.flatMap(({id, [property]: after}) => {
@@ -30,6 +30,17 @@ export function listQuestionRewordings(savedQuestion, question) {
 /** @returns {Rewording[]} */
 export function listCriterionRewordings(savedCriteria, criteria) {
   return listRewordings('criterion', 'name', savedCriteria, criteria);
+}
+
+/** @returns {Rewording[]} one per purpose. An added or removed translation is no rewording */
+export function listPurposeRewordings(savedPurposes, purposes) {
+  return purposes.flatMap(({id, texts}) => {
+    const savedTexts = savedPurposes.find(purpose => purpose.id === id)?.texts ?? texts;
+    return Object.entries(texts)
+      .map(([language, after]) => ({kind: 'purpose', id, before: savedTexts[language], after}))
+      .filter(({before, after}) => before !== '' && after !== '' && before !== after)
+      .slice(0, 1);
+  });
 }
 
 /** Returns `question` with a new id for itself and each option that `newMeaningIds` lists. */

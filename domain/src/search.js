@@ -53,17 +53,21 @@ function parseQuery(query) {
   });
 }
 
-function createTermMatchers(query) {
-  return parseQuery(query).map(spellings =>
+function createTermMatchers(query, prefix = '') {
+  const terms = parseQuery(query).map(spellings => spellings.map(spelling => prefix + spelling));
+  return terms.map(spellings =>
     spellings.length === 1
       ? text => text.includes(spellings[0])
       : text => spellings.some(spelling => text.includes(spelling)),
   );
 }
 
-/** Returns a predicate on results of `foldSearchText`: every word of `query` must occur. */
-export function createSearchMatcher(query) {
-  const termMatchers = createTermMatchers(query);
+/**
+ * Returns a predicate on results of `foldSearchText`: every word of `query` must occur, directly
+ * after `prefix`.
+ */
+export function createSearchMatcher(query, prefix) {
+  const termMatchers = createTermMatchers(query, prefix);
   return text => termMatchers.every(matchesTerm => matchesTerm(text));
 }
 

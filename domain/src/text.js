@@ -5,6 +5,8 @@ const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// No combining mark lies below U+0300, and this test is much faster than the next one.
+const POSSIBLE_MARK = /[\u0300-\uffff]/;
 const OVERLONG_MARK_RUN = /(?:^|\P{M})\p{M}{40}/u;
 const UNDECOMPOSED_LETTERS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', '’': "'"};
 const UMLAUT_SPELLINGS = {ä: 'ae', ö: 'oe', ü: 'ue'};
@@ -15,7 +17,7 @@ const UMLAUT_SPELLINGS = {ä: 'ae', ö: 'oe', ü: 'ue'};
  * @param {'NFC' | 'NFD'} form
  */
 export function normalizeUnicode(text, form) {
-  return OVERLONG_MARK_RUN.test(text) ? text : text.normalize(form);
+  return POSSIBLE_MARK.test(text) && OVERLONG_MARK_RUN.test(text) ? text : text.normalize(form);
 }
 
 /** Returns `text` as one trimmed line without invisible characters. */

@@ -26,3 +26,15 @@ export const ATTENDEE_LIMITS = Object.freeze({
   noteLength: 1000,
   pageSize: 1000,
 });
+
+/** What a column of an imported file can hold. `status` marks those who have cancelled. */
+export const ATTENDEE_COLUMN_FIELDS = Object.freeze([
+  'fullName',
+  ...ATTENDEE_FIELDS.flatMap(field => (field === 'street' ? [field, 'houseNumber'] : field)),
+  'status',
+]);
+
+/** @param {Record<string, number>} mapping column indexes by field */
+export function hasNameColumn(mapping) {
+  return ['fullName', 'lastName', 'company'].some(field => field in mapping);
+}

@@ -3,11 +3,17 @@ import {getBadgeCodeKey} from '../contact.js';
 const LAST_URL_TOKEN = /^https?:\/\/[^/?#]+[/?#].*?([^/?#=&]{1,200})\/?$/i;
 const LAST_CARET_TOKEN = /\^([^^]{1,200})\^?$/;
 const LEADING_UUID = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/i;
+const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:[ .,]\d{3})+$/;
 const JSON_ID = /"(?:ticket|lead)" ?: ?"([^"]{1,200})"/g;
+
+/** Undoes the thousands separators that a spreadsheet shows in a number such as `441.234`. */
+export function removeDigitGrouping(text) {
+  return GROUPED_NUMBER.test(text) ? text.replace(/\D/g, '') : text;
+}
 
 /** Spreadsheets drop leading zeros. */
 function getBadgeKey(code) {
-  return getBadgeCodeKey(code).replace(/^0+(?=\d+$)/, '');
+  return removeDigitGrouping(getBadgeCodeKey(code)).replace(/^0+(?=\d+$)/, '');
 }
 
 /**

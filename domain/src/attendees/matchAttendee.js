@@ -40,21 +40,35 @@ function hasSameEmployer(contact, attendee) {
         getEmailKey(contact.email) === getEmailKey(attendee.email);
 }
 
+function addToGroup(attendeeIndex, key, attendee) {
+  const group = attendeeIndex.get(key);
+  if (!group) {
+    attendeeIndex.set(key, [attendee]);
+  } else if (group.at(-1) !== attendee) {
+    group.push(attendee);
+  }
+}
+
+function indexBadges(attendeeIndex, attendee) {
+  for (const key of listAttendeeBadgeKeys(attendee)) {
+    addToGroup(attendeeIndex, `badge:${key}`, attendee);
+  }
+}
+
 /** Adds the attendee under each key by which a contact can match it. */
 export function indexAttendee(attendeeIndex, attendee) {
-  const keys = listAttendeeBadgeKeys(attendee).map(key => `badge:${key}`);
-  keys.push(getNameKey(attendee));
+  indexBadges(attendeeIndex, attendee);
+  addToGroup(attendeeIndex, getNameKey(attendee), attendee);
   if (attendee.email) {
-    keys.push(`email:${getEmailKey(attendee.email)}`);
+    addToGroup(attendeeIndex, `email:${getEmailKey(attendee.email)}`, attendee);
   }
-  for (const key of keys) {
-    const group = attendeeIndex.get(key);
-    if (!group) {
-      attendeeIndex.set(key, [attendee]);
-    } else if (group.at(-1) !== attendee) {
-      group.push(attendee);
-    }
-  }
+}
+
+/** A smaller index that serves only `findAttendeeByBadge`. */
+export function createBadgeIndex(attendees) {
+  const attendeeIndex = new Map();
+  attendees.forEach(attendee => indexBadges(attendeeIndex, attendee));
+  return attendeeIndex;
 }
 
 /** Takes linear time. `indexAttendee` builds the same index in steps, starting from `new Map()`. */

@@ -14,6 +14,7 @@ describe('by badge code', () => {
     ['the same text', 'K7Q2M9', 'K7Q2M9'],
     ['another letter case', 'k7q2m9', 'K7Q2M9'],
     ['a number that lost its leading zeros', '4711', '004711'],
+    ['a number that is printed in groups', '441234', '441.234'],
     ['the end of a URL path', 'K7Q2M9', 'https://fair.example/badge/K7Q2M9/'],
     ['the end of a URL query', 'K7Q2M9', 'https://fair.example/scan?event=1&id=K7Q2M9'],
     ['the last token of a record', '104711', 'Jana^Müller^Acme^104711'],

@@ -12,7 +12,7 @@ import {
 } from './conversationOperations.js';
 import {deleteLead, discardLead, restoreLead} from './deletionOperations.js';
 import {buildLead, dismissDuplicate, updateLead} from './leadOperations.js';
-import {cancelMail, dismissMailFailure, queueMail} from './mailOperations.js';
+import {cancelMail, dismissMailFailure, queueForward, queueMail} from './mailOperations.js';
 import {assertLeadExists} from './OperationError.js';
 
 // These record a member's work, and so they bring a discarded scan back.
@@ -28,6 +28,7 @@ const RECORDING_HANDLERS = {
   'earlierValue.resolve': resolveEarlierValue,
   'duplicate.dismiss': dismissDuplicate,
   'mail.send': queueMail,
+  'mail.forward': queueForward,
 };
 
 const HANDLERS = {

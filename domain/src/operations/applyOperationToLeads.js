@@ -9,6 +9,8 @@ import {
 } from '../leadFields.js';
 import {mergeLeads} from '../merge.js';
 import {canDeleteLead} from '../permissions.js';
+import {findContestedRecordKey} from '../proofRecords.js';
+import {renewRecognizedValue} from '../recognition.js';
 import {applyOperation} from './applyOperation.js';
 import {preserveCurrentValue} from './conflicts.js';
 import {assertLeadExists, assertPermitted, OperationError} from './OperationError.js';
@@ -39,6 +41,12 @@ function getRedirectedContext(context, leadId) {
   return {...context, deviceId: `${context.deviceId}/${leadId}`};
 }
 
+/** The device does not show the value, so its next review must not cover it either. */
+function preserveHiddenValue(lead, field, operation, context) {
+  const preservedLead = preserveCurrentValue(lead, field, 'merge', operation, context);
+  return preservedLead === lead ? lead : renewRecognizedValue(preservedLead, field);
+}
+
 /** Preserves the values of `survivor` that the device replaced in `fields` and `lead` still has. */
 function preserveUnreplacedValues(lead, survivor, fields, operation, context) {
   return fields
@@ -46,10 +54,7 @@ function preserveUnreplacedValues(lead, survivor, fields, operation, context) {
     .filter(field =>
       isSameFieldValue(field, getFieldValue(lead, field), getFieldValue(survivor, field)),
     )
-    .reduce(
-      (result, field) => preserveCurrentValue(result, field, 'merge', operation, context),
-      lead,
-    );
+    .reduce((result, field) => preserveHiddenValue(result, field, operation, context), lead);
 }
 
 function skipMerge(survivor, operation, context) {
@@ -61,6 +66,14 @@ function skipMerge(survivor, operation, context) {
     context,
   );
   return lead === survivor ? [] : [lead];
+}
+
+function assertDistinctRecords(survivor, source) {
+  const key = findContestedRecordKey(survivor, source);
+  if (key) {
+    const message = `Leads ${survivor.id} and ${source.id} hold different records as ${key}`;
+    throw new OperationError('VALIDATION_FAILED', message, 'survivorId');
+  }
 }
 
 /** Merges nothing when the survivor is erased, or the source is already part of a merge. */
@@ -81,6 +94,7 @@ function applyMerge(getLead, operation, context) {
     return skipMerge(survivor, operation, context);
   }
   assertPermitted(canDeleteLead(source, context), operation);
+  assertDistinctRecords(survivor, source);
   const isRedirected = survivor.id !== survivorId;
   const choices = {
     sourceFields,

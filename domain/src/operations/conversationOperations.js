@@ -2,6 +2,7 @@ import {normalizeAnswer} from '../answers.js';
 import {sortByCreation} from '../lead.js';
 import {getAnswerField, getRatingField} from '../leadFields.js';
 import {canDeleteAttachment, canDeleteNote} from '../permissions.js';
+import {isConfirmedSignatureId} from '../proofRecords.js';
 import {normalizeLine, normalizeParagraphs} from '../text.js';
 import {writeFieldWithConflictCheck} from './conflicts.js';
 import {assertPermitted, OperationError} from './OperationError.js';
@@ -80,12 +81,12 @@ function createAttachment(payload, context) {
 export function addAttachment(lead, {payload}, context) {
   const attachment = createAttachment(payload, context);
   const existingAttachment = findRecord(lead.attachments, attachment.id);
-  if (!existingAttachment) {
+  if (!existingAttachment && !isConfirmedSignatureId(lead, attachment.id)) {
     return {...lead, attachments: [...lead.attachments, attachment]};
   }
   const isEdit = ['kind', 'signerName', 'consentTextSnapshot', 'purposes'].some(
     property =>
-      JSON.stringify(existingAttachment[property]) !== JSON.stringify(attachment[property]),
+      JSON.stringify(existingAttachment?.[property]) !== JSON.stringify(attachment[property]),
   );
   if (isEdit) {
     throw new OperationError('ATTACHMENT_IMMUTABLE', `Attachment ${attachment.id} cannot change`);

@@ -1,8 +1,19 @@
-import {updateSentMail} from '../lead.js';
+import {listMails, updateSentMail} from '../lead.js';
 import {normalizeLine, normalizeParagraphs} from '../text.js';
 
 function findMail(lead, mailId) {
-  return lead.sentMails.find(mail => mail.id === mailId);
+  return listMails(lead).find(mail => mail.id === mailId);
+}
+
+function createDeliveryState(lead, context) {
+  return {
+    status: lead.deleted ? 'failed' : 'queued',
+    error: lead.deleted ? 'LEAD_DELETED' : null,
+    providerId: null,
+    sentAt: null,
+    sentBy: context.memberId,
+    createdAt: context.actionTime,
+  };
 }
 
 /** The record holds the text as previewed, so the mail does not depend on its template. */
@@ -20,14 +31,27 @@ export function queueMail(lead, {payload}, context) {
     body: normalizeParagraphs(payload.body),
     ...(payload.language && {language: payload.language}),
     ...(payload.hasSenderCard && {hasSenderCard: true}),
-    status: lead.deleted ? 'failed' : 'queued',
-    error: lead.deleted ? 'LEAD_DELETED' : null,
-    providerId: null,
-    sentAt: null,
-    sentBy: context.memberId,
-    createdAt: context.actionTime,
+    ...(payload.personalSentence && {personalSentence: payload.personalSentence}),
+    ...(payload.senderDetails?.length > 0 && {senderDetails: payload.senderDetails}),
+    ...createDeliveryState(lead, context),
   };
   return {...lead, sentMails: [...lead.sentMails, mail]};
+}
+
+/** The record keeps the recipient's name and address, as proof of whom the lead was disclosed to. */
+export function queueForward(lead, {payload}, context) {
+  if (findMail(lead, payload.mailId)) {
+    return lead;
+  }
+  const forward = {
+    id: payload.mailId,
+    recipientId: payload.recipientId,
+    recipientName: normalizeLine(payload.recipientName),
+    toEmail: payload.toEmail,
+    message: normalizeParagraphs(payload.message),
+    ...createDeliveryState(lead, context),
+  };
+  return {...lead, forwards: [...lead.forwards, forward]};
 }
 
 /** Has no effect once the mail has been handed to SMTP. */

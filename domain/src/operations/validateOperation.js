@@ -33,6 +33,7 @@ const createContactRule = field => value => {
 
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
 const ID = createRule(isUuid);
+const EMAIL = value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL');
 const BOOLEAN = createRule(value => typeof value === 'boolean');
 const OBJECT = createRule(isObject);
 const VERSION = createRule(value => isIntegerBetween(value, 0, Number.MAX_SAFE_INTEGER));
@@ -40,6 +41,10 @@ const MAX_FIELD_KEY_COUNT = 1000;
 const FIELD_KEYS = createListRule(MAX_FIELD_KEY_COUNT, field => typeof field === 'string');
 const MAX_ID_COUNT = 1000;
 const IDS = createListRule(MAX_ID_COUNT, isUuid);
+const SENDER_DETAILS = createListRule(
+  2,
+  text => !createRequiredTextRule(LIMITS.contactFieldLength)(text),
+);
 // Merged placeholders can make a mail longer than its template.
 const MERGED_TEXT_FACTOR = 5;
 
@@ -140,14 +145,23 @@ const PAYLOAD_RULES = new Map(
     'duplicate.dismiss': {otherLeadId: ID},
     'mail.cancel': {mailId: ID},
     'mail.dismiss': {mailId: ID},
+    'mail.forward': {
+      mailId: ID,
+      recipientId: ID,
+      recipientName: createRequiredTextRule(LIMITS.nameLength),
+      toEmail: EMAIL,
+      message: createTextRule(LIMITS.forwardMessageLength),
+    },
     'mail.send': {
       mailId: ID,
       templateId: ID,
       templateName: createTextRule(LIMITS.nameLength),
       language: allowAbsent(createEnumRule(LANGUAGES)),
       hasSenderCard: allowAbsent(BOOLEAN),
+      personalSentence: allowAbsent(createTextRule(LIMITS.personalSentenceLength)),
+      senderDetails: allowAbsent(SENDER_DETAILS),
       materialIds: createListRule(LIMITS.materialsPerMail, isUuid),
-      toEmail: value => (typeof value === 'string' && isValidEmail(value) ? null : 'INVALID_EMAIL'),
+      toEmail: EMAIL,
       subject: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailSubjectLength),
       body: createTextRule(MERGED_TEXT_FACTOR * LIMITS.mailBodyLength),
     },

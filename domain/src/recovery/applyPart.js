@@ -1,7 +1,7 @@
 import {normalizeAnswer} from '../answers.js';
 import {normalizeContactField, PERSON_FIELDS} from '../contact.js';
 import {addEarlierValue, getEarlierValueId} from '../earlierValues.js';
-import {clearDeletion, sortByCreation} from '../lead.js';
+import {clearDeletion, sortByCreation, updateSentMail} from '../lead.js';
 import {
   FOLLOW_UP_FIELD,
   getFieldValue,
@@ -11,8 +11,9 @@ import {
   setFieldValue,
   writeField,
 } from '../leadFields.js';
+import {combineWithdrawals} from '../proofRecords.js';
 import {normalizeParagraphs} from '../text.js';
-import {getItemId} from './leadParts.js';
+import {getItemId, MAIL_LISTS} from './leadParts.js';
 
 function normalizeFieldValue(field, value) {
   if (isEmptyValue(value)) {
@@ -35,7 +36,19 @@ function applyField(lead, {name, value}, copy) {
     : writeField(lead, name, normalizedValue, getLastWrite(copy, name));
 }
 
+/** A copy changes only the delivery state of a stored mail, and only until that is `sent`. */
+function getStoredMail(copyMail, currentMail) {
+  const {status, error, providerId, sentAt, ...content} = currentMail;
+  return status === 'sent' ? currentMail : {...copyMail, ...content};
+}
+
 function getStoredItem({name, value}, currentItem) {
+  if (MAIL_LISTS.includes(name) && currentItem) {
+    return getStoredMail(value, currentItem);
+  }
+  if (name === 'consentWithdrawals' && currentItem) {
+    return combineWithdrawals(currentItem, value);
+  }
   if (name === 'notes') {
     return currentItem ?? {...value, text: normalizeParagraphs(value.text)};
   }
@@ -48,11 +61,12 @@ function getStoredItem({name, value}, currentItem) {
 
 function applyItem(lead, part, currentPart) {
   const currentId = currentPart && getItemId(currentPart.value);
+  const currentItem = lead[part.name].find(item => getItemId(item) === currentId);
   const otherItems = lead[part.name].filter(item => getItemId(item) !== currentId);
   if (part.value === null) {
     return {...lead, [part.name]: otherItems};
   }
-  const items = [...otherItems, getStoredItem(part, currentPart?.value)];
+  const items = [...otherItems, getStoredItem(part, currentItem)];
   return {...lead, [part.name]: part.value.createdAt ? sortByCreation(items) : items};
 }
 
@@ -70,6 +84,9 @@ export function applyPart(lead, {part, currentPart}, {copy, timestamp}) {
   }
   if (part.type === 'item') {
     return applyItem(lead, part, currentPart);
+  }
+  if (part.type === 'confirmation') {
+    return updateSentMail(lead, part.value.id, part.value);
   }
   return part.name === 'deletion'
     ? applyDeletion(lead, part, timestamp)
@@ -120,6 +137,7 @@ export function resolvePartConflict(lead, change, context) {
     return resolveFieldConflict(lead, change, context);
   }
   // The restore has marked a pending mail as uncertain, and the copy knows its outcome.
-  const isOutcome = part.name === 'sentMails' && currentPart?.value.error === 'DELIVERY_UNCERTAIN';
-  return isOutcome && part.value ? applyPart(lead, change, context) : lead;
+  const isOutcome =
+    MAIL_LISTS.includes(part.name) && currentPart?.value.error === 'DELIVERY_UNCERTAIN';
+  return isOutcome || part.name === 'consentWithdrawals' ? applyPart(lead, change, context) : lead;
 }

@@ -63,6 +63,7 @@ const ITEM_VALIDATORS = {
   consentWithdrawals: withdrawal =>
     isValidPayload('consent.withdraw', {...withdrawal, withdrawalId: withdrawal.id}),
   sentMails: mail => isValidPayload('mail.send', {...mail, mailId: mail.id}),
+  forwards: mail => isValidPayload('mail.forward', {...mail, mailId: mail.id}),
   earlierValues: ({id, field, value}) =>
     isValidPayload('earlierValue.resolve', {earlierValueId: id, resolution: 'keep'}) &&
     isFieldKey(field) &&

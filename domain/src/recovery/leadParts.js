@@ -15,10 +15,10 @@ import {
 /**
  * @typedef {object} LeadPart
  * @property {string} key unique within the lead
- * @property {'field' | 'item' | 'state'} type
+ * @property {'field' | 'item' | 'confirmation' | 'state'} type
  * @property {string} name the field key, list or state
  * @property {*} value null for an item that has been removed
- * @property {string[]} authorIds the members whose work the part is
+ * @property {(string | null)[]} authorIds the members whose work the part is; null for the visitor
  */
 
 // These belong to the server, or are contained in or derived from another part.
@@ -33,6 +33,10 @@ const EMPTY_LEAD = createLead({});
 const PROPERTIES = Object.keys(EMPTY_LEAD).filter(name => !PROPERTIES_WITHOUT_PART.includes(name));
 const LISTS = PROPERTIES.filter(name => Array.isArray(EMPTY_LEAD[name]));
 const FIXED_FIELDS = [...PROPERTIES.filter(name => !LISTS.includes(name)), FOLLOW_UP_FIELD];
+
+export const MAIL_LISTS = Object.freeze(['sentMails', 'forwards']);
+/** No operation removes a record from these. */
+export const APPEND_ONLY_LISTS = Object.freeze(['consentWithdrawals', ...MAIL_LISTS]);
 
 export function isFieldKey(key) {
   return FIXED_FIELDS.includes(key) || /^(answers|ratings)\.[\w-]+$/.test(key);
@@ -92,6 +96,23 @@ function listItemParts(lead, name) {
   });
 }
 
+function omitConfirmation({confirmedAt, ...mail}) {
+  return mail;
+}
+
+/** A double opt-in is stored on a member's mail, but it is the visitor's act. */
+function listConfirmationParts(lead) {
+  return lead.sentMails
+    .filter(mail => mail.confirmedAt)
+    .map(({id, toEmail, optInSignatureId, confirmedAt}) => ({
+      key: `confirmations/${id}`,
+      type: 'confirmation',
+      name: 'confirmations',
+      value: {id, toEmail, optInSignatureId, confirmedAt},
+      authorIds: [null],
+    }));
+}
+
 function listStateParts(lead) {
   const deletion = lead.deleted && (lead.isDiscarded ? 'discarded' : 'deleted');
   return [
@@ -102,9 +123,11 @@ function listStateParts(lead) {
 
 /** @returns {Map<string, LeadPart>} the parts of a flattened lead, by key */
 export function indexLeadParts(lead) {
+  const unconfirmedLead = {...lead, sentMails: lead.sentMails.map(omitConfirmation)};
   const parts = [
     ...listFieldParts(lead),
-    ...LISTS.flatMap(name => listItemParts(lead, name)),
+    ...LISTS.flatMap(name => listItemParts(unconfirmedLead, name)),
+    ...listConfirmationParts(lead),
     ...listStateParts(lead),
   ];
   return new Map(parts.map(part => [part.key, part]));

@@ -11,10 +11,16 @@ import {
   writeField,
 } from '../leadFields.js';
 import {canDiscardScan} from '../permissions.js';
+import {isConfirmedSignatureId} from '../proofRecords.js';
 import {markUnreviewed} from '../recognition.js';
 import {applyPart, resolvePartConflict} from './applyPart.js';
 import {isValidPart} from './isValidPart.js';
-import {flattenCardPhotos, indexLeadParts, unflattenCardPhotos} from './leadParts.js';
+import {
+  APPEND_ONLY_LISTS,
+  flattenCardPhotos,
+  indexLeadParts,
+  unflattenCardPhotos,
+} from './leadParts.js';
 
 /**
  * @typedef {object} Baseline
@@ -52,7 +58,7 @@ function failPendingMails(copy) {
     ['queued', 'sending'].includes(mail.status)
       ? {...mail, status: 'failed', error: 'DELIVERY_UNCERTAIN'}
       : mail;
-  return {...copy, sentMails: copy.sentMails.map(failMail)};
+  return {...copy, sentMails: copy.sentMails.map(failMail), forwards: copy.forwards.map(failMail)};
 }
 
 /** Returns `{part, currentPart}` for each part that is newer in the copy than in `baseline`. */
@@ -61,6 +67,7 @@ function listChanges(baseline, {storedLead, copy, hashText}) {
   const copyParts = indexLeadParts(copy);
   const removals = [...currentParts.values()]
     .filter(({key, type}) => type === 'item' && !copyParts.has(key))
+    .filter(({name}) => !APPEND_ONLY_LISTS.includes(name))
     .map(part => ({...part, value: null}));
   const isChanged = part => {
     const {digest = null, version = baseline.version} = baseline.parts[part.key] ?? {};
@@ -89,8 +96,11 @@ function isConfirmedEarlierValue({name, value: record}, storedLead) {
   );
 }
 
-/** Only an admin returns another member's work. */
+/** Only an admin returns another member's work, a confirmation, or a signature that one names. */
 function isPermitted({part, currentPart}, {storedLead, memberId, isAdmin}) {
+  if (part.name === 'attachments' && isConfirmedSignatureId(storedLead, part.value?.id)) {
+    return isAdmin;
+  }
   const replacedAuthorIds = part.type === 'item' ? (currentPart?.authorIds ?? []) : [];
   return (
     isAdmin ||

@@ -29,6 +29,10 @@ function upgradeMembers(members) {
       previousIds: previous.map(({id}) => id),
       email: member.active ? member.email : null,
       isEmailConfirmed: false,
+      isAssignmentMailEnabled: true,
+      isMorningMailEnabled: true,
+      position: '',
+      phone: '',
     };
   });
 }
@@ -50,18 +54,25 @@ export function upgradeTeamSnapshot(version1Snapshot) {
       isDoubleOptIn: false,
       memberFiguresAudience: 'everyone',
       retentionDays: null,
+      crmSettings: null,
       disabledStages: [],
       isStorageFull: false,
       mediaMissingAt: null,
     },
     // Version 1 did not send them. They arrive with the device's next request.
     optOuts: null,
+    recipients: [],
     attendeeLists: [],
     members: upgradeMembers(version1Snapshot.members),
     events: version1Snapshot.events.map(event => ({
       ...event,
       cost: null,
       currency: DEFAULT_CURRENCY,
+    })),
+    templates: version1Snapshot.templates.map(template => ({
+      ...template,
+      language: team.language,
+      materialIds: [],
     })),
     questions: upgradeQuestions(version1Snapshot.questions),
   };

@@ -30,3 +30,11 @@ test('unifies the members that share an address', () => {
     {id: 'rejoined', previousIds: ['removed']},
   ]);
 });
+
+test("gives a template the team's language and no default materials", () => {
+  const snapshot = {...EMPTY_SNAPSHOT, team: {language: 'de'}, templates: [{id: 'thanks'}]};
+
+  expect(upgradeTeamSnapshot(snapshot).templates).toEqual([
+    {id: 'thanks', language: 'de', materialIds: []},
+  ]);
+});

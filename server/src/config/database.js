@@ -1,4 +1,4 @@
-import {Sequelize} from 'sequelize';
+import {QueryTypes, Sequelize} from 'sequelize';
 import {config} from './index.js';
 
 export const sequelize = new Sequelize(config.databaseUrl, {
@@ -12,3 +12,7 @@ export const sequelize = new Sequelize(config.databaseUrl, {
   },
   define: {underscored: true, timestamps: false},
 });
+
+export function selectRows(sql, bind, transaction) {
+  return sequelize.query(sql, {bind, type: QueryTypes.SELECT, transaction});
+}

@@ -1,11 +1,21 @@
 import * as account from '../services/account.js';
 import * as emailConfirmation from '../services/emailConfirmation.js';
+import * as notificationSettings from '../services/followUps/notificationSettings.js';
 import * as registration from '../services/registration.js';
-import {parseAccountEmail, parseLine, parseNewPassword} from '../validation/fields.js';
+import {parseAccountEmail, parseLine, parseNewPassword, parsePhone} from '../validation/fields.js';
 import {sendTeamSnapshot} from './sendTeamSnapshot.js';
 
 export async function updateAccount({member, body}, res) {
-  await account.changeDisplayName(member, parseLine('displayName', body.displayName));
+  await account.changeProfile(member, {
+    displayName: parseLine('displayName', body.displayName),
+    position: body.position && parseLine('position', body.position, {isOptional: true}),
+    phone: body.phone && parsePhone('phone', body.phone),
+  });
+  await sendTeamSnapshot(member, res);
+}
+
+export async function updateNotifications({member, body}, res) {
+  await notificationSettings.updateNotifications(member, body);
   await sendTeamSnapshot(member, res);
 }
 

@@ -1,7 +1,7 @@
-import {pipeline} from 'node:stream/promises';
-import {createNotFoundError, createValidationError} from '../errors/HttpError.js';
+import {createNotFoundError} from '../errors/HttpError.js';
 import {EXPORT_FORMATS} from '../exports/formats.js';
-import {hasExportFile, readExportFile} from '../services/exports/exportFiles.js';
+import {requestCrmExport} from '../services/crm/crmExports.js';
+import {hasExportFile} from '../services/exports/exportFiles.js';
 import {deleteExport} from '../services/exports/exportRemoval.js';
 import {
   getExport,
@@ -10,6 +10,8 @@ import {
   requestLeadRecord,
 } from '../services/exports/exportRequests.js';
 import {createExportUrl, verifyExportToken} from '../services/exports/exportUrls.js';
+import {assertExportRequest} from '../validation/exports.js';
+import {sendExportFile} from './sendExportFile.js';
 
 function serializeExport(exportRow) {
   const {id, status, errorCode, progress, leadCount, fileName, format, expiresAt} = exportRow;
@@ -21,31 +23,25 @@ function serializeExport(exportRow) {
     leadCount,
     fileName,
     mimeType: EXPORT_FORMATS[format].mimeType,
-    url: status === 'done' ? createExportUrl(exportRow) : null,
+    url: status === 'done' && exportRow.delivery === 'download' ? createExportUrl(exportRow) : null,
     expiresAt: expiresAt.toISOString(),
   };
 }
 
-export async function createEventExport(req, res) {
-  if (req.body.filter === 'minScore' && req.body.minScore === undefined) {
-    throw createValidationError('minScore', 'is required with the filter "minScore"');
-  }
-  if (req.body.format === 'summary' && req.body.filter !== 'all') {
-    throw createValidationError('filter', 'must be "all" with the format "summary"');
-  }
-  res.status(202).json(serializeExport(await requestEventExport(req.member.teamId, req.body)));
+export async function createEventExport({member, body}, res) {
+  assertExportRequest(body);
+  const requestExport = body.format === 'crm' ? requestCrmExport : requestEventExport;
+  res.status(202).json(serializeExport(await requestExport(member, body)));
 }
 
 export async function createLeadExport(req, res) {
-  const exportRow = await requestLeadRecord(req.member.teamId, req.params.id, req.body.language);
+  const exportRow = await requestLeadRecord(req.member, req.params.id, req.body.language);
   res.status(202).json(serializeExport(exportRow));
 }
 
 export async function createContactExport(req, res) {
   const {leadIds, language} = req.body;
-  res
-    .status(202)
-    .json(serializeExport(await requestContactArchive(req.member.teamId, leadIds, language)));
+  res.status(202).json(serializeExport(await requestContactArchive(req.member, leadIds, language)));
 }
 
 export async function sendExport(req, res) {
@@ -63,8 +59,7 @@ export async function downloadExport(req, res) {
   if (!hasExportFile(exportRow)) {
     throw createNotFoundError('The file of export', exportId);
   }
-  res.attachment(exportRow.fileName).type(EXPORT_FORMATS[exportRow.format].mimeType);
   // `no-transform` turns compression off, which would drop the length that download progress needs.
   res.set({'Content-Length': exportRow.sizeBytes, 'Cache-Control': 'no-store, no-transform'});
-  await pipeline(readExportFile(exportRow), res);
+  await sendExportFile(res, exportRow);
 }

@@ -1,3 +1,4 @@
+import {findAttendeesByAddress} from '../services/attendees/attendeeLookup.js';
 import {findFollowUpEventIds} from '../services/leads/followUpEvents.js';
 import {findEncounters} from '../services/leads/encounters.js';
 import {readLeadPage} from '../services/leads/leadReader.js';
@@ -14,7 +15,11 @@ export async function listFollowUpEvents(req, res) {
 }
 
 export async function searchLeads(req, res) {
-  res.json({matches: await findLeadsByAddress(req.member.teamId, req.body.email)});
+  const {teamId} = req.member;
+  res.json({
+    matches: await findLeadsByAddress(teamId, req.body.email),
+    attendees: await findAttendeesByAddress(teamId, req.body.email),
+  });
 }
 
 export async function searchEncounters(req, res) {

@@ -16,7 +16,7 @@ export function createConsentFormatter({team, getOptOutTime}, labels, formatTime
   /** Returns one `[label, text]` pair per purpose, or none for a lead without any consent record. */
   function listPurposeRows(lead) {
     const {status, purposes} = getConsent(lead);
-    return status === 'none'
+    return status === 'none' && purposes.every(purpose => purpose.status === 'notAsked')
       ? []
       : purposes.map(purpose => [getPurposeLabel(purpose), formatPurposeStatus(purpose)]);
   }

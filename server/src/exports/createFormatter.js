@@ -2,9 +2,10 @@ import {
   createDayFormatter,
   createFieldFormatter,
   findAssignee,
-  getDisplayName,
   getFieldValue,
   getFollowUpStatus,
+  getFullName,
+  getTitledName,
   hasFollowUp,
   listEarlierValues,
 } from '@fairjot/domain';
@@ -30,6 +31,16 @@ function memoizeByMinute(dateTimeFormat) {
 
 export function joinNonEmpty(parts, separator) {
   return parts.filter(Boolean).join(separator);
+}
+
+/** Returns the person with their company, or whichever of the two the lead has. */
+export function formatLeadLabel(lead) {
+  return joinNonEmpty([getFullName(lead), lead.company], ', ');
+}
+
+/** A badge code can be an entry ticket, so only tables and a contact's own record hold it. */
+export function omitEarlierBadgeCodes(lead) {
+  return {...lead, earlierValues: lead.earlierValues.filter(({field}) => field !== 'badgeCode')};
 }
 
 /** Returns the functions that turn lead data into text in the export's language and time zone. */
@@ -103,6 +114,13 @@ export function createFormatter(report) {
     ].filter(Boolean);
   }
 
+  /** Returns the lead's non-empty `fields` as `[label, text]` pairs. */
+  function listFieldRows(lead, fields) {
+    return fields
+      .filter(field => lead[field] !== '')
+      .map(field => [labels.fields[field], formatFieldValue(field, getFieldValue(lead, field))]);
+  }
+
   function getAssigneeName(lead) {
     return hasFollowUp(lead) ? (findAssignee(lead, members)?.displayName ?? labels.unassigned) : '';
   }
@@ -132,9 +150,10 @@ export function createFormatter(report) {
     getCoCapturerNames,
     getDay,
     getFollowUpStatusToday,
-    getLeadName: lead => getDisplayName(lead) || lead.email || labels.unnamedLead,
+    getLeadName: lead => getTitledName(lead) || lead.company || lead.email || labels.unnamedLead,
     getMemberName,
     listEarlierValueRows,
+    listFieldRows,
     listFollowUpFields,
     listWarnings,
   };

@@ -5,6 +5,7 @@ export const EXPORT_FORMATS = {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   },
   csv: {extension: 'csv', mimeType: 'text/csv'},
+  crm: {extension: 'csv', mimeType: 'text/csv'},
   vcf: {extension: 'vcf', mimeType: 'text/vcard'},
   pdf: {extension: 'pdf', mimeType: 'application/pdf'},
   summary: {extension: 'pdf', mimeType: 'application/pdf'},

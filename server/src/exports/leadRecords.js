@@ -1,5 +1,5 @@
 // Lays out the domain's readings of answers and ratings for tables and charts.
-import {readAnswers, readRatings} from '@fairjot/domain';
+import {MAX_SCALE_VALUE, readAnswers, readRatings} from '@fairjot/domain';
 
 /**
  * Returns the `currentItems`, then one item for each wording that only the leads still hold. Each
@@ -30,6 +30,16 @@ export function getRatingLabel({name, isRetired}, labels) {
 
 export function listCountedAnswers(lead, questions) {
   return readAnswers(lead.answers, questions).readings.filter(({status}) => status !== 'withdrawn');
+}
+
+/** Returns a `[label, text]` pair per reading. */
+export function listAnswerRows(readings, {labels, formatValue}) {
+  return readings.map(reading => {
+    const suffix = reading.type === 'scale' ? `/${MAX_SCALE_VALUE}` : '';
+    const text = formatValue(reading.value) + suffix;
+    const isWithdrawn = reading.status === 'withdrawn';
+    return [getAnswerLabel(reading, labels), isWithdrawn ? labels.withdrawnAnswer(text) : text];
+  });
 }
 
 /** Returns `{label, type, options, readingsByLead}` per question, without withdrawn answers. */

@@ -1,19 +1,17 @@
-import {createVCard} from '@fairjot/domain';
-import {createFormatter, joinNonEmpty} from './createFormatter.js';
+import {CHOICE_FIELDS, createVCard} from '@fairjot/domain';
+import {createFormatter, joinNonEmpty, omitEarlierBadgeCodes} from './createFormatter.js';
 import {splitIntoBatches} from './splitIntoBatches.js';
 
 function createNote(lead, event, formatter) {
   const {labels} = formatter;
-  // A badge code can be an entry ticket, and does not belong in an address book.
-  const earlierValues = formatter.formatEarlierValues({
-    ...lead,
-    earlierValues: lead.earlierValues.filter(({field}) => field !== 'badgeCode'),
-  });
+  const earlierValues = formatter.formatEarlierValues(omitEarlierBadgeCodes(lead));
+  const greetingLines = formatter.listFieldRows(lead, CHOICE_FIELDS).map(row => row.join(': '));
   const followUpLines = formatter.listFollowUpFields(lead).map(field => field.join(': '));
   const purposeLines = formatter.listPurposeRows(lead).map(row => row.join(': '));
   const paragraphs = [
     formatter.listWarnings(lead).join('\n'),
     `${event.name}\n${formatter.formatCapture(lead)}`,
+    greetingLines.join('\n'),
     followUpLines.join('\n'),
     purposeLines.length > 0 && [labels.consent, ...purposeLines].join('\n'),
     ...lead.notes.map(note => note.text),

@@ -1,4 +1,5 @@
 import {writeContactArchive, writeEventArchive} from './archive/writeArchives.js';
+import {writeCrmFile} from './crm/writeCrmFile.js';
 import {writeLeadRecord} from './pdf/writeLeadRecord.js';
 import {writeManagementSummary} from './pdf/writeManagementSummary.js';
 import {writePdfReport} from './pdf/writePdfReport.js';
@@ -31,6 +32,7 @@ import {writeVCards} from './writeVCards.js';
 export const WRITERS_BY_FORMAT = {
   xls: writeExcel,
   csv: writeCsv,
+  crm: writeCrmFile,
   vcf: writeVCards,
   pdf: writePdfReport,
   summary: writeManagementSummary,

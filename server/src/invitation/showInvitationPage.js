@@ -12,7 +12,7 @@ function showInvitation() {
   const code = location.hash.match(/^#([${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}})\\b/)?.[1];
   document.getElementById('invitation').hidden = !code;
   document.getElementById('incomplete').hidden = Boolean(code);
-  document.getElementById('open').href = 'fairjot://join?server=' + encodeURIComponent(location.origin) + '#' + code;
+  document.getElementById('open').href = 'fairjot://join?server=' + location.origin + '#' + code;
   document.getElementById('server').textContent = location.host;
   document.getElementById('code').textContent = code;
 }

@@ -1,3 +1,4 @@
+import {deleteUndeliveredCrmExports} from '../services/crm/crmExports.js';
 import {deleteExportFile} from '../services/exports/exportFiles.js';
 import {
   deleteExpiredExports,
@@ -14,10 +15,12 @@ export const taskList = {
   recoverStalledExports,
   deleteExpiredExports,
   deleteOrphanedExportFiles,
+  deleteUndeliveredCrmExports,
 };
 
 export const cronItems = [
   {task: 'recoverStalledExports', match: '* * * * *'},
   {task: 'deleteExpiredExports', match: '*/5 * * * *'},
   {task: 'deleteOrphanedExportFiles', match: '40 * * * *'},
+  {task: 'deleteUndeliveredCrmExports', match: '45 3 * * *'},
 ];

@@ -1,4 +1,5 @@
 import {purgeDeletedLeads} from '../services/leads/leadRemoval.js';
+import {propagateWithdrawals} from '../services/leads/propagateWithdrawals.js';
 import {deleteOrphanedFiles, deleteUnreferencedMedia} from '../services/media/mediaCleanup.js';
 import {deleteMediaFiles, deleteTeamFiles} from '../services/media/mediaFiles.js';
 import {detectMissingFiles} from '../services/media/missingMedia.js';
@@ -11,6 +12,7 @@ export const concurrency = 2;
 export const taskList = {
   deleteMediaFiles: ({teamId, fileIds}) => deleteMediaFiles(teamId, fileIds),
   deleteTeamFiles: ({teamId}) => deleteTeamFiles(teamId),
+  propagateWithdrawals,
   purgeDeletedLeads,
   enforceRetention,
   deleteUnreferencedMedia,

@@ -20,7 +20,7 @@ function renderTableText({heading, rows}) {
   return [heading.toUpperCase(), ...rows.map(({label, value}) => `${label}: ${value}`)].join('\n');
 }
 
-function renderText({brand, body, tables, links, notice, optOutUrl, optOutLabel, texts}) {
+function renderText({brand, body, tables, links, notice, optIn, optOutUrl, optOutLabel, texts}) {
   const footerLines = [
     brand.mailFooter || brand.name,
     brand.privacyUrl && `${texts.privacy}: ${brand.privacyUrl}`,
@@ -31,6 +31,7 @@ function renderText({brand, body, tables, links, notice, optOutUrl, optOutLabel,
     ...tables.map(renderTableText),
     ...links.map(link => `${link.title}\n${link.url}`),
     notice,
+    optIn && `${optIn.text}\n${optIn.url}`,
     `-- \n${footerLines.filter(Boolean).join('\n\n')}`,
   ];
   return `${sections.filter(Boolean).join('\n\n')}\n`;
@@ -40,7 +41,7 @@ function renderText({brand, body, tables, links, notice, optOutUrl, optOutLabel,
  * Returns `{html, text}`.
  * @param {object} content `links` is a list of `{title, url, isDocument, sizeBytes}`, in which a
  *   `detail` replaces the size or host. `tables`, a list of `{heading, rows: [[label, value]]}`,
- *   `notice`, `optOutUrl` and `optOutLabel` are optional.
+ *   `notice`, `optIn` (`{text, label, url}`), `optOutUrl` and `optOutLabel` are optional.
  */
 export function renderMail(content) {
   const {brand, language, body, links, tables = []} = content;

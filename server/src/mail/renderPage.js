@@ -18,14 +18,26 @@ export const NEUTRAL_BRAND = {
  * Returns a page that makes no further requests.
  * @param {object} page `icon` is 'document', 'clock', 'mail', 'check' or 'warning'. `link` is a
  *   button of `{label, url}`, and `submitLabel` a button that posts to the page's own URL. `content`
- *   holds a Mustache `template` that follows the message, and its values.
+ *   holds a Mustache `template` that follows the message, and its values. `quotes` are texts
+ *   that are set off below the message.
  */
-export function renderPage({brand, language, icon, title, message, link, submitLabel, content}) {
+export function renderPage({
+  brand,
+  language,
+  icon,
+  title,
+  message,
+  quotes,
+  link,
+  submitLabel,
+  content,
+}) {
   const view = {
     brand,
     language,
     title,
     message,
+    quotes,
     link,
     submitLabel,
     content,

@@ -1,6 +1,6 @@
 // A stored mail holds its text with the placeholders filled in. These functions find the sender's
 // name in that text, and tell it from the contact's name, which can be the same.
-import {LIMITS} from '@fairjot/domain';
+import {LIMITS, listMails} from '@fairjot/domain';
 
 const REMOVAL_MARK = '[…]';
 const TEXT_PROPERTIES = ['subject', 'body'];
@@ -29,7 +29,8 @@ function createSenderPatterns(templateText) {
     const prefix = before.slice(before.trimEnd().lastIndexOf('\n') + 1);
     const [suffix] = after.match(/^\s*.*/);
     const start = prefix.trim() ? escapeRegExp(prefix) : index === 1 && '^';
-    const end = suffix.trim() ? escapeRegExp(suffix) : index === tokens.length - 2 && '$';
+    const endsLine = after.startsWith('\n') || index === tokens.length - 2;
+    const end = suffix.trim() ? escapeRegExp(suffix) : endsLine && '(?=\\n|$)';
     // Beside another placeholder, nothing marks where the name starts or ends.
     return start && end ? new RegExp(`${start}(.{1,${LIMITS.nameLength}}?)${end}`, 'dgu') : [];
   });
@@ -39,7 +40,7 @@ function createSenderPatterns(templateText) {
 function findSenderRanges(mail, property, templates) {
   return templates
     .filter(({id, name}) => id === mail.templateId || name === mail.templateName)
-    .flatMap(template => createSenderPatterns(template[property]))
+    .flatMap(template => createSenderPatterns(template[property] ?? ''))
     .flatMap(pattern => listRanges(mail[property], pattern).slice(-1));
 }
 
@@ -84,22 +85,36 @@ function removeFromText({mail, property, lead, names, templates}) {
   return text.replace(createPhrasePattern(names), replaceName).trim() || REMOVAL_MARK;
 }
 
+function removeFromMail(context, senderNames) {
+  const {senderDetails, ...mail} = context.mail;
+  const names = [...senderNames, ...(senderDetails ?? [])];
+  if (names.length === 0) {
+    return context.mail;
+  }
+  const changes = [...TEXT_PROPERTIES, 'personalSentence', 'message']
+    .filter(property => mail[property])
+    .map(property => [property, removeFromText({...context, property, names})])
+    .filter(([property, text]) => text !== mail[property]);
+  return changes.length > 0 || senderDetails
+    ? {...mail, ...Object.fromEntries(changes)}
+    : context.mail;
+}
+
 /**
- * Returns `lead` without the senders' names in their mails, or `lead` itself if it holds none.
+ * Returns `lead` without the senders' names, positions and phones in their mails and forwards, or
+ * `lead` itself if it holds none.
  * @param {Map<string, string[]>} namesBySenderId
  */
 export function removeSenderNames(lead, namesBySenderId, templates) {
-  const sentMails = lead.sentMails.map(mail => {
-    const names = namesBySenderId.get(mail.sentBy) ?? [];
-    if (names.length === 0) {
-      return mail;
-    }
-    const [subject, body] = TEXT_PROPERTIES.map(
-      property => mail[property] && removeFromText({mail, property, lead, names, templates}),
-    );
-    return subject === mail.subject && body === mail.body ? mail : {...mail, subject, body};
-  });
-  return sentMails.every((mail, index) => mail === lead.sentMails[index])
-    ? lead
-    : {...lead, sentMails};
+  const removeNames = mail =>
+    namesBySenderId.has(mail.sentBy)
+      ? removeFromMail({mail, lead, templates}, namesBySenderId.get(mail.sentBy))
+      : mail;
+  const changedLead = {
+    ...lead,
+    sentMails: lead.sentMails.map(removeNames),
+    forwards: lead.forwards.map(removeNames),
+  };
+  const mails = listMails(lead);
+  return listMails(changedLead).every((mail, index) => mail === mails[index]) ? lead : changedLead;
 }

@@ -1,3 +1,4 @@
+import {authenticateApiToken} from '../services/feed/apiTokens.js';
 import {authenticateAccessToken, authenticateAccount} from '../services/sessions.js';
 
 function getAccessToken(req) {
@@ -13,5 +14,11 @@ export async function authenticateRequest(req, _res, next) {
 /** Like `authenticateRequest`, but also accepts a removed member who has signed in again. */
 export async function authenticateAccountRequest(req, _res, next) {
   req.member = await authenticateAccount(getAccessToken(req));
+  next();
+}
+
+/** Sets `req.feedTeamId` from an API token, which stands for no member. */
+export async function authenticateFeedRequest(req, _res, next) {
+  req.feedTeamId = await authenticateApiToken(getAccessToken(req));
   next();
 }

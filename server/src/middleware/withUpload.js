@@ -5,7 +5,8 @@ import {MAX_UPLOAD_BYTES} from '../services/media/mediaKinds.js';
 import {createFileTooLargeError} from '../services/media/processUpload.js';
 
 const MEGABYTE = 1024 * 1024;
-const MAX_BODY_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
+const MAX_FIELD_BYTES = 1024;
+const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const MAX_BUFFERED_BYTES_PER_PROCESS = 256 * MEGABYTE;
 // Anyone with the invite code can add members, so their limits alone do not bound a team.
 const MAX_BUFFERED_BYTES_PER_TEAM = 128 * MEGABYTE;
@@ -14,13 +15,11 @@ const MAX_BUFFERED_BYTES_PER_MEMBER = 64 * MEGABYTE;
 const IDLE_TIMEOUT_MS = 60_000;
 
 // Uploads stay in memory, so that no unencrypted file reaches the disk.
-const parseMultipartBody = promisify(
-  multer({
-    storage: multer.memoryStorage(),
-    // Multer refuses a file that reaches `fileSize`.
-    limits: {fileSize: MAX_UPLOAD_BYTES + 1, files: 1, fields: 8, fieldSize: 256},
-  }).single('file'),
-);
+function createMultipartParser(maxFileBytes) {
+  // Multer refuses a file that reaches `fileSize`.
+  const limits = {fileSize: maxFileBytes + 1, files: 1, fields: 8, fieldSize: MAX_FIELD_BYTES};
+  return promisify(multer({storage: multer.memoryStorage(), limits}).single('file'));
+}
 
 const reservations = new Set();
 
@@ -29,10 +28,11 @@ function sumBytes(reservationList) {
 }
 
 /** Counts the body against the memory budget until the returned function is called. */
-function reserveMemory(req) {
-  const byteCount = Number(req.get('Content-Length') ?? MAX_BODY_BYTES);
-  if (byteCount > MAX_BODY_BYTES) {
-    throw createFileTooLargeError(MAX_UPLOAD_BYTES);
+function reserveMemory(req, maxFileBytes) {
+  const maxBodyBytes = maxFileBytes + MULTIPART_OVERHEAD_BYTES;
+  const byteCount = Number(req.get('Content-Length') ?? maxBodyBytes);
+  if (byteCount > maxBodyBytes) {
+    throw createFileTooLargeError(maxFileBytes);
   }
   const {id: memberId, teamId} = req.member;
   const reservation = {memberId, teamId, byteCount};
@@ -51,13 +51,13 @@ function reserveMemory(req) {
   return () => reservations.delete(reservation);
 }
 
-async function parseUpload(req, res) {
+async function parseUpload(req, res, maxFileBytes) {
   req.setTimeout(IDLE_TIMEOUT_MS);
   try {
-    await parseMultipartBody(req, res);
+    await createMultipartParser(maxFileBytes)(req, res);
   } catch (error) {
     throw error.code === 'LIMIT_FILE_SIZE'
-      ? createFileTooLargeError(MAX_UPLOAD_BYTES)
+      ? createFileTooLargeError(maxFileBytes)
       : createValidationError('file', `is not in a valid multipart body: ${error.message}`);
   }
   if (!req.file) {
@@ -71,15 +71,15 @@ async function parseUpload(req, res) {
  * Calls `handleUpload` with the text fields in `req.body` and the part named `file` in `req.file`.
  * The body counts against the memory budget until then, even if the device has disconnected.
  */
-export function withUpload(handleUpload) {
+export function withUpload(handleUpload, maxFileBytes = MAX_UPLOAD_BYTES) {
   return async function receiveUpload(req, res) {
     // A connection that closed during authentication would never release its reservation.
     if (res.closed) {
       return;
     }
-    const releaseMemory = reserveMemory(req);
+    const releaseMemory = reserveMemory(req, maxFileBytes);
     try {
-      await parseUpload(req, res);
+      await parseUpload(req, res, maxFileBytes);
       await handleUpload(req, res);
     } finally {
       releaseMemory();

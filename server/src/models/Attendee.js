@@ -11,7 +11,8 @@ export const Attendee = sequelize.define(
     receivedAt: DataTypes.DATE,
     // HMACs, so that a lookup decrypts only the matches.
     addressHash: DataTypes.TEXT,
-    badgeHashes: DataTypes.ARRAY(DataTypes.TEXT),
+    badgeHash: DataTypes.TEXT,
+    secondBadgeHash: DataTypes.TEXT,
     document: DataTypes.BLOB,
   },
   {tableName: 'attendees'},

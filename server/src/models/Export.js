@@ -7,6 +7,11 @@ export const Export = sequelize.define(
     id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
     teamId: DataTypes.UUID,
     eventId: DataTypes.UUID,
+    // The admin who requested it.
+    memberId: DataTypes.UUID,
+    delivery: {type: DataTypes.TEXT, defaultValue: 'download'},
+    // With the delivery `email`, until the link is used.
+    linkHash: DataTypes.TEXT,
     format: DataTypes.TEXT,
     filter: {type: DataTypes.TEXT, defaultValue: 'all'},
     minScore: DataTypes.INTEGER,

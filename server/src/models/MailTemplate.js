@@ -9,6 +9,8 @@ export const MailTemplate = sequelize.define(
     name: DataTypes.TEXT,
     subject: DataTypes.TEXT,
     body: DataTypes.TEXT,
+    language: DataTypes.TEXT,
+    materialIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},
   },
   {tableName: 'mail_templates'},

@@ -23,6 +23,8 @@ export const Team = sequelize.define(
     memberFiguresAudience: {type: DataTypes.TEXT, defaultValue: 'everyone'},
     // Null keeps leads without a time limit.
     retentionDays: DataTypes.INTEGER,
+    // Null until an admin chooses a CRM.
+    crmSettings: DataTypes.JSONB,
     isStorageFull: {type: DataTypes.BOOLEAN, defaultValue: false},
     // When a media file was last found missing.
     mediaMissingAt: DataTypes.DATE,

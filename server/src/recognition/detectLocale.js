@@ -13,6 +13,10 @@ const ENGLISH_WORD_WEIGHT = 0.3;
 const MAX_ENGLISH_WORDS_WEIGHT = 0.9;
 const MIN_ENGLISH_WORD_LENGTH = 5;
 
+// A single word can be a brand or a name: Samsung ends like a German noun.
+const MIN_TELLING_WORD_COUNT = 2;
+const TITLE_CONNECTOR = /^(the|of|and)$/i;
+
 const NATIONAL_FORMATS = [
   // (415) 555-0123
   {region: 'US', pattern: /(?<![\d/])[2-9]\d\d\)?[ .·-]{1,2}\d{3}[ .·-]\d{4}(?!\d)/},
@@ -65,16 +69,37 @@ function scoreLanguage({code, regions, words: vocabulary}, words, region) {
   );
 }
 
-/**
- * Guesses where a card is from by its dialing code, its domain and its words.
- * @returns {{language: string, region: string}} A Tesseract language and an ISO 3166 code.
- */
-export function detectLocale(text) {
+function findEvidence(text) {
   const region =
     findDialingRegion(text) ??
     findDomainRegion(text) ??
     NATIONAL_FORMATS.find(({pattern}) => pattern.test(text))?.region;
   const words = [...new Set(splitWords(text))];
   const language = findMaxBy(LANGUAGES, candidate => scoreLanguage(candidate, words, region));
+  return {language, region, words};
+}
+
+/**
+ * Guesses where a card is from by its dialing code, its domain and its words.
+ * @returns {{language: string, region: string}} A Tesseract language and an ISO 3166 code.
+ */
+export function detectLocale(text) {
+  const {language, region} = findEvidence(text);
   return {language: language.code, region: region ?? language.regions[0]};
+}
+
+/**
+ * Returns 'de' for a card from a German-speaking region, 'en' for any other, and '' when the card
+ * does not tell. An English job title alone does not, as German cards have them too.
+ */
+export function suggestLanguage(text) {
+  const {language, region, words} = findEvidence(text);
+  const wordCount = words.filter(
+    word => language.words.has(word) && !TITLE_CONNECTOR.test(word),
+  ).length;
+  const isCertain = language.regions.includes(region) || wordCount >= MIN_TELLING_WORD_COUNT;
+  if (language.code === 'deu' && isCertain) {
+    return 'de';
+  }
+  return region || isCertain ? 'en' : '';
 }

@@ -4,6 +4,7 @@ import * as controller from '../controllers/account.js';
 export const accountRouter = Router();
 
 accountRouter.patch('/account', controller.updateAccount);
+accountRouter.patch('/account/notifications', controller.updateNotifications);
 accountRouter.post('/account/password', controller.changePassword);
 accountRouter.post('/account/email', controller.requestEmailConfirmation);
 accountRouter.post('/account/email/confirm', controller.confirmEmail);

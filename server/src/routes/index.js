@@ -2,15 +2,18 @@ import {LIMITS} from '@fairjot/domain';
 import {json, Router} from 'express';
 import {
   authenticateAccountRequest,
+  authenticateFeedRequest,
   authenticateRequest,
 } from '../middleware/authenticateRequest.js';
 import {createContractValidator} from '../middleware/createContractValidator.js';
 import {requireFormatVersion} from '../middleware/requireFormatVersion.js';
 import {accountRouter, removedMemberRouter} from './account.js';
-import {attendeesRouter} from './attendees.js';
+import {attendeesRouter, attendeeUploadRouter} from './attendees.js';
 import {authRouter} from './auth.js';
 import {eventsRouter} from './events.js';
 import {exportsRouter, publicExportsRouter} from './exports.js';
+import {publicForwardingRouter, recipientsRouter} from './forwarding.js';
+import {apiTokensRouter, feedRouter} from './feed.js';
 import {healthRouter} from './health.js';
 import {leadsRouter} from './leads.js';
 import {publicMailRouter} from './mail.js';
@@ -30,7 +33,13 @@ export function createApiRouter({validateResponses}) {
   const parseAuthBody = json({limit: MAX_AUTH_BODY_SIZE});
   const router = Router();
 
-  router.use(healthRouter, publicMediaRouter, publicExportsRouter, publicMailRouter);
+  router.use(
+    healthRouter,
+    publicMediaRouter,
+    publicExportsRouter,
+    publicMailRouter,
+    publicForwardingRouter,
+  );
   // An app of another format version cannot sign in. It can refresh and end its session, and the
   // session check precedes the version check, so that it still learns of its member's removal.
   router.use(['/auth/register', '/auth/login', '/auth/password-reset'], requireFormatVersion);
@@ -43,14 +52,15 @@ export function createApiRouter({validateResponses}) {
     validateContract,
     removedMemberRouter,
   );
+  router.get('/feed', authenticateFeedRequest, validateContract, feedRouter);
 
   // Every route below requires an active member's session, which is checked before the body is read.
   router.use(authenticateRequest, requireFormatVersion);
-  router.use(mediaUploadRouter);
+  router.use(mediaUploadRouter, attendeeUploadRouter);
   router.use(json({limit: LIMITS.syncBodyBytes}), validateContract);
   router.use(teamRouter, eventsRouter, materialsRouter, templatesRouter);
-  router.use(membersRouter, accountRouter);
+  router.use(membersRouter, recipientsRouter, accountRouter);
   router.use(syncRouter, leadsRouter, mediaRouter, attendeesRouter, exportsRouter);
-  router.use(recoveryRouter, retentionRouter);
+  router.use(recoveryRouter, retentionRouter, apiTokensRouter);
   return router;
 }

@@ -18,10 +18,11 @@ import {
 import {hashPassword} from './passwords.js';
 import {revokeMemberSessions} from './sessions.js';
 
-export function changeDisplayName({id, teamId}, displayName) {
+export function changeProfile({id, teamId}, {displayName, position, phone}) {
   return changeTeam(teamId, async ({transaction}) => {
     const member = await getMember({id}, transaction);
     setDisplayName(member, displayName);
+    member.set({position: position ?? member.position, phone: phone ?? member.phone});
     await member.save({transaction});
   });
 }

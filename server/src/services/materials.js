@@ -1,5 +1,6 @@
 import {LIMITS} from '@fairjot/domain';
-import {Material} from '../models/index.js';
+import {col, fn} from 'sequelize';
+import {MailTemplate, Material} from '../models/index.js';
 import {changeTeam, changeTeamRevision} from './changeTeam.js';
 import {getUploadedMedia} from './getUploadedMedia.js';
 import {scheduleMediaDeletion} from './media/mediaDeletion.js';
@@ -40,6 +41,10 @@ export function deleteMaterial(teamId, id) {
     const material = await Material.findOne({where: {teamId, id}, transaction});
     if (material) {
       await material.destroy({transaction});
+      await MailTemplate.update(
+        {materialIds: fn('array_remove', col('material_ids'), id)},
+        {where: {teamId}, transaction},
+      );
       await releaseDocument(teamId, material.mediaId, transaction);
     }
   });

@@ -1,7 +1,8 @@
 import {Op} from 'sequelize';
 import {createNotFoundError, HttpError} from '../errors/HttpError.js';
-import {EmailConfirmation, Member, Target} from '../models/index.js';
+import {ApiToken, EmailConfirmation, Member, Target} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
+import {deleteExportsOfMember} from './exports/exportRemoval.js';
 import {generateInviteCode} from './inviteCodes.js';
 import {scheduleSenderRemoval} from './mail/senderRemoval.js';
 import {revokeMemberSessions} from './sessions.js';
@@ -40,6 +41,8 @@ export function changeRole(teamId, id, role) {
     const member = await getMember({teamId, id, active: true}, transaction);
     if (role !== 'admin') {
       await assertAnotherAdminRemains(member, transaction);
+      await deleteExportsOfMember(id, transaction);
+      await ApiToken.destroy({where: {memberId: id}, transaction});
     }
     await member.update({role}, {transaction});
   });
@@ -54,6 +57,8 @@ export function removeMember(teamId, id) {
     await assertAnotherAdminRemains(member, transaction);
     await member.update({active: false, role: 'member'}, {transaction});
     await Target.destroy({where: {memberId: id}, transaction});
+    await deleteExportsOfMember(id, transaction);
+    await ApiToken.destroy({where: {memberId: id}, transaction});
     await EmailConfirmation.destroy({where: {memberId: id}, transaction});
     // The removed member knows the current code.
     await team.update({inviteCode: await generateInviteCode({transaction})}, {transaction});
@@ -64,6 +69,7 @@ export function removeMember(teamId, id) {
 /** Deletes the member's name and address. Their leads stay. Call it inside `changeTeam`. */
 export async function deleteMember(member, transaction) {
   await scheduleSenderRemoval(member, transaction);
+  await deleteExportsOfMember(member.id, transaction);
   await member.destroy({transaction});
 }
 

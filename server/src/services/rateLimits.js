@@ -38,7 +38,11 @@ export const limiters = {
   confirmationMailsByRecipient: createLimiter('confirmation-recipient', 5, HOUR_SECONDS),
   // Joining has no limit, so a limit per member alone would not bound a team's mails.
   confirmationMailsByTeam: createLimiter('confirmation-team', 100, DAY_SECONDS),
+  exportLinksByMember: createLimiter('export-link', 20, HOUR_SECONDS),
   confirmationCodesByMember: createLimiter('confirmation-code', 10, DAY_SECONDS),
+  feedRequestsByToken: createLimiter('feed-token', 60, MINUTE_SECONDS),
+  invitationsByRecipient: createLimiter('invitation-recipient', 5, DAY_SECONDS),
+  downloadsByForward: createLimiter('forward-download', 30, HOUR_SECONDS),
 };
 
 /** Returns an IPv4 address itself, and an IPv6 address's network. */

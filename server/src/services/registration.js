@@ -3,6 +3,7 @@ import {
   createDefaultConsentTexts,
   createDefaultPurpose,
   DEFAULT_PRIMARY_COLOR,
+  LANGUAGES,
 } from '@fairjot/domain';
 import {sequelize} from '../config/database.js';
 import {config} from '../config/index.js';
@@ -48,9 +49,20 @@ async function getOrCreateAccount({email, password, ipAddress}) {
   return getAccount(await verifyCredentials({email, password, ipAddress}, createEmailTakenError()));
 }
 
+/** Templates are listed by `createdAt`, and the one in the team's language comes first. */
+function listDefaultTemplates(teamId, teamLanguage) {
+  const now = Date.now();
+  return LANGUAGES.map(language => ({
+    ...TEAM_DEFAULTS[language].template,
+    teamId,
+    language,
+    createdAt: new Date(language === teamLanguage ? now - 1 : now),
+  }));
+}
+
 async function createTeamWithDefaults({name, language}, transaction) {
   const teamId = randomUUID();
-  const {criteria, template} = TEAM_DEFAULTS[language];
+  const {criteria} = TEAM_DEFAULTS[language];
   await Team.create(
     {
       id: teamId,
@@ -70,7 +82,7 @@ async function createTeamWithDefaults({name, language}, transaction) {
     criteria.map((criterion, order) => ({...criterion, teamId, order})),
     {transaction},
   );
-  await MailTemplate.create({...template, teamId}, {transaction});
+  await MailTemplate.bulkCreate(listDefaultTemplates(teamId, language), {transaction});
   return teamId;
 }
 

@@ -8,7 +8,7 @@ const ENGLISH_DEFAULTS = {
   template: {
     name: 'Thank you',
     subject: 'Thank you for visiting our stand',
-    body: 'Hello {{firstName}} {{lastName}},\n\nThank you for visiting our stand. As promised, here is the information we talked about. If you have any questions, just reply to this email.\n\nKind regards,\n{{senderName}}',
+    body: '{{greeting}},\n\nThank you for visiting our stand. As promised, here is the information we talked about. If you have any questions, just reply to this email.\n\nKind regards,\n{{senderName}}\n{{senderPosition}}\n{{senderPhone}}',
   },
   questions: [
     {
@@ -42,7 +42,7 @@ const GERMAN_DEFAULTS = {
   template: {
     name: 'Dankeschön',
     subject: 'Vielen Dank für Ihren Besuch an unserem Stand',
-    body: 'Guten Tag {{firstName}} {{lastName}},\n\nvielen Dank für Ihren Besuch an unserem Stand. Wie besprochen erhalten Sie hier unsere Informationen. Bei Fragen antworten Sie einfach auf diese E-Mail.\n\nMit freundlichen Grüßen\n{{senderName}}',
+    body: '{{greeting}},\n\nvielen Dank für Ihren Besuch an unserem Stand. Wie besprochen erhalten Sie hier unsere Informationen. Bei Fragen antworten Sie einfach auf diese E-Mail.\n\nMit freundlichen Grüßen\n{{senderName}}\n{{senderPosition}}\n{{senderPhone}}',
   },
   questions: [
     {

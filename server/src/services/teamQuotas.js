@@ -1,7 +1,14 @@
 import {HttpError} from '../errors/HttpError.js';
 
-// Every device downloads and stores the team snapshot as a whole, so its size is bounded.
-const MAX_ROWS_PER_TEAM = {Event: 1000, Material: 500, MailTemplate: 100};
+// Every device downloads and stores the team snapshot as a whole, so its size is bounded. Each API
+// token has its own rate limit.
+const MAX_ROWS_PER_TEAM = {
+  ApiToken: 10,
+  Event: 1000,
+  Material: 500,
+  MailTemplate: 100,
+  Recipient: 200,
+};
 
 /** Throws LIMIT_EXCEEDED unless the team may add one more row of `model`. */
 export async function assertQuotaAvailable(model, teamId, transaction) {

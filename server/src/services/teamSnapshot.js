@@ -9,6 +9,7 @@ import {
   Material,
   Member,
   Question,
+  Recipient,
   Target,
   Team,
 } from '../models/index.js';
@@ -32,6 +33,7 @@ const TEAM_ATTRIBUTES = [
   'language',
   'memberFiguresAudience',
   'retentionDays',
+  'crmSettings',
   'inviteCode',
   'isStorageFull',
   'mediaMissingAt',
@@ -45,8 +47,12 @@ const TEAM_COLLECTIONS = {
       'id',
       'previousIds',
       'displayName',
+      'position',
+      'phone',
       'email',
       'isEmailConfirmed',
+      'isAssignmentMailEnabled',
+      'isMorningMailEnabled',
       'role',
       'active',
       'joinedAt',
@@ -69,9 +75,14 @@ const TEAM_COLLECTIONS = {
     attributes: ['id', 'kind', 'title', 'url', 'mediaId', 'sizeBytes'],
     order: ['createdAt', 'id'],
   },
+  recipients: {
+    model: Recipient,
+    attributes: ['id', 'name', 'email', 'status'],
+    order: ['name', 'id'],
+  },
   templates: {
     model: MailTemplate,
-    attributes: ['id', 'name', 'subject', 'body'],
+    attributes: ['id', 'name', 'subject', 'body', 'language', 'materialIds'],
     order: ['createdAt', 'id'],
   },
 };
@@ -142,7 +153,7 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
     const inviteCode = isAdmin ? team.inviteCode : null;
     const members = teamRows.members.map(member =>
-      member.active ? member : {...member, email: null},
+      member.active ? member : {...member, email: null, phone: ''},
     );
     return {
       snapshot: {

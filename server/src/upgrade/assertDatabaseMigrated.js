@@ -1,13 +1,8 @@
 import {readdir} from 'node:fs/promises';
-import {QueryTypes} from 'sequelize';
-import {sequelize} from '../config/database.js';
+import {selectRows, sequelize} from '../config/database.js';
 import {OUTDATED_LEAD_SQL} from './outdatedLeads.js';
 
 const MIGRATION_DIRECTORY_URL = new URL('../../migrations/', import.meta.url);
-
-function selectRows(sql) {
-  return sequelize.query(sql, {type: QueryTypes.SELECT});
-}
 
 async function listAppliedMigrations() {
   const hasTable = await sequelize.getQueryInterface().tableExists('SequelizeMeta');

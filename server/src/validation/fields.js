@@ -1,12 +1,14 @@
 // Each parser returns the normalized value, or throws VALIDATION_FAILED with the field's name.
 import {
   exceedsLength,
+  getContactFieldError,
   getEmailKey,
   getPasswordError,
   isIntegerBetween,
   isValidEmail,
   isValidUrl,
   LIMITS,
+  normalizeContactField,
   normalizeLine,
   normalizeParagraphs,
   normalizeUrl,
@@ -69,6 +71,11 @@ export function parseAccountEmail(field, value) {
   const email = checkLength(field, getEmailKey(value), {maxLength: LIMITS.contactFieldLength});
   assertField(isValidEmail(email), field, 'must be an email address');
   return email;
+}
+
+export function parsePhone(field, value) {
+  assertField(getContactFieldError('phone', value) === null, field, 'must be a phone number');
+  return normalizeContactField('phone', value);
 }
 
 export function parseNewPassword(field, password) {

@@ -1,4 +1,5 @@
 import {isValidHexColor, LIMITS, listCriteriaErrors, normalizeHexColor} from '@fairjot/domain';
+import {parseCrmSettings} from './exports.js';
 import {
   assertField,
   assertNoErrors,
@@ -32,6 +33,7 @@ const TEAM_FIELD_PARSERS = {
   language: keepValue,
   memberFiguresAudience: keepValue,
   retentionDays: keepValue,
+  crmSettings: parseCrmSettings,
   logoId: keepValue,
   startImageId: keepValue,
   disabledStages: keepValue,

@@ -1,11 +1,13 @@
 import {findBrokenPlaceholders, findUnknownPlaceholders, LIMITS} from '@fairjot/domain';
 import {assertField, parseLine, parseParagraphs} from './fields.js';
 
-export function parseTemplate({name, subject, body}) {
+export function parseTemplate({name, subject, body, language, materialIds = []}) {
   const template = {
     name: parseLine('name', name),
     subject: parseLine('subject', subject, {maxLength: LIMITS.mailSubjectLength}),
     body: parseParagraphs('body', body, {maxLength: LIMITS.mailBodyLength}),
+    language,
+    materialIds,
   };
   for (const field of ['subject', 'body']) {
     const [brokenText] = findBrokenPlaceholders(template[field]);

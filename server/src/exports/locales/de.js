@@ -121,6 +121,14 @@ export const de = {
   leadsByScore: 'Die Leads, nach Bewertung sortiert',
   imageMissing: 'Bild nicht auf dem Server',
 
+  conversationReport: 'Gesprächsbericht',
+  conversation: 'Gespräch',
+  name: 'Name',
+  warnings: 'Bitte beachten',
+  partOf: (title, count, totalCount) => `${title} (${count} von ${totalCount})`,
+  forwards: 'Weiterleitungen an Kollegen',
+  forwardedTo: 'Weitergeleitet an',
+
   recordTitle: 'Gespeicherte personenbezogene Daten',
   contact: 'Kontaktdaten',
   record: 'Datensatz',

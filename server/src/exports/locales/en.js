@@ -27,7 +27,7 @@ export const en = {
     dueDate: 'Due date',
     followUp: 'Follow-up',
   },
-  choices: {salutation: {ms: 'Ms', mr: 'Mr'}, language: {en: 'English', de: 'German'}},
+  choices: {salutation: {ms: 'Ms.', mr: 'Mr.'}, language: {en: 'English', de: 'German'}},
   followUpStatuses: {none: '', open: 'Open', overdue: 'Overdue', done: 'Done'},
   mailStatuses: {
     queued: 'Queued',
@@ -119,6 +119,14 @@ export const en = {
   guideResults: 'What visitors answered',
   leadsByScore: 'The leads, highest score first',
   imageMissing: 'Image not on the server',
+
+  conversationReport: 'Conversation report',
+  conversation: 'Conversation',
+  name: 'Name',
+  warnings: 'Please note',
+  partOf: (title, count, totalCount) => `${title} (${count} of ${totalCount})`,
+  forwards: 'Forwarded to colleagues',
+  forwardedTo: 'Forwarded to',
 
   recordTitle: 'Stored personal data',
   contact: 'Contact details',

@@ -1,8 +1,8 @@
 // The sections that the report and the single-lead record share. An empty section writes nothing.
 // A section that can be long is a generator, which yields the document's bytes after each row.
-import {MAX_SCALE_VALUE, MAX_STARS, readRatings} from '@fairjot/domain';
+import {MAX_STARS, readRatings} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
-import {getAnswerLabel, getRatingLabel} from '../leadRecords.js';
+import {getRatingLabel, listAnswerRows} from '../leadRecords.js';
 import {PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBesideImage} from './graphics.js';
 import {COLUMN_GAP, LABEL_WIDTH} from './PageWriter.js';
@@ -46,14 +46,7 @@ export function writeRatings(writer, lead, {criteria}) {
 }
 
 export function* writeAnswers(writer, readings, formatter) {
-  const {labels} = writer;
-  const rows = readings.map(reading => {
-    const suffix = reading.type === 'scale' ? `/${MAX_SCALE_VALUE}` : '';
-    const text = formatter.formatValue(reading.value) + suffix;
-    const isWithdrawn = reading.status === 'withdrawn';
-    return [getAnswerLabel(reading, labels), isWithdrawn ? labels.withdrawnAnswer(text) : text];
-  });
-  yield* writeRows(writer, labels.answers, rows);
+  yield* writeRows(writer, writer.labels.answers, listAnswerRows(readings, formatter));
 }
 
 export function* writeFollowUp(writer, lead, formatter) {

@@ -109,7 +109,7 @@ export function describeManagementFigures(report, formatter) {
     headline: describeHeadline(report, context),
     tiles: listTiles(report, formatter, context),
     hourColumns: countByHour(leads, createHourFormatter(event.timeZone)).map(item => ({
-      label: String(item.filters.hour),
+      label: `${item.filters.hour}:00`,
       count: item.count,
     })),
     comparisonRows: listComparisonRows(report, context),

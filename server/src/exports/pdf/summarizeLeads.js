@@ -46,10 +46,7 @@ export function listKeyFigures({leads, criteria, getOptOutTime}, formatter) {
     [labels.leads, leads.length],
     [labels.favorites, countLeads(lead => lead.favorite)],
     [labels.averageScore, scores.length > 0 ? Math.round(sum(scores) / scores.length) : null],
-    [
-      labels.consentsSigned,
-      countLeads(lead => readConsent(lead, getOptOutTime).status === 'signed'),
-    ],
+    [labels.consentsSigned, countLeads(lead => readConsent(lead, getOptOutTime).isInForce)],
     [labels.mailsSent, sum(leads.map(lead => listDeliveredMails(lead).length))],
     [labels.openFollowUps, countLeads(isOpen)],
   ].map(([label, value]) => ({label, value}));

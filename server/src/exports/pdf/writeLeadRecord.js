@@ -1,11 +1,9 @@
 import {
   calculateScore,
-  CODE_FIELDS,
-  CONTACT_FIELDS,
-  getFieldValue,
   getPrimaryCardPhoto,
   listAttachments,
   listLeadAddresses,
+  PERSON_FIELDS,
   readAnswers,
 } from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
@@ -74,6 +72,15 @@ function* writeMails(writer, lead, {materials}, formatter) {
   }
 }
 
+function listForwardRows(lead, formatter) {
+  return lead.forwards.map(
+    ({sentBy, sentAt, createdAt, recipientName, toEmail, status, message}) => [
+      formatAuthor(formatter, sentBy, sentAt ?? createdAt),
+      `${recipientName}, ${toEmail} (${formatter.labels.mailStatuses[status]})\n${message}`.trim(),
+    ],
+  );
+}
+
 function listVoiceMemoRows(lead, formatter) {
   return listAttachments(lead, 'voice').map(({createdBy, createdAt, durationSec}) => {
     const seconds = Math.round(durationSec);
@@ -110,9 +117,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   const footerText = `${createdOn} · ${team.name}`;
   const writer = new PageWriter({title, footerText, team, language, labels});
   const banner = {label: labels.recordTitle, title: name, subtitle: team.name, logoId: team.logoId};
-  const contactRows = [...CONTACT_FIELDS, ...CODE_FIELDS]
-    .filter(field => lead[field] !== '')
-    .map(field => [labels.fields[field], getFieldValue(lead, field)]);
+  const contactRows = formatter.listFieldRows(lead, PERSON_FIELDS);
   const cards = lead.cardImageId ? [getPrimaryCardPhoto(lead)] : [];
 
   await writeBanner(writer, banner, readMedia);
@@ -125,6 +130,7 @@ export async function* writeLeadRecord(report, {readMedia}) {
   yield* writeNotes(writer, lead, formatter);
   yield* writeEarlierValues(writer, lead, formatter);
   yield* writeMails(writer, lead, report, formatter);
+  yield* writeRows(writer, labels.forwards, listForwardRows(lead, formatter));
   yield* writeRows(writer, labels.voiceMemos, listVoiceMemoRows(lead, formatter));
   yield* writeSignatures(writer, lead, formatter, readMedia);
   yield* writeRows(writer, labels.withdrawals, listWithdrawalRows(lead, formatter));

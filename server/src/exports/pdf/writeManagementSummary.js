@@ -10,7 +10,8 @@ import {writeAnswerCharts, writeCharts, writeKeyFigures} from './writeSummary.js
 
 const PROGRESS_HEIGHT = 8;
 const COLUMN_CHART_HEIGHT = 56;
-const MAX_COLUMN_WIDTH = 36;
+const MAX_COLUMN_SLOT_WIDTH = 60;
+const COLUMN_GAP = 6;
 const TABLE_COLUMN_WIDTH = 150;
 const TABLE_ROW_HEIGHT = 20;
 
@@ -45,8 +46,8 @@ function writeColumnChart(writer, title, columns) {
   writeChartTitle(writer, title, COLUMN_CHART_HEIGHT + 2 * labelHeight + 4);
   const baselineY = writer.y + 4 + labelHeight + COLUMN_CHART_HEIGHT;
   const maxCount = Math.max(...columns.map(column => column.count));
-  const slotWidth = CONTENT_WIDTH / columns.length;
-  const width = Math.min(slotWidth - 5, MAX_COLUMN_WIDTH);
+  const slotWidth = Math.min(CONTENT_WIDTH / columns.length, MAX_COLUMN_SLOT_WIDTH);
+  const width = slotWidth - COLUMN_GAP;
   columns.forEach(({label, count}, index) => {
     const x = PAGE.left + (index + 0.5) * slotWidth;
     const height = Math.max(2, (COLUMN_CHART_HEIGHT * count) / maxCount);

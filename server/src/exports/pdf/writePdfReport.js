@@ -1,11 +1,12 @@
 import {
+  CHOICE_FIELDS,
   calculateScore,
   getFullName,
   listAttachments,
   listDeliveredMails,
   getFieldValue,
 } from '@fairjot/domain';
-import {createFormatter, joinNonEmpty} from '../createFormatter.js';
+import {createFormatter, joinNonEmpty, omitEarlierBadgeCodes} from '../createFormatter.js';
 import {listCountedAnswers} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBanner, writeBesideImage} from './graphics.js';
@@ -60,9 +61,11 @@ function writeLeadHeader(writer, lead, {criteria}, formatter) {
   const {document, colors, styles} = writer;
   const textWidth = CONTENT_WIDTH - 2 * HEADER_PADDING - SCORE_BADGE.width - 32;
   const position = joinNonEmpty([lead.title, getFullName(lead) && lead.company], ' · ');
+  const choiceTexts = formatter.listFieldRows(lead, CHOICE_FIELDS).map(row => row.join(': '));
   const lines = [
     [formatter.getLeadName(lead), styles.leadName],
     [position, styles.body],
+    [choiceTexts.join(' · '), styles.caption],
     [formatter.formatCapture(lead), styles.caption],
     ...formatter.listWarnings(lead).map(warning => [warning, styles.warning]),
   ]
@@ -86,7 +89,7 @@ async function writeContact(writer, lead, readMedia) {
   const {labels} = writer;
   const cityLine = joinNonEmpty([lead.postcode, lead.city], ' ');
   const rows = [
-    ...['email', 'phone', 'mobile', 'website'].map(field => [
+    ...['email', 'phone', 'mobile', 'website', 'profileUrl'].map(field => [
       labels.fields[field],
       getFieldValue(lead, field),
     ]),
@@ -115,7 +118,7 @@ async function* writeLead(writer, lead, report, formatter, readMedia) {
   writeRatings(writer, lead, report);
   yield* writeAnswers(writer, listCountedAnswers(lead, report.questions), formatter);
   yield* writeNotes(writer, lead, formatter);
-  yield* writeEarlierValues(writer, lead, formatter);
+  yield* writeEarlierValues(writer, omitEarlierBadgeCodes(lead), formatter);
   const mailRows = listDeliveredMails(lead).map(mail => [
     formatAuthor(formatter, mail.sentBy, mail.sentAt),
     mail.subject,

@@ -4,6 +4,7 @@ import {
   CONTACT_FIELDS,
   createLinkIndex,
   getDisplayName,
+  GREETING_FIELDS,
   listAttachments,
   listDeliveredMails,
   listLinkedLeads,
@@ -53,6 +54,11 @@ function createConversationColumns(report, formatter) {
   ];
 }
 
+function formatForwardRecipients({forwards}) {
+  const addresses = forwards.filter(({status}) => status === 'sent').map(({toEmail}) => toEmail);
+  return [...new Set(addresses)].join('; ');
+}
+
 /** @returns {Column[]} the columns that the Excel and CSV exports share */
 export function createColumns(report, formatter) {
   const {labels, getConsent} = formatter;
@@ -81,7 +87,6 @@ export function createColumns(report, formatter) {
     ),
     createColumn(labels.event, () => report.event.name, {width: 24}),
     createColumn(labels.owner, lead => formatter.getMemberName(lead.ownerId), {width: 20}),
-    ...createOptionalColumn(labels.coCapturers, formatter.getCoCapturerNames, {width: 20}),
     createTimeColumn(labels.capturedAt, lead => [lead.createdAt]),
     createColumn(labels.fields.favorite, lead => formatter.formatValue(lead.favorite), {width: 12}),
     createColumn(labels.score, lead => calculateScore(lead.ratings, report.criteria), {width: 10}),
@@ -93,9 +98,7 @@ export function createColumns(report, formatter) {
       labels.followUpStatus,
       lead => labels.followUpStatuses[formatter.getFollowUpStatusToday(lead)],
     ),
-    createColumn(labels.consent, lead =>
-      formatter.formatValue(getConsent(lead).status === 'signed'),
-    ),
+    createColumn(labels.consent, lead => formatter.formatValue(getConsent(lead).isInForce)),
     createTimeColumn(labels.consentSignedAt, lead =>
       listSignatures(lead).map(signature => signature.signedAt),
     ),
@@ -106,22 +109,31 @@ export function createColumns(report, formatter) {
     createTimeColumn(labels.lastMailSentAt, lead =>
       listDeliveredMails(lead).map(mail => mail.sentAt),
     ),
-    ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
-    ...CODE_FIELDS.flatMap(field =>
-      createOptionalColumn(labels.fields[field], lead => lead[field], {width: 28}),
-    ),
-    ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     createColumn(labels.leadId, lead => lead.id, {width: 38}),
+    // Spreadsheets and scripts address the columns above by index, so add new ones only below.
     createTimeColumn(labels.optedOut, lead => [getConsent(lead).optedOutAt]),
     createColumn(labels.reviewed, lead => formatter.formatValue(lead.isReviewed), {width: 12}),
     createCountColumn(labels.photos, 'photo'),
     createCountColumn(labels.sketches, 'sketch'),
     createCountColumn(labels.voiceMemos, 'voice'),
+    ...createOptionalColumn(labels.coCapturers, formatter.getCoCapturerNames, {width: 20}),
+    ...createOptionalColumn(labels.phoneExtension, lead => lead.phoneExtension, {width: 12}),
+    ...CODE_FIELDS.flatMap(field =>
+      createOptionalColumn(labels.fields[field], lead => lead[field], {width: 28}),
+    ),
+    ...createOptionalColumn(labels.earlierValues, formatter.formatEarlierValues, {width: 40}),
     ...createOptionalColumn(labels.linkedLeads, getLinkedNames, {width: 28}),
     ...createPurposeColumns(report, formatter, {
       createColumn,
       createOptionalColumn,
       createTimeColumn,
     }),
+    ...GREETING_FIELDS.flatMap(field =>
+      createOptionalColumn(
+        labels.fields[field],
+        lead => lead[field] && formatter.formatFieldValue(field, lead[field]),
+      ),
+    ),
+    ...createOptionalColumn(labels.forwardedTo, formatForwardRecipients, {width: 28}),
   ];
 }

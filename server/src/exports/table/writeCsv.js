@@ -1,29 +1,15 @@
-import {hasPhoneCharacters} from '@fairjot/domain';
-import {stringify} from 'csv-stringify/sync';
 import {createFormatter} from '../createFormatter.js';
 import {splitIntoBatches} from '../splitIntoBatches.js';
 import {createTable} from './createTable.js';
+import {BYTE_ORDER_MARK, formatCsvRows} from './formatCsvRows.js';
 
 export function* writeCsv(report, {onProgress}) {
   const formatter = createFormatter(report);
   const columns = createTable(report, formatter);
-  const options = {
-    delimiter: formatter.labels.csvDelimiter,
-    record_delimiter: 'windows',
-    // Quoting all text keeps a cell whole when a spreadsheet assumes the other delimiter.
-    quoted_string: true,
-    // Prefixes an apostrophe to text that a spreadsheet would evaluate, such as `=2+3`.
-    escape_formulas: true,
-  };
-  // A CRM needs the leading `+` of a phone number unchanged, and digits cannot call a function.
-  const castText = (value, {index}) =>
-    columns[index].type === 'phone' && hasPhoneCharacters(value)
-      ? {value, escape_formulas: false}
-      : value;
+  const formatRows = rows => formatCsvRows(rows, columns, formatter.labels.csvDelimiter);
 
-  yield stringify([columns.map(column => column.header)], {...options, bom: true});
+  yield BYTE_ORDER_MARK + formatRows([columns.map(column => column.header)]);
   for (const rowIndexes of splitIntoBatches(report.leads.length, onProgress)) {
-    const rows = rowIndexes.map(rowIndex => columns.map(column => column.values[rowIndex]));
-    yield stringify(rows, {...options, cast: {string: castText}});
+    yield formatRows(rowIndexes.map(rowIndex => columns.map(column => column.values[rowIndex])));
   }
 }

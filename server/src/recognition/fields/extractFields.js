@@ -52,7 +52,8 @@ function completeAddress(address, lines) {
 /**
  * Extracts the lead fields from recognized lines.
  * @param {ReturnType<typeof import('../ocr/assembleLines.js').assembleLines>} printedLines
- * @returns {{fields: object, uncertainFields: string[]}} Absent fields are undefined.
+ * @returns {{fields: object, name?: object, uncertainFields: string[]}} Absent fields are
+ *   undefined. `name` is the result of `extractName`.
  */
 export function extractFields(printedLines) {
   const lines = joinWrappedEmails(printedLines);
@@ -86,5 +87,5 @@ export function extractFields(printedLines) {
     ...completeAddress(address.fields, lines),
   };
   const sources = {firstName: name, lastName: name, title, company, city: address};
-  return {fields, uncertainFields: listUncertainFields(fields, {sources, lines, region})};
+  return {fields, name, uncertainFields: listUncertainFields(fields, {sources, lines, region})};
 }

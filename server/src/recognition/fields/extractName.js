@@ -14,7 +14,7 @@ const CERTAIN_CONFIDENCE = 70;
 /**
  * Finds the person's name among `segments`, or derives it from the email address.
  * @param {{localPart, domainNames, language, textHeight, isBadge}} context
- * @returns {{firstName, lastName, academicTitle, segment?, segments, isCertain} | undefined}
+ * @returns {{firstName, lastName, academicTitle, salutation, segment?, segments, isCertain}?}
  */
 export function extractName(segments, context) {
   const candidates = listNameCandidates(segments, context)
@@ -32,6 +32,7 @@ export function extractName(segments, context) {
     firstName,
     lastName: lastName || (isInMailbox ? mailboxName.lastName : ''),
     academicTitle: best.academicTitle,
+    salutation: best.salutation,
     segment: best.segment,
     segments: getParts(best.segment),
     isCertain:

@@ -50,6 +50,11 @@ const ACADEMIC_TITLES = [
   {title: 'Dr.', pattern: /^(dr|dra|mudr|judr)$/i},
 ];
 
+const SALUTATIONS = [
+  {salutation: 'ms', pattern: /^(frau|ms|mrs|miss)$/i},
+  {salutation: 'mr', pattern: /^(herr|mr)$/i},
+];
+
 const isInitial = token => INITIALS.test(token) && (token.includes('.') || token.length === 1);
 
 function isHonorific(token) {
@@ -92,12 +97,17 @@ function removeDegrees(tokens) {
   return end < 0 ? tokens : tokens.slice(0, end);
 }
 
-/** Returns "Prof.", "Dr.", "Prof. Dr." or '' for the honorifics ahead of a name. */
-function getAcademicTitle(honorificTokens) {
+/** `academicTitle` is "Prof.", "Dr.", "Prof. Dr." or '', and `salutation` 'ms', 'mr' or ''. */
+export function interpretHonorifics(honorificTokens) {
   const words = honorificTokens.flatMap(splitWords);
-  return ACADEMIC_TITLES.filter(({pattern}) => words.some(word => pattern.test(word)))
-    .map(({title}) => title)
-    .join(' ');
+  const isPresent = ({pattern}) => words.some(word => pattern.test(word));
+  const salutations = SALUTATIONS.filter(isPresent);
+  return {
+    academicTitle: ACADEMIC_TITLES.filter(isPresent)
+      .map(({title}) => title)
+      .join(' '),
+    salutation: salutations.length === 1 ? salutations[0].salutation : '',
+  };
 }
 
 /** Tells whether `tokens` start with the last name, as "TANAKA Hiroshi" and "Huber Alois" do. */
@@ -149,8 +159,8 @@ const canBeName = tokens =>
 /**
  * Splits a printed name, without its honorifics, degrees and middle initials.
  * @param {{hasTwoSurnames?: boolean}} options True for Spanish and Portuguese names.
- * @returns {{firstName, lastName, academicTitle, hasHonorific} | null} `academicTitle` is "Prof.",
- *   "Dr.", "Prof. Dr." or ''. Null when `text` cannot be a name.
+ * @returns {{firstName, lastName, academicTitle, salutation, hasHonorific} | null} Null when
+ *   `text` cannot be a name.
  */
 export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
   const [namePart, ...suffixes] = applyReplacements(text, TEXT_REPAIRS).split(',');
@@ -171,7 +181,7 @@ export function parsePersonName(text, {hasTwoSurnames = false} = {}) {
   return {
     firstName: (spelledNames.length > 0 ? spelledNames : givenNames).join(' '),
     lastName: ordered.slice(lastNameStart).join(' ').replace(/\.$/, ''),
-    academicTitle: getAcademicTitle(honorificTokens),
+    ...interpretHonorifics(honorificTokens),
     hasHonorific:
       honorificTokens.some(isHonorific) ||
       allTokens.slice(2).some(isDegree) ||

@@ -4,7 +4,7 @@ import {choosePhoneNumbers} from '../fields/choosePhoneNumbers.js';
 import {parseAddressText} from '../fields/extractAddress.js';
 import {parseHost} from '../fields/hosts.js';
 import {hasLegalForm} from '../fields/legalForms.js';
-import {parsePersonName} from '../fields/parsePersonName.js';
+import {interpretHonorifics, parsePersonName} from '../fields/parsePersonName.js';
 import {splitTokens} from '../text.js';
 import {
   addressUnits,
@@ -80,13 +80,13 @@ function removeAffiliation(text) {
  * Generators put the whole name into either component, and a company or an address into both.
  * @returns {{firstName?: string, lastName?: string, company?: string}}
  */
-export function interpretName({firstName, lastName, fullName}) {
+function splitName({firstName, lastName, fullName}) {
   const hasBothComponents = Boolean(firstName && lastName);
   const text = hasBothComponents
     ? `${firstName} ${lastName}`
     : removeAffiliation(fullName || firstName || lastName || '');
   if (!text || NON_NAME_CHARACTER.test(text)) {
-    return hasBothComponents && fullName ? interpretName({fullName}) : {};
+    return hasBothComponents && fullName ? splitName({fullName}) : {};
   }
   if (hasLegalForm(text)) {
     return {company: text};
@@ -94,7 +94,7 @@ export function interpretName({firstName, lastName, fullName}) {
   if (hasBothComponents) {
     // `N:Brandt;Alex Brandt` and `N:Alex Brandt;Alex Brandt` repeat the last name.
     return firstName.includes(' ') && ` ${firstName}`.endsWith(` ${lastName}`)
-      ? interpretName({fullName: firstName})
+      ? splitName({fullName: firstName})
       : {firstName: removeHonorifics(firstName), lastName: removeNameSuffix(lastName)};
   }
   if (text === firstName && splitTokens(text).length === 1) {
@@ -102,6 +102,19 @@ export function interpretName({firstName, lastName, fullName}) {
   }
   const name = splitFullName(text);
   return {firstName: name.firstName, lastName: name.lastName};
+}
+
+/** Adds the honorifics, which stand in `prefix` or in any part of the name. "Herr" can be a name. */
+export function interpretName({prefix, firstName, lastName, fullName}) {
+  const name = splitName({firstName, lastName, fullName});
+  const listTokens = (...texts) => splitTokens(joinNonEmpty(texts, ' ').replaceAll(',', ' '));
+  const lastNameTokens = listTokens(name.lastName);
+  const honorificTokens = listTokens(prefix, firstName, lastName, fullName?.split(',')[0]).filter(
+    // `MS` behind a name is a degree.
+    token => !lastNameTokens.includes(token) && !/^M\.?S\.?$/.test(token),
+  );
+  const values = name.lastName ? Object.entries(interpretHonorifics(honorificTokens)) : [];
+  return {...name, ...Object.fromEntries(values.filter(([, value]) => value))};
 }
 
 /** Puts `Suite 4` behind the street, in whichever component it stands. */

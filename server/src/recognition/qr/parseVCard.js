@@ -23,8 +23,8 @@ export function parseVCard(text, region) {
   const findLabel = ({group}) =>
     listProperties('X-ABLABEL').find(label => group && label.group === group)?.value;
 
-  const [lastName, firstName] = findProperty('N')?.components ?? [];
-  const name = interpretName({firstName, lastName, fullName: findProperty('FN')?.value});
+  const [lastName, firstName, , prefix] = findProperty('N')?.components ?? [];
+  const name = interpretName({prefix, firstName, lastName, fullName: findProperty('FN')?.value});
   const numbers = listProperties('TEL').map(property => ({
     text: property.value,
     type: [...property.parameters, findLabel(property)].join(' '),

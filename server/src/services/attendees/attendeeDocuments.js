@@ -20,10 +20,15 @@ export function createAttendeeHasher(teamKey) {
 /** Returns a function that converts an attendee to the columns that depend on its content. */
 export function createAttendeeEncrypter(teamKey) {
   const {hashAddress, hashBadgeKey} = createAttendeeHasher(teamKey);
-  return ({id, ...fields}) => ({
-    id,
-    addressHash: fields.email ? hashAddress(fields.email) : null,
-    badgeHashes: listAttendeeBadgeKeys(fields).map(hashBadgeKey),
-    document: encryptBuffer(teamKey, Buffer.from(JSON.stringify(fields)), id),
-  });
+  return ({id, ...fields}) => {
+    const [badgeHash = null, secondBadgeHash = null] =
+      listAttendeeBadgeKeys(fields).map(hashBadgeKey);
+    return {
+      id,
+      addressHash: fields.email ? hashAddress(fields.email) : null,
+      badgeHash,
+      secondBadgeHash,
+      document: encryptBuffer(teamKey, Buffer.from(JSON.stringify(fields)), id),
+    };
+  };
 }

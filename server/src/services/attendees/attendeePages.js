@@ -28,3 +28,12 @@ export async function readAttendeePage(teamId, eventId, cursor) {
     };
   });
 }
+
+/** Yields every page of the event's list, and at least one. */
+export async function* readAttendeePages(teamId, eventId) {
+  let page = null;
+  do {
+    page = await readAttendeePage(teamId, eventId, page?.nextCursor);
+    yield page;
+  } while (page.nextCursor);
+}

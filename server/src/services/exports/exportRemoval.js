@@ -11,7 +11,7 @@ import {EXPORT_LIFETIME_MS} from './exportRequests.js';
 // Lower runs first, so a deletion overtakes every waiting export.
 const DELETION_PRIORITY = -1;
 
-async function deleteExports(where, transaction) {
+export async function deleteExports(where, transaction) {
   const rows = await Export.findAll({attributes: ['id', 'teamId'], where, transaction});
   for (const {id, teamId} of rows) {
     await Export.destroy({where: {id}, transaction});
@@ -27,6 +27,11 @@ export function deleteExport({id}) {
 export function deleteExportsOfLeads({teamId, tombstones, transaction}) {
   const leadIds = tombstones.map(tombstone => tombstone.id);
   return deleteExports({teamId, leadIds: {[Op.overlap]: leadIds}}, transaction);
+}
+
+/** Ends the download URLs and mailed links of a member who stops being an admin. */
+export function deleteExportsOfMember(memberId, transaction) {
+  return deleteExports({memberId}, transaction);
 }
 
 /**

@@ -6,6 +6,8 @@ import {EXPORT_FORMATS} from '../../exports/formats.js';
 import {Export, Team} from '../../models/index.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {findLead} from '../leads/leadReader.js';
+import {countAttempt, limiters} from '../rateLimits.js';
+import {findLinkRecipient} from './exportLinks.js';
 import {enqueueExportJob} from './exportQueue.js';
 
 export const EXPORT_LIFETIME_MS = 60 * 60 * 1000;
@@ -15,46 +17,59 @@ export const MAX_UNFINISHED_EXPORTS_PER_TEAM = 5;
 const MAX_FILE_NAME_LABEL_LENGTH = 60;
 
 /** ASCII only, so that the name is valid on every file system and in every mail client. */
-function createFileName(label, {format, filter, minScore}, {timeZone}) {
+function createFileName({label, suffix = ''}, {format, filter, minScore}, {timeZone}) {
   const day = createDayFormatter(timeZone)(Date.now());
   const slug = foldUmlauts(label).replace(/[^a-z0-9]+/g, '-');
   const filterSuffix = {favorites: '-favorites', minScore: `-score-${minScore}`}[filter] ?? '';
-  const baseName = `${slug.slice(0, MAX_FILE_NAME_LABEL_LENGTH)}${filterSuffix}-${day}`.replace(
-    '--',
-    '-',
-  );
+  const baseName =
+    `${slug.slice(0, MAX_FILE_NAME_LABEL_LENGTH)}${suffix}${filterSuffix}-${day}`.replace(
+      '--',
+      '-',
+    );
   return `${baseName}.${EXPORT_FORMATS[format].extension}`;
 }
 
-function createExport(event, fileNameLabel, attributes) {
+async function reserveLinkMail(member) {
+  if (!(await findLinkRecipient(member.id))) {
+    const message = `The address of member ${member.id} is not confirmed`;
+    throw new HttpError(409, 'EMAIL_UNCONFIRMED', message);
+  }
+  await countAttempt(limiters.exportLinksByMember, member.id);
+}
+
+/** `beforeCreate(exportRow, transaction)` runs under the team's lock, and can refuse the export. */
+export async function createExport(member, event, fileNameParts, attributes, beforeCreate) {
   const {teamId} = event;
+  if (attributes.delivery === 'email') {
+    await reserveLinkMail(member);
+  }
+  const exportRow = Export.build({
+    ...attributes,
+    teamId,
+    eventId: event.id,
+    memberId: member.id,
+    fileName: createFileName(fileNameParts, attributes, event),
+    expiresAt: new Date(Date.now() + EXPORT_LIFETIME_MS),
+  });
   return sequelize.transaction(async transaction => {
     // Concurrent requests would otherwise all count before any of them has inserted.
     await Team.findByPk(teamId, {lock: transaction.LOCK.NO_KEY_UPDATE, transaction});
+    await beforeCreate?.(exportRow, transaction);
     const where = {teamId, status: ['queued', 'running']};
     if ((await Export.count({where, transaction})) >= MAX_UNFINISHED_EXPORTS_PER_TEAM) {
       const message = `A team can have at most ${MAX_UNFINISHED_EXPORTS_PER_TEAM} unfinished exports`;
       throw new HttpError(409, 'TOO_MANY_EXPORTS', message);
     }
-    const exportRow = await Export.create(
-      {
-        ...attributes,
-        teamId,
-        eventId: event.id,
-        fileName: createFileName(fileNameLabel, attributes, event),
-        expiresAt: new Date(Date.now() + EXPORT_LIFETIME_MS),
-      },
-      {transaction},
-    );
+    await exportRow.save({transaction});
     await enqueueExportJob({transaction});
     return exportRow;
   });
 }
 
-export async function requestEventExport(teamId, {eventId, format, filter, minScore, language}) {
-  const event = await getTeamEvent(teamId, eventId);
-  const fileNameLabel = `${format === 'summary' ? 'summary' : 'leads'} ${event.name}`;
-  return createExport(event, fileNameLabel, {format, filter, minScore, language});
+export async function requestEventExport(member, {eventId, ...options}) {
+  const event = await getTeamEvent(member.teamId, eventId);
+  const label = `${options.format === 'summary' ? 'summary' : 'leads'} ${event.name}`;
+  return createExport(member, event, {label}, options);
 }
 
 /** A soft-deleted lead is still held, so it can be exported. */
@@ -69,22 +84,24 @@ async function getExportableLead(teamId, leadId) {
   return lead;
 }
 
-export async function requestLeadRecord(teamId, leadId, language) {
+export async function requestLeadRecord(member, leadId, language) {
+  const {teamId} = member;
   const lead = await getExportableLead(teamId, leadId);
   const event = await getTeamEvent(teamId, lead.eventId);
   // The file name is stored unencrypted, so it does not hold the contact's name.
-  const fileNameLabel = `lead ${leadId.slice(0, 8)}`;
-  return createExport(event, fileNameLabel, {format: 'leadRecord', leadIds: [leadId], language});
+  const label = `lead ${leadId.slice(0, 8)}`;
+  return createExport(member, event, {label}, {format: 'leadRecord', leadIds: [leadId], language});
 }
 
-export async function requestContactArchive(teamId, leadIds, language) {
+export async function requestContactArchive(member, leadIds, language) {
+  const {teamId} = member;
   const eventIds = [];
   for (const leadId of leadIds) {
     eventIds.push((await getExportableLead(teamId, leadId)).eventId);
   }
   const event = await getTeamEvent(teamId, eventIds[0]);
   const attributes = {format: 'contactArchive', leadIds, leadCount: leadIds.length, language};
-  return createExport(event, `contact ${leadIds[0].slice(0, 8)}`, attributes);
+  return createExport(member, event, {label: `contact ${leadIds[0].slice(0, 8)}`}, attributes);
 }
 
 /** An expired export is not found, whether or not it has been purged yet. */

@@ -3,14 +3,20 @@ import {logger} from '../../config/logger.js';
 import {ExportRefusal} from '../../exports/ExportRefusal.js';
 import {WRITERS_BY_FORMAT} from '../../exports/writers.js';
 import {Export} from '../../models/index.js';
+import {loadCrmReport} from '../crm/loadCrmReport.js';
 import {readMedia} from '../media/mediaReader.js';
 import {deleteExportFile, writeExportFile} from './exportFiles.js';
+import {sendExportLink} from './exportLinks.js';
 import {claimExport, enqueueQueuedExports} from './exportQueue.js';
 import {deleteExportsOverQuota} from './exportRemoval.js';
 import {loadContactReports, loadReport} from './loadReport.js';
 import {loadSummaryReport} from './loadSummaryReport.js';
 
-const LOADERS_BY_FORMAT = {contactArchive: loadContactReports, summary: loadSummaryReport};
+const LOADERS_BY_FORMAT = {
+  contactArchive: loadContactReports,
+  crm: loadCrmReport,
+  summary: loadSummaryReport,
+};
 const HEARTBEAT_INTERVAL_MS = 500;
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
 
@@ -68,6 +74,9 @@ async function generateExport(exportRow, abortSignal) {
   const signal = AbortSignal.any([heartbeat.signal, abortSignal]);
   try {
     const sizeBytes = await writeExport(exportRow, heartbeat.setProgress, signal);
+    if (exportRow.delivery === 'email') {
+      await sendExportLink(exportRow);
+    }
     if (!(await updateRunningExport(exportId, {status: 'done', progress: 1, sizeBytes}))) {
       await deleteExportFile(exportRow);
     }

@@ -32,10 +32,7 @@ async function selectLeads(exportRow, criteria) {
   const leads = [];
   const countLead = createSizeCounter(exportRow);
   for await (const page of readEventLeads(teamId, eventId)) {
-    const matchingLeads = page
-      .filter(lead => matchesExportFilter(lead, exportRow, criteria))
-      // No writer reads the write history, which is the largest part of a typical lead.
-      .map(({fieldWrites, ...lead}) => lead);
+    const matchingLeads = page.filter(lead => matchesExportFilter(lead, exportRow, criteria));
     matchingLeads.forEach(countLead);
     leads.push(...matchingLeads);
     if (format === 'pdf' && leads.length > LIMITS.pdfExportLeads) {
@@ -51,7 +48,7 @@ async function selectLeads(exportRow, criteria) {
  * read. The lead writer locks the same event row, so an erasure either commits before this check
  * or finds the recorded ids and deletes the export.
  */
-export function registerLeads(exportRow, event, leads) {
+export function registerLeads(exportRow, event, leads, onRegister) {
   return sequelize.transaction(async transaction => {
     await Event.findByPk(event.id, {lock: transaction.LOCK.SHARE, transaction});
     const teamKey = await getTeamKey(exportRow.teamId, {transaction});
@@ -67,11 +64,12 @@ export function registerLeads(exportRow, event, leads) {
       {leadIds: remainingLeads.map(lead => lead.id), leadCount: remainingLeads.length},
       {where: {id: exportRow.id}, transaction},
     );
+    await onRegister?.(remainingLeads, transaction);
     return remainingLeads;
   });
 }
 
-function createReport({language, filter, minScore}, snapshot, event, leads) {
+export function createReport({language, filter, minScore}, snapshot, event, leads) {
   const {team, members, criteria, materials} = snapshot;
   return {
     language,
@@ -95,18 +93,25 @@ function assertHasLeads(exportRow, leads) {
   }
 }
 
-/** @returns {Promise<import('../../exports/writers.js').Report>} */
-export async function loadReport(exportRow) {
+/**
+ * @param {(report) => Promise<object[]>} [hooks.narrowLeads] chooses among the filter's leads
+ * @param {(report, transaction) => Promise} [hooks.onRegister] runs inside `registerLeads`
+ * @returns {Promise<import('../../exports/writers.js').Report>}
+ */
+export async function loadReport(exportRow, {narrowLeads, onRegister} = {}) {
   const {teamId, eventId} = exportRow;
   const event = await getTeamEvent(teamId, eventId);
   const {snapshot} = await readTeamSnapshot({teamId}, [eventId]);
+  const matchingLeads = await selectLeads(exportRow, snapshot.criteria);
+  const report = createReport(exportRow, snapshot, event, matchingLeads);
   const leads = await registerLeads(
     exportRow,
     event,
-    await selectLeads(exportRow, snapshot.criteria),
+    narrowLeads ? await narrowLeads(report) : matchingLeads,
+    (remainingLeads, transaction) => onRegister?.({...report, leads: remainingLeads}, transaction),
   );
   assertHasLeads(exportRow, leads);
-  return createReport(exportRow, snapshot, event, leads);
+  return {...report, leads};
 }
 
 /** Waits for a running erasure. A later one finds the lead's id in the export, and deletes that. */

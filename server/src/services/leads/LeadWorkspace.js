@@ -61,10 +61,17 @@ export class LeadWorkspace {
     return this.#outOfScopeLeadIds.has(leadId);
   }
 
+  /** Returns `{before, after}` for each lead changed so far. `before` is null for a new lead. */
+  listChanges() {
+    return [...this.#changedLeads.values()].map(after => ({
+      before: this.#storedLeads.get(after.id) ?? null,
+      after,
+    }));
+  }
+
   /** Gives each changed lead its next version, and returns `{before, after}` for each. */
   finishChanges(signTombstone) {
-    return [...this.#changedLeads.values()].map(lead => {
-      const before = this.#storedLeads.get(lead.id) ?? null;
+    return this.listChanges().map(({before, after: lead}) => {
       const version = (before?.version ?? 0) + 1;
       const after = lead.erased
         ? signTombstone({...lead, version})

@@ -32,6 +32,15 @@ export async function updateAddressIndex({teamId, changes, transaction}) {
   );
 }
 
+export async function listLeadIdsOfAddress(teamId, addressHash) {
+  const rows = await sequelize.query(
+    `SELECT id FROM lead_addresses JOIN leads ON id = lead_id
+     WHERE address_hash = $1 AND team_id = $2`,
+    {bind: [addressHash, teamId], type: QueryTypes.SELECT},
+  );
+  return rows.map(row => row.id);
+}
+
 /** Returns one capture of `address` per event other than `eventId`, the latest event first. */
 export async function findEncounters(teamId, {address, eventId}) {
   const rows = await sequelize.query(

@@ -92,7 +92,10 @@ export async function readLeadPage(teamId, eventId, since) {
   };
 }
 
-/** Yields pages of the event's leads, without deleted leads and tombstones, in no fixed order. */
+/**
+ * Yields pages of the event's leads, without deleted leads and tombstones, in no fixed order. Their
+ * `fieldWrites` are empty: only a write needs them, and they are the largest part of a typical lead.
+ */
 export async function* readEventLeads(teamId, eventId) {
   // A lead that changes during the iteration appears again on a later page.
   const yieldedLeadIds = new Set();
@@ -100,7 +103,7 @@ export async function* readEventLeads(teamId, eventId) {
   while (page.hasMore) {
     page = await readLeadPage(teamId, eventId, page.cursor);
     const leads = page.leads
-      .map(expandLead)
+      .map(({writers, ...compactLead}) => expandLead(compactLead))
       .filter(lead => !lead.erased && !lead.deleted && !yieldedLeadIds.has(lead.id));
     leads.forEach(lead => yieldedLeadIds.add(lead.id));
     yield leads;

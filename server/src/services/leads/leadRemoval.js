@@ -2,6 +2,7 @@ import {createTombstone, LIMITS} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {createNotFoundError, HttpError} from '../../errors/HttpError.js';
 import {Lead} from '../../models/index.js';
+import {eraseAttendeeOfLead} from '../attendees/attendeeRemoval.js';
 import {writeLeads} from './leadWriter.js';
 
 const RETENTION_MS = LIMITS.deletedLeadRetentionDays * 24 * 60 * 60 * 1000;
@@ -9,6 +10,8 @@ const PURGE_BATCH_SIZE = 100;
 
 /** Replaces a lead with its tombstone and returns that. A repeated call changes nothing. */
 export async function eraseLead(teamId, leadId) {
+  // First, because only the lead tells who that is: a retry after a failure still finds both.
+  await eraseAttendeeOfLead(teamId, leadId);
   const committedWorkspace = await writeLeads({teamId, leadIds: [leadId]}, workspace => {
     const lead = workspace.getLead(leadId);
     if (!lead) {

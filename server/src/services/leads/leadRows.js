@@ -1,11 +1,7 @@
 // The statements of the lead writer. Each handles all leads of a write at once.
 import {QueryTypes} from 'sequelize';
-import {sequelize} from '../../config/database.js';
+import {selectRows, sequelize} from '../../config/database.js';
 import {SCHEMA_VERSION} from './leadDocuments.js';
-
-function selectRows(sql, bind, transaction) {
-  return sequelize.query(sql, {bind, type: QueryTypes.SELECT, transaction});
-}
 
 /**
  * Locks the team's events among `eventIds` and the events of `leadIds`. The lock makes an event's
@@ -52,6 +48,7 @@ export async function upsertLeadRows({teamId, event, rows, timestamp}, transacti
        sequence_number = excluded.sequence_number, version = excluded.version,
        updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
        pending_assignee_id = excluded.pending_assignee_id,
+       feed_number = NULL, feed_address_hashes = NULL,
        schema_version = excluded.schema_version, document = excluded.document
      WHERE leads.event_id = excluded.event_id`,
     {

@@ -1,3 +1,4 @@
+import {reassignLedgerEntries} from '../crm/crmLedger.js';
 import {deleteExportsOfLeads} from '../exports/exportRemoval.js';
 import {updatePendingMails} from '../mail/mailQueue.js';
 import {updateLeadMedia} from '../media/mediaDeletion.js';
@@ -6,6 +7,7 @@ import {updateReceiptTimes} from '../retention/receiptTimes.js';
 import {reassignAppliedOperations} from './appliedOperations.js';
 import {updateAddressIndex} from './encounters.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
+import {enqueueWithdrawalPropagation} from './withdrawalQueue.js';
 
 /**
  * Derives every consequence of a lead write from `changes`, a list of `{before, after}`, so that
@@ -16,6 +18,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
   await updateRecognitionRequests({teamId, changes, transaction});
   await updatePendingMails({teamId, changes, transaction});
   await updateAddressIndex({teamId, changes, transaction});
+  await enqueueWithdrawalPropagation({teamId, changes, transaction});
   await updateReceiptTimes({changes, workspace, transaction});
 
   const tombstones = changes
@@ -23,6 +26,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
     .map(({after}) => after);
   for (const {id} of tombstones) {
     await reassignAppliedOperations(id, workspace.getSurvivor(id), transaction);
+    await reassignLedgerEntries(id, workspace.getSurvivor(id), transaction);
   }
   if (tombstones.length > 0) {
     await deleteExportsOfLeads({teamId, tombstones, transaction});

@@ -1,5 +1,6 @@
 import {getPendingAssigneeId} from '@fairjot/domain';
 import {sequelize} from '../../config/database.js';
+import {completeChangedLeads} from '../attendees/attendeeLookup.js';
 import {notifyTeam} from '../notifications.js';
 import {getTeamKey} from '../teamKeys.js';
 import {insertAppliedOperations} from './appliedOperations.js';
@@ -79,6 +80,7 @@ export async function writeLeads(scope, changeLeads, afterWrite) {
       transaction,
     );
     await changeLeads(workspace);
+    await completeChangedLeads({teamId, teamKey}, workspace);
 
     const changes = workspace.finishChanges(tombstone => signTombstone(teamKey, tombstone));
     for (const event of events) {

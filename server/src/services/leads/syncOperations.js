@@ -8,6 +8,7 @@ import {
   validateOperation,
 } from '@fairjot/domain';
 import {createBatchingQueue} from '../createBatchingQueue.js';
+import {recordAssignments} from '../followUps/assignmentMails.js';
 import {findAppliedOperations, pruneAppliedOperations} from './appliedOperations.js';
 import {createPushResponse, MAX_RESPONSE_LEAD_BYTES} from './createPushResponse.js';
 import {exceedsLeadSize} from './leadSize.js';
@@ -86,6 +87,19 @@ function needsAppliedRecord(operation) {
   return operation.op !== 'lead.create';
 }
 
+/**
+ * Returns the ids that an applied operation is recorded under. A cancellation also takes its mail's
+ * id, since the request that queues the mail can still be under way.
+ */
+function listRecordedIds({id, op, payload}) {
+  return op === 'mail.cancel' ? [id, payload.mailId] : [id];
+}
+
+/** Returns the recorded ids of which any one makes `operation` a redelivery. */
+function listRedeliveryIds({id, op, payload}) {
+  return op === 'mail.send' || op === 'mail.forward' ? [id, payload.mailId] : [id];
+}
+
 function isApplied(workspace, operation, leadIdsByAppliedId) {
   const lead = workspace.getSurvivor(operation.leadId);
   if (!lead || lead.erased) {
@@ -93,7 +107,9 @@ function isApplied(workspace, operation, leadIdsByAppliedId) {
   }
   return (
     !needsAppliedRecord(operation) ||
-    workspace.getSurvivor(leadIdsByAppliedId.get(operation.id)) === lead
+    listRedeliveryIds(operation).some(
+      id => workspace.getSurvivor(leadIdsByAppliedId.get(id)) === lead,
+    )
   );
 }
 
@@ -116,9 +132,11 @@ function applyPush(workspace, {member, deviceId, operations, references}, leadId
       }
       applyToWorkspace(workspace, operation, references, context);
       if (needsAppliedRecord(operation)) {
-        const {id, leadId} = operation;
-        leadIdsByAppliedId.set(id, leadId);
-        workspace.recordOperation({id, leadId, memberId: member.id, deviceId});
+        const {leadId} = operation;
+        for (const id of listRecordedIds(operation)) {
+          leadIdsByAppliedId.set(id, leadId);
+          workspace.recordOperation({id, leadId, memberId: member.id, deviceId});
+        }
       }
     });
     if (rejection) {
@@ -140,12 +158,16 @@ async function commitPushes(teamId, pushes) {
       requiredIds: operations.slice(0, 1).flatMap(getOperationLeadIds),
     },
   };
-  let resultLists;
-  const committedWorkspace = await writeLeads(scope, async workspace => {
-    const operationIds = operations.filter(needsAppliedRecord).map(operation => operation.id);
+  let previousLeads, resultLists;
+  async function applyPushes(workspace) {
+    previousLeads = workspace.listLeads();
+    const operationIds = operations.filter(needsAppliedRecord).flatMap(listRedeliveryIds);
     const leadIdsByAppliedId = await findAppliedOperations(operationIds, workspace.transaction);
     resultLists = pushes.map(push => applyPush(workspace, push, leadIdsByAppliedId));
-  });
+  }
+  const committedWorkspace = await writeLeads(scope, applyPushes, workspace =>
+    recordAssignments(teamId, previousLeads, workspace),
+  );
   return pushes.map((push, pushIndex) =>
     resultLists[pushIndex].map((result, index) => ({
       result,

@@ -11,7 +11,7 @@ async function getSigningKey(teamId, purpose) {
   return createSecretKey(deriveKey(await getTeamKey(teamId), `mail-link-${purpose}`));
 }
 
-async function createLink(teamId, purpose, claims, options) {
+export async function createLink(teamId, purpose, claims, options) {
   const token = jwt.sign(claims, await getSigningKey(teamId, purpose), {
     algorithm: 'HS256',
     noTimestamp: true,
@@ -29,6 +29,11 @@ export function createDocumentLink(teamId, mediaId, language) {
   );
 }
 
+export function createOptInLink(teamId, {leadId, mailId, addressHash}, language) {
+  const options = {expiresIn: `${LIMITS.optInLinkDays}d`};
+  return createLink(teamId, 'opt-in', {leadId, mailId, addressHash, language}, options);
+}
+
 export function createOptOutLink(teamId, addressHash, language) {
   return createLink(teamId, 'opt-out', {addressHash, language});
 }
@@ -36,7 +41,7 @@ export function createOptOutLink(teamId, addressHash, language) {
 /**
  * Resolves to `{team, claims, language}`, where `claims` is null for an expired link, or to null for
  * a link that this server did not issue or whose team is deleted.
- * @param {'documents' | 'opt-out'} purpose
+ * @param {string} purpose the path segment after `/mail/`
  */
 export async function verifyLinkToken(purpose, linkToken) {
   const [teamId, ...tokenParts] = linkToken.split('.');

@@ -1,3 +1,4 @@
+import {listMails} from '@fairjot/domain';
 import {Op, QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {PendingMail} from '../../models/index.js';
@@ -33,7 +34,7 @@ const MAIL_QUEUE = {
 };
 
 function getPendingStatuses(lead) {
-  const mails = (lead?.sentMails ?? []).filter(({status}) =>
+  const mails = (lead && !lead.erased ? listMails(lead) : []).filter(({status}) =>
     ['queued', 'sending'].includes(status),
   );
   return new Map(mails.map(mail => [mail.id, mail.status]));

@@ -67,3 +67,7 @@ export function createOptOutLookup(optOuts) {
   const key = Buffer.from(optOuts.key, 'hex');
   return address => optOuts.timesByHash[computeHash(key, address).toString('hex')] ?? null;
 }
+
+export async function loadOptOutLookup(teamId, transaction) {
+  return createOptOutLookup(await readOptOuts(teamId, transaction));
+}

@@ -1,9 +1,13 @@
 // A mail goes to SMTP only after its change from `queued` to `sending` has committed. Only proof
 // that SMTP did not accept it makes it `queued` again, so no replay, crash or merge sends it twice.
+import {isForward} from '@fairjot/domain';
 import {logger} from '../../config/logger.js';
 import {Material} from '../../models/index.js';
+import {composeForward} from '../forwarding/composeForward.js';
+import {isForwardPermitted} from '../forwarding/recipients.js';
 import {composeMessage} from './composeMessage.js';
 import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
+import {chooseOptInSignatureId} from './doubleOptIn.js';
 import {getAttemptCount, holdMail, MAX_ATTEMPT_COUNT, reserveNextMail} from './mailQueue.js';
 import {consumeMailQuota} from './mailQuota.js';
 import {hashAddress, isOptedOut} from './optOuts.js';
@@ -19,6 +23,9 @@ async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
   if (lead.deleted) {
     return 'LEAD_DELETED';
   }
+  if (isForward(mail)) {
+    return (await isForwardPermitted(teamId, mail, transaction)) ? null : 'RECIPIENT_UNAVAILABLE';
+  }
   const addressHash = await hashAddress(teamId, mail.toEmail, {transaction});
   if (await isOptedOut(teamId, addressHash, {transaction})) {
     return 'OPTED_OUT';
@@ -27,16 +34,17 @@ async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
   return materials.includes(undefined) ? 'MATERIAL_REMOVED' : null;
 }
 
-/** Resolves to `{mail, materials}`, or to null when this job must not send the mail. */
+/** Resolves to `{lead, mail, materials}`, or to null when this job must not send the mail. */
 async function claimMail(ids) {
   const {teamId} = ids;
-  let materials;
+  let claim;
   const changedMail = await updateMail(ids, async (mail, lead, {transaction}) => {
     if (mail.status !== 'queued') {
       return null;
     }
-    materials = await findMaterials(teamId, mail.materialIds, transaction);
-    const error = await getRefusalCode({teamId, lead, mail, materials}, transaction);
+    const materials = await findMaterials(teamId, mail.materialIds ?? [], transaction);
+    claim = {lead, mail, materials};
+    const error = await getRefusalCode({teamId, ...claim}, transaction);
     if (error) {
       return {status: 'failed', error};
     }
@@ -46,15 +54,22 @@ async function claimMail(ids) {
       await holdMail({leadId: lead.id, mailId: mail.id}, waitReason, transaction);
       return waitReason === mail.error ? null : {error: waitReason};
     }
-    return {status: 'sending', error: null};
+    if (isForward(mail)) {
+      return {status: 'sending', error: null};
+    }
+    const optInSignatureId = await chooseOptInSignatureId(teamId, lead, mail, transaction);
+    claim.mail = {...mail, optInSignatureId};
+    return {status: 'sending', error: null, optInSignatureId};
   });
-  return changedMail?.status === 'sending' ? {mail: changedMail, materials} : null;
+  return changedMail?.status === 'sending' ? claim : null;
 }
 
-async function attemptDelivery(teamId, {mail, materials}) {
+async function attemptDelivery(teamId, {lead, mail, materials}) {
   let message;
   try {
-    message = await composeMessage(teamId, mail, materials);
+    message = isForward(mail)
+      ? await composeForward(teamId, lead, mail)
+      : await composeMessage(teamId, lead, mail, materials);
   } catch (error) {
     logger.error({err: error, mailId: mail.id}, 'Composing the mail failed');
     return {error: TEMPORARY_FAILURE};

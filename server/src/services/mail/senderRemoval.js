@@ -24,11 +24,11 @@ export async function removeSenderFromMails({teamId, memberId, encryptedNames}) 
   const leadIds = [];
   for await (const rows of readLeadRows(teamId)) {
     const teamKey = await getTeamKey(teamId);
-    for (const {id, sentMails = []} of rows.map(row => decryptLead(teamKey, row))) {
+    for (const {id, sentMails = [], forwards = []} of rows.map(row => decryptLead(teamKey, row))) {
       const mails = sentMails.filter(mail => mail.sentBy === memberId);
       // A rename before format version 2 left no record of the previous name.
       mails.flatMap(mail => inferSenderNames(mail, templates)).forEach(name => names.add(name));
-      if (mails.length > 0) {
+      if (mails.length > 0 || forwards.some(forward => forward.sentBy === memberId)) {
         leadIds.push(id);
       }
     }

@@ -1,4 +1,4 @@
-import {updateSentMail} from '@fairjot/domain';
+import {listMails, updateSentMail} from '@fairjot/domain';
 import {updateLead} from '../leads/leadWriter.js';
 
 /**
@@ -9,7 +9,7 @@ import {updateLead} from '../leads/leadWriter.js';
 export async function updateMail({teamId, leadId, mailId}, getChanges) {
   let changedMail = null;
   await updateLead(teamId, leadId, async (lead, context) => {
-    const mail = lead.sentMails.find(({id}) => id === mailId);
+    const mail = listMails(lead).find(({id}) => id === mailId);
     const changes = mail && (await getChanges(mail, lead, context));
     if (!changes) {
       return lead;

@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {createBaseline, EMPTY_BASELINE} from '@fairjot/domain';
 import {sequelize} from '../../config/database.js';
 import {HttpError} from '../../errors/HttpError.js';
-import {Event, Member, RetentionNotice, Session, Team} from '../../models/index.js';
+import {ApiToken, Event, Member, RetentionNotice, Session, Team} from '../../models/index.js';
+import {changeFeedEpoch} from '../feed/feedSequence.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {readLeadRows} from '../leads/readLeadRows.js';
 import {getTeamKey} from '../teamKeys.js';
@@ -30,6 +31,9 @@ export async function markTeamRestored(team) {
       {epoch: sequelize.fn('gen_random_uuid')},
       {where: {teamId: team.id}, transaction},
     );
+    await changeFeedEpoch(team.id, transaction);
+    // The backup can hold tokens that were revoked after it was taken.
+    await ApiToken.destroy({where: {teamId: team.id}, transaction});
     // An admin may have extended the retention period after the backup, so erasure needs a new notice.
     await RetentionNotice.destroy({where: {teamId: team.id}, transaction});
     // The backup can hold sessions that were ended after it was taken. A device also learns of the

@@ -2,7 +2,7 @@ import {RETENTION_NOTICE_DAYS} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {logger} from '../../config/logger.js';
 import {RetentionNotice, Team} from '../../models/index.js';
-import {eraseLeads} from './retainedRecords.js';
+import {eraseRecords} from './retainedRecords.js';
 import {sendDueNotice} from './retentionNotices.js';
 import {shiftByDays} from './retentionTimes.js';
 
@@ -32,7 +32,7 @@ export async function enforceRetention() {
   });
   for (const team of teams) {
     try {
-      await eraseLeads(team.id, transaction => getErasureCutoffTime(team.id, transaction));
+      await eraseRecords(team.id, transaction => getErasureCutoffTime(team.id, transaction));
       await sendDueNotice(team);
     } catch (error) {
       logger.error({err: error, teamId: team.id}, 'Enforcing the retention period failed');

@@ -9,7 +9,7 @@ const TEXTS = {
     years: count => (count === 1 ? '1 year' : `${count} years`),
     introduction: (teamName, period) =>
       `Your team “${teamName}” has set a retention period of ${period} in Fairjot. The period has ended, or ends soon, for the following data:`,
-    countLabels: {leadCount: 'Leads'},
+    countLabels: {leadCount: 'Leads', attendeeCount: 'People on visitor lists'},
     schedule: (firstDay, lastDay) =>
       `Erasure starts on ${firstDay}. Each record is erased once its own period has ended, the last one by ${lastDay}. A lead is erased with its notes, files and signatures, on the server and on all phones. This cannot be undone.`,
     advice:
@@ -22,7 +22,7 @@ const TEXTS = {
     years: count => (count === 1 ? '1 Jahr' : `${count} Jahren`),
     introduction: (teamName, period) =>
       `Ihr Team „${teamName}“ hat in Fairjot eine Aufbewahrungsfrist von ${period} festgelegt. Für diese Daten ist die Frist abgelaufen oder läuft bald ab:`,
-    countLabels: {leadCount: 'Leads'},
+    countLabels: {leadCount: 'Leads', attendeeCount: 'Personen auf Besucherlisten'},
     schedule: (firstDay, lastDay) =>
       `Das endgültige Löschen beginnt am ${firstDay}. Jeder Eintrag wird gelöscht, sobald seine eigene Frist abgelaufen ist, der letzte bis zum ${lastDay}. Ein Lead wird mit Notizen, Dateien und Unterschriften gelöscht, auf dem Server und auf allen Telefonen. Das lässt sich nicht rückgängig machen.`,
     advice:

@@ -1,7 +1,8 @@
 // The records that a retention period applies to. A range is `{after?, until?}`, in times of receipt.
 import {createTombstone} from '@fairjot/domain';
 import {Op} from 'sequelize';
-import {Lead} from '../../models/index.js';
+import {Attendee, Lead} from '../../models/index.js';
+import {eraseAttendees} from '../attendees/attendeeRemoval.js';
 import {writeLeads} from '../leads/leadWriter.js';
 
 const ERASURE_BATCH_SIZE = 100;
@@ -11,12 +12,15 @@ function matchRange(teamId, {after = new Date(0), until}) {
 }
 
 export async function countRecords(teamId, range) {
-  return {leadCount: await Lead.count({where: matchRange(teamId, range)})};
+  const where = matchRange(teamId, range);
+  return {leadCount: await Lead.count({where}), attendeeCount: await Attendee.count({where})};
 }
 
 /** Returns null if the range holds no record. */
-export function findFirstReceiptTime(teamId, range) {
-  return Lead.min('receivedAt', {where: matchRange(teamId, range)});
+export async function findFirstReceiptTime(teamId, range) {
+  const where = matchRange(teamId, range);
+  const times = [await Lead.min('receivedAt', {where}), await Attendee.min('receivedAt', {where})];
+  return times.filter(Boolean).sort((first, second) => first - second)[0] ?? null;
 }
 
 async function listLeadIds(where, transaction) {
@@ -24,11 +28,8 @@ async function listLeadIds(where, transaction) {
   return (await Lead.findAll(options)).map(row => row.id);
 }
 
-/**
- * Erases the leads received up to `getCutoffTime(transaction)`. Each batch reads the cutoff and its
- * rows again under the lock, since a merge or a change of the period can have come between.
- */
-export async function eraseLeads(teamId, getCutoffTime) {
+/** Each batch checks its rows again under the lock: a merge or a new period can have come between. */
+async function eraseLeads(teamId, getCutoffTime) {
   const matchExpired = async transaction =>
     matchRange(teamId, {until: await getCutoffTime(transaction)});
   const eraseBatch = leadIds =>
@@ -44,4 +45,10 @@ export async function eraseLeads(teamId, getCutoffTime) {
     await eraseBatch(leadIds);
     leadIds = await listLeadIds(await matchExpired());
   }
+}
+
+/** Erases the leads and attendees received up to `getCutoffTime(transaction)`. */
+export async function eraseRecords(teamId, getCutoffTime) {
+  await eraseLeads(teamId, getCutoffTime);
+  await eraseAttendees(teamId, matchRange(teamId, {until: await getCutoffTime()}));
 }
