@@ -31,7 +31,7 @@ export function createInitialOptions(labels) {
 }
 
 /** Points the conditions on `question` at `successor`, whose options are in the same order. */
-export function redirectConditions(questions, question, successor) {
+function redirectConditions(questions, question, successor) {
   const successorOptions = getAnswerOptions(successor);
   const newIds = new Map(
     getAnswerOptions(question).map(({id}, index) => [id, successorOptions[index].id]),

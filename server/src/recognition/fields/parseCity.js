@@ -40,14 +40,13 @@ export function splitTail(text, vocabulary) {
   return [trimPunctuation(head.replace(/ ?\($/, '')), tail.replace(/^[( ]{1,3}|[),]{1,3}$/g, '')];
 }
 
-export const isPlausibleCityName = text =>
+const isPlausibleCityName = text =>
   CITY_NAME.test(text) &&
   countLetters(text) >= MIN_CITY_LETTER_COUNT &&
   splitTokens(text).length <= MAX_CITY_TOKEN_COUNT;
 
 /** Tells whether `text` names a part of a building, as "Second Floor" does and "Hall in Tirol" not. */
-export const isUnitName = text =>
-  addressUnits.has(splitTokens(text).at(-1) ?? '') && !cities.has(text);
+const isUnitName = text => addressUnits.has(splitTokens(text).at(-1) ?? '') && !cities.has(text);
 
 /** Splits "12 Main St Springfield" and "12 Main St, Springfield" before the city. */
 function splitCity(text) {

@@ -103,7 +103,7 @@ export function closeImage(image, radius) {
 }
 
 /** Bilinear sample at (x, y); coordinates outside the image take the nearest edge. */
-export function samplePixel({pixels, width, height}, x, y) {
+function samplePixel({pixels, width, height}, x, y) {
   const clampedX = Math.max(0, Math.min(width - 1.001, x));
   const clampedY = Math.max(0, Math.min(height - 1.001, y));
   const column = Math.floor(clampedX);

@@ -9,7 +9,7 @@ import {lockEvents, selectLeadRows} from '../leads/leadRows.js';
 import {hashAddress} from '../mail/optOuts.js';
 import {getTeamKey} from '../teamKeys.js';
 
-export const MAX_FEED_PAGE_LEAD_COUNT = 200;
+const MAX_FEED_PAGE_LEAD_COUNT = 200;
 
 // A subquery as the limit makes the planner read the index in order, even with outdated statistics.
 const PAGE_LIMIT_SQL = `LIMIT (SELECT ${MAX_FEED_PAGE_LEAD_COUNT})`;

@@ -6,7 +6,7 @@ import {Media, Team} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
 import {deleteMediaFiles, listMediaFileNames, listVariantFileNames} from './mediaFiles.js';
 
-export const MISSING_MEDIA_PAGE_SIZE = 1000;
+const MISSING_MEDIA_PAGE_SIZE = 1000;
 
 export async function recordMissingFiles(teamId, fileIds) {
   const where = {teamId, fileId: fileIds, isMissing: false};

@@ -5,7 +5,7 @@ import {Media, Team} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
 
 /** Compares the team's stored bytes with the quota, publishes a changed result, and returns it. */
-export async function updateStorageState(teamId) {
+async function updateStorageState(teamId) {
   const usedBytes = (await Media.sum('sizeBytes', {where: {teamId}})) ?? 0;
   const isStorageFull = usedBytes >= config.teamStorageLimitBytes;
   if ((await Team.count({where: {id: teamId, isStorageFull: !isStorageFull}})) > 0) {
