@@ -66,6 +66,26 @@ test('each lead reaches the CRM once, and a held-back one with the next export',
   });
 });
 
+test('a CRM file that was shared before the app was killed is not exported again', async ({
+  team,
+  openDevice,
+}) => {
+  await team.admin.api.patch('/team', {crmSettings: applyCrmPreset(null, 'hubspot')});
+  await createLead(team, {lastName: 'Köhler'});
+  const device = await openDevice(team.admin);
+  const {page} = device;
+  const {getButton} = createLeadScreens(device);
+  await openExportScreen(device);
+  await page.evaluate(() => window.previewControls.setDeviceSetting('shareOutcome', 'unknown'));
+  await device.receiveSharedFile(page.getByRole('button', {name: 'Export 1 lead'}));
+
+  await device.restart();
+  await openExportScreen(device);
+  await getButton('exports:crm.confirm').click();
+
+  await expect(page.getByText('There are no leads to export')).toBeVisible();
+});
+
 test('a CRM export arrives as a link that downloads once', async ({team, openDevice, inbox}) => {
   await confirmEmail(team.admin, inbox);
   await team.admin.api.patch('/team', {crmSettings: applyCrmPreset(null, 'hubspot')});

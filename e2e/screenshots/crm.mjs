@@ -15,8 +15,13 @@ test('CRM export', async ({demoTeam, inbox, openDevice, saveScreenshot}) => {
   await device.receiveSharedFile(page.getByRole('button', {name: /\d+ leads/i}).last());
   await getButton('exports:crm.notDelivered').waitFor();
   await saveScreenshot(page, 'crm-delivery-question');
+  await getButton('common:back').click();
+  await getButton('settings:admin.export').click();
+  await getButton('exports:crm.notDelivered').waitFor();
+  await saveScreenshot(page, 'crm-pending-export');
   await getButton('exports:crm.confirm').click();
-  await getButton('settings:admin.export').waitFor();
+  await getButton('exports:crm.confirm').waitFor({state: 'detached'});
+  await getButton('common:back').click();
 
   await api.createLead({eventId, lastName: 'Romano', company: 'Polmet'});
   await api.createLead({eventId, lastName: 'Romano', company: 'Polmet', city: 'Long '.repeat(9)});

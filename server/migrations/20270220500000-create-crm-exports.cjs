@@ -12,11 +12,13 @@ module.exports = {
         id uuid PRIMARY KEY,
         team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
         event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+        member_id uuid REFERENCES members ON DELETE SET NULL,
         preset text NOT NULL,
         scope text NOT NULL,
         repeated_export_id uuid REFERENCES crm_exports,
         is_downloaded boolean NOT NULL,
         created_at timestamptz NOT NULL,
+        pending_since timestamptz,
         delivered_at timestamptz
       );
       CREATE INDEX crm_exports_event_id ON crm_exports (event_id);

@@ -39,6 +39,18 @@ paths:
       responses:
         '204': {description: The leads are marked.}
         default: {$ref: './common.yaml#/components/responses/Error'}
+    delete:
+      operationId: cancelCrmExport
+      summary: Report that a CRM export's file was not passed on
+      description: >-
+        The export stops being the preview's `pendingExport`, and stops blocking other admins. The
+        marks of a delivered export stay.
+      x-access: admin
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      responses:
+        '204': {description: The export is not pending.}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /leads/{id}/crm-status:
     get:
       operationId: getLeadCrmStatus
@@ -116,7 +128,7 @@ components:
             optedOut: {$ref: '#/components/schemas/LeadIds'}
     CrmPreview:
       type: object
-      required: [scopes, earlierExports]
+      required: [scopes, laterOptOutCount, pendingExport, earlierExports]
       properties:
         scopes:
           description: Has `repeat` if the request names an export.
@@ -128,6 +140,19 @@ components:
             newAndChanged: {$ref: '#/components/schemas/CrmScopePreview'}
             all: {$ref: '#/components/schemas/CrmScopePreview'}
             repeat: {$ref: '#/components/schemas/CrmScopePreview'}
+        laterOptOutCount:
+          description: The leads that opted out of emails after their last export, with any filter.
+          type: integer
+        pendingExport:
+          description: Downloaded by a device, and since neither confirmed, cancelled nor replaced.
+          type: object
+          nullable: true
+          required: [id, memberId, downloadedAt, leadCount]
+          properties:
+            id: {$ref: './common.yaml#/components/schemas/Id'}
+            memberId: {type: string, format: uuid, nullable: true}
+            downloadedAt: {type: string, format: date-time}
+            leadCount: {type: integer}
         earlierExports:
           description: The 20 newest delivered exports of the event, newest first.
           type: array

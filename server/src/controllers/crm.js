@@ -1,4 +1,4 @@
-import {markCrmExportDelivered} from '../services/crm/crmExports.js';
+import {cancelCrmDelivery, confirmCrmDelivery} from '../services/crm/crmExports.js';
 import {previewCrmExport} from '../services/crm/previewCrmExport.js';
 import {readLeadCrmStatus} from '../services/crm/readLeadCrmStatus.js';
 import {assertExportFilter} from '../validation/exports.js';
@@ -9,7 +9,12 @@ export async function sendCrmPreview({member, body}, res) {
 }
 
 export async function confirmCrmExport({member, params}, res) {
-  await markCrmExportDelivered(member.teamId, params.id);
+  await confirmCrmDelivery(member.teamId, params.id);
+  res.status(204).end();
+}
+
+export async function cancelCrmExport({member, params}, res) {
+  await cancelCrmDelivery(member.teamId, params.id);
   res.status(204).end();
 }
 

@@ -36,9 +36,7 @@ export async function downloadLinkedExport(req, res) {
   try {
     // With a Content-Length, a client could disconnect before the end, which counts as a failure.
     await sendExportFile(res, exportRow);
-    if (exportRow.format === 'crm') {
-      await markCrmExportDelivered(exportRow.teamId, exportRow.id);
-    }
+    await markCrmExportDelivered(exportRow.id);
   } finally {
     await deleteExport(exportRow);
   }

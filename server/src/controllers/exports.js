@@ -1,6 +1,6 @@
 import {createNotFoundError} from '../errors/HttpError.js';
 import {EXPORT_FORMATS} from '../exports/formats.js';
-import {requestCrmExport} from '../services/crm/crmExports.js';
+import {markCrmExportDownloaded, requestCrmExport} from '../services/crm/crmExports.js';
 import {hasExportFile} from '../services/exports/exportFiles.js';
 import {deleteExport} from '../services/exports/exportRemoval.js';
 import {
@@ -59,6 +59,7 @@ export async function downloadExport(req, res) {
   if (!hasExportFile(exportRow)) {
     throw createNotFoundError('The file of export', exportId);
   }
+  await markCrmExportDownloaded(exportId);
   // `no-transform` turns compression off, which would drop the length that download progress needs.
   res.set({'Content-Length': exportRow.sizeBytes, 'Cache-Control': 'no-store, no-transform'});
   await sendExportFile(res, exportRow);

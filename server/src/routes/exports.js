@@ -1,5 +1,10 @@
 import {Router} from 'express';
-import {confirmCrmExport, sendCrmPreview, sendLeadCrmStatus} from '../controllers/crm.js';
+import {
+  cancelCrmExport,
+  confirmCrmExport,
+  sendCrmPreview,
+  sendLeadCrmStatus,
+} from '../controllers/crm.js';
 import {downloadLinkedExport, showExportLink} from '../controllers/exportLinks.js';
 import {
   createContactExport,
@@ -24,4 +29,5 @@ exportsRouter.get('/exports/:id', requireAdmin, sendExport);
 exportsRouter.delete('/exports/:id', requireAdmin, removeExport);
 exportsRouter.post('/crm-preview', requireAdmin, sendCrmPreview);
 exportsRouter.put('/crm-exports/:id/delivery', requireAdmin, confirmCrmExport);
+exportsRouter.delete('/crm-exports/:id/delivery', requireAdmin, cancelCrmExport);
 exportsRouter.get('/leads/:id/crm-status', sendLeadCrmStatus);

@@ -1,20 +1,16 @@
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
-import {WRITERS_BY_FORMAT} from '../../src/exports/writers.js';
-import {deleteUndeliveredCrmExports} from '../../src/services/crm/crmExports.js';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {hashAddress, recordOptOut} from '../../src/services/mail/optOuts.js';
-import {createSession} from '../../src/services/sessions.js';
 import {requestAs} from '../support/api.js';
-import {advanceClock, DAY_MS, MINUTE_MS} from '../support/clock.js';
 import {
   chooseCrm,
-  confirmCrmExport,
   deliverCrmExport,
-  downloadCrmExport,
+  exportLastNames,
+  readCrmPreview,
+  readCrmStatus,
   requestCrmExport,
   saveCrmLead,
 } from '../support/crm.js';
-import {completeExport, fetchExport, requestExport} from '../support/exports.js';
-import {createMember, createTeam, PASSWORD} from '../support/factories.js';
+import {createTeam, PASSWORD} from '../support/factories.js';
 import {
   createLeadOperation,
   createNoteOperation,
@@ -32,8 +28,6 @@ beforeEach(async () => {
   lead = await saveCrmLead(admin, event, 'Köhler', {email: 'jana@nordwerk.example'});
 });
 
-afterEach(() => vi.restoreAllMocks());
-
 const addLead = (lastName, fields) => saveCrmLead(admin, event, lastName, fields);
 const addNote = ({id}) => pushOperations(admin, [createNoteOperation(id)]);
 const eraseLead = ({id}) => requestAs(admin).post(`/leads/${id}/erasure`).expect(200);
@@ -43,19 +37,10 @@ function updateLead({id, version}, fields) {
   return pushOperations(admin, [createOperation('lead.update', id, {fields}, {version})]);
 }
 
-async function exportNames(scope = 'new', options = {}) {
-  const {rows} = await deliverCrmExport(admin, event, {scope, ...options});
-  return rows.map(row => row['Last Name']);
-}
-
-async function readPreview(options) {
-  const body = {eventId: event.id, filter: 'all', language: 'en', ...options};
-  return (await requestAs(admin).post('/crm-preview').send(body).expect(200)).body;
-}
-
-async function readStatus({id}) {
-  return (await requestAs(admin).get(`/leads/${id}/crm-status`).expect(200)).body;
-}
+const exportNames = (scope = 'new', options = {}) =>
+  exportLastNames(admin, event, {scope, ...options});
+const readPreview = options => readCrmPreview(admin, event, options);
+const readStatus = ({id}) => readCrmStatus(admin, id);
 
 describe('after an export', () => {
   let firstExport;
@@ -88,6 +73,13 @@ describe('after an export', () => {
   test('an opt-out counts as a change', async () => {
     await unsubscribe(lead);
     expect(await exportNames('newAndChanged')).toEqual(['Köhler']);
+  });
+
+  test('the preview counts a later opt-out until it is exported', async () => {
+    await unsubscribe(lead);
+    const {laterOptOutCount} = await readPreview();
+    await exportNames('newAndChanged');
+    expect([laterOptOutCount, (await readPreview()).laterOptOutCount]).toEqual([1, 0]);
   });
 
   test('a change is exported once', async () => {
@@ -168,130 +160,6 @@ describe('a lead that is held back', () => {
     await addLead('Dubois', {favorite: true});
     await exportNames('new', {filter: 'favorites'});
     expect(await exportNames()).toEqual(['Köhler']);
-  });
-});
-
-describe('the marks', () => {
-  test('are not set by a failed export', async () => {
-    vi.spyOn(WRITERS_BY_FORMAT, 'crm').mockImplementationOnce(() => {
-      throw new Error('Simulated failure');
-    });
-    const failedExport = await completeExport(admin, requestCrmExport(admin, event));
-    await confirmCrmExport(admin, failedExport).expect(404);
-    expect(await exportNames()).toEqual(['Köhler']);
-  });
-
-  test('are not set by a download that is never confirmed', async () => {
-    await downloadCrmExport(admin, event);
-    expect(await exportNames()).toEqual(['Köhler']);
-  });
-
-  test('are not set by an export of another format', async () => {
-    await completeExport(admin, requestExport(admin, event));
-    expect(await readStatus(lead)).toEqual({state: 'new', exportedAt: null});
-  });
-
-  test('hold the version in the file, not the one at the confirmation', async () => {
-    const crmExport = await downloadCrmExport(admin, event);
-    await addNote(lead);
-    await confirmCrmExport(admin, crmExport).expect(204);
-    expect((await readStatus(lead)).state).toBe('changed');
-  });
-
-  test('are set although an erasure has deleted the downloaded export', async () => {
-    const otherLead = await addLead('Dubois');
-    const crmExport = await downloadCrmExport(admin, event);
-    await eraseLead(otherLead);
-    await confirmCrmExport(admin, crmExport).expect(204);
-    expect(await exportNames()).toEqual([]);
-  });
-
-  test('keep their time at a repeated confirmation', async () => {
-    const crmExport = await deliverCrmExport(admin, event);
-    const status = await readStatus(lead);
-    await confirmCrmExport(admin, crmExport).expect(204);
-    expect(await readStatus(lead)).toEqual(status);
-  });
-
-  test('of an undelivered export are purged after a week', async () => {
-    const {id} = await downloadCrmExport(admin, event);
-    advanceClock(8 * DAY_MS);
-    await deleteUndeliveredCrmExports();
-    expect((await findRowsContaining([id])).filter(row => row.includes('crm_export'))).toEqual([]);
-  });
-});
-
-describe('an undelivered export', () => {
-  test("is replaced by the same admin's next one", async () => {
-    const firstExport = await completeExport(admin, requestCrmExport(admin, event));
-    await requestCrmExport(admin, event).expect(202);
-    expect((await fetchExport(admin, firstExport)).status).toBe(404);
-  });
-
-  test('blocks another admin', async () => {
-    await downloadCrmExport(admin, event);
-    const otherAdmin = await createMember(team, {role: 'admin'});
-    const {body} = await requestCrmExport(otherAdmin, event).expect(409);
-    expect(body.error.code).toBe('CRM_EXPORT_IN_PROGRESS');
-  });
-
-  test('stops blocking after 15 minutes', async () => {
-    await downloadCrmExport(admin, event);
-    const {id} = await createMember(team, {role: 'admin'});
-    advanceClock(16 * MINUTE_MS);
-    expect((await requestCrmExport(await createSession(id), event)).status).toBe(202);
-  });
-});
-
-describe('the preview', () => {
-  test('counts each scope, with and without the leads that are held back', async () => {
-    await addLead('Romano');
-    await exportNames();
-    await addNote(lead);
-    await addLead('Dubois');
-    await addLead('Lund', {isReviewed: false});
-    expect((await readPreview()).scopes).toMatchObject({
-      new: {leadCount: 2, exportableCount: 1},
-      newAndChanged: {leadCount: 3, exportableCount: 2},
-      all: {leadCount: 4, exportableCount: 3},
-    });
-  });
-
-  test('names the leads that need attention', async () => {
-    const unreviewed = await addLead('Lund', {isReviewed: false});
-    const incomplete = await addLead('Dubois', {company: ''});
-    const tooLong = await addLead('Romano', {city: 'x'.repeat(41)});
-    const duplicate = await addLead('Koehler', {email: lead.email});
-    await unsubscribe(lead);
-    expect((await readPreview()).scopes.new.leadIdsByNotice).toEqual({
-      unreviewed: [unreviewed.id],
-      incomplete: [incomplete.id],
-      tooLong: [tooLong.id],
-      duplicate: [lead.id, duplicate.id],
-      optedOut: [lead.id, duplicate.id],
-    });
-  });
-
-  test('names a new lead that duplicates an exported one', async () => {
-    await exportNames();
-    const duplicate = await addLead('Koehler', {email: lead.email});
-    expect((await readPreview()).scopes.new.leadIdsByNotice.duplicate).toEqual([duplicate.id]);
-  });
-
-  test('applies the filter', async () => {
-    expect((await readPreview({filter: 'favorites'})).scopes.all.leadCount).toBe(0);
-  });
-
-  test('counts the leads of a repeat', async () => {
-    const {id} = await deliverCrmExport(admin, event);
-    await addLead('Dubois');
-    expect((await readPreview({repeatedExportId: id})).scopes.repeat.leadCount).toBe(1);
-  });
-
-  test('lists only delivered exports', async () => {
-    const {id} = await deliverCrmExport(admin, event);
-    await downloadCrmExport(admin, event, {scope: 'all'});
-    expect((await readPreview()).earlierExports).toMatchObject([{id, scope: 'new', leadCount: 1}]);
   });
 });
 

@@ -41,3 +41,17 @@ export async function deliverCrmExport(admin, event, options) {
   await requestAs(admin).delete(`/exports/${crmExport.id}`).expect(204);
   return crmExport;
 }
+
+export async function exportLastNames(admin, event, options) {
+  const {rows} = await deliverCrmExport(admin, event, options);
+  return rows.map(row => row['Last Name']);
+}
+
+export async function readCrmPreview(admin, event, options) {
+  const body = {eventId: event.id, filter: 'all', language: 'en', ...options};
+  return (await requestAs(admin).post('/crm-preview').send(body).expect(200)).body;
+}
+
+export async function readCrmStatus(member, leadId) {
+  return (await requestAs(member).get(`/leads/${leadId}/crm-status`).expect(200)).body;
+}

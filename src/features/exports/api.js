@@ -38,6 +38,10 @@ export function confirmCrmExport(api, exportId) {
   return api.put(`/crm-exports/${exportId}/delivery`);
 }
 
+export function cancelCrmExport(api, exportId) {
+  return api.delete(`/crm-exports/${exportId}/delivery`);
+}
+
 export async function fetchLeadCrmStatus(api, leadId) {
   return (await api.get(`/leads/${leadId}/crm-status`)).data;
 }

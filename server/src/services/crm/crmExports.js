@@ -28,20 +28,27 @@ async function replaceUndeliveredExport(eventId, memberId, transaction) {
     transaction,
   });
   const where = {id: undeliveredRows.map(({id}) => id), status: {[Op.ne]: 'failed'}};
-  const heartbeatAt = {[Op.gt]: new Date(Date.now() - LINK_LIFETIME_MS)};
+  const ofOtherAdmin = {memberId: {[Op.ne]: memberId}};
+  const afterCutoff = {[Op.gt]: new Date(Date.now() - LINK_LIFETIME_MS)};
   const activeCount = await Export.count({
-    where: {...where, memberId: {[Op.ne]: memberId}, heartbeatAt},
+    where: {...where, ...ofOtherAdmin, heartbeatAt: afterCutoff},
     transaction,
   });
-  if (activeCount > 0) {
+  // A device deletes the `Export` before it reports the delivery.
+  const pendingCount = await CrmExport.count({
+    where: {eventId, ...ofOtherAdmin, pendingSince: afterCutoff},
+    transaction,
+  });
+  if (activeCount + pendingCount > 0) {
     const message = `Another admin has an undelivered CRM export of event ${eventId}`;
     throw new HttpError(409, 'CRM_EXPORT_IN_PROGRESS', message);
   }
   await deleteExports(where, transaction);
+  await CrmExport.update({pendingSince: null}, {where: {id: where.id}, transaction});
 }
 
 export async function requestCrmExport(member, {eventId, scope, repeatedExportId, ...options}) {
-  const {teamId} = member;
+  const {id: memberId, teamId} = member;
   const event = await getTeamEvent(teamId, eventId);
   const preset = getCrmPreset(await Team.findByPk(teamId));
   const delivered = {eventId, deliveredAt: {[Op.ne]: null}};
@@ -55,23 +62,39 @@ export async function requestCrmExport(member, {eventId, scope, repeatedExportId
     suffix: `-${preset}-${exportNumber}-${FILE_NAME_PARTS[scope]}`,
   };
   return createExport(member, event, fileNameParts, options, async ({id}, transaction) => {
-    await replaceUndeliveredExport(eventId, member.id, transaction);
-    await CrmExport.create({id, teamId, eventId, preset, scope, repeatedExportId}, {transaction});
+    await replaceUndeliveredExport(eventId, memberId, transaction);
+    await CrmExport.create(
+      {id, teamId, eventId, memberId, preset, scope, repeatedExportId},
+      {transaction},
+    );
   });
 }
 
-/** Changes nothing for an export of another format. */
+/** Changes nothing for a delivered export, or one of another format. */
 export function markCrmExportDownloaded(id) {
-  return CrmExport.update({isDownloaded: true}, {where: {id}});
+  const changes = {isDownloaded: true, pendingSince: new Date()};
+  return CrmExport.update(changes, {where: {id, deliveredAt: null}});
 }
 
-/** Marks the export's leads as exported. A repeated call changes nothing. */
-export async function markCrmExportDelivered(teamId, id) {
-  const crmExport = await CrmExport.findOne({where: {teamId, id, isDownloaded: true}});
-  if (!crmExport) {
+/** Marks the export's leads as exported. Changes nothing for a repeat or another format. */
+export function markCrmExportDelivered(id) {
+  const changes = {deliveredAt: new Date(), pendingSince: null};
+  return CrmExport.update(changes, {where: {id, deliveredAt: null}});
+}
+
+export async function confirmCrmDelivery(teamId, id) {
+  if (!(await CrmExport.count({where: {teamId, id, isDownloaded: true}}))) {
     throw createNotFoundError('Downloaded CRM export', id);
   }
-  await crmExport.update({deliveredAt: crmExport.deliveredAt ?? new Date()});
+  await markCrmExportDelivered(id);
+}
+
+/** Keeps the ledger entries, because another device can still confirm the delivery. */
+export async function cancelCrmDelivery(teamId, id) {
+  const [updatedCount] = await CrmExport.update({pendingSince: null}, {where: {teamId, id}});
+  if (updatedCount === 0) {
+    throw createNotFoundError('CRM export', id);
+  }
 }
 
 export function deleteUndeliveredCrmExports() {

@@ -39,6 +39,19 @@ export function listDeliveredExports(eventId, maxCount) {
   );
 }
 
+/** Returns the event's downloaded export whose delivery is neither confirmed nor cancelled. */
+export async function findPendingExport(eventId) {
+  const [pendingExport] = await selectRows(
+    `SELECT id, member_id AS "memberId", pending_since AS "downloadedAt",
+            count(*)::integer AS "leadCount"
+     FROM crm_exports JOIN crm_export_leads ON crm_export_id = id
+     WHERE event_id = $1 AND pending_since IS NOT NULL
+     GROUP BY id ORDER BY pending_since DESC LIMIT 1`,
+    [eventId],
+  );
+  return pendingExport ?? null;
+}
+
 export function insertLedgerEntries(crmExportId, entries, transaction) {
   const columns = ['leadId', 'version', 'isOptedOut'].map(key => entries.map(entry => entry[key]));
   return sequelize.query(

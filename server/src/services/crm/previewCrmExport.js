@@ -8,7 +8,12 @@ import {getTeamEvent} from '../getTeamEvent.js';
 import {readEventLeads} from '../leads/leadReader.js';
 import {readTeamSnapshot} from '../teamSnapshot.js';
 import {getCrmPreset} from './crmExports.js';
-import {listDeliveredExports, readExportedEntries, readLeadIdsOfExport} from './crmLedger.js';
+import {
+  findPendingExport,
+  listDeliveredExports,
+  readExportedEntries,
+  readLeadIdsOfExport,
+} from './crmLedger.js';
 import {createLedgerEntry, getExportState, getHoldReason, STATES_BY_SCOPE} from './crmSelection.js';
 
 const HOLD_REASONS = ['unreviewed', 'incomplete'];
@@ -23,11 +28,13 @@ function createInspector(report, preset, exportedEntries) {
     const {id, email, firstName, lastName, company, badgeCode, distinctLeadIds} = lead;
     const entry = createLedgerEntry(lead, report.getOptOutTime);
     const hasLongValue = limitedColumns.some(column => isTooLong(column.getText(lead), column));
+    const exportedEntry = exportedEntries.get(id);
     const holdReason = getHoldReason(lead, preset);
     return {
       contact: {id, email, firstName, lastName, company, badgeCode, distinctLeadIds},
       matchesFilter: matchesExportFilter(lead, report, report.criteria),
-      state: getExportState(entry, exportedEntries.get(id)),
+      state: getExportState(entry, exportedEntry),
+      hasLaterOptOut: entry.isOptedOut && exportedEntry?.isOptedOut === false,
       holdReason,
       warnings: [hasLongValue && 'tooLong', entry.isOptedOut && 'optedOut'].filter(Boolean),
     };
@@ -76,12 +83,10 @@ export async function previewCrmExport(teamId, {eventId, repeatedExportId, ...op
     const leadIds = await readLeadIdsOfExport(repeatedExportId);
     scopes.repeat = summarize(item => item.matchesFilter && leadIds.has(item.contact.id));
   }
-  const earlierExports = await listDeliveredExports(eventId, MAX_LISTED_EXPORT_COUNT);
   return {
     scopes,
-    earlierExports: earlierExports.map(row => ({
-      ...row,
-      deliveredAt: row.deliveredAt.toISOString(),
-    })),
+    laterOptOutCount: items.filter(item => item.hasLaterOptOut).length,
+    pendingExport: await findPendingExport(eventId),
+    earlierExports: await listDeliveredExports(eventId, MAX_LISTED_EXPORT_COUNT),
   };
 }

@@ -7,6 +7,13 @@ async function createExportPath({admin, event}) {
   return `/exports/${body.id}`;
 }
 
+async function createDeliveryPath({admin, event, marker}) {
+  await chooseCrm(admin);
+  await saveLead(admin, event, {lastName: marker, company: 'Nordwerk', isReviewed: true});
+  const {id} = await downloadCrmExport(admin, event);
+  return `/crm-exports/${id}/delivery`;
+}
+
 export default {
   createEventExport({event}) {
     const body = {eventId: event.id, format: 'csv', filter: 'all', language: 'en'};
@@ -25,11 +32,13 @@ export default {
     const body = {eventId: event.id, filter: 'all', language: 'en'};
     return {send: api => api.post('/crm-preview').send(body)};
   },
-  async confirmCrmExport({admin, event, marker}) {
-    await chooseCrm(admin);
-    await saveLead(admin, event, {lastName: marker, company: 'Nordwerk', isReviewed: true});
-    const {id} = await downloadCrmExport(admin, event);
-    return {send: api => api.put(`/crm-exports/${id}/delivery`)};
+  async confirmCrmExport(context) {
+    const path = await createDeliveryPath(context);
+    return {send: api => api.put(path)};
+  },
+  async cancelCrmExport(context) {
+    const path = await createDeliveryPath(context);
+    return {send: api => api.delete(path)};
   },
   async getLeadCrmStatus({member, event, marker}) {
     const lead = await saveLead(member, event, {lastName: marker});

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Banner, ListGroup, ListRow, SelectSheet, useTheme} from '../../../design-system';
+import {MailX} from '../../../design-system/icons';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {selectIsOnline} from '../../../sync';
 
@@ -69,6 +70,13 @@ export default function CrmScopePicker({options, crmPreview, onChange}) {
           )}
         </ListGroup>
       </View>
+      {options.scope === 'new' && preview?.laterOptOutCount > 0 && (
+        <Banner
+          icon={MailX}
+          message={t('crm.laterOptOuts', {count: preview.laterOptOutCount})}
+          onPress={() => onChange({scope: 'newAndChanged', repeatedExportId: undefined})}
+        />
+      )}
       {error && isOnline && (
         <Banner
           tone="danger"

@@ -6,6 +6,7 @@ import {CloudOff, Share} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {selectIsOnline} from '../../../sync';
+import DeliveryQuestion from './DeliveryQuestion';
 import ExportProgress from './ExportProgress';
 
 const MAX_NAMED_LEAD_COUNT = 3;
@@ -49,11 +50,11 @@ export default function ExportActions({
   }
   if (run.step === 'deliveryUnknown') {
     return (
-      <>
-        <Banner tone="neutral" message={t('crm.deliveryQuestion')} />
-        <Button label={t('crm.confirm')} onPress={run.confirm} />
-        <Button variant="secondary" label={t('crm.notDelivered')} onPress={cancelRun} />
-      </>
+      <DeliveryQuestion
+        message={t('crm.deliveryQuestion')}
+        onConfirm={run.confirm}
+        onDeny={run.deny}
+      />
     );
   }
   if (run.step === 'unconfirmed') {

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useServerData} from '../../../hooks';
@@ -16,6 +16,7 @@ export function useCrmPreview({format, eventId, filter, minScore, repeatedExport
   const isEnabled = useSelector(selectCrmSettings) !== null && format === 'crm';
   const isFocused = useIsFocused();
   const isSynced = useSelector(state => selectOperationItems(state).length === 0);
+  const [revision, setRevision] = useState(0);
   const request = useMemo(
     () => ({eventId, filter, minScore, repeatedExportId, language}),
     [eventId, filter, minScore, repeatedExportId, language],
@@ -23,13 +24,14 @@ export function useCrmPreview({format, eventId, filter, minScore, repeatedExport
   const loadPreview = useCallback(
     async api =>
       isEnabled && isFocused
-        ? {request, isSynced, preview: await fetchCrmPreview(api, request)}
+        ? {request, isSynced, revision, preview: await fetchCrmPreview(api, request)}
         : null,
-    [isEnabled, isFocused, isSynced, request],
+    [isEnabled, isFocused, isSynced, request, revision],
   );
   const {data, error, reload} = useServerData(loadPreview);
 
-  const preview = isEnabled && data?.request === request ? data.preview : null;
+  const isCurrent = data?.request === request && data.revision === revision;
+  const preview = isEnabled && isCurrent ? data.preview : null;
   return {
     preview,
     // They depend only on the event, so they stay while another filter's preview loads.
@@ -37,5 +39,7 @@ export function useCrmPreview({format, eventId, filter, minScore, repeatedExport
     isLoading: isEnabled && !preview && !error,
     error,
     reload,
+    // Unlike `reload`, this hides the outdated preview until the new one has arrived.
+    invalidate: () => setRevision(count => count + 1),
   };
 }

@@ -10,6 +10,7 @@ import {shareExport, waitForMailedExport} from '../shareExport';
  * @property {number} [fraction] the progress of the step
  * @property {object[]} [unsentLeads] with step `unsent`
  * @property {() => void} [confirm] with step `deliveryUnknown`
+ * @property {() => void} [deny] with step `deliveryUnknown`
  * @property {() => void} [retry] with step `unconfirmed`
  * @property {Error} [error] with step `failed`
  */
@@ -26,6 +27,7 @@ const WAITING_STEPS = ['idle', 'unsent', 'deliveryUnknown', 'unconfirmed', 'fail
  * @param {boolean} [options.isMailed] whether the server mails a link instead
  * @param {(finishedExport) => Promise} [options.confirmDelivery] tells the server of the delivery
  * @param {(finishedExport) => void} options.onDelivered
+ * @param {(createdExport) => void} [options.onUndelivered] after a failure or a cancellation
  */
 export function useExportRun({
   createExport,
@@ -33,6 +35,7 @@ export function useExportRun({
   isMailed,
   confirmDelivery,
   onDelivered,
+  onUndelivered,
 }) {
   const session = useSession();
   const platform = usePlatform();
@@ -80,6 +83,13 @@ export function useExportRun({
     controllerRef.current = new AbortController();
     const {signal} = controllerRef.current;
     const updateRun = nextRun => !signal.aborted && setRun(nextRun);
+    let createdExport;
+    function endUndelivered(nextRun) {
+      updateRun(nextRun);
+      if (createdExport) {
+        onUndelivered?.(createdExport);
+      }
+    }
     try {
       const unsentLeads = ignoresUnsentChanges ? [] : await sendChanges(updateRun);
       if (unsentLeads.length > 0 || signal.aborted) {
@@ -89,20 +99,21 @@ export function useExportRun({
       updateRun({step: 'queued', fraction: 0});
       const deliverExport = isMailed ? waitForMailedExport : shareExport;
       const options = {signal, onProgress: updateRun};
-      const finishedExport = await deliverExport(
-        {session, platform},
-        await createExport(),
-        options,
-      );
+      createdExport = await createExport();
+      const finishedExport = await deliverExport({session, platform}, createdExport, options);
       if (finishedExport?.isDeliveryUnknown && confirmDelivery) {
-        updateRun({step: 'deliveryUnknown', confirm: () => finishRun(finishedExport, signal)});
+        updateRun({
+          step: 'deliveryUnknown',
+          confirm: () => finishRun(finishedExport, signal),
+          deny: () => endUndelivered(IDLE_RUN),
+        });
       } else if (finishedExport) {
         await finishRun(finishedExport, signal);
       } else {
-        updateRun(IDLE_RUN);
+        endUndelivered(IDLE_RUN);
       }
     } catch (error) {
-      updateRun({step: 'failed', error});
+      endUndelivered({step: 'failed', error});
     }
   }
 

@@ -21,19 +21,24 @@ const PREVIEW = {
     all: buildScopePreview(12),
     repeat: buildScopePreview(7),
   },
+  laterOptOutCount: 0,
+  pendingExport: null,
   earlierExports: [EARLIER_EXPORT],
 };
+const DELIVERY_URL = `/crm-exports/${EXPORT_ID}/delivery`;
 
 async function renderExportScreen({previewResponse = {data: PREVIEW}, ...options} = {}) {
   const http = mockHttp();
   mockExportServer(http);
   http.respondTo('POST', '/crm-preview', previewResponse);
   http.respondTo('PUT', '/crm-exports/', {status: 204});
+  http.respondTo('DELETE', '/crm-exports/', {status: 204});
   return renderScreen(ExportScreen, {snapshot: buildCrmSnapshot(), http, ...options});
 }
 
 const findExportRequest = http => http.requests.find(({url}) => url === '/exports').body;
-const listConfirmations = http => listRequests(http, 'PUT').map(({url}) => url);
+const listDeliveryMethods = http =>
+  http.requests.filter(({url}) => url === DELIVERY_URL).map(({method}) => method);
 
 describe('before the export', () => {
   test('asks a team without a CRM to choose one', async () => {
@@ -73,6 +78,12 @@ describe('before the export', () => {
     expect(screen.getByRole('button', {name: 'Export leads'})).toBeDisabled();
   });
 
+  test('offers the changed leads when exported contacts have opted out', async () => {
+    await renderExportScreen({previewResponse: {data: {...PREVIEW, laterOptOutCount: 2}}});
+    await pressControl(/^2 contacts have opted out/);
+    expect(screen.getByRole('radio', {name: /^New and changed/})).toBeChecked();
+  });
+
   test('retries a failed preview', async () => {
     const previewResponse = buildErrorResponse(500, 'INTERNAL_ERROR');
     const {http} = await renderExportScreen({previewResponse});
@@ -110,30 +121,30 @@ describe('the marks', () => {
   test('are set once the file is shared', async () => {
     const {http} = await renderExportScreen();
     await pressControl('Export 3 leads');
-    await waitFor(() =>
-      expect(listConfirmations(http)).toEqual([`/crm-exports/${EXPORT_ID}/delivery`]),
-    );
+    await waitFor(() => expect(listDeliveryMethods(http)).toEqual(['PUT']));
   });
 
   test('are not set when the share sheet is dismissed', async () => {
     const {http, platform} = await renderExportScreen();
     platform.share.shareFile.mockResolvedValue(false);
     await pressControl('Export 3 leads');
-    await waitFor(() => expect(listRequests(http, 'DELETE')).toHaveLength(1));
-    await screen.findByRole('button', {name: 'Export 3 leads'});
-    expect(listConfirmations(http)).toEqual([]);
+    await waitFor(() => expect(listDeliveryMethods(http)).toEqual(['DELETE']));
+    expect(await screen.findByRole('button', {name: 'Export 3 leads'})).toBeEnabled();
   });
 
   test.each([
-    ['Mark as exported', 1],
-    ['Not sent', 0],
-  ])('follow the answer "%s" when the system reports no outcome', async (answer, expectedCount) => {
-    const {http, platform} = await renderExportScreen();
-    platform.share.shareFile.mockResolvedValue(null);
-    await pressControl('Export 3 leads');
-    await pressControl(answer);
-    expect(listConfirmations(http)).toHaveLength(expectedCount);
-  });
+    ['Mark as exported', 'PUT'],
+    ['Not sent', 'DELETE'],
+  ])(
+    'follow the answer "%s" when the system reports no outcome',
+    async (answer, expectedMethod) => {
+      const {http, platform} = await renderExportScreen();
+      platform.share.shareFile.mockResolvedValue(null);
+      await pressControl('Export 3 leads');
+      await pressControl(answer);
+      expect(listDeliveryMethods(http)).toEqual([expectedMethod]);
+    },
+  );
 
   test('can be retried without a second file', async () => {
     const {http, platform, getCurrentRoute} = await renderExportScreen();
@@ -144,6 +155,34 @@ describe('the marks', () => {
     await pressControl('Mark as exported');
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(platform.share.shareFile).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a pending export', () => {
+  const pendingExport = {
+    id: EXPORT_ID,
+    memberId: CURRENT_MEMBER.id,
+    downloadedAt: '2027-01-06T12:00:00.000Z',
+    leadCount: 3,
+  };
+  const previewResponse = {data: {...PREVIEW, pendingExport}};
+
+  test('replaces the export button with a question', async () => {
+    await renderExportScreen({previewResponse});
+    await screen.findByText(/A file with 3 leads was downloaded/);
+    expect(screen.queryByRole('button', {name: 'Export 3 leads'})).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Mark as exported', 'PUT'],
+    ['Not sent', 'DELETE'],
+  ])('is resolved by the answer "%s"', async (answer, expectedMethod) => {
+    const {http} = await renderExportScreen({previewResponse});
+    await screen.findByRole('button', {name: answer});
+    http.respondTo('POST', '/crm-preview', {data: PREVIEW});
+    await pressControl(answer);
+    await screen.findByRole('button', {name: 'Export 3 leads'});
+    expect(listDeliveryMethods(http)).toEqual([expectedMethod]);
   });
 });
 

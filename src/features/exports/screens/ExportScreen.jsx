@@ -7,7 +7,7 @@ import {Banner, Header, Screen, spacing, Text, useToast} from '../../../design-s
 import {Mail, Share} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {selectCurrentEventId, selectCurrentMember, selectIsOnline, useSession} from '../../../sync';
-import {confirmCrmExport, createEventExport} from '../api';
+import {cancelCrmExport, confirmCrmExport, createEventExport} from '../api';
 import CrmNotices from '../components/CrmNotices';
 import CrmScopePicker from '../components/CrmScopePicker';
 import CrmSettingsRow from '../components/CrmSettingsRow';
@@ -16,6 +16,7 @@ import EventField from '../components/EventField';
 import ExportActions from '../components/ExportActions';
 import FilterPicker from '../components/FilterPicker';
 import FormatPicker from '../components/FormatPicker';
+import PendingExportActions from '../components/PendingExportActions';
 import {useCrmPreview} from '../hooks/useCrmPreview';
 import {useExportLeadCount} from '../hooks/useExportLeadCount';
 import {useExportRun} from '../hooks/useExportRun';
@@ -60,7 +61,14 @@ export default function ExportScreen({navigation}) {
     isMailed,
     confirmDelivery: isCrm && !isMailed ? ({id}) => confirmCrmExport(api, id) : undefined,
     onDelivered: closeScreen,
+    onUndelivered: isCrm ? cancelDelivery : undefined,
   });
+
+  async function cancelDelivery({id}) {
+    // When this request fails, the next preview asks about the export.
+    await cancelCrmExport(api, id).catch(() => {});
+    crmPreview.invalidate();
+  }
 
   function closeScreen({leadCount}) {
     if (isMailed) {
@@ -91,8 +99,11 @@ export default function ExportScreen({navigation}) {
   const summaryLabel = t(isMailed ? 'delivery.summaryAction' : 'summaryAction');
   const isLocked =
     exportRun.isBusy || ['deliveryUnknown', 'unconfirmed'].includes(exportRun.run.step);
+  const pendingExport = isOnline && !isLocked && crmPreview.preview?.pendingExport;
 
-  const footer = (
+  const footer = pendingExport ? (
+    <PendingExportActions pendingExport={pendingExport} onAnswered={crmPreview.invalidate} />
+  ) : (
     <>
       {heldCount > 0 && !isLocked && (
         <Text variant="caption" color="textSecondary" align="center">
