@@ -34,6 +34,16 @@ describe.each(Object.keys(en))('namespace %s', namespace => {
   });
 });
 
+test.each([
+  ['Messe', /Veranstaltung|\bEvent/],
+  ['Leitfaden', /Fragebogen/],
+  ['Bewertung', /\bScore|Punktzahl/],
+  ['Einwilligung', /Zustimmung|Einverständnis/],
+  ['Badge-Code', /Badge-(Nummer|ID)/],
+])('German has no synonym for %s', (word, synonymPattern) => {
+  expect(flattenMessages(de).filter(([, text]) => synonymPattern.test(text))).toEqual([]);
+});
+
 describe('without Intl.PluralRules, as on Hermes', () => {
   const {PluralRules} = Intl;
   beforeAll(() => {

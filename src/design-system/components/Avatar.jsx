@@ -5,8 +5,9 @@ import {radius} from '../tokens/layout';
 import {fonts} from '../tokens/typography';
 import Text from './Text';
 
+/** Text after a comma, such as a department, is not part of the name. */
 function getInitials(name) {
-  const words = name.trim().split(/\s+/).filter(Boolean);
+  const words = name.split(',')[0].trim().split(/\s+/).filter(Boolean);
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
   return outerWords.map(word => Array.from(word)[0].toUpperCase()).join('');
 }

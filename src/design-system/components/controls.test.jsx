@@ -71,6 +71,7 @@ test('a progress bar stays full above 100%', () => {
 test.each([
   ['Pieter van den Berg', 'PB'],
   [' özlem ', 'Ö'],
+  ['Kim Weber, Sales South', 'KW'],
 ])('the avatar of "%s" shows %s', (name, initials) => {
   renderComponent(<Avatar name={name} />);
   expect(screen.getByText(initials, {includeHiddenElements: true})).toBeTruthy();

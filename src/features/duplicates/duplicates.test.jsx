@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildLead, buildSnapshot, COLLEAGUE} from '../../app/testing/factories';
+import {buildLead, buildSnapshot, COLLEAGUE, CURRENT_MEMBER} from '../../app/testing/factories';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl} from '../../app/testing/userActions';
 import {withLead} from '../../components';
@@ -49,6 +49,17 @@ test('keeps the choices when the merge cannot be stored', async () => {
   platform.controls.setStorageWriteError(new Error('disk full'));
   await pressControl('Merge into one lead');
   expect(screen.getByRole('radio', {name: 'CTO'})).toBeChecked();
+});
+
+test('tells a member whose lead is absorbed that it will not count for them', async () => {
+  const leads = [{...EARLIER, ownerId: CURRENT_MEMBER.id}, LATER];
+  await renderPair(MergeScreen, {leads, snapshot: buildSnapshot({role: 'member'})});
+  expect(screen.getByText(/no longer count for you/)).toBeOnTheScreen();
+});
+
+test('announces no loss to an admin whose lead survives', async () => {
+  await renderPair(MergeScreen, {leads: [{...EARLIER, ownerId: CURRENT_MEMBER.id}, LATER]});
+  expect(screen.queryByText(/no longer count for you/)).not.toBeOnTheScreen();
 });
 
 test('says so when the other lead is gone', async () => {

@@ -20,7 +20,7 @@ import {
 } from '../../../design-system';
 import {GitMerge} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
-import {selectActor, selectLeadById, useSession} from '../../../sync';
+import {selectActor, selectLeadById, selectMemberId, useSession} from '../../../sync';
 import FieldChoice from '../components/FieldChoice';
 import MergeColumnHeader from '../components/MergeColumnHeader';
 
@@ -40,6 +40,7 @@ export default function MergeScreen({navigation, route}) {
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
   const roles = useMergeRoles(route.params);
+  const memberId = useSelector(selectMemberId);
   // By field: the id of the lead whose value the user has picked.
   const [pickedLeadIds, setPickedLeadIds] = useState({});
   const [request, setRequest] = useState({isPending: false, error: null});
@@ -62,6 +63,7 @@ export default function MergeScreen({navigation, route}) {
   }
 
   const {survivor, source} = roles;
+  const losesOwnership = source.ownerId === memberId && survivor.ownerId !== memberId;
   const differingFields = getDifferingFields(survivor, source);
   const defaultSourceFields = getDefaultSourceFields(survivor, source);
   const sourceFields = differingFields.filter(field =>
@@ -103,6 +105,7 @@ export default function MergeScreen({navigation, route}) {
         <MergeColumnHeader lead={survivor} isSurvivor />
         <MergeColumnHeader lead={source} isSurvivor={false} />
       </Row>
+      {losesOwnership && <Banner tone="neutral" message={t('merge.ownershipLoss')} />}
       <SectionHeader
         title={t(differingFields.length > 0 ? 'merge.choose' : 'merge.noDifference')}
       />

@@ -1,3 +1,4 @@
+import {getDisplayName} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -21,7 +22,7 @@ export default function LinkedLeadsSection({lead}) {
       {linkedLeads.map(linkedLead => (
         <ListRow
           key={linkedLead.id}
-          leading={<Avatar name={getLeadName(linkedLead)} size={36} />}
+          leading={<Avatar name={getDisplayName(linkedLead)} size={36} />}
           title={getLeadName(linkedLead)}
           subtitle={linkedLead.title}
           onPress={() => navigation.push(ROUTES.LEAD_DETAIL, {leadId: linkedLead.id})}

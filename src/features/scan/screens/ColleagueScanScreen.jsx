@@ -1,9 +1,8 @@
-import {createColleagueChanges} from '@fairjot/domain';
+import {createColleagueChanges, getDisplayName} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {withLead} from '../../../components';
-import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectEventQuestions, useSession} from '../../../sync';
 import CardScanner from '../components/CardScanner';
@@ -12,7 +11,7 @@ import CardScanner from '../components/CardScanner';
 function ColleagueScanScreen({lead, navigation}) {
   const {t} = useTranslation('report');
   const session = useSession();
-  const name = useLeadName()(lead);
+  const name = getDisplayName(lead);
   const questions = useSelector(state => selectEventQuestions(state, lead.eventId));
 
   async function createColleague(file) {
@@ -26,9 +25,9 @@ function ColleagueScanScreen({lead, navigation}) {
 
   return (
     <CardScanner
-      title={t('colleague.title')}
-      subtitle={t('colleague.subtitle', {name})}
-      hint={t('colleague.hint')}
+      title={t('colleague.action')}
+      subtitle={name ? t('colleague.subtitle', {name}) : t('colleague.section')}
+      hint={t(lead.company ? 'colleague.hint' : 'colleague.hintWithoutCompany')}
       onCard={createColleague}
       onManualEntry={() => navigation.replace(ROUTES.LEAD_EDIT, {colleagueId: lead.id})}
       onClose={() => navigation.goBack()}
