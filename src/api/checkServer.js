@@ -1,13 +1,17 @@
 import {FORMAT_VERSION} from '@fairjot/domain';
 import axios from 'axios';
 import {HttpRequestError} from './HttpRequestError';
-import {getApiUrl} from './serverAddress';
+import {getApiUrl, parseServerOrigin} from './serverAddress';
 
 const CHECK_TIMEOUT_MS = 15_000;
 
 const isHttps = url => url.startsWith('https:');
 
-function getErrorCode({status, data}) {
+function getErrorCode({status, data, request}, origin) {
+  // A redirect passes a GET, but loses a POST's body or takes the password to a host not shown.
+  if (request.responseURL && parseServerOrigin(request.responseURL) !== origin) {
+    return 'NOT_A_FAIRJOT_SERVER';
+  }
   if (data?.product === 'fairjot') {
     return data.formatVersion === FORMAT_VERSION ? null : 'APP_OUTDATED';
   }
@@ -32,7 +36,7 @@ export async function checkServer(origin, {builtInApiUrl, signal}) {
     .catch(error => {
       throw new HttpRequestError('SERVER_NOT_REACHED', error.message);
     });
-  const code = getErrorCode(response);
+  const code = getErrorCode(response, origin);
   if (code) {
     throw new HttpRequestError(code, `GET ${url} answered with status ${response.status}`);
   }

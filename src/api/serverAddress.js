@@ -1,3 +1,4 @@
+import {normalizeLine} from '@fairjot/domain';
 import {toASCII} from 'punycode/punycode.js';
 
 const DEFAULT_PORTS = {http: 80, https: 443};
@@ -5,14 +6,14 @@ const MAX_PORT = 65_535;
 const MAX_ADDRESS_LENGTH = 2000;
 // React Native's URL class neither validates nor normalizes.
 const ADDRESS_PATTERN = /^(?:(https?):\/\/)?([^\s/?#:[\]]+|\[[\da-f:]+\])(?::(\d+))?(?:[/?#]\S*)?$/;
-const HOST_PATTERN = /^(?:[a-z\d-]+(?:\.[a-z\d-]+)*|\[[\da-f:]+\])$/;
+const HOST_PATTERN = /^(?:[\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])$/;
 
 /**
  * Returns the origin that identifies the server of a typed or pasted address, or null. The host is
  * ASCII, so that no other script's letters can imitate a known one.
  */
 export function parseServerOrigin(address) {
-  const text = address.trim().normalize('NFKC').toLowerCase();
+  const text = normalizeLine(address).normalize('NFKC').toLowerCase();
   const match = text.length <= MAX_ADDRESS_LENGTH && text.match(ADDRESS_PATTERN);
   if (!match) {
     return null;

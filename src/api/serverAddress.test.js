@@ -6,6 +6,8 @@ test.each([
   ['leads.acme.example:443/api/v1', 'https://leads.acme.example'],
   ['leads.acme.example:8443', 'https://leads.acme.example:8443'],
   ['https://leads.acme.example/join#K7M4QX', 'https://leads.acme.example'],
+  ['\u200eleads.acme\u200b.example\u00a0', 'https://leads.acme.example'],
+  ['https://fair_leads.acme.example/api/v1', 'https://fair_leads.acme.example'],
   ['messe.müller.example', 'https://messe.xn--mller-kva.example'],
   ['\u0430cme.example', 'https://xn--cme-5cd.example'],
   ['http://[::1]:4000/api/v1', 'http://[::1]:4000'],

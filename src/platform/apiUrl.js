@@ -3,10 +3,10 @@ import {TurboModuleRegistry} from 'react-native';
 const DEVELOPMENT_API_PORT = 4000;
 
 /**
- * Returns the API's base URL. Babel inlines FAIRJOT_API_URL, and metro.config.js refuses a release
- * bundle without it. A debug build defaults to the host that serves its bundle.
+ * Returns the default server's API URL. Babel inlines FAIRJOT_API_URL, and metro.config.js refuses a
+ * release bundle without it. A debug build defaults to the host that serves its bundle.
  */
-export function getApiUrl(configuredUrl = process.env.FAIRJOT_API_URL) {
+export function getBuiltInApiUrl(configuredUrl = process.env.FAIRJOT_API_URL) {
   if (configuredUrl) {
     return configuredUrl.replace(/\/$/, '');
   }

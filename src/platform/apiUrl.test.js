@@ -1,6 +1,6 @@
 import {TurboModuleRegistry} from 'react-native';
 import {assertReleaseApiUrl} from '../../scripts/assertReleaseApiUrl';
-import {getApiUrl} from './apiUrl';
+import {getBuiltInApiUrl} from './apiUrl';
 
 function setScriptUrl(scriptURL) {
   jest
@@ -11,17 +11,19 @@ function setScriptUrl(scriptURL) {
 afterEach(() => jest.restoreAllMocks());
 
 test('uses the configured address without a trailing slash', () => {
-  expect(getApiUrl('https://fairjot.example/api/v1/')).toBe('https://fairjot.example/api/v1');
+  expect(getBuiltInApiUrl('https://fairjot.example/api/v1/')).toBe(
+    'https://fairjot.example/api/v1',
+  );
 });
 
 test.each(['10.0.2.2', 'localhost', '[::1]'])('defaults to port 4000 on Metro host %s', host => {
   setScriptUrl(`http://${host}:8081/index.bundle?platform=android`);
-  expect(getApiUrl('')).toBe(`http://${host}:4000/api/v1`);
+  expect(getBuiltInApiUrl('')).toBe(`http://${host}:4000/api/v1`);
 });
 
 test('names the missing setting when Metro does not serve the bundle', () => {
   setScriptUrl('file:///app/main.jsbundle');
-  expect(() => getApiUrl('')).toThrow('FAIRJOT_API_URL');
+  expect(() => getBuiltInApiUrl('')).toThrow('FAIRJOT_API_URL');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import {version as appVersion} from '../../package.json';
 import {accessibility} from './accessibility';
-import {getApiUrl} from './apiUrl';
+import {getBuiltInApiUrl} from './apiUrl';
 import CameraView from './CameraView';
 import {cipher} from './cipher';
 import {createConnectivity} from './connectivity';
@@ -28,7 +28,7 @@ export {waitForBackgroundWork} from './lifecycle';
 
 /** Creates the device adapters that `<App platform={...}>` receives on Android and iOS. */
 export function createNativePlatform() {
-  const apiUrl = getApiUrl();
+  const apiUrl = getBuiltInApiUrl();
   deleteStaleTemporaryFiles().catch(error => {
     console.warn('Deleting stale temporary files failed', error);
   });

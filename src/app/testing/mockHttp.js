@@ -24,8 +24,8 @@ export function mockHttp() {
     if (!route) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const {status = 200, data, headers = {}} = await route.createResponse(request);
-    const response = {status, data, headers, config};
+    const {status = 200, data, headers = {}, responseURL} = await route.createResponse(request);
+    const response = {status, data, headers, config, request: {responseURL}};
     if (!config.validateStatus(status)) {
       throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
@@ -34,7 +34,10 @@ export function mockHttp() {
 
   return {
     requests,
-    /** `url` is a prefix. `response` is `{status?, data, headers?}` or a function of the request. */
+    /**
+     * `url` is a prefix. `response` is `{status?, data, headers?, responseURL?}` or a function of
+     * the request.
+     */
     respondTo(method, url, response) {
       const createResponse = typeof response === 'function' ? response : () => response;
       routes.push({method, url, createResponse});

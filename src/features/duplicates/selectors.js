@@ -13,16 +13,16 @@ const MAX_INDEXED_EVENT_COUNT = 5;
 const getCachedKeys = memoizeByLead(getDuplicateKeys);
 const getIndexedValues = lead => [lead.id, getCachedKeys(lead), lead.distinctLeadIds];
 
-function areIndexedAlike(leads, otherLeads) {
-  const isIndexedAlike = (lead, index) =>
+function haveEqualIndexedValues(leads, otherLeads) {
+  const isEqualAtIndex = (lead, index) =>
     lead === otherLeads[index] ||
     isEqual(getIndexedValues(lead), getIndexedValues(otherLeads[index]));
-  return leads.length === otherLeads.length && leads.every(isIndexedAlike);
+  return leads.length === otherLeads.length && leads.every(isEqualAtIndex);
 }
 
 // Most changes, such as an answer or a note, keep the index. Its leads can thus be outdated.
 const getDuplicateIndex = lruMemoize(leads => createDuplicateIndex(leads, getCachedKeys), {
-  equalityCheck: areIndexedAlike,
+  equalityCheck: haveEqualIndexedValues,
   maxSize: MAX_INDEXED_EVENT_COUNT,
 });
 

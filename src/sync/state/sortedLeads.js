@@ -14,16 +14,16 @@ export function replaceSortedLeads(sortedLeads, changedLeadsById) {
   if (changedLeadsById.size === 0) {
     return sortedLeads;
   }
-  const keptLeads = sortedLeads.filter(lead => !changedLeadsById.has(lead.id));
+  const unchangedLeads = sortedLeads.filter(lead => !changedLeadsById.has(lead.id));
   const newLeads = [...changedLeadsById.values()].filter(lead => !lead.erased);
   const mergedLeads = [];
   let index = 0;
   for (const lead of newLeads.sort(compareNewestFirst)) {
-    while (index < keptLeads.length && compareNewestFirst(keptLeads[index], lead) < 0) {
-      mergedLeads.push(keptLeads[index]);
+    while (index < unchangedLeads.length && compareNewestFirst(unchangedLeads[index], lead) < 0) {
+      mergedLeads.push(unchangedLeads[index]);
       index += 1;
     }
     mergedLeads.push(lead);
   }
-  return mergedLeads.concat(keptLeads.slice(index));
+  return mergedLeads.concat(unchangedLeads.slice(index));
 }
