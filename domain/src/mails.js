@@ -6,18 +6,24 @@ export function isForward(mail) {
   return 'recipientId' in mail;
 }
 
-/**
- * Returns a failed mail that nobody has dismissed or sent again, or null. A forward has no
- * template, so any later forward repeats it.
- */
+function isRepetition(laterMail, failedMail) {
+  if (!isForward(failedMail)) {
+    return !isForward(laterMail) && laterMail.templateId === failedMail.templateId;
+  }
+  // An unavailable recipient can only be replaced with another one.
+  const acceptsAnyRecipient = failedMail.error === 'RECIPIENT_UNAVAILABLE';
+  return isForward(laterMail) && (acceptsAnyRecipient || laterMail.toEmail === failedMail.toEmail);
+}
+
+/** Returns a failed mail or forward that nobody has dismissed or sent again, or null. */
 export function findUnresolvedMailFailure(lead) {
   // Lists call this for every lead, and most leads have no mail.
   if (lead.sentMails.length + lead.forwards.length === 0) {
     return null;
   }
   const mails = listMails(lead).filter(mail => mail.status !== 'cancelled');
-  const isRepeated = ({templateId}, index) =>
-    mails.slice(index + 1).some(laterMail => laterMail.templateId === templateId);
+  const isRepeated = (mail, index) =>
+    mails.slice(index + 1).some(laterMail => isRepetition(laterMail, mail));
   const failures = mails.filter(
     (mail, index) => mail.status === 'failed' && !mail.isDismissed && !isRepeated(mail, index),
   );

@@ -18,6 +18,19 @@ test.each([
 });
 
 test.each([
+  ['RECIPIENT_REFUSED', 'kim@acme.example', false],
+  ['RECIPIENT_REFUSED', 'luca@acme.example', true],
+  ['RECIPIENT_UNAVAILABLE', 'luca@acme.example', false],
+])('after %s for Kim and a forward to %s, unresolved is %s', (error, toEmail, isUnresolved) => {
+  const forwards = [
+    {recipientId: 'first', toEmail: 'kim@acme.example', status: 'failed', error},
+    {recipientId: 'second', toEmail, status: 'sent'},
+  ];
+
+  expect(findUnresolvedMailFailure({...createLead({}), forwards}) !== null).toBe(isUnresolved);
+});
+
+test.each([
   ['another address', {}, 1],
   ['another spelling of the address', {toEmail: 'ALEX@probe.example'}, 0],
   ['another address, already sent', {status: 'sent'}, 0],

@@ -29,6 +29,11 @@ export function normalizeLine(text) {
   return normalizeUnicode(visibleText, 'NFC').replace(/\s+/g, ' ').trim();
 }
 
+/** Replaces the characters that file systems and the Content-Disposition header reserve. */
+export function sanitizeFileName(fileName) {
+  return fileName.replace(/[/\\:*?"<>|]/g, '-');
+}
+
 /** Returns `text` trimmed, with `\n` line ends and without invisible characters. */
 export function normalizeParagraphs(text) {
   return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').trim();

@@ -1,3 +1,4 @@
+import {runQuery} from '../../dev/stack/database.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {addRecipient, findLink} from '../support/forwarding.mjs';
 import {createMailScreens, openMail} from '../support/mail.mjs';
@@ -28,6 +29,17 @@ test('recipients', async ({openDevice, saveScreenshot, team, inbox}) => {
   const invitationPage = await device.context.newPage();
   await invitationPage.goto(invitationUrl);
   await saveScreenshot(invitationPage, 'recipient-invitation-page');
+});
+
+test('a recipient after a restore', async ({openDevice, saveScreenshot, team, inbox, stack}) => {
+  const {id} = await addRecipient(team, inbox, SOUTH);
+  await runQuery(stack.databaseUrl, `UPDATE recipients SET status = 'paused' WHERE id = '${id}'`);
+  const device = await openDevice(team.admin);
+  const {getRow, openTeamAdmin} = createMailScreens(device);
+  await openTeamAdmin();
+  await getRow(device.t('forwarding:recipients.title')).click();
+  await getRow(SOUTH.name).click();
+  await saveScreenshot(device.page, 'recipient-paused');
 });
 
 test('forward', async ({openDevice, saveScreenshot, demoTeam, inbox}) => {

@@ -7,7 +7,7 @@ module.exports = {
         name text NOT NULL,
         email text NOT NULL,
         status text NOT NULL
-          CHECK (status IN ('invited', 'undeliverable', 'confirmed', 'unsubscribed')),
+          CHECK (status IN ('invited', 'undeliverable', 'confirmed', 'unsubscribed', 'paused')),
         created_at timestamptz NOT NULL,
         PRIMARY KEY (team_id, id),
         UNIQUE (team_id, email)

@@ -21,6 +21,22 @@ paths:
       responses:
         '200': {$ref: './team.yaml#/components/responses/Snapshot'}
         default: {$ref: './common.yaml#/components/responses/Error'}
+    patch:
+      operationId: renameRecipient
+      summary: Change a listed recipient's name
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: {type: string}
+      responses:
+        '200': {$ref: './team.yaml#/components/responses/Snapshot'}
+        default: {$ref: './common.yaml#/components/responses/Error'}
     delete:
       operationId: deleteRecipient
       summary: Remove a recipient, which ends their links
@@ -119,9 +135,11 @@ components:
         name: {type: string}
         email: {type: string}
         status:
-          description: Only a `confirmed` recipient gets leads.
+          description: >-
+            Only a `confirmed` recipient gets leads. After a backup restore, a recipient is `paused`
+            until an admin invites them again.
           type: string
-          enum: [invited, undeliverable, confirmed, unsubscribed]
+          enum: [invited, undeliverable, confirmed, unsubscribed, paused]
     Forward:
       description: A mail to a recipient. It keeps their name and address as proof of the disclosure.
       type: object

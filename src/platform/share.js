@@ -1,4 +1,5 @@
 import {copyFile, exists, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {sanitizeFileName} from '@fairjot/domain';
 import {Linking, Platform, Share as TextShare} from 'react-native';
 import FileShare from 'react-native-share';
 import {convertPathToUri, convertUriToPath} from './fileUris';
@@ -13,7 +14,7 @@ const sharedDirectories = new Set();
 async function shareTemporaryFile({fileName, mimeType}, createFile) {
   const directory = await createTemporaryDirectory();
   sharedDirectories.add(directory);
-  const path = `${directory}/${fileName.replace(/[/\\:*?"<>|]/g, '-')}`;
+  const path = `${directory}/${sanitizeFileName(fileName)}`;
   await createFile(path);
   const {success} = await FileShare.open({
     url: convertPathToUri(path),

@@ -1,23 +1,20 @@
 import {OPT_IN_TEXTS} from '../mail/optInTexts.js';
-import {renderPage} from '../mail/renderPage.js';
 import {loadOptIn, recordOptIn} from '../services/mail/doubleOptIn.js';
-import {loadBrand} from '../services/mail/loadBrand.js';
+import {sendBrandedPage} from './sendBrandedPage.js';
 
 const ICONS_BY_STATUS = {unconfirmed: 'mail', confirmed: 'check', void: 'clock'};
 
 /** Mail scanners open every link, so a GET only asks. */
-export async function showOptIn({mailLink: {team, claims, language}}, res) {
+export async function showOptIn({mailLink}, res) {
+  const {team, claims, language} = mailLink;
   const {status, purposeTexts} = await loadOptIn(team.id, claims);
   const {pages, confirm} = OPT_IN_TEXTS[language];
-  const page = renderPage({
-    brand: await loadBrand(team),
-    language,
+  await sendBrandedPage(res.status(status === 'void' ? 410 : 200), mailLink, {
     icon: ICONS_BY_STATUS[status],
     ...pages[status](team.name),
     quotes: purposeTexts,
     submitLabel: status === 'unconfirmed' && confirm,
   });
-  res.status(status === 'void' ? 410 : 200).send(page);
 }
 
 export async function confirmOptIn(req, res) {

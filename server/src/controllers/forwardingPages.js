@@ -1,16 +1,15 @@
 // The pages behind a recipient's links. Mail scanners open every link, so a GET changes nothing.
 import {HttpError} from '../errors/HttpError.js';
 import {FORWARDING_TEXTS} from '../mail/forwardingTexts.js';
-import {renderPage} from '../mail/renderPage.js';
 import {
   createFileName,
   createForwardPdf,
   findLinkLead,
 } from '../services/forwarding/forwardedLeads.js';
-import {findLinkRecipient} from '../services/forwarding/forwardingLinks.js';
+import {findInvitedRecipient, findLinkRecipients} from '../services/forwarding/forwardingLinks.js';
 import {setRecipientStatus} from '../services/forwarding/recipients.js';
-import {loadBrand} from '../services/mail/loadBrand.js';
 import {countAttempt, limiters} from '../services/rateLimits.js';
+import {sendBrandedPage} from './sendBrandedPage.js';
 
 const PAGES = {
   invitation: {status: 200, icon: 'mail'},
@@ -22,14 +21,15 @@ const PAGES = {
   downloadLimit: {status: 429, icon: 'clock'},
 };
 
-async function sendPage(res, {team, language}, pageName, recipient) {
+function sendPage(res, mailLink, pageName, recipient) {
+  const {team, language} = mailLink;
   const {status, icon} = PAGES[pageName];
   const content = FORWARDING_TEXTS[language].pages[pageName](team.name, recipient?.email);
-  res.status(status).send(renderPage({brand: await loadBrand(team), language, icon, ...content}));
+  return sendBrandedPage(res.status(status), mailLink, {icon, ...content});
 }
 
 export async function showInvitation({mailLink}, res) {
-  const recipient = await findLinkRecipient(mailLink);
+  const recipient = await findInvitedRecipient(mailLink);
   if (!recipient) {
     await sendPage(res, mailLink, 'invitationExpired');
     return;
@@ -43,7 +43,7 @@ export async function showInvitation({mailLink}, res) {
 }
 
 export async function confirmInvitation({mailLink}, res) {
-  const recipient = await findLinkRecipient(mailLink);
+  const recipient = await findInvitedRecipient(mailLink);
   if (recipient) {
     await setRecipientStatus(recipient, 'confirmed');
   }
@@ -51,14 +51,12 @@ export async function confirmInvitation({mailLink}, res) {
 }
 
 export async function showUnsubscription({mailLink}, res) {
-  const recipient = await findLinkRecipient(mailLink);
-  const isSubscribed = recipient?.status === 'confirmed';
-  await sendPage(res, mailLink, isSubscribed ? 'unsubscription' : 'unsubscribed');
+  const recipients = await findLinkRecipients(mailLink, {status: 'confirmed'});
+  await sendPage(res, mailLink, recipients.length > 0 ? 'unsubscription' : 'unsubscribed');
 }
 
 export async function confirmUnsubscription({mailLink}, res) {
-  const recipient = await findLinkRecipient(mailLink);
-  if (recipient) {
+  for (const recipient of await findLinkRecipients(mailLink)) {
     await setRecipientStatus(recipient, 'unsubscribed');
   }
   await sendPage(res, mailLink, 'unsubscribed');

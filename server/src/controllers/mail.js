@@ -1,29 +1,25 @@
-import {renderPage} from '../mail/renderPage.js';
+import {sanitizeFileName} from '@fairjot/domain';
 import {describeDocument} from '../mail/templateData.js';
 import {TEXTS} from '../mail/texts.js';
 import {Material} from '../models/index.js';
-import {loadBrand} from '../services/mail/loadBrand.js';
 import {isOptedOut, recordOptOut} from '../services/mail/optOuts.js';
 import {readMediaForResponse} from '../services/media/mediaDownloads.js';
 import {findTeamMedia} from '../services/media/mediaReader.js';
-
-async function sendPage(res, {team, language}, page) {
-  res.send(renderPage({brand: await loadBrand(team), language, ...page}));
-}
+import {sendBrandedPage} from './sendBrandedPage.js';
 
 function sendExpiredPage(res, mailLink) {
   const content = TEXTS[mailLink.language].pages.expired(mailLink.team.name);
-  return sendPage(res.status(410), mailLink, {icon: 'clock', ...content});
+  return sendBrandedPage(res.status(410), mailLink, {icon: 'clock', ...content});
 }
 
 function sendUnavailablePage(res, mailLink) {
   const content = TEXTS[mailLink.language].pages.unavailable(mailLink.team.name);
-  return sendPage(res.status(404), mailLink, {icon: 'document', ...content});
+  return sendBrandedPage(res.status(404), mailLink, {icon: 'document', ...content});
 }
 
 function sendOptOutDonePage(res, mailLink) {
   const content = TEXTS[mailLink.language].pages.optOutDone(mailLink.team.name);
-  return sendPage(res, mailLink, {icon: 'check', ...content});
+  return sendBrandedPage(res, mailLink, {icon: 'check', ...content});
 }
 
 /** The file of a removed material stays available, without its title, until the link expires. */
@@ -39,7 +35,7 @@ export async function showDocument({mailLink, params}, res) {
     await sendExpiredPage(res, mailLink);
     return;
   }
-  await sendPage(res, mailLink, {
+  await sendBrandedPage(res, mailLink, {
     icon: 'document',
     title: await getDocumentTitle(mailLink),
     message: describeDocument(media.sizeBytes, language),
@@ -61,8 +57,7 @@ export async function downloadDocument({mailLink}, res) {
     await sendUnavailablePage(res, mailLink);
     return;
   }
-  // Express would cut the name at a path separator.
-  const baseName = (await getDocumentTitle(mailLink)).replace(/[/\\]/g, '-').replace(/\.pdf$/i, '');
+  const baseName = sanitizeFileName(await getDocumentTitle(mailLink)).replace(/\.pdf$/i, '');
   res.attachment(`${baseName}.pdf`).send(media.content);
 }
 
@@ -74,7 +69,7 @@ export async function showOptOut({mailLink}, res) {
     return;
   }
   const {pages, optOut: submitLabel} = TEXTS[language];
-  await sendPage(res, mailLink, {
+  await sendBrandedPage(res, mailLink, {
     icon: 'mail',
     submitLabel,
     ...pages.optOutConfirmation(team.name),

@@ -10,6 +10,11 @@ export async function saveRecipient({member, params, body}, res) {
   await sendTeamSnapshot(member, res);
 }
 
+export async function renameRecipient({member, params, body}, res) {
+  await recipients.renameRecipient(member.teamId, params.id, parseLine('name', body.name));
+  await sendTeamSnapshot(member, res);
+}
+
 export async function reinviteRecipient({member, params}, res) {
   await recipients.reinviteRecipient(member.teamId, params.id);
   await sendTeamSnapshot(member, res);

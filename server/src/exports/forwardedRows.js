@@ -20,11 +20,10 @@ export function listContactRows(lead, {labels, listFieldRows}) {
   ].filter(([, text]) => text);
 }
 
-export function listCaptureRows(lead, {event, criteria}, formatter) {
+export function listCaptureRows(lead, {criteria}, formatter) {
   const {labels} = formatter;
   return [
     [labels.warnings, formatter.listWarnings(lead).join('\n')],
-    [labels.event, event.name],
     [labels.owner, formatter.getMemberName(lead.ownerId)],
     [labels.capturedAt, formatter.formatTime(lead.createdAt)],
     [labels.score, lead.ratings.length > 0 && `${calculateScore(lead.ratings, criteria)}/100`],

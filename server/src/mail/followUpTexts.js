@@ -4,7 +4,7 @@ const ENGLISH_TEXTS = {
   morningSubject: count =>
     count === 1 ? 'A follow-up is due today' : `${count} follow-ups are due today`,
   body: (name, subject) =>
-    `Hello ${name},\n\n${subject}. You find your follow-ups in Fairjot, on the Leads tab.`,
+    `Hello ${name},\n\n${subject}. You can find your follow-ups in Fairjot, on the Leads tab.`,
   groups: {overdue: 'Overdue', today: 'Due today', later: 'Due later', undated: 'No due date'},
   due: day => `Due ${day}`,
   omitted: count => `Fairjot lists ${count} more.`,

@@ -7,6 +7,7 @@ import {verifyMailLink} from '../middleware/verifyMailLink.js';
 export const recipientsRouter = Router();
 
 recipientsRouter.put('/recipients/:id', requireAdmin, controller.saveRecipient);
+recipientsRouter.patch('/recipients/:id', requireAdmin, controller.renameRecipient);
 recipientsRouter.delete('/recipients/:id', requireAdmin, controller.deleteRecipient);
 recipientsRouter.post('/recipients/:id/invitation', requireAdmin, controller.reinviteRecipient);
 

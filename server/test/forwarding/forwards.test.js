@@ -19,6 +19,7 @@ import {
 } from '../support/leads.js';
 import {findLink, runMailJobs} from '../support/mail.js';
 import {JPEG, uploadMedia} from '../support/media.js';
+import {markRestored} from '../support/restores.js';
 import {smtpListener} from '../support/smtp.js';
 
 const FIELDS = {
@@ -119,7 +120,19 @@ describe('a forward', () => {
     expect(countPdfImages(pdf)).toBe(0);
   });
 
-  test.each(['invited', 'undeliverable', 'unsubscribed'])(
+  test.each([
+    ['https://www.linkedin.com/in/probe', true],
+    ['https://badge.fair.example/v/XKQPZT', false],
+  ])('holds the scanned link %s: %s', async (profileUrl, isIncluded) => {
+    await applyOperation('lead.update', {fields: {profileUrl}});
+
+    const {message} = await forwardLead(member, lead, recipient);
+
+    const texts = [message.text, getVCardFile(message).content.toString()];
+    expect(texts.map(text => text.includes(profileUrl))).toEqual([isIncluded, isIncluded]);
+  });
+
+  test.each(['invited', 'undeliverable', 'unsubscribed', 'paused'])(
     'is not sent to a recipient who is %s',
     async status => {
       await recipient.update({status});
@@ -222,6 +235,7 @@ describe("a forward's link", () => {
     ['an erasure', () => requestAs(admin).post(`/leads/${lead.id}/erasure`).expect(200)],
     ["the recipient's removal", () => requestAs(admin).delete(`/recipients/${recipient.id}`)],
     ['an unsubscription', () => recipient.update({status: 'unsubscribed'})],
+    ['a backup restore', () => markRestored(team, [])],
   ])('ends after %s', async (_name, act) => {
     const url = await getLeadUrl();
 
@@ -261,5 +275,15 @@ describe("a forward's unsubscription link", () => {
     await requestPublicUrl(findLink(message, 'unsubscriptions'), method).expect(200);
 
     expect((await recipient.reload()).status).toBe(status);
+  });
+
+  test('applies to an address that an admin has listed anew', async () => {
+    const {message} = await forwardLead(member, lead, recipient);
+    await recipient.destroy();
+    const newRecipient = await createRecipient(team, {email: recipient.email});
+
+    await requestPublicUrl(findLink(message, 'unsubscriptions'), 'post').expect(200);
+
+    expect((await newRecipient.reload()).status).toBe('unsubscribed');
   });
 });

@@ -4,6 +4,7 @@ import {requestAs, requestPublicUrl} from '../support/api.js';
 import {advanceClock, DAY_MS} from '../support/clock.js';
 import {createEmail, createTeam} from '../support/factories.js';
 import {createSmtpError, findLink, runMailJobs, runMailRetries} from '../support/mail.js';
+import {markRestored} from '../support/restores.js';
 import {smtpListener} from '../support/smtp.js';
 
 let team, admin, id, email;
@@ -97,6 +98,50 @@ describe('listing a recipient', () => {
     await runMailRetries();
 
     expect(smtpListener.messages).toHaveLength(1);
+  });
+});
+
+describe('renaming a recipient', () => {
+  const renameRecipient = () => requestAs(admin).patch(`/recipients/${id}`).send({name: ' Kim '});
+
+  test('changes only the name', async () => {
+    await saveRecipient().expect(200);
+
+    const {body} = await renameRecipient().expect(200);
+
+    expect(body.recipients).toEqual([{id, name: 'Kim', email, status: 'invited'}]);
+  });
+
+  test('is refused after the removal', async () => {
+    await saveRecipient().expect(200);
+    await requestAs(admin).delete(`/recipients/${id}`).expect(200);
+
+    await renameRecipient().expect(404);
+  });
+});
+
+describe('after a backup restore', () => {
+  let url;
+
+  beforeEach(async () => {
+    url = await inviteRecipient();
+    await requestPublicUrl(url, 'post').expect(200);
+    await markRestored(team, [admin]);
+  });
+
+  test('an earlier invitation link confirms nothing', async () => {
+    await requestPublicUrl(url, 'post').expect(410);
+
+    expect(await getStatus()).toBe('paused');
+  });
+
+  test("an admin's new invitation can be confirmed", async () => {
+    await requestAs(admin).post(`/recipients/${id}/invitation`).expect(200);
+    await runMailJobs();
+
+    await requestPublicUrl(findLink(smtpListener.messages.at(-1), 'invitations'), 'post');
+
+    expect(await getStatus()).toBe('confirmed');
   });
 });
 

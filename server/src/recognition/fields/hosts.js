@@ -1,8 +1,11 @@
 import {getCountries} from 'libphonenumber-js/max';
-import {mailProviders, topLevelDomains} from '../vocabulary/index.js';
+import {mailProviders, socialNetworks, topLevelDomains} from '../vocabulary/index.js';
 
 const COUNTRY_DOMAINS = new Set(getCountries().map(code => code.toLowerCase()));
 const SECOND_LEVEL_DOMAINS = new Set('co com ac org net edu gov or ne go gv'.split(' '));
+// `https://de.linkedin.com/in/alex` has the host `de.linkedin.com`.
+const URL_HOST = /^(?:\w+:\/\/)?([^/?#]*)/;
+const SOCIAL_SHORT_DOMAINS = ['lnkd.in', 'wa.me', 't.me', 'youtu.be'];
 // probe.corn, probe.c0m
 const MISREAD_COM = /\.(c[o0ae](m|rn|in|nn|rm|mn|rr|ni)|con|[eo]om)$/i;
 // probe.couk
@@ -27,6 +30,11 @@ export function parseHost(host) {
 }
 
 export const isMailProvider = host => mailProviders.has(parseHost(host).name);
+
+export function isSocialProfile(url) {
+  const {name, domain} = parseHost(URL_HOST.exec(url)[1]);
+  return socialNetworks.has(name) || SOCIAL_SHORT_DOMAINS.includes(domain);
+}
 
 /** Restores a misread top-level domain, or the dot before it. Undefined when there is none. */
 export function repairHost(rawHost) {

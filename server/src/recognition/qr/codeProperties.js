@@ -2,7 +2,7 @@
 import {isValidUrl, normalizeUrl, splitPhoneExtension} from '@fairjot/domain';
 import {choosePhoneNumbers} from '../fields/choosePhoneNumbers.js';
 import {parseAddressText} from '../fields/extractAddress.js';
-import {parseHost} from '../fields/hosts.js';
+import {isSocialProfile} from '../fields/hosts.js';
 import {hasLegalForm} from '../fields/legalForms.js';
 import {interpretHonorifics, parsePersonName} from '../fields/parsePersonName.js';
 import {splitTokens} from '../text.js';
@@ -13,14 +13,10 @@ import {
   honorifics,
   jobTitles,
   legalForms,
-  socialNetworks,
 } from '../vocabulary/index.js';
 
 // `alex@probe.example`, `https://probe.example`, `Stand 12`
 const NON_NAME_CHARACTER = /[@/:\d]/;
-// `https://de.linkedin.com/in/alex` has the host `de.linkedin.com`.
-const URL_HOST = /^(?:\w+:\/\/)?([^/?#]*)/;
-const SOCIAL_SHORT_DOMAINS = ['lnkd.in', 'wa.me', 't.me', 'youtu.be'];
 // `01067`, `01-067`
 const NUMERIC_POSTCODE = /^\d[\d -]{2,}\d$/;
 // `TYPE=CELL`, `X-ABLabel:Mobile`
@@ -169,11 +165,6 @@ export function interpretNumbers(numbers, region) {
       };
     });
   return choosePhoneNumbers(voiceNumbers, region);
-}
-
-export function isSocialProfile(url) {
-  const {name, domain} = parseHost(URL_HOST.exec(url)[1]);
-  return socialNetworks.has(name) || SOCIAL_SHORT_DOMAINS.includes(domain);
 }
 
 /** A profile on a social network is not the company's site. */

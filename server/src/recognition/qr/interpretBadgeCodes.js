@@ -1,8 +1,7 @@
 // Interprets the codes that hold no contact: an id, tokens, or a URL. No URL is ever requested.
 import {hasName, isValidUrl, LIMITS, normalizeContactField, normalizeUrl} from '@fairjot/domain';
-import {parseHost} from '../fields/hosts.js';
+import {isSocialProfile, parseHost} from '../fields/hosts.js';
 import {foldText, getSimilarity} from '../text.js';
-import {isSocialProfile} from './codeProperties.js';
 
 // `linkedin.com/in/alex` is a URL, but the id `4711.ab` is not.
 const URL_START = /^(https?:\/\/|www\.|[\w.-]{1,100}\.[a-z]{2,20}\/)/i;

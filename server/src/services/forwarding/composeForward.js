@@ -40,14 +40,13 @@ export async function composeForward(teamId, lead, forward) {
   const sender = report.members.find(({id}) => id === forward.sentBy);
   const introduction = texts.introduction(sender?.displayName, report.event.name);
   const url = await createForwardedLeadLink({teamId, leadId: lead.id, mailId: forward.id});
-  const recipient = {teamId, id: forward.recipientId, email: forward.toEmail};
   const message = await createBrandedMessage(team, forward.toEmail, {
     subject: texts.subject(formatLeadLabel(lead) || report.event.name),
     body: joinNonEmpty([introduction, forward.message], '\n\n'),
     tables: listSummaryTables(report),
     links: [{title: texts.linkTitle, detail: texts.linkDetail, url}],
     notice: texts.notice,
-    optOutUrl: await createUnsubscriptionLink(recipient),
+    optOutUrl: await createUnsubscriptionLink(teamId, forward.toEmail),
     optOutLabel: texts.unsubscribe,
   });
   return {

@@ -1,7 +1,8 @@
 import {buffer} from 'node:stream/consumers';
 import {setImmediate} from 'node:timers/promises';
-import {getDisplayName} from '@fairjot/domain';
+import {getDisplayName, sanitizeFileName} from '@fairjot/domain';
 import pLimit from 'p-limit';
+import {isSocialProfile} from '../../recognition/fields/hosts.js';
 import {createReport} from '../exports/loadReport.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {findSurvivor} from '../leads/findSurvivor.js';
@@ -16,7 +17,9 @@ const limitPdfWriting = pLimit(1);
 export async function loadForwardReport(teamId, lead, language) {
   const event = await getTeamEvent(teamId, lead.eventId);
   const {snapshot} = await readTeamSnapshot({teamId}, [event.id]);
-  const sharedLead = {...lead, badgeCode: '', earlierValues: []};
+  // A badge's link with a printed email address beside it can be read as a `profileUrl`.
+  const profileUrl = isSocialProfile(lead.profileUrl) ? lead.profileUrl : '';
+  const sharedLead = {...lead, badgeCode: '', profileUrl, earlierValues: []};
   return createReport({language, filter: 'all', minScore: null}, snapshot, event, [sharedLead]);
 }
 
@@ -30,9 +33,8 @@ export async function findLinkLead({team, claims}) {
   return forward && (await isForwardPermitted(team.id, forward)) ? lead : null;
 }
 
-/** Replaces the characters that file systems and the Content-Disposition header reserve. */
 export function createFileName(lead, extension) {
-  return `${getDisplayName(lead).replace(/[/\\:*?"<>|]/g, '-') || 'Lead'}.${extension}`;
+  return `${sanitizeFileName(getDisplayName(lead)) || 'Lead'}.${extension}`;
 }
 
 async function* yieldToEventLoop(chunks) {

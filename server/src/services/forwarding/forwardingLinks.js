@@ -4,31 +4,37 @@ import {Recipient} from '../../models/index.js';
 import {createLink} from '../mail/mailLinks.js';
 import {hashAddress} from '../mail/optOuts.js';
 
-// An admin chooses the id, and could reuse it for another address, so a link names both.
-async function createRecipientClaims({teamId, id, email}) {
-  return {recipientId: id, addressHash: await hashAddress(teamId, email)};
+// With any other status, only an admin's new invitation lets a recipient confirm.
+const INVITED_STATUSES = ['invited', 'undeliverable', 'confirmed'];
+
+/** An admin chooses `id`, and could reuse it for another address, so the link names both. */
+export async function createInvitationLink({teamId, id, email}) {
+  const claims = {recipientId: id, addressHash: await hashAddress(teamId, email)};
+  return createLink(teamId, 'invitations', claims, {expiresIn: `${INVITATION_LIFETIME_DAYS}d`});
 }
 
-export async function createInvitationLink(recipient) {
-  return createLink(recipient.teamId, 'invitations', await createRecipientClaims(recipient), {
-    expiresIn: `${INVITATION_LIFETIME_DAYS}d`,
-  });
-}
-
-export async function createUnsubscriptionLink(recipient) {
-  return createLink(recipient.teamId, 'unsubscriptions', await createRecipientClaims(recipient));
+/** The link names no id, so it still works after an admin has listed `email` anew. */
+export async function createUnsubscriptionLink(teamId, email) {
+  return createLink(teamId, 'unsubscriptions', {addressHash: await hashAddress(teamId, email)});
 }
 
 export function createForwardedLeadLink({teamId, leadId, mailId}) {
   return createLink(teamId, 'leads', {leadId, mailId}, {expiresIn: `${LIMITS.forwardLinkDays}d`});
 }
 
-/** Resolves to null when the link has expired or its recipient is no longer listed. */
-export async function findLinkRecipient({team, claims}) {
-  const recipient =
-    claims &&
-    (await Recipient.findOne({where: {teamId: team.id, id: claims.recipientId}, raw: true}));
-  return recipient && claims.addressHash === (await hashAddress(team.id, recipient.email))
-    ? recipient
-    : null;
+/** Resolves to the recipients who have the link's address and match `conditions`. */
+export async function findLinkRecipients({team, claims}, conditions) {
+  const recipients = await Recipient.findAll({where: {...conditions, teamId: team.id}, raw: true});
+  const hashes = await Promise.all(recipients.map(({email}) => hashAddress(team.id, email)));
+  return recipients.filter((_recipient, index) => hashes[index] === claims.addressHash);
+}
+
+/** Resolves to null when the link has expired or its recipient is no longer invited. */
+export async function findInvitedRecipient(link) {
+  if (!link.claims) {
+    return null;
+  }
+  const conditions = {id: link.claims.recipientId, status: INVITED_STATUSES};
+  const [recipient = null] = await findLinkRecipients(link, conditions);
+  return recipient;
 }

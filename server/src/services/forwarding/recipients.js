@@ -47,6 +47,15 @@ export async function saveRecipient(teamId, id, {name, email}) {
   });
 }
 
+export function renameRecipient(teamId, id, name) {
+  return changeTeam(teamId, async ({transaction}) => {
+    const [updatedCount] = await Recipient.update({name}, {where: {teamId, id}, transaction});
+    if (updatedCount === 0) {
+      throw createNotFoundError('Recipient', id);
+    }
+  });
+}
+
 /** Sends a new invitation, unless the recipient has confirmed meanwhile. */
 export async function reinviteRecipient(teamId, id) {
   const recipient = await Recipient.findOne({where: {teamId, id}});
@@ -67,6 +76,12 @@ export function deleteRecipient(teamId, id) {
   return changeTeam(teamId, ({transaction}) =>
     Recipient.destroy({where: {teamId, id}, transaction}),
   );
+}
+
+/** Stops forwards and links until an admin invites a recipient again. */
+export function pauseRecipients(teamId, transaction) {
+  const where = {teamId, status: {[Op.ne]: 'unsubscribed'}};
+  return Recipient.update({status: 'paused'}, {where, transaction});
 }
 
 /** Changes the status only if it is still the one in `recipient`. */

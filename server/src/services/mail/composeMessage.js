@@ -1,4 +1,4 @@
-import {createMemberVCard} from '@fairjot/domain';
+import {createMemberVCard, sanitizeFileName} from '@fairjot/domain';
 import {config} from '../../config/index.js';
 import {OPT_IN_TEXTS} from '../../mail/optInTexts.js';
 import {Member, Team} from '../../models/index.js';
@@ -48,7 +48,7 @@ async function createOptInRequest(team, ids, language) {
 
 function createCardAttachment(member, team) {
   return {
-    filename: `${member.displayName.replace(/[/\\]/g, '-')}.vcf`,
+    filename: `${sanitizeFileName(member.displayName)}.vcf`,
     contentType: 'text/vcard; charset=utf-8',
     content: createMemberVCard(member, team),
   };

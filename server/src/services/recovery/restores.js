@@ -4,6 +4,7 @@ import {sequelize} from '../../config/database.js';
 import {HttpError} from '../../errors/HttpError.js';
 import {ApiToken, Event, Member, RetentionNotice, Session, Team} from '../../models/index.js';
 import {changeFeedEpoch} from '../feed/feedSequence.js';
+import {pauseRecipients} from '../forwarding/recipients.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {readLeadRows} from '../leads/readLeadRows.js';
 import {getTeamKey} from '../teamKeys.js';
@@ -34,6 +35,8 @@ export async function markTeamRestored(team) {
     await changeFeedEpoch(team.id, transaction);
     // The backup can hold tokens that were revoked after it was taken.
     await ApiToken.destroy({where: {teamId: team.id}, transaction});
+    // It can hold recipients who were removed or unsubscribed later, and who still have their links.
+    await pauseRecipients(team.id, transaction);
     // An admin may have extended the retention period after the backup, so erasure needs a new notice.
     await RetentionNotice.destroy({where: {teamId: team.id}, transaction});
     // The backup can hold sessions that were ended after it was taken. A device also learns of the

@@ -8,6 +8,10 @@ export default {
     const body = {name: 'Kim Vertrieb', email: createEmail()};
     return {send: api => api.put(`/recipients/${randomUUID()}`).send(body), otherTeamStatus: 200};
   },
+  async renameRecipient({team, marker}) {
+    const {id} = await createRecipient(team, {name: marker});
+    return {send: api => api.patch(`/recipients/${id}`).send({name: 'Kim Weber'})};
+  },
   async reinviteRecipient({team, marker}) {
     const {id} = await createRecipient(team, {name: marker, status: 'invited'});
     return {send: api => api.post(`/recipients/${id}/invitation`)};

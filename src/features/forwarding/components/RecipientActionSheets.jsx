@@ -7,6 +7,7 @@ import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {useSession} from '../../../sync';
 import {deleteRecipient, reinviteRecipient} from '../api';
+import {selectConfirmedRecipients} from '../selectors';
 
 /** `sheetName` is 'actions', 'removal' or null. */
 export default function RecipientActionSheets({recipient, sheetName, onSheetChange}) {
@@ -18,11 +19,17 @@ export default function RecipientActionSheets({recipient, sheetName, onSheetChan
   const {id, name, email, status} = recipient;
   const closeSheet = () => onSheetChange(null);
 
-  function sendInvitation() {
-    return reinviteRecipient(session, id).then(
-      () => toast.showSuccess(t('recipients.invited')),
-      error => toast.showError(getErrorMessage(error)),
-    );
+  async function sendInvitation() {
+    try {
+      await reinviteRecipient(session, id);
+    } catch (error) {
+      toast.showError(getErrorMessage(error));
+      return;
+    }
+    // The server sends no invitation to a recipient who has confirmed meanwhile.
+    const confirmedRecipients = selectConfirmedRecipients(session.store.getState());
+    const isConfirmed = confirmedRecipients.some(confirmed => confirmed.id === id);
+    toast.showSuccess(t(isConfirmed ? 'recipients.alreadyConfirmed' : 'recipients.invited'));
   }
 
   async function removeRecipient() {

@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Badge, Pressable, spacing, Text} from '../../../design-system';
-import {Check, CircleAlert, Clock, MailX} from '../../../design-system/icons';
+import {Check, CircleAlert, Clock, MailX, Pause} from '../../../design-system/icons';
 
 const APPEARANCES_BY_STATUS = {
   invited: {tone: 'neutral', icon: Clock},
   undeliverable: {tone: 'danger', icon: CircleAlert},
   confirmed: {tone: 'success', icon: Check},
   unsubscribed: {tone: 'warning', icon: MailX},
+  paused: {tone: 'warning', icon: Pause},
 };
 
 export default function RecipientRow({recipient: {name, email, status}, onPress}) {

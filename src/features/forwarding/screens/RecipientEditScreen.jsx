@@ -6,7 +6,7 @@ import {object} from 'yup';
 import {FormTextField} from '../../../design-system';
 import {emailSchema, nameSchema, SettingsForm} from '../../../forms';
 import {selectRecipients, useSession} from '../../../sync';
-import {saveRecipient} from '../api';
+import {renameRecipient, saveRecipient} from '../api';
 
 const recipientSchema = object({name: nameSchema, email: emailSchema});
 
@@ -24,6 +24,8 @@ export default function RecipientEditScreen({route}) {
       },
   );
   const isNew = recipient.email === '';
+  // A rename must not list a recipient again whom another admin has removed.
+  const sendRequest = isNew ? saveRecipient : renameRecipient;
 
   return (
     <SettingsForm
@@ -31,7 +33,7 @@ export default function RecipientEditScreen({route}) {
       savedMessage={t(isNew ? 'recipients.invited' : 'recipients.saved')}
       schema={recipientSchema}
       defaultValues={{name: recipient.name, email: recipient.email}}
-      onSave={values => saveRecipient(session, {id: recipient.id, ...values})}
+      onSave={values => sendRequest(session, {id: recipient.id, ...values})}
       renderFields={form => (
         <>
           <FormTextField

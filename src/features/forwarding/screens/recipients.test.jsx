@@ -50,6 +50,30 @@ test('invites an unconfirmed recipient again', async () => {
   expect(handleRequest).toHaveBeenCalledTimes(1);
 });
 
+test('claims no invitation for a recipient who has confirmed meanwhile', async () => {
+  const recipient = buildRecipient({status: 'invited'});
+  const data = buildSnapshot({recipients: [{...recipient, status: 'confirmed'}]});
+  const {http} = mockRoute('POST', `/recipients/${recipient.id}/invitation`, {data});
+  await renderScreen(RecipientsScreen, {http, snapshot: buildSnapshot({recipients: [recipient]})});
+  await pressControl(/Kim Vertrieb/);
+
+  await pressControl('Send invitation again');
+
+  expect(await screen.findByText('This address is already confirmed')).toBeOnTheScreen();
+});
+
+test('says that a renamed recipient was removed meanwhile', async () => {
+  const recipient = buildRecipient();
+  const {http} = mockRoute('PATCH', '/recipients/', buildErrorResponse(404, 'NOT_FOUND'));
+  const snapshot = buildSnapshot({recipients: [recipient]});
+  await renderScreen(RecipientEditScreen, {http, snapshot, params: {recipientId: recipient.id}});
+  await fillFields({Name: 'Kim Weber'});
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/no longer exists/);
+});
+
 test('removes a recipient after a confirmation', async () => {
   const recipient = buildRecipient();
   const {http} = mockRoute('DELETE', `/recipients/${recipient.id}`);
