@@ -8,8 +8,8 @@ import {getFieldValue, isSameFieldValue} from './leadFields.js';
  *   key, so that a device and the server create the same record
  * @property {string} field
  * @property {*} value
- * @property {'conflict' | 'merge' | 'restore' | 'card'} reason
- * @property {string | null} memberId who entered the value, or null for recognition
+ * @property {'conflict' | 'merge' | 'restore' | 'card' | 'list'} reason
+ * @property {string | null} memberId who entered the value, or null for a card or a visitor list
  * @property {string} createdAt
  * @property {boolean} isOpen whether the lead asks for a choice between it and the current value
  */

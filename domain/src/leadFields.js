@@ -9,6 +9,8 @@ import {joinPhoneExtension, splitPhoneExtension} from './phones.js';
 export const FOLLOW_UP_FIELD = 'followUp';
 /** The version that a writer has seen of a lead that it has never seen. */
 export const UNSEEN_VERSION = -1;
+/** The writer of the values from a visitor list. Recognition has neither id. */
+export const LIST_WRITER = Object.freeze({memberId: null, deviceId: 'attendee-list'});
 
 const RECORD_LISTS = {
   answers: {idProperty: 'questionId', valueProperty: 'value'},
@@ -93,6 +95,15 @@ export function isSameFieldValue(field, firstValue, secondValue) {
 /** A value without a recorded write is the one that the lead was created with. */
 export function getLastWrite(lead, field) {
   return lead.fieldWrites[field] ?? {version: 0, deviceId: null, memberId: lead.ownerId};
+}
+
+/** Returns who last wrote the field: `member`, `list` for a visitor list, or `card`. */
+export function getValueOrigin(lead, field) {
+  const {memberId, deviceId} = getLastWrite(lead, field);
+  if (memberId !== null) {
+    return 'member';
+  }
+  return deviceId === LIST_WRITER.deviceId ? 'list' : 'card';
 }
 
 /** Tells whether the field was set after `observedVersion`, and not by the device that asks. */

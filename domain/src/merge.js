@@ -9,9 +9,11 @@ import {
   getFieldValue,
   getLastWrite,
   getRatingField,
+  getValueOrigin,
   hasUnseenWrite,
   isEmptyValue,
   isSameFieldValue,
+  LIST_WRITER,
   writeField,
 } from './leadFields.js';
 import {canDeleteLead} from './permissions.js';
@@ -110,6 +112,9 @@ function getWriterDeviceId(survivor, source, field, choices, context) {
 }
 
 function copySourceValue(lead, source, field, choices, context) {
+  if (getValueOrigin(source, field) === 'list') {
+    return writeField(lead, field, getFieldValue(source, field), LIST_WRITER);
+  }
   const writer = {
     memberId: getLastWrite(source, field).memberId,
     deviceId: getWriterDeviceId(lead, source, field, choices, context),

@@ -334,7 +334,7 @@ components:
         id: {type: string}
         field: {$ref: '#/components/schemas/FieldKey'}
         value: {$ref: '#/components/schemas/FieldValue'}
-        reason: {type: string, enum: [conflict, merge, restore, card]}
+        reason: {type: string, enum: [conflict, merge, restore, card, list]}
         memberId: {$ref: '#/components/schemas/WriterIndex'}
         createdAt: {type: string, format: date-time}
         isOpen: {type: boolean, description: The lead asks for a choice.}

@@ -1,9 +1,8 @@
-import {getFieldValue, writeField} from '../leadFields.js';
+import {getFieldValue, LIST_WRITER, writeField} from '../leadFields.js';
 import {foldUmlauts} from '../text.js';
 import {ATTENDEE_CONTACT_FIELDS} from './attendee.js';
 
 const ADDRESS_FIELDS = ['street', 'postcode', 'city', 'country'];
-const LIST_WRITER = {memberId: null, deviceId: null};
 
 /** Parts of two different addresses would make a third one. */
 function hasOtherAddress(lead, attendee) {

@@ -9,6 +9,7 @@ import {
   getEnteredValue,
   getFieldValue,
   getLastWrite,
+  getValueOrigin,
   hasUnseenWrite,
   isContentField,
   isEmptyValue,
@@ -31,7 +32,8 @@ function createEarlierValue(lead, field, reason, operation, context) {
 /** Returns why the field's current value becomes an earlier value, or null when it does not. */
 function getPreservationReason(lead, field, operation, context) {
   if (hasUnseenWrite(lead, field, operation.version, context)) {
-    return getLastWrite(lead, field).memberId === null ? 'card' : 'conflict';
+    const origin = getValueOrigin(lead, field);
+    return origin === 'member' ? 'conflict' : origin;
   }
   const isRestore = operation.op === 'earlierValue.resolve';
   return isRestore && !isEmptyValue(getFieldValue(lead, field)) ? 'restore' : null;

@@ -6,6 +6,7 @@ import {
   FOLLOW_UP_FIELD,
   getFieldValue,
   getLastWrite,
+  getValueOrigin,
   isEmptyValue,
   isSameFieldValue,
   setFieldValue,
@@ -118,7 +119,7 @@ function resolveFieldConflict(lead, change, context) {
   }
   const {memberId} = getLastWrite(otherLead, field);
   const memberReason = isMergedAway ? 'merge' : 'conflict';
-  const reason = memberId === null ? 'card' : memberReason;
+  const reason = memberId === null ? getValueOrigin(otherLead, field) : memberReason;
   return addEarlierValue(resolvedLead, {
     id: getEarlierValueId(`${copy.id}@${storedLead.version}`, field),
     field,

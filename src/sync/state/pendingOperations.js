@@ -10,13 +10,14 @@ import {shallowEqual} from 'react-redux';
 function hidesUnseenValue({earlierValues = []}, operation) {
   return earlierValues.some(
     ({id, field, reason}) =>
-      id === getEarlierValueId(operation.id, field) && (reason === 'conflict' || reason === 'card'),
+      id === getEarlierValueId(operation.id, field) &&
+      ['conflict', 'card', 'list'].includes(reason),
   );
 }
 
 /**
- * When the operation hides another device's or a card's value, the user has not seen the confirmed
- * version, and the next edit must not claim to be based on it.
+ * When the operation hides the value of another device, a card or a list, the user has not seen the
+ * confirmed version, and the next edit must not claim to be based on it.
  */
 function limitSeenVersion(lead, operation) {
   if (!hidesUnseenValue(lead, operation)) {

@@ -56,6 +56,7 @@ export const de = {
     merge: 'aus einer Zusammenführung',
     restore: 'durch Wiederherstellen ersetzt',
     card: 'von der Karte gelesen',
+    list: 'aus der Besucherliste',
   },
 
   leads: 'Leads',

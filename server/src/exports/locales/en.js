@@ -55,6 +55,7 @@ export const en = {
     merge: 'from a merge',
     restore: 'replaced by a restored value',
     card: 'read from the card',
+    list: 'from the visitor list',
   },
 
   leads: 'Leads',
