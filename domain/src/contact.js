@@ -158,17 +158,21 @@ export function normalizeContactField(field, value) {
   return normalize(value);
 }
 
-/**
- * Validates `value` as typed. An empty value is valid.
- * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_PHONE_EXTENSION' | 'INVALID_URL' | 'VALIDATION_FAILED' | null}
- */
-export function getContactFieldError(field, value) {
-  const normalizedValue = normalizeContactField(field, value);
+/** Like `getContactFieldError`, for a result of `normalizeContactField`. */
+export function getNormalizedFieldError(field, normalizedValue) {
   const format = FIELD_FORMATS[field];
   if (exceedsLength(normalizedValue, format?.maxLength ?? LIMITS.contactFieldLength)) {
     return 'TOO_LONG';
   }
   return format && normalizedValue !== '' ? format.getError(normalizedValue) : null;
+}
+
+/**
+ * Validates `value` as typed. An empty value is valid.
+ * @returns {'TOO_LONG' | 'INVALID_EMAIL' | 'INVALID_PHONE' | 'INVALID_PHONE_LENGTH' | 'INVALID_PHONE_EXTENSION' | 'INVALID_URL' | 'VALIDATION_FAILED' | null}
+ */
+export function getContactFieldError(field, value) {
+  return getNormalizedFieldError(field, normalizeContactField(field, value));
 }
 
 export function hasName({lastName, company}) {

@@ -4,6 +4,8 @@ const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const NON_ASCII_CHARACTER = /[^ -~]/;
+// Latin letters and signs are visible and composed, so text without a match needs only trimming.
+const POSSIBLE_LINE_FAULT = /[^ -~\u00ae-\u017f]| {2}/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // No combining mark lies below U+0300, and this test is much faster than the next one.
 const POSSIBLE_MARK = /[\u0300-\uffff]/;
@@ -22,8 +24,8 @@ export function normalizeUnicode(text, form) {
 
 /** Returns `text` as one trimmed line without invisible characters. */
 export function normalizeLine(text) {
-  if (!NON_ASCII_CHARACTER.test(text)) {
-    return text.replace(/ {2,}/g, ' ').trim();
+  if (!POSSIBLE_LINE_FAULT.test(text)) {
+    return text.trim();
   }
   const visibleText = text.replace(INVISIBLE_CHARACTERS, '');
   return normalizeUnicode(visibleText, 'NFC').replace(/\s+/g, ' ').trim();

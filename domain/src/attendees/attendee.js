@@ -19,10 +19,14 @@ export const ATTENDEE_FIELDS = Object.freeze([
   'meetingTime',
 ]);
 
+export const EMPTY_ATTENDEE = Object.freeze(
+  Object.fromEntries(ATTENDEE_FIELDS.map(field => [field, ''])),
+);
+
 export const ATTENDEE_LIMITS = Object.freeze({
   rowCount: 60_000,
   columnCount: 250,
-  fileBytes: 40 * 1024 * 1024,
+  fileBytes: 30 * 1024 * 1024,
   noteLength: 1000,
   pageSize: 1000,
 });

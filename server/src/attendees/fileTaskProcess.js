@@ -1,11 +1,12 @@
 // The child of `runFileTask`. Usage: node fileTaskProcess.js MODULE_URL EXPORT_NAME OPTIONS < FILE
-import {buffer} from 'node:stream/consumers';
 import {HttpError} from '../errors/HttpError.js';
 
 async function runTask([moduleUrl, exportName, optionsJson]) {
   const {[exportName]: task} = await import(moduleUrl);
   try {
-    return {result: await task(await buffer(process.stdin), JSON.parse(optionsJson))};
+    return {
+      result: await task(Buffer.concat(await process.stdin.toArray()), JSON.parse(optionsJson)),
+    };
   } catch (error) {
     if (!(error instanceof HttpError)) {
       throw error;

@@ -17,8 +17,21 @@ const MEANINGS_BY_KEY = new Map(
   ),
 );
 
+/** Returns `{meaning, rank}`, also for a bilingual header such as `Firma / Company`. */
+function lookUpHeader(name) {
+  const lookUpName = text => MEANINGS_BY_KEY.get(getHeaderKey(text));
+  const [first, ...others] = name.split(/[/(|]/, 3).map(lookUpName);
+  const isBilingual = first && others.every(other => other?.meaning === first.meaning);
+  return lookUpName(name) ?? (isBilingual ? first : undefined);
+}
+
+/** True for a header of the whole name such as `Name, Vorname`. */
+export function isLastNameFirstHeader(header = '') {
+  return /^(name|nachname|lastname|surname)(vorname|firstname)$/.test(getHeaderKey(header));
+}
+
 export function countKnownHeaders(cells) {
-  const meanings = cells.map(cell => MEANINGS_BY_KEY.get(getHeaderKey(cell))?.meaning);
+  const meanings = cells.map(cell => lookUpHeader(cell)?.meaning);
   return new Set(meanings.filter(Boolean)).size;
 }
 
@@ -36,7 +49,7 @@ function getTitleField(mapping, values) {
 /** Returns the indexes of the columns of each meaning. Empty columns follow the others. */
 function groupColumns({headers, rows}) {
   const columns = headers
-    .map((name, index) => ({...MEANINGS_BY_KEY.get(getHeaderKey(name)), index}))
+    .map((name, index) => ({...lookUpHeader(name), index}))
     .filter(({meaning}) => meaning)
     .map(column => ({...column, isEmpty: !rows.some(({cells}) => cells[column.index])}))
     .sort((first, second) => first.isEmpty - second.isEmpty || first.rank - second.rank);

@@ -1,5 +1,6 @@
 import {addDays, createDayFormatter} from '@fairjot/domain';
-import * as chrono from 'chrono-node';
+import * as germanParser from 'chrono-node/de';
+import * as englishParser from 'chrono-node/en';
 
 const MAX_TEXT_LENGTH = 80;
 const EXCEL_EPOCH = '1899-12-30';
@@ -7,7 +8,7 @@ const MINUTES_PER_DAY = 24 * 60;
 const SERIAL_NUMBER = /^([3-6]\d{4}|0(?=[.,]\d{3}))([.,]\d+)?$/;
 // Unlike 04.03.2027, these put the day first in some countries and the month in others.
 const SLASHED_DATE = /(?:^|[^\d/:-])(\d{1,2})[/-](\d{1,2})(?:[/-]\d{2}|(?![\d:]))/;
-const PARSERS = {dayFirst: [chrono.de, chrono.en.GB], monthFirst: [chrono.en]};
+const PARSERS = {dayFirst: [germanParser, englishParser.GB], monthFirst: [englishParser]};
 const EVENT_MARGIN_DAYS = 7;
 
 const padNumber = number => String(number).padStart(2, '0');

@@ -44,15 +44,47 @@ function splitAtLastName(text) {
   };
 }
 
+/** The last name is the first word, with the particles before it. */
+function splitAfterLastName(text) {
+  const tokens = text.split(' ');
+  const isNameWord = token => !(/^\p{Ll}/u.test(token) && nameParticles.has(token));
+  const wordCount = tokens.findIndex(isNameWord) + 1 || tokens.length;
+  return {
+    firstName: tokens.slice(wordCount).join(' '),
+    lastName: tokens.slice(0, wordCount).join(' '),
+  };
+}
+
+function combineParts(parts, name) {
+  return {
+    firstName: name.firstName,
+    lastName: name.lastName,
+    salutation: parts.find(part => part.salutation)?.salutation,
+    academicTitle: parts.find(part => part.academicTitle)?.academicTitle,
+  };
+}
+
+/** Moves the honorifics out of two name columns. `Herr` alone is a last name. */
+export function parseNameParts(firstName, lastName) {
+  const firstPart = splitHonorifics(firstName);
+  const lastPart = splitHonorifics(lastName);
+  return lastPart.remainder === ''
+    ? combineParts([firstPart], {firstName: firstPart.remainder, lastName})
+    : combineParts([firstPart, lastPart], {
+        firstName: firstPart.remainder,
+        lastName: lastPart.remainder,
+      });
+}
+
 function isSuffix(text) {
   return GENERATION.test(text) || (degrees.has(text) && !firstNames.has(text));
 }
 
 /**
  * Splits `Dr. Jana von Berg` or `von Berg, Dr. Jana`. Unlike `parsePersonName`, which repairs
- * recognized print, it keeps every word of the name.
+ * recognized print, it keeps every word of the name. `isLastNameFirst` is the order without a comma.
  */
-export function parseFullName(text) {
+export function parseFullName(text, {isLastNameFirst}) {
   const parts = text
     .replace(/\.(?=\p{Lu}\p{Ll}{2})/gu, '. ')
     .split(',')
@@ -60,11 +92,9 @@ export function parseFullName(text) {
     .filter((part, index) => part !== '' && (index === 0 || !isSuffix(part)))
     .map(splitHonorifics);
   const [firstPart = '', ...otherParts] = parts.map(part => part.remainder).filter(Boolean);
-  return {
-    salutation: parts.map(part => part.salutation).find(Boolean),
-    academicTitle: parts.map(part => part.academicTitle).find(Boolean),
-    ...(otherParts.length > 0
-      ? {lastName: firstPart, firstName: otherParts.join(' ')}
-      : splitAtLastName(firstPart)),
-  };
+  if (otherParts.length > 0) {
+    return combineParts(parts, {lastName: firstPart, firstName: otherParts.join(' ')});
+  }
+  const splitName = isLastNameFirst ? splitAfterLastName : splitAtLastName;
+  return combineParts(parts, splitName(firstPart));
 }

@@ -1,27 +1,31 @@
 import {
+  ATTENDEE_COLUMN_FIELDS,
   ATTENDEE_FIELDS,
   ATTENDEE_LIMITS,
   CONTACT_FIELDS,
+  EMPTY_ATTENDEE,
   exceedsLength,
-  getContactFieldError,
+  getNormalizedFieldError,
   LIMITS,
   normalizeContactField,
   normalizeLine,
   normalizeParagraphs,
   removeDigitGrouping,
 } from '@fairjot/domain';
-import {parseFullName, splitHonorifics} from './parseName.js';
+import {parseFullName, parseNameParts, splitHonorifics} from './parseName.js';
 
-const PLACEHOLDER = /^(?:[-–—?.]{1,3}|#?[nN]\/[aA]|#NV|NULL|k\. ?A\.|0\.0\.00)$/;
+const PLACEHOLDER = /^(?:[-–—?.]{1,3}|#?[nN]\/[aA]|#NV|NULL|Info Requested|k\. ?A\.|0\.0\.00)$/;
 // `="0123"` and `'+49` keep a spreadsheet from converting a text.
 const TEXT_GUARD = /^="(.*)"$|^'(?=[=+@\d-])/;
 const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const ZERO_FRACTION = /(?<=^[1-9]\d{0,20})[.,]00?$/;
 const CODE_FIELDS = ['badgeCode', 'secondBadgeCode', 'postcode'];
-const NUMBER_FIELDS = [...CODE_FIELDS, 'phone', 'mobile', 'customerNumber'];
+const PHONE_FIELDS = ['phone', 'mobile'];
+const NUMBER_FIELDS = [...CODE_FIELDS, ...PHONE_FIELDS, 'customerNumber'];
 const PLAIN_FIELDS = [
   ...new Set([...CONTACT_FIELDS, ...NUMBER_FIELDS, 'academicTitle', 'accountOwner']),
 ];
+const EMPTY_TEXTS = Object.fromEntries(ATTENDEE_COLUMN_FIELDS.map(field => [field, '']));
 const CANCELLED_STATUS =
   /^(?:not attending|refunded|cancell?ed|declined|expired|deleted|storniert|(?:rück)?erstattet|abgesagt|absage|abgelaufen|nimmt nicht teil)$/i;
 const LANGUAGES = {de: /^(?:de(?:[-_].+)?|deutsch|german)$/i, en: /^(?:en(?:[-_].+)?|englisc?h)$/i};
@@ -35,7 +39,7 @@ function removeNumberFormat(field, text) {
 }
 
 function readCells(cells, mapping) {
-  const texts = {};
+  const texts = {...EMPTY_TEXTS};
   for (const field of Object.keys(mapping)) {
     const normalize = field === 'note' ? normalizeParagraphs : normalizeLine;
     const text = normalize(cells[mapping[field]] ?? '').replace(TEXT_GUARD, '$1');
@@ -47,22 +51,21 @@ function readCells(cells, mapping) {
 }
 
 /** Separate name columns take precedence over the column for the whole name. */
-function readName({salutation = '', academicTitle = '', firstName = '', lastName, fullName}) {
-  const {remainder, ...firstNameHonorifics} = splitHonorifics(firstName);
+function readName({salutation, academicTitle, firstName, lastName, fullName}, isLastNameFirst) {
   const name =
     fullName && !lastName
-      ? parseFullName(fullName.slice(0, LIMITS.contactFieldLength + 1))
-      : {...firstNameHonorifics, firstName: remainder, lastName};
-  const sources = [splitHonorifics(academicTitle), splitHonorifics(salutation), name];
+      ? parseFullName(fullName.slice(0, LIMITS.contactFieldLength + 1), {isLastNameFirst})
+      : parseNameParts(firstName, lastName);
+  const sources = [...[academicTitle, salutation].filter(Boolean).map(splitHonorifics), name];
   return {
-    firstName: name.firstName || remainder,
+    firstName: name.firstName || splitHonorifics(firstName).remainder,
     lastName: name.lastName,
-    salutation: sources.map(source => source.salutation).find(Boolean),
-    academicTitle: sources.map(source => source.academicTitle).find(Boolean),
+    salutation: sources.find(source => source.salutation)?.salutation ?? '',
+    academicTitle: sources.find(source => source.academicTitle)?.academicTitle ?? '',
   };
 }
 
-function readAddress({street, houseNumber, postcode = '', country = ''}) {
+function readAddress({street, houseNumber, postcode, country}) {
   const hasLostZero = /^\d{4}$/.test(postcode) && GERMANY.test(country);
   return {
     street: street && houseNumber ? `${street} ${houseNumber}` : street,
@@ -72,29 +75,28 @@ function readAddress({street, houseNumber, postcode = '', country = ''}) {
 
 const getRuleField = field => (field === 'secondBadgeCode' ? 'badgeCode' : field);
 
-function getValueError(field, text) {
-  return NUMBER_FIELDS.includes(field) && SCIENTIFIC_NUMBER.test(text)
-    ? 'ROUNDED_NUMBER'
-    : getContactFieldError(getRuleField(field), text);
-}
-
 function readPlainFields(texts, addWarning) {
-  const values = {};
+  const values = {...EMPTY_ATTENDEE};
   for (const field of PLAIN_FIELDS.filter(name => texts[name])) {
-    const error = getValueError(field, texts[field]);
-    values[field] = error ? '' : normalizeContactField(getRuleField(field), texts[field]);
+    const text = texts[field];
+    const value = normalizeContactField(getRuleField(field), text);
+    const isRounded = NUMBER_FIELDS.includes(field) && SCIENTIFIC_NUMBER.test(text);
+    const error = isRounded
+      ? 'ROUNDED_NUMBER'
+      : getNormalizedFieldError(getRuleField(field), value);
+    values[field] = error ? '' : value;
     if (error) {
       addWarning(error.startsWith('INVALID_PHONE') ? 'INVALID_PHONE' : error, field);
-    } else if (['phone', 'mobile'].includes(field) && /^[1-9]\d+$/.test(texts[field])) {
+    } else if (PHONE_FIELDS.includes(field) && /^[1-9]\d+$/.test(text)) {
       addWarning('MISSING_PREFIX', field);
-    } else if (GARBLED_TEXT.test(texts[field])) {
+    } else if (GARBLED_TEXT.test(text)) {
       addWarning('GARBLED_TEXT', field);
     }
   }
   return values;
 }
 
-function readNote({note = ''}, addWarning) {
+function readNote({note}, addWarning) {
   if (!exceedsLength(note, ATTENDEE_LIMITS.noteLength)) {
     return note;
   }
@@ -126,13 +128,13 @@ function hasName({lastName = '', company = ''}) {
  * Returns `{attendee, warnings}`, or `{skipReason}`. A warning names a value that was left out or
  * is doubtful: `{code, field, text}`.
  */
-export function parseRow(cells, mapping, parseMeeting) {
+export function parseRow(cells, {mapping, isLastNameFirst, parseMeeting}) {
   const texts = readCells(cells, mapping);
-  if (CANCELLED_STATUS.test(texts.status ?? '')) {
+  if (CANCELLED_STATUS.test(texts.status)) {
     return {skipReason: 'CANCELLED'};
   }
   // Object spread would double the time per row.
-  Object.assign(texts, readName(texts), readAddress(texts));
+  Object.assign(texts, readName(texts, isLastNameFirst), readAddress(texts));
   const warnings = [];
   const addWarning = (code, field) => warnings.push({code, field, text: texts[field]});
   const values = Object.assign(
@@ -140,7 +142,7 @@ export function parseRow(cells, mapping, parseMeeting) {
     readMeeting(texts, parseMeeting, addWarning),
     {
       salutation: texts.salutation,
-      language: Object.keys(LANGUAGES).find(code => LANGUAGES[code].test(texts.language ?? '')),
+      language: Object.keys(LANGUAGES).find(code => LANGUAGES[code].test(texts.language)),
       note: readNote(texts, addWarning),
     },
   );

@@ -6,7 +6,7 @@ import {
   listAttendeesByContact,
 } from '@fairjot/domain';
 import {FindingList} from './FindingList.js';
-import {mapColumns} from './mapColumns.js';
+import {isLastNameFirstHeader, mapColumns} from './mapColumns.js';
 import {createMeetingParser} from './parseMeeting.js';
 import {parseRow} from './parseRow.js';
 import {readTable} from './readTable.js';
@@ -14,16 +14,25 @@ import {readTable} from './readTable.js';
 const SAMPLE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 60;
 const DISTINGUISHING_FIELDS = ['badgeCode', 'email', 'customerNumber', 'phone', 'mobile', 'city'];
-const TOTAL_LINE = /^(?:total|summe|gesamt|anzahl)[ :]+\d[\d .,]*$/i;
+const TOTAL_WORD = /^ *(?:total|summe|gesamt|anzahl)/i;
+const TOTAL_LINE = new RegExp(`${TOTAL_WORD.source}[ :]+\\d[\\d .,]*$`, 'i');
+
+function listSamples(rows, columnIndex) {
+  const samples = [];
+  for (let index = 0; index < rows.length && samples.length < SAMPLE_COUNT; index += 1) {
+    const text = rows[index].cells[columnIndex]?.trim();
+    if (text) {
+      samples.push(text.slice(0, MAX_SAMPLE_LENGTH));
+    }
+  }
+  return samples;
+}
 
 function describeColumns({headers, rows}) {
   const columns = headers.slice(0, ATTENDEE_LIMITS.columnCount).map((name, index) => ({
     index,
     name: name.slice(0, MAX_SAMPLE_LENGTH),
-    samples: rows
-      .filter(({cells}) => cells[index]?.trim())
-      .slice(0, SAMPLE_COUNT)
-      .map(({cells}) => cells[index].trim().slice(0, MAX_SAMPLE_LENGTH)),
+    samples: listSamples(rows, index),
   }));
   return columns.filter(({name, samples}) => name !== '' || samples.length > 0);
 }
@@ -39,7 +48,9 @@ function getLayoutFault(cells, headers) {
     return 'SHIFTED_CELLS';
   }
   const isHeader = cells.every((cell, index) => cell.trim() === (headers[index] ?? ''));
-  return isHeader || TOTAL_LINE.test(cells.join(' ').trim()) ? 'NO_NAME' : null;
+  const isTotal =
+    cells.some(cell => TOTAL_WORD.test(cell)) && TOTAL_LINE.test(cells.join(' ').trim());
+  return isHeader || isTotal ? 'NO_NAME' : null;
 }
 
 /** Namesakes differ in one of DISTINGUISHING_FIELDS, and so do two tickets of one person. */
@@ -61,7 +72,11 @@ function parseRows({headers, rows}, mapping, event) {
   const meetingTexts = rows.flatMap(({cells}) =>
     [cells[mapping.meetingDate], cells[mapping.meetingTime]].filter(Boolean),
   );
-  const parseMeeting = createMeetingParser(meetingTexts, event);
+  const layout = {
+    mapping,
+    isLastNameFirst: isLastNameFirstHeader(headers[mapping.fullName]),
+    parseMeeting: createMeetingParser(meetingTexts, event),
+  };
   const entries = [];
   const attendeeIndex = new Map();
   const skips = new FindingList();
@@ -69,7 +84,7 @@ function parseRows({headers, rows}, mapping, event) {
 
   for (const {rowNumber, cells} of rows) {
     const layoutFault = getLayoutFault(cells, headers);
-    const row = layoutFault ? {skipReason: layoutFault} : parseRow(cells, mapping, parseMeeting);
+    const row = layoutFault ? {skipReason: layoutFault} : parseRow(cells, layout);
     if (row.skipReason) {
       skips.add(rowNumber, {code: row.skipReason});
       continue;

@@ -3,23 +3,28 @@ import readExcelFile from 'read-excel-file/node';
 import {Parse} from 'unzipper-esm';
 import {AttendeeFileError} from './AttendeeFileError.js';
 
-export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
+// The reader needs more than three times the unpacked size, outside the limited heap.
+export const MAX_UNPACKED_BYTES = 56 * 1024 * 1024;
 const MINUTE_MS = 60_000;
 
-/** Counts what the entries inflate to, because a ZIP bomb can declare any size. */
+/** Counts what the entries declare, which the reader allocates, and what they really inflate to. */
 function assertUnpackedSize(content) {
   return new Promise((resolve, reject) => {
-    let byteCount = 0;
-    function countBytes(entry, chunk) {
-      byteCount += chunk.length;
-      if (byteCount > MAX_UNPACKED_BYTES) {
-        const message = `workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes`;
+    const byteCounts = {declared: 0, inflated: 0};
+    function countBytes(entry, kind, byteCount) {
+      byteCounts[kind] += byteCount;
+      if (byteCounts[kind] > MAX_UNPACKED_BYTES) {
+        const message = `workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes; save it as CSV`;
         entry.destroy(new AttendeeFileError('TOO_MANY_CELLS', message));
       }
     }
+    function readEntry(entry) {
+      entry.on('error', reject).on('data', chunk => countBytes(entry, 'inflated', chunk.length));
+      countBytes(entry, 'declared', entry.vars.uncompressedSize);
+    }
     Readable.from([content])
       .pipe(Parse())
-      .on('entry', entry => entry.on('data', chunk => countBytes(entry, chunk)).on('error', reject))
+      .on('entry', readEntry)
       .on('error', reject)
       .on('close', resolve);
   });

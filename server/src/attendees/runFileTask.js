@@ -6,6 +6,12 @@ import {HttpError} from '../errors/HttpError.js';
 import {AttendeeFileError} from './AttendeeFileError.js';
 
 const MAX_HEAP_MEGABYTES = 200;
+const V8_OPTIONS = [
+  `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
+  '--max-semi-space-size=4',
+  // Leaves the other cores to the API.
+  '--single-threaded-gc',
+];
 const TIMEOUT_MS = 240_000;
 
 /**
@@ -22,7 +28,7 @@ export async function runFileTask({moduleUrl, exportName}, content, options) {
     new URL('fileTaskProcess.js', import.meta.url),
     [moduleUrl.href, exportName, JSON.stringify(options)],
     {
-      execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, '--max-semi-space-size=4'],
+      execArgv: V8_OPTIONS,
       stdio: ['pipe', 'inherit', 'pipe', 'ipc'],
       timeout: TIMEOUT_MS,
     },

@@ -2,7 +2,7 @@
 // Prints one JSON line per person. Skipped rows and doubtful values go to the standard error.
 import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
-import {ATTENDEE_FIELDS, hasNameColumn} from '@fairjot/domain';
+import {EMPTY_ATTENDEE, hasNameColumn} from '@fairjot/domain';
 import {AttendeeFileError} from '../attendees/AttendeeFileError.js';
 import {runFileTask} from '../attendees/runFileTask.js';
 
@@ -10,7 +10,6 @@ const READ_TASK = {
   moduleUrl: new URL('../attendees/readAttendees.js', import.meta.url),
   exportName: 'readAttendees',
 };
-const EMPTY_ATTENDEE = Object.fromEntries(ATTENDEE_FIELDS.map(field => [field, '']));
 const EXPLANATIONS = {
   NO_NAME: 'skipped: no last name and no company',
   CANCELLED: 'skipped: the status says that the person is not attending',

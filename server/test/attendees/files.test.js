@@ -20,6 +20,16 @@ describe('a text file', () => {
     ['a byte order mark', `\ufeff${TEXT}`],
     ['Windows-1252', iconv.encode(TEXT, 'win1252')],
     ['UTF-16 and tabs', iconv.encode(replaceDelimiter('\t'), 'utf16le', {addBOM: true})],
+    ['UTF-16 without a byte order mark', iconv.encode(TEXT, 'utf16le')],
+    ['the Macintosh encoding', iconv.encode(TEXT, 'macintosh')],
+    [
+      'a line that Excel has put in quotes',
+      TEXT.replace(/Jörg.*/, line => `"${line.replaceAll('"', '""')}"`),
+    ],
+    [
+      'bilingual headers',
+      TEXT.replace('First name,Last name', 'Vorname / First name,Nachname (Surname)'),
+    ],
     ['decomposed accents', TEXT.normalize('NFD')],
     ['mixed line ends', TEXT.replace('\n', '\r\n').replace('"\n', '"\r')],
     ['a title with another delimiter', `Guests; spring; 2027; final\n\n${TEXT}`],
@@ -33,6 +43,15 @@ describe('a text file', () => {
     ['a total', `${TEXT},Total: 2,\n`],
   ])('with %s reads like a clean one', async (_name, content) => {
     expect((await readList(Buffer.from(content))).attendees).toEqual(ATTENDEES);
+  });
+
+  test.each([
+    ['cp850', 'Jörg Müller'],
+    ['windows1252', 'Dušan Šimic'],
+  ])('in %s keeps the letters of %s', async (encoding, company) => {
+    const {attendees} = await readList(iconv.encode(`Firma\n${company}`, encoding));
+
+    expect(attendees).toEqual([{company}]);
   });
 
   test('with tabs keeps an empty cell in its column', async () => {
@@ -93,6 +112,12 @@ describe('refusals', () => {
   const createZipBomb = () =>
     Buffer.from(zipSync({'xl/workbook.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1)}, {level: 1}));
 
+  function declareSize(zip, byteCount) {
+    const sizeOffset = 22;
+    zip.writeUInt32LE(byteCount, sizeOffset);
+    return zip;
+  }
+
   test.each([
     ['an empty file', 'NO_ROWS', () => createCsv()],
     ['a header alone', 'NO_ROWS', () => createCsv('Name,Email')],
@@ -120,6 +145,12 @@ describe('refusals', () => {
     ],
     ['an .xls workbook', 'LEGACY_WORKBOOK', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['a ZIP bomb', 'TOO_MANY_CELLS', createZipBomb],
+    ['a ZIP bomb that declares 9 bytes', 'TOO_MANY_CELLS', () => declareSize(createZipBomb(), 9)],
+    [
+      'a small ZIP that declares 1 GB',
+      'TOO_MANY_CELLS',
+      () => declareSize(Buffer.from(zipSync({'a.xml': new Uint8Array(9)})), 2 ** 30),
+    ],
   ])('%s gets %s', async (_name, code, createContent) => {
     await expect(readList(await createContent())).rejects.toMatchObject({code});
   });

@@ -21,6 +21,13 @@ describe('one column for the whole name', () => {
   ])('splits "%s"', async (text, expectedName) => {
     expect((await readLines('Name', text)).attendees).toEqual([expectedName]);
   });
+
+  test.each([
+    ['Berg Jana Marie', {firstName: 'Jana Marie', lastName: 'Berg'}],
+    ['von der Heide Anna', {firstName: 'Anna', lastName: 'von der Heide'}],
+  ])('named "Name, Vorname" splits "%s" in that order', async (text, expectedName) => {
+    expect((await readLines('Name, Vorname;Firma', `${text};`)).attendees).toEqual([expectedName]);
+  });
 });
 
 describe('columns', () => {
@@ -29,6 +36,9 @@ describe('columns', () => {
     ['Title', 'Mrs', {salutation: 'ms'}],
     ['Titel', 'Prof. Dr.', {academicTitle: 'Prof. Dr.'}],
     ['Anrede', 'Herr Dr.', {salutation: 'mr', academicTitle: 'Dr.'}],
+    ['Nachname', 'Dr. Berg', {academicTitle: 'Dr.', lastName: 'Berg'}],
+    ['Nachname', 'Herr', {lastName: 'Herr'}],
+    ['Nachname', 'Info Requested', {}],
     ['Sprache', 'Englisch', {language: 'en'}],
     ['Straße;Hausnr.', 'Hafenweg;2a', {street: 'Hafenweg 2a'}],
     ['ID', '="0042"', {badgeCode: '0042'}],

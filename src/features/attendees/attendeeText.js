@@ -1,8 +1,6 @@
-import {getDisplayName} from '@fairjot/domain';
+import {EMPTY_ATTENDEE, getDisplayName} from '@fairjot/domain';
 
-const EMPTY_NAME = {firstName: '', lastName: '', company: ''};
-
-export const getAttendeeName = attendee => getDisplayName({...EMPTY_NAME, ...attendee});
+export const getAttendeeName = attendee => getDisplayName({...EMPTY_ATTENDEE, ...attendee});
 
 /** Returns those of `fields` that have a value, as one line. The company can already be the name. */
 export function joinAttendeeFields(attendee, fields) {

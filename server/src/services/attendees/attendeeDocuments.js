@@ -4,7 +4,7 @@ import {decryptBuffer, deriveKey, encryptBuffer} from '../encryption.js';
 import {getCanonicalAddress} from '../mail/optOuts.js';
 
 export function decryptAttendee(teamKey, {id, document}) {
-  return {id, ...JSON.parse(decryptBuffer(teamKey, document, id))};
+  return JSON.parse(decryptBuffer(teamKey, document, id));
 }
 
 /** Returns the functions that compute a team's lookup hashes. */
@@ -20,15 +20,16 @@ export function createAttendeeHasher(teamKey) {
 /** Returns a function that converts an attendee to the columns that depend on its content. */
 export function createAttendeeEncrypter(teamKey) {
   const {hashAddress, hashBadgeKey} = createAttendeeHasher(teamKey);
-  return ({id, ...fields}) => {
+  return attendee => {
+    const {id, email} = attendee;
     const [badgeHash = null, secondBadgeHash = null] =
-      listAttendeeBadgeKeys(fields).map(hashBadgeKey);
+      listAttendeeBadgeKeys(attendee).map(hashBadgeKey);
     return {
       id,
-      addressHash: fields.email ? hashAddress(fields.email) : null,
+      addressHash: email ? hashAddress(email) : null,
       badgeHash,
       secondBadgeHash,
-      document: encryptBuffer(teamKey, Buffer.from(JSON.stringify(fields)), id),
+      document: encryptBuffer(teamKey, Buffer.from(JSON.stringify(attendee)), id),
     };
   };
 }

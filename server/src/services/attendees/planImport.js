@@ -1,4 +1,4 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import {
   ATTENDEE_FIELDS,
   createAttendeeIndex,
@@ -9,26 +9,27 @@ import {
 
 function hashContent(attendee) {
   const values = ATTENDEE_FIELDS.map(field => attendee[field] ?? '');
-  return createHash('sha256').update(values.join('\t')).digest('base64');
+  return hash('sha256', values.join('\t'), 'base64');
 }
 
 function containsValues(stored, attendee) {
-  return Object.entries(attendee).every(([field, value]) => stored[field] === value);
+  return Object.keys(attendee).every(field => stored[field] === attendee[field]);
 }
 
 /**
- * Returns functions from a row's attendee to the stored attendees that it may be, most certain
+ * Yields functions from a row's attendee to the stored attendees that it may be, most certain
  * first. Each runs over all rows before the next, so that no row takes another row's better match.
  */
-function createMatchers(attendees) {
-  const attendeeIndex = createAttendeeIndex(attendees);
+function* createMatchers(attendees) {
   const attendeesByContent = new Map(attendees.map(stored => [hashContent(stored), stored]));
+  yield attendee => [attendeesByContent.get(hashContent(attendee))].filter(Boolean);
+
+  const attendeeIndex = createAttendeeIndex(attendees);
   const listByBadge = attendee => listAttendeesByBadge(attendeeIndex, attendee);
   const listByContact = attendee => listAttendeesByContact(attendeeIndex, attendee);
   const keepUnchanged = listCandidates => attendee =>
     listCandidates(attendee).filter(stored => containsValues(stored, attendee));
-  return [
-    attendee => [attendeesByContent.get(hashContent(attendee))].filter(Boolean),
+  yield* [
     keepUnchanged(listByBadge),
     listByBadge,
     keepUnchanged(listByContact),
@@ -56,6 +57,9 @@ function pairEntries(entries, storedAttendees) {
         changedIds.add(stored.id);
       }
     }
+    if (storedByEntry.size === entries.length) {
+      break;
+    }
   }
   return storedByEntry;
 }
@@ -74,8 +78,8 @@ function planEntry({rowNumber, attendee}, stored) {
     return {rowNumber, action: 'none', attendee: stored};
   }
   // A ticket that was passed on keeps nothing of its first holder.
-  const keptValues = isSamePerson(attendee, stored) ? stored : {id: stored.id};
-  return {rowNumber, action: 'update', attendee: {...keptValues, ...attendee}};
+  const baseValues = isSamePerson(attendee, stored) ? stored : {id: stored.id};
+  return {rowNumber, action: 'update', attendee: {...baseValues, ...attendee}};
 }
 
 /**
