@@ -86,6 +86,8 @@ paths:
     $ref: './openapi/recovery.yaml#/paths/~1recovery~1leads'
   /recovery/events:
     $ref: './openapi/recovery.yaml#/paths/~1recovery~1events'
+  /recovery/attendee-erasures:
+    $ref: './openapi/recovery.yaml#/paths/~1recovery~1attendee-erasures'
   /recovery/opt-outs:
     $ref: './openapi/recovery.yaml#/paths/~1recovery~1opt-outs'
   /media:

@@ -72,6 +72,7 @@ function createSnapshot() {
     materials: [],
     templates: [],
     attendeeLists: [],
+    attendeeErasures: [],
     recipients: [],
     optOuts: null,
     targets: [],

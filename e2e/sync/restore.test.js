@@ -52,6 +52,8 @@ async function sendMail(app, leadId) {
   }
 }
 
+const listAttendees = async api => (await api.get(`/events/${team.event.id}/attendees`)).attendees;
+
 async function workBeforeBackup() {
   const [adminEmail, memberEmail] = ['mara@probe.example', 'jonas@probe.example'];
   team = await createTeam(backend.apiUrl, {admin: {email: adminEmail}});
@@ -64,6 +66,7 @@ async function workBeforeBackup() {
   for (const name of ['edited', 'contested', 'pending', 'erased', 'survivor', 'source']) {
     ids[name] = await memberApp.createLead(team.event.id, name);
   }
+  await team.admin.api.importAttendees(team.event.id, 'Last name\nErasable\nListed');
   await synchronizeApps();
 }
 
@@ -96,6 +99,10 @@ async function workAfterBackup() {
   const mergedLeads = [ids.survivor, ids.source].map(adminApp.getLead);
   await adminApp.getSession().saveChanges([createMergeChange(...mergedLeads, [])]);
   await team.admin.api.post(`/leads/${ids.erased}/erasure`);
+  const {id: attendeeId} = (await listAttendees(team.admin.api)).find(
+    ({lastName}) => lastName === 'Erasable',
+  );
+  await team.admin.api.delete(`/events/${eventId}/attendees/${attendeeId}`);
   // These raise the lost version above those that the restored server will assign.
   for (const text of ['First', 'Second', 'Third']) {
     await memberApp.addNote(ids.pending, text);
@@ -198,6 +205,10 @@ describe("with only a member's device back", () => {
   test('no account has been created', () => {
     expect(observations.memberCount).toBe(2);
   });
+});
+
+test('a listed person who was erased after the backup is gone again', async () => {
+  expect(await listAttendees(adminApi)).toMatchObject([{lastName: 'Listed'}]);
 });
 
 test('returns a later edit with the value that it displaced', () => {

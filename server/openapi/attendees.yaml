@@ -163,6 +163,18 @@ components:
         eventId: {$ref: './common.yaml#/components/schemas/Id'}
         receivedAt: {type: string, format: date-time}
         attendee: {$ref: '#/components/schemas/Attendee'}
+    AttendeeErasure:
+      type: object
+      additionalProperties: false
+      required: [eventId, attendeeIds, receivedUntil]
+      properties:
+        eventId: {$ref: './common.yaml#/components/schemas/Id'}
+        attendeeIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
+        receivedUntil:
+          description: The list's removal or retention has erased everybody imported up to this time.
+          type: string
+          format: date-time
+          nullable: true
     AttendeeList:
       type: object
       additionalProperties: false

@@ -42,7 +42,9 @@ paths:
     post:
       operationId: createContactExport
       summary: Start a ZIP export of leads from any events, each with its PDF record and its files
-      description: A soft-deleted lead can be exported. 409 LEAD_ERASED for an erased one.
+      description: >-
+        Each entry of a visitor list in `attendeeIds` adds a PDF. A soft-deleted lead can be
+        exported. 409 LEAD_ERASED or ATTENDEE_ERASED for an erased one.
       x-access: admin
       requestBody:
         required: true
@@ -55,8 +57,12 @@ paths:
               properties:
                 leadIds:
                   type: array
-                  minItems: 1
                   maxItems: 500
+                  uniqueItems: true
+                  items: {$ref: './common.yaml#/components/schemas/Id'}
+                attendeeIds:
+                  type: array
+                  maxItems: 200
                   uniqueItems: true
                   items: {$ref: './common.yaml#/components/schemas/Id'}
                 language: {$ref: './common.yaml#/components/schemas/Language'}

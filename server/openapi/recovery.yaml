@@ -98,6 +98,24 @@ paths:
       responses:
         '204': {description: The event exists.}
         default: {$ref: './common.yaml#/components/responses/Error'}
+  /recovery/attendee-erasures:
+    post:
+      operationId: recoverAttendeeErasure
+      summary: Erase again the listed people whom the restored backup has brought back
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [restoreId, attendeeErasure]
+              properties:
+                restoreId: {$ref: '#/components/schemas/RestoreId'}
+                attendeeErasure: {$ref: './attendees.yaml#/components/schemas/AttendeeErasure'}
+      responses:
+        '204': {description: None of them is on the list.}
+        default: {$ref: './common.yaml#/components/responses/Error'}
   /recovery/opt-outs:
     post:
       operationId: recoverOptOuts

@@ -125,6 +125,7 @@ components:
           recipients,
           targets,
           attendeeLists,
+          attendeeErasures,
           optOuts,
         ]
       properties:
@@ -154,6 +155,10 @@ components:
         targets:
           type: array
           items: {$ref: './events.yaml#/components/schemas/Target'}
+        attendeeErasures:
+          description: One for each event from whose visitor list anybody was erased.
+          type: array
+          items: {$ref: './attendees.yaml#/components/schemas/AttendeeErasure'}
         attendeeLists:
           description: One for each event that has a visitor list.
           type: array

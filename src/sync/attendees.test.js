@@ -170,6 +170,46 @@ test('keeps no entry of the revision that held an erased person', async () => {
   expect(listStoredValues(device).filter(value => previousValues.includes(value))).toEqual([]);
 });
 
+describe('while the changed list cannot be downloaded', () => {
+  async function announceErasure(device, erasure) {
+    setList(['Olsen']);
+    harness.api.state.snapshot.attendeeErasures = [
+      {eventId: getEventId(), attendeeIds: [], receivedUntil: null, ...erasure},
+    ];
+    failListRequests();
+    await synchronizeList(device);
+  }
+
+  async function startDeviceAndEraseFirstPerson() {
+    const device = await startDeviceWithList(['Probe', 'Olsen']);
+    await announceErasure(device, {
+      attendeeIds: [selectCatalog(device.getState()).attendees[0].id],
+    });
+    return device;
+  }
+
+  test('an erased person leaves the memory', async () => {
+    expect(getLastNames(await startDeviceAndEraseFirstPerson())).toEqual(['Olsen']);
+  });
+
+  test('an erased person leaves the disk', async () => {
+    const device = await startDeviceAndEraseFirstPerson();
+
+    const restartedDevice = await restartDevice(device);
+    await waitForState(restartedDevice, selectCatalog);
+
+    expect(getLastNames(restartedDevice)).toEqual(['Olsen']);
+  });
+
+  test('a list that was removed before the next import is deleted', async () => {
+    const device = await startDeviceWithList(['Probe']);
+
+    await announceErasure(device, {receivedUntil: '2027-03-01T10:00:00.000Z'});
+
+    expect(listStoredValues(device)).toEqual([]);
+  });
+});
+
 test('deletes a removed list from the disk and the memory', async () => {
   const device = await startDeviceWithList(['Probe']);
   setList([]);

@@ -63,6 +63,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
     optOuts: null,
     recipients: [],
     attendeeLists: [],
+    attendeeErasures: [],
     members: upgradeMembers(version1Snapshot.members),
     events: version1Snapshot.events.map(event => ({
       ...event,

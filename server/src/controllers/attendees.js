@@ -19,12 +19,12 @@ export async function importAttendees(req, res) {
 
 export async function deleteAttendeeList({member, params}, res) {
   await getTeamEvent(member.teamId, params.id);
-  await eraseAttendees(member.teamId, {eventId: params.id});
+  await eraseAttendees(member.teamId, {eventId: params.id, receivedUntil: new Date()});
   await sendTeamSnapshot(member, res);
 }
 
 export async function eraseAttendee({member, params}, res) {
   await getTeamEvent(member.teamId, params.id);
-  await eraseAttendees(member.teamId, {eventId: params.id, id: params.attendeeId});
+  await eraseAttendees(member.teamId, {eventId: params.id, attendeeIds: [params.attendeeId]});
   await sendTeamSnapshot(member, res);
 }

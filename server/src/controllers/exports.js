@@ -10,7 +10,7 @@ import {
   requestLeadRecord,
 } from '../services/exports/exportRequests.js';
 import {createExportUrl, verifyExportToken} from '../services/exports/exportUrls.js';
-import {assertExportRequest} from '../validation/exports.js';
+import {assertContactExportRequest, assertExportRequest} from '../validation/exports.js';
 import {sendExportFile} from './sendExportFile.js';
 
 function serializeExport(exportRow) {
@@ -40,8 +40,8 @@ export async function createLeadExport(req, res) {
 }
 
 export async function createContactExport(req, res) {
-  const {leadIds, language} = req.body;
-  res.status(202).json(serializeExport(await requestContactArchive(req.member, leadIds, language)));
+  assertContactExportRequest(req.body);
+  res.status(202).json(serializeExport(await requestContactArchive(req.member, req.body)));
 }
 
 export async function sendExport(req, res) {

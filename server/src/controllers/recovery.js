@@ -26,3 +26,8 @@ export async function recoverOptOuts({member, body}, res) {
   await teamRecovery.recoverOptOuts(member.teamId, body.restoreId, body.optOuts);
   res.status(204).end();
 }
+
+export async function recoverAttendeeErasure({member, body}, res) {
+  await teamRecovery.recoverAttendeeErasure(member.teamId, body.restoreId, body.attendeeErasure);
+  res.status(204).end();
+}

@@ -22,7 +22,7 @@ import {writeVCards} from './writeVCards.js';
 
 /**
  * Each writer is a generator of the file's chunks, and reads nothing but its arguments.
- * `contactArchive` takes a list of reports, one per lead.
+ * `contactArchive` takes a list of reports, one per lead or `listEntry`.
  *
  * @type {Record<string, (report: Report, options: {
  *   onProgress: (fraction: number) => void,

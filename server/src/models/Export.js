@@ -22,6 +22,8 @@ export const Export = sequelize.define(
     progress: {type: DataTypes.REAL, defaultValue: 0},
     // The leads in the file. The erasure of any one of them deletes the export.
     leadIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},
+    // Likewise, the people from visitor lists.
+    attendeeIds: {type: DataTypes.ARRAY(DataTypes.UUID), defaultValue: []},
     leadCount: DataTypes.INTEGER,
     sizeBytes: DataTypes.BIGINT,
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},

@@ -1,5 +1,6 @@
 export {ApiToken} from './ApiToken.js';
 export {Attendee} from './Attendee.js';
+export {AttendeeErasure} from './AttendeeErasure.js';
 export {AttendeeList} from './AttendeeList.js';
 export {Criterion} from './Criterion.js';
 export {CrmExport} from './CrmExport.js';

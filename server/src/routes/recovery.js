@@ -8,3 +8,4 @@ recoveryRouter.post('/recovery/versions', controller.compareVersions);
 recoveryRouter.post('/recovery/leads', controller.recoverLeads);
 recoveryRouter.post('/recovery/events', requireAdmin, controller.recoverEvent);
 recoveryRouter.post('/recovery/opt-outs', requireAdmin, controller.recoverOptOuts);
+recoveryRouter.post('/recovery/attendee-erasures', requireAdmin, controller.recoverAttendeeErasure);

@@ -2,6 +2,7 @@ import {addDays, canSeeTarget} from '@fairjot/domain';
 import {Transaction} from 'sequelize';
 import {sequelize} from '../config/database.js';
 import {
+  AttendeeErasure,
   AttendeeList,
   Criterion,
   Event,
@@ -67,6 +68,11 @@ const TEAM_COLLECTIONS = {
   attendeeLists: {
     model: AttendeeList,
     attributes: ['eventId', 'revision', 'attendeeCount', 'importedAt'],
+    order: ['eventId'],
+  },
+  attendeeErasures: {
+    model: AttendeeErasure,
+    attributes: ['eventId', 'attendeeIds', 'receivedUntil'],
     order: ['eventId'],
   },
   criteria: {model: Criterion, attributes: ['id', 'name', 'weight'], order: ['order']},

@@ -19,6 +19,11 @@ export function assertExportRequest(body) {
   assertPresentExactlyIf(body.scope === 'repeat', body, 'repeatedExportId', 'scope is "repeat"');
 }
 
+export function assertContactExportRequest({leadIds, attendeeIds = []}) {
+  const hasSelection = leadIds.length + attendeeIds.length > 0;
+  assertField(hasSelection, 'leadIds', 'must not be empty without attendeeIds');
+}
+
 function cleanColumn({id, source, header, valuesByEventId, questionText}) {
   const cleanEntries = values => Object.entries(values).map(entry => entry.map(cleanLine));
   return {

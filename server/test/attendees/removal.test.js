@@ -1,4 +1,5 @@
-import {beforeEach, expect, test} from 'vitest';
+import {randomUUID} from 'node:crypto';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {Attendee, Team} from '../../src/models/index.js';
 import {decryptAttendee} from '../../src/services/attendees/attendeeDocuments.js';
 import {decryptBuffer, generateKey} from '../../src/services/encryption.js';
@@ -45,6 +46,41 @@ test('erasing a person leaves the others, and tells the devices', async () => {
 
   expect(body.attendeeLists).toMatchObject([{attendeeCount: 1}]);
   expect(await pullAttendees(admin, event)).toEqual([tom]);
+});
+
+test('the snapshot names everybody who was erased', async () => {
+  await requestAs(admin).delete(`/events/${event.id}/attendees/${jana.id}`);
+
+  const {body} = await requestAs(admin).delete(`/events/${event.id}/attendees/${tom.id}`);
+
+  expect(body.attendeeErasures).toEqual([
+    {eventId: event.id, attendeeIds: [jana.id, tom.id], receivedUntil: null},
+  ]);
+});
+
+describe('after a backup restore, a returned erasure', () => {
+  async function returnErasure(erasure) {
+    await team.update({restoreId: randomUUID()});
+    const attendeeErasure = {eventId: event.id, attendeeIds: [], receivedUntil: null, ...erasure};
+    await requestAs(admin)
+      .post('/recovery/attendee-erasures')
+      .send({restoreId: null, attendeeErasure})
+      .expect(204);
+  }
+
+  test('erases its people again', async () => {
+    await returnErasure({attendeeIds: [jana.id]});
+
+    expect(await pullAttendees(admin, event)).toEqual([tom]);
+  });
+
+  test('of a whole list spares those who were imported later', async () => {
+    await Attendee.update({receivedAt: '2026-01-01T00:00:00Z'}, {where: {id: jana.id}});
+
+    await returnErasure({receivedUntil: '2026-01-02T00:00:00.000Z'});
+
+    expect(await pullAttendees(admin, event)).toEqual([tom]);
+  });
 });
 
 test('erasing a person again succeeds', async () => {

@@ -2,6 +2,7 @@ import {unzipSync} from 'fflate';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {readPdfText} from '../exports/parsers.js';
 import {requestAs} from '../support/api.js';
+import {saveAttendees} from '../support/attendees.js';
 import {completeExport, downloadExport, fetchExport} from '../support/exports.js';
 import {createEvent, createTeam} from '../support/factories.js';
 import {createOperation, pushOperations, saveLead} from '../support/leads.js';
@@ -76,5 +77,49 @@ describe('the export of chosen leads', () => {
     await eraseLead(earlierLead);
 
     await fetchExport(admin, exportState).expect(404);
+  });
+});
+
+describe('the export of a listed person', () => {
+  let attendee;
+
+  beforeEach(async () => {
+    const person = {lastName: 'Berg', phone: '0431 5550', note: 'Wants a demo'};
+    [attendee] = await saveAttendees(event, [person, {lastName: 'Lee'}]);
+  });
+
+  const requestExport = (member, attendeeIds = [attendee.id]) =>
+    requestAs(member).post('/contact-exports').send({leadIds: [], attendeeIds, language: 'en'});
+  const eraseAttendee = () =>
+    requestAs(admin).delete(`/events/${event.id}/attendees/${attendee.id}`).expect(200);
+
+  test('holds their entry, and needs no lead', async () => {
+    const {body} = await downloadExport(await completeExport(admin, requestExport(admin)));
+
+    expect(Object.values(unzipSync(body)).map(readPdfText)).toEqual([
+      expect.stringMatching(`Berg.*0431 5550.*${event.name}.*Wants a demo`),
+    ]);
+  });
+
+  test('is deleted when they are erased', async () => {
+    const exportState = await completeExport(admin, requestExport(admin));
+
+    await eraseAttendee();
+
+    await fetchExport(admin, exportState).expect(404);
+  });
+
+  test('is refused after their erasure', async () => {
+    await eraseAttendee();
+
+    await requestExport(admin).expect(409);
+  });
+
+  test("is refused to another team's admin", async () => {
+    await requestExport((await createTeam()).admin).expect(409);
+  });
+
+  test('is refused without anybody chosen', async () => {
+    await requestExport(admin, []).expect(400);
   });
 });

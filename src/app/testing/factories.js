@@ -74,6 +74,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
     templates: [],
     targets: [],
     attendeeLists: [],
+    attendeeErasures: [],
     recipients: [],
     optOuts: null,
     ...parts,

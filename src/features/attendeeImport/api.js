@@ -39,6 +39,8 @@ export function deleteAttendeeList(session, eventId) {
   return session.saveTeamChange(session.api.delete(`/events/${eventId}/attendees`));
 }
 
-export function eraseAttendee(session, {eventId, attendee}) {
-  return session.saveTeamChange(session.api.delete(`/events/${eventId}/attendees/${attendee.id}`));
+/** Also deletes this device's export copies, which may hold the person. */
+export async function eraseAttendee({session, platform}, {eventId, attendee}) {
+  await session.saveTeamChange(session.api.delete(`/events/${eventId}/attendees/${attendee.id}`));
+  await platform.share.deleteSharedFiles();
 }

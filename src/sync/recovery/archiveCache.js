@@ -12,7 +12,7 @@ const CACHE_RESTORE_ID_KEY = `${KEY_PREFIX}cacheRestoreId`;
 const OPT_OUTS_PER_ENTRY = 1000;
 
 export const isRecoveryKey = key => key.startsWith(KEY_PREFIX);
-/** Such an entry holds a `restoreId`, and either `leads`, `optOuts`, or an `event` with its guide. */
+/** Such an entry holds a `restoreId`, and `leads`, `optOuts`, an `attendeeErasure` or an `event`. */
 export const isCopyKey = key => key.startsWith(COPY_KEY_PREFIX);
 
 const getCopyKey = (restoreId, name) => `${COPY_KEY_PREFIX}${restoreId}:${name}`;
@@ -34,7 +34,7 @@ async function archiveLeads(storage, restoreId) {
   }
 }
 
-function createTeamEntries({events, questions, targets, optOuts}, restoreId) {
+function createTeamEntries({events, questions, targets, optOuts, attendeeErasures}, restoreId) {
   const entries = {};
   for (const event of events) {
     const isOfEvent = ({eventId}) => eventId === event.id;
@@ -44,6 +44,10 @@ function createTeamEntries({events, questions, targets, optOuts}, restoreId) {
       questions: questions.filter(isOfEvent).sort((first, second) => first.order - second.order),
       targets: targets.filter(isOfEvent),
     };
+  }
+  for (const attendeeErasure of attendeeErasures) {
+    const key = getCopyKey(restoreId, `attendeeErasure${attendeeErasure.eventId}`);
+    entries[key] = {restoreId, attendeeErasure};
   }
   const rows = Object.entries(optOuts?.timesByHash ?? {}).map(([hash, createdAt]) => ({
     hash,

@@ -37,7 +37,7 @@ export function createCopyStore({storage, store, mediaFiles}) {
   return {
     loadCopies: async () => setEntries(await storage.readEntries(isCopyKey)),
 
-    /** Returns the entries with an event or opt-outs. */
+    /** Returns the entries with an event, opt-outs or an erasure from a visitor list. */
     listTeamEntries: () => Object.values(entries).filter(entry => !entry.leads),
 
     /** Returns `{restoreId, lead}` for each compact lead and tombstone. */

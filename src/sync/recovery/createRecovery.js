@@ -1,4 +1,5 @@
 import {fetchTeam} from '../api';
+import {compareErasures} from '../attendeeErasures';
 import {INITIAL_RETRY_STATE} from '../retryPolicy';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
@@ -11,7 +12,23 @@ const NOT_FOUND_CODES = ['LEAD_NOT_FOUND', 'EVENT_NOT_FOUND', 'NOT_FOUND'];
 const MAX_SERVER_ERROR_COUNT = 10;
 const INTERNAL_ERROR_STATUS = 500;
 
-function isInSnapshot(snapshot, {event, optOuts}) {
+function isErasureApplied({attendeeLists, attendeeErasures}, erasure) {
+  const isOfEvent = ({eventId}) => eventId === erasure.eventId;
+  const {newIds, hasNewRange} = compareErasures(erasure, attendeeErasures.find(isOfEvent));
+  return !attendeeLists.some(isOfEvent) || (newIds.length === 0 && !hasNewRange);
+}
+
+function getRecoveryPath({event, attendeeErasure}) {
+  if (attendeeErasure) {
+    return '/recovery/attendee-erasures';
+  }
+  return event ? '/recovery/events' : '/recovery/opt-outs';
+}
+
+function isInSnapshot(snapshot, {event, optOuts, attendeeErasure}) {
+  if (attendeeErasure) {
+    return isErasureApplied(snapshot, attendeeErasure);
+  }
   return event
     ? snapshot.events.some(({id}) => id === event.id)
     : optOuts.every(({hash}) => snapshot.optOuts?.timesByHash[hash]);
@@ -24,7 +41,7 @@ async function sendTeamEntries({api, store, copies}, entries) {
   const isAdmin = snapshot.members.some(({id, role}) => id === memberId && role === 'admin');
   const storedEntries = [];
   for (const entry of entries) {
-    const path = entry.event ? '/recovery/events' : '/recovery/opt-outs';
+    const path = getRecoveryPath(entry);
     if (isInSnapshot(snapshot, entry) || (isAdmin && (await catchRefusal(api.post(path, entry))))) {
       storedEntries.push(entry);
     }

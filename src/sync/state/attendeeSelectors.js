@@ -5,6 +5,12 @@ export function selectAttendeeList(state, eventId) {
   return selectAttendeeLists(state)?.find(list => list.eventId === eventId) ?? null;
 }
 
+/** Returns what was erased from the event's list, or null if nobody was. */
+export function selectAttendeeErasure(state, eventId) {
+  const erasures = state.team.snapshot?.attendeeErasures;
+  return erasures?.find(erasure => erasure.eventId === eventId) ?? null;
+}
+
 /** Returns null without a list, for another than the current event, and until the list is loaded. */
 export function selectAttendeeCatalog(state, eventId) {
   const {catalog} = state.attendees;

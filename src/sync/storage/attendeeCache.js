@@ -1,13 +1,15 @@
 import {addToAttendeeCatalog, createAttendeeCatalog} from '@fairjot/domain';
 import {fetchAttendeePage} from '../api';
+import {compareErasures} from '../attendeeErasures';
 import {createSerialQueue} from '../scheduling';
-import {selectAttendeeList} from '../state/attendeeSelectors';
+import {selectAttendeeErasure, selectAttendeeList} from '../state/attendeeSelectors';
 import {catalogLoaded, downloadAdvanced} from '../state/attendeesSlice';
 import {selectCurrentEventId, selectHasTeam} from '../state/teamSelectors';
 import {
   appendPage,
   createEmptyCopy,
   deleteOtherCopies,
+  eraseFromCopy,
   isCompleteCopy,
   readChunk,
   readCopies,
@@ -17,12 +19,14 @@ const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 /**
  * Keeps the current event's visitor list on disk and in the store. An outdated copy serves until
- * its successor is complete, since a download can take long on a hall's Wi-Fi.
+ * its successor is complete, since a download can take long on a hall's Wi-Fi. Erased people leave
+ * it at once.
  */
 export function createAttendeeCache({api, storage, store}) {
   const enqueueTask = createSerialQueue();
   const getCurrentEventId = () => selectCurrentEventId(store.getState());
   const getList = eventId => selectAttendeeList(store.getState(), eventId);
+  const getErasure = eventId => selectAttendeeErasure(store.getState(), eventId);
   const isLatest = ({eventId, revision}) => getList(eventId)?.revision === revision;
   const getLoadedRevision = () => store.getState().attendees.catalog?.revision;
   let isClosed = false;
@@ -48,15 +52,25 @@ export function createAttendeeCache({api, storage, store}) {
     }
     const eventId = getCurrentEventId();
     const copies = await readCopies(storage);
+    const erasure = getErasure(eventId);
+    // A copy does not know when its people were imported, so the erasure of a range voids all of it.
+    const isUsable = copy =>
+      isCompleteCopy(copy) &&
+      (isLatest(copy) || !compareErasures(erasure, copy.erasure).hasNewRange);
     const usableCopies = copies.filter(
-      copy => copy.eventId === eventId && isCompleteCopy(copy) && getList(eventId),
+      copy => copy.eventId === eventId && getList(eventId) && isUsable(copy),
     );
     const shownCopy = usableCopies.find(isLatest) ?? usableCopies[0];
     await deleteOtherCopies(
       storage,
       copies.filter(copy => isLatest(copy) || copy === shownCopy),
     );
-    const isLoaded = shownCopy && shownCopy.revision === getLoadedRevision();
+    const erasedIds = shownCopy ? compareErasures(erasure, shownCopy.erasure).newIds : [];
+    if (erasedIds.length > 0) {
+      await eraseFromCopy(storage, shownCopy, {erasedIds, erasure});
+    }
+    const isLoaded =
+      shownCopy && shownCopy.revision === getLoadedRevision() && erasedIds.length === 0;
     if (!isLoaded) {
       const catalog = shownCopy ? await buildCatalog(shownCopy) : null;
       store.dispatch(catalogLoaded({eventId, catalog}));
@@ -72,8 +86,9 @@ export function createAttendeeCache({api, storage, store}) {
       return;
     }
     const isNeeded = () => isLatest(list) && list.eventId === getCurrentEventId();
+    const emptyCopy = createEmptyCopy(list, getErasure(list.eventId));
     const copies = await enqueueTask(() => readCopies(storage));
-    let copy = copies.find(({revision}) => revision === list.revision) ?? createEmptyCopy(list);
+    let copy = copies.find(({revision}) => revision === list.revision) ?? emptyCopy;
     while (!isCompleteCopy(copy) && isNeeded()) {
       store.dispatch(downloadAdvanced(copy));
       const page = await fetchAttendeePage(api, list.eventId, copy.nextCursor);

@@ -10,6 +10,7 @@ const MAX_CHUNK_CHARACTERS = 256 * 1024;
  * @typedef {object} AttendeeCopy
  * @property {string} eventId
  * @property {string} revision
+ * @property {object | null} erasure the snapshot's erasure record that this copy reflects
  * @property {number} chunkCount
  * @property {number} attendeeCount
  * @property {string | null} [nextCursor] absent before the first page, and null after the last
@@ -17,6 +18,7 @@ const MAX_CHUNK_CHARACTERS = 256 * 1024;
 
 const getKeyPrefix = ({eventId, revision}) => `${KEY_PREFIX}${eventId}:${revision}:`;
 const isStateKey = key => key.startsWith(KEY_PREFIX) && key.endsWith(STATE_KEY_SUFFIX);
+const getChunkKey = (copy, chunkIndex) => `${getKeyPrefix(copy)}${chunkIndex}`;
 const getStateKey = copy => `${getKeyPrefix(copy)}state`;
 
 /** Also bounds a chunk's text, since Android cannot read an entry of more than 2 MB. */
@@ -31,8 +33,8 @@ function splitIntoChunks(attendees) {
   return [attendees.slice(0, middle), attendees.slice(middle)].flatMap(splitIntoChunks);
 }
 
-export function createEmptyCopy({eventId, revision}) {
-  return {eventId, revision, chunkCount: 0, attendeeCount: 0};
+export function createEmptyCopy({eventId, revision}, erasure) {
+  return {eventId, revision, erasure, chunkCount: 0, attendeeCount: 0};
 }
 
 export const isCompleteCopy = copy => copy.nextCursor === null;
@@ -43,7 +45,7 @@ export async function readCopies(storage) {
 }
 
 export async function readChunk(storage, copy, chunkIndex) {
-  const key = `${getKeyPrefix(copy)}${chunkIndex}`;
+  const key = getChunkKey(copy, chunkIndex);
   return (await storage.readKeys([key]))[key];
 }
 
@@ -57,7 +59,7 @@ export async function appendPage(storage, copy, {attendees, nextCursor}) {
     nextCursor,
   };
   const chunkEntries = chunks.map((chunk, index) => [
-    `${getKeyPrefix(copy)}${copy.chunkCount + index}`,
+    getChunkKey(copy, copy.chunkCount + index),
     chunk,
   ]);
   await storage.writeEntries({
@@ -65,6 +67,19 @@ export async function appendPage(storage, copy, {attendees, nextCursor}) {
     [getStateKey(copy)]: extendedCopy,
   });
   return extendedCopy;
+}
+
+/** Rewrites the chunks that hold one of `erasedIds`, and then records `erasure` as applied. */
+export async function eraseFromCopy(storage, copy, {erasedIds, erasure}) {
+  const idSet = new Set(erasedIds);
+  for (let chunkIndex = 0; chunkIndex < copy.chunkCount; chunkIndex += 1) {
+    const attendees = await readChunk(storage, copy, chunkIndex);
+    const remainingAttendees = attendees.filter(({id}) => !idSet.has(id));
+    if (remainingAttendees.length < attendees.length) {
+      await storage.writeEntries({[getChunkKey(copy, chunkIndex)]: remainingAttendees});
+    }
+  }
+  await storage.writeEntries({[getStateKey(copy)]: {...copy, erasure}});
 }
 
 /** Deletes the states first, so that an interruption leaves no copy that lacks chunks. */

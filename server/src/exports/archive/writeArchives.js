@@ -1,5 +1,6 @@
 import {ATTACHMENT_KINDS, listAttachments} from '@fairjot/domain';
 import {createFormatter, joinNonEmpty} from '../createFormatter.js';
+import {writeAttendeeRecord} from '../pdf/writeAttendeeRecord.js';
 import {writeLeadRecord} from '../pdf/writeLeadRecord.js';
 import {writeExcel} from '../table/writeExcel.js';
 import {writeZip} from './writeZip.js';
@@ -72,10 +73,14 @@ async function* readContactEntries(reports, options) {
   const formatter = createFormatter(reports[0]);
   const {labels} = formatter;
   for (const report of reports) {
-    const path = `${getDirectoryName(report.leads[0], formatter)}/${labels.recordTitle}.pdf`;
-    yield {path, chunks: writeLeadRecord(report, options)};
+    const {leads, listEntry} = report;
+    const directoryName = getDirectoryName(listEntry?.attendee ?? leads[0], formatter);
+    const [title, writeRecord] = listEntry
+      ? [labels.listEntry.title, writeAttendeeRecord]
+      : [labels.recordTitle, writeLeadRecord];
+    yield {path: `${directoryName}/${title}.pdf`, chunks: writeRecord(report, options)};
   }
-  const files = reports.flatMap(report => listLeadFiles(report.leads[0], formatter));
+  const files = reports.flatMap(({leads}) => leads).flatMap(lead => listLeadFiles(lead, formatter));
   yield* readFileEntries(files, labels, options);
 }
 
@@ -84,7 +89,7 @@ export function writeEventArchive(report, options) {
   return writeZip(readEventEntries(report, options));
 }
 
-/** Writes one directory per report, with the record of its only lead and that lead's files. */
+/** Writes one directory per report, with the record of its list entry, or its lead and files. */
 export function writeContactArchive(reports, options) {
   return writeZip(readContactEntries(reports, options));
 }

@@ -131,6 +131,13 @@ export const de = {
   forwardedTo: 'Weitergeleitet an',
 
   recordTitle: 'Gespeicherte personenbezogene Daten',
+  listEntry: {
+    title: 'Eintrag auf der Besucherliste',
+    receivedAt: 'Importiert am',
+    customerNumber: 'Kundennummer',
+    accountOwner: 'Betreut von',
+    meeting: 'Termin',
+  },
   contact: 'Kontaktdaten',
   record: 'Datensatz',
   businessCard: 'Visitenkarte',

@@ -130,6 +130,13 @@ export const en = {
   forwardedTo: 'Forwarded to',
 
   recordTitle: 'Stored personal data',
+  listEntry: {
+    title: 'Visitor list entry',
+    receivedAt: 'Imported on',
+    customerNumber: 'Customer number',
+    accountOwner: 'Account owner',
+    meeting: 'Meeting',
+  },
   contact: 'Contact details',
   record: 'Record',
   businessCard: 'Business card',

@@ -7,7 +7,6 @@ import {
   readAnswers,
 } from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
-import {writeBanner} from './graphics.js';
 import {
   formatAuthor,
   writeAnswers,
@@ -18,7 +17,7 @@ import {
   writeRows,
   writeSignatures,
 } from './leadSections.js';
-import {PageWriter} from './PageWriter.js';
+import {startRecord} from './startRecord.js';
 import {writeImages} from './writeImages.js';
 
 const IMAGE_LAYOUT = {columnCount: 2, maxHeight: 220, quality: 82};
@@ -107,21 +106,14 @@ function listWithdrawalRows(lead, formatter) {
 
 /** Writes everything that is held on the report's only lead, for a GDPR access request. */
 export async function* writeLeadRecord(report, {readMedia}) {
-  const {team, event, language} = report;
   const [lead] = report.leads;
   const formatter = createFormatter(report);
   const {labels} = formatter;
   const name = formatter.getLeadName(lead);
-  const createdOn = labels.createdOn(formatter.formatTime(report.createdAt), event.timeZone);
-  const title = `${labels.recordTitle}: ${name}`;
-  const footerText = `${createdOn} · ${team.name}`;
-  const writer = new PageWriter({title, footerText, team, language, labels});
-  const banner = {label: labels.recordTitle, title: name, subtitle: team.name, logoId: team.logoId};
   const contactRows = formatter.listFieldRows(lead, PERSON_FIELDS);
   const cards = lead.cardImageId ? [getPrimaryCardPhoto(lead)] : [];
 
-  await writeBanner(writer, banner, readMedia);
-  writer.continuationTitle = name;
+  const writer = await startRecord({report, formatter, name}, readMedia);
   yield* writeRows(writer, labels.contact, contactRows);
   yield* writeRows(writer, labels.record, listRecordRows(lead, report, formatter));
   yield* writeFollowUp(writer, lead, formatter);

@@ -65,11 +65,11 @@ export async function completeChangedLeads({teamId, teamKey}, workspace) {
   }
 }
 
-/** Returns `{eventId, receivedAt, attendee}` for the entries of `address` in all of the team's lists. */
-export async function findAttendeesByAddress(teamId, address) {
+/** Returns `{eventId, receivedAt, attendee}` for the matches of `where` in all of the team's lists. */
+export async function findTeamAttendees(teamId, where) {
   const teamKey = await getTeamKey(teamId);
   const rows = await Attendee.findAll({
-    where: {teamId, addressHash: createAttendeeHasher(teamKey).hashAddress(address)},
+    where: {...where, teamId},
     order: [['receivedAt', 'DESC'], 'id'],
     limit: MAX_SEARCH_RESULT_COUNT,
     raw: true,
@@ -79,4 +79,9 @@ export async function findAttendeesByAddress(teamId, address) {
     receivedAt: row.receivedAt,
     attendee: decryptAttendee(teamKey, row),
   }));
+}
+
+export async function findAttendeesByAddress(teamId, address) {
+  const {hashAddress} = createAttendeeHasher(await getTeamKey(teamId));
+  return findTeamAttendees(teamId, {addressHash: hashAddress(address)});
 }

@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {createAttendeeIndex, findAttendeeByBadge, listAttendeesByContact} from '@fairjot/domain';
-import {Attendee, AttendeeList, Lead} from '../../models/index.js';
+import {Op} from 'sequelize';
+import {Attendee, AttendeeErasure, AttendeeList, Lead} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
+import {deleteExportsOfErasedAttendees} from '../exports/exportRemoval.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {getTeamKey} from '../teamKeys.js';
 import {readAttendeePages} from './attendeePages.js';
@@ -17,22 +19,46 @@ export async function updateListRevision(eventId, transaction) {
   }
 }
 
+async function recordErasure({teamId, eventId, attendeeIds, receivedUntil}, transaction) {
+  const previous = await AttendeeErasure.findByPk(eventId, {raw: true, transaction});
+  const times = [previous?.receivedUntil, receivedUntil]
+    .filter(Boolean)
+    .map(time => new Date(time));
+  await AttendeeErasure.upsert(
+    {
+      teamId,
+      eventId,
+      attendeeIds: [...new Set([...(previous?.attendeeIds ?? []), ...attendeeIds])],
+      receivedUntil: times.length > 0 ? new Date(Math.max(...times)) : null,
+    },
+    {transaction},
+  );
+}
+
 /**
- * Erases the team's attendees that match the Sequelize condition `where`, and returns their
- * number. Devices drop them with their next sync. Without a match, nothing is written.
+ * Erases the attendees with `attendeeIds`, and those received up to `receivedUntil`, from the list
+ * of `eventId` or else from all of the team's lists. Without a match, nothing is written.
  */
-export async function eraseAttendees(teamId, where) {
-  const query = {where: {...where, teamId}};
-  if (!(await Attendee.findOne({...query, attributes: ['id']}))) {
-    return 0;
+export async function eraseAttendees(teamId, {eventId, attendeeIds = [], receivedUntil}) {
+  const conditions = {
+    id: attendeeIds,
+    ...(receivedUntil && {receivedAt: {[Op.lte]: receivedUntil}}),
+  };
+  const where = {teamId, ...(eventId && {eventId}), [Op.or]: conditions};
+  if (!(await Attendee.findOne({where, attributes: ['id']}))) {
+    return;
   }
-  return changeTeam(teamId, async ({transaction}) => {
-    const groups = await Attendee.count({...query, group: ['eventId'], transaction});
-    const erasedCount = await Attendee.destroy({...query, transaction});
-    for (const {eventId} of groups) {
-      await updateListRevision(eventId, transaction);
+  await changeTeam(teamId, async ({transaction}) => {
+    const groups = await Attendee.count({where, group: ['eventId'], transaction});
+    await Attendee.destroy({where, transaction});
+    for (const group of groups) {
+      await recordErasure(
+        {teamId, eventId: group.eventId, attendeeIds, receivedUntil},
+        transaction,
+      );
+      await updateListRevision(group.eventId, transaction);
     }
-    return erasedCount;
+    await deleteExportsOfErasedAttendees(teamId, transaction);
   });
 }
 
@@ -60,5 +86,5 @@ export async function eraseAttendeeOfLead(teamId, leadId) {
       ...listBadgeCodes(lead).flatMap(code => findAttendeeByBadge(attendeeIndex, code) ?? []),
     );
   }
-  await eraseAttendees(teamId, {eventId: lead.eventId, id: attendees.map(({id}) => id)});
+  await eraseAttendees(teamId, {eventId: lead.eventId, attendeeIds: attendees.map(({id}) => id)});
 }

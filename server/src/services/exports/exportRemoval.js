@@ -3,7 +3,7 @@
 import {Op} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {config} from '../../config/index.js';
-import {Export} from '../../models/index.js';
+import {Attendee, Export} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 import {deleteExportFilesModifiedBefore} from './exportFiles.js';
 import {EXPORT_LIFETIME_MS} from './exportRequests.js';
@@ -27,6 +27,21 @@ export function deleteExport({id}) {
 export function deleteExportsOfLeads({teamId, tombstones, transaction}) {
   const leadIds = tombstones.map(tombstone => tombstone.id);
   return deleteExports({teamId, leadIds: {[Op.overlap]: leadIds}}, transaction);
+}
+
+/** Called inside the transaction that has erased attendees. */
+export async function deleteExportsOfErasedAttendees(teamId, transaction) {
+  const rows = await Export.findAll({
+    attributes: ['id', 'attendeeIds'],
+    where: {teamId, format: 'contactArchive'},
+    transaction,
+  });
+  for (const {id, attendeeIds} of rows) {
+    const storedCount = await Attendee.count({where: {teamId, id: attendeeIds}, transaction});
+    if (storedCount < attendeeIds.length) {
+      await deleteExports({id}, transaction);
+    }
+  }
 }
 
 /** Ends the download URLs and mailed links of a member who stops being an admin. */

@@ -4,6 +4,7 @@ import {sequelize} from '../../config/database.js';
 import {createNotFoundError, HttpError} from '../../errors/HttpError.js';
 import {EXPORT_FORMATS} from '../../exports/formats.js';
 import {Export, Team} from '../../models/index.js';
+import {findTeamAttendees} from '../attendees/attendeeLookup.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {findLead} from '../leads/leadReader.js';
 import {countAttempt, limiters} from '../rateLimits.js';
@@ -93,15 +94,21 @@ export async function requestLeadRecord(member, leadId, language) {
   return createExport(member, event, {label}, {format: 'leadRecord', leadIds: [leadId], language});
 }
 
-export async function requestContactArchive(member, leadIds, language) {
+export async function requestContactArchive(member, {leadIds, attendeeIds = [], language}) {
   const {teamId} = member;
   const eventIds = [];
   for (const leadId of leadIds) {
     eventIds.push((await getExportableLead(teamId, leadId)).eventId);
   }
-  const event = await getTeamEvent(teamId, eventIds[0]);
-  const attributes = {format: 'contactArchive', leadIds, leadCount: leadIds.length, language};
-  return createExport(member, event, {label: `contact ${leadIds[0].slice(0, 8)}`}, attributes);
+  const matches = await findTeamAttendees(teamId, {id: attendeeIds});
+  const missingId = attendeeIds.find(id => !matches.some(({attendee}) => attendee.id === id));
+  if (missingId) {
+    throw new HttpError(409, 'ATTENDEE_ERASED', `Attendee ${missingId} is on no visitor list`);
+  }
+  const event = await getTeamEvent(teamId, eventIds[0] ?? matches[0].eventId);
+  const label = `contact ${(leadIds[0] ?? attendeeIds[0]).slice(0, 8)}`;
+  const attributes = {leadIds, attendeeIds, leadCount: leadIds.length, language};
+  return createExport(member, event, {label}, {format: 'contactArchive', ...attributes});
 }
 
 /** An expired export is not found, whether or not it has been purged yet. */

@@ -4,6 +4,7 @@ import {sequelize} from '../../config/database.js';
 import {MAX_LEAD_BYTES} from '../../exports/exportLimits.js';
 import {ExportRefusal} from '../../exports/ExportRefusal.js';
 import {Event, Export, Lead} from '../../models/index.js';
+import {findTeamAttendees} from '../attendees/attendeeLookup.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {decryptLead} from '../leads/leadDocuments.js';
 import {findLead, readEventLeads} from '../leads/leadReader.js';
@@ -123,9 +124,9 @@ function readLeadUnderLock(teamId, leadId) {
   });
 }
 
-/** Returns one report for each of the export's leads, which can belong to different events. */
+/** Returns one report for each of the export's leads and attendees, from any events. */
 export async function loadContactReports(exportRow) {
-  const {teamId, leadIds} = exportRow;
+  const {teamId, leadIds, attendeeIds} = exportRow;
   const records = [];
   const countLead = createSizeCounter(exportRow);
   for (const leadId of leadIds) {
@@ -134,10 +135,16 @@ export async function loadContactReports(exportRow) {
     records.push(record);
   }
   const remainingRecords = records.filter(({lead}) => !lead.erased);
+  for (const {eventId, ...listEntry} of await findTeamAttendees(teamId, {id: attendeeIds})) {
+    remainingRecords.push({event: await getTeamEvent(teamId, eventId), listEntry});
+  }
   assertHasLeads(exportRow, remainingRecords);
   const {snapshot} = await readTeamSnapshot(
     {teamId},
     records.map(({event}) => event.id),
   );
-  return remainingRecords.map(({event, lead}) => createReport(exportRow, snapshot, event, [lead]));
+  return remainingRecords.map(({event, lead, listEntry}) => ({
+    ...createReport(exportRow, snapshot, event, lead ? [lead] : []),
+    listEntry,
+  }));
 }

@@ -1,4 +1,5 @@
 import {Event, MailOptOut, Member, Target} from '../../models/index.js';
+import {eraseAttendees} from '../attendees/attendeeRemoval.js';
 import {changeTeam} from '../changeTeam.js';
 import {insertQuestions} from '../guides.js';
 import {assertQuotaAvailable} from '../teamQuotas.js';
@@ -36,4 +37,9 @@ export async function recoverOptOuts(teamId, restoreId, optOuts) {
   await changeTeam(teamId, ({transaction}) =>
     MailOptOut.bulkCreate(rows, {ignoreDuplicates: true, transaction}),
   );
+}
+
+export async function recoverAttendeeErasure(teamId, restoreId, attendeeErasure) {
+  await getLostHistoryId(teamId, restoreId);
+  await eraseAttendees(teamId, attendeeErasure);
 }

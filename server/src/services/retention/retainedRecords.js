@@ -50,5 +50,5 @@ async function eraseLeads(teamId, getCutoffTime) {
 /** Erases the leads and attendees received up to `getCutoffTime(transaction)`. */
 export async function eraseRecords(teamId, getCutoffTime) {
   await eraseLeads(teamId, getCutoffTime);
-  await eraseAttendees(teamId, matchRange(teamId, {until: await getCutoffTime()}));
+  await eraseAttendees(teamId, {receivedUntil: await getCutoffTime()});
 }

@@ -23,5 +23,9 @@ export default {
     const event = buildEventInput({id: randomUUID(), archived: false});
     return prepareRequest(team, '/recovery/events', {event, questions: [], targets: []});
   },
+  recoverAttendeeErasure: ({team, event}) =>
+    prepareRequest(team, '/recovery/attendee-erasures', {
+      attendeeErasure: {eventId: event.id, attendeeIds: [], receivedUntil: null},
+    }),
   recoverOptOuts: ({team}) => prepareRequest(team, '/recovery/opt-outs', {optOuts: []}),
 };

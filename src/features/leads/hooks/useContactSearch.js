@@ -54,7 +54,7 @@ export function useContactSearch(initialEmail) {
     let {attendees} = result;
     try {
       for (const match of attendees.filter(({attendee}) => selectedIds.includes(attendee.id))) {
-        await eraseAttendee(session, match);
+        await eraseAttendee({session, platform}, match);
         erasedIds.push(match.attendee.id);
       }
       for (const leadId of selectedLeadIds) {
