@@ -2,6 +2,9 @@
 /** @typedef {import('../../api/schema').components['schemas']['ExportRequest']} ExportRequest */
 /** @typedef {import('../../api/schema').components['schemas']['CrmPreview']} CrmPreview */
 
+// The server reads every lead of the event, and a CRM export cannot start without the result.
+const CRM_PREVIEW_TIMEOUT_MS = 120_000;
+
 /**
  * @param {ExportRequest} request
  * @returns {Promise<Export>}
@@ -31,7 +34,7 @@ export function deleteExport(api, exportId) {
 
 /** @returns {Promise<CrmPreview>} */
 export async function fetchCrmPreview(api, request) {
-  return (await api.post('/crm-preview', request)).data;
+  return (await api.post('/crm-preview', request, {timeout: CRM_PREVIEW_TIMEOUT_MS})).data;
 }
 
 export function confirmCrmExport(api, exportId) {

@@ -1,8 +1,14 @@
 import {setImmediate} from 'node:timers/promises';
-import {createDuplicateIndex, findDuplicate, matchesExportFilter} from '@fairjot/domain';
+import {
+  createDuplicateIndex,
+  findDuplicate,
+  getDuplicateKeys,
+  matchesExportFilter,
+} from '@fairjot/domain';
 import {createFormatter} from '../../exports/createFormatter.js';
 import {createCrmColumns} from '../../exports/crm/createCrmColumns.js';
 import {isTooLong} from '../../exports/crm/fitText.js';
+import {splitIntoBatches} from '../../exports/splitIntoBatches.js';
 import {createReport} from '../exports/loadReport.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {readEventLeads} from '../leads/leadReader.js';
@@ -20,6 +26,16 @@ const HOLD_REASONS = ['unreviewed', 'incomplete'];
 const NOTICES = [...HOLD_REASONS, 'duplicate', 'tooLong', 'optedOut'];
 const MAX_LISTED_EXPORT_COUNT = 20;
 
+/** Like `items.map`, but lets the API process answer other requests in between. */
+async function mapInBatches(items, mapItem) {
+  const results = [];
+  for (const indexes of splitIntoBatches(items.length)) {
+    results.push(...indexes.map(index => mapItem(items[index])));
+    await setImmediate();
+  }
+  return results;
+}
+
 /** Returns `inspectLead(lead)`, whose result is small enough to keep for each lead of an event. */
 function createInspector(report, preset, exportedEntries) {
   const columns = createCrmColumns(report, createFormatter(report));
@@ -31,7 +47,16 @@ function createInspector(report, preset, exportedEntries) {
     const exportedEntry = exportedEntries.get(id);
     const holdReason = getHoldReason(lead, preset);
     return {
-      contact: {id, email, firstName, lastName, company, badgeCode, distinctLeadIds},
+      contact: {
+        id,
+        email,
+        firstName,
+        lastName,
+        company,
+        badgeCode,
+        distinctLeadIds,
+        duplicateKeys: getDuplicateKeys(lead),
+      },
       matchesFilter: matchesExportFilter(lead, report, report.criteria),
       state: getExportState(entry, exportedEntry),
       hasLaterOptOut: entry.isOptedOut && exportedEntry?.isOptedOut === false,
@@ -41,11 +66,20 @@ function createInspector(report, preset, exportedEntries) {
   };
 }
 
-function summarizeItems(items, duplicateIndex) {
+function addDuplicateWarnings(items) {
+  const contacts = items.map(item => item.contact);
+  const duplicateIndex = createDuplicateIndex(contacts, contact => contact.duplicateKeys);
+  return mapInBatches(items, item =>
+    findDuplicate(duplicateIndex, item.contact)
+      ? {...item, warnings: [...item.warnings, 'duplicate']}
+      : item,
+  );
+}
+
+function summarizeItems(items) {
   const leadIdsByNotice = Object.fromEntries(NOTICES.map(notice => [notice, []]));
   for (const {contact, holdReason, warnings} of items) {
-    const duplicateNotices = findDuplicate(duplicateIndex, contact) ? ['duplicate'] : [];
-    const notices = holdReason ? [holdReason] : [...duplicateNotices, ...warnings];
+    const notices = holdReason ? [holdReason] : warnings;
     notices.forEach(notice => leadIdsByNotice[notice].push(contact.id));
   }
   return {
@@ -64,16 +98,12 @@ export async function previewCrmExport(teamId, {eventId, repeatedExportId, ...op
     getCrmPreset(snapshot.team),
     await readExportedEntries(eventId),
   );
-  const items = [];
+  const inspectedItems = [];
   for await (const leads of readEventLeads(teamId, eventId)) {
-    for (const lead of leads) {
-      items.push(inspectLead(lead));
-      // This runs in the API process, whose other requests must not wait for a whole page.
-      await setImmediate();
-    }
+    inspectedItems.push(...(await mapInBatches(leads, inspectLead)));
   }
-  const duplicateIndex = createDuplicateIndex(items.map(item => item.contact));
-  const summarize = isIncluded => summarizeItems(items.filter(isIncluded), duplicateIndex);
+  const items = await addDuplicateWarnings(inspectedItems);
+  const summarize = isIncluded => summarizeItems(items.filter(isIncluded));
 
   const scopes = {};
   for (const [scope, states] of Object.entries(STATES_BY_SCOPE)) {

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {useToast} from '../../../design-system';
 import {useMemberName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
-import {useSession} from '../../../sync';
+import {selectMemberId, useSession} from '../../../sync';
 import {cancelCrmExport, confirmCrmExport} from '../api';
 import DeliveryQuestion from './DeliveryQuestion';
 
@@ -16,6 +17,7 @@ export default function PendingExportActions({pendingExport, onAnswered}) {
   const {formatDateTime} = useFormatters();
   const getErrorMessage = useErrorMessage();
   const getMemberName = useMemberName();
+  const isOwn = useSelector(selectMemberId) === memberId;
   const [isSending, setIsSending] = useState(false);
 
   async function sendAnswer(sendRequest) {
@@ -31,7 +33,7 @@ export default function PendingExportActions({pendingExport, onAnswered}) {
 
   return (
     <DeliveryQuestion
-      message={t('crm.pendingQuestion', {
+      message={t(isOwn ? 'crm.pendingQuestion.own' : 'crm.pendingQuestion.colleague', {
         name: getMemberName(memberId),
         time: formatDateTime(downloadedAt),
         count: leadCount,

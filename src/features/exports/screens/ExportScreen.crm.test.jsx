@@ -169,8 +169,16 @@ describe('a pending export', () => {
 
   test('replaces the export button with a question', async () => {
     await renderExportScreen({previewResponse});
-    await screen.findByText(/A file with 3 leads was downloaded/);
+    await screen.findByText(/^Your file with 3 leads/);
     expect(screen.queryByRole('button', {name: 'Export 3 leads'})).not.toBeOnTheScreen();
+  });
+
+  test('names the colleague who downloaded it', async () => {
+    const colleague = {...CURRENT_MEMBER, id: 'colleague', displayName: 'Sam Probe'};
+    const data = {...PREVIEW, pendingExport: {...pendingExport, memberId: colleague.id}};
+    const snapshot = buildCrmSnapshot({members: [CURRENT_MEMBER, colleague]});
+    await renderExportScreen({previewResponse: {data}, snapshot});
+    expect(await screen.findByText(/that Sam Probe downloaded/)).toBeOnTheScreen();
   });
 
   test.each([
