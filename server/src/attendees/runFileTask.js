@@ -12,6 +12,8 @@ const V8_OPTIONS = [
   // Leaves the other cores to the API.
   '--single-threaded-gc',
 ];
+// With these, glibc returns a workbook's 16 KB inflation buffers to the system once they are freed.
+const ALLOCATOR_VARIABLES = {MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '16000'};
 const TIMEOUT_MS = 240_000;
 
 /**
@@ -29,6 +31,7 @@ export async function runFileTask({moduleUrl, exportName}, content, options) {
     [moduleUrl.href, exportName, JSON.stringify(options)],
     {
       execArgv: V8_OPTIONS,
+      env: {...process.env, ...ALLOCATOR_VARIABLES},
       stdio: ['pipe', 'inherit', 'pipe', 'ipc'],
       timeout: TIMEOUT_MS,
     },
