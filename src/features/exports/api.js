@@ -19,8 +19,8 @@ export async function createLeadExport(api, leadId, language) {
 }
 
 /** @returns {Promise<Export>} */
-export async function createContactExport(api, leadIds, language) {
-  return (await api.post('/contact-exports', {leadIds, language})).data;
+export async function createContactExport(api, {leadIds, attendeeIds}, language) {
+  return (await api.post('/contact-exports', {leadIds, attendeeIds, language})).data;
 }
 
 /** @returns {Promise<Export>} */

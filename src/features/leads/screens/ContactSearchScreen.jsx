@@ -98,7 +98,7 @@ export default function ContactSearchScreen({route}) {
       />
       <Button
         label={t('contactSearch.export')}
-        isDisabled={selectedLeadIds.length === 0}
+        isDisabled={count === 0}
         onPress={() => setSheetName('export')}
         style={styles.button}
       />
@@ -127,6 +127,7 @@ export default function ContactSearchScreen({route}) {
       {result && <SearchResult search={search} />}
       <ContactExportSheet
         leadIds={selectedLeadIds}
+        attendeeIds={selectedIds.filter(id => !selectedLeadIds.includes(id))}
         isOpen={sheetName === 'export'}
         onClose={closeSheet}
       />

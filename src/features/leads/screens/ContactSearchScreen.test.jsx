@@ -136,6 +136,17 @@ describe('a person on a visitor list', () => {
     expect(screen.getByText(/Note: Wants a demo/)).toBeOnTheScreen();
   });
 
+  test('can be exported', async () => {
+    const {http} = await renderSearch(mockServer([], [match]));
+    http.respondTo('POST', '/contact-exports', {status: 409, data: {}});
+    await pressControl('Jana Berg', 'checkbox');
+    await pressControl('Export');
+
+    await pressControl('Create ZIP file');
+
+    expect(http.requests.at(-1).body).toMatchObject({leadIds: [], attendeeIds: [attendee.id]});
+  });
+
   test('can be erased', async () => {
     const {http} = await renderSearch(mockServer([], [match]));
     http.respondTo('DELETE', `/events/${lead.eventId}/attendees/${attendee.id}`, {
