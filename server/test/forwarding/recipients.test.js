@@ -121,12 +121,17 @@ describe('renaming a recipient', () => {
 });
 
 describe('after a backup restore', () => {
-  let url;
+  let url, etag;
 
   beforeEach(async () => {
     url = await inviteRecipient();
     await requestPublicUrl(url, 'post').expect(200);
+    ({etag} = (await requestAs(admin).get('/team')).headers);
     await markRestored(team, [admin]);
+  });
+
+  test("a device's cached team snapshot is outdated", async () => {
+    await requestAs(admin).get('/team').set('If-None-Match', etag).expect(200);
   });
 
   test('an earlier invitation link confirms nothing', async () => {

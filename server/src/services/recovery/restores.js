@@ -3,6 +3,7 @@ import {createBaseline, EMPTY_BASELINE} from '@fairjot/domain';
 import {sequelize} from '../../config/database.js';
 import {HttpError} from '../../errors/HttpError.js';
 import {ApiToken, Event, Member, RetentionNotice, Session, Team} from '../../models/index.js';
+import {changeTeam} from '../changeTeam.js';
 import {changeFeedEpoch} from '../feed/feedSequence.js';
 import {pauseRecipients} from '../forwarding/recipients.js';
 import {decryptLead} from '../leads/leadDocuments.js';
@@ -25,7 +26,7 @@ async function recordBaselines({id: teamId, restoreId}) {
 /** Starts a new history of the team. It must precede every write to the restored leads. */
 export async function markTeamRestored(team) {
   await recordBaselines(team);
-  await sequelize.transaction(async transaction => {
+  await changeTeam(team.id, async ({transaction}) => {
     await Team.update({restoreId: randomUUID()}, {where: {id: team.id}, transaction});
     // Devices hold cursors beyond the restored sequence numbers. A new epoch forces a full pull.
     await Event.update(
