@@ -1,6 +1,8 @@
 import {runQuery} from '../stack/database.mjs';
 import {seedDemoTeam} from './seedDemoTeam.mjs';
 import {seedForwarding} from './seedForwarding.mjs';
+import {seedPreviousEvent} from './seedPreviousEvent.mjs';
+import {seedStandWork} from './seedStandWork.mjs';
 
 /** Seeds the demo team unless the database has a team. Returns whether it did. */
 export async function seedEmptyDatabase({apiUrl, databaseUrl}) {
@@ -9,7 +11,12 @@ export async function seedEmptyDatabase({apiUrl, databaseUrl}) {
     return false;
   }
   try {
-    await seedForwarding(await seedDemoTeam(apiUrl), databaseUrl);
+    const demoTeam = await seedDemoTeam(apiUrl);
+    // SQL stands in for the codes that the members would enter.
+    await runQuery(databaseUrl, 'UPDATE members SET is_email_confirmed = true');
+    await seedPreviousEvent(demoTeam);
+    await seedStandWork(demoTeam);
+    await seedForwarding(demoTeam, databaseUrl);
     return true;
   } catch (error) {
     // Without this, the next start would take an interrupted seed for a complete one.
