@@ -1,5 +1,5 @@
 // The `[label, text]` rows that the mail and the PDF of a forwarded lead share.
-import {calculateScore, CHOICE_FIELDS, getTitledName} from '@fairjot/domain';
+import {calculateScore, CHOICE_FIELDS, getTitledName, isRated} from '@fairjot/domain';
 import {joinNonEmpty} from './createFormatter.js';
 
 export function listContactRows(lead, {labels, listFieldRows}) {
@@ -25,7 +25,11 @@ export function listCaptureRows(lead, {criteria}, formatter) {
   return [
     [labels.warnings, formatter.listWarnings(lead).join('\n')],
     [labels.owner, formatter.getMemberName(lead.ownerId)],
+    [labels.coCapturers, formatter.getCoCapturerNames(lead)],
     [labels.capturedAt, formatter.formatTime(lead.createdAt)],
-    [labels.score, lead.ratings.length > 0 && `${calculateScore(lead.ratings, criteria)}/100`],
+    [
+      labels.score,
+      isRated(lead.ratings, criteria) && `${calculateScore(lead.ratings, criteria)}/100`,
+    ],
   ].filter(([, text]) => text);
 }

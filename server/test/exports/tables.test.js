@@ -283,6 +283,11 @@ describe('CSV', () => {
     expect(file.toString()).toMatch(/^\ufeff"Vorname";"Nachname";/);
   });
 
+  test('keeps the German column names of the first release', async () => {
+    const file = await runWriter(writeCsv, [buildLead()], {language: 'de'});
+    expect(file.toString()).toMatch(/;"Veranstaltung";.*;"Score";/);
+  });
+
   test('reads back Köln from a German file with semicolons', async () => {
     const file = await runWriter(writeCsv, [buildLead({city: 'Köln'})], {language: 'de'});
     expect(parseCsv(file, ';')[0].Ort).toBe('Köln');

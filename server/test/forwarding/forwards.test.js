@@ -91,6 +91,22 @@ describe('a forward', () => {
     expect(message.html).toContain('Müller &lt;Bau&gt;');
   });
 
+  test('names everyone who captured the lead', async () => {
+    await pushMerge(admin, lead, await saveLead(admin, event, FIELDS));
+
+    const {message} = await forwardLead(member, lead, recipient);
+
+    expect(message.text).toContain(`Also captured by: ${admin.displayName}`);
+  });
+
+  test('states no score when only a removed criterion is rated', async () => {
+    await applyOperation('rating.set', {criterionId: randomUUID(), criterionName: 'Fit', stars: 5});
+
+    const {message} = await forwardLead(member, lead, recipient);
+
+    expect(message.text).not.toContain('/100');
+  });
+
   test('attaches the vCard', async () => {
     const {message} = await forwardLead(member, lead, recipient);
 

@@ -70,6 +70,8 @@ export const en = {
   updatedAt: 'Last changed',
   deletedAt: 'Deleted',
   score: 'Score',
+  eventColumn: 'Event',
+  scoreColumn: 'Score',
   ratings: 'Rating',
   answers: 'Answers',
   notes: 'Notes',

@@ -29,7 +29,7 @@ import {writeSummary, writeTitle} from './writeSummary.js';
 const CARD_BOX = {width: 190, height: 124};
 const IMAGE_LAYOUT = {columnCount: 3, maxHeight: 130};
 const HEADER_PADDING = 12;
-const SCORE_BADGE = {width: 62, height: 20};
+const SCORE_BADGE = {width: 84, height: 20};
 // A lead starts on a page only when this much of its details fits below its header.
 const MIN_DETAILS_HEIGHT = 200;
 const FIRST_LEAD_HEIGHT = 400;

@@ -85,11 +85,13 @@ export function createColumns(report, formatter) {
     ...CONTACT_FIELDS.map(field =>
       createColumn(labels.fields[field], lead => lead[field], CONTACT_COLUMN_OPTIONS[field]),
     ),
-    createColumn(labels.event, () => report.event.name, {width: 24}),
+    createColumn(labels.eventColumn, () => report.event.name, {width: 24}),
     createColumn(labels.owner, lead => formatter.getMemberName(lead.ownerId), {width: 20}),
     createTimeColumn(labels.capturedAt, lead => [lead.createdAt]),
     createColumn(labels.fields.favorite, lead => formatter.formatValue(lead.favorite), {width: 12}),
-    createColumn(labels.score, lead => calculateScore(lead.ratings, report.criteria), {width: 10}),
+    createColumn(labels.scoreColumn, lead => calculateScore(lead.ratings, report.criteria), {
+      width: 10,
+    }),
     ...createConversationColumns(report, formatter),
     createColumn(labels.fields.nextStep, lead => lead.nextStep, {width: 30}),
     createColumn(labels.fields.assigneeId, formatter.getAssigneeName),
