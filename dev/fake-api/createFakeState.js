@@ -58,6 +58,7 @@ function createSnapshot() {
       memberFiguresAudience: 'everyone',
       retentionDays: null,
       crmSettings: null,
+      unconfirmedMailLimit: null,
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

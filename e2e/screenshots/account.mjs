@@ -166,6 +166,8 @@ test('email confirmation from a waiting mail', async ({openDevice, team, saveScr
     const mail = {mailId, templateId, templateName, toEmail, subject, body: 'Hello'};
     await api.applyOperation(lead, 'mail.send', {...mail, materialIds: []});
   }
+  await page.getByText(t('mail:trial.waiting')).waitFor();
+  await saveScreenshot(page, 'leads-mail-waiting');
   await getRow(page, 'Köhler').first().click();
   await getButton(page, t('mail:history.confirmEmail')).waitFor();
   await page

@@ -197,6 +197,7 @@ components:
           retentionDays,
           crmSettings,
           inviteCode,
+          unconfirmedMailLimit,
           isStorageFull,
           mediaMissingAt,
           createdAt,
@@ -218,6 +219,10 @@ components:
         retentionDays: {$ref: './retention.yaml#/components/schemas/RetentionDays'}
         crmSettings: {$ref: './crm.yaml#/components/schemas/CrmSettings'}
         inviteCode: {type: string, nullable: true, description: Null unless the caller is an admin.}
+        unconfirmedMailLimit:
+          description: Mails in total until an admin's address is confirmed. Null for an exempt team.
+          type: integer
+          nullable: true
         isStorageFull: {type: boolean, description: Devices hold their uploads while it is true.}
         mediaMissingAt:
           description: When the server last found a file missing. See GET /media/missing.

@@ -56,6 +56,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
       retentionDays: null,
       crmSettings: null,
       disabledStages: [],
+      unconfirmedMailLimit: null,
       isStorageFull: false,
       mediaMissingAt: null,
     },

@@ -1,6 +1,7 @@
 import {addDays, canSeeTarget} from '@fairjot/domain';
 import {Transaction} from 'sequelize';
 import {sequelize} from '../config/database.js';
+import {config} from '../config/index.js';
 import {
   AttendeeErasure,
   AttendeeList,
@@ -145,8 +146,8 @@ async function readEventConfiguration(events, eventIds, transaction) {
 export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
   return sequelize.transaction({isolationLevel}, async transaction => {
-    const {revision, ...team} = await Team.findByPk(teamId, {
-      attributes: ['revision', ...TEAM_ATTRIBUTES],
+    const {revision, dailyMailLimit, ...team} = await Team.findByPk(teamId, {
+      attributes: ['revision', 'dailyMailLimit', ...TEAM_ATTRIBUTES],
       raw: true,
       rejectOnEmpty: true,
       transaction,
@@ -158,13 +159,14 @@ export function readTeamSnapshot({id: memberId, teamId}, eventIds = []) {
     // The request may just have changed the member's own role.
     const isAdmin = teamRows.members.some(({id, role}) => id === memberId && role === 'admin');
     const inviteCode = isAdmin ? team.inviteCode : null;
+    const unconfirmedMailLimit = dailyMailLimit === null ? config.unconfirmedMailLimit : null;
     const members = teamRows.members.map(member =>
       member.active ? member : {...member, email: null, phone: ''},
     );
     return {
       snapshot: {
         revision,
-        team: {...team, inviteCode},
+        team: {...team, inviteCode, unconfirmedMailLimit},
         ...teamRows,
         members,
         ...eventRows,

@@ -106,6 +106,17 @@ describe('a team without a confirmed admin', () => {
     expect(await getMail()).toMatchObject({status: 'queued', error: 'CONFIRMATION_REQUIRED'});
   });
 
+  test.each([
+    [null, 25],
+    [5000, null],
+  ])('with the own limit %s, is told the limit %s', async (dailyMailLimit, expectedLimit) => {
+    await team.update({dailyMailLimit});
+
+    const {body} = await requestAs(admin).get('/team').expect(200);
+
+    expect(body.team.unconfirmedMailLimit).toBe(expectedLimit);
+  });
+
   test('gets no further mails on the next day', async () => {
     await setMailCount(25);
     await attemptMail();

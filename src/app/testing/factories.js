@@ -61,6 +61,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       memberFiguresAudience: 'everyone',
       retentionDays: null,
       crmSettings: null,
+      unconfirmedMailLimit: null,
       isStorageFull: false,
       mediaMissingAt: null,
       createdAt: CREATED_AT,

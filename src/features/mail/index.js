@@ -6,4 +6,5 @@ export {default as MailNotices} from './components/MailNotices';
 export {default as OptOutWarningSheet} from './components/OptOutWarningSheet';
 export {default as OwnMailFailureBanner} from './components/OwnMailFailureBanner';
 export {default as SendMaterialButton} from './components/SendMaterialButton';
+export {default as TrialMailBanner} from './components/TrialMailBanner';
 export {useMisaddressedMailPrompt} from './hooks/useMisaddressedMailPrompt';

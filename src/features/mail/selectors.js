@@ -1,4 +1,4 @@
-import {findUnresolvedMailFailure, getEmailKey} from '@fairjot/domain';
+import {findUnresolvedMailFailure, getEmailKey, listMails} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectCurrentLeads, selectEventLeads, selectMemberId, selectOutboxItems} from '../../sync';
 
@@ -25,4 +25,12 @@ export function selectMailOutboxItem(state, op, mailId) {
 export const selectLeadsWithOwnMailFailure = createSelector(
   [selectCurrentLeads, selectMemberId],
   (leads, memberId) => leads.filter(lead => findUnresolvedMailFailure(lead)?.sentBy === memberId),
+);
+
+const isAwaitingConfirmation = ({status, error}) =>
+  status === 'queued' && error === 'CONFIRMATION_REQUIRED';
+
+/** Tells whether a mail of the current event waits until an admin confirms their address. */
+export const selectHasMailAwaitingConfirmation = createSelector([selectCurrentLeads], leads =>
+  leads.some(lead => listMails(lead).some(isAwaitingConfirmation)),
 );

@@ -22,6 +22,11 @@ export const selectActiveMembers = createSelector([selectMembers], members =>
   members.filter(member => member.active),
 );
 
+export const selectHasConfirmedAdmin = state =>
+  selectActiveMembers(state).some(
+    ({role, isEmailConfirmed}) => role === 'admin' && isEmailConfirmed,
+  );
+
 /** Returns null for a deleted account, which the app shows as "former member". */
 function selectMemberById(state, memberId) {
   return selectMembers(state).find(member => member.id === memberId) ?? null;

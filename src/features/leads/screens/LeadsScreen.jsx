@@ -7,7 +7,7 @@ import {Row, Screen, spacing} from '../../../design-system';
 import {useCurrentTime, useRefresh} from '../../../hooks';
 import {selectAreLeadsLoading, selectCurrentEvent} from '../../../sync';
 import {AttendeeListCard} from '../../attendees';
-import {OwnMailFailureBanner} from '../../mail';
+import {OwnMailFailureBanner, TrialMailBanner} from '../../mail';
 import {SyncBanner} from '../../syncStatus';
 import DraftNotice from '../components/DraftNotice';
 import LeadFilterBar from '../components/LeadFilterBar';
@@ -34,6 +34,7 @@ const Notices = memo(function Notices() {
       <SyncBanner />
       <EventNotice />
       <DraftNotice />
+      <TrialMailBanner />
       {/* It would announce the failure of an older lead as new once that lead is loaded. */}
       {!isLoading && <OwnMailFailureBanner />}
     </>

@@ -7,13 +7,8 @@ import {Banner} from '../../../design-system';
 import {CalendarClock, MailWarning} from '../../../design-system/icons';
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {selectActiveMembers, selectTeam} from '../../../sync';
+import {selectHasConfirmedAdmin, selectTeam} from '../../../sync';
 import {useRetentionTexts} from '../useRetentionTexts';
-
-const selectHasConfirmedAdmin = state =>
-  selectActiveMembers(state).some(
-    ({role, isEmailConfirmed}) => role === 'admin' && isEmailConfirmed,
-  );
 
 /** Says what happens next with the period that the form shows. */
 export default function RetentionBanner({control, status}) {

@@ -40,6 +40,7 @@ import {
   selectTeam,
   selectTemplates,
 } from '../../../sync';
+import {TrialMailBanner} from '../../mail';
 import {useRetentionTexts} from '../../retention';
 
 export default function TeamAdminScreen({navigation}) {
@@ -76,6 +77,7 @@ export default function TeamAdminScreen({navigation}) {
 
   return (
     <Screen header={header}>
+      <TrialMailBanner isShownInAdvance />
       <SectionHeader title={t('admin.groups.event')} />
       <ListGroup>
         {renderRow('admin.events', CalendarDays, ROUTES.EVENT_PICKER, events.length)}
