@@ -45,7 +45,7 @@ test('opt-out, failed and misaddressed mails', async ({
   const device = await openDevice(team.admin);
   const {page, t} = device;
   const {openLead, getButton, getText} = createConversationScreens(device);
-  await getText('mail:failure.failed.badge').waitFor();
+  await getText('mail:failure.failed.badge').first().waitFor();
   await saveScreenshot(page, 'mail-marks-list');
 
   await openLead();

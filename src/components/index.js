@@ -2,6 +2,7 @@ export {default as CameraAction} from './CameraAction';
 export {default as CardThumbnail} from './CardThumbnail';
 export {default as CharacterCounter} from './CharacterCounter';
 export {default as ChoiceField} from './ChoiceField';
+export {default as CountTile} from './CountTile';
 export {default as EventNotice} from './EventNotice';
 export {default as GroupedRowSurface} from './GroupedRowSurface';
 export {default as LoadingScreen} from './LoadingScreen';

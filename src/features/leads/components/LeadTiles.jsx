@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Card, MAX_COMPACT_FONT_SCALE, Row, spacing, Text, useTheme} from '../../../design-system';
+import {CountTile} from '../../../components';
+import {Row} from '../../../design-system';
 import {useFocusedSelector} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {selectAreLeadsLoading} from '../../../sync';
+import {selectAreLeadsLoading, selectAttendeeList} from '../../../sync';
+import {ExpectedTile} from '../../attendees';
 import {getToday, selectDueFollowUpCount} from '../../followUps';
 import {NO_FILTERS} from '../listQuery';
 import {selectTileCounts, TILE_FILTERS} from '../listSelectors';
@@ -23,45 +24,29 @@ export function findSelectedTile(filters) {
 
 function Tile({name, count, isSelected, onPress}) {
   const {t} = useTranslation('leads');
-  const {colors} = useTheme();
   const {formatNumber} = useFormatters();
-  const figure = useSelector(selectAreLeadsLoading) ? '…' : formatNumber(count);
-  const label = t(`tiles.${name}`);
   const toggleProps = name in TILE_FILTERS && {role: 'checkbox', 'aria-checked': isSelected};
-  const selectedStyle = {
-    backgroundColor: colors.primaryTintSubtle,
-    borderColor: colors.primaryText,
-  };
-
   return (
-    <Card
-      isPadded={false}
-      aria-label={`${label}: ${figure}`}
-      haptic="selection"
+    <CountTile
+      figure={useSelector(selectAreLeadsLoading) ? '…' : formatNumber(count)}
+      label={t(`tiles.${name}`)}
+      figureColor={name === 'mailFailed' ? 'danger' : 'textPrimary'}
+      isSelected={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && selectedStyle]}
-      {...toggleProps}>
-      <Text
-        variant="heading"
-        color={name === 'mailFailed' ? 'danger' : 'textPrimary'}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {figure}
-      </Text>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {label}
-      </Text>
-    </Card>
+      {...toggleProps}
+    />
   );
 }
 
-/** Counts the open work. A tile is hidden at zero, unless its filter is applied. */
-function LeadTiles({eventId, selectedName, onFiltersChange}) {
+/** Counts the open work and the expected visitors. A tile is hidden at zero, unless it filters. */
+function LeadTiles({event, selectedName, onFiltersChange}) {
   const navigation = useNavigation();
   const today = getToday();
   const counts = {
-    ...useFocusedSelector(state => selectTileCounts(state, eventId)),
+    ...useFocusedSelector(state => selectTileCounts(state, event.id)),
     followUpsDue: useFocusedSelector(state => selectDueFollowUpCount(state, today)),
   };
+  const attendeeList = useSelector(state => selectAttendeeList(state, event.id));
   const visibleNames = TILE_NAMES.filter(name => counts[name] > 0 || name === selectedName);
 
   function pressTile(name) {
@@ -73,7 +58,7 @@ function LeadTiles({eventId, selectedName, onFiltersChange}) {
   }
 
   return (
-    visibleNames.length > 0 && (
+    (visibleNames.length > 0 || attendeeList) && (
       <Row gap="sm" align="stretch" isWrapping>
         {visibleNames.map(name => (
           <Tile
@@ -84,13 +69,10 @@ function LeadTiles({eventId, selectedName, onFiltersChange}) {
             onPress={() => pressTile(name)}
           />
         ))}
+        {attendeeList && <ExpectedTile event={event} list={attendeeList} />}
       </Row>
     )
   );
 }
 
 export default memo(LeadTiles);
-
-const styles = StyleSheet.create({
-  tile: {flexGrow: 1, paddingLeft: 10, paddingRight: spacing.xs, paddingVertical: 6},
-});

@@ -6,7 +6,7 @@ import {EventNotice} from '../../../components';
 import {Row, Screen, spacing} from '../../../design-system';
 import {useCurrentTime, useRefresh} from '../../../hooks';
 import {selectAreLeadsLoading, selectCurrentEvent} from '../../../sync';
-import {AttendeeListCard} from '../../attendees';
+import {AttendeeSearchButton} from '../../attendees';
 import {OwnMailFailureBanner, TrialMailBanner} from '../../mail';
 import {SyncBanner} from '../../syncStatus';
 import DraftNotice from '../components/DraftNotice';
@@ -87,17 +87,17 @@ function EventLeads({event, navigation, route}) {
       onSortOrderChange={changeSortOrder}
     />
   );
-  const tiles = (
-    <LeadTiles eventId={event.id} selectedName={selectedTile} onFiltersChange={resetList} />
-  );
+  const tiles = <LeadTiles event={event} selectedName={selectedTile} onFiltersChange={resetList} />;
 
   if (leadCount === 0) {
     return (
       <Screen header={header} refreshControl={refreshControl}>
         <Notices />
         {/* Follow-ups from earlier events can be due before this one has a lead. */}
-        {tiles}
-        <AttendeeListCard event={event} />
+        <Row>
+          <View style={styles.fill}>{tiles}</View>
+          <AttendeeSearchButton />
+        </Row>
         <LeadsPlaceholder eventId={event.id} isRetrying={isRefreshing} onRetry={refreshLeads} />
       </Screen>
     );
@@ -124,13 +124,13 @@ function EventLeads({event, navigation, route}) {
             <View style={styles.overview}>
               <Notices />
               <Row>
-                <View style={styles.search}>
+                <View style={styles.fill}>
                   <LeadSearchBar leadCount={leadCount} query={query} onChange={setQuery} />
                 </View>
+                {!selectionProps && <AttendeeSearchButton />}
                 {!selectionProps && <SelectButton onPress={selection.startSelection} />}
               </Row>
               {tiles}
-              <AttendeeListCard event={event} />
             </View>
             <LeadFilterBar eventId={event.id} filters={filters} onChange={setFilters} />
           </View>
@@ -158,6 +158,6 @@ export default function LeadsScreen(props) {
 
 const styles = StyleSheet.create({
   controls: {gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
-  search: {flex: 1},
+  fill: {flex: 1},
   overview: {gap: spacing.sm},
 });
