@@ -82,6 +82,7 @@ test("a mail holds the personal sentence and the sender's profile", async ({
   const screens = createMailScreens(device);
   await screens.openComposer('Jana Köhler');
 
+  await screens.getRow(device.t('mail:compose.personalization')).click();
   await screens.getInput('mail:compose.personalSentence').fill('Enjoy Hanover!');
   await device.page.getByRole('switch', {name: 'Attach my card'}).click();
   await screens.getButton('common:send').click();

@@ -29,6 +29,7 @@ test('salutation and personal sentence', async ({team, openDevice, saveScreensho
   await saveScreenshot(page, 'salutation-form');
   await screens.getButton('common:close').click();
   await screens.getButton('mail:compose.title').click();
+  await screens.getText('mail:compose.personalization').click();
   await screens.getInput('mail:compose.personalSentence').fill('Viel Erfolg mit der neuen Linie!');
   await page.getByRole('switch').click();
   await saveScreenshot(page, 'salutation-send');

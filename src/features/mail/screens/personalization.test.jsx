@@ -30,6 +30,13 @@ function renderComposer(lead, {templates = [english, german], mailId, platform} 
   });
 }
 
+const expandPersonalization = () => pressControl(/^Personal touch/);
+
+async function typeSentence(text) {
+  await expandPersonalization();
+  await fillFields({[SENTENCE_LABEL]: text});
+}
+
 async function sendAndGetPayload({getState}) {
   await pressControl('Send');
   return selectOutboxItems(getState()).at(-1).operation.payload;
@@ -128,6 +135,7 @@ test("previews the fixed labels in the template's language", async () => {
 test('greets with the salutation that the member chooses', async () => {
   await renderComposer(buildVisitor({language: 'de', academicTitle: 'Dr.', lastName: 'Köhler'}));
 
+  await expandPersonalization();
   await pressControl('Ms.', 'tab');
 
   expect(screen.getByText('Sehr geehrte Frau Dr. Köhler,')).toBeOnTheScreen();
@@ -136,7 +144,7 @@ test('greets with the salutation that the member chooses', async () => {
 test('sends the personal sentence', async () => {
   const composer = await renderComposer(buildVisitor());
 
-  await fillFields({[SENTENCE_LABEL]: 'Enjoy Hanover!'});
+  await typeSentence('Enjoy Hanover!');
 
   expect((await sendAndGetPayload(composer)).body).toMatch(/,\n\nEnjoy Hanover!$/);
 });
@@ -144,7 +152,7 @@ test('sends the personal sentence', async () => {
 test('keeps an unsent personal sentence across a restart', async () => {
   const lead = buildVisitor();
   const {platform} = await renderComposer(lead);
-  await fillFields({[SENTENCE_LABEL]: 'Enjoy Hanover!'});
+  await typeSentence('Enjoy Hanover!');
   screen.unmount();
 
   await renderComposer(lead, {platform});
@@ -154,7 +162,7 @@ test('keeps an unsent personal sentence across a restart', async () => {
 
 test('deletes the draft of a sent personal sentence', async () => {
   const {session} = await renderComposer(buildVisitor());
-  await fillFields({[SENTENCE_LABEL]: 'Enjoy Hanover!'});
+  await typeSentence('Enjoy Hanover!');
 
   await pressControl('Send');
 
@@ -164,7 +172,7 @@ test('deletes the draft of a sent personal sentence', async () => {
 test('does not send a personal sentence that is too long', async () => {
   await renderComposer(buildVisitor());
 
-  await fillFields({[SENTENCE_LABEL]: 'x'.repeat(LIMITS.personalSentenceLength + 1)});
+  await typeSentence('x'.repeat(LIMITS.personalSentenceLength + 1));
 
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
@@ -172,6 +180,7 @@ test('does not send a personal sentence that is too long', async () => {
 test("attaches the sender's card", async () => {
   const composer = await renderComposer(buildVisitor());
 
+  await expandPersonalization();
   await pressControl('Attach my card', 'switch');
 
   expect((await sendAndGetPayload(composer)).hasSenderCard).toBe(true);
