@@ -34,7 +34,8 @@ export function useLeadSaving({lead, isNew, form, draft, refusedEdit}) {
       } else if (changes.length > 0) {
         await session.saveChanges(changes);
       }
-      await draft.deleteDraft();
+      // The next screen does not wait for this second write.
+      draft.deleteDraft();
       return true;
     } catch (saveError) {
       setError(saveError);
