@@ -26,7 +26,7 @@ export const EMPTY_ATTENDEE = Object.freeze(
 export const ATTENDEE_LIMITS = Object.freeze({
   rowCount: 60_000,
   columnCount: 250,
-  fileBytes: 30 * 1024 * 1024,
+  fileBytes: 24 * 1024 * 1024,
   noteLength: 1000,
   pageSize: 1000,
 });

@@ -119,7 +119,7 @@ test('names the row of an unclosed quotation mark', async () => {
 test('refuses an oversized file without uploading it', async () => {
   const {http} = await openPreview({sizeBytes: ATTENDEE_LIMITS.fileBytes + 1});
 
-  expect(await screen.findByText(/larger than 30 MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/larger than 24 MB/)).toBeOnTheScreen();
   expect(http.requests.map(request => request.url)).not.toContain(PREVIEW_URL);
 });
 
