@@ -14,7 +14,10 @@ const SIGN_IN_PATHS = [
   '/auth/password-reset/confirm',
 ];
 
-test.each(listOperations().filter(({access}) => access !== 'public'))(
+// Integrations call the feed with an API token and without a formatVersion.
+const APP_OPERATIONS = listOperations().filter(({access}) => !['public', 'token'].includes(access));
+
+test.each(APP_OPERATIONS)(
   '$route refuses an app of version 1 with status 401',
   async ({method, pathTemplate}) => {
     const {admin} = await createTeam();
