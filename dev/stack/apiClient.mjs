@@ -31,6 +31,19 @@ export function createOperation(op, leadId, payload = {}, overrides = {}) {
   return {id: randomUUID(), op, leadId, version: 0, createdAt, payload, ...overrides};
 }
 
+/** Returns the payload of a `mail.send` operation with a fixed text. */
+export function createMailPayload(template, toEmail, materialIds = []) {
+  return {
+    mailId: randomUUID(),
+    templateId: template.id,
+    templateName: template.name,
+    materialIds,
+    toEmail,
+    subject: template.subject,
+    body: 'Hello',
+  };
+}
+
 /** Arranges data through the public API, as one member on one device. Rejects on any refusal. */
 export function createApiClient({apiUrl, accessToken}) {
   const deviceId = randomUUID();
