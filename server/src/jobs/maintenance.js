@@ -12,7 +12,7 @@ export const concurrency = 2;
 export const taskList = {
   deleteMediaFiles: ({teamId, fileIds}) => deleteMediaFiles(teamId, fileIds),
   deleteTeamFiles: ({teamId}) => deleteTeamFiles(teamId),
-  propagateWithdrawals,
+  propagateWithdrawals: ({teamId}) => propagateWithdrawals(teamId),
   purgeDeletedLeads,
   enforceRetention,
   deleteUnreferencedMedia,

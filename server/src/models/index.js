@@ -17,6 +17,7 @@ export {Member} from './Member.js';
 export {PasswordReset} from './PasswordReset.js';
 export {PendingAssignment} from './PendingAssignment.js';
 export {PendingMail} from './PendingMail.js';
+export {PendingWithdrawal} from './PendingWithdrawal.js';
 export {Question} from './Question.js';
 export {Recipient} from './Recipient.js';
 export {RetentionNotice} from './RetentionNotice.js';

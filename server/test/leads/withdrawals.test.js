@@ -1,13 +1,25 @@
 import {randomUUID} from 'node:crypto';
 import {createConsentSnapshot, createDefaultPurpose, readConsent} from '@fairjot/domain';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
 import {eraseLead} from '../../src/services/leads/leadRemoval.js';
+import {requestPublicUrl} from '../support/api.js';
 import {advanceClock} from '../support/clock.js';
+import {readPdfText} from '../exports/parsers.js';
+import {completeExport, downloadExport, requestExport} from '../support/exports.js';
 import {createEvent, createTeam} from '../support/factories.js';
 import {createPoller, createToken} from '../support/feed.js';
+import {createRecipient, forwardLead} from '../support/forwarding.js';
 import {runQueuedJobs} from '../support/jobs.js';
-import {createOperation, pushOperations, reloadLead, saveLead} from '../support/leads.js';
+import {
+  createMailOperation,
+  createOperation,
+  pushOperations,
+  reloadLead,
+  saveLead,
+} from '../support/leads.js';
+import {findLink, runMailJobs} from '../support/mail.js';
+import {smtpListener} from '../support/smtp.js';
 
 const ADDRESS = 'alex@probe.example';
 const PURPOSES = ['email', 'phone'].map(channel =>
@@ -96,12 +108,20 @@ test('a withdrawal covers a signed lead that gets the address later', async () =
   expect(await readStatuses(unaddressedLead)).toEqual(['withdrawn', 'granted']);
 });
 
-test('a withdrawal covers a deleted lead once it is restored', async () => {
+test('a withdrawal covers a deleted lead', async () => {
   await signConsent(otherLead);
   await applyChange(otherLead, 'lead.delete', {}, {version: 2});
   await withdrawEmailPurpose();
+
+  expect(await readStatuses(otherLead)).toEqual(['withdrawn', 'granted']);
+});
+
+test("a deleted lead's withdrawal covers an earlier signature that arrives later", async () => {
+  const createdAt = new Date().toISOString();
+  await withdrawEmailPurpose();
+  await applyChange(lead, 'lead.delete', {}, {version: 3});
   await runPropagation();
-  await applyChange(otherLead, 'lead.restore', {}, {version: 3});
+  await signConsent(otherLead, {createdAt});
 
   expect(await readStatuses(otherLead)).toEqual(['withdrawn', 'granted']);
 });
@@ -114,14 +134,76 @@ test('a withdrawal is copied even if its own lead is erased at once', async () =
   expect(await readStatuses(otherLead)).toEqual(['withdrawn', 'granted']);
 });
 
-test('the feed repeats the other lead with the withdrawal', async () => {
-  await signConsent(otherLead);
-  const pollFeed = createPoller((await createToken(admin)).secret);
-  await pollFeed();
-  await withdrawEmailPurpose();
-  await runPropagation();
+describe('before the job has run', () => {
+  beforeEach(() => signConsent(otherLead));
 
-  expect(await pollFeed()).toContainEqual(
-    expect.objectContaining({id: otherLead.id, [`purpose:${EMAIL_ID}:status`]: 'withdrawn'}),
-  );
+  test('the feed repeats the other lead with the withdrawal', async () => {
+    const pollFeed = createPoller((await createToken(admin)).secret);
+    await pollFeed();
+    await withdrawEmailPurpose();
+
+    expect(await pollFeed()).toContainEqual(
+      expect.objectContaining({id: otherLead.id, [`purpose:${EMAIL_ID}:status`]: 'withdrawn'}),
+    );
+  });
+
+  test('an export of the other event shows the withdrawal', async () => {
+    await withdrawEmailPurpose();
+
+    const exportState = await completeExport(admin, requestExport(admin, otherEvent));
+
+    expect(String((await downloadExport(exportState)).body)).toContain('"Withdrawn"');
+  });
+
+  test('a forward of the other lead shows the withdrawal', async () => {
+    await withdrawEmailPurpose();
+
+    const {message} = await forwardLead(admin, otherLead, await createRecipient(team));
+
+    expect(message.text).toContain('Email: Withdrawn');
+  });
+
+  test("an earlier forward's PDF shows the withdrawal", async () => {
+    const {message} = await forwardLead(admin, otherLead, await createRecipient(team));
+    await withdrawEmailPurpose();
+
+    const {body} = await requestPublicUrl(findLink(message, 'leads')).responseType('blob');
+
+    expect(readPdfText(body)).toMatch(/Email\s+Withdrawn/);
+  });
+});
+
+describe('with a pending double opt-in at the other lead, before the job has run', () => {
+  async function mailOtherLead() {
+    await pushOperations(admin, [createMailOperation(otherLead.id, {toEmail: ADDRESS})]);
+    await runMailJobs();
+    return findLink(smtpListener.messages.at(-1), 'opt-in');
+  }
+
+  beforeEach(async () => {
+    await team.update({isDoubleOptIn: true});
+    await signConsent(otherLead);
+  });
+
+  test('a mail asks for no confirmation', async () => {
+    await withdrawEmailPurpose();
+
+    expect(await mailOtherLead()).toBeUndefined();
+  });
+
+  test("an earlier mail's link no longer works", async () => {
+    const url = await mailOtherLead();
+    await withdrawEmailPurpose();
+
+    await requestPublicUrl(url).expect(410);
+  });
+
+  test("an earlier mail's link records no confirmation", async () => {
+    const url = await mailOtherLead();
+    await withdrawEmailPurpose();
+
+    await requestPublicUrl(url, 'post');
+
+    expect((await reloadLead(admin, otherLead)).sentMails[0].confirmedAt).toBeUndefined();
+  });
 });

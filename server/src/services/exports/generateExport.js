@@ -4,6 +4,7 @@ import {ExportRefusal} from '../../exports/ExportRefusal.js';
 import {WRITERS_BY_FORMAT} from '../../exports/writers.js';
 import {Export} from '../../models/index.js';
 import {loadCrmReport} from '../crm/loadCrmReport.js';
+import {propagateWithdrawals} from '../leads/propagateWithdrawals.js';
 import {readMedia} from '../media/mediaReader.js';
 import {deleteExportFile, writeExportFile} from './exportFiles.js';
 import {sendExportLink} from './exportLinks.js';
@@ -53,6 +54,7 @@ function startHeartbeat(exportId) {
 
 async function writeExport(exportRow, onProgress, signal) {
   await deleteExportsOverQuota(exportRow.teamId);
+  await propagateWithdrawals(exportRow.teamId);
   const loadInput = LOADERS_BY_FORMAT[exportRow.format] ?? loadReport;
   const chunks = WRITERS_BY_FORMAT[exportRow.format](await loadInput(exportRow), {
     onProgress,

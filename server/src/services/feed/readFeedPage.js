@@ -1,4 +1,5 @@
 import {HttpError} from '../../errors/HttpError.js';
+import {propagateWithdrawals} from '../leads/propagateWithdrawals.js';
 import {createFeedItems} from './feedItems.js';
 import {advanceFeed, readNumberedLeads} from './feedSequence.js';
 import {loadFeedContext} from './loadFeedContext.js';
@@ -19,6 +20,7 @@ function getStartNumber(cursor, feed) {
 
 /** Returns the current state of each lead that has changed since `cursor`. */
 export async function readFeedPage(teamId, cursor) {
+  await propagateWithdrawals(teamId);
   const feed = await advanceFeed(teamId);
   const page = await readNumberedLeads(teamId, getStartNumber(cursor, feed));
   return {

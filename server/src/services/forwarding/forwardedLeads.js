@@ -6,6 +6,7 @@ import {isSocialProfile} from '../../recognition/fields/hosts.js';
 import {createReport} from '../exports/loadReport.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {findSurvivor} from '../leads/findSurvivor.js';
+import {propagateWithdrawals} from '../leads/propagateWithdrawals.js';
 import {readMedia} from '../media/mediaReader.js';
 import {readTeamSnapshot} from '../teamSnapshot.js';
 import {isForwardPermitted} from './recipients.js';
@@ -25,6 +26,7 @@ export async function loadForwardReport(teamId, lead, language) {
 
 /** Resolves to the link's lead, or to null once the link, the lead or the recipient has ended. */
 export async function findLinkLead({team, claims}) {
+  await propagateWithdrawals(team.id);
   const lead = claims && (await findSurvivor(team.id, claims.leadId));
   if (!lead || lead.erased || lead.deleted) {
     return null;

@@ -1,5 +1,5 @@
 // `lead_addresses` holds the HMAC of each lead's current address, so that a lookup decrypts only
-// the matches. A deleted, erased or merged-away lead has no row.
+// the matches. An erased or merged-away lead has no row.
 import {QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {hashAddress} from '../mail/optOuts.js';
@@ -8,7 +8,7 @@ import {decryptLead} from './leadDocuments.js';
 
 const MAX_EVENT_COUNT = 10;
 
-const getIndexedAddress = lead => (lead && !lead.erased && !lead.deleted ? lead.email : '');
+const getIndexedAddress = lead => (lead && !lead.erased ? lead.email : '');
 
 /** `changes` is a list of `{before, after}` whose lead rows are already written. */
 export async function updateAddressIndex({teamId, changes, transaction}) {
@@ -47,7 +47,7 @@ export async function findEncounters(teamId, {address, eventId}) {
     `SELECT DISTINCT ON (events.start_date, events.id)
             leads.id, schema_version AS "schemaVersion", document
      FROM lead_addresses JOIN leads ON leads.id = lead_id JOIN events ON events.id = event_id
-     WHERE address_hash = $1 AND leads.team_id = $2 AND event_id <> $3
+     WHERE address_hash = $1 AND leads.team_id = $2 AND event_id <> $3 AND deleted_at IS NULL
      ORDER BY events.start_date DESC, events.id, leads.id
      LIMIT ${MAX_EVENT_COUNT}`,
     {bind: [await hashAddress(teamId, address), teamId, eventId], type: QueryTypes.SELECT},

@@ -10,7 +10,7 @@ function summarizeLead({id, eventId, firstName, lastName, company, email, create
 
 /**
  * Returns the leads of all events that have or had `address`, soft-deleted ones too, newest first.
- * `lead_addresses` omits earlier addresses and deleted leads, so this reads every lead of the team.
+ * `lead_addresses` omits earlier addresses, so this reads every lead of the team.
  */
 export async function findLeadsByAddress(teamId, address) {
   const teamKey = await getTeamKey(teamId);

@@ -1,13 +1,10 @@
 import {shareWithdrawals} from '@fairjot/domain';
-import {Team} from '../../models/index.js';
+import {PendingWithdrawal, Team} from '../../models/index.js';
 import {listLeadIdsOfAddress} from './encounters.js';
 import {writeLeads} from './leadWriter.js';
 
-/**
- * Copies `withdrawals`, and those of the address's leads, to each of these leads. That is a lead
- * write, so devices, exports and the feed follow.
- */
-export async function propagateWithdrawals({teamId, addressHash, withdrawals}) {
+/** Copies `withdrawals`, and those of the address's leads, to each of these leads. */
+async function copyWithdrawals({teamId, addressHash, withdrawals}) {
   const leadIds = await listLeadIdsOfAddress(teamId, addressHash);
   const hasSource = withdrawals.length > 0 || leadIds.length > 1;
   if (leadIds.length === 0 || !hasSource) {
@@ -18,4 +15,16 @@ export async function propagateWithdrawals({teamId, addressHash, withdrawals}) {
     const leads = workspace.listLeads().filter(lead => !lead.erased);
     shareWithdrawals(leads, withdrawals, consentPurposes).forEach(lead => workspace.setLead(lead));
   });
+}
+
+/**
+ * Applies the team's pending withdrawals. A job does that for the devices. An export, the feed and
+ * a mail call it before they read leads, so that their consent status does not depend on that job.
+ * Concurrent calls are safe, since a repeated copy changes nothing.
+ */
+export async function propagateWithdrawals(teamId) {
+  for (const pendingWithdrawal of await PendingWithdrawal.findAll({where: {teamId}})) {
+    await copyWithdrawals(pendingWithdrawal);
+    await pendingWithdrawal.destroy();
+  }
 }

@@ -1,4 +1,5 @@
 import {listAttachments} from '@fairjot/domain';
+import {PendingWithdrawal} from '../../models/index.js';
 import {enqueueJob} from '../jobQueue.js';
 import {hashAddress} from '../mail/optOuts.js';
 
@@ -11,25 +12,25 @@ function getConsentKey(lead) {
     return null;
   }
   const records = [...listAttachments(lead, 'signature'), ...lead.consentWithdrawals];
-  return records.length > 0
-    ? [lead.email, lead.deleted, ...records.map(({id}) => id)].join()
-    : null;
+  return records.length > 0 ? [lead.email, ...records.map(({id}) => id)].join() : null;
 }
 
 /**
- * A job does the copying, since a write cannot lock the events of the address's other leads in
- * order. It carries the withdrawals, because their lead can be deleted or erased before it runs.
+ * The copying follows later, since a write cannot lock the events of the address's other leads in
+ * order. A row holds the withdrawals, because their lead can be erased before then.
  */
 export async function enqueueWithdrawalPropagation({teamId, changes, transaction}) {
+  const rows = [];
   for (const {before, after} of changes) {
     const consentKey = getConsentKey(after);
     if (consentKey && consentKey !== getConsentKey(before)) {
       const addressHash = await hashAddress(teamId, after.email, {transaction});
-      await enqueueJob(
-        'propagateWithdrawals',
-        {teamId, addressHash, withdrawals: after.consentWithdrawals},
-        {priority: PROPAGATION_PRIORITY, transaction},
-      );
+      rows.push({teamId, addressHash, withdrawals: after.consentWithdrawals});
     }
+  }
+  if (rows.length > 0) {
+    await PendingWithdrawal.bulkCreate(rows, {transaction});
+    const options = {priority: PROPAGATION_PRIORITY, transaction};
+    await enqueueJob('propagateWithdrawals', {teamId}, options);
   }
 }

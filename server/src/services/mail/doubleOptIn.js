@@ -1,6 +1,7 @@
 import {confirmOptIn, findOptInSignatureId, listAttachments, readOptIn} from '@fairjot/domain';
 import {findSurvivor} from '../leads/findSurvivor.js';
 import {updateLead} from '../leads/leadWriter.js';
+import {propagateWithdrawals} from '../leads/propagateWithdrawals.js';
 import {hashAddress, loadOptOutLookup} from './optOuts.js';
 
 const VOID_OPT_IN = {status: 'void', purposeTexts: []};
@@ -21,6 +22,7 @@ async function isLinkAddress(teamId, lead, {mailId, addressHash}, transaction) {
 
 /** Resolves to `readOptIn`'s result. `claims` are those of the link, or null once it has expired. */
 export async function loadOptIn(teamId, claims) {
+  await propagateWithdrawals(teamId);
   const lead = claims && (await findSurvivor(teamId, claims.leadId));
   return lead && !lead.erased && (await isLinkAddress(teamId, lead, claims))
     ? readOptIn(lead, claims.mailId, await loadOptOutLookup(teamId))
@@ -28,6 +30,7 @@ export async function loadOptIn(teamId, claims) {
 }
 
 export async function recordOptIn(teamId, claims) {
+  await propagateWithdrawals(teamId);
   await updateLead(teamId, claims.leadId, async (lead, {transaction, timestamp}) =>
     (await isLinkAddress(teamId, lead, claims, transaction))
       ? confirmOptIn(lead, claims.mailId, await loadOptOutLookup(teamId, transaction), timestamp)

@@ -5,6 +5,7 @@ import {logger} from '../../config/logger.js';
 import {Material} from '../../models/index.js';
 import {composeForward} from '../forwarding/composeForward.js';
 import {isForwardPermitted} from '../forwarding/recipients.js';
+import {propagateWithdrawals} from '../leads/propagateWithdrawals.js';
 import {composeMessage} from './composeMessage.js';
 import {deliverMessage, TEMPORARY_FAILURE} from './deliverMessage.js';
 import {chooseOptInSignatureId} from './doubleOptIn.js';
@@ -37,6 +38,7 @@ async function getRefusalCode({teamId, lead, mail, materials}, transaction) {
 /** Resolves to `{lead, mail, materials}`, or to null when this job must not send the mail. */
 async function claimMail(ids) {
   const {teamId} = ids;
+  await propagateWithdrawals(teamId);
   let claim;
   const changedMail = await updateMail(ids, async (mail, lead, {transaction}) => {
     if (mail.status !== 'queued') {
