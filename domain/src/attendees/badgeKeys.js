@@ -29,6 +29,14 @@ export function listScannedBadgeKeys(badgeCode) {
   return [...new Set([text, ...ids].filter(Boolean).map(getBadgeKey))];
 }
 
+/** Returns the lead's code, then those that a merge left out: they belong to the same person. */
+export function listLeadBadgeCodes({badgeCode, earlierValues}) {
+  const mergedCodes = earlierValues
+    .filter(({field, reason}) => field === 'badgeCode' && reason === 'merge')
+    .map(({value}) => value);
+  return [badgeCode, ...mergedCodes].filter(Boolean);
+}
+
 export function listAttendeeBadgeKeys({badgeCode, secondBadgeCode}) {
   return [...new Set([badgeCode, secondBadgeCode].filter(Boolean).map(getBadgeKey))];
 }

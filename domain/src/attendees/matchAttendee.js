@@ -1,6 +1,6 @@
 import {getEmailKey} from '../contact.js';
 import {foldUmlauts} from '../text.js';
-import {listAttendeeBadgeKeys, listScannedBadgeKeys} from './badgeKeys.js';
+import {listAttendeeBadgeKeys, listLeadBadgeCodes, listScannedBadgeKeys} from './badgeKeys.js';
 
 // A key that so many attendees share identifies nobody, and would make an import quadratic.
 export const MAX_ATTENDEES_PER_KEY = 50;
@@ -64,7 +64,7 @@ export function indexAttendee(attendeeIndex, attendee) {
   }
 }
 
-/** A smaller index that serves only `findAttendeeByBadge`. */
+/** A smaller index that serves only the lookups by badge. */
 export function createBadgeIndex(attendees) {
   const attendeeIndex = new Map();
   attendees.forEach(attendee => indexBadges(attendeeIndex, attendee));
@@ -100,6 +100,11 @@ export function findAttendeeByBadge(attendeeIndex, badgeCode) {
   return getOnlyItem(groups.find(Boolean));
 }
 
+/** Returns the attendee of each listed badge code of `lead`, that of its current code first. */
+export function listBadgeHolders(attendeeIndex, lead) {
+  return listLeadBadgeCodes(lead).flatMap(code => findAttendeeByBadge(attendeeIndex, code) ?? []);
+}
+
 /** Returns the attendees with the contact's address, or else those with its name and company. */
 export function listAttendeesByContact(attendeeIndex, contact) {
   const sameAddress = getGroup(attendeeIndex, `email:${getEmailKey(contact.email ?? '')}`);
@@ -114,7 +119,7 @@ export function listAttendeesByContact(attendeeIndex, contact) {
 /** Returns the attendee who is the lead's contact, or null if there is none or more than one. */
 export function findAttendee(attendeeIndex, lead) {
   return (
-    findAttendeeByBadge(attendeeIndex, lead.badgeCode) ??
+    listBadgeHolders(attendeeIndex, lead)[0] ??
     getOnlyItem(listAttendeesByContact(attendeeIndex, lead))
   );
 }

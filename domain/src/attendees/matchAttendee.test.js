@@ -29,6 +29,14 @@ describe('by badge code', () => {
     expect(findAttendeeId([attendee], {badgeCode: 'K7Q2M9'})).toBe('jana');
   });
 
+  test.each([
+    ['merge', 'jana'],
+    ['conflict', null],
+  ])('matches a code that the lead lost in a %s with %s', (reason, expectedId) => {
+    const fields = {badgeCode: 'Z9', earlierValues: [{field: 'badgeCode', value: 'A1', reason}]};
+    expect(findAttendeeId([{...JANA, badgeCode: 'A1'}], fields)).toBe(expectedId);
+  });
+
   test('does not match a code that two attendees share', () => {
     const attendees = [JANA, {id: 'tom', lastName: 'Berg'}].map(item => ({
       ...item,

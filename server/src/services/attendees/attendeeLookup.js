@@ -3,6 +3,7 @@ import {
   completeLead,
   createAttendeeIndex,
   findAttendee,
+  listLeadBadgeCodes,
   listScannedBadgeKeys,
   MAX_ATTENDEES_PER_KEY,
 } from '@fairjot/domain';
@@ -13,11 +14,12 @@ import {createAttendeeHasher, decryptAttendee} from './attendeeDocuments.js';
 
 const MAX_SEARCH_RESULT_COUNT = 200;
 
-async function loadCandidates(teamKey, {eventId, badgeCode, email}, transaction) {
+async function loadCandidates(teamKey, lead, transaction) {
+  const {eventId, email} = lead;
   const {hashAddress, hashBadgeKey} = createAttendeeHasher(teamKey);
-  const badgeHashes = listScannedBadgeKeys(badgeCode).map(hashBadgeKey);
+  const badgeHashes = listLeadBadgeCodes(lead).flatMap(listScannedBadgeKeys).map(hashBadgeKey);
   const conditions = [
-    badgeCode && {[Op.or]: {badgeHash: badgeHashes, secondBadgeHash: badgeHashes}},
+    badgeHashes.length > 0 && {[Op.or]: {badgeHash: badgeHashes, secondBadgeHash: badgeHashes}},
     email && {addressHash: hashAddress(email)},
   ].filter(Boolean);
   const attendeesById = new Map();
@@ -34,10 +36,15 @@ async function loadCandidates(teamKey, {eventId, badgeCode, email}, transaction)
   return [...attendeesById.values()];
 }
 
+/** A deleted lead has no keys, so a restore looks it up again. */
+function listLookupKeys(lead) {
+  const isLive = lead && !lead.erased && !lead.deleted;
+  return isLive ? [...listLeadBadgeCodes(lead), lead.email].filter(Boolean) : [];
+}
+
 function hasNewKey({before, after}) {
-  const isNew = field =>
-    after[field] !== '' && (before?.deleted || after[field] !== before?.[field]);
-  return !after.erased && !after.deleted && ['badgeCode', 'email'].some(isNew);
+  const previousKeys = listLookupKeys(before);
+  return listLookupKeys(after).some(key => !previousKeys.includes(key));
 }
 
 /** Fills, from its event's list, each lead of the workspace that has a new badge code or address. */

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {createAttendeeIndex, findAttendeeByBadge, listAttendeesByContact} from '@fairjot/domain';
+import {createAttendeeIndex, listAttendeesByContact, listBadgeHolders} from '@fairjot/domain';
 import {Op} from 'sequelize';
 import {Attendee, AttendeeErasure, AttendeeList, Lead} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
@@ -62,14 +62,6 @@ export async function eraseAttendees(teamId, {eventId, attendeeIds = [], receive
   });
 }
 
-/** A merge states that the code it left out belongs to this person too. */
-function listBadgeCodes({badgeCode, earlierValues}) {
-  const mergedCodes = earlierValues
-    .filter(({field, reason}) => field === 'badgeCode' && reason === 'merge')
-    .map(({value}) => value);
-  return [badgeCode, ...mergedCodes];
-}
-
 /** Erases the entries of the lead's contact from the list of the lead's event. */
 export async function eraseAttendeeOfLead(teamId, leadId) {
   const row = await Lead.findOne({where: {id: leadId, teamId}, raw: true});
@@ -83,7 +75,7 @@ export async function eraseAttendeeOfLead(teamId, leadId) {
     const attendeeIndex = createAttendeeIndex(page.attendees);
     attendees.push(
       ...listAttendeesByContact(attendeeIndex, lead),
-      ...listBadgeCodes(lead).flatMap(code => findAttendeeByBadge(attendeeIndex, code) ?? []),
+      ...listBadgeHolders(attendeeIndex, lead),
     );
   }
   await eraseAttendees(teamId, {eventId: lead.eventId, attendeeIds: attendees.map(({id}) => id)});
