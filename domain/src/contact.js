@@ -1,6 +1,7 @@
 import {LIMITS} from './limits.js';
 import {
   getPhoneError,
+  hasPhoneExtension,
   normalizePhone,
   normalizePhoneWithExtension,
   splitPhoneExtension,
@@ -128,8 +129,7 @@ const createChoiceFormat = choices => ({
 
 /** Only `phone` stores an extension. */
 function getMobileError(value) {
-  const {phoneExtension} = splitPhoneExtension(value);
-  return phoneExtension ? 'INVALID_PHONE_EXTENSION' : getPhoneError(value);
+  return hasPhoneExtension(value) ? 'INVALID_PHONE_EXTENSION' : getPhoneError(value);
 }
 
 const FIELD_FORMATS = {

@@ -33,6 +33,19 @@ export function joinPhoneExtension({phone, phoneExtension}) {
   return phoneExtension ? `${phone} x${phoneExtension}` : phone;
 }
 
+export const hasPhoneExtension = text => splitPhoneExtension(text).phoneExtension !== '';
+
+/**
+ * Only `phone` stores an extension. A `mobile` that has one fills an empty `phone`, and otherwise
+ * loses the extension, which the caller reports.
+ */
+export function resolveMobileExtension({phone = '', mobile = ''}) {
+  if (!hasPhoneExtension(mobile)) {
+    return {phone, mobile};
+  }
+  return phone ? {phone, mobile: splitPhoneExtension(mobile).phone} : {phone: mobile, mobile: ''};
+}
+
 export function normalizePhoneWithExtension(value) {
   const {phone, phoneExtension} = splitPhoneExtension(normalizeLine(value));
   return joinPhoneExtension({phone: normalizePhone(phone), phoneExtension});

@@ -144,7 +144,7 @@ components:
           description: >-
             Values that are left out (INVALID_EMAIL, INVALID_PHONE, INVALID_URL, INVALID_DATE,
             AMBIGUOUS_DATE, ROUNDED_NUMBER, TOO_LONG) or doubtful (SHORTENED, MISSING_PREFIX,
-            GARBLED_TEXT, SHARED_CODE).
+            INVALID_PHONE_EXTENSION, GARBLED_TEXT, SHARED_CODE).
           type: array
           items: {$ref: '#/components/schemas/RowFinding'}
     RowFinding:

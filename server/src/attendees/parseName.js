@@ -6,6 +6,8 @@ const SALUTATIONS = {
 };
 const ACADEMIC_TITLE = /^(dr|prof|professor|professorin|pd)(\.|$)/i;
 const GENERATION = /^(jr\.?|sr\.?|jun\.|sen\.|ii|iii|iv)$/i;
+// `MÜLLER`, `McDONALD` and `WU`, but no initials such as `JP`.
+const UPPERCASE_WORD = /[\p{Lu}ß]{3}$|^\p{Lu}[AEIOU]$/u;
 
 function getSalutation(token) {
   return Object.keys(SALUTATIONS).find(code => SALUTATIONS[code].test(token));
@@ -30,6 +32,12 @@ export function splitHonorifics(text) {
   };
 }
 
+function isSuffix(text) {
+  return GENERATION.test(text) || (degrees.has(text) && !firstNames.has(text));
+}
+
+const isLowercaseParticle = token => /^\p{Ll}/u.test(token) && nameParticles.has(token);
+
 /** The last name starts at a particle such as `von`, or else is the last word. */
 function splitAtLastName(text) {
   const tokens = text.split(' ');
@@ -47,12 +55,34 @@ function splitAtLastName(text) {
 /** The last name is the first word, with the particles before it. */
 function splitAfterLastName(text) {
   const tokens = text.split(' ');
-  const isNameWord = token => !(/^\p{Ll}/u.test(token) && nameParticles.has(token));
-  const wordCount = tokens.findIndex(isNameWord) + 1 || tokens.length;
+  const wordCount = tokens.findIndex(token => !isLowercaseParticle(token)) + 1 || tokens.length;
   return {
     firstName: tokens.slice(wordCount).join(' '),
     lastName: tokens.slice(0, wordCount).join(' '),
   };
+}
+
+/**
+ * Splits `MÜLLER Hans` or `Elena PRUEBA RIVAS`, where capitals mark the last name. Returns null if
+ * they mark nothing, or only a first name as in `HANS Müller`.
+ */
+function splitAtUppercaseName(text) {
+  const tokens = text.split(' ');
+  const isMarked = token => UPPERCASE_WORD.test(token) && !isSuffix(token);
+  const endIndex = tokens.findLastIndex(isMarked) + 1;
+  let startIndex = tokens.findIndex(isMarked);
+  while (startIndex > 0 && isLowercaseParticle(tokens[startIndex - 1])) {
+    startIndex -= 1;
+  }
+  const isAtEdge = startIndex === 0 || endIndex === tokens.length;
+  if (endIndex === 0 || !isAtEdge) {
+    return null;
+  }
+  const lastName = tokens.slice(startIndex, endIndex).join(' ');
+  const firstName = tokens.toSpliced(startIndex, endIndex - startIndex).join(' ');
+  const isFirstNameMarked =
+    startIndex === 0 && firstNames.has(lastName) && !firstNames.occursIn(firstName);
+  return /\p{Lu}\p{Ll}/u.test(firstName) && !isFirstNameMarked ? {firstName, lastName} : null;
 }
 
 function combineParts(parts, name) {
@@ -76,13 +106,10 @@ export function parseNameParts(firstName, lastName) {
       });
 }
 
-function isSuffix(text) {
-  return GENERATION.test(text) || (degrees.has(text) && !firstNames.has(text));
-}
-
 /**
  * Splits `Dr. Jana von Berg` or `von Berg, Dr. Jana`. Unlike `parsePersonName`, which repairs
- * recognized print, it keeps every word of the name. `isLastNameFirst` is the order without a comma.
+ * recognized print, it keeps every word of the name. `isLastNameFirst` is the order where neither
+ * a comma nor capitals mark the last name.
  */
 export function parseFullName(text, {isLastNameFirst}) {
   const parts = text
@@ -96,5 +123,8 @@ export function parseFullName(text, {isLastNameFirst}) {
     return combineParts(parts, {lastName: firstPart, firstName: otherParts.join(' ')});
   }
   const splitName = isLastNameFirst ? splitAfterLastName : splitAtLastName;
-  return combineParts(parts, splitName(firstPart));
+  const {firstName, lastName} = splitAtUppercaseName(firstPart) ?? splitName(firstPart);
+  // In `Berg Dr. Jana`, the honorific follows the last name.
+  const firstNamePart = splitHonorifics(firstName);
+  return combineParts([...parts, firstNamePart], {firstName: firstNamePart.remainder, lastName});
 }

@@ -6,11 +6,13 @@ import {
   EMPTY_ATTENDEE,
   exceedsLength,
   getNormalizedFieldError,
+  hasPhoneExtension,
   LIMITS,
   normalizeContactField,
   normalizeLine,
   normalizeParagraphs,
   removeDigitGrouping,
+  resolveMobileExtension,
 } from '@fairjot/domain';
 import {parseFullName, parseNameParts, splitHonorifics} from './parseName.js';
 
@@ -19,9 +21,9 @@ const PLACEHOLDER = /^(?:[-–—?.]{1,3}|#?[nN]\/[aA]|#NV|NULL|Info Requested|k
 const TEXT_GUARD = /^="(.*)"$|^'(?=[=+@\d-])/;
 const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const ZERO_FRACTION = /(?<=^[1-9]\d{0,20})[.,]00?$/;
-const CODE_FIELDS = ['badgeCode', 'secondBadgeCode', 'postcode'];
+const IDENTIFIER_FIELDS = ['badgeCode', 'secondBadgeCode', 'postcode'];
 const PHONE_FIELDS = ['phone', 'mobile'];
-const NUMBER_FIELDS = [...CODE_FIELDS, ...PHONE_FIELDS, 'customerNumber'];
+const NUMBER_FIELDS = [...IDENTIFIER_FIELDS, ...PHONE_FIELDS, 'customerNumber'];
 const PLAIN_FIELDS = [
   ...new Set([...CONTACT_FIELDS, ...NUMBER_FIELDS, 'academicTitle', 'accountOwner']),
 ];
@@ -35,7 +37,7 @@ const GERMANY = /^(?:de?|deu|deutschland|germany)$/i;
 
 function removeNumberFormat(field, text) {
   const integerText = text.replace(ZERO_FRACTION, '');
-  return CODE_FIELDS.includes(field) ? removeDigitGrouping(integerText) : integerText;
+  return IDENTIFIER_FIELDS.includes(field) ? removeDigitGrouping(integerText) : integerText;
 }
 
 function readCells(cells, mapping) {
@@ -71,6 +73,13 @@ function readAddress({street, houseNumber, postcode, country}) {
     street: street && houseNumber ? `${street} ${houseNumber}` : street,
     postcode: hasLostZero ? `0${postcode}` : postcode,
   };
+}
+
+function readPhones(texts, addWarning) {
+  if (texts.phone && hasPhoneExtension(texts.mobile)) {
+    addWarning('INVALID_PHONE_EXTENSION', 'mobile');
+  }
+  return resolveMobileExtension(texts);
 }
 
 const getRuleField = field => (field === 'secondBadgeCode' ? 'badgeCode' : field);
@@ -120,7 +129,8 @@ function readMeeting(texts, parseMeeting, addWarning) {
   return meeting;
 }
 
-function hasName({lastName = '', company = ''}) {
+/** A last name without a letter, such as a row number, names nobody. */
+function hasPlausibleName({lastName = '', company = ''}) {
   return /\p{L}/u.test(lastName) || /[\p{L}\d]/u.test(company);
 }
 
@@ -133,10 +143,15 @@ export function parseRow(cells, {mapping, isLastNameFirst, parseMeeting}) {
   if (CANCELLED_STATUS.test(texts.status)) {
     return {skipReason: 'CANCELLED'};
   }
-  // Object spread would double the time per row.
-  Object.assign(texts, readName(texts, isLastNameFirst), readAddress(texts));
   const warnings = [];
   const addWarning = (code, field) => warnings.push({code, field, text: texts[field]});
+  // Object spread would double the time per row.
+  Object.assign(
+    texts,
+    readName(texts, isLastNameFirst),
+    readAddress(texts),
+    readPhones(texts, addWarning),
+  );
   const values = Object.assign(
     readPlainFields(texts, addWarning),
     readMeeting(texts, parseMeeting, addWarning),
@@ -150,5 +165,5 @@ export function parseRow(cells, {mapping, isLastNameFirst, parseMeeting}) {
   for (const field of ATTENDEE_FIELDS.filter(name => values[name])) {
     attendee[field] = values[field];
   }
-  return hasName(attendee) ? {attendee, warnings} : {skipReason: 'NO_NAME'};
+  return hasPlausibleName(attendee) ? {attendee, warnings} : {skipReason: 'NO_NAME'};
 }

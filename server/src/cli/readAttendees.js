@@ -23,6 +23,7 @@ const EXPLANATIONS = {
   ROUNDED_NUMBER: 'left out: rounded to scientific notation; format the column as text',
   TOO_LONG: 'left out: too long',
   SHORTENED: 'shortened',
+  INVALID_PHONE_EXTENSION: 'kept without its extension, which only phone can hold',
   MISSING_PREFIX: 'kept, but may have lost a leading 0 or +',
   GARBLED_TEXT: 'kept, but looks wrongly encoded; save the file as UTF-8',
   SHARED_CODE: 'kept, but another person has the same code',

@@ -1,7 +1,9 @@
 import {
   CONTACT_FIELDS,
   getContactFieldError,
+  hasPhoneExtension,
   normalizeContactField,
+  resolveMobileExtension,
   splitPhoneExtension,
 } from '@fairjot/domain';
 import {removeImplausibleValues} from './qr/removeImplausibleValues.js';
@@ -19,7 +21,8 @@ const NAME_FIELDS = ['firstName', 'lastName'];
 const FIELD_GROUPS = [NAME_FIELDS, ['street', 'postcode', 'city', 'country']];
 
 /** Returns every lead field, normalized, with '' for an absent, invalid or undecodable value. */
-function getValidValues(values) {
+function getValidValues(sourceValues) {
+  const values = {...sourceValues, ...resolveMobileExtension(sourceValues)};
   const getValidValue = (field, value = '') =>
     getContactFieldError(field, value) || value.includes(REPLACEMENT_CHARACTER)
       ? ''
@@ -39,12 +42,11 @@ function getComparisonKey(field, value) {
   return foldText(field === 'website' ? value.replace(/^https?:\/\/(www\.)?/i, '') : value);
 }
 
-const hasExtension = phone => splitPhoneExtension(phone).phoneExtension !== '';
 const getDigits = text => text.replace(/\D/g, '');
 
 function hasDifferentExtensions(...phones) {
   const [first, second] = phones.map(phone => splitPhoneExtension(phone).phoneExtension);
-  return phones.every(hasExtension) && first !== second;
+  return phones.every(hasPhoneExtension) && first !== second;
 }
 
 /** Tells whether two values differ by more than their notation or a doubtful reading. */
@@ -80,6 +82,12 @@ function isReducedName(codeValue, printedValue) {
   return isUpperCase(codeValue) && foldText(printedValue).startsWith(foldText(codeValue));
 }
 
+/** Returns the field that holds a mobile number which a source has with an extension, if any. */
+function findMobileExtensionField(fields, sources) {
+  const hasMobileExtension = sources.some(values => hasPhoneExtension(values?.mobile ?? ''));
+  return hasMobileExtension ? ['mobile', 'phone'].find(field => fields[field]) : undefined;
+}
+
 /**
  * Returns the 12 lead fields, normalized and valid, and `phoneExtension` if there is one. A code's
  * plausible values win, printed text fills the gaps, and a disputed value is uncertain.
@@ -98,7 +106,7 @@ export function combineFields(printed, codeFields) {
       const isPrintRicher =
         isAsciiSpelling(code[field], print[field]) ||
         (NAME_FIELDS.includes(field) && isReducedName(code[field], print[field])) ||
-        (field === 'phone' && hasExtension(print.phone) && !hasExtension(code.phone));
+        (field === 'phone' && hasPhoneExtension(print.phone) && !hasPhoneExtension(code.phone));
       return isPrintRicher && !isPrintUncertain(field) && !disputedFields.includes(field);
     }
     if (NUMBER_FIELDS.includes(field)) {
@@ -111,8 +119,11 @@ export function combineFields(printed, codeFields) {
   const fields = Object.fromEntries(
     CONTACT_FIELDS.map(field => [field, isPrintPreferred(field) ? print[field] : code[field]]),
   );
-  const uncertainFields = CONTACT_FIELDS.filter(field =>
-    code[field] ? disputedFields.includes(field) : fields[field] && isPrintUncertain(field),
+  const extensionField = findMobileExtensionField(fields, [printed.fields, codeFields]);
+  const isUncertain = field =>
+    code[field] ? disputedFields.includes(field) : fields[field] && isPrintUncertain(field);
+  const uncertainFields = CONTACT_FIELDS.filter(
+    field => field === extensionField || isUncertain(field),
   );
   const {phone, phoneExtension} = splitPhoneExtension(fields.phone);
   return {fields: phoneExtension ? {...fields, phone, phoneExtension} : fields, uncertainFields};

@@ -23,6 +23,29 @@ describe('one column for the whole name', () => {
   });
 
   test.each([
+    ['MÜLLER Hans', {firstName: 'Hans', lastName: 'MÜLLER'}],
+    ['FAßBENDER-WEIß Leonie', {firstName: 'Leonie', lastName: 'FAßBENDER-WEIß'}],
+    ['VON DER HEIDE Anna Maria', {firstName: 'Anna Maria', lastName: 'VON DER HEIDE'}],
+    ['von der HEIDE Anna', {firstName: 'Anna', lastName: 'von der HEIDE'}],
+    ['MARTIN Sophie', {firstName: 'Sophie', lastName: 'MARTIN'}],
+    ['WU Fang', {firstName: 'Fang', lastName: 'WU'}],
+    ['MÜLLER Dr. Hans', {academicTitle: 'Dr.', firstName: 'Hans', lastName: 'MÜLLER'}],
+    ['Elena PRUEBA RIVAS', {firstName: 'Elena', lastName: 'PRUEBA RIVAS'}],
+  ])('takes the capitals of "%s" as the last name', async (text, expectedName) => {
+    expect((await readLines('Name', text)).attendees).toEqual([expectedName]);
+  });
+
+  test.each([
+    ['HANS MÜLLER', {firstName: 'HANS', lastName: 'MÜLLER'}],
+    ['HANS M. MÜLLER', {firstName: 'HANS M.', lastName: 'MÜLLER'}],
+    ['HANS Müller', {firstName: 'HANS', lastName: 'Müller'}],
+    ['JP Probe', {firstName: 'JP', lastName: 'Probe'}],
+    ['Sam Lee III', {firstName: 'Sam', lastName: 'Lee III'}],
+  ])('ignores the capitals of "%s"', async (text, expectedName) => {
+    expect((await readLines('Name', text)).attendees).toEqual([expectedName]);
+  });
+
+  test.each([
     ['Berg Jana Marie', {firstName: 'Jana Marie', lastName: 'Berg'}],
     ['von der Heide Anna', {firstName: 'Anna', lastName: 'von der Heide'}],
   ])('named "Name, Vorname" splits "%s" in that order', async (text, expectedName) => {
@@ -43,6 +66,12 @@ describe('columns', () => {
     ['Straße;Hausnr.', 'Hafenweg;2a', {street: 'Hafenweg 2a'}],
     ['ID', '="0042"', {badgeCode: '0042'}],
     ['Telefon', "'+49 431 5550100", {phone: '+49 431 5550100'}],
+    ['Mobil', '202-555-0142 ext. 11', {phone: '202-555-0142 x11'}],
+    [
+      'Telefon;Mobil',
+      '0431 5550100;0171 5550123 x11',
+      {phone: '0431 5550100', mobile: '0171 5550123'},
+    ],
     ['Barcode', '441.234', {badgeCode: '441234'}],
     ['PLZ', '24103.0', {postcode: '24103'}],
     ['Telefon', 'n/a', {}],
@@ -74,6 +103,7 @@ describe('a value that cannot be used', () => {
 
 test.each([
   ['MISSING_PREFIX', 'Mobil', ['1715550123']],
+  ['INVALID_PHONE_EXTENSION', 'Telefon;Mobil', ['0431 5550100;0171 5550123 x11']],
   ['GARBLED_TEXT', 'Nachname', ['MÃ¼ller']],
   ['SHORTENED', 'Notiz', ['x'.repeat(1001)]],
   ['SHARED_CODE', 'Nachname;Barcode', ['Lee;A1', 'Berg;A1']],

@@ -1,5 +1,6 @@
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {combineFields} from '../../src/recognition/combineFields.js';
+import {interpretNumbers} from '../../src/recognition/qr/codeProperties.js';
 import {extractFromText} from './support/textCards.js';
 
 const combineWithPrint = (fields, codeFields, uncertainFields = []) =>
@@ -105,6 +106,29 @@ test.each([';ext=11', ' extension 11', ' - ext 11', ' | ext. 11', ' Durchwahl 11
     });
   },
 );
+
+describe('a mobile number with an extension', () => {
+  const PHONE_FIELDS = {phone: '202-555-0142', phoneExtension: '11', mobile: ''};
+
+  test('on a card fills the empty phone field', () => {
+    expect(extractFromText('^Alex Probe', 'Mobile 202-555-0142 ext. 11')).toMatchObject(
+      PHONE_FIELDS,
+    );
+  });
+
+  test('in a code fills the empty phone field', () => {
+    const codeFields = interpretNumbers([{text: '202-555-0142;ext=11', type: 'CELL'}], 'US');
+
+    expect(combineWithPrint({}, codeFields).fields).toMatchObject(PHONE_FIELDS);
+  });
+
+  test('beside a phone number is kept without the extension, and marked', () => {
+    expect(combineWithPrint({phone: '202-555-0100', mobile: '202-555-0142 x11'})).toMatchObject({
+      fields: {phone: '202-555-0100', mobile: '202-555-0142'},
+      uncertainFields: ['mobile'],
+    });
+  });
+});
 
 test('reads a whole number after "Durchwahl" as the direct line', () => {
   const fields = extractFromText('^Alex Probe', 'Tel. 0351 555012 | Durchwahl 0351 555013');

@@ -65,6 +65,8 @@ function isMobile({kind, label, text, line}, region) {
   return (kind === 'mobile' && !isLabelWeak) || isMobileNumber(text, region);
 }
 
+const formatNumber = number => number && number.text + number.extension;
+
 /** Picks the phone and the mobile number from `numbers`, which are in reading order. */
 export function choosePhoneNumbers(numbers, region) {
   const voiceNumbers = numbers
@@ -91,5 +93,5 @@ export function choosePhoneNumbers(numbers, region) {
     phone?.kind === 'phoneAndMobile'
       ? voiceNumbers.findLast(({line}) => line === phone.line)
       : undefined;
-  return {phone: phone && phone.text + phone.extension, mobile: (mobile ?? sharedMobile)?.text};
+  return {phone: formatNumber(phone), mobile: formatNumber(mobile ?? sharedMobile)};
 }
