@@ -54,16 +54,13 @@ export function getDefaultSourceFields(survivor, source) {
 }
 
 /**
- * Returns `{survivor, source}`, or null when `actor` may merge away neither lead. The earlier
- * capture survives where possible, so that its owner keeps the credit.
+ * Returns `{survivor, source}`, or null when `actor` may not delete the later lead. The earlier
+ * capture always survives, so a merge takes no lead from the member who captured the person first.
  */
 export function chooseMergeRoles(firstLead, secondLead, actor) {
   const [earlier, later] =
     firstLead.createdAt <= secondLead.createdAt ? [firstLead, secondLead] : [secondLead, firstLead];
-  if (canDeleteLead(later, actor)) {
-    return {survivor: earlier, source: later};
-  }
-  return canDeleteLead(earlier, actor) ? {survivor: later, source: earlier} : null;
+  return canDeleteLead(later, actor) ? {survivor: earlier, source: later} : null;
 }
 
 /** Returns the `lead.merge` change for two leads as the member sees them. */

@@ -126,13 +126,21 @@ describe('with an unreviewed scan', () => {
   });
 });
 
-test.each([
-  ['an admin', ADMIN, 'Earlier'],
-  ['the later lead’s owner', COLLEAGUE, 'Earlier'],
-  ['the earlier lead’s owner', OWNER, 'Later'],
-  ['anybody else', {memberId: randomUUID(), isAdmin: false}, undefined],
-])('chooses the survivor for %s', (name, actor, expectedName) => {
-  const earlier = buildLead({lastName: 'Earlier', createdAt: '2027-04-19T08:00:00.000Z'});
-  const later = buildLead({lastName: 'Later', ownerId: COLLEAGUE.memberId});
-  expect(chooseMergeRoles(later, earlier, actor)?.survivor.lastName).toBe(expectedName);
+describe('of two members’ leads', () => {
+  const earlier = buildLead({createdAt: '2027-04-19T08:00:00.000Z'});
+  const later = buildLead({ownerId: COLLEAGUE.memberId});
+
+  test.each([
+    ['an admin', ADMIN],
+    ['the later one’s owner', COLLEAGUE],
+  ])('the earlier one survives a merge by %s', (_name, actor) => {
+    expect(chooseMergeRoles(later, earlier, actor)).toEqual({survivor: earlier, source: later});
+  });
+
+  test.each([
+    ['the earlier one’s owner', OWNER],
+    ['a third member', {memberId: randomUUID(), isAdmin: false}],
+  ])('neither can be merged away by %s', (_name, actor) => {
+    expect(chooseMergeRoles(later, earlier, actor)).toBeNull();
+  });
 });

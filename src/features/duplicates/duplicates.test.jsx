@@ -30,6 +30,12 @@ test('offers no merge to a member who owns neither lead', async () => {
   expect(screen.queryByRole('button', {name: 'Compare and merge'})).not.toBeOnTheScreen();
 });
 
+test('tells the member who captured the person first who can merge', async () => {
+  const leads = [{...EARLIER, ownerId: CURRENT_MEMBER.id}, LATER];
+  await renderPair(withLead(DuplicateCard), {leads, snapshot: buildSnapshot({role: 'member'})});
+  expect(screen.getByText(/owner of the later one or an admin can merge/)).toBeOnTheScreen();
+});
+
 test('merges the later lead into the earlier one with the picked values, offline', async () => {
   const {getState} = await renderPair(MergeScreen, {isOnline: false});
   await pressControl('CTO', 'radio');
@@ -51,8 +57,8 @@ test('keeps the choices when the merge cannot be stored', async () => {
   expect(screen.getByRole('radio', {name: 'CTO'})).toBeChecked();
 });
 
-test('tells a member whose lead is absorbed that it will not count for them', async () => {
-  const leads = [{...EARLIER, ownerId: CURRENT_MEMBER.id}, LATER];
+test('tells a member that their later lead will not count for them', async () => {
+  const leads = [EARLIER, {...LATER, ownerId: CURRENT_MEMBER.id}];
   await renderPair(MergeScreen, {leads, snapshot: buildSnapshot({role: 'member'})});
   expect(screen.getByText(/no longer count for you/)).toBeOnTheScreen();
 });

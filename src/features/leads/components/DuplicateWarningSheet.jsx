@@ -5,8 +5,17 @@ import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import LeadSummary from './LeadSummary';
 
-/** Open while `duplicate` is a lead. `isMergeable` says whether the entry is merged into it. */
+function getHintKey(lead, duplicate, isMergeable) {
+  if (isMergeable) {
+    return 'duplicate.mergeHint';
+  }
+  const isFirstCapture = !lead.isReviewed && lead.createdAt < duplicate.createdAt;
+  return isFirstCapture ? 'duplicate.firstHint' : 'duplicate.keepHint';
+}
+
+/** Open while `duplicate` is a lead. `isMergeable` says whether opening it merges it with `lead`. */
 export default function DuplicateWarningSheet({
+  lead,
   duplicate,
   isMergeable,
   onOpenExisting,
@@ -24,17 +33,19 @@ export default function DuplicateWarningSheet({
       message={t('duplicate.message')}
       onClose={onClose}>
       {duplicate && (
-        <Card>
-          <LeadSummary lead={duplicate}>
-            <Text variant="caption" color="textSecondary">
-              {getMemberName(duplicate.ownerId)} · {formatRelativeTime(duplicate.createdAt)}
-            </Text>
-          </LeadSummary>
-        </Card>
+        <>
+          <Card>
+            <LeadSummary lead={duplicate}>
+              <Text variant="caption" color="textSecondary">
+                {getMemberName(duplicate.ownerId)} · {formatRelativeTime(duplicate.createdAt)}
+              </Text>
+            </LeadSummary>
+          </Card>
+          <Text variant="bodySmall" color="textSecondary">
+            {t(getHintKey(lead, duplicate, isMergeable))}
+          </Text>
+        </>
       )}
-      <Text variant="bodySmall" color="textSecondary">
-        {t(isMergeable ? 'duplicate.mergeHint' : 'duplicate.keepHint')}
-      </Text>
       <View style={styles.buttons}>
         <Button label={t('duplicate.openExisting')} onPress={onOpenExisting} />
         <Button variant="secondary" label={t('duplicate.saveAnyway')} onPress={onSaveAnyway} />

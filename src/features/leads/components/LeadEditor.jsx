@@ -1,4 +1,4 @@
-import {canDeleteLead, canDiscardScan, getContactFieldError} from '@fairjot/domain';
+import {canDiscardScan, getContactFieldError} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -62,8 +62,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const isOwnScan =
     !isNew && !lead.deleted && lead.ownerId === actor.memberId && canDiscardScan(lead, actor);
   const guard = useLeaveGuard(isOwnScan || form.hasUnsavedInput);
-  // A merge cannot be undone, so a reviewed lead takes the way through "Compare and merge".
-  const isMergeable = !lead.isReviewed && canDeleteLead(lead, actor);
+  const mergeRoles = warning && saving.getMergeRoles(warning.duplicate);
 
   const openRetake = () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id});
   const openCardBack = () =>
@@ -102,12 +101,12 @@ export default function LeadEditor({lead, isNew = false, route}) {
   async function openDuplicate() {
     const {duplicate} = warning;
     setWarning(null);
-    if (!isMergeable) {
+    if (!mergeRoles) {
       navigation.push(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
-    } else if (await saving.mergeIntoDuplicate(duplicate)) {
+    } else if (await saving.saveAndMerge(mergeRoles)) {
       showSuccess(t('duplicate.merged'));
       guard.allowLeave();
-      navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
+      navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: mergeRoles.survivor.id});
     }
   }
 
@@ -187,8 +186,9 @@ export default function LeadEditor({lead, isNew = false, route}) {
       <CardSuggestions lead={lead} hiddenFields={form.editedFields} />
       <ContactFields lead={lead} form={form} focusField={focusField} />
       <DuplicateWarningSheet
+        lead={lead}
         duplicate={warning?.duplicate}
-        isMergeable={isMergeable}
+        isMergeable={Boolean(mergeRoles)}
         onOpenExisting={openDuplicate}
         onSaveAnyway={() => saveLead(warning.onSaved)}
         onClose={() => setWarning(null)}

@@ -1,4 +1,5 @@
 import {
+  chooseMergeRoles,
   createColleagueChanges,
   createMergeChange,
   getDefaultSourceFields,
@@ -7,6 +8,7 @@ import {
 import {useState} from 'react';
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 import {
+  selectActor,
   selectAreLeadsLoading,
   selectEventQuestions,
   selectLeadById,
@@ -96,9 +98,20 @@ export function useLeadSaving({lead, isNew, form, draft, refusedEdit}) {
     saveReviewed: () => saveChanges(createReviewedChanges()),
     saveUnreviewed: () => saveChanges(createEditChanges()),
 
-    mergeIntoDuplicate(duplicate) {
-      const source = {...lead, ...form.getChanges(), recognizedFields: []};
-      const merge = createMergeChange(duplicate, source, getDefaultSourceFields(duplicate, source));
+    /** Returns the `{survivor, source}` of "Open existing", or null if it merges nothing. */
+    getMergeRoles(duplicate) {
+      const enteredLead = {...lead, ...form.getChanges(), recognizedFields: []};
+      if (isNew) {
+        return {survivor: duplicate, source: enteredLead};
+      }
+      // A merge cannot be undone, so a reviewed lead takes the way through "Compare and merge".
+      return lead.isReviewed
+        ? null
+        : chooseMergeRoles(duplicate, enteredLead, selectActor(store.getState()));
+    },
+
+    saveAndMerge({survivor, source}) {
+      const merge = createMergeChange(survivor, source, getDefaultSourceFields(survivor, source));
       return saveChanges([...createReviewedChanges(), merge]);
     },
   };

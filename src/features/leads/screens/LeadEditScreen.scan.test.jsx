@@ -1,5 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildLead, buildScan, COLLEAGUE} from '../../../app/testing/factories';
+import {
+  buildLead,
+  buildScan,
+  buildSnapshot,
+  COLLEAGUE,
+  CURRENT_MEMBER,
+} from '../../../app/testing/factories';
 import {listOperations, receiveRecognition} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
@@ -253,5 +259,41 @@ describe('"Open existing", offline', () => {
     expect(await openExisting({title: 'CTO', recognizedFields: ['title']})).toMatchObject([
       {title: 'Buyer', earlierValues: [{value: 'CTO'}]},
     ]);
+  });
+});
+
+describe('a scan that precedes a colleague’s lead of the same person', () => {
+  const firstScan = buildScan({firstName: 'Alex', lastName: 'Probe', company: 'Probe AG'});
+  const laterLead = buildLead({ownerId: COLLEAGUE.id, createdAt: '2027-04-19T17:00:00.000Z'});
+
+  async function saveScanAs(role) {
+    const options = {leads: [firstScan, laterLead], snapshot: buildSnapshot({role})};
+    const result = await renderForm(firstScan, {...options, isOnline: false});
+    await pressControl('Save');
+    return result;
+  }
+
+  test('survives an admin’s "Open existing"', async () => {
+    const {getState} = await saveScanAs('admin');
+
+    await pressControl('Open existing');
+
+    expect(selectCurrentLeads(getState())).toMatchObject([
+      {id: firstScan.id, ownerId: CURRENT_MEMBER.id, coCapturerIds: [COLLEAGUE.id]},
+    ]);
+  });
+
+  test('is not merged by a member’s "Open existing"', async () => {
+    const {getState} = await saveScanAs('member');
+
+    await pressControl('Open existing');
+
+    expect(selectCurrentLeads(getState())).toHaveLength(2);
+  });
+
+  test('tells a member to save it', async () => {
+    await saveScanAs('member');
+
+    expect(screen.getByText(/was captured first, so save it/)).toBeOnTheScreen();
   });
 });
