@@ -1,3 +1,3 @@
 export {default as SyncBadge} from './components/SyncBadge';
 export {default as SyncBanner} from './components/SyncBanner';
-export {selectUnsentCount} from './selectors';
+export {selectOverallStatus, selectStatusCount, selectUnsentCount} from './selectors';

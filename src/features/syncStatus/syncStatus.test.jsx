@@ -1,9 +1,11 @@
+import {OPERATION_NAMES} from '@fairjot/domain';
 import {act, screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {buildLead} from '../../app/testing/factories';
 import {refuseChange} from '../../app/testing/leadChanges';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl} from '../../app/testing/userActions';
+import {i18n} from '../../i18n';
 import {selectOutboxItems} from '../../sync';
 import {SyncBanner} from '.';
 import SyncStatusScreen from './screens/SyncStatusScreen';
@@ -33,6 +35,12 @@ test('counts a photo and its upload as one change while offline', async () => {
   const payload = {attachmentId: createUuid(), kind: 'photo'};
   await act(() => session.saveChanges([{op: 'attachment.add', leadId: LEAD.id, payload, file}]));
   expect(screen.getByText('Offline. 1 change is safe on this phone.')).toBeOnTheScreen();
+});
+
+test('has a description for each operation', () => {
+  // The kind of its file describes an attachment.
+  const names = OPERATION_NAMES.filter(name => name !== 'attachment.add');
+  expect(names.filter(name => !i18n.exists(`sync:operations.${name}`))).toEqual([]);
 });
 
 test('names the field and the cause of a failed change', async () => {

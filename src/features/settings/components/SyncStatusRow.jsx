@@ -2,39 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListRow} from '../../../design-system';
 import {RefreshCw} from '../../../design-system/icons';
-import {
-  selectFailedItems,
-  selectFormatMismatchCode,
-  selectIsOnline,
-  selectSyncErrorCode,
-} from '../../../sync';
-import {selectUnsentCount} from '../../syncStatus';
+import {selectOverallStatus, selectStatusCount} from '../../syncStatus';
+
+// The titles of these statuses do not name the unsent changes.
+const WAITING_STATUSES = ['offline', 'error'];
 
 export default function SyncStatusRow({onPress}) {
   const {t} = useTranslation('settings');
-  const failedCount = useSelector(selectFailedItems).length;
-  const unsentCount = useSelector(selectUnsentCount);
-  const isOnline = useSelector(selectIsOnline);
-  const errorCode = useSelector(selectSyncErrorCode);
-  const mismatchCode = useSelector(selectFormatMismatchCode);
+  const status = useSelector(selectOverallStatus);
+  const count = useSelector(selectStatusCount);
+  const isWaiting = count > 0 && WAITING_STATUSES.includes(status);
+  const summary = t(isWaiting ? 'sync.waiting' : `sync:status.${status}.title`, {count});
 
-  function getSummary() {
-    if (mismatchCode) {
-      return t(`sync.${mismatchCode}`);
-    }
-    if (failedCount > 0) {
-      return t('sync.failed', {count: failedCount});
-    }
-    if (unsentCount > 0) {
-      return t('sync.waiting', {count: unsentCount});
-    }
-    if (!isOnline) {
-      return t('offline');
-    }
-    return t(errorCode ? 'sync.interrupted' : 'sync.upToDate');
-  }
-
-  return (
-    <ListRow icon={RefreshCw} title={t('sync.title')} subtitle={getSummary()} onPress={onPress} />
-  );
+  return <ListRow icon={RefreshCw} title={t('sync.title')} subtitle={summary} onPress={onPress} />;
 }
