@@ -8,8 +8,8 @@ import Row from './Row';
 import Text from './Text';
 
 /**
- * The header of a tab. `onSubtitlePress` turns the subtitle into a button, in which the texts of
- * `subtitleDetails` stay visible when a long subtitle is cut short.
+ * The header of a tab. `onSubtitlePress` turns the subtitle into a button. The texts of
+ * `subtitleDetails` follow it, on a second line if they do not fit beside it.
  */
 export default function LargeHeader({
   title,
@@ -36,15 +36,17 @@ export default function LargeHeader({
             aria-label={[subtitle, ...subtitleDetails].join(' · ')}
             onPress={onSubtitlePress}
             style={styles.subtitleButton}>
-            <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
-              {subtitle}
-            </Text>
+            <Row gap="xs" style={styles.subtitleRow}>
+              <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+                {subtitle}
+              </Text>
+              <ChevronDown size={16} color={colors.textSecondary} style={styles.chevron} />
+            </Row>
             {subtitleDetails.length > 0 && (
-              <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.details}>
-                {`· ${subtitleDetails.join(' · ')}`}
+              <Text variant="label" color="textSecondary" numberOfLines={1}>
+                {subtitleDetails.join(' · ')}
               </Text>
             )}
-            <ChevronDown size={16} color={colors.textSecondary} style={styles.chevron} />
           </Pressable>
         ) : null}
         {subtitle && !onSubtitlePress ? (
@@ -66,14 +68,15 @@ const styles = StyleSheet.create({
   titles: {flex: 1},
   subtitleButton: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: spacing.xs,
+    columnGap: spacing.sm,
     maxWidth: '100%',
     marginTop: -SUBTITLE_OVERLAP,
     paddingTop: SUBTITLE_OVERLAP,
   },
+  subtitleRow: {maxWidth: '100%'},
   subtitle: {flexShrink: 1},
-  details: {flexShrink: 0, maxWidth: '50%'},
   chevron: {flexShrink: 0},
 });
