@@ -1,4 +1,5 @@
 import {moveFile, stat} from '@dr.pogodin/react-native-fs';
+import {ATTENDEE_LIMITS, LIMITS} from '@fairjot/domain';
 import {errorCodes, keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
@@ -8,6 +9,9 @@ import {createTemporaryPath} from './temporaryFiles';
 // Android re-encodes one photo after the other, which bounds the memory of decoding it later and
 // turns HEIC into JPEG. iOS would re-encode all at once, so it hands over the files as they are.
 const ANDROID_ENCODING = {maxWidth: 4096, maxHeight: 4096, quality: 0.95};
+
+const PDF_FILE = {extension: 'pdf', maxBytes: LIMITS.documentBytes};
+const TABLE_FILE = {extension: 'table', maxBytes: ATTENDEE_LIMITS.fileBytes};
 
 async function pickDocuments(options) {
   try {
@@ -21,8 +25,12 @@ async function pickDocuments(options) {
 }
 
 /** The picked URI is a content:// URI on Android and short-lived on iOS. */
-async function copyDocument({uri, name}, extension) {
+async function copyDocument({uri, name, size: reportedSize}, {extension, maxBytes}) {
   const defaultName = `document.${extension}`;
+  // The caller refuses this file by its size, and copying a video would take minutes.
+  if (reportedSize > maxBytes) {
+    return {uri, name: name ?? defaultName, sizeBytes: reportedSize};
+  }
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: defaultName}],
     destination: 'cachesDirectory',
@@ -58,12 +66,12 @@ export const pickers = {
 
   async pickPdfs() {
     const documents = await pickDocuments({type: [types.pdf], allowMultiSelection: true});
-    return Promise.all(documents.map(document => copyDocument(document, 'pdf')));
+    return Promise.all(documents.map(document => copyDocument(document, PDF_FILE)));
   },
 
   /** Offers every file, because Android's providers report many different types for a CSV file. */
   async pickTable() {
     const [document] = await pickDocuments({type: [types.allFiles]});
-    return document ? copyDocument(document, 'table') : null;
+    return document ? copyDocument(document, TABLE_FILE) : null;
   },
 };

@@ -9,7 +9,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => require('./testing/fileSystemMock
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
-  types: {pdf: 'application/pdf'},
+  types: {allFiles: '*/*', pdf: 'application/pdf'},
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
 }));
@@ -85,6 +85,16 @@ test('returns a local copy of the table', async () => {
     name: 'Gäste.csv',
     sizeBytes: 4,
   });
+});
+
+test.each(['pickPdfs', 'pickTable'])('%s does not copy a file over the size limit', async name => {
+  pick.mockResolvedValue([{uri: 'content://media/9', name: 'Stand.mp4', size: 3e9}]);
+  keepLocalCopy.mockClear();
+
+  const [file] = [await pickers[name]()].flat();
+
+  expect(file.sizeBytes).toBe(3e9);
+  expect(keepLocalCopy).not.toHaveBeenCalled();
 });
 
 test('leaves no picked table behind after the next launch', async () => {
