@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from '../support/fixtures.mjs';
 import {overrideLeads} from '../support/overrideLeads.mjs';
 import {removeWithUnsentLead} from '../support/removeWithUnsentLead.mjs';
-import {submitSignIn} from '../support/signIn.mjs';
+import {signIn, submitSignIn} from '../support/signIn.mjs';
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
@@ -133,6 +133,26 @@ test('a removed member', async ({openDevice, team, saveScreenshot}) => {
   await getButton(page, t('settings:deletion.member.confirm')).click();
   await page.getByText(t('errors:ACCOUNT_DELETION_UNCONFIRMED')).waitFor();
   await saveScreenshot(page, 'auth-removed-deletion');
+});
+
+test("Team admin before the admin's address is confirmed", async ({
+  openDevice,
+  team,
+  saveScreenshot,
+}) => {
+  const limit = 25;
+  const device = await openDevice();
+  const {page, t} = device;
+  // The test server's limit is far above the default.
+  await page.route('**/team?*', async route => {
+    const json = await team.admin.api.get('/team');
+    await route.fulfill({json: {...json, team: {...json.team, unconfirmedMailLimit: limit}}});
+  });
+  await signIn(device, team.admin);
+  await page.getByRole('tab', {name: t('common:tabs.settings')}).click();
+  await getRow(page, t('settings:admin.title')).click();
+  await page.getByText(t('mail:trial.limit', {count: limit})).waitFor();
+  await saveScreenshot(page, 'settings-team-admin-mail-limit');
 });
 
 test('former members', async ({openDevice, team, saveScreenshot}) => {

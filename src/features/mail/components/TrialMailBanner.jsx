@@ -30,7 +30,7 @@ export default function TrialMailBanner({isShownInAdvance = false}) {
     <Banner
       tone={isMailWaiting ? 'warning' : 'neutral'}
       icon={MailWarning}
-      message={isMailWaiting ? t('trial.waiting') : t('trial.limit', {limit})}
+      message={isMailWaiting ? t('trial.waiting') : t('trial.limit', {count: limit})}
       onPress={() => navigation.navigate(ROUTES.ACCOUNT_EMAIL)}
     />
   );

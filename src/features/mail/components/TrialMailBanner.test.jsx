@@ -23,9 +23,13 @@ function renderBanner({
   return renderScreen(Banner, {snapshot: {...snapshot, members}, leads});
 }
 
-test('announces the limit in advance', async () => {
-  await renderBanner({isShownInAdvance: true});
-  expect(screen.getByText(/only 25 emails/)).toBeOnTheScreen();
+test.each([
+  [0, /can’t send emails/],
+  [1, /only one email\./],
+  [25, /only 25 emails/],
+])('announces the limit %i in advance', async (unconfirmedMailLimit, expectedText) => {
+  await renderBanner({unconfirmedMailLimit, isShownInAdvance: true});
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('leads the admin from a waiting mail to the confirmation', async () => {
