@@ -86,11 +86,9 @@ async function processImage(content, kind) {
     original = await addPlateToLightLogo(original);
   }
   // Encoding can enlarge a file several times, above all a photo that is stored as a PNG.
-  for (
-    let maxDimension = kind.maxDimension / 2;
-    original.length > kind.maxBytes;
-    maxDimension /= 2
-  ) {
+  let {maxDimension} = kind;
+  while (original.length > kind.maxBytes) {
+    maxDimension /= 2;
     original = await encodeImage(original, {...options, maxDimension});
   }
   const thumbnail = await encodeImage(original, {...kind, maxDimension: THUMBNAIL_DIMENSION});

@@ -1,5 +1,5 @@
 import {CURRENCIES} from '@fairjot/domain';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormTextField, SelectField} from '../../../design-system';
 
@@ -8,6 +8,7 @@ const CURRENCY_OPTIONS = CURRENCIES.map(code => ({value: code, label: code}));
 export default function CostFields({control}) {
   const {t} = useTranslation('events');
   const {field: currencyField} = useController({control, name: 'currency'});
+  const hasCost = useWatch({control, name: 'cost'}) !== '';
   return (
     <>
       <FormTextField
@@ -17,12 +18,14 @@ export default function CostFields({control}) {
         label={t('form.cost')}
         hint={t('form.costHint')}
       />
-      <SelectField
-        label={t('form.currency')}
-        options={CURRENCY_OPTIONS}
-        value={currencyField.value}
-        onChange={currencyField.onChange}
-      />
+      {hasCost && (
+        <SelectField
+          label={t('form.currency')}
+          options={CURRENCY_OPTIONS}
+          value={currencyField.value}
+          onChange={currencyField.onChange}
+        />
+      )}
     </>
   );
 }

@@ -48,6 +48,15 @@ test.each([
   expect(getSavedEvent(http)).toMatchObject({cost: expectedCost, currency: 'EUR'});
 });
 
+test.each([
+  ['', false],
+  ['500', true],
+])('with the cost %j asks for a currency: %s', async (text, isAsked) => {
+  await renderScreen(EventEditScreen, {params});
+  await fillFields({'Cost (optional)': text});
+  expect(screen.queryByText('EUR') !== null).toBe(isAsked);
+});
+
 test('explains a cost that is not a whole amount', async () => {
   await renderScreen(EventEditScreen, {params});
   await fillFields({'Cost (optional)': '61k'});

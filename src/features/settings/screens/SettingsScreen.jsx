@@ -8,12 +8,10 @@ import {
   ArchiveRestore,
   Bell,
   CalendarDays,
-  IdCard,
   KeyRound,
   Languages,
   LogOut,
   Mail,
-  MailCheck,
   ShieldUser,
   SunMoon,
   Trash2,
@@ -42,12 +40,6 @@ export default function SettingsScreen({navigation}) {
     <Screen header={<LargeHeader title={t('tabs.settings')} subtitle={team.name} />}>
       <ProfileCard member={member} onPress={() => navigation.navigate(ROUTES.PROFILE)} />
       <ListGroup>
-        <ListRow
-          icon={IdCard}
-          title={t('myCard.title')}
-          subtitle={t('myCard.summary')}
-          onPress={() => navigation.navigate(ROUTES.MY_CARD)}
-        />
         <ListRow
           icon={CalendarDays}
           title={t('currentEvent')}
@@ -79,8 +71,7 @@ export default function SettingsScreen({navigation}) {
       <SectionHeader title={t('sections.account')} />
       <ListGroup>
         <ListRow
-          icon={member.isEmailConfirmed ? MailCheck : Mail}
-          tone={member.isEmailConfirmed ? 'neutral' : 'warning'}
+          icon={Mail}
           title={t('email.title')}
           value={t(member.isEmailConfirmed ? 'email.confirmed.label' : 'email.unconfirmed.label')}
           onPress={() => navigation.navigate(ROUTES.ACCOUNT_EMAIL)}

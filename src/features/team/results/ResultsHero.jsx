@@ -7,6 +7,13 @@ import TargetSurface from '../components/TargetSurface';
 import {useOpenMetricLeads} from '../hooks/useOpenLeads';
 import {selectDayNumber, selectTeamGoal} from '../selectors';
 
+function formatSign(value) {
+  if (value === 0) {
+    return '±';
+  }
+  return value > 0 ? '+' : '−';
+}
+
 /** `comparison` is a result of `selectComparison`. */
 export default function ResultsHero({count, comparison}) {
   const {t} = useTranslation('team');
@@ -20,7 +27,7 @@ export default function ResultsHero({count, comparison}) {
   const changeText =
     changePercent !== null &&
     t(dayNumber ? 'results.changeOnDay' : 'results.change', {
-      sign: ['−', '±', '+'][Math.sign(changePercent) + 1],
+      sign: formatSign(changePercent),
       percent: Math.abs(changePercent),
       day: dayNumber,
       event: comparison.event.name,

@@ -67,12 +67,7 @@ export default function TeamScreen({navigation}) {
       )}
       {!isPulled && <StatisticsPlaceholder isRetrying={isRefreshing} onRetry={refreshLeads} />}
       {isPulled && view === 'members' && (
-        <TeamStatistics
-          key={event.id}
-          metric={metric}
-          onMetricChange={setMetric}
-          onEditTargets={openTargets}
-        />
+        <TeamStatistics key={event.id} metric={metric} onMetricChange={setMetric} />
       )}
       {isPulled && view === 'results' && <EventResults key={event.id} eventId={event.id} />}
       <InviteSheet isOpen={isInviteOpen} onClose={() => setIsInviteOpen(false)} />

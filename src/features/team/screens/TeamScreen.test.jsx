@@ -1,7 +1,7 @@
 import {FORMER_MEMBERS} from '@fairjot/domain';
 import {act, screen, within} from '@testing-library/react-native';
-import {readQrCode} from '../../../../dev/testing/readQrCode';
 import {v4 as createUuid} from 'uuid';
+import {readQrCode} from '../../../../dev/testing/readQrCode';
 import {
   buildLead,
   buildSnapshot,
@@ -218,9 +218,7 @@ describe('admin actions', () => {
   test('are hidden from a member', async () => {
     await renderTeam({role: 'member'});
 
-    expect(
-      screen.queryAllByRole('button', {name: /Set targets|Give your team|Invite|Manage/}),
-    ).toEqual([]);
+    expect(screen.queryAllByRole('button', {name: /Set targets|Invite|Manage/})).toEqual([]);
   });
 
   test('opens the targets of the selected metric', async () => {
