@@ -1,7 +1,9 @@
+import {FORMAT_VERSION} from '@fairjot/domain';
 import {test} from '../support/fixtures.mjs';
 import {openAppLink, openInvitationLink} from '../support/invitations.mjs';
 
-const OTHER_SERVER_LINK = 'fairjot://join?server=https://leads.nordlicht-automation.example#K7M4QX';
+const OTHER_ORIGIN = 'https://leads.nordlicht-automation.example';
+const OTHER_SERVER_LINK = `fairjot://join?server=${OTHER_ORIGIN}#K7M4QX`;
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
@@ -21,7 +23,7 @@ test('an invitation from its link to the form', async ({
   await page.getByRole('dialog').waitFor({state: 'hidden'});
   await saveScreenshot(page, 'invitation-form');
 
-  await getButton(page, t('auth:server.title')).click();
+  await page.getByRole('button', {name: t('auth:server.title')}).click();
   await saveScreenshot(page, 'auth-server');
   await page.getByLabel(t('auth:server.address')).fill('sofia@acme.example');
   await getButton(page, t('auth:server.use')).click();
@@ -29,6 +31,24 @@ test('an invitation from its link to the form', async ({
 
   await page.goto(link);
   await saveScreenshot(page, 'invitation-page');
+});
+
+test('sign-in and password reset at another server', async ({openDevice, saveScreenshot}) => {
+  const device = await openDevice();
+  const {page, t} = device;
+  await page.route(`${OTHER_ORIGIN}/api/v1/server`, route =>
+    route.fulfill({json: {product: 'fairjot', formatVersion: FORMAT_VERSION}}),
+  );
+
+  await getButton(page, t('auth:signIn')).waitFor();
+  await openAppLink(device, OTHER_SERVER_LINK);
+  await getButton(page, t('auth:invitation.continue')).click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await page.getByRole('tab', {name: t('auth:modes.signIn')}).click();
+  await saveScreenshot(page, 'auth-other-server');
+
+  await getButton(page, t('auth:forgotPassword')).click();
+  await saveScreenshot(page, 'auth-other-server-reset');
 });
 
 test("an admin's invitation, and another server's", async ({openDevice, team, saveScreenshot}) => {

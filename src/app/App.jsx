@@ -6,6 +6,7 @@ import AppContent from './AppContent';
 import AuthProvider from './AuthProvider';
 import InvitationProvider from './InvitationProvider';
 import PreferencesProvider from './PreferencesProvider';
+import ServerChoiceProvider from './ServerChoiceProvider';
 
 /** `platform` holds one adapter per device capability; see `src/platform/index.js`. */
 export default function App({platform}) {
@@ -14,11 +15,13 @@ export default function App({platform}) {
       <SafeAreaProvider>
         <PlatformContext.Provider value={platform}>
           <PreferencesProvider>
-            <InvitationProvider>
-              <AuthProvider>
-                <AppContent />
-              </AuthProvider>
-            </InvitationProvider>
+            <ServerChoiceProvider>
+              <InvitationProvider>
+                <AuthProvider>
+                  <AppContent />
+                </AuthProvider>
+              </InvitationProvider>
+            </ServerChoiceProvider>
           </PreferencesProvider>
         </PlatformContext.Provider>
       </SafeAreaProvider>

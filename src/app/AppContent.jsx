@@ -1,6 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
-import {useAuth, usePlatform, usePreferences} from '../contexts';
+import {useAuth, usePlatform, usePreferences, useServerChoice} from '../contexts';
 import {OverlayProvider, ThemeProvider, useNavigationTheme} from '../design-system';
 import {InvitationSheet} from '../features/invitation';
 import RootNavigator from '../navigation/RootNavigator';
@@ -31,7 +31,8 @@ function Navigation({hasTeam}) {
 
 export default function AppContent() {
   const {splash} = usePlatform();
-  const {appearance, branding} = usePreferences().preferences;
+  const {appearance} = usePreferences().preferences;
+  const {branding} = useServerChoice();
   const team = useOptionalTeam();
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {useAuth, usePlatform, usePreferences} from '../contexts';
@@ -5,16 +6,25 @@ import {selectTeam, useMediaUri} from '../sync';
 
 const BRANDING_DIRECTORY = 'branding';
 
+/** Resolves to null until the image is downloaded, since the previous one may be another team's. */
 async function cacheImage(files, path, uri, previousPath) {
-  if (path && uri && path !== previousPath) {
-    await files.importFile(uri, path);
+  if (path === previousPath) {
+    return path;
   }
-  // Until a new image has been downloaded, the start screen keeps the previous one.
-  const currentPath = path && !uri ? previousPath : path;
-  if (previousPath && previousPath !== currentPath) {
-    await files.deleteFile(previousPath);
+  if (!uri) {
+    return null;
   }
-  return currentPath ?? null;
+  await files.importFile(uri, path);
+  return path;
+}
+
+async function deleteOtherImages(files, keptPaths) {
+  for (const fileName of await files.listFileNames(BRANDING_DIRECTORY)) {
+    const path = `${BRANDING_DIRECTORY}/${fileName}`;
+    if (!keptPaths.includes(path)) {
+      await files.deleteFile(path);
+    }
+  }
 }
 
 /** Copies the team's branding to the device preferences, which are read before any session. */
@@ -25,19 +35,24 @@ function BrandingWriter() {
   const {uri: logoUri} = useMediaUri({id: logoId, kind: 'logo'});
   const {uri: startImageUri} = useMediaUri({id: startImageId, kind: 'startImage'});
   const {branding} = preferences;
+  const logoPath = logoId && `${BRANDING_DIRECTORY}/${logoId}.png`;
+  const imagePath = startImageId && `${BRANDING_DIRECTORY}/${startImageId}.jpg`;
+
+  useEffect(() => {
+    // The next start repeats a deletion that fails.
+    deleteOtherImages(files, [logoPath, imagePath]).catch(() => {});
+  }, [files, logoPath, imagePath]);
 
   useEffect(() => {
     let isCurrent = true;
     async function storeBranding() {
-      const logoPath = logoId && `${BRANDING_DIRECTORY}/${logoId}.png`;
-      const imagePath = startImageId && `${BRANDING_DIRECTORY}/${startImageId}.jpg`;
       const newBranding = {
         teamName,
         primaryColor,
         logoPath: await cacheImage(files, logoPath, logoUri, branding?.logoPath),
         startImagePath: await cacheImage(files, imagePath, startImageUri, branding?.startImagePath),
       };
-      if (isCurrent && JSON.stringify(newBranding) !== JSON.stringify(branding)) {
+      if (isCurrent && !isEqual(newBranding, branding)) {
         await savePreference('branding', newBranding);
       }
     }
@@ -52,9 +67,9 @@ function BrandingWriter() {
     branding,
     teamName,
     primaryColor,
-    logoId,
+    logoPath,
     logoUri,
-    startImageId,
+    imagePath,
     startImageUri,
   ]);
 

@@ -1,8 +1,8 @@
 /** Screen names, with their parameters. */
 export const ROUTES = Object.freeze({
   START: 'Start',
-  SIGN_IN: 'SignIn', // {mode?, serverOrigin?, invitation?}
-  PASSWORD_RESET: 'PasswordReset', // {email, serverOrigin}
+  SIGN_IN: 'SignIn', // {mode?, invitation?}
+  PASSWORD_RESET: 'PasswordReset', // {email}
   TEAM_LOADING: 'TeamLoading',
   REMOVED_MEMBER: 'RemovedMember',
   EVENT_PICKER: 'EventPicker',

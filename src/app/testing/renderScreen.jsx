@@ -15,6 +15,7 @@ import {onlineStateChanged} from '../../sync/state/sessionSlice';
 import {storeTokens} from '../../sync/tokenStore';
 import InvitationProvider from '../InvitationProvider';
 import PreferencesProvider from '../PreferencesProvider';
+import ServerChoiceProvider from '../ServerChoiceProvider';
 import {buildSnapshot, CURRENT_EVENT, CURRENT_MEMBER} from './factories';
 import {mockHttp} from './mockHttp';
 
@@ -66,16 +67,18 @@ export async function renderScreen(
                 <StoreProvider store={session.store}>
                   <ThemeProvider appearance="light">
                     <NavigationContainer ref={navigationRef} initialState={initialState}>
-                      <InvitationProvider>
-                        <OverlayProvider>
-                          <Stack.Navigator screenOptions={{headerShown: false}}>
-                            <Stack.Screen name={TESTED_ROUTE} component={Component} />
-                            {[PREVIOUS_ROUTE, ...Object.values(ROUTES)].map(name => (
-                              <Stack.Screen key={name} name={name} component={EmptyScreen} />
-                            ))}
-                          </Stack.Navigator>
-                        </OverlayProvider>
-                      </InvitationProvider>
+                      <ServerChoiceProvider>
+                        <InvitationProvider>
+                          <OverlayProvider>
+                            <Stack.Navigator screenOptions={{headerShown: false}}>
+                              <Stack.Screen name={TESTED_ROUTE} component={Component} />
+                              {[PREVIOUS_ROUTE, ...Object.values(ROUTES)].map(name => (
+                                <Stack.Screen key={name} name={name} component={EmptyScreen} />
+                              ))}
+                            </Stack.Navigator>
+                          </OverlayProvider>
+                        </InvitationProvider>
+                      </ServerChoiceProvider>
                     </NavigationContainer>
                   </ThemeProvider>
                 </StoreProvider>

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {usePlatform, usePreferences} from '../../contexts';
+import {usePlatform, useServerChoice} from '../../contexts';
 
 function useFileUri(path) {
   const {files} = usePlatform();
@@ -14,7 +14,7 @@ function useFileUri(path) {
 
 /** Returns the last team's name and images from this device. Each is null if there is none. */
 export function useCachedBranding() {
-  const {branding} = usePreferences().preferences;
+  const {branding} = useServerChoice();
   return {
     teamName: branding?.teamName ?? null,
     logoUri: useFileUri(branding?.logoPath),

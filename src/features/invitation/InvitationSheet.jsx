@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {useAuth, useInvitation, usePreferences} from '../../contexts';
+import {useAuth, useInvitation, usePreferences, useServerChoice} from '../../contexts';
 import {Banner, ConfirmSheet} from '../../design-system';
 import {CloudUpload} from '../../design-system/icons';
 import {useErrorMessage} from '../../i18n';
@@ -30,6 +30,7 @@ export default function InvitationSheet() {
   const {currentOrigin} = usePreferences().preferences.servers;
   const {status, signOutKeepingDrafts} = useAuth();
   const {invitation, confirmInvitation, closeInvitation} = useInvitation();
+  const {chooseOrigin} = useServerChoice();
   const verifyServer = useServerCheck(invitation);
   const [lastCheck, setLastCheck] = useState(null);
   const check = lastCheck?.invitation === invitation ? lastCheck : {};
@@ -45,6 +46,7 @@ export default function InvitationSheet() {
       setLastCheck({invitation, error});
       return;
     }
+    chooseOrigin(invitation.serverOrigin);
     confirmInvitation();
     if (requiresSignOut) {
       await signOutKeepingDrafts();

@@ -4,12 +4,13 @@ import {FormTextField, Header, Screen, Text, useBackHandler} from '../../../desi
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {confirmPasswordReset} from '../api';
 import {resetConfirmationSchema} from '../schemas';
+import {useServer} from '../useServer';
 import MailedCodeField from './MailedCodeField';
 import ResendCodeButton from './ResendCodeButton';
 
-export default function ResetConfirmationStep({server, email, onRequestCode, onBack}) {
+export default function ResetConfirmationStep({email, onRequestCode, onBack}) {
   const {t} = useTranslation('auth');
-  const {publicApi, signIn} = server;
+  const {publicApi, signIn} = useServer();
   const form = useRequestForm({
     schema: resetConfirmationSchema,
     defaultValues: {code: '', password: ''},

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import {useServerChoice} from '../../../contexts';
 import {FormTextField, Header, Screen, Text} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {resetRequestSchema} from '../schemas';
 import ServerBox from './ServerBox';
 
-export default function ResetRequestStep({serverOrigin, initialEmail, onRequestCode}) {
+export default function ResetRequestStep({initialEmail, onRequestCode}) {
   const {t} = useTranslation('auth');
+  const {origin, isBuiltIn} = useServerChoice();
   const form = useRequestForm({
     schema: resetRequestSchema,
     defaultValues: {email: initialEmail},
@@ -19,7 +21,7 @@ export default function ResetRequestStep({serverOrigin, initialEmail, onRequestC
         {t('reset.requestHeading')}
       </Text>
       <Text color="textSecondary">{t('reset.requestMessage')}</Text>
-      <ServerBox origin={serverOrigin} />
+      {!isBuiltIn && <ServerBox origin={origin} />}
       <FormTextField
         control={form.control}
         name="email"

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatHost} from '../../../api/serverAddress';
-import {radius, Row, sizes, spacing, Text, useTheme} from '../../../design-system';
+import {Button, radius, Row, sizes, spacing, Text, useTheme} from '../../../design-system';
 import {Server} from '../../../design-system/icons';
 
 /** Names a server. The host wraps and is never cut, because its end tells whose it is. */
-export default function ServerBox({origin, trailing}) {
+export default function ServerBox({origin, isDisabled, onChange}) {
   const {t} = useTranslation('auth');
   const {colors} = useTheme();
   return (
@@ -17,7 +17,16 @@ export default function ServerBox({origin, trailing}) {
         </Text>
         <Text variant="bodyStrong">{formatHost(origin)}</Text>
       </View>
-      {trailing}
+      {onChange && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('server.change')}
+          aria-label={t('server.title')}
+          isDisabled={isDisabled}
+          onPress={onChange}
+        />
+      )}
     </Row>
   );
 }

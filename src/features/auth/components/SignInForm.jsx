@@ -1,29 +1,28 @@
 import {LIMITS} from '@fairjot/domain';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useServerChoice} from '../../../contexts';
 import {Button, FormTextField, SegmentedControl} from '../../../design-system';
 import {SubmitButton, useRequestForm} from '../../../forms';
 import {logIn, registerAccount} from '../api';
 import {SCHEMAS_BY_MODE} from '../schemas';
 import {useServer} from '../useServer';
 import InviteCodeField from './InviteCodeField';
-import ServerField from './ServerField';
+import ServerBox from './ServerBox';
+import ServerLink from './ServerLink';
+import ServerSheet from './ServerSheet';
 
 const EMPTY_VALUES = {inviteCode: '', companyName: '', displayName: '', email: '', password: ''};
 const FIELDS_BY_ERROR_CODE = {EMAIL_TAKEN: 'email', INVITE_CODE_INVALID: 'inviteCode'};
 const SUBMIT_LABEL_KEYS = {signIn: 'signIn', newTeam: 'createTeam', joinTeam: 'joinTeam'};
 
 /** One form for the modes signIn, newTeam and joinTeam. Changing the mode keeps the input. */
-export default function SignInForm({
-  initialMode,
-  serverOrigin,
-  invitation,
-  onChangeServer,
-  onForgotPassword,
-}) {
+export default function SignInForm({initialMode, invitation, onForgotPassword}) {
   const {t, i18n} = useTranslation('auth');
-  const {publicApi, signIn, listExpiredTokens} = useServer(serverOrigin);
+  const {origin: serverOrigin, isBuiltIn} = useServerChoice();
+  const {publicApi, signIn, listExpiredTokens} = useServer();
   const [mode, setMode] = useState(initialMode);
+  const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
   const isNewAccount = mode !== 'signIn';
 
   async function requestTokens({inviteCode, companyName, ...account}) {
@@ -61,6 +60,12 @@ export default function SignInForm({
     setMode(newMode);
   }
 
+  const serverProps = {
+    origin: serverOrigin,
+    isDisabled: form.isSubmitting,
+    onChange: () => setIsServerSheetOpen(true),
+  };
+
   return (
     <>
       <SegmentedControl
@@ -68,7 +73,7 @@ export default function SignInForm({
         value={mode}
         onChange={changeMode}
       />
-      <ServerField origin={serverOrigin} isDisabled={form.isSubmitting} onChange={onChangeServer} />
+      {!isBuiltIn && <ServerBox {...serverProps} />}
       {mode === 'joinTeam' && (
         <InviteCodeField
           control={form.control}
@@ -123,6 +128,8 @@ export default function SignInForm({
           onPress={() => onForgotPassword(getValues('email'))}
         />
       )}
+      {isBuiltIn && <ServerLink {...serverProps} />}
+      <ServerSheet isOpen={isServerSheetOpen} onClose={() => setIsServerSheetOpen(false)} />
     </>
   );
 }

@@ -7,28 +7,23 @@ import {useServer} from '../useServer';
 
 export default function PasswordResetScreen({route}) {
   const {i18n} = useTranslation();
-  const server = useServer(route.params.serverOrigin);
+  const {publicApi} = useServer();
   const [email, setEmail] = useState(route.params.email);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   async function requestCode(recipient) {
-    await requestPasswordReset(server.publicApi, {email: recipient, language: i18n.language});
+    await requestPasswordReset(publicApi, {email: recipient, language: i18n.language});
     setEmail(recipient);
     setIsCodeSent(true);
   }
 
   return isCodeSent ? (
     <ResetConfirmationStep
-      server={server}
       email={email}
       onRequestCode={requestCode}
       onBack={() => setIsCodeSent(false)}
     />
   ) : (
-    <ResetRequestStep
-      serverOrigin={server.origin}
-      initialEmail={email}
-      onRequestCode={requestCode}
-    />
+    <ResetRequestStep initialEmail={email} onRequestCode={requestCode} />
   );
 }

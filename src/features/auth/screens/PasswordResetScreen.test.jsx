@@ -7,9 +7,7 @@ import PasswordResetScreen from './PasswordResetScreen';
 const email = 'sofia@acme.example';
 
 async function requestCode(response = {status: 204}) {
-  const result = await renderSignedOut(PasswordResetScreen, {
-    params: {email, serverOrigin: SERVER_ORIGIN},
-  });
+  const result = await renderSignedOut(PasswordResetScreen, {params: {email}});
   result.http.respondTo('POST', '/auth/password-reset', response);
   await pressControl('Send code');
   return result;

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePreferences} from '../../../contexts';
 import {Card, ContentColumn, mediaColors, Screen, spacing, useTheme} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routes';
 import BrandHero, {HERO_OVERLAP} from '../components/BrandHero';
@@ -10,11 +9,8 @@ import {useCachedBranding} from '../useCachedBranding';
 
 export default function SignInScreen({navigation, route}) {
   const {colors} = useTheme();
-  const {currentOrigin} = usePreferences().preferences.servers;
-  const {mode = 'signIn', serverOrigin = currentOrigin, invitation} = route.params ?? {};
-  const cachedBranding = useCachedBranding();
-  // The last team's logo must not vouch for another server.
-  const {teamName, logoUri} = serverOrigin === currentOrigin ? cachedBranding : {};
+  const {mode = 'signIn', invitation} = route.params ?? {};
+  const {teamName, logoUri} = useCachedBranding();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const statusBarBackground = (
@@ -32,12 +28,8 @@ export default function SignInScreen({navigation, route}) {
         <Card style={styles.card}>
           <SignInForm
             initialMode={mode}
-            serverOrigin={serverOrigin}
             invitation={invitation}
-            onChangeServer={origin => navigation.setParams({serverOrigin: origin})}
-            onForgotPassword={email =>
-              navigation.navigate(ROUTES.PASSWORD_RESET, {email, serverOrigin})
-            }
+            onForgotPassword={email => navigation.navigate(ROUTES.PASSWORD_RESET, {email})}
           />
         </Card>
       </ContentColumn>

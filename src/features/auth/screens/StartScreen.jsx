@@ -26,10 +26,7 @@ export default function StartScreen({navigation}) {
   // This screen stays mounted below the sign-in and password reset screens.
   useConfirmedInvitation(
     () => status === 'signedOut',
-    invitation => {
-      const params = {mode: 'joinTeam', serverOrigin: invitation.serverOrigin, invitation};
-      navigation.navigate(ROUTES.SIGN_IN, params, {pop: true});
-    },
+    invitation => navigation.navigate(ROUTES.SIGN_IN, {mode: 'joinTeam', invitation}, {pop: true}),
   );
 
   return (

@@ -1,26 +1,33 @@
-import {act, screen} from '@testing-library/react-native';
+import {DEFAULT_PRIMARY_COLOR} from '@fairjot/domain';
+import {act, render, screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../../dev/testing/createFakePlatform';
+import App from '../../../app/App';
+import {mockHttp} from '../../../app/testing/mockHttp';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
+import {createTheme} from '../../../design-system';
 import {renderSignedOut, TOKENS} from '../testing/renderSignedOut';
 import SignInScreen from './SignInScreen';
 
+const BUILT_IN_API_URL = 'https://fairjot.example/api/v1';
 const OTHER_ORIGIN = 'https://leads.acme.example';
 const CREDENTIALS = {'Work email': 'sofia@acme.example', Password: 'stand password'};
 const SERVER_RESPONSE = {data: {product: 'fairjot', formatVersion: 2}};
 
 async function renderSignIn(preferences = {}) {
-  const platform = createFakePlatform({apiUrl: 'https://fairjot.example/api/v1'});
+  const platform = createFakePlatform({apiUrl: BUILT_IN_API_URL});
   for (const [name, value] of Object.entries(preferences)) {
     await platform.openStorage('device-v1').setMany({[name]: JSON.stringify(value)});
   }
-  const result = await renderSignedOut(SignInScreen, {platform});
-  result.http.respondTo('GET', `${OTHER_ORIGIN}/api/v1/server`, SERVER_RESPONSE);
-  result.http.respondTo('POST', '/auth/login', {data: TOKENS});
-  return result;
+  const http = mockHttp();
+  http.respondTo('GET', `${OTHER_ORIGIN}/api/v1/server`, SERVER_RESPONSE);
+  render(<App platform={platform} />);
+  await screen.findByRole('button', {name: 'Sign in'});
+  await pressControl('Sign in');
+  return {http};
 }
 
 async function enterAddress(address) {
-  await pressControl('Change server');
+  await pressControl(/Change server/);
   await fillFields({'Server address': address});
   await pressControl('Use this server');
 }
@@ -28,11 +35,14 @@ async function enterAddress(address) {
 test('shows the built-in host before anything is typed', async () => {
   await renderSignIn();
 
-  expect(screen.getByText('fairjot.example')).toBeOnTheScreen();
+  expect(screen.getByText('Server: fairjot.example')).toBeOnTheScreen();
 });
 
 test('signs in at the chosen server', async () => {
-  const {http, signIn} = await renderSignIn();
+  const platform = createFakePlatform({apiUrl: BUILT_IN_API_URL});
+  const {http, signIn} = await renderSignedOut(SignInScreen, {platform});
+  http.respondTo('GET', `${OTHER_ORIGIN}/api/v1/server`, SERVER_RESPONSE);
+  http.respondTo('POST', '/auth/login', {data: TOKENS});
 
   await enterAddress('Leads.Acme.example/');
   await fillFields(CREDENTIALS);
@@ -43,12 +53,17 @@ test('signs in at the chosen server', async () => {
 });
 
 test('resets the password at the chosen server', async () => {
-  const {getCurrentRoute} = await renderSignIn();
-
+  const {http} = await renderSignIn();
   await enterAddress('leads.acme.example');
-  await pressControl('Forgot your password?');
+  await fillFields(CREDENTIALS);
 
-  expect(getCurrentRoute().params.serverOrigin).toBe(OTHER_ORIGIN);
+  await pressControl('Forgot your password?');
+  await pressControl('Send code');
+
+  expect(http.requests.at(-1)).toMatchObject({
+    baseUrl: `${OTHER_ORIGIN}/api/v1`,
+    url: '/auth/password-reset',
+  });
 });
 
 test('clears the password, but not the email, when the server changes', async () => {
@@ -82,23 +97,50 @@ test('keeps the server when its check answers after the sheet has closed', async
 
   await act(async () => sendResponse(SERVER_RESPONSE));
 
-  expect(screen.getByText('fairjot.example')).toBeOnTheScreen();
+  expect(screen.getByText('Server: fairjot.example')).toBeOnTheScreen();
 });
 
 test('offers a server that was used before', async () => {
   const currentOrigin = 'https://fairjot.example';
   await renderSignIn({servers: {currentOrigin, usedOrigins: [currentOrigin, OTHER_ORIGIN]}});
 
-  await pressControl('Change server');
+  await pressControl(/Change server/);
   await pressControl(/leads\.acme\.example/);
 
   expect(screen.getByText('leads.acme.example')).toBeOnTheScreen();
 });
 
-test("does not show the last team's name for another server", async () => {
-  await renderSignIn({branding: {teamName: 'Nordlicht'}});
+test.each([
+  ['https://fairjot.example', false],
+  [OTHER_ORIGIN, true],
+])('the password reset names the server %s: %s', async (currentOrigin, isNamed) => {
+  await renderSignIn({servers: {currentOrigin, usedOrigins: [currentOrigin]}});
 
-  await enterAddress('leads.acme.example');
+  await pressControl('Forgot your password?');
 
-  expect(screen.queryByText('Nordlicht')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Server') !== null).toBe(isNamed);
+});
+
+describe('after another server is chosen', () => {
+  beforeEach(async () => {
+    await renderSignIn({branding: {teamName: 'Nordlicht', primaryColor: '#C8102E'}});
+    await enterAddress('leads.acme.example');
+  });
+
+  test("no screen shows the last team's name", () => {
+    expect(screen.queryByText('Nordlicht', {includeHiddenElements: true})).toBeNull();
+  });
+
+  test("the last team's color is gone", () => {
+    const {primary} = createTheme(DEFAULT_PRIMARY_COLOR, 'light').colors;
+
+    expect(screen.getByRole('button', {name: 'Sign in'})).toHaveStyle({backgroundColor: primary});
+  });
+
+  test("choosing its server again brings the last team's name back", async () => {
+    await pressControl(/Change server/);
+    await pressControl(/Default server/);
+
+    expect(screen.getByText('Nordlicht')).toBeOnTheScreen();
+  });
 });
