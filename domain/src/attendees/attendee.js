@@ -1,4 +1,4 @@
-import {CONTACT_FIELDS, GREETING_FIELDS} from '../contact.js';
+import {CONTACT_FIELDS, getDisplayName, GREETING_FIELDS} from '../contact.js';
 
 /** The fields that an attendee passes on to a lead. `phone` includes its extension. */
 export const ATTENDEE_CONTACT_FIELDS = Object.freeze([...CONTACT_FIELDS, ...GREETING_FIELDS]);
@@ -22,6 +22,8 @@ export const ATTENDEE_FIELDS = Object.freeze([
 export const EMPTY_ATTENDEE = Object.freeze(
   Object.fromEntries(ATTENDEE_FIELDS.map(field => [field, ''])),
 );
+
+export const getAttendeeName = attendee => getDisplayName({...EMPTY_ATTENDEE, ...attendee});
 
 export const ATTENDEE_LIMITS = Object.freeze({
   rowCount: 60_000,

@@ -1,4 +1,4 @@
-import {ATTENDEE_FIELDS} from '@fairjot/domain';
+import {ATTENDEE_FIELDS, CHOICE_FIELDS, getAttendeeName} from '@fairjot/domain';
 import {useSelector} from 'react-redux';
 import {OptionRow, SectionHeader, Text} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
@@ -17,8 +17,9 @@ function AttendeeMatchRow({match: {eventId, receivedAt, attendee}, ...props}) {
     if (field === 'meetingDate') {
       return formatDate(attendee.meetingDate);
     }
-    const isChoice = field === 'salutation' || field === 'language';
-    return isChoice ? t(`common:choices.${field}.${attendee[field]}`) : attendee[field];
+    return CHOICE_FIELDS.includes(field)
+      ? t(`common:choices.${field}.${attendee[field]}`)
+      : attendee[field];
   };
   const lines = [
     [event?.name, formatDate(receivedAt)].filter(Boolean).join(' · '),
@@ -26,11 +27,10 @@ function AttendeeMatchRow({match: {eventId, receivedAt, attendee}, ...props}) {
       field => `${getFieldLabel(field)}: ${formatValue(field)}`,
     ),
   ];
-  const name = [attendee.firstName, attendee.lastName].filter(Boolean).join(' ');
   return (
     <OptionRow
       role="checkbox"
-      label={name || attendee.company}
+      label={getAttendeeName(attendee)}
       description={lines.join('\n')}
       {...props}
     />

@@ -1,23 +1,24 @@
+import {getAttendeeName} from '@fairjot/domain';
 import {Avatar, ListGroup, ListRow, SectionHeader} from '../../../design-system';
 import {useFormatters} from '../../../i18n';
 import {useImportTexts} from '../hooks/useImportTexts';
 
 const joinValues = (values, separator) => values.filter(Boolean).join(separator);
 
-function AttendeeRow({attendee}) {
+function PreviewRow({attendee}) {
   const {formatDayMonth} = useFormatters();
-  const {academicTitle, firstName, lastName, company, meetingDate, meetingTime} = attendee;
-  const name = joinValues([firstName, lastName], ' ');
+  const {academicTitle, company, meetingDate, meetingTime} = attendee;
+  const name = getAttendeeName(attendee);
   const meeting = joinValues([meetingDate && formatDayMonth(meetingDate), meetingTime], ', ');
   const lines = [
-    joinValues([attendee.title, name && company], ' · '),
+    joinValues([attendee.title, name !== company && company], ' · '),
     attendee.email ?? attendee.phone,
     joinValues([meeting, attendee.badgeCode], ' · '),
   ];
   return (
     <ListRow
-      leading={<Avatar name={name || company} />}
-      title={joinValues([academicTitle, name || company], ' ')}
+      leading={<Avatar name={name} />}
+      title={joinValues([academicTitle, name], ' ')}
       subtitle={joinValues(lines, '\n')}
     />
   );
@@ -33,7 +34,7 @@ export default function FirstAttendees({attendees}) {
       <SectionHeader title={t('firstRows')} />
       <ListGroup>
         {attendees.map((attendee, index) => (
-          <AttendeeRow key={index} attendee={attendee} />
+          <PreviewRow key={index} attendee={attendee} />
         ))}
       </ListGroup>
     </>

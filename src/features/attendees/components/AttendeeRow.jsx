@@ -1,3 +1,4 @@
+import {getAttendeeName} from '@fairjot/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,7 +12,7 @@ import {
   Text,
 } from '../../../design-system';
 import {Check} from '../../../design-system/icons';
-import {getAttendeeName, joinAttendeeFields} from '../attendeeText';
+import {joinAttendeeFields} from '../joinAttendeeFields';
 
 const AVATAR_SIZE = 40;
 

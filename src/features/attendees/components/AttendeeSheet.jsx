@@ -1,4 +1,4 @@
-import {getAttendeeLeadFields} from '@fairjot/domain';
+import {getAttendeeLeadFields, getAttendeeName} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +10,7 @@ import {useMemberName} from '../../../hooks';
 import {useErrorMessage, useFormatters} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
 import {useSession} from '../../../sync';
-import {getAttendeeName, joinAttendeeFields} from '../attendeeText';
+import {joinAttendeeFields} from '../joinAttendeeFields';
 import AttendeeDetails, {hasDetails} from './AttendeeDetails';
 
 function StartLeadButton({catalog, attendee, onCreated}) {

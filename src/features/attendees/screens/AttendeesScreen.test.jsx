@@ -35,10 +35,15 @@ test("lists today's meetings by time", async () => {
   expect(getTexts(/^\d\d:\d\d$/)).toEqual(['09:30', '14:00']);
 });
 
-test('counts and marks who has come', async () => {
+test('counts who has come', async () => {
   await renderList([KIM, NOOR], {leads: [buildLead(CONTACT)]});
 
   expect(screen.getByText('Today · 1 of 2 came')).toBeOnTheScreen();
+});
+
+test('marks who has come', async () => {
+  await renderList([KIM, NOOR], {leads: [buildLead(CONTACT)]});
+
   expect(screen.getByRole('button', {name: /Kim Olsen/})).toHaveTextContent(/Came/);
 });
 

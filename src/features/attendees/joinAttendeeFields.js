@@ -1,6 +1,4 @@
-import {EMPTY_ATTENDEE, getDisplayName} from '@fairjot/domain';
-
-export const getAttendeeName = attendee => getDisplayName({...EMPTY_ATTENDEE, ...attendee});
+import {getAttendeeName} from '@fairjot/domain';
 
 /** Returns those of `fields` that have a value, as one line. The company can already be the name. */
 export function joinAttendeeFields(attendee, fields) {
