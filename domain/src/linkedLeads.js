@@ -3,9 +3,10 @@
 // and two colleagues stay linked when the lead that both name is erased.
 import {normalizeAnswer} from './answers.js';
 import {LIMITS} from './limits.js';
+import {copyFieldValue} from './merge.js';
 import {readAnswers} from './readAnswers.js';
 
-const listConversationIds = lead => [lead.id, ...lead.conversationIds];
+export const listConversationIds = lead => [lead.id, ...lead.conversationIds];
 
 /** Groups the leads of one event by conversation id, in linear time. */
 export function createLinkIndex(leads) {
@@ -47,5 +48,25 @@ export function createColleagueChanges(source, creation, questions) {
     fields: {company: source.company, ...creation.payload.fields},
     conversationIds: listConversationIds(source).slice(0, LIMITS.conversationIdCount),
   };
-  return [{...creation, payload}, ...createReportCopyChanges(source, creation.leadId, questions)];
+  // Only a recorded write keeps the server from filling a cleared company in.
+  const isCompanyCleared = source.company !== '' && payload.fields.company === '';
+  const clearing = {op: 'lead.update', leadId: creation.leadId, payload: {fields: {company: ''}}};
+  return [
+    {...creation, payload},
+    ...(isCompanyCleared ? [clearing] : []),
+    ...createReportCopyChanges(source, creation.leadId, questions),
+  ];
+}
+
+/** Returns the ids of the leads whose company `lead` awaits: it was added before they had one. */
+export function listCompanySourceIds(lead) {
+  const isAwaiting = !lead.erased && lead.company === '' && !lead.fieldWrites.company;
+  return isAwaiting ? lead.conversationIds : [];
+}
+
+/** An unreviewed company puts `lead` under review too. Returns `lead` itself if it takes none. */
+export function inheritCompany(lead, source) {
+  return listCompanySourceIds(lead).length > 0 && source.company
+    ? copyFieldValue(lead, source, 'company', null)
+    : lead;
 }

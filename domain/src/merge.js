@@ -108,14 +108,12 @@ function getWriterDeviceId(survivor, source, field, choices, context) {
   return isUnseen ? null : context.deviceId;
 }
 
-function copySourceValue(lead, source, field, choices, context) {
+/** Copies a field with its author and its review marks. The write belongs to `deviceId`, or to none. */
+export function copyFieldValue(lead, source, field, deviceId) {
   if (getValueOrigin(source, field) === 'list') {
     return writeField(lead, field, getFieldValue(source, field), LIST_WRITER);
   }
-  const writer = {
-    memberId: getLastWrite(source, field).memberId,
-    deviceId: getWriterDeviceId(lead, source, field, choices, context),
-  };
+  const writer = {memberId: getLastWrite(source, field).memberId, deviceId};
   const writtenLead = writeField(lead, field, getFieldValue(source, field), writer);
   return source.recognizedFields.includes(field)
     ? markRecognized(writtenLead, field, source.uncertainFields.includes(field))
@@ -124,7 +122,9 @@ function copySourceValue(lead, source, field, choices, context) {
 
 function mergeField(lead, source, field, choices, context) {
   const isFromSource = isTakenFromSource(lead, source, field, choices.sourceFields);
-  const mergedLead = isFromSource ? copySourceValue(lead, source, field, choices, context) : lead;
+  const mergedLead = isFromSource
+    ? copyFieldValue(lead, source, field, getWriterDeviceId(lead, source, field, choices, context))
+    : lead;
   if (!hasDifferingValues(lead, source, field)) {
     return mergedLead;
   }

@@ -1,3 +1,4 @@
+import {copyAwaitedCompanies} from '../services/leads/copyAwaitedCompanies.js';
 import {purgeDeletedLeads} from '../services/leads/leadRemoval.js';
 import {propagateWithdrawals} from '../services/leads/propagateWithdrawals.js';
 import {deleteOrphanedFiles, deleteUnreferencedMedia} from '../services/media/mediaCleanup.js';
@@ -13,6 +14,7 @@ export const taskList = {
   deleteMediaFiles: ({teamId, fileIds}) => deleteMediaFiles(teamId, fileIds),
   deleteTeamFiles: ({teamId}) => deleteTeamFiles(teamId),
   propagateWithdrawals: ({teamId}) => propagateWithdrawals(teamId),
+  copyAwaitedCompanies,
   purgeDeletedLeads,
   enforceRetention,
   deleteUnreferencedMedia,

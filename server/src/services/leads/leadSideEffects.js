@@ -5,6 +5,7 @@ import {updateLeadMedia} from '../media/mediaDeletion.js';
 import {deleteBaselineDigests} from '../recovery/baselines.js';
 import {updateReceiptTimes} from '../retention/receiptTimes.js';
 import {reassignAppliedOperations} from './appliedOperations.js';
+import {updateAwaitedCompanies} from './awaitedCompanies.js';
 import {updateAddressIndex} from './encounters.js';
 import {updateRecognitionRequests} from './recognitionQueue.js';
 import {enqueueWithdrawalPropagation} from './withdrawalQueue.js';
@@ -19,6 +20,7 @@ export async function applySideEffects({teamId, changes, workspace, transaction}
   await updatePendingMails({teamId, changes, transaction});
   await updateAddressIndex({teamId, changes, transaction});
   await enqueueWithdrawalPropagation({teamId, changes, transaction});
+  await updateAwaitedCompanies({teamId, changes, transaction});
   await updateReceiptTimes({changes, workspace, transaction});
 
   const tombstones = changes

@@ -1,5 +1,5 @@
 import {createLead} from '@fairjot/domain';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {withLead} from '../../../components';
@@ -13,14 +13,16 @@ function NewLeadEditor(props) {
   const ownerId = useSelector(selectMemberId);
   const colleagueId = props.route.params?.colleagueId;
   const colleague = useSelector(state => colleagueId && selectLeadById(state, colleagueId));
-  const [lead] = useState(() => ({
+  const [emptyLead] = useState(() => ({
     ...createLead({id: createUuid(), eventId, ownerId, createdAt: new Date().toISOString()}),
     ...(colleague && {
       eventId: colleague.eventId,
-      company: colleague.company,
       conversationIds: [colleague.id],
     }),
   }));
+  // The first person's card can be read while the form is open.
+  const company = colleague?.company ?? '';
+  const lead = useMemo(() => ({...emptyLead, company}), [emptyLead, company]);
   return <LeadEditor {...props} isNew lead={lead} />;
 }
 
