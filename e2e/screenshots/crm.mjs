@@ -43,6 +43,35 @@ test('CRM export', async ({demoTeam, inbox, openDevice, saveScreenshot}) => {
   await saveScreenshot(page, 'crm-lead-status');
 });
 
+test('CRM export after a backup restore', async ({demoTeam, openDevice, saveScreenshot}) => {
+  const device = await openDevice(demoTeam.admin);
+  const {page, t} = device;
+  await page.route('**/crm-preview?*', async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.scopes.new.leadIdsByNotice.beforeRestore = demoTeam.leads.slice(0, 12).map(({id}) => id);
+    await route.fulfill({response, json});
+  });
+  await openExportScreen(device);
+  await page.getByText(t('exports:crm.beforeExport')).waitFor();
+  await page.getByText(t('exports:delivery.title')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'crm-after-restore');
+});
+
+test('CRM removal', async ({demoTeam, openDevice, saveScreenshot}) => {
+  const device = await openDevice(demoTeam.admin);
+  const {page} = device;
+  const {getButton} = createLeadScreens(device);
+  await openExportScreen(device);
+  await page.getByRole('button', {name: /^Salesforce/}).click();
+  await getButton('exports:crm.removal.action').click();
+  await saveScreenshot(page, 'crm-removal');
+
+  await getButton('exports:crm.removal.confirm').click();
+  await page.getByText(device.t('exports:crm.choose')).waitFor();
+  await saveScreenshot(page, 'crm-removed');
+});
+
 test('CRM columns', async ({team, openDevice, saveScreenshot}) => {
   const device = await openDevice(team.admin);
   const {page, t} = device;

@@ -81,7 +81,7 @@ components:
       type: string
       enum: [new, newAndChanged, all, repeat]
     CrmSettings:
-      description: Null until an admin chooses a CRM. It cannot be set to null.
+      description: Null without a CRM. Setting it to null keeps the marks of exported leads.
       type: object
       nullable: true
       required: [preset, columns]
@@ -117,12 +117,15 @@ components:
         leadCount: {type: integer}
         exportableCount: {type: integer, description: Without the leads that are held back.}
         leadIdsByNotice:
-          description: The `unreviewed` and `incomplete` leads are held back.
+          description: >-
+            The `unreviewed` and `incomplete` leads are held back. The `beforeRestore` ones count as
+            new, but can have been in an export whose marks a backup restore has lost.
           type: object
-          required: [unreviewed, incomplete, duplicate, tooLong, optedOut]
+          required: [unreviewed, incomplete, beforeRestore, duplicate, tooLong, optedOut]
           properties:
             unreviewed: {$ref: '#/components/schemas/LeadIds'}
             incomplete: {$ref: '#/components/schemas/LeadIds'}
+            beforeRestore: {$ref: '#/components/schemas/LeadIds'}
             duplicate: {$ref: '#/components/schemas/LeadIds'}
             tooLong: {$ref: '#/components/schemas/LeadIds'}
             optedOut: {$ref: '#/components/schemas/LeadIds'}

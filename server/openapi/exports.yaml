@@ -181,7 +181,8 @@ components:
           description: >-
             With status `failed`: EXPORT_EMPTY (no lead matches), EXPORT_TOO_LARGE (above the PDF
             report's limit), EXPORT_DATA_TOO_LARGE (too many bytes or cells), EXPORT_INTERRUPTED
-            (the worker stopped), EXPORT_MAIL_FAILED (the link was not sent) or EXPORT_FAILED.
+            (the worker stopped), EXPORT_MAIL_FAILED (the link was not sent), CRM_NOT_CHOSEN (the
+            CRM was removed after the request) or EXPORT_FAILED.
           type: string
           nullable: true
         progress: {type: number, minimum: 0, maximum: 1}

@@ -33,6 +33,10 @@ export function joinNonEmpty(parts, separator) {
   return parts.filter(Boolean).join(separator);
 }
 
+export function formatAddress({street, postcode, city, country}, separator) {
+  return joinNonEmpty([street, joinNonEmpty([postcode, city], ' '), country], separator);
+}
+
 /** Returns the person with their company, or whichever of the two the lead has. */
 export function formatLeadLabel(lead) {
   return joinNonEmpty([getFullName(lead), lead.company], ', ');
@@ -139,6 +143,7 @@ export function createFormatter(report) {
     ...consentFormatter,
     labels,
     formatCapture,
+    formatCreationTime: () => labels.createdOn(formatTime(createdAt), timeZone),
     formatDay,
     formatDayRange: (first, last) => dayFormat.formatRange(new Date(first), new Date(last)),
     formatEarlierValues,

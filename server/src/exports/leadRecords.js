@@ -1,5 +1,5 @@
 // Lays out the domain's readings of answers and ratings for tables and charts.
-import {MAX_SCALE_VALUE, readAnswers, readRatings} from '@fairjot/domain';
+import {calculateScore, isRated, MAX_SCALE_VALUE, readAnswers, readRatings} from '@fairjot/domain';
 
 /**
  * Returns the `currentItems`, then one item for each wording that only the leads still hold. Each
@@ -26,6 +26,11 @@ export function getAnswerLabel({text, isInGuide}, labels) {
 
 export function getRatingLabel({name, isRetired}, labels) {
   return isRetired ? labels.removedItem(name) : name;
+}
+
+/** Returns null for a lead without a rating that counts, which a score of 0 would misrepresent. */
+export function getRatedScore({ratings}, criteria) {
+  return isRated(ratings, criteria) ? calculateScore(ratings, criteria) : null;
 }
 
 export function listCountedAnswers(lead, questions) {

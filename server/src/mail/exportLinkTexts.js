@@ -4,7 +4,7 @@ export const EXPORT_LINK_TEXTS = {
   en: {
     subject: 'Your Fairjot export',
     body: ({fileName, url}) =>
-      `Your export ${fileName} is ready:\n\n${url}\n\nThe link works for ${EXPORT_LINK_MINUTES} minutes and for one download. The file holds personal data, so do not forward this email.\n`,
+      `Your export ${fileName} is ready:\n\n${url}\n\nThe link works for ${EXPORT_LINK_MINUTES} minutes and for one download. Anyone who has the link can download the file, so do not forward this email.\n`,
     ready: ({fileName}) => ({
       title: 'Your export is ready',
       message: `You can download ${fileName} once.`,
@@ -18,7 +18,7 @@ export const EXPORT_LINK_TEXTS = {
   de: {
     subject: 'Ihr Fairjot-Export',
     body: ({fileName, url}) =>
-      `Ihr Export ${fileName} ist fertig:\n\n${url}\n\nDer Link gilt ${EXPORT_LINK_MINUTES} Minuten und für einen Download. Die Datei enthält personenbezogene Daten. Leiten Sie diese E-Mail deshalb nicht weiter.\n`,
+      `Ihr Export ${fileName} ist fertig:\n\n${url}\n\nDer Link gilt ${EXPORT_LINK_MINUTES} Minuten und für einen Download. Wer den Link hat, kann die Datei herunterladen. Leiten Sie diese E-Mail deshalb nicht weiter.\n`,
     ready: ({fileName}) => ({
       title: 'Ihr Export ist fertig',
       message: `Sie können ${fileName} einmal herunterladen.`,

@@ -23,13 +23,14 @@ export const Team = sequelize.define(
     memberFiguresAudience: {type: DataTypes.TEXT, defaultValue: 'everyone'},
     // Null keeps leads without a time limit.
     retentionDays: DataTypes.INTEGER,
-    // Null until an admin chooses a CRM.
+    // Null for a team without a CRM.
     crmSettings: DataTypes.JSONB,
     isStorageFull: {type: DataTypes.BOOLEAN, defaultValue: false},
     // When a media file was last found missing.
     mediaMissingAt: DataTypes.DATE,
     // Changes with each `mark-restored`, and is null before the first one.
     restoreId: DataTypes.UUID,
+    restoredAt: DataTypes.DATE,
     // Null unless the operator or the upgrade has given the team its own limit.
     dailyMailLimit: DataTypes.INTEGER,
     createdAt: {type: DataTypes.DATE, defaultValue: DataTypes.NOW},

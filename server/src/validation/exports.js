@@ -36,7 +36,9 @@ function cleanColumn({id, source, header, valuesByEventId, questionText}) {
 }
 
 export function parseCrmSettings(field, value) {
-  assertField(value !== null, field, 'must not be null');
+  if (value === null) {
+    return null;
+  }
   const settings = {preset: value.preset, columns: value.columns.map(cleanColumn)};
   assertNoErrors(
     listCrmSettingsErrors(settings).map(error => ({...error, field: `${field}.${error.field}`})),

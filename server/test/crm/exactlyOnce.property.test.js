@@ -27,8 +27,8 @@ const FIELD_VARIANTS = [{}, {}, {isReviewed: false}, {company: ''}];
 
 const readLeads = async ({admin, event}) => (await pullLeads(admin, event)).leads;
 
-/** Calls `action` with the chosen lead and the next one, unless the event has no leads. */
-function withLead(action) {
+/** Returns an action that passes `action` the chosen lead and the next one, if there are leads. */
+function createLeadAction(action) {
   return async (context, index) => {
     const leads = (await readLeads(context)).filter(lead => !lead.erased);
     if (leads.length > 0) {
@@ -50,14 +50,16 @@ const LEAD_ACTIONS = {
   capture: (context, index) => pushOperations(context.admin, [createCapture(context, index)]),
   captureOffline: (context, index) => context.outbox.push(createCapture(context, index)),
   sync: ({admin, outbox}) => outbox.length > 0 && pushOperations(admin, outbox.splice(0)),
-  edit: withLead(({admin}, lead) => pushOperations(admin, [createNoteOperation(lead.id)])),
-  complete: withLead((context, lead) =>
+  edit: createLeadAction(({admin}, lead) => pushOperations(admin, [createNoteOperation(lead.id)])),
+  complete: createLeadAction((context, lead) =>
     pushOperation(context, 'lead.update', lead, {fields: COMPLETE_FIELDS}),
   ),
-  delete: withLead((context, lead) => pushOperation(context, 'lead.delete', lead)),
-  restore: withLead((context, lead) => pushOperation(context, 'lead.restore', lead)),
-  merge: withLead(({admin}, lead, other) => lead !== other && pushMerge(admin, lead, other)),
-  erase: withLead(({admin}, lead) => requestAs(admin).post(`/leads/${lead.id}/erasure`)),
+  delete: createLeadAction((context, lead) => pushOperation(context, 'lead.delete', lead)),
+  restore: createLeadAction((context, lead) => pushOperation(context, 'lead.restore', lead)),
+  merge: createLeadAction(
+    ({admin}, lead, other) => lead !== other && pushMerge(admin, lead, other),
+  ),
+  erase: createLeadAction(({admin}, lead) => requestAs(admin).post(`/leads/${lead.id}/erasure`)),
 };
 
 /** Records the file's lead ids, and which leads had been merged into which by then. */

@@ -1,5 +1,6 @@
 import {beforeEach, describe, expect, test} from 'vitest';
 import {hashAddress, recordOptOut} from '../../src/services/mail/optOuts.js';
+import {advanceClock, MINUTE_MS} from '../support/clock.js';
 import {
   chooseCrm,
   deliverCrmExport,
@@ -10,6 +11,7 @@ import {
 } from '../support/crm.js';
 import {createTeam} from '../support/factories.js';
 import {createNoteOperation, pushOperations} from '../support/leads.js';
+import {markRestored} from '../support/restores.js';
 
 let team, admin, event, lead;
 
@@ -50,6 +52,7 @@ describe('the preview', () => {
     expect((await readPreview()).scopes.new.leadIdsByNotice).toEqual({
       unreviewed: [unreviewed.id],
       incomplete: [incomplete.id],
+      beforeRestore: [],
       tooLong: [tooLong.id],
       duplicate: [lead.id, duplicate.id],
       optedOut: [lead.id, duplicate.id],
@@ -76,5 +79,33 @@ describe('the preview', () => {
     const {id} = await deliverCrmExport(admin, event);
     await downloadCrmExport(admin, event, {scope: 'all'});
     expect((await readPreview()).earlierExports).toMatchObject([{id, scope: 'new', leadCount: 1}]);
+  });
+});
+
+describe('after a backup restore', () => {
+  const listNamedIds = async () => (await readPreview()).scopes.all.leadIdsByNotice.beforeRestore;
+
+  beforeEach(async () => {
+    advanceClock(MINUTE_MS);
+    await markRestored(team, [admin]);
+    advanceClock(MINUTE_MS);
+  });
+
+  test('the preview names a new lead that a lost export can have held', async () => {
+    expect(await listNamedIds()).toEqual([lead.id]);
+  });
+
+  test('the preview does not name a lead that was captured later', async () => {
+    const laterLead = await addLead('Dubois');
+    expect(await listNamedIds()).not.toContain(laterLead.id);
+  });
+
+  test('the preview does not name a lead that is marked as exported', async () => {
+    await exportNames();
+    expect(await listNamedIds()).toEqual([]);
+  });
+
+  test('the next export holds such a lead', async () => {
+    expect(await exportNames()).toEqual(['Köhler']);
   });
 });

@@ -1,15 +1,23 @@
 import {applyCrmPreset} from '@fairjot/domain';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {requestAs} from '../support/api.js';
+import {
+  chooseCrm,
+  deliverCrmExport,
+  exportLastNames,
+  requestCrmExport,
+  saveCrmLead,
+} from '../support/crm.js';
+import {fetchExport, runExportJobs} from '../support/exports.js';
 import {createTeam} from '../support/factories.js';
 
 const {columns: PRESET_COLUMNS} = applyCrmPreset(null, 'salesforce');
 const ADDED_COLUMN = {id: 'added', source: 'badgeCode', header: 'Badge'};
 
-let admin;
+let admin, event;
 
 beforeEach(async () => {
-  ({admin} = await createTeam());
+  ({admin, event} = await createTeam());
 });
 
 function saveColumns(columns) {
@@ -42,7 +50,29 @@ test.each([
   expect(body.error.field).toMatch(/^crmSettings\.columns/);
 });
 
-test('refuses null', async () => {
-  const {body} = await requestAs(admin).patch('/team').send({crmSettings: null}).expect(400);
-  expect(body.error.field).toBe('crmSettings');
+describe('removing the CRM', () => {
+  const removeCrm = () => requestAs(admin).patch('/team').send({crmSettings: null}).expect(200);
+
+  beforeEach(async () => {
+    await chooseCrm(admin);
+    await saveCrmLead(admin, event, 'Köhler');
+  });
+
+  test('leaves the team without settings', async () => {
+    expect((await removeCrm()).body.team.crmSettings).toBeNull();
+  });
+
+  test('keeps the marks of exported leads', async () => {
+    await deliverCrmExport(admin, event);
+    await removeCrm();
+    await chooseCrm(admin);
+    expect(await exportLastNames(admin, event)).toEqual([]);
+  });
+
+  test('fails a queued export with the reason', async () => {
+    const {body: queuedExport} = await requestCrmExport(admin, event).expect(202);
+    await removeCrm();
+    await runExportJobs();
+    expect((await fetchExport(admin, queuedExport)).body.errorCode).toBe('CRM_NOT_CHOSEN');
+  });
 });

@@ -6,6 +6,7 @@ import {chooseCrm, saveCrmLead} from '../support/crm.js';
 import {completeExport, downloadExport, requestExport} from '../support/exports.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
 import {createSmtpError} from '../support/mail.js';
+import {markRestored} from '../support/restores.js';
 import {smtpListener} from '../support/smtp.js';
 import {findRowsContaining} from '../support/tables.js';
 import {parseCsv} from './parsers.js';
@@ -72,6 +73,12 @@ test('is stored only as a hash', async () => {
 test('ends with the erasure of a lead in the file', async () => {
   const url = await receiveLink();
   await requestAs(admin).post(`/leads/${lead.id}/erasure`).expect(200);
+  expect((await downloadLink(url)).status).toBe(410);
+});
+
+test('ends with a backup restore, since the backup does not know whether it was used', async () => {
+  const url = await receiveLink();
+  await markRestored(team, []);
   expect((await downloadLink(url)).status).toBe(410);
 });
 

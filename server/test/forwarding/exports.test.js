@@ -1,5 +1,7 @@
 import {beforeEach, expect, test} from 'vitest';
-import {parseCsv, readPdfText} from '../exports/parsers.js';
+import {writeForwardedLead} from '../../src/exports/pdf/writeForwardedLead.js';
+import {countPdfImages, parseCsv, readPdfText} from '../exports/parsers.js';
+import {buildAttachment, buildLead, createImage, runWriter} from '../exports/reportFactories.js';
 import {requestAs} from '../support/api.js';
 import {completeExport, downloadExport, requestExport} from '../support/exports.js';
 import {createTeam} from '../support/factories.js';
@@ -33,4 +35,14 @@ test("a visitor's data export says to whom the lead was disclosed", async () => 
   expect(readPdfText(await downloadFile(request))).toContain(
     'Kim Vertrieb, kim@acme.example (Sent) Please call',
   );
+});
+
+test('a forwarded PDF holds no further card photo, which can show a badge code', async () => {
+  const attachments = [buildAttachment('photo'), buildAttachment('photo', {ocrStatus: 'done'})];
+  const image = await createImage();
+  const media = Object.fromEntries(attachments.map(({id}) => [id, image]));
+
+  const file = await runWriter(writeForwardedLead, [buildLead({attachments})], {media});
+
+  expect(countPdfImages(file)).toBe(1);
 });

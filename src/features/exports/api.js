@@ -32,6 +32,10 @@ export function deleteExport(api, exportId) {
   return api.delete(`/exports/${exportId}`);
 }
 
+export function createCrmSettingsRequest(crmSettings) {
+  return {method: 'patch', url: '/team', body: {crmSettings}};
+}
+
 /** @returns {Promise<CrmPreview>} */
 export async function fetchCrmPreview(api, request) {
   return (await api.post('/crm-preview', request, {timeout: CRM_PREVIEW_TIMEOUT_MS})).data;

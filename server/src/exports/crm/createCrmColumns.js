@@ -1,5 +1,4 @@
 import {CRM_PRESETS, findCrmQuestion, getCrmConstant, readAnswer} from '@fairjot/domain';
-import {escapeInnerFormulas} from '../table/formatCsvRows.js';
 import {createValueReaders} from './createValueReaders.js';
 
 const PHONE_SOURCES = ['phone', 'mobile'];
@@ -49,8 +48,7 @@ export function createCrmColumns(report, formatter) {
       type: PHONE_SOURCES.includes(column.source) ? 'phone' : 'text',
       maxLength: field?.maxLength ?? Infinity,
       isIndivisible: INDIVISIBLE_SOURCES.includes(column.source),
-      getText: lead =>
-        escapeInnerFormulas(formatValue(readValue(lead), field?.texts ?? booleanTexts)),
+      getText: lead => formatValue(readValue(lead), field?.texts ?? booleanTexts),
     };
   });
 }

@@ -1,14 +1,13 @@
 import {
-  calculateScore,
   findAssignee,
   getDisplayName,
   getFullName,
   HIGH_SCORE,
-  isRated,
   memoizeByLead,
   PERSON_FIELDS,
 } from '@fairjot/domain';
-import {joinNonEmpty} from '../createFormatter.js';
+import {formatAddress} from '../createFormatter.js';
+import {getRatedScore} from '../leadRecords.js';
 import {describeConsent, describeLead} from './describeLead.js';
 import {readOptOut} from './readOptOut.js';
 import {standardizeContact} from './standardizeContact.js';
@@ -36,8 +35,7 @@ export function createValueReaders(report, formatter) {
   const {event, members, criteria} = report;
   const getContact = memoizeByLead(standardizeContact);
   const getConsentText = memoizeByLead(lead => describeConsent(lead, formatter));
-  const getScore = ({ratings}) =>
-    isRated(ratings, criteria) ? calculateScore(ratings, criteria) : null;
+  const getScore = lead => getRatedScore(lead, criteria);
   const getOptOut = (lead, channel) => readOptOut(formatter.getConsent(lead), channel);
   const storedFields = [...PERSON_FIELDS, 'phoneExtension', 'favorite', 'nextStep', 'dueDate'];
   return {
@@ -48,11 +46,7 @@ export function createValueReaders(report, formatter) {
     country: lead => getContact(lead).country,
     countryCode: lead => getContact(lead).countryCode,
     name: getFullName,
-    address: lead =>
-      joinNonEmpty(
-        [lead.street, joinNonEmpty([lead.postcode, lead.city], ' '), getContact(lead).country],
-        ', ',
-      ),
+    address: lead => formatAddress({...lead, country: getContact(lead).country}, ', '),
     topic: lead => `${lead.company || getDisplayName(lead)} · ${event.name}`,
     // The consent is first, so that no length limit cuts it.
     description: lead => `${getConsentText(lead)}\n\n${describeLead(lead, report, formatter)}`,

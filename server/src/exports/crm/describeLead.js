@@ -1,6 +1,6 @@
-import {calculateScore, GREETING_FIELDS, isRated} from '@fairjot/domain';
+import {GREETING_FIELDS} from '@fairjot/domain';
 import {joinNonEmpty} from '../createFormatter.js';
-import {getAnswerLabel, listCountedAnswers} from '../leadRecords.js';
+import {getAnswerLabel, getRatedScore, listCountedAnswers} from '../leadRecords.js';
 
 const formatRows = rows =>
   rows
@@ -24,13 +24,12 @@ export function describeConsent(lead, formatter) {
 /** Returns what a CRM has no standard field for. */
 export function describeLead(lead, {event, questions, criteria}, formatter) {
   const {labels} = formatter;
-  const {ratings} = lead;
   const paragraphs = [
     `${event.name}\n${formatter.formatCapture(lead)}`,
     formatRows([
       ...formatter.listFieldRows(lead, [...GREETING_FIELDS, 'profileUrl']),
       [labels.phoneExtension, lead.phoneExtension],
-      [labels.score, isRated(ratings, criteria) ? calculateScore(ratings, criteria) : ''],
+      [labels.score, getRatedScore(lead, criteria) ?? ''],
       ...formatter.listFollowUpFields(lead),
     ]),
     formatRows(

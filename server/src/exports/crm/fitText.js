@@ -1,10 +1,11 @@
-import {escapeFormula} from '../table/formatCsvRows.js';
+import {escapeFormulas} from '../table/formatCsvRows.js';
 
+export const CRM_DELIMITER = ',';
 const ELLIPSIS = '…';
 
 /** Tells whether `text`, as the file holds it, exceeds the column's limit. */
 export function isTooLong(text, column) {
-  return escapeFormula(text, column).length > column.maxLength;
+  return escapeFormulas(text, column, CRM_DELIMITER).length > column.maxLength;
 }
 
 /** A CRM refuses the whole row over one long value, so that value is cut or left out. */
@@ -15,7 +16,10 @@ export function fitText(text, column) {
   if (column.isIndivisible) {
     return '';
   }
-  const start = escapeFormula(text, column).slice(0, column.maxLength - ELLIPSIS.length);
+  const start = escapeFormulas(text, column, CRM_DELIMITER).slice(
+    0,
+    column.maxLength - ELLIPSIS.length,
+  );
   // The cut can fall inside a surrogate pair.
   return start.replace(/[\ud800-\udbff]$/, '') + ELLIPSIS;
 }

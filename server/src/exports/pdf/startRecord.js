@@ -3,11 +3,10 @@ import {PageWriter} from './PageWriter.js';
 
 /** Returns the writer of a person's data record, with its banner written. */
 export async function startRecord({report, formatter, name}, readMedia) {
-  const {team, event, language} = report;
+  const {team, language} = report;
   const {labels} = formatter;
-  const createdOn = labels.createdOn(formatter.formatTime(report.createdAt), event.timeZone);
   const title = `${labels.recordTitle}: ${name}`;
-  const footerText = `${createdOn} · ${team.name}`;
+  const footerText = `${formatter.formatCreationTime()} · ${team.name}`;
   const writer = new PageWriter({title, footerText, team, language, labels});
   const banner = {label: labels.recordTitle, title: name, subtitle: team.name, logoId: team.logoId};
   await writeBanner(writer, banner, readMedia);

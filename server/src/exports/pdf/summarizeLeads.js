@@ -1,13 +1,11 @@
 import {
-  calculateScore,
   canSeeMemberFigures,
   countAnswers,
   countScoreBands,
-  isRated,
   listDeliveredMails,
   readConsent,
 } from '@fairjot/domain';
-import {getAnswerLabel} from '../leadRecords.js';
+import {getAnswerLabel, getRatedScore} from '../leadRecords.js';
 
 /** @typedef {{title: string, bars: {label: string, count: number}[]}} Chart */
 
@@ -29,11 +27,6 @@ function limitBars(bars, maxBarCount, labels) {
   const smallBars = bars.toSorted((a, b) => b.count - a.count).slice(maxBarCount - 1);
   const count = smallBars.reduce((sum, bar) => sum + bar.count, 0);
   return [...bars.filter(bar => !smallBars.includes(bar)), {label: labels.others, count}];
-}
-
-/** Returns null for a lead without a rating that counts, which a score of 0 would misrepresent. */
-export function getRatedScore(lead, criteria) {
-  return isRated(lead.ratings, criteria) ? calculateScore(lead.ratings, criteria) : null;
 }
 
 export function listKeyFigures({leads, criteria, getOptOutTime}, formatter) {

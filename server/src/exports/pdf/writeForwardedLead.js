@@ -1,4 +1,4 @@
-import {listAttachments} from '@fairjot/domain';
+import {listAttachments, listCardPhotos} from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
 import {listCaptureRows, listContactRows} from '../forwardedRows.js';
 import {listCountedAnswers} from '../leadRecords.js';
@@ -11,6 +11,11 @@ const IMAGE_LAYOUT = {columnCount: 2, maxHeight: 220};
 // The reader waits for the response.
 const MAX_IMAGES_PER_KIND = 20;
 
+function listPhotosWithoutCards(lead) {
+  const cardPhotoIds = listCardPhotos(lead).map(({id}) => id);
+  return listAttachments(lead, 'photo').filter(({id}) => !cardPhotoIds.includes(id));
+}
+
 /**
  * Writes the report's only lead for a colleague without an account. It leaves out signatures, the
  * mail history and card photos: the photo of a badge shows its code.
@@ -21,8 +26,7 @@ export async function* writeForwardedLead(report, {readMedia}) {
   const formatter = createFormatter(report);
   const {labels} = formatter;
   const name = formatter.getLeadName(lead);
-  const createdOn = labels.createdOn(formatter.formatTime(report.createdAt), event.timeZone);
-  const footerText = `${createdOn} · ${team.name}`;
+  const footerText = `${formatter.formatCreationTime()} · ${team.name}`;
   const writer = new PageWriter({title: name, footerText, team, language, labels});
   const label = `${labels.conversationReport} · ${team.name}`;
 
@@ -40,7 +44,7 @@ export async function* writeForwardedLead(report, {readMedia}) {
   yield* writeAnswers(writer, listCountedAnswers(lead, report.questions), formatter);
   yield* writeNotes(writer, lead, formatter);
   for (const [title, images] of [
-    [labels.photos, listAttachments(lead, 'photo')],
+    [labels.photos, listPhotosWithoutCards(lead)],
     [labels.sketches, listAttachments(lead, 'sketch')],
   ]) {
     const attachments = images.slice(0, MAX_IMAGES_PER_KIND);

@@ -1,5 +1,4 @@
 import {
-  calculateScore,
   getPrimaryCardPhoto,
   listAttachments,
   listLeadAddresses,
@@ -7,6 +6,7 @@ import {
   readAnswers,
 } from '@fairjot/domain';
 import {createFormatter} from '../createFormatter.js';
+import {getRatedScore} from '../leadRecords.js';
 import {
   formatAuthor,
   writeAnswers,
@@ -36,7 +36,7 @@ function listRecordRows(lead, {event, criteria, getOptOutTime}, formatter) {
     [labels.updatedAt, formatter.formatTime(lead.updatedAt)],
     [labels.deletedAt, lead.deletedAt && formatter.formatTime(lead.deletedAt)],
     [labels.fields.favorite, formatter.formatValue(lead.favorite)],
-    [labels.score, String(calculateScore(lead.ratings, criteria))],
+    [labels.score, String(getRatedScore(lead, criteria) ?? labels.notRated)],
     [labels.reviewed, formatter.formatValue(lead.isReviewed)],
     [labels.optedOut, optOutLines.join('\n')],
     [labels.consentWithdrawn, withdrawnAt && formatter.formatTime(withdrawnAt)],

@@ -83,9 +83,8 @@ export async function* writeManagementSummary(report, {readMedia}) {
   const formatter = createFormatter(report);
   const {labels} = formatter;
   const texts = SUMMARY_LABELS_BY_LANGUAGE[language];
-  const createdOn = labels.createdOn(formatter.formatTime(report.createdAt), event.timeZone);
   const title = `${texts.title}: ${event.name}`;
-  const footerText = `${createdOn} · ${texts.footer}`;
+  const footerText = `${formatter.formatCreationTime()} · ${texts.footer}`;
   const writer = new PageWriter({title, footerText, team, language, labels});
   const banner = {
     label: `${texts.title} · ${team.name}`,

@@ -6,8 +6,13 @@ import {
   listDeliveredMails,
   getFieldValue,
 } from '@fairjot/domain';
-import {createFormatter, joinNonEmpty, omitEarlierBadgeCodes} from '../createFormatter.js';
-import {listCountedAnswers} from '../leadRecords.js';
+import {
+  createFormatter,
+  formatAddress,
+  joinNonEmpty,
+  omitEarlierBadgeCodes,
+} from '../createFormatter.js';
+import {getRatedScore, listCountedAnswers} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawStar, loadImage, writeBanner, writeBesideImage} from './graphics.js';
 import {
@@ -21,7 +26,6 @@ import {
   writeSignatures,
 } from './leadSections.js';
 import {COLUMN_GAP, PageWriter} from './PageWriter.js';
-import {getRatedScore} from './summarizeLeads.js';
 import {getLineHeight} from './text.js';
 import {writeImages} from './writeImages.js';
 import {writeSummary, writeTitle} from './writeSummary.js';
@@ -87,13 +91,12 @@ function writeLeadHeader(writer, lead, {criteria}, formatter) {
 
 async function writeContact(writer, lead, readMedia) {
   const {labels} = writer;
-  const cityLine = joinNonEmpty([lead.postcode, lead.city], ' ');
   const rows = [
     ...['email', 'phone', 'mobile', 'website', 'profileUrl'].map(field => [
       labels.fields[field],
       getFieldValue(lead, field),
     ]),
-    [labels.address, joinNonEmpty([lead.street, cityLine, lead.country], '\n')],
+    [labels.address, formatAddress(lead, '\n')],
   ].filter(([, value]) => value !== '');
   const writeContactRows = right =>
     rows.forEach(([label, value]) => writer.writeRow(label, value, {labelWidth: 46, right}));
@@ -141,10 +144,9 @@ export async function* writePdfReport(report, {onProgress, readMedia}) {
   const {team, event, language} = report;
   const formatter = createFormatter(report);
   const {labels} = formatter;
-  const createdOn = labels.createdOn(formatter.formatTime(report.createdAt), event.timeZone);
   const writer = new PageWriter({
     title: `${labels.reportTitle}: ${event.name}`,
-    footerText: `${createdOn} · ${team.name} · ${event.name}`,
+    footerText: `${formatter.formatCreationTime()} · ${team.name} · ${event.name}`,
     team,
     language,
     labels,

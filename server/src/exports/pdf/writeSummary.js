@@ -1,12 +1,8 @@
 import {getFullName} from '@fairjot/domain';
+import {getRatedScore} from '../leadRecords.js';
 import {CONTENT_WIDTH, PAGE} from './createTheme.js';
 import {drawStar} from './graphics.js';
-import {
-  getRatedScore,
-  listAnswerCharts,
-  listKeyFigures,
-  listOverviewCharts,
-} from './summarizeLeads.js';
+import {listAnswerCharts, listKeyFigures, listOverviewCharts} from './summarizeLeads.js';
 import {getLineHeight} from './text.js';
 
 const TILES_PER_ROW = 3;

@@ -1,5 +1,6 @@
 import {MAX_CELL_COUNT} from '../exportLimits.js';
 import {ExportRefusal} from '../ExportRefusal.js';
+import {numberRepeatedNames} from '../numberRepeatedNames.js';
 import {createColumns} from './createColumns.js';
 
 /** Excel's limit, in UTF-16 code units. A longer cell makes it report the workbook as damaged. */
@@ -30,19 +31,6 @@ function splitColumn(column) {
   }));
 }
 
-/** CRM imports map columns by header, and two questions can have the same text. */
-function numberRepeatedHeaders(columns) {
-  const usedHeaders = new Set();
-  return columns.map(column => {
-    let {header} = column;
-    for (let number = 2; usedHeaders.has(header); number++) {
-      header = `${column.header} (${number})`;
-    }
-    usedHeaders.add(header);
-    return {...column, header};
-  });
-}
-
 /** The guide does not bound the columns: each wording that any lead has answered adds one. */
 function assertCellCount(cellCount) {
   if (cellCount > MAX_CELL_COUNT) {
@@ -62,5 +50,7 @@ export function createTable(report, formatter) {
     });
     return splitColumn({...column, values});
   });
-  return numberRepeatedHeaders(columns);
+  // Imports map columns by header, and two questions can have the same text.
+  const headers = numberRepeatedNames(columns.map(column => column.header));
+  return columns.map((column, index) => ({...column, header: headers[index]}));
 }

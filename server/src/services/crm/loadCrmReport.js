@@ -1,3 +1,4 @@
+import {ExportRefusal} from '../../exports/ExportRefusal.js';
 import {CrmExport} from '../../models/index.js';
 import {loadReport} from '../exports/loadReport.js';
 import {insertLedgerEntries, readExportedEntries, readLeadIdsOfExport} from './crmLedger.js';
@@ -20,6 +21,9 @@ export async function loadCrmReport(exportRow) {
   const crmExport = await CrmExport.findByPk(exportRow.id);
   return loadReport(exportRow, {
     async narrowLeads({leads, team, getOptOutTime}) {
+      if (!team.crmSettings) {
+        throw new ExportRefusal('CRM_NOT_CHOSEN', `Team ${team.id} has no crmSettings`);
+      }
       const isInScope = await createScopeFilter(crmExport, getOptOutTime);
       return leads.filter(lead => !getHoldReason(lead, team.crmSettings.preset) && isInScope(lead));
     },

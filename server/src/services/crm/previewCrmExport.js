@@ -9,6 +9,7 @@ import {createFormatter} from '../../exports/createFormatter.js';
 import {createCrmColumns} from '../../exports/crm/createCrmColumns.js';
 import {isTooLong} from '../../exports/crm/fitText.js';
 import {splitIntoBatches} from '../../exports/splitIntoBatches.js';
+import {Team} from '../../models/index.js';
 import {createReport} from '../exports/loadReport.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {readEventLeads} from '../leads/leadReader.js';
@@ -23,7 +24,7 @@ import {
 import {createLedgerEntry, getExportState, getHoldReason, STATES_BY_SCOPE} from './crmSelection.js';
 
 const HOLD_REASONS = ['unreviewed', 'incomplete'];
-const NOTICES = [...HOLD_REASONS, 'duplicate', 'tooLong', 'optedOut'];
+const NOTICES = [...HOLD_REASONS, 'beforeRestore', 'duplicate', 'tooLong', 'optedOut'];
 const MAX_LISTED_EXPORT_COUNT = 20;
 
 /** Like `items.map`, but lets the API process answer other requests in between. */
@@ -37,7 +38,7 @@ async function mapInBatches(items, mapItem) {
 }
 
 /** Returns `inspectLead(lead)`, whose result is small enough to keep for each lead of an event. */
-function createInspector(report, preset, exportedEntries) {
+function createInspector(report, {preset, exportedEntries, restoredAt}) {
   const columns = createCrmColumns(report, createFormatter(report));
   const limitedColumns = columns.filter(column => column.maxLength !== Infinity);
   return function inspectLead(lead) {
@@ -46,6 +47,8 @@ function createInspector(report, preset, exportedEntries) {
     const hasLongValue = limitedColumns.some(column => isTooLong(column.getText(lead), column));
     const exportedEntry = exportedEntries.get(id);
     const holdReason = getHoldReason(lead, preset);
+    // Only the server records exports, so no device returns the marks that a backup lacks.
+    const isBeforeRestore = !exportedEntry && restoredAt && new Date(lead.createdAt) < restoredAt;
     return {
       contact: {
         id,
@@ -61,7 +64,11 @@ function createInspector(report, preset, exportedEntries) {
       state: getExportState(entry, exportedEntry),
       hasLaterOptOut: entry.isOptedOut && exportedEntry?.isOptedOut === false,
       holdReason,
-      warnings: [hasLongValue && 'tooLong', entry.isOptedOut && 'optedOut'].filter(Boolean),
+      warnings: [
+        isBeforeRestore && 'beforeRestore',
+        hasLongValue && 'tooLong',
+        entry.isOptedOut && 'optedOut',
+      ].filter(Boolean),
     };
   };
 }
@@ -93,11 +100,12 @@ function summarizeItems(items) {
 export async function previewCrmExport(teamId, {eventId, repeatedExportId, ...options}) {
   const event = await getTeamEvent(teamId, eventId);
   const {snapshot} = await readTeamSnapshot({teamId}, [eventId]);
-  const inspectLead = createInspector(
-    createReport(options, snapshot, event, []),
-    getCrmPreset(snapshot.team),
-    await readExportedEntries(eventId),
-  );
+  const {restoredAt} = await Team.findByPk(teamId, {attributes: ['restoredAt']});
+  const inspectLead = createInspector(createReport(options, snapshot, event, []), {
+    preset: getCrmPreset(snapshot.team),
+    exportedEntries: await readExportedEntries(eventId),
+    restoredAt,
+  });
   const inspectedItems = [];
   for await (const leads of readEventLeads(teamId, eventId)) {
     inspectedItems.push(...(await mapInBatches(leads, inspectLead)));

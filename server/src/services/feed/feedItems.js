@@ -1,16 +1,15 @@
 // Turns leads into the flat items of GET /feed. Integrations map these keys, so never rename one.
 import {
-  calculateScore,
   CONTACT_FIELDS,
   findAssignee,
   GREETING_FIELDS,
   isNewScan,
-  isRated,
   readConsent,
   readRatings,
 } from '@fairjot/domain';
 import {standardizeContact} from '../../exports/crm/standardizeContact.js';
-import {listCountedAnswers} from '../../exports/leadRecords.js';
+import {getRatedScore, listCountedAnswers} from '../../exports/leadRecords.js';
+import {numberRepeatedNames} from '../../exports/numberRepeatedNames.js';
 
 // `badgeCode` is left out, because it can be the visitor's entry ticket.
 const TEXT_FIELDS = [
@@ -23,15 +22,8 @@ const TEXT_FIELDS = [
 
 /** Returns `{'prefix:label': value}`. A repeated label gets a number, so that no value is lost. */
 function createLabelledValues(prefix, pairs) {
-  const values = {};
-  for (const [label, value] of pairs) {
-    let key = `${prefix}:${label}`;
-    for (let number = 2; key in values; number++) {
-      key = `${prefix}:${label} (${number})`;
-    }
-    values[key] = value;
-  }
-  return values;
+  const keys = numberRepeatedNames(pairs.map(([label]) => `${prefix}:${label}`));
+  return Object.fromEntries(pairs.map(([, value], index) => [keys[index], value]));
 }
 
 function describeContact(lead) {
@@ -62,7 +54,7 @@ function describeConversation(lead, {questions, criteria}) {
   const formatAnswer = ({value}) => (Array.isArray(value) ? value.join('; ') : value);
   return {
     favorite: lead.favorite,
-    score: isRated(lead.ratings, criteria) ? calculateScore(lead.ratings, criteria) : null,
+    score: getRatedScore(lead, criteria),
     notes: lead.notes.map(note => note.text).join('\n\n') || null,
     ...createLabelledValues(
       'rating',

@@ -4,6 +4,7 @@ import {sequelize} from '../../config/database.js';
 import {HttpError} from '../../errors/HttpError.js';
 import {ApiToken, Event, Member, RetentionNotice, Session, Team} from '../../models/index.js';
 import {changeTeam} from '../changeTeam.js';
+import {deleteExports} from '../exports/exportRemoval.js';
 import {changeFeedEpoch} from '../feed/feedSequence.js';
 import {pauseRecipients} from '../forwarding/recipients.js';
 import {decryptLead} from '../leads/leadDocuments.js';
@@ -27,7 +28,10 @@ async function recordBaselines({id: teamId, restoreId}) {
 export async function markTeamRestored(team) {
   await recordBaselines(team);
   await changeTeam(team.id, async ({transaction}) => {
-    await Team.update({restoreId: randomUUID()}, {where: {id: team.id}, transaction});
+    await Team.update(
+      {restoreId: randomUUID(), restoredAt: new Date()},
+      {where: {id: team.id}, transaction},
+    );
     // Devices hold cursors beyond the restored sequence numbers. A new epoch forces a full pull.
     await Event.update(
       {epoch: sequelize.fn('gen_random_uuid')},
@@ -36,6 +40,8 @@ export async function markTeamRestored(team) {
     await changeFeedEpoch(team.id, transaction);
     // The backup can hold tokens that were revoked after it was taken.
     await ApiToken.destroy({where: {teamId: team.id}, transaction});
+    // It can hold export links that were used later.
+    await deleteExports({teamId: team.id}, transaction);
     // It can hold recipients who were removed or unsubscribed later, and who still have their links.
     await pauseRecipients(team.id, transaction);
     // An admin may have extended the retention period after the backup, so erasure needs a new notice.

@@ -4,13 +4,22 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Banner, Card, Pressable, sizes, spacing, Text, useTheme} from '../../../design-system';
-import {Building2, ChevronRight, Eye, GitMerge, MailX, Type} from '../../../design-system/icons';
+import {
+  Building2,
+  ChevronRight,
+  Database,
+  Eye,
+  GitMerge,
+  MailX,
+  Type,
+} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCrmSettings} from '../selectors';
 
 const NOTICES = [
   {name: 'unreviewed', icon: Eye, tone: 'warning'},
   {name: 'incomplete', icon: Building2, tone: 'warning'},
+  {name: 'beforeRestore', icon: Database, tone: 'warning'},
   {name: 'duplicate', icon: GitMerge, tone: 'warning'},
   {name: 'tooLong', icon: Type, tone: 'neutral'},
   {name: 'optedOut', icon: MailX, tone: 'neutral'},

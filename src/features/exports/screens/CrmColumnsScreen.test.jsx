@@ -21,8 +21,8 @@ async function renderColumns(crmSettings) {
   const params = {eventId: CURRENT_EVENT.id};
   const {http} = await renderScreen(CrmColumnsScreen, {snapshot, params});
   http.respondTo('PATCH', '/team', {data: snapshot});
-  return async function saveSettings() {
-    await pressControl('Save');
+  return async function saveSettings(buttonName = 'Save') {
+    await pressControl(buttonName);
     return listRequests(http, 'PATCH')[0]?.body.crmSettings;
   };
 }
@@ -44,6 +44,17 @@ test('saves nothing without a CRM', async () => {
   const saveSettings = await renderColumns(null);
   expect(await saveSettings()).toBeUndefined();
   expect(screen.getByText('Choose one of these CRMs.')).toBeOnTheScreen();
+});
+
+test('removes the CRM after a confirmation', async () => {
+  const saveSettings = await renderColumns();
+  await pressControl('Remove the CRM');
+  expect(await saveSettings('Remove')).toBeNull();
+});
+
+test('offers no removal to a team without a CRM', async () => {
+  await renderColumns(null);
+  expect(screen.queryByRole('button', {name: 'Remove the CRM'})).toBeNull();
 });
 
 test('renames a column', async () => {

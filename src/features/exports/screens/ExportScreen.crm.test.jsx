@@ -71,6 +71,12 @@ describe('before the export', () => {
     });
   });
 
+  test('warns of leads whose export a backup restore can have lost', async () => {
+    const scopes = {...PREVIEW.scopes, new: buildScopePreview(5, {beforeRestore: ['first']})};
+    await renderExportScreen({previewResponse: {data: {...PREVIEW, scopes}}});
+    expect(await screen.findByText(/^1 lead may be in Salesforce already/)).toBeOnTheScreen();
+  });
+
   test('is disabled when nothing is new', async () => {
     const data = {...PREVIEW, scopes: {...PREVIEW.scopes, new: buildScopePreview(0)}};
     await renderExportScreen({previewResponse: {data}});

@@ -9,7 +9,14 @@ export function buildCrmSnapshot({crmSettings = SALESFORCE_SETTINGS, ...override
 }
 
 export function buildScopePreview(leadCount, leadIds) {
-  const noLeadIds = {unreviewed: [], incomplete: [], duplicate: [], tooLong: [], optedOut: []};
+  const noLeadIds = {
+    unreviewed: [],
+    incomplete: [],
+    beforeRestore: [],
+    duplicate: [],
+    tooLong: [],
+    optedOut: [],
+  };
   const leadIdsByNotice = {...noLeadIds, ...leadIds};
   const heldCount = leadIdsByNotice.unreviewed.length + leadIdsByNotice.incomplete.length;
   return {leadCount, exportableCount: leadCount - heldCount, leadIdsByNotice};
