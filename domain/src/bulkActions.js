@@ -1,6 +1,7 @@
 // A plan says which of the selected leads an action applies to, and why it leaves out the others.
 import {getEmailKey, hasName} from './contact.js';
 import {hasFollowUp} from './followUps.js';
+import {isOutgoingMail} from './mails.js';
 
 export const MAX_SELECTED_LEADS = 200;
 
@@ -19,12 +20,10 @@ function createPlan(leads, getSkipReason) {
   return plan;
 }
 
-const isOutgoing = ({status}) => !['failed', 'cancelled'].includes(status);
-
 /** Returns the lead's latest forward to the recipient that has gone out or will, or null. */
 export function findForwardTo(lead, recipient) {
   const forwards = lead.forwards.filter(forward => forward.toEmail === recipient?.email);
-  return forwards.filter(isOutgoing).at(-1) ?? null;
+  return forwards.filter(isOutgoingMail).at(-1) ?? null;
 }
 
 /** A single lead can be forwarded again. @returns {Plan} */
@@ -64,15 +63,18 @@ export function planMails(leads, template, {templates, getConsent}) {
   const mailedAddresses = new Set(
     leads
       .flatMap(lead => lead.sentMails)
-      .filter(mail => mail.templateId === template.id && isOutgoing(mail))
+      .filter(mail => mail.templateId === template.id && isOutgoingMail(mail))
       .map(mail => getEmailKey(mail.toEmail)),
+  );
+  const objectedAddresses = new Set(
+    leads.filter(lead => hasObjected(getConsent(lead))).map(lead => getEmailKey(lead.email)),
   );
   const plannedAddresses = new Set();
   return createPlan(leads, lead => {
     const address = getEmailKey(lead.email);
     const reason = [
       !address && 'noEmail',
-      hasObjected(getConsent(lead)) && 'objected',
+      objectedAddresses.has(address) && 'objected',
       !lead.isReviewed && 'unreviewed',
       mailedAddresses.has(address) && 'mailed',
       otherLanguages.includes(lead.language) && 'otherLanguage',

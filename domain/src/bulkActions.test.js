@@ -58,6 +58,13 @@ describe('planMails', () => {
     expect(planTemplate([lead], {languages: ['en']}).includedLeads).toEqual([lead]);
   });
 
+  test('leaves out the duplicate of a lead that has objected', () => {
+    const leads = [buildReviewedLead(), buildReviewedLead()];
+    const getConsent = lead => (lead === leads[0] ? buildConsent('withdrawn') : NO_CONSENT);
+    const {skippedCounts} = planMails(leads, TEMPLATE, {templates: [], getConsent});
+    expect(skippedCounts).toEqual({objected: 2});
+  });
+
   test('mails an address once', () => {
     const leads = [buildReviewedLead(), buildReviewedLead({email: EMAIL.toUpperCase()})];
     expect(planTemplate(leads).skippedCounts).toEqual({sameAddress: 1});

@@ -21,6 +21,7 @@ export const AUTHOR_PROPERTY_BY_LIST = Object.freeze({
   earlierValues: 'memberId',
   attachments: 'createdBy',
   consentWithdrawals: 'createdBy',
+  consentRefusals: 'createdBy',
   sentMails: 'sentBy',
   forwards: 'sentBy',
   writers: 'memberId',

@@ -10,7 +10,8 @@ import {listLeadAddresses} from './mails.js';
  * @property {'notAsked' | 'declined' | 'pending' | 'granted' | 'withdrawn'} status only `granted`
  *   permits the purpose. `pending` waits for the double opt-in
  * @property {boolean} isRetired the team no longer has the purpose
- * @property {string | null} signatureId of the latest signature that showed the purpose
+ * @property {string | null} signatureId of the latest signature that showed the purpose. One
+ *   that declined it may be deleted
  * @property {string | null} signedAt
  * @property {string | null} confirmedAt of the double opt-in
  * @property {string | null} withdrawnAt
@@ -19,10 +20,25 @@ import {listLeadAddresses} from './mails.js';
 const getEarliestTime = times => times.filter(Boolean).sort()[0] ?? null;
 const findPurpose = (signature, id) => signature.purposes?.find(purpose => purpose.id === id);
 
-function listSignatures(lead) {
-  return listAttachments(lead, 'signature').sort(
+function sortBySigningTime(signatures) {
+  return signatures.sort(
     (first, second) => Date.parse(first.signedAt) - Date.parse(second.signedAt),
   );
+}
+
+/** A refusal counts like the deleted signature that it stems from. */
+function listShowingSignatures(lead, signatures, purposeId) {
+  const deletedSignatures = lead.consentRefusals
+    .filter(({purposeIds}) => purposeIds.includes(purposeId))
+    .map(({id, createdAt}) => ({
+      id,
+      signedAt: createdAt,
+      purposes: [{id: purposeId, isTicked: false}],
+    }));
+  return sortBySigningTime([
+    ...signatures.filter(signature => findPurpose(signature, purposeId)),
+    ...deletedSignatures,
+  ]);
 }
 
 /** A withdrawal covers the signatures that its device held, whatever its clock showed. */
@@ -83,7 +99,7 @@ function getPurposeStatus({withdrawnAt, isShown, isTicked, isPending}) {
 /** @returns {PurposeReading} */
 function readPurpose(lead, purpose, {signatures, optedOutAt, getOptOutTime}) {
   const {id, channel, name, isRetired} = purpose;
-  const showingSignatures = signatures.filter(signature => findPurpose(signature, id));
+  const showingSignatures = listShowingSignatures(lead, signatures, id);
   const getWithdrawnAt = signature => getWithdrawalTime(lead, signature, purpose, getOptOutTime);
   const latest = showingSignatures.at(-1);
   const isTicked = latest !== undefined && findPurpose(latest, id).isTicked;
@@ -166,7 +182,7 @@ function getConsentStatus({signatures, optedOutAt, withdrawnAt}) {
  *   `withdrawnAt` is set when the whole consent is withdrawn
  */
 export function readConsent(lead, getOptOutTime, teamPurposes = []) {
-  const signatures = listSignatures(lead);
+  const signatures = sortBySigningTime(listAttachments(lead, 'signature'));
   const optedOutAt = lead.email ? getOptOutTime(lead.email) : null;
   const withdrawnAt = getEarliestTime(listWithdrawalTimes(lead, signatures.at(-1), null));
   const purposes = listPurposes(teamPurposes, signatures).map(purpose =>
@@ -174,4 +190,9 @@ export function readConsent(lead, getOptOutTime, teamPurposes = []) {
   );
   const consent = {signatures, optedOutAt, withdrawnAt, purposes};
   return {status: getConsentStatus(consent), isInForce: isTextInForce(consent), ...consent};
+}
+
+/** `consent` is a result of `readConsent`. A purpose's status can outlast every signature. */
+export function hasConsentRecord({status, purposes}) {
+  return status !== 'none' || purposes.some(purpose => purpose.status !== 'notAsked');
 }

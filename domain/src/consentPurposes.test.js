@@ -1,64 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import {readConsent} from './consent.js';
-import {createConsentSnapshot, createDefaultPurpose} from './consentForm.js';
-import {shareWithdrawals} from './consentWithdrawals.js';
+import {createConsentSnapshot} from './consentForm.js';
 import {validateOperation} from './operations/validateOperation.js';
 import {
-  buildLead,
-  buildOperation,
-  commitMerge,
-  commitOperation,
-  OWNER,
-} from './testing/factories.js';
-
-const ADDRESS = 'alex@probe.example';
-const [EMAIL, PHONE] = ['email', 'phone'].map(channel =>
-  createDefaultPurpose(randomUUID(), channel, {name: 'Acme', language: 'en'}),
-);
-const TEAM = {
-  consentTexts: {de: 'Ich willige ein.', en: 'I agree.'},
-  consentPurposes: [EMAIL, PHONE],
-  privacyUrl: '',
-  isDoubleOptIn: false,
-};
-const DOUBLE_OPT_IN_TEAM = {...TEAM, isDoubleOptIn: true};
-
-const getTime = hour => `2027-04-20T${hour}:00:00.000Z`;
-const getIds = records => records.map(({id}) => id);
-const buildVisitor = () => buildLead({email: ADDRESS});
-const optOutAt = hour => address => (address === ADDRESS ? getTime(hour) : null);
-const readTeamConsent = (lead, getOptOutTime = () => null) =>
-  readConsent(lead, getOptOutTime, TEAM.consentPurposes);
-const listStatuses = (lead, getOptOutTime) =>
-  readTeamConsent(lead, getOptOutTime).purposes.map(({status}) => status);
-
-function commitAt(hour, lead, op, payload) {
-  const operation = buildOperation(op, payload, {createdAt: getTime(hour)});
-  return commitOperation(lead, operation, {...OWNER, timestamp: getTime(23)});
-}
-
-function signAt(hour, lead, tickedPurposes, team = TEAM) {
-  return commitAt(hour, lead, 'attachment.add', {
-    attachmentId: randomUUID(),
-    kind: 'signature',
-    signerName: 'Alex Probe',
-    ...createConsentSnapshot(team, 'en', getIds(tickedPurposes)),
-  });
-}
-
-function withdrawAt(hour, lead, purposes, signatures = lead.attachments) {
-  return commitAt(hour, lead, 'consent.withdraw', {
-    withdrawalId: randomUUID(),
-    purposeIds: purposes && getIds(purposes),
-    signatureIds: getIds(signatures),
-  });
-}
-
-function confirmAt(hour, lead) {
-  const optInSignatureId = lead.attachments.at(-1).id;
-  const mail = {toEmail: ADDRESS, sentBy: null, optInSignatureId, confirmedAt: getTime(hour)};
-  return {...lead, sentMails: [mail]};
-}
+  ADDRESS,
+  buildVisitor,
+  commitAt,
+  confirmAt,
+  DOUBLE_OPT_IN_TEAM,
+  EMAIL,
+  getTime,
+  listStatuses,
+  optOutAt,
+  PHONE,
+  readTeamConsent,
+  signAt,
+  TEAM,
+  withdrawAt,
+} from './testing/consent.js';
+import {buildOperation, commitMerge} from './testing/factories.js';
 
 test('reads no purpose as asked without a signature', () => {
   expect(listStatuses(buildVisitor())).toEqual(['notAsked', 'notAsked']);
@@ -118,53 +78,6 @@ test.each([{text: ''}, {channel: 'fax'}, {isTicked: 'yes'}])(
   },
 );
 
-describe('a withdrawal', () => {
-  const signedLead = signAt(12, buildVisitor(), [EMAIL, PHONE]);
-
-  test('of one purpose records its time and leaves the rest', () => {
-    expect(readTeamConsent(withdrawAt(13, signedLead, [PHONE]))).toMatchObject({
-      status: 'signed',
-      purposes: [{status: 'granted'}, {status: 'withdrawn', withdrawnAt: getTime(13)}],
-    });
-  });
-
-  test('of the whole consent keeps the signature as proof', () => {
-    expect(readTeamConsent(withdrawAt(13, signedLead, null))).toMatchObject({
-      status: 'withdrawn',
-      withdrawnAt: getTime(13),
-      signatures: signedLead.attachments,
-      purposes: [{status: 'withdrawn'}, {status: 'withdrawn'}],
-    });
-  });
-
-  test('covers a signature that its device held, although its clock was behind', () => {
-    expect(readTeamConsent(withdrawAt(11, signedLead, null)).status).toBe('withdrawn');
-  });
-
-  test('covers an earlier signature that arrives after it', () => {
-    const lead = signAt(11, withdrawAt(13, buildVisitor(), null), [EMAIL]);
-    expect(listStatuses(lead)).toEqual(['withdrawn', 'declined']);
-  });
-
-  test('does not cover a later signature', () => {
-    const lead = signAt(14, withdrawAt(13, signedLead, null), [EMAIL]);
-    expect(listStatuses(lead)).toEqual(['granted', 'declined']);
-  });
-
-  test('survives a merge', () => {
-    const survivor = commitMerge(
-      signAt(11, buildVisitor(), [EMAIL]),
-      withdrawAt(13, signedLead, null),
-    );
-    expect(listStatuses(survivor)).toEqual(['withdrawn', 'withdrawn']);
-  });
-
-  test('stays when its signature is deleted', () => {
-    const lead = {...withdrawAt(13, signedLead, null), attachments: []};
-    expect(readTeamConsent(lead).status).toBe('withdrawn');
-  });
-});
-
 describe('an unsubscribe', () => {
   const signedLead = signAt(12, buildVisitor(), [EMAIL, PHONE]);
 
@@ -212,38 +125,36 @@ describe('with double opt-in', () => {
   });
 });
 
-describe("a withdrawal at the address's other lead", () => {
-  const OTHER_EMAIL = {...EMAIL, id: randomUUID(), name: 'Invitations'};
+describe('a purpose that a deleted signature declined', () => {
+  const deleteLatestSignature = lead =>
+    commitAt(22, lead, 'attachment.delete', {attachmentId: lead.attachments.at(-1).id});
+  const refusedLead = deleteLatestSignature(signAt(12, buildVisitor(), [PHONE]));
 
-  function shareEmailWithdrawal(lead, teamPurposes) {
-    const source = withdrawAt(13, signAt(12, buildVisitor(), [EMAIL]), [EMAIL]);
-    return shareWithdrawals([lead, source], [], teamPurposes)[0];
-  }
-
-  function readOtherEmailStatus(teamPurposes) {
-    const team = {...TEAM, consentPurposes: [OTHER_EMAIL]};
-    const lead = shareEmailWithdrawal(
-      signAt(11, buildVisitor(), [OTHER_EMAIL], team),
-      teamPurposes,
-    );
-    return readConsent(lead, () => null).purposes[0].status;
-  }
-
-  test('covers a removed purpose of the same channel', () => {
-    expect(readOtherEmailStatus([EMAIL])).toBe('withdrawn');
+  test('stays declined, whereas a ticked one is no longer granted', () => {
+    expect(listStatuses(refusedLead)).toEqual(['declined', 'notAsked']);
   });
 
-  test('leaves another purpose of the channel that the team still has', () => {
-    expect(readOtherEmailStatus([EMAIL, OTHER_EMAIL])).toBe('granted');
+  test('is not granted by the earlier signature', () => {
+    const lead = signAt(12, signAt(11, buildVisitor(), [EMAIL, PHONE]), [PHONE]);
+    expect(listStatuses(deleteLatestSignature(lead))).toEqual(['declined', 'granted']);
   });
 
-  test('changes nothing the second time', () => {
-    const lead = shareEmailWithdrawal(signAt(11, buildVisitor(), [EMAIL]), [EMAIL]);
-    expect(shareWithdrawals([lead], lead.consentWithdrawals, [EMAIL])[0]).toBe(lead);
+  test('is not granted by an earlier signature that arrives after the deletion', () => {
+    expect(listStatuses(signAt(11, refusedLead, [EMAIL]))[0]).toBe('declined');
   });
 
-  test('leaves a lead without a signature', () => {
-    const lead = buildVisitor();
-    expect(shareEmailWithdrawal(lead, [EMAIL])).toBe(lead);
+  test("is not granted by the earlier signature of a merge's survivor", () => {
+    const survivor = commitMerge(signAt(11, buildVisitor(), [EMAIL]), refusedLead);
+    expect(listStatuses(survivor)[0]).toBe('declined');
+  });
+
+  test('is granted by a later signature', () => {
+    expect(listStatuses(signAt(13, refusedLead, [EMAIL]))[0]).toBe('granted');
+  });
+
+  test('needs a new double opt-in', () => {
+    const confirmedLead = confirmAt(12, signAt(11, buildVisitor(), [EMAIL], DOUBLE_OPT_IN_TEAM));
+    const lead = deleteLatestSignature(signAt(13, confirmedLead, []));
+    expect(listStatuses(signAt(14, lead, [EMAIL], DOUBLE_OPT_IN_TEAM))[0]).toBe('pending');
   });
 });

@@ -1,5 +1,6 @@
 // A visitor withdraws as a person, and can have a lead at each event.
 import {isSignatureCovered} from './consent.js';
+import {getEmailKey} from './contact.js';
 import {listAttachments, sortByCreation} from './lead.js';
 
 function listShownPurposes(lead) {
@@ -56,4 +57,12 @@ export function shareWithdrawals(leads, newWithdrawals, teamPurposes) {
       lead,
     ),
   );
+}
+
+/** Returns `lead` with the withdrawals that the server has yet to copy from those of `otherLeads`. */
+export function addAddressWithdrawals(lead, otherLeads, teamPurposes) {
+  const sources = otherLeads.filter(
+    ({email}) => email && getEmailKey(email) === getEmailKey(lead.email),
+  );
+  return shareWithdrawals([lead, ...sources], [], teamPurposes)[0];
 }

@@ -33,6 +33,7 @@ export function createLead({id, eventId, ownerId, createdAt}) {
     earlierValues: [],
     attachments: [],
     consentWithdrawals: [],
+    consentRefusals: [],
     sentMails: [],
     forwards: [],
     uploadedMediaIds: [],

@@ -6,6 +6,16 @@ export function isForward(mail) {
   return 'recipientId' in mail;
 }
 
+/** Tells whether the mail waits for its delivery, or for the outcome. */
+export function isPendingMail({status}) {
+  return status === 'queued' || status === 'sending';
+}
+
+/** Tells whether the mail has gone out, or is expected to. */
+export function isOutgoingMail(mail) {
+  return mail.status === 'sent' || isPendingMail(mail);
+}
+
 function isRepetition(laterMail, failedMail) {
   if (!isForward(failedMail)) {
     return !isForward(laterMail) && laterMail.templateId === failedMail.templateId;

@@ -169,6 +169,7 @@ function mergeRecords(survivor, source) {
       source.consentWithdrawals,
       combineWithdrawals,
     ),
+    consentRefusals: combineRecords(lead.consentRefusals, source.consentRefusals),
     sentMails: combineRecords(lead.sentMails, source.sentMails),
     forwards: combineRecords(lead.forwards, source.forwards),
     uploadedMediaIds: combineIds(lead.uploadedMediaIds, source.uploadedMediaIds),

@@ -1,5 +1,5 @@
 // Devices choose the ids of records. These rules keep a reused id from replacing a signature, a
-// withdrawal or a mail, or from attaching a confirmation to another signature.
+// withdrawal, a refusal or a mail, or from attaching a confirmation to another signature.
 import {listMails} from './lead.js';
 
 /** Tells whether a double opt-in of `lead` names `signatureId`. That signature may be deleted. */
@@ -27,6 +27,7 @@ function indexProofs(lead) {
       `attachments/${attachment.id}`,
       attachment.kind === 'signature' ? JSON.stringify(attachment) : attachment.kind,
     ]),
+    ...lead.consentRefusals.map(refusal => [`refusals/${refusal.id}`, JSON.stringify(refusal)]),
     ...listMails(lead).map(({id, toEmail}) => [`mails/${id}`, toEmail]),
   ]);
 }

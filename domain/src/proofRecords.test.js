@@ -16,6 +16,11 @@ const OPT_IN_SIGNATURE = {
 };
 const {attachmentId} = OPT_IN_SIGNATURE;
 const OTHER_SIGNATURE = {...OPT_IN_SIGNATURE, purposes: [{...PURPOSE, text: 'Partner offers'}]};
+const DECLINING_SIGNATURE = {
+  ...OPT_IN_SIGNATURE,
+  attachmentId: randomUUID(),
+  purposes: [{...PURPOSE, isTicked: false}],
+};
 const WITHDRAWAL = {withdrawalId: randomUUID(), purposeIds: null, signatureIds: [attachmentId]};
 const OTHER_ADDRESS = 'other@probe.example';
 
@@ -31,6 +36,11 @@ const mailedLead = updateSentMail(commit(signedLead, 'mail.send', MAIL), MAIL.ma
 const confirmedLead = raiseVersion(confirmOptIn(mailedLead, MAIL.mailId, getOptOutTime, TIMESTAMP));
 const withdrawnLead = commit(confirmedLead, 'consent.withdraw', WITHDRAWAL);
 const unsignedLead = commit(confirmedLead, 'attachment.delete', {attachmentId});
+const refusedLead = commit(
+  commit(confirmedLead, 'attachment.add', DECLINING_SIGNATURE),
+  'attachment.delete',
+  {attachmentId: DECLINING_SIGNATURE.attachmentId},
+);
 const forwardedLead = updateSentMail(commit(buildLead(), 'mail.forward', FORWARD), FORWARD.mailId, {
   status: 'sent',
 });
@@ -54,6 +64,7 @@ describe('an operation', () => {
 test.each([
   ['confirmation', confirmedLead, 'granted'],
   ['withdrawal', withdrawnLead, 'withdrawn'],
+  ['refusal', refusedLead, 'declined'],
 ])('a %s survives a deletion and a restore', (_name, lead, expectedStatus) => {
   expect(getStatus(commit(commit(lead, 'lead.delete'), 'lead.restore'))).toBe(expectedStatus);
 });
@@ -73,6 +84,11 @@ describe.each([
   test('keeps a withdrawal whose id the duplicate uses for fewer purposes', () => {
     const duplicate = commit(buildLead(), 'consent.withdraw', {...WITHDRAWAL, purposeIds: []});
     expect(getStatus(mergeWith(withdrawnLead, duplicate))).toBe('withdrawn');
+  });
+
+  test('refuses a duplicate that uses the id of a refusal for fewer purposes', () => {
+    const consentRefusals = [{...refusedLead.consentRefusals[0], purposeIds: []}];
+    expect(() => mergeWith(refusedLead, buildLead({consentRefusals}))).toThrow('different records');
   });
 
   test('keeps a forward', () => {
@@ -114,6 +130,10 @@ describe('after a backup restore', () => {
       expect(getStatus(lead)).toBe('granted');
     });
 
+    test("a member's copy returns the refusal of their deleted signature", () => {
+      expect(getStatus(recoverCopies(backup, [refusedLead, OWNER]))).toBe('declined');
+    });
+
     test("a member's copy returns their withdrawal", () => {
       expect(getStatus(recoverCopies(backup, [withdrawnLead, OWNER]))).toBe('withdrawn');
     });
@@ -138,6 +158,12 @@ describe('after a backup restore', () => {
       'change a withdrawal',
       withdrawnLead,
       lead => ({consentWithdrawals: [{...lead.consentWithdrawals[0], purposeIds: []}]}),
+    ],
+    ['remove a refusal', refusedLead, () => ({consentRefusals: []})],
+    [
+      'change a refusal',
+      refusedLead,
+      lead => ({consentRefusals: [{...lead.consentRefusals[0], purposeIds: []}]}),
     ],
     ['remove a confirmed mail', confirmedLead, () => ({sentMails: []})],
     [

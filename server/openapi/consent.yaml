@@ -54,3 +54,12 @@ components:
         signatureIds: {$ref: '#/components/schemas/WithdrawnSignatureIds'}
         createdBy: {$ref: './leads.yaml#/components/schemas/MemberIndex'}
         createdAt: {type: string, format: date-time}
+    ConsentRefusal:
+      description: The purposes that a deleted signature declined, with its id, member and time.
+      type: object
+      required: [id, purposeIds, createdBy, createdAt]
+      properties:
+        id: {$ref: './common.yaml#/components/schemas/Id'}
+        purposeIds: {type: array, items: {$ref: './common.yaml#/components/schemas/Id'}}
+        createdBy: {$ref: './leads.yaml#/components/schemas/MemberIndex'}
+        createdAt: {type: string, format: date-time}

@@ -247,6 +247,9 @@ components:
         consentWithdrawals:
           type: array
           items: {$ref: './consent.yaml#/components/schemas/ConsentWithdrawal'}
+        consentRefusals:
+          type: array
+          items: {$ref: './consent.yaml#/components/schemas/ConsentRefusal'}
         sentMails: {type: array, items: {$ref: '#/components/schemas/SentMail'}}
         forwards: {type: array, items: {$ref: './forwarding.yaml#/components/schemas/Forward'}}
         uploadedMediaIds:

@@ -5,6 +5,7 @@ import {canDeleteAttachment, canDeleteNote} from '../permissions.js';
 import {isConfirmedSignatureId} from '../proofRecords.js';
 import {normalizeLine, normalizeParagraphs} from '../text.js';
 import {writeFieldWithConflictCheck} from './conflicts.js';
+import {preserveRefusal} from './consentOperations.js';
 import {assertPermitted, OperationError} from './OperationError.js';
 
 function findRecord(records, id) {
@@ -101,7 +102,7 @@ export function deleteAttachment(lead, operation, context) {
   }
   assertPermitted(canDeleteAttachment(lead, attachment, context), operation);
   return {
-    ...lead,
+    ...preserveRefusal(lead, attachment),
     attachments: lead.attachments.filter(otherAttachment => otherAttachment !== attachment),
     uploadedMediaIds: lead.uploadedMediaIds.filter(mediaId => mediaId !== attachment.id),
   };

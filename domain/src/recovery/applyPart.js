@@ -50,6 +50,9 @@ function getStoredItem({name, value}, currentItem) {
   if (name === 'consentWithdrawals' && currentItem) {
     return combineWithdrawals(currentItem, value);
   }
+  if (name === 'consentRefusals') {
+    return currentItem ?? value;
+  }
   if (name === 'notes') {
     return currentItem ?? {...value, text: normalizeParagraphs(value.text)};
   }

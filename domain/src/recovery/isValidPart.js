@@ -62,6 +62,8 @@ const ITEM_VALIDATORS = {
     isValidPayload('attachment.add', {...attachment, attachmentId: attachment.id}),
   consentWithdrawals: withdrawal =>
     isValidPayload('consent.withdraw', {...withdrawal, withdrawalId: withdrawal.id}),
+  consentRefusals: ({id, purposeIds}) =>
+    isValidPayload('consent.withdraw', {withdrawalId: id, purposeIds, signatureIds: []}),
   sentMails: mail => isValidPayload('mail.send', {...mail, mailId: mail.id}),
   forwards: mail => isValidPayload('mail.forward', {...mail, mailId: mail.id}),
   earlierValues: ({id, field, value}) =>

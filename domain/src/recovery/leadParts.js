@@ -36,7 +36,11 @@ const FIXED_FIELDS = [...PROPERTIES.filter(name => !LISTS.includes(name)), FOLLO
 
 export const MAIL_LISTS = Object.freeze(['sentMails', 'forwards']);
 /** No operation removes a record from these. */
-export const APPEND_ONLY_LISTS = Object.freeze(['consentWithdrawals', ...MAIL_LISTS]);
+export const APPEND_ONLY_LISTS = Object.freeze([
+  'consentWithdrawals',
+  'consentRefusals',
+  ...MAIL_LISTS,
+]);
 
 export function isFieldKey(key) {
   return FIXED_FIELDS.includes(key) || /^(answers|ratings)\.[\w-]+$/.test(key);

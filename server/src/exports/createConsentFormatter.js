@@ -1,4 +1,4 @@
-import {memoizeByLead, readConsent} from '@fairjot/domain';
+import {hasConsentRecord, memoizeByLead, readConsent} from '@fairjot/domain';
 
 /** Returns the functions that word a lead's consent. `formatTime` is the export's. */
 export function createConsentFormatter({team, getOptOutTime}, labels, formatTime) {
@@ -15,10 +15,10 @@ export function createConsentFormatter({team, getOptOutTime}, labels, formatTime
 
   /** Returns one `[label, text]` pair per purpose, or none for a lead without any consent record. */
   function listPurposeRows(lead) {
-    const {status, purposes} = getConsent(lead);
-    return status === 'none' && purposes.every(purpose => purpose.status === 'notAsked')
-      ? []
-      : purposes.map(purpose => [getPurposeLabel(purpose), formatPurposeStatus(purpose)]);
+    const consent = getConsent(lead);
+    return hasConsentRecord(consent)
+      ? consent.purposes.map(purpose => [getPurposeLabel(purpose), formatPurposeStatus(purpose)])
+      : [];
   }
 
   /** Returns the boxes and the privacy link as a signature showed them, one per line. */

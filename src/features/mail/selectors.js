@@ -1,6 +1,12 @@
 import {findUnresolvedMailFailure, getEmailKey, listMails} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectCurrentLeads, selectEventLeads, selectMemberId, selectOutboxItems} from '../../sync';
+import {
+  selectCurrentLeads,
+  selectEventLeads,
+  selectLeadsWithDeleted,
+  selectMemberId,
+  selectOutboxItems,
+} from '../../sync';
 
 /** Returns the mails to the lead's address from all leads of its event, newest first. */
 export const selectMailsToAddress = createSelector(
@@ -33,4 +39,9 @@ const isAwaitingConfirmation = ({status, error}) =>
 /** Tells whether a mail of the current event waits until an admin confirms their address. */
 export const selectHasMailAwaitingConfirmation = createSelector([selectCurrentLeads], leads =>
   leads.some(lead => listMails(lead).some(isAwaitingConfirmation)),
+);
+
+/** Returns the leads of all events on this device, soft-deleted or not, that hold a withdrawal. */
+export const selectLeadsWithWithdrawal = createSelector([selectLeadsWithDeleted], leads =>
+  leads.filter(lead => lead.consentWithdrawals.length > 0),
 );

@@ -1,4 +1,4 @@
-import {listMails} from '@fairjot/domain';
+import {isPendingMail, listMails} from '@fairjot/domain';
 import {Op, QueryTypes} from 'sequelize';
 import {sequelize} from '../../config/database.js';
 import {PendingMail} from '../../models/index.js';
@@ -34,9 +34,7 @@ const MAIL_QUEUE = {
 };
 
 function getPendingStatuses(lead) {
-  const mails = (lead && !lead.erased ? listMails(lead) : []).filter(({status}) =>
-    ['queued', 'sending'].includes(status),
-  );
+  const mails = (lead && !lead.erased ? listMails(lead) : []).filter(isPendingMail);
   return new Map(mails.map(mail => [mail.id, mail.status]));
 }
 

@@ -1,4 +1,4 @@
-import {planMails, readConsent} from '@fairjot/domain';
+import {addAddressWithdrawals, planMails, readConsent} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -11,6 +11,7 @@ import {selectIsOnline, selectOptOutLookup, selectTeam, selectTemplates} from '.
 import {getTemplateNotice} from '../getTemplateNotice';
 import {useMailContent} from '../hooks/useMailContent';
 import {useMailSelection} from '../hooks/useMailSelection';
+import {selectLeadsWithWithdrawal} from '../selectors';
 import MailPreview from './MailPreview';
 import MaterialPicker from './MaterialPicker';
 import TemplatePicker from './TemplatePicker';
@@ -21,7 +22,13 @@ function useMailPlan(leads, template) {
   const templates = useSelector(selectTemplates);
   const getOptOutTime = useSelector(selectOptOutLookup);
   const {consentPurposes} = useSelector(selectTeam);
-  const getConsent = lead => readConsent(lead, getOptOutTime, consentPurposes);
+  const withdrawnLeads = useSelector(selectLeadsWithWithdrawal);
+  const getConsent = lead =>
+    readConsent(
+      addAddressWithdrawals(lead, withdrawnLeads, consentPurposes),
+      getOptOutTime,
+      consentPurposes,
+    );
   return template ? planMails(leads, template, {templates, getConsent}) : EMPTY_PLAN;
 }
 

@@ -1,3 +1,4 @@
+import {isOutgoingMail} from '@fairjot/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../../design-system';
@@ -14,7 +15,7 @@ export default function EarlierMailNotice({lead}) {
   const getMemberName = useMemberName();
   const memberId = useSelector(selectMemberId);
   const mails = useSelector(state => selectMailsToAddress(state, lead));
-  const outgoingMails = mails.filter(({status}) => !['failed', 'cancelled'].includes(status));
+  const outgoingMails = mails.filter(isOutgoingMail);
   // A colleague's mail comes first, since the user is less likely to know of it.
   const mail = outgoingMails.find(({sentBy}) => sentBy !== memberId) ?? outgoingMails[0];
   if (!mail) {

@@ -1,3 +1,4 @@
+import {hasConsentRecord} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, SectionHeader, useToast} from '../../../../design-system';
@@ -15,7 +16,8 @@ export default function ConsentStatusCard({lead}) {
   const {t} = useTranslation('consent');
   const {showSuccess} = useToast();
   const {withdrawConsent} = useConversationChanges(lead.id);
-  const {status, signatures, withdrawnAt, purposes} = useConsent(lead);
+  const consent = useConsent(lead);
+  const {signatures, withdrawnAt, purposes} = consent;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const getLabel = ({name, isRetired}) => (isRetired ? t('status.retired', {name}) : name);
   const signedAt = signatures.at(-1)?.signedAt;
@@ -27,14 +29,14 @@ export default function ConsentStatusCard({lead}) {
     }
   }
 
-  const hasRecord = Boolean(signedAt || withdrawnAt);
-  if (status === 'none' || (!hasRecord && purposes.length === 0)) {
+  const hasTextRow = Boolean(signedAt || withdrawnAt);
+  if (!hasConsentRecord(consent) || (!hasTextRow && purposes.length === 0)) {
     return null;
   }
   return (
     <Card role="group" aria-label={t('status.title')}>
       <SectionHeader title={t('status.title')} />
-      {hasRecord && (
+      {hasTextRow && (
         <PurposeRow
           label={t('status.text')}
           reading={{status: withdrawnAt ? 'withdrawn' : 'signed', signedAt, withdrawnAt}}

@@ -40,6 +40,12 @@ test('shows one status for the text and for each purpose', async () => {
   expect(listStatuses()).toEqual(['Signed', 'Granted', 'Declined']);
 });
 
+test('shows a refusal whose signature is deleted', async () => {
+  const {id, createdBy, createdAt} = buildSignature([]);
+  await renderLead({consentRefusals: [{id, purposeIds: [PHONE_PURPOSE.id], createdBy, createdAt}]});
+  expect(listStatuses()).toEqual(['Not asked', 'Declined']);
+});
+
 describe('a withdrawal', () => {
   const attachments = [buildSignature([EMAIL_PURPOSE, PHONE_PURPOSE])];
 

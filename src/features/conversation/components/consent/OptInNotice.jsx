@@ -1,4 +1,4 @@
-import {hasPendingOptIn, isOptInRequested} from '@fairjot/domain';
+import {hasPendingOptIn, isOptInRequested, isPendingMail} from '@fairjot/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -20,7 +20,7 @@ export default function OptInNotice({lead}) {
   if (isOptInRequested(lead, getOptOutTime)) {
     return <Banner tone="neutral" icon={MailCheck} message={t('optIn.sent')} />;
   }
-  if (lead.sentMails.some(({status}) => status === 'queued' || status === 'sending')) {
+  if (lead.sentMails.some(isPendingMail)) {
     return <Banner tone="neutral" icon={Send} message={t('optIn.queued')} />;
   }
   return (
