@@ -1,11 +1,7 @@
 import {signConsent} from '../dev/seed/seedConsents.mjs';
 import {createConversationScreens, VISITOR} from './support/conversation.mjs';
 import {expect, test} from './support/fixtures.mjs';
-import {createUniqueAddress, openMail} from './support/mail.mjs';
-
-async function followLink(page, name) {
-  await page.goto(await page.getByRole('link', {name, exact: true}).getAttribute('href'));
-}
+import {createUniqueAddress, followLink, openMail} from './support/mail.mjs';
 
 async function exportCsv({admin: {api}, event}) {
   const request = {eventId: event.id, format: 'csv', filter: 'all', language: 'en'};

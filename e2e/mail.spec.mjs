@@ -1,16 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {SAMPLE_LOGO, SAMPLE_PDF} from '../dev/seed/files.mjs';
 import {expect, test} from './support/fixtures.mjs';
-import {createMailScreens, createUniqueAddress, openMail} from './support/mail.mjs';
+import {createMailScreens, createUniqueAddress, followLink, openMail} from './support/mail.mjs';
 
 const LEAD_NAME = 'Jana Köhler';
 
 function createLead({admin, event}, email) {
   return admin.api.createLead({eventId: event.id, firstName: 'Jana', lastName: 'Köhler', email});
-}
-
-async function followLink(page, name) {
-  await page.goto(await page.getByRole('link', {name, exact: true}).getAttribute('href'));
 }
 
 test('check 8: material is sent with the logo and a document link', async ({

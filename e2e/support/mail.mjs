@@ -13,6 +13,10 @@ export async function openMail({context}, inbox, address) {
   return mailPage;
 }
 
+export async function followLink(page, name) {
+  await page.goto(await page.getByRole('link', {name, exact: true}).getAttribute('href'));
+}
+
 /** Locators and steps of the mail, material and branding screens, for one device. */
 export function createMailScreens(device) {
   const {page, t} = device;

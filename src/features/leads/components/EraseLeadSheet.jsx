@@ -1,26 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {withFreshState} from '../../../components';
 import {usePlatform} from '../../../contexts';
-import {useToast, withLazyMount} from '../../../design-system';
+import {useToast} from '../../../design-system';
 import {RequestConfirmSheet} from '../../../forms';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
-import {useSession} from '../../../sync';
+import {selectOperationItems, useSession} from '../../../sync';
 import {eraseLead} from '../api';
 import SameAddressNotice from './SameAddressNotice';
 
 /** Erases the lead on the server, then leaves the lead's screen. */
-function EraseLeadSheet({lead, isOpen, onClose}) {
+function EraseLeadSheet({lead: currentLead, isOpen, onClose}) {
   const {t} = useTranslation('leads');
   const navigation = useNavigation();
   const session = useSession();
   const platform = usePlatform();
   const {showSuccess} = useToast();
+  // A merge that arrives meanwhile must not put its survivor in the chosen lead's place.
+  const [lead] = useState(currentLead);
   const name = useLeadName()(lead);
 
   async function confirmErasure() {
-    // The server can erase only a lead that it has received.
-    if (lead.version === 0) {
+    // The lead's creation, a merge into it or a withdrawal must reach the server first.
+    if (selectOperationItems(session.store.getState()).length > 0) {
       await session.syncNow();
     }
     await eraseLead({session, platform}, lead.id);
@@ -49,4 +53,4 @@ function EraseLeadSheet({lead, isOpen, onClose}) {
   );
 }
 
-export default withLazyMount(EraseLeadSheet);
+export default withFreshState(EraseLeadSheet);

@@ -62,9 +62,14 @@ export default function MailComposer({lead, resentMailId, header, renderButtons,
 
   async function sendMail() {
     const payload = {...createContent(lead, sentence.text), mailId};
+    const changes = [{op: 'mail.send', leadId: lead.id, payload}];
+    // Only a mail with the same template resolves a failure by itself.
+    if (resentMail?.status === 'failed' && resentMail.templateId !== template.id) {
+      changes.push({op: 'mail.dismiss', leadId: lead.id, payload: {mailId: resentMail.id}});
+    }
     setIsSending(true);
     try {
-      await session.saveChanges([{op: 'mail.send', leadId: lead.id, payload}]);
+      await session.saveChanges(changes);
     } catch (saveError) {
       setError(saveError);
       setIsSending(false);

@@ -1,4 +1,4 @@
-import {LIMITS} from '@fairjot/domain';
+import {findUnresolvedMailFailure, LIMITS} from '@fairjot/domain';
 import {act, screen} from '@testing-library/react-native';
 import {
   buildLead,
@@ -10,7 +10,7 @@ import {
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
-import {selectOutboxItems} from '../../../sync';
+import {selectLeadById, selectOutboxItems} from '../../../sync';
 import {buildMail, buildTemplate} from '../testing/factories';
 import SendMaterialScreen from './SendMaterialScreen';
 
@@ -119,6 +119,17 @@ test('opens a resend with the materials that still exist', async () => {
   await renderComposer({lead: buildLead({email: EMAIL, sentMails: [mail]}), mailId: mail.id});
 
   expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
+test('a resend with another template resolves the failure', async () => {
+  const mail = buildMail({status: 'failed', error: 'MATERIAL_REMOVED'});
+  const lead = buildLead({email: EMAIL, sentMails: [mail]});
+  const {getState} = await renderComposer({lead, mailId: mail.id});
+  await pressControl('Prices', 'radio');
+
+  await pressControl('Send');
+
+  expect(findUnresolvedMailFailure(selectLeadById(getState(), lead.id))).toBeNull();
 });
 
 test('allows no material beyond the limit', async () => {
