@@ -1,3 +1,4 @@
+import {createConversationScreens, VISITOR, VISITOR_NAME} from '../support/conversation.mjs';
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
 
@@ -22,4 +23,16 @@ test('restored draft', async ({openDevice, saveScreenshot, team}) => {
 
   await getButton('common:drafts.newLead').click();
   await saveScreenshot(device.page, 'draft-restored');
+});
+
+test('lost voice memo', async ({openDevice, saveScreenshot, team}) => {
+  await team.admin.api.createLead({eventId: team.event.id, ...VISITOR});
+  const device = await openDevice(team.admin);
+  const {getText, openLead, startVoiceMemo} = createConversationScreens(device);
+  await openLead();
+  await startVoiceMemo(1);
+
+  await device.restart();
+  await getText('conversation:voice.lost', {name: VISITOR_NAME}).waitFor();
+  await saveScreenshot(device.page, 'draft-lost-memo');
 });

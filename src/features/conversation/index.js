@@ -8,5 +8,7 @@ export {default as Questionnaire} from './components/questionnaire/Questionnaire
 export {default as RecentAnswers} from './components/questionnaire/RecentAnswers';
 export {default as StepButtons} from './components/questionnaire/StepButtons';
 export {default as RatingCard} from './components/RatingCard';
+export {default as LostMemoNotice} from './components/voice/LostMemoNotice';
 export {useAutoAdvance} from './hooks/useAutoAdvance';
 export {useConversationChanges} from './hooks/useConversationChanges';
+export {toggleId} from './toggleId';

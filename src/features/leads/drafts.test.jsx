@@ -1,5 +1,5 @@
 import {createTombstone} from '@fairjot/domain';
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../dev/testing/createFakePlatform';
 import {buildLead} from '../../app/testing/factories';
 import {listOperations, receiveLead} from '../../app/testing/leadChanges';
@@ -8,6 +8,7 @@ import {pressControl, typeText} from '../../app/testing/userActions';
 import {ROUTES} from '../../navigation/routes';
 import {selectCurrentLeads} from '../../sync';
 import {NoteSheet} from '../conversation';
+import VoiceMemoScreen from '../conversation/screens/VoiceMemoScreen';
 import {FollowUpSheet} from '../followUps';
 import DraftNotice from './components/DraftNotice';
 import LeadEditScreen from './screens/LeadEditScreen';
@@ -124,5 +125,60 @@ describe('the notice after a restart', () => {
     const {session} = await restartApp(app, DraftNotice);
     await receiveLead(session, createTombstone(LEAD));
     expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('a voice memo', () => {
+  const LOST_MESSAGE = /^Your voice memo on Alex Probe was lost/;
+
+  async function startRecording() {
+    const app = await renderScreen(VoiceMemoScreen, LEAD_OPTIONS);
+    await pressControl('Start recording');
+    return app;
+  }
+
+  /** A killed app never stops its recorder. */
+  async function killAppDuringRecording() {
+    const app = await startRecording();
+    app.platform.recorder.stopRecording.mockReturnValue(new Promise(() => {}));
+    return restartApp(app, DraftNotice);
+  }
+
+  test('that a killed app has lost can be recorded again', async () => {
+    const {getCurrentRoute} = await killAppDuringRecording();
+    await pressControl(LOST_MESSAGE);
+    expect(getCurrentRoute()).toMatchObject({name: ROUTES.VOICE_MEMO, params: {leadId: LEAD.id}});
+  });
+
+  test('is reported as lost only once', async () => {
+    const app = await killAppDuringRecording();
+    await pressControl(LOST_MESSAGE);
+    await restartApp(app, DraftNotice);
+    expect(screen.queryByText(LOST_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  test.each([[['Stop and save']], [['Discard recording', 'Discard']]])(
+    'leaves no draft after %j',
+    async names => {
+      const {session} = await startRecording();
+      for (const name of names) {
+        await pressControl(name);
+      }
+      expect(session.drafts.listDrafts()).toEqual([]);
+    },
+  );
+
+  test('that an expiring session has saved is not reported as lost', async () => {
+    const {session, platform, getState} = await startRecording();
+    await session.close();
+    screen.unmount();
+    await waitFor(() => expect(selectCurrentLeads(getState())[0].attachments).toHaveLength(1));
+
+    await renderScreen(DraftNotice, {
+      leads: selectCurrentLeads(getState()),
+      platform: createFakePlatform({disk: platform.controls.disk}),
+    });
+
+    expect(screen.queryByText(LOST_MESSAGE)).not.toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import {LIMITS} from '@fairjot/domain';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
 import {withLead} from '../../../components';
 import {
   Banner,
@@ -18,6 +19,7 @@ import {usePermission} from '../../../hooks';
 import {selectLeadById, useSession} from '../../../sync';
 import RecordingMeter from '../components/voice/RecordingMeter';
 import {useConversationChanges} from '../hooks/useConversationChanges';
+import {useRecordingMarker} from '../hooks/useRecordingMarker';
 import {useVoiceRecorder} from '../hooks/useVoiceRecorder';
 
 function VoiceMemoScreen({lead, navigation}) {
@@ -27,8 +29,9 @@ function VoiceMemoScreen({lead, navigation}) {
   const permission = usePermission('microphone');
   const {addAttachment} = useConversationChanges(lead.id);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const [attachmentId] = useState(createUuid);
   const recorder = useVoiceRecorder({
-    saveMemo: addAttachment,
+    saveMemo: (details, file) => addAttachment({attachmentId, ...details}, file),
     isLeadStored: () =>
       !session.isDataDeleted() && selectLeadById(session.store.getState(), lead.id) !== null,
     onSaved: reason =>
@@ -37,7 +40,9 @@ function VoiceMemoScreen({lead, navigation}) {
   });
   const {status} = recorder;
   const isDiscardable = status === 'recording' || status === 'unsaved';
-  const {guardSheet} = useUnsavedChangesGuard(isDiscardable || status === 'saving', {
+  const hasUnsavedRecording = isDiscardable || status === 'saving';
+  useRecordingMarker({leadId: lead.id, attachmentId, hasUnsavedRecording});
+  const {guardSheet} = useUnsavedChangesGuard(hasUnsavedRecording, {
     saveChanges: recorder.saveRecording,
   });
 

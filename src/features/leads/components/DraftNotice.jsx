@@ -7,7 +7,7 @@ import {Pencil} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById, selectRestoredDraft} from '../../../sync';
-import {NoteSheet} from '../../conversation';
+import {LostMemoNotice, NoteSheet} from '../../conversation';
 import {FollowUpSheet} from '../../followUps';
 
 /** Leads back to input that a restart or an expired session interrupted, one draft at a time. */
@@ -36,7 +36,8 @@ export default function DraftNotice({style}) {
 
   return (
     <>
-      {draft && (
+      {draft?.form === 'voiceMemo' && <LostMemoNotice key={draft.key} lead={lead} style={style} />}
+      {draft && draft.form !== 'voiceMemo' && (
         <Banner
           tone="neutral"
           icon={Pencil}
