@@ -43,7 +43,7 @@ export default function EventNotice({fallback = null, style}) {
   async function switchEvent() {
     try {
       await session.changeEvent(offeredEvent.id);
-      showSuccess(t('notice.switched', {name: offeredEvent.name}), {isAtTop: true});
+      showSuccess(t('notice.switched', {name: offeredEvent.name}), {position: 'top'});
     } catch (error) {
       showError(getErrorMessage(error));
     }

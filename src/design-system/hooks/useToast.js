@@ -6,18 +6,21 @@ import {usePlatform} from '../../contexts';
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 6000;
 
-/** Each function takes `(message, {actionLabel, onAction, isAtTop}?)` and plays the matching haptic. */
+/**
+ * Each function takes `(message, {actionLabel, onAction, position}?)` and plays the matching haptic.
+ * `position` is 'top' or 'bottom'. Pass 'bottom' when an open sheet or keyboard is about to close.
+ */
 export function useToast() {
   const {haptics} = usePlatform();
   return useMemo(() => {
-    function showToast(type, haptic, message, {actionLabel, onAction, isAtTop} = {}) {
+    function showToast(type, haptic, message, {actionLabel, onAction, position} = {}) {
       haptics.playHaptic(haptic);
       AccessibilityInfo.announceForAccessibility(message);
       Toast.show({
         type,
         text1: message,
         props: {actionLabel, onAction},
-        ...(isAtTop && {position: 'top'}),
+        ...(position && {position}),
         visibilityTime: onAction || type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
       });
     }

@@ -31,6 +31,12 @@ describe('a note', () => {
     expect(getLead().notes).toMatchObject([{text}]);
   });
 
+  test("is confirmed by a toast that does not cover the lead's name", async () => {
+    await typeNote('Wants a quote');
+    await pressControl('Save note');
+    expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({bottom: 0});
+  });
+
   test.each([
     ['blank', ' \n ', 'Fill in this field.'],
     ['too long', 'a'.repeat(LIMITS.noteLength + 1), 'This is too long. Shorten it.'],

@@ -58,7 +58,9 @@ function FollowUpForm({lead, refusedEdit, isOpen, onClose}) {
       await (refusedEdit
         ? session.saveCorrection(refusedEdit.itemId, changes)
         : session.saveChanges(changes));
-      toast.showSuccess(t(hasFollowUp(values) ? 'followUpSaved' : 'followUpRemoved'));
+      toast.showSuccess(t(hasFollowUp(values) ? 'followUpSaved' : 'followUpRemoved'), {
+        position: 'bottom',
+      });
     }
     closeSheet();
   }

@@ -78,23 +78,26 @@ export default function LeadEditor({lead, isNew = false, route}) {
   const closeForm = () =>
     isFirstReview && !focusField && !refusedEdit ? openDetail(lead.id) : navigation.goBack();
 
-  async function saveLead(onSaved) {
+  // The toast covers neither the name on Lead detail nor the shutter of the next scan.
+  const leadDestination = {onSaved: closeForm, toastPosition: 'bottom'};
+  const nextCardDestination = {onSaved: nextLeadId ? openNextLead : openScan, toastPosition: 'top'};
+
+  async function saveLead({onSaved, toastPosition}) {
     setWarning(null);
     if (await saving.saveReviewed()) {
-      // At the bottom, the toast would cover the shutter of the next scan.
-      showSuccess(t('form.saved'), {isAtTop: true});
+      showSuccess(t('form.saved'), {position: toastPosition});
       guard.allowLeave();
       checkQueuedMails(onSaved);
     }
   }
 
-  const createSubmitHandler = onSaved =>
+  const createSubmitHandler = destination =>
     form.handleSubmit(async () => {
       const duplicate = saving.findDuplicate();
       if (duplicate) {
-        setWarning({duplicate, onSaved});
+        setWarning({duplicate, destination});
       } else {
-        await saveLead(onSaved);
+        await saveLead(destination);
       }
     });
 
@@ -104,7 +107,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
     if (!mergeRoles) {
       navigation.push(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
     } else if (await saving.saveAndMerge(mergeRoles)) {
-      showSuccess(t('duplicate.merged'));
+      showSuccess(t('duplicate.merged'), {position: 'bottom'});
       guard.allowLeave();
       navigation.popTo(ROUTES.LEAD_DETAIL, {leadId: mergeRoles.survivor.id});
     }
@@ -155,14 +158,14 @@ export default function LeadEditor({lead, isNew = false, route}) {
             variant="secondary"
             label={t(nextLeadId ? 'form.saveAndCheck' : 'form.saveAndScan')}
             isDisabled={saving.isSaving}
-            onPress={createSubmitHandler(nextLeadId ? openNextLead : openScan)}
+            onPress={createSubmitHandler(nextCardDestination)}
             style={styles.button}
           />
         )}
         <Button
           label={t('save')}
           isLoading={saving.isSaving}
-          onPress={createSubmitHandler(closeForm)}
+          onPress={createSubmitHandler(leadDestination)}
           style={styles.button}
         />
       </Row>
@@ -190,7 +193,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
         duplicate={warning?.duplicate}
         isMergeable={Boolean(mergeRoles)}
         onOpenExisting={openDuplicate}
-        onSaveAnyway={() => saveLead(warning.onSaved)}
+        onSaveAnyway={() => saveLead(warning.destination)}
         onClose={() => setWarning(null)}
       />
       {queuedMailSheet}

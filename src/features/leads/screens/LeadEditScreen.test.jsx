@@ -75,6 +75,18 @@ describe('a new lead', () => {
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.TABS, params: {screen: ROUTES.SCAN}});
   });
 
+  test.each([
+    ['Save', {bottom: 0}],
+    ['Save and scan next', {top: 0}],
+  ])('is confirmed after "%s" by a toast at %j', async (label, expectedStyle) => {
+    await renderScreen(LeadEditScreen);
+
+    await typeText('Last name', 'Probe');
+    await pressControl(label);
+
+    expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle(expectedStyle);
+  });
+
   test('needs a last name or a company', async () => {
     const {getState} = await renderScreen(LeadEditScreen);
 

@@ -35,7 +35,7 @@ export default function OwnMailFailureBanner() {
     knownMailIdsRef.current = leads.map(getFailedMailId);
     if (hasNewFailure) {
       // The toast names nobody, because another visitor may be holding the device.
-      showError(t('failure.toast'), {isAtTop: true});
+      showError(t('failure.toast'), {position: 'top'});
     }
   }, [leads, showError, t]);
 

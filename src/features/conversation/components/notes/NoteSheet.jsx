@@ -46,7 +46,7 @@ function NoteSheet({leadId, isOpen, onClose}) {
 
   async function saveNote({text}) {
     if (await addNote(text)) {
-      showSuccess(t('notes.saved'));
+      showSuccess(t('notes.saved'), {position: 'bottom'});
       closeSheet();
     }
   }
