@@ -51,6 +51,7 @@ function createSnapshot() {
       consentPurposes: [],
       isDoubleOptIn: false,
       mailFooter: '',
+      checklistMode: 'automatic',
       disabledStages: [],
       privacyUrl: '',
       language: 'en',

@@ -6,6 +6,7 @@ import {setUpReport} from '../support/report.mjs';
 
 test('report with a colleague', async ({team, openDevice, saveScreenshot}) => {
   const {api} = team.admin;
+  await api.patch('/team', {checklistMode: 'always'});
   const dates = {startDate: getRelativeDate(-300), endDate: getRelativeDate(-298)};
   const earlierEvent = await api.createEvent({name: 'Spring Fair', ...dates});
   const member = await team.addMember();

@@ -44,6 +44,7 @@ paths:
                 consentPurposes: {$ref: './consent.yaml#/components/schemas/Purposes'}
                 isDoubleOptIn: {type: boolean}
                 mailFooter: {type: string}
+                checklistMode: {$ref: '#/components/schemas/ChecklistMode'}
                 disabledStages: {$ref: '#/components/schemas/DisabledStages'}
                 privacyUrl: {type: string, nullable: true}
                 memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
@@ -190,6 +191,7 @@ components:
           consentPurposes,
           isDoubleOptIn,
           mailFooter,
+          checklistMode,
           disabledStages,
           privacyUrl,
           language,
@@ -212,6 +214,7 @@ components:
         consentPurposes: {$ref: './consent.yaml#/components/schemas/Purposes'}
         isDoubleOptIn: {type: boolean}
         mailFooter: {type: string}
+        checklistMode: {$ref: '#/components/schemas/ChecklistMode'}
         disabledStages: {$ref: '#/components/schemas/DisabledStages'}
         privacyUrl: {type: string, description: Empty when unset.}
         language: {$ref: './common.yaml#/components/schemas/Language'}
@@ -236,6 +239,10 @@ components:
         members' targets.
       type: string
       enum: [everyone, admins, nobody]
+    ChecklistMode:
+      description: When leads show the report's checklist. Automatic means with over 5 questions.
+      type: string
+      enum: [automatic, always, never]
     DisabledStages:
       description: The optional stages that the team's reports do not ask for.
       type: array

@@ -27,5 +27,12 @@ export default function CountTile({figure, label, figureColor, isSelected, ...pr
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, paddingLeft: 10, paddingRight: spacing.xs, paddingVertical: 6},
+  // A tile that is alone in its row would otherwise be mostly empty.
+  tile: {
+    flexGrow: 1,
+    maxWidth: '50%',
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+    paddingVertical: 6,
+  },
 });

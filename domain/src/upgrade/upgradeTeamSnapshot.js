@@ -55,6 +55,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
       memberFiguresAudience: 'everyone',
       retentionDays: null,
       crmSettings: null,
+      checklistMode: 'automatic',
       disabledStages: [],
       unconfirmedMailLimit: null,
       isStorageFull: false,

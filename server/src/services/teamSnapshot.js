@@ -29,6 +29,7 @@ const TEAM_ATTRIBUTES = [
   'consentTexts',
   'consentPurposes',
   'isDoubleOptIn',
+  'checklistMode',
   'disabledStages',
   'mailFooter',
   'privacyUrl',

@@ -36,6 +36,7 @@ const TEAM_FIELD_PARSERS = {
   crmSettings: parseCrmSettings,
   logoId: keepValue,
   startImageId: keepValue,
+  checklistMode: keepValue,
   disabledStages: keepValue,
   primaryColor: parseColor,
   consentTexts: (_field, texts) => cleanTexts(texts, cleanParagraphs),

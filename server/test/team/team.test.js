@@ -50,6 +50,14 @@ describe('snapshot', () => {
 });
 
 describe('team fields', () => {
+  test('stores the checklist mode', async () => {
+    const {admin} = await createTeam();
+
+    const {body} = await requestAs(admin).patch('/team').send({checklistMode: 'always'});
+
+    expect(body.team.checklistMode).toBe('always');
+  });
+
   test('stores the disabled report stages', async () => {
     const {admin} = await createTeam();
 

@@ -54,6 +54,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       consentPurposes: [],
       isDoubleOptIn: false,
       mailFooter: '',
+      checklistMode: 'always',
       disabledStages: [],
       privacyUrl: '',
       language: 'en',

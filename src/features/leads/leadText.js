@@ -1,4 +1,4 @@
-import {getFullName, LIMITS} from '@fairjot/domain';
+import {getFullName, LIMITS, listCardPhotos} from '@fairjot/domain';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -15,4 +15,9 @@ export function getAddressText({street, postcode, city, country}) {
 export function countRetentionDays({deletedAt}, now = Date.now()) {
   const elapsedDays = Math.max(0, Math.floor((now - Date.parse(deletedAt)) / DAY_MS));
   return Math.max(1, LIMITS.deletedLeadRetentionDays - elapsedDays);
+}
+
+/** A second card photo can be the back or a retake, so only its absence proves a missing back. */
+export function getAddCardPhotoKey(lead) {
+  return listCardPhotos(lead).length > 1 ? 'menu.addCardPhoto' : 'menu.addCardBack';
 }

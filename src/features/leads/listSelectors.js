@@ -9,6 +9,7 @@ import {
   selectMemberId,
   selectMembers,
 } from '../../sync';
+import {selectHasChecklist} from '../report';
 
 /** The filter that each tile of the Leads tab applies. */
 export const TILE_FILTERS = Object.freeze({
@@ -40,6 +41,12 @@ export const selectFilterContext = createSelector(
     timeZone,
     isComplete,
   }),
+);
+
+/** `(state, eventId)`: returns `isMarkedIncomplete(lead)`. Without a checklist, no lead is marked. */
+export const selectIncompleteMarkCheck = createSelector(
+  [selectHasChecklist, selectCompletionCheck],
+  (hasChecklist, isComplete) => lead => hasChecklist && !isComplete(lead),
 );
 
 /** `(state, eventId)`: the number of leads that each of `TILE_FILTERS` matches. */

@@ -1,6 +1,6 @@
-import {createLinkIndex, listLinkedLeads} from '@fairjot/domain';
+import {createLinkIndex, hasChecklist, listLinkedLeads} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectEventLeads} from '../../sync';
+import {selectEventLeads, selectEventQuestions, selectTeam} from '../../sync';
 
 const selectLinkIndex = createSelector([selectEventLeads], createLinkIndex);
 
@@ -9,3 +9,7 @@ export const selectLinkedLeads = createSelector(
   [(state, lead) => selectLinkIndex(state, lead.eventId), (state, lead) => lead],
   listLinkedLeads,
 );
+
+export function selectHasChecklist(state, eventId) {
+  return hasChecklist(selectTeam(state).checklistMode, selectEventQuestions(state, eventId));
+}

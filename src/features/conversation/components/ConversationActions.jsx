@@ -4,13 +4,22 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionSheet, spacing} from '../../../design-system';
-import {Camera, Images, Mic, PenTool, StickyNote, UserPlus} from '../../../design-system/icons';
+import {
+  Camera,
+  Images,
+  Mic,
+  PenTool,
+  Signature,
+  StickyNote,
+  UserPlus,
+} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routes';
 import {usePhotoImport} from '../hooks/usePhotoImport';
 import ConversationButton from './ConversationButton';
 import NoteSheet from './notes/NoteSheet';
 
-export default function ConversationActions({lead}) {
+/** Without the report's checklist, which has a row for it, the last action asks for consent. */
+export default function ConversationActions({lead, hasChecklist}) {
   const {t} = useTranslation('conversation');
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -41,12 +50,21 @@ export default function ConversationActions({lead}) {
         label={t('actions.sketch')}
         onPress={() => openScreen(ROUTES.SKETCH)}
       />
-      <ConversationButton
-        icon={UserPlus}
-        label={t('report:colleague.action')}
-        accessibleLabel={t('report:colleague.title')}
-        onPress={() => openScreen(ROUTES.COLLEAGUE_SCAN)}
-      />
+      {hasChecklist ? (
+        <ConversationButton
+          icon={UserPlus}
+          label={t('report:colleague.action')}
+          accessibleLabel={t('report:colleague.title')}
+          onPress={() => openScreen(ROUTES.COLLEAGUE_SCAN)}
+        />
+      ) : (
+        <ConversationButton
+          icon={Signature}
+          label={t('report:stages.consent')}
+          accessibleLabel={t('report:consent.menu')}
+          onPress={() => openScreen(ROUTES.SIGNATURE)}
+        />
+      )}
 
       <NoteSheet leadId={lead.id} isOpen={openSheet === 'note'} onClose={closeSheet} />
       <ActionSheet

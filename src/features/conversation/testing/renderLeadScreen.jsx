@@ -23,7 +23,7 @@ export async function renderLeadScreen(
 const ConversationScreen = withLead(({lead}) =>
   lead.deleted ? null : (
     <>
-      <ConversationActions lead={lead} />
+      <ConversationActions lead={lead} hasChecklist />
       <ConversationSections lead={lead} />
     </>
   ),

@@ -5,11 +5,12 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {spacing} from '../../../design-system';
 import {useLeadName, useMemberName} from '../../../hooks';
-import {selectCompletionCheck, selectLeadById} from '../../../sync';
+import {selectLeadById} from '../../../sync';
 import {FollowUpSheet} from '../../followUps';
 import {useAgeFormatter} from '../hooks/useAgeFormatter';
 import {useOpenLead} from '../hooks/useOpenLead';
 import {useSwipeActions} from '../hooks/useSwipeActions';
+import {selectIncompleteMarkCheck} from '../listSelectors';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import LeadRow from './LeadRow';
 
@@ -42,15 +43,10 @@ export default function LeadList({
   const openLead = useOpenLead(isReviewList);
   const openSheet = useCallback((name, lead) => setSheet({name, leadId: lead.id}), []);
   const getSwipeActions = useSwipeActions(openSheet);
-  const isComplete = useSelector(state => selectCompletionCheck(state, eventId));
+  const isMarkedIncomplete = useSelector(state => selectIncompleteMarkCheck(state, eventId));
   const getName = useLeadName();
   const getMemberName = useMemberName();
   const formatAge = useAgeFormatter(now);
-  const getByline = useCallback(
-    lead => `${getMemberName(lead.ownerId)} · ${formatAge(lead.createdAt)}`,
-    [getMemberName, formatAge],
-  );
-
   const favoriteLabel = t('favorite');
 
   const renderRow = ({item, index}) => (
@@ -60,9 +56,10 @@ export default function LeadList({
       isLast={index === leads.length - 1}
       search={search}
       getName={getName}
-      getByline={getByline}
+      getMemberName={getMemberName}
+      formatAge={formatAge}
       getSwipeActions={getSwipeActions}
-      isComplete={isComplete}
+      isMarkedIncomplete={isMarkedIncomplete}
       favoriteLabel={favoriteLabel}
       onOpen={openLead}
       isChecked={selection.checkedIds?.has(item.id)}

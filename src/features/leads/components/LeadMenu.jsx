@@ -14,6 +14,7 @@ import {
   ShieldX,
   Signature,
   Trash2,
+  UserPlus,
 } from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
 import {ROUTES} from '../../../navigation/routes';
@@ -21,11 +22,12 @@ import {selectActor} from '../../../sync';
 import {useLeadDataExport} from '../../exports';
 import {ForwardSheet, selectCanForward} from '../../forwarding';
 import {useShareContact} from '../hooks/useShareContact';
+import {getAddCardPhotoKey} from '../leadText';
 import DeleteLeadSheet from './DeleteLeadSheet';
 import EraseLeadSheet from './EraseLeadSheet';
 
 /** The header button for a lead's less frequent actions. A deleted lead has only the admin's. */
-export default function LeadMenu({lead}) {
+export default function LeadMenu({lead, hasChecklist}) {
   const {t} = useTranslation('leads');
   const navigation = useNavigation();
   const actor = useSelector(selectActor);
@@ -38,6 +40,16 @@ export default function LeadMenu({lead}) {
   const isDeletable = canDeleteLead(lead, actor);
   const isShareable = !lead.deleted && hasName(lead);
 
+  const consentAction = {
+    label: t('report:consent.menu'),
+    icon: Signature,
+    onPress: () => navigation.navigate(ROUTES.SIGNATURE, {leadId: lead.id}),
+  };
+  const colleagueAction = {
+    label: t('report:colleague.title'),
+    icon: UserPlus,
+    onPress: () => navigation.navigate(ROUTES.COLLEAGUE_SCAN, {leadId: lead.id}),
+  };
   const actions = [
     isShareable &&
       canForward && {
@@ -58,15 +70,12 @@ export default function LeadMenu({lead}) {
     },
     !lead.deleted &&
       lead.cardImageId && {
-        label: t('menu.addCardBack'),
+        label: t(getAddCardPhotoKey(lead)),
         icon: ImagePlus,
         onPress: () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id, side: 'back'}),
       },
-    !lead.deleted && {
-      label: t('report:consent.menu'),
-      icon: Signature,
-      onPress: () => navigation.navigate(ROUTES.SIGNATURE, {leadId: lead.id}),
-    },
+    // ConversationActions shows the other of the two.
+    !lead.deleted && (hasChecklist ? consentAction : colleagueAction),
     actor.isAdmin && {
       label: t('menu.exportData'),
       description: t('menu.exportDataHint'),

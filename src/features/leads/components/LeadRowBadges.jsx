@@ -16,9 +16,9 @@ const OpenWorkBadge = memo(function OpenWorkBadge({name}) {
 });
 
 /** A lead without open work, and whose changes are on the server, shows only its score. */
-export default function LeadRowBadges({lead, isComplete}) {
+export default function LeadRowBadges({lead, isIncomplete}) {
   const isSynced = useSelector(state => selectLeadSyncState(state, lead) === 'synced');
-  const hasOpenWork = !lead.isReviewed || !isComplete;
+  const hasOpenWork = !lead.isReviewed || isIncomplete;
   return (
     <View style={styles.badges}>
       {hasOpenWork && <OpenWorkBadge name={lead.isReviewed ? 'incomplete' : 'toReview'} />}

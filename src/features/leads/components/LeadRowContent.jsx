@@ -48,13 +48,14 @@ function MatchedDetail({lead, search}) {
   );
 }
 
-/** `getName` and `getByline` take the lead. `search` is null without a query. */
+/** `getName` and `isMarkedIncomplete` take the lead. `search` is null without a query. */
 export default function LeadRowContent({
   lead,
   search,
   getName,
-  getByline,
-  isComplete,
+  getMemberName,
+  formatAge,
+  isMarkedIncomplete,
   isChecked,
   favoriteLabel,
 }) {
@@ -75,8 +76,11 @@ export default function LeadRowContent({
             {name}
           </Text>
           <FavoriteMark label={favoriteLabel} isFavorite={lead.favorite} />
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.byline}>
-            {getByline(lead)}
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.owner}>
+            {`${getMemberName(lead.ownerId)} ·`}
+          </Text>
+          <Text variant="caption" color="textSecondary" style={styles.age}>
+            {formatAge(lead.createdAt)}
           </Text>
         </View>
         <View style={styles.statusLine}>
@@ -91,7 +95,7 @@ export default function LeadRowContent({
               {(getFullName(lead) && lead.company) || lead.title || lead.email}
             </Text>
           )}
-          <LeadRowBadges lead={lead} isComplete={isComplete(lead)} />
+          <LeadRowBadges lead={lead} isIncomplete={isMarkedIncomplete(lead)} />
         </View>
         {search && <MatchedDetail lead={lead} search={search} />}
       </View>
@@ -103,8 +107,10 @@ const styles = StyleSheet.create({
   hidden: {display: 'none'},
   lines: {flex: 1},
   line: {flexDirection: 'row', alignItems: 'center', columnGap: 6},
-  name: {maxWidth: '70%'},
-  byline: {flex: 1, textAlign: 'right'},
+  name: {maxWidth: '70%', flexShrink: 1},
+  owner: {flex: 1, textAlign: 'right'},
+  // The margin narrows the line's gap to the width of a space.
+  age: {flexShrink: 0, marginLeft: -3},
   // Badges wrap once they would leave the company less than its flexBasis.
   statusLine: {
     minHeight: 22,

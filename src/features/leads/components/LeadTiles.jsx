@@ -10,6 +10,7 @@ import {ROUTES} from '../../../navigation/routes';
 import {selectAreLeadsLoading, selectAttendeeList} from '../../../sync';
 import {ExpectedTile} from '../../attendees';
 import {getToday, selectDueFollowUpCount} from '../../followUps';
+import {selectHasChecklist} from '../../report';
 import {NO_FILTERS} from '../listQuery';
 import {selectTileCounts, TILE_FILTERS} from '../listSelectors';
 
@@ -47,7 +48,9 @@ function LeadTiles({event, selectedName, onFiltersChange}) {
     followUpsDue: useFocusedSelector(state => selectDueFollowUpCount(state, today)),
   };
   const attendeeList = useSelector(state => selectAttendeeList(state, event.id));
-  const visibleNames = TILE_NAMES.filter(name => counts[name] > 0 || name === selectedName);
+  const hasChecklist = useSelector(state => selectHasChecklist(state, event.id));
+  const hasOpenWork = name => counts[name] > 0 && (name !== 'incomplete' || hasChecklist);
+  const visibleNames = TILE_NAMES.filter(name => hasOpenWork(name) || name === selectedName);
 
   function pressTile(name) {
     if (name === 'followUpsDue') {

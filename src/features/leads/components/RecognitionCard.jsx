@@ -6,6 +6,7 @@ import {Badge, Button, Card, Row, spacing, Text} from '../../../design-system';
 import {Check, CircleAlert, Clock, CloudOff, ImagePlus} from '../../../design-system/icons';
 import {useErrorMessage} from '../../../i18n';
 import {useRecognitionStatus} from '../hooks/useRecognitionStatus';
+import {getAddCardPhotoKey} from '../leadText';
 
 const THUMBNAIL_WIDTH_FRACTION = 0.37;
 const MAX_THUMBNAIL_WIDTH = 180;
@@ -92,7 +93,7 @@ export default function RecognitionCard({lead, uncertainCount, onRetake, onAddBa
             variant="text"
             size="small"
             icon={ImagePlus}
-            label={t(isOnlyBadge ? 'menu.addCard' : 'menu.addCardBack')}
+            label={t(isOnlyBadge ? 'menu.addCard' : getAddCardPhotoKey(lead))}
             onPress={isOnlyBadge ? onRetake : onAddBack}
             style={styles.addBack}
           />

@@ -4,6 +4,7 @@ import {usePlatform} from '../../../contexts';
 import {emailSchema, useRequestForm} from '../../../forms';
 import {selectOutboxItems, useSession} from '../../../sync';
 import {eraseAttendee} from '../../attendeeImport';
+import {toggleId} from '../../conversation';
 import {eraseLead, searchByEmail} from '../api';
 
 const schema = object({email: emailSchema});
@@ -41,9 +42,7 @@ export function useContactSearch(initialEmail) {
   }, []);
 
   function toggleMatch(matchId) {
-    setSelectedIds(ids =>
-      ids.includes(matchId) ? ids.filter(id => id !== matchId) : [...ids, matchId],
-    );
+    setSelectedIds(ids => toggleId(ids, matchId));
   }
 
   const selectedLeadIds = selectedIds.filter(id => result.matches.some(match => match.id === id));

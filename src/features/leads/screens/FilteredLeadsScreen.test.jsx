@@ -3,8 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {buildLead, buildSnapshot, CURRENT_EVENT} from '../../../app/testing/factories';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {selectCurrentEventId} from '../../../sync';
-import {eventPulled} from '../../../sync/state/leadsSlice';
-import {loadingStateChanged} from '../../../sync/state/leadsSlice';
+import {eventPulled, loadingStateChanged} from '../../../sync/state/leadsSlice';
 import FilteredLeadsScreen from './FilteredLeadsScreen';
 
 const otherEvent = {...CURRENT_EVENT, id: createUuid(), name: 'Spring Fair'};

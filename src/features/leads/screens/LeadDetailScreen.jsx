@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {withLead} from '../../../components';
 import {Banner, DeferredMount, Header, IconButton, Screen, spacing} from '../../../design-system';
 import {GitMerge, Pencil} from '../../../design-system/icons';
@@ -12,12 +13,13 @@ import {DuplicateCard} from '../../duplicates';
 import {CardSuggestions, ConflictSection, EarlierValuesSection} from '../../earlierValues';
 import {CrmStatusSection} from '../../exports';
 import {FollowUpSection} from '../../followUps';
-import {MailHistorySection, MailNotices} from '../../mail';
+import {MailHistorySection, MailNotices, SendMaterialButton} from '../../mail';
 import {
   EncounterNotice,
   LinkedLeadsSection,
   ReportChecklist,
   ReportFooter,
+  selectHasChecklist,
   useReportStages,
 } from '../../report';
 import ContactCard from '../components/ContactCard';
@@ -36,6 +38,7 @@ function LeadDetailScreen({lead, navigation, route}) {
   const [isNameHidden, setIsNameHidden] = useState(false);
   const name = useLeadName()(lead);
   const stages = useReportStages(lead);
+  const hasChecklist = useSelector(state => selectHasChecklist(state, lead.eventId));
 
   if (lead.deleted) {
     return (
@@ -49,17 +52,22 @@ function LeadDetailScreen({lead, navigation, route}) {
     <>
       <FavoriteButton lead={lead} label={t('favorite')} />
       <IconButton icon={Pencil} label={t('edit')} onPress={openForm} />
-      <LeadMenu lead={lead} />
+      <LeadMenu lead={lead} hasChecklist={hasChecklist} />
     </>
+  );
+  const footer = hasChecklist ? (
+    <ReportFooter lead={lead} stages={stages} />
+  ) : (
+    <SendMaterialButton lead={lead} />
   );
 
   return (
     <Screen
       header={<Header title={isNameHidden && name} titleLineCount={1} actions={actions} />}
-      footer={<ReportFooter lead={lead} stages={stages} />}
+      footer={footer}
       onScroll={event => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}>
       <LeadHero lead={lead} />
-      <ConversationActions lead={lead} />
+      <ConversationActions lead={lead} hasChecklist={hasChecklist} />
       <AttendeeCard lead={lead} />
       <EncounterNotice lead={lead} />
       {lead.id !== route.params.leadId && (
@@ -73,7 +81,7 @@ function LeadDetailScreen({lead, navigation, route}) {
         <DuplicateCard lead={lead} />
       </DeferredMount>
       <View style={styles.columns}>
-        {stages.length > 0 && (
+        {hasChecklist && stages.length > 0 && (
           <View style={styles.column}>
             <ReportChecklist lead={lead} stages={stages} />
           </View>

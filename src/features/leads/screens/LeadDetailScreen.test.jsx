@@ -1,6 +1,12 @@
 import {createTombstone} from '@fairjot/domain';
 import {screen} from '@testing-library/react-native';
-import {buildLead, buildScan, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {
+  buildLead,
+  buildQuestions,
+  buildScan,
+  buildSnapshot,
+  COLLEAGUE,
+} from '../../../app/testing/factories';
 import {receiveLead, receiveRecognition} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl} from '../../../app/testing/userActions';
@@ -89,6 +95,33 @@ test('says that a card was read after its lead was saved', async () => {
   await receiveRecognition(session, scan, {company: 'Probe AG'});
 
   expect(screen.getByText('One field from the card needs a look.')).toBeOnTheScreen();
+});
+
+describe('in a team without a checklist', () => {
+  const snapshot = buildSnapshot({team: {checklistMode: 'never'}, questions: buildQuestions({})});
+
+  test('nothing mentions a report', async () => {
+    await renderDetail(lead, {snapshot});
+
+    expect(screen.queryByText(/report/i)).not.toBeOnTheScreen();
+  });
+
+  test('one tap asks for consent', async () => {
+    const {getCurrentRoute} = await renderDetail(lead, {snapshot});
+
+    await pressControl('Ask for consent');
+
+    expect(getCurrentRoute().name).toBe(ROUTES.SIGNATURE);
+  });
+
+  test('the menu adds a colleague', async () => {
+    const {getCurrentRoute} = await renderDetail(lead, {snapshot});
+
+    await pressControl('More actions');
+    await pressControl('Add a colleague');
+
+    expect(getCurrentRoute().name).toBe(ROUTES.COLLEAGUE_SCAN);
+  });
 });
 
 describe('deletion', () => {

@@ -11,6 +11,7 @@ import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
 import {selectCurrentLeads, selectLeadById} from '../../../sync';
+import {buildAttachment} from '../../conversation/testing/factories';
 import {RECOGNITION_TIMEOUT_MS} from '../hooks/useRecognitionStatus';
 import LeadEditScreen from './LeadEditScreen';
 
@@ -65,6 +66,14 @@ describe('recognition', () => {
     await pressControl('Add the back of the card');
 
     expect(getCurrentRoute()).toMatchObject({name: ROUTES.CARD_RETAKE, params: {side: 'back'}});
+  });
+
+  test('does not ask for the back of a card with a second photo', async () => {
+    const attachments = [buildAttachment('photo', {ocrStatus: 'done'})];
+
+    await renderForm(buildScan({ocrStatus: 'done', attachments}));
+
+    expect(screen.getByRole('button', {name: 'Add another card photo'})).toBeOnTheScreen();
   });
 
   test('puts a suggested value into the form on "Use"', async () => {

@@ -94,6 +94,12 @@ describe('tiles', () => {
   });
 });
 
+test('marks no lead as incomplete in a team without a checklist', async () => {
+  await renderList([buildLead()], {team: {checklistMode: 'never'}});
+
+  expect(screen.queryByText('Incomplete')).not.toBeOnTheScreen();
+});
+
 describe('filters', () => {
   const leads = [
     buildCompleteLead(),

@@ -34,17 +34,15 @@ function StageRow({stage, summary, hasDivider, onPress}) {
       ) : (
         <View style={[styles.openMark, {borderColor: colors.textSecondary}]} />
       )}
-      <Text variant="bodyStrong" style={styles.title}>
-        {title}
-      </Text>
-      <Text
-        variant="bodySmall"
-        color={needsAttention ? 'warning' : 'textSecondary'}
-        align="right"
-        numberOfLines={2}
-        style={styles.summary}>
-        {summary}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text
+          variant="bodySmall"
+          color={needsAttention ? 'warning' : 'textSecondary'}
+          numberOfLines={2}>
+          {summary}
+        </Text>
+      </View>
       <ChevronRight size={18} color={colors.textSecondary} />
     </Pressable>
   );
@@ -99,6 +97,13 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
   },
   divided: {borderTopWidth: 1},
-  title: {maxWidth: '55%'},
-  summary: {flex: 1},
+  // A summary that does not fit beside the title moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -16,7 +16,8 @@ export default function ReportFooter({lead, stages}) {
   }
   return (
     <Row align="stretch">
-      <SendMaterialButton lead={lead} variant="secondary" style={styles.button} />
+      {/* Half of a narrow screen has no room for the icon. */}
+      <SendMaterialButton lead={lead} icon={null} variant="secondary" style={styles.button} />
       <Button
         label={t(isStarted ? 'continue' : 'start')}
         onPress={() => navigation.navigate(ROUTES.REPORT, {leadId: lead.id})}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -14,7 +13,6 @@ import {
 } from '../../../design-system';
 import {StickyNote} from '../../../design-system/icons';
 import {useLeadName} from '../../../hooks';
-import {NoteSheet} from '../../conversation';
 
 // The current stage shows a mark even before its first input.
 const MIN_CURRENT_FRACTION = 0.12;
@@ -47,10 +45,9 @@ function StageTab({name, fraction, isCurrent, onPress}) {
 }
 
 /** The lead's name, and one tab per stage. `progress` is the current stage's, from 0 to 1. */
-export default function ReportHeader({lead, stages, currentStage, progress, onSelect}) {
+export default function ReportHeader({lead, stages, currentStage, progress, onSelect, onAddNote}) {
   const {t} = useTranslation('conversation');
   const name = useLeadName()(lead);
-  const [isNoteOpen, setIsNoteOpen] = useState(false);
 
   function getFraction(stage) {
     const answeredFraction =
@@ -65,13 +62,7 @@ export default function ReportHeader({lead, stages, currentStage, progress, onSe
         leading="close"
         title={name}
         titleLineCount={1}
-        actions={
-          <IconButton
-            icon={StickyNote}
-            label={t('notes.new')}
-            onPress={() => setIsNoteOpen(true)}
-          />
-        }
+        actions={<IconButton icon={StickyNote} label={t('notes.new')} onPress={onAddNote} />}
       />
       <View role="tablist" style={styles.tabs}>
         {stages.map(stage => (
@@ -84,7 +75,6 @@ export default function ReportHeader({lead, stages, currentStage, progress, onSe
           />
         ))}
       </View>
-      <NoteSheet leadId={lead.id} isOpen={isNoteOpen} onClose={() => setIsNoteOpen(false)} />
     </>
   );
 }

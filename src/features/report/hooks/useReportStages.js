@@ -10,12 +10,14 @@ import {
 } from '../../../sync';
 
 export function useReportStages(lead) {
+  const {checklistMode, disabledStages} = useSelector(selectTeam);
   return readReportStages(lead, {
+    checklistMode,
+    disabledStages,
     questions: useSelector(state => selectEventQuestions(state, lead.eventId)),
     criteria: useSelector(selectCriteria),
     templates: useSelector(selectTemplates),
     materials: useSelector(selectMaterials),
-    disabledStages: useSelector(selectTeam).disabledStages,
     getOptOutTime: useSelector(selectOptOutLookup),
   });
 }

@@ -1,4 +1,4 @@
-import {hasReport, readAnswers} from '@fairjot/domain';
+import {hasReport, listMissingQuestions} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
@@ -7,6 +7,7 @@ import {usePlatform} from '../../../contexts';
 import {EmptyState, Header, Screen} from '../../../design-system';
 import {ClipboardList} from '../../../design-system/icons';
 import {selectEventQuestions, selectLeadById} from '../../../sync';
+import {NoteSheet} from '../../conversation';
 import CopyReportSheet from '../components/CopyReportSheet';
 import ReportHeader from '../components/ReportHeader';
 import ConsentStage from '../components/stages/ConsentStage';
@@ -29,7 +30,7 @@ const STAGE_COMPONENTS = {
 const findOpenStage = stages => stages.find(stage => !stage.isDone);
 
 function findMissingQuestion(state, lead) {
-  return readAnswers(lead.answers, selectEventQuestions(state, lead.eventId)).missingQuestions[0];
+  return listMissingQuestions(lead.answers, selectEventQuestions(state, lead.eventId))[0];
 }
 
 function listCopyTargets(state, lead) {
@@ -48,6 +49,7 @@ function ReportScreen({lead, navigation, route}) {
     questionId: route.params.questionId,
   });
   const [copyTargets, setCopyTargets] = useState([]);
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
   // An admin can remove the current stage while the report is open.
   const stage = stages.find(({name}) => name === step.stageName) ?? stages[0];
 
@@ -100,6 +102,7 @@ function ReportScreen({lead, navigation, route}) {
         currentStage={stage}
         progress={progress}
         onSelect={async ({name}) => (!saveInput || (await saveInput())) && showStage(name)}
+        onAddNote={() => setIsNoteOpen(true)}
       />
     ),
     onBack: previousStage && (() => setStep({stageName: previousStage.name, isReturning: true})),
@@ -112,6 +115,7 @@ function ReportScreen({lead, navigation, route}) {
   return (
     <>
       <Stage lead={lead} stage={stage} step={step} flow={flow} />
+      <NoteSheet leadId={lead.id} isOpen={isNoteOpen} onClose={() => setIsNoteOpen(false)} />
       <CopyReportSheet lead={lead} targetLeads={copyTargets} onClose={closeScreen} />
     </>
   );

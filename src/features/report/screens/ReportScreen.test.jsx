@@ -156,6 +156,14 @@ describe('the rating', () => {
     expect(getHeading(NEXT_STEP_PROMPT)).toBeOnTheScreen();
   });
 
+  test('leaves a note open that was begun before it advances', async () => {
+    await renderStage('rating');
+    await pressControl('Budget: 4 stars', 'radio');
+    await pressControl('New note');
+    await passAdvanceDelay();
+    expect(screen.getByLabelText('Note text')).toBeOnTheScreen();
+  });
+
   test('stays while a criterion is unrated', async () => {
     const criteria = [BUDGET, {id: createUuid(), name: 'Timing', weight: 1}];
     await renderStage('rating', {snapshot: {criteria}});

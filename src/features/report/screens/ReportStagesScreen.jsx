@@ -1,29 +1,38 @@
-import {OPTIONAL_REPORT_STAGES} from '@fairjot/domain';
+import {CHECKLIST_MODES, MAX_SHORT_GUIDE_LENGTH, OPTIONAL_REPORT_STAGES} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Banner, Header, ListGroup, Screen, SwitchRow, Text} from '../../../design-system';
+import {
+  Banner,
+  Field,
+  Header,
+  ListGroup,
+  Screen,
+  SegmentedControl,
+  SwitchRow,
+} from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
 import {selectTeam, useSession} from '../../../sync';
 
-/** An admin chooses the optional stages that the team's reports ask for. Each switch saves at once. */
+/** An admin chooses when leads show the checklist, and its optional stages. A change saves at once. */
 export default function ReportStagesScreen() {
   const {t} = useTranslation('report');
   const session = useSession();
   const getErrorMessage = useErrorMessage();
-  const {disabledStages} = useSelector(selectTeam);
+  const {checklistMode, disabledStages} = useSelector(selectTeam);
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState(null);
 
-  async function saveStage(name, isEnabled) {
+  /** `createBody` takes the latest team, since a stale save is repeated. */
+  async function saveTeam(createBody) {
     setIsSaving(true);
     setError(null);
     try {
-      await session.saveConfiguration(state => {
-        const otherNames = selectTeam(state).disabledStages.filter(other => other !== name);
-        const body = {disabledStages: isEnabled ? otherNames : [...otherNames, name]};
-        return {method: 'patch', url: '/team', body};
-      });
+      await session.saveConfiguration(state => ({
+        method: 'patch',
+        url: '/team',
+        body: createBody(selectTeam(state)),
+      }));
     } catch (saveError) {
       setError(saveError);
     } finally {
@@ -31,22 +40,45 @@ export default function ReportStagesScreen() {
     }
   }
 
+  function saveStage(name, isEnabled) {
+    return saveTeam(team => {
+      const otherNames = team.disabledStages.filter(other => other !== name);
+      return {disabledStages: isEnabled ? otherNames : [...otherNames, name]};
+    });
+  }
+
   return (
     <Screen header={<Header title={t('setup.title')} />}>
-      <Text color="textSecondary">{t('setup.hint')}</Text>
-      <ListGroup>
-        {OPTIONAL_REPORT_STAGES.map(name => (
-          <SwitchRow
-            key={name}
-            label={t(`stages.${name}`)}
-            description={name === 'material' ? t('setup.materialHint') : undefined}
-            value={!disabledStages.includes(name)}
-            isDisabled={isSaving}
-            onChange={isEnabled => saveStage(name, isEnabled)}
-          />
-        ))}
-      </ListGroup>
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <Field
+        label={t('setup.checklist')}
+        hint={t(`setup.modes.${checklistMode}.hint`, {maxLength: MAX_SHORT_GUIDE_LENGTH})}>
+        <SegmentedControl
+          label={t('setup.checklist')}
+          options={CHECKLIST_MODES.map(mode => ({
+            value: mode,
+            label: t(`setup.modes.${mode}.name`),
+          }))}
+          value={checklistMode}
+          onChange={mode => saveTeam(() => ({checklistMode: mode}))}
+        />
+      </Field>
+      {checklistMode !== 'never' && (
+        <Field label={t('setup.stages')} hint={t('setup.stagesHint')}>
+          <ListGroup>
+            {OPTIONAL_REPORT_STAGES.map(name => (
+              <SwitchRow
+                key={name}
+                label={t(`stages.${name}`)}
+                description={name === 'material' ? t('setup.materialHint') : undefined}
+                value={!disabledStages.includes(name)}
+                isDisabled={isSaving}
+                onChange={isEnabled => saveStage(name, isEnabled)}
+              />
+            ))}
+          </ListGroup>
+        </Field>
+      )}
     </Screen>
   );
 }

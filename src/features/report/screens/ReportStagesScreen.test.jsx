@@ -22,3 +22,17 @@ test('a failed save is shown and leaves the switch as it was', async () => {
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByRole('switch', {name: 'Consent'})).toBeChecked();
 });
+
+test('saves the chosen checklist mode', async () => {
+  const {http} = await renderScreen(ReportStagesScreen, {snapshot});
+  http.respondTo('PATCH', '/team', {data: buildSnapshot({team: {checklistMode: 'never'}})});
+  await pressControl('Never', 'tab');
+  expect(http.requests.at(-1).body).toEqual({checklistMode: 'never'});
+});
+
+test('offers no stages without a checklist', async () => {
+  await renderScreen(ReportStagesScreen, {
+    snapshot: buildSnapshot({team: {checklistMode: 'never'}}),
+  });
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+});
