@@ -85,8 +85,12 @@ describe.each(['cardImage.set', 'cardImage.add'])('after a review, the photo of 
     expect(readPhoto({lastName: 'Other', city: 'Köln'})).toMatchObject(FRONT);
   });
 
-  test('fills an empty field and puts the lead under review', () => {
-    expect(readPhoto({city: 'Köln'})).toMatchObject({city: 'Köln', isReviewed: false});
+  test('fills an empty field', () => {
+    expect(readPhoto({city: 'Köln'}).city).toBe('Köln');
+  });
+
+  test('puts the lead under review when it fills a field', () => {
+    expect(readPhoto({city: 'Köln'}).isReviewed).toBe(false);
   });
 
   test('suggests a value that differs', () => {
@@ -99,12 +103,12 @@ describe.each(['cardImage.set', 'cardImage.add'])('after a review, the photo of 
     expect(listCardSuggestions(readPhoto({lastName: 'PROBE', phone: '+4930 1-23'}))).toEqual([]);
   });
 
-  test('keeps the values and both photos when it is unreadable', () => {
-    const lead = readPhoto({});
-    expect({...lead, photoCount: getMediaIds(lead).length}).toMatchObject({
-      ...FRONT,
-      photoCount: 2,
-    });
+  test('keeps the values when it is unreadable', () => {
+    expect(readPhoto({})).toMatchObject(FRONT);
+  });
+
+  test('stays beside the first photo when it is unreadable', () => {
+    expect(getMediaIds(readPhoto({}))).toHaveLength(2);
   });
 });
 

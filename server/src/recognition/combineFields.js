@@ -103,11 +103,11 @@ export function combineFields(printed, codeFields) {
 
   function isPrintPreferred(field) {
     if (code[field]) {
-      const isPrintRicher =
+      const isPrintMoreComplete =
         isAsciiSpelling(code[field], print[field]) ||
         (NAME_FIELDS.includes(field) && isReducedName(code[field], print[field])) ||
         (field === 'phone' && hasPhoneExtension(print.phone) && !hasPhoneExtension(code.phone));
-      return isPrintRicher && !isPrintUncertain(field) && !disputedFields.includes(field);
+      return isPrintMoreComplete && !isPrintUncertain(field) && !disputedFields.includes(field);
     }
     if (NUMBER_FIELDS.includes(field)) {
       return !codeNumberKeys.includes(getComparisonKey(field, print[field]));

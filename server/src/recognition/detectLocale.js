@@ -1,4 +1,4 @@
-import {getCountries, parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 import metadata from 'libphonenumber-js/max/metadata';
 import {findMaxBy} from './statistics.js';
 import {splitWords} from './text.js';
@@ -7,14 +7,14 @@ import {isEnglishWord} from './vocabulary/wordLists.js';
 
 // In words of the language's own vocabulary.
 const REGION_WEIGHT = 2.5;
-// English says little: cards from everywhere use it, next to local names.
+// English is weak evidence, because cards from every region use it beside local names.
 const ENGLISH_REGION_WEIGHT = 1.5;
 const ENGLISH_WORD_WEIGHT = 0.3;
 const MAX_ENGLISH_WORDS_WEIGHT = 0.9;
 const MIN_ENGLISH_WORD_LENGTH = 5;
 
 // A single word can be a brand or a name: Samsung ends like a German noun.
-const MIN_TELLING_WORD_COUNT = 2;
+const MIN_DISTINCTIVE_WORD_COUNT = 2;
 const TITLE_CONNECTOR = /^(the|of|and)$/i;
 
 const NATIONAL_FORMATS = [
@@ -36,7 +36,6 @@ const INTERNATIONAL_NUMBER = /(?:\+|\b00) ?(\d[\d ().-]{7,20})/;
 // The "pl" of alex@probe.pl or www.probe.pl
 const COUNTRY_DOMAIN = /(?:@|www\.)[\w.-]{2,60}\.([a-z]{2})(?![\w.])/gi;
 
-const COUNTRY_CODES = new Set(getCountries());
 const LANGUAGES = languages.map(language => ({
   ...language,
   words: createVocabulary(language.words.split(', ')),
@@ -51,7 +50,7 @@ function findDialingRegion(text) {
 function findDomainRegion(text) {
   return [...text.matchAll(COUNTRY_DOMAIN)]
     .map(match => match[1].toUpperCase().replace('UK', 'GB'))
-    .find(code => LANGUAGES.some(({regions}) => regions.includes(code)) && COUNTRY_CODES.has(code));
+    .find(code => LANGUAGES.some(({regions}) => regions.includes(code)));
 }
 
 function scoreLanguage({code, regions, words: vocabulary}, words, region) {
@@ -97,7 +96,7 @@ export function suggestLanguage(text) {
   const wordCount = words.filter(
     word => language.words.has(word) && !TITLE_CONNECTOR.test(word),
   ).length;
-  const isCertain = language.regions.includes(region) || wordCount >= MIN_TELLING_WORD_COUNT;
+  const isCertain = language.regions.includes(region) || wordCount >= MIN_DISTINCTIVE_WORD_COUNT;
   if (language.code === 'deu' && isCertain) {
     return 'de';
   }

@@ -8,9 +8,9 @@ const DEFAULT_WORKER_COUNT = Math.min(2, availableParallelism());
  * Starts `workerCount` threads and resolves once they are ready.
  *
  * `recognizeCard(imageBuffer)` resolves to `{fields, uncertainFields}`. `fields` has the 12 lead
- * fields, with '' for an absent one; all are empty for an unreadable photo. `GREETING_FIELDS` and
- * `CODE_FIELDS` are present only with a value. It rejects with an error
- * whose `code` is UNSUPPORTED_FILE_TYPE, FILE_CORRUPT or IMAGE_TOO_LARGE.
+ * fields, with '' for an absent one; all are empty for an unreadable photo. `GREETING_FIELDS`,
+ * `CODE_FIELDS` and `phoneExtension` are present only with a value. It rejects with an error whose
+ * `code` is UNSUPPORTED_FILE_TYPE, FILE_CORRUPT or IMAGE_TOO_LARGE.
  */
 export async function createCardRecognizer({workerCount = DEFAULT_WORKER_COUNT} = {}) {
   const pool = createWorkerPool(workerCount);

@@ -45,10 +45,10 @@ export async function scanCard(imageBuffer, pool) {
   const readLine = task => pool.run({image, ...task}, {name: 'readLine'});
   const lineReadings = await readLines(lines, readLine);
   // A card that prints an email address is no badge, and skips the retries.
-  const isComplete =
-    codeTexts.length > 0 || assembleLines(lineReadings).some(({text}) => text.includes('@'));
+  const canHaveTiltedCode =
+    codeTexts.length === 0 && !assembleLines(lineReadings).some(({text}) => text.includes('@'));
   return {
     lineReadings,
-    codeTexts: isComplete ? codeTexts : await decodeTiltedBarcodes(photo, pool),
+    codeTexts: canHaveTiltedCode ? await decodeTiltedBarcodes(photo, pool) : codeTexts,
   };
 }

@@ -1,6 +1,7 @@
 import {foldAccents} from '@fairjot/domain';
 
 const SPELLED_OUT_LETTERS = {ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa'};
+const MAX_INSERTION_COUNT = 2;
 
 /** Returns `text` in lowercase, without accents, spaces and punctuation. */
 export function foldText(text) {
@@ -52,21 +53,15 @@ export function getSimilarity(first, second) {
   return 1 - getEditDistance(first, second) / Math.max(1, first.length, second.length);
 }
 
-/** Returns the part of `text` that is closest to `pattern`, as {start, end, distance}. */
-export function findClosestSubstring(text, pattern) {
-  let closest = {start: 0, end: 0, distance: pattern.length};
-  for (let start = 0; start < text.length && closest.distance > 0; start++) {
-    const distances = computeEditMatrix(pattern, text.slice(start, start + pattern.length + 2)).at(
-      -1,
-    );
-    distances.forEach((distance, length) => {
-      const isBetterTie = distance === closest.distance && length === pattern.length;
-      if (distance < closest.distance || isBetterTie) {
-        closest = {start, end: start + length, distance};
-      }
-    });
-  }
-  return closest;
+/** Tells whether `text` contains `pattern`, with at most one edit per `lettersPerEdit` letters. */
+export function containsApproximately(text, pattern, lettersPerEdit) {
+  const maxDistance = Math.floor(pattern.length / lettersPerEdit);
+  const matchesAt = start => {
+    const candidate = text.slice(start, start + pattern.length + MAX_INSERTION_COUNT);
+    const prefixDistances = computeEditMatrix(pattern, candidate).at(-1);
+    return Math.min(...prefixDistances) <= maxDistance;
+  };
+  return Array.from({length: text.length}, (_, start) => start).some(matchesAt);
 }
 
 /** Applies each [pattern, replacement] of `replacements` in turn. */

@@ -79,6 +79,28 @@ test('keeps a phone number that differs from the id', () => {
   expect(readFields([...BADGE, 'Tel. 0351 555012'], '4711081542').phone).toBe('0351 555012');
 });
 
+test.each([
+  'WIFI:T:WPA;S:Nordlicht;P:secret2027;;',
+  'geo:51.0504,13.7373',
+  'SMSTO:+49351555012:Hello',
+  'MATMSG:TO:info@nordlicht.example;SUB:Hello;;',
+  'BEGIN:VEVENT\nSUMMARY:Open day\nEND:VEVENT',
+])('does not keep %j, which colleagues share, as a badge code', codeText => {
+  expect(readCodeFields(CARD, codeText)).toEqual({});
+});
+
+test('keeps no truncated address as a link', () => {
+  const codeText = `${PROFILE_URL}?${'x'.repeat(LIMITS.urlLength)}`;
+
+  expect(readFields(CARD, codeText)).not.toHaveProperty('profileUrl');
+});
+
+test('truncates an overlong code between characters', () => {
+  const start = `${'7'.repeat(LIMITS.badgeCodeLength - 1)}🎫`;
+
+  expect(readFields([], `${start}7`).badgeCode).toBe(start);
+});
+
 test('keeps the start of an overlong code', () => {
   expect(readFields([], '7'.repeat(7000)).badgeCode).toHaveLength(LIMITS.badgeCodeLength);
 });

@@ -6,11 +6,14 @@ import {extractFromText} from './support/textCards.js';
 const combineWithPrint = (fields, codeFields, uncertainFields = []) =>
   combineFields({fields, uncertainFields}, codeFields);
 
-test("replaces a doubtful reading with the code's value, and clears the doubt", () => {
-  expect(combineWithPrint({lastName: 'Prohe'}, {lastName: 'Probe'}, ['lastName'])).toMatchObject({
-    fields: {lastName: 'Probe'},
-    uncertainFields: [],
-  });
+test("replaces a doubtful reading with the code's value", () => {
+  const {fields} = combineWithPrint({lastName: 'Prohe'}, {lastName: 'Probe'}, ['lastName']);
+  expect(fields.lastName).toBe('Probe');
+});
+
+test('does not mark a doubtful reading that the code has replaced', () => {
+  const result = combineWithPrint({lastName: 'Prohe'}, {lastName: 'Probe'}, ['lastName']);
+  expect(result.uncertainFields).toEqual([]);
 });
 
 test.each([

@@ -53,6 +53,9 @@ describe('websites', () => {
     ['NORDA.CH', 'https://norda.ch'],
     ['NORDA.AG', ''],
     ['Org.nr 955 501 234', ''],
+    ['linkedin.com/in/alex-probe', ''],
+    ['lnkd.in/alex', ''],
+    ['https://wa.me/alex', ''],
   ])('reads "%s" as "%s"', (text, website) => {
     expect(extractFromText(text).website).toBe(website);
   });

@@ -2,7 +2,7 @@ import {execFile} from 'node:child_process';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
 import sharp from 'sharp';
-import {afterAll, describe, expect, test} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {createCardRecognizer} from '../../src/recognition/index.js';
 import {drawBadge, drawCard, readFixture} from './support/images.js';
 
@@ -113,7 +113,7 @@ describe('badges', () => {
   const getValues = fields => Object.values(fields).filter(Boolean);
 
   test.each(['QRCode', 'DataMatrix', 'Aztec', 'PDF417', 'Code128', 'Code39'])(
-    'reads an id in %s, and takes its caption for no phone number',
+    'reads only the id from a badge with %s and its caption',
     async format => {
       const badge = await drawBadge({format, codeText: badgeCode, caption: badgeCode});
 
@@ -145,29 +145,34 @@ describe('badges', () => {
   });
 });
 
-describe('recognize-cards', () => {
+describe('recognize-cards, given a missing file and a card', () => {
   const getPath = path => fileURLToPath(new URL(path, import.meta.url));
+  const files = ['missing.jpg', getPath('../fixtures/cards/shadow.jpg')];
+  let exitCode, rows;
 
-  test('prints a line per file, continues after a missing one and exits with 1', async () => {
-    const files = ['missing.jpg', getPath('../fixtures/cards/shadow.jpg')];
+  beforeAll(async () => {
+    const args = [getPath('../../src/cli/recognizeCards.js'), ...files];
+    const {code, stdout} = await promisify(execFile)(process.execPath, args).catch(error => error);
+    exitCode = code;
+    rows = stdout
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line));
+  });
 
-    const {code, stdout} = await promisify(execFile)(process.execPath, [
-      getPath('../../src/cli/recognizeCards.js'),
-      ...files,
-    ]).catch(error => error);
+  test('prints the error of the missing file', () => {
+    expect(rows[0]).toMatchObject({file: files[0], error: {code: 'ENOENT'}});
+  });
 
-    expect({
-      code,
-      rows: stdout
-        .trim()
-        .split('\n')
-        .map(line => JSON.parse(line)),
-    }).toMatchObject({
-      code: 1,
-      rows: [
-        {file: files[0], error: {code: 'ENOENT'}},
-        {file: files[1], fields: {firstName: 'Ronny'}, durationMs: expect.any(Number)},
-      ],
+  test('prints the fields of the card that follows', () => {
+    expect(rows[1]).toMatchObject({
+      file: files[1],
+      fields: {firstName: 'Ronny'},
+      durationMs: expect.any(Number),
     });
+  });
+
+  test('exits with code 1', () => {
+    expect(exitCode).toBe(1);
   });
 });

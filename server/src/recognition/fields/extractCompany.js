@@ -52,7 +52,7 @@ export function extractCompany(segments, context) {
   }
   const company = cleanCompanyName(best.segment, spellings);
   // A logo and the legal name share a word, and either is right.
-  const isRival = ({segment, score}) =>
+  const isCloseAlternative = ({segment, score}) =>
     score > best.score - CERTAIN_MARGIN &&
     !splitWords(company).some(
       word => word.length > MAX_ACRONYM_LENGTH && isSpelledIn(word, [segment.text]),
@@ -60,6 +60,6 @@ export function extractCompany(segments, context) {
   return {
     company,
     segments: getParts(best.segment),
-    isCertain: best.score >= CERTAIN_SCORE && !others.some(isRival),
+    isCertain: best.score >= CERTAIN_SCORE && !others.some(isCloseAlternative),
   };
 }

@@ -73,16 +73,14 @@ export function extractFields(printedLines) {
     isBadge: !details.email && details.numbers.length === 0 && !address.fields.street,
   });
   const printedCompany = company?.segments.length > 0 ? company.company : '';
-  const printedText = [name?.firstName, name?.lastName, printedCompany, address.fields.city].join(
-    ' ',
-  );
+  const printedValues = [name?.firstName, name?.lastName, printedCompany, address.fields.city];
 
   const fields = {
     firstName: name?.firstName,
     lastName: name?.lastName,
     title: title?.title,
     company: company?.company,
-    ...extractInternetFields(details, {name, printedText}),
+    ...extractInternetFields(details, {name, printedText: printedValues.join(' ')}),
     ...choosePhoneNumbers(details.numbers, region),
     ...completeAddress(address.fields, lines),
   };

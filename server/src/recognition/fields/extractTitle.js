@@ -162,10 +162,10 @@ function listCandidatesNearName(segments, nameSegment) {
     .join(',')
     .trim();
   // A second member of the family often stands below the first.
-  const isRelative = ({text}) =>
+  const hasSameLastName = ({text}) =>
     !jobTitles.occursIn(text) && splitTokens(text).at(-1) === splitTokens(nameSegment.text).at(-1);
   return [...(jobTitles.occursIn(suffix) ? [{...nameSegment, text: suffix}] : []), ...segments]
-    .filter(segment => !isRelative(segment))
+    .filter(segment => !hasSameLastName(segment))
     .map(segment => ({
       segment,
       score: scoreWording(segment.text) + scoreProximity(segment, nameSegment, segments),

@@ -29,8 +29,8 @@ function parseBareCity(text) {
   }
   const hasRegion = text.includes(',') && Boolean((state && isCapitalized(state)) || country);
   const isKnownCity = cities.has(city);
-  const standsApart = before === '' || /\d/.test(before) || (hasRegion && isKnownCity);
-  if (!standsApart || !(hasRegion || isKnownCity)) {
+  const isSeparate = before === '' || /\d/.test(before) || (hasRegion && isKnownCity);
+  if (!isSeparate || !(hasRegion || isKnownCity)) {
     return undefined;
   }
   const score = sumWeights(BARE_CITY_WEIGHTS, {

@@ -1,6 +1,6 @@
 import {applyReplacements, isUpperCase} from '../text.js';
-import {honorifics, legalForms, socialNetworks} from '../vocabulary/index.js';
-import {parseHost, repairHost} from './hosts.js';
+import {honorifics, legalForms} from '../vocabulary/index.js';
+import {isSocialProfile, parseHost, repairHost} from './hosts.js';
 
 // alex.o'probe@nordlicht.example
 const EMAIL = /(?<![\p{L}\d])([\p{L}\d][\p{L}\d._+'-]{0,63})@([\p{L}\d][\p{L}\d.-]{2,80})/gu;
@@ -57,7 +57,7 @@ export function findWebsites(text) {
     if (!host || (!isExplicit && !isBareDomain(host))) {
       return [];
     }
-    const isSocial = socialNetworks.has(parseHost(host).name);
+    const isSocial = isSocialProfile(host);
     return [{scheme, host, path: path.replace(/\.$/, ''), isExplicit, isSocial, ...getSpan(match)}];
   });
 }

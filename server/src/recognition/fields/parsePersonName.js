@@ -158,7 +158,7 @@ const canBeName = tokens =>
 
 /**
  * Splits a printed name, without its honorifics, degrees and middle initials.
- * @param {{hasTwoSurnames?: boolean}} options True for Spanish and Portuguese names.
+ * @param {{hasTwoSurnames?: boolean}} options `hasTwoSurnames` is true on a Spanish card.
  * @returns {{firstName, lastName, academicTitle, salutation, hasHonorific} | null} Null when
  *   `text` cannot be a name.
  */

@@ -15,7 +15,10 @@ const MISREAD_LABELS = [
   {kind: 'mobile', spellings: ['mobil', 'mobile', 'cell']},
 ];
 // Shorter labels must keep their length when misread: "Fax" as "Eax", but not as "Flax".
-const MIN_STRETCHABLE_LENGTH = 5;
+const MIN_VARIABLE_LABEL_LENGTH = 5;
+
+export const isNumberLabel = text =>
+  [faxLabels, mobileLabels, phoneLabels].some(labels => labels.has(text));
 
 function classifyWord(word) {
   if (identifierLabels.has(word) || (addressUnits.has(word) && !phoneLabels.has(word))) {
@@ -31,7 +34,7 @@ function classifyWord(word) {
     return 'phone';
   }
   const isMisread = label =>
-    (label.length >= MIN_STRETCHABLE_LENGTH || label.length === word.length) &&
+    (label.length >= MIN_VARIABLE_LABEL_LENGTH || label.length === word.length) &&
     getEditDistance(foldText(word), label) === 1;
   return MISREAD_LABELS.find(({spellings}) => spellings.some(isMisread))?.kind;
 }

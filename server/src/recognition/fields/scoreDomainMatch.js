@@ -1,5 +1,5 @@
 import {
-  findClosestSubstring,
+  containsApproximately,
   foldText,
   getSimilarity,
   listAsciiSpellings,
@@ -40,8 +40,7 @@ function scoreInitials(words, domainName) {
 /** Returns the share of `domain` that `words` spell. */
 function getSpelledShare(words, domain) {
   const occursInDomain = spelling =>
-    findClosestSubstring(domain, spelling).distance <=
-    Math.floor(spelling.length / LETTERS_PER_MISREADING);
+    containsApproximately(domain, spelling, LETTERS_PER_MISREADING);
   const spelledWords = words.filter(
     word => word.length >= MIN_WORD_LENGTH && listAsciiSpellings(word).some(occursInDomain),
   );

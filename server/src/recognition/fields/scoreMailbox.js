@@ -1,5 +1,5 @@
 import {sumWeights} from '../statistics.js';
-import {findClosestSubstring, foldText, listAsciiSpellings, splitWords} from '../text.js';
+import {containsApproximately, foldText, listAsciiSpellings, splitWords} from '../text.js';
 import {nameParticles, roleMailboxes} from '../vocabulary/index.js';
 
 // In the points of scoreName.
@@ -15,8 +15,7 @@ function occursInMailbox(word, mailbox) {
   return listAsciiSpellings(word).some(
     spelling =>
       spelling.length >= minLength &&
-      findClosestSubstring(mailbox, spelling).distance <=
-        Math.floor(spelling.length / LETTERS_PER_MISREADING),
+      containsApproximately(mailbox, spelling, LETTERS_PER_MISREADING),
   );
 }
 

@@ -146,7 +146,6 @@ const isLargest = (segment, segments) =>
 /** A badge prints the name largest, above the company. */
 function isBadgeName(segment, segments) {
   const below = findBelow(getParts(segment).at(-1), segments, Infinity);
-
   return (
     isLargest(segment, segments) &&
     below !== undefined &&

@@ -1,13 +1,8 @@
 import {applyReplacements, foldText} from '../text.js';
-import {
-  addressLabels,
-  faxLabels,
-  mobileLabels,
-  otherLabels,
-  phoneLabels,
-} from '../vocabulary/index.js';
+import {addressLabels, otherLabels} from '../vocabulary/index.js';
 import {findBelow, findRight, sliceBox} from './geometry.js';
 import {repairLegalForms} from './legalForms.js';
+import {isNumberLabel} from './phoneLabels.js';
 
 const MAX_LABEL_GAP = 9;
 const MAX_LABEL_LENGTH = 13;
@@ -45,10 +40,7 @@ const STRAY_SIGNS = [
   [/[^\p{L}\p{N}.)+&,-]{1,20}$/u, ''],
 ];
 
-const isLabel = text =>
-  [addressLabels, faxLabels, mobileLabels, otherLabels, phoneLabels].some(labels =>
-    labels.has(text),
-  );
+const isLabel = text => isNumberLabel(text) || addressLabels.has(text) || otherLabels.has(text);
 
 /** Tells whether `text` is only a label, or several: "Fax", "Phone/Mobile:". */
 const isOnlyLabel = text =>

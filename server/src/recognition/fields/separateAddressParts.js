@@ -1,8 +1,9 @@
 // The bullets of a one-line address are small, so they vanish or come out as other characters.
 import {applyReplacements} from '../text.js';
-import {faxLabels, legalForms, mobileLabels, phoneLabels} from '../vocabulary/index.js';
+import {legalForms} from '../vocabulary/index.js';
 import {countries} from './countries.js';
 import {hasLegalForm} from './legalForms.js';
+import {isNumberLabel} from './phoneLabels.js';
 
 // D-01067, 61-200, 111 34, 1016 GV
 const POSTCODE = String.raw`(?:[A-Z]{1,2}[ -])?(?:\d{4,5}|\d\d-\d{3}|\d{3} \d\d|\d{4} ?[A-Z]{2})`;
@@ -46,9 +47,6 @@ const SPACING_REPAIRS = [
 const WORD_GAP = /\.?[ -](?=[\p{Lu}\d]|ul\.)/gu;
 // " Hafenweg 12", " 12 Mill Road"
 const STREET_START = /^[^|,]{2,40}\d|^.{1,2}\d/;
-
-const isNumberLabel = word =>
-  [faxLabels, mobileLabels, phoneLabels].some(labels => labels.has(word));
 
 /** Marks the end of a company name that runs into a street: "Probe GmbH Hafenweg 12". */
 function separateCompany(text) {

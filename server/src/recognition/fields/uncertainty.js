@@ -69,7 +69,7 @@ function isReadReliably(field, value, lines) {
 }
 
 /** Tells whether a word of `text` and one of `address` differ in one letter: one is misread. */
-function isNearMiss(text, address) {
+function differsByOneLetter(text, address) {
   const addressWords = splitWords(address).slice(0, -1);
   return splitWords(text)
     .filter(word => word.length >= MIN_COMPARED_LENGTH && !isSpelledIn(word, [address]))
@@ -92,7 +92,7 @@ function isEmailDoubtful(fields) {
     hasAccent(email) ||
     !hasKnownSuffix ||
     (TRUNCATED_SUFFIX.test(host) && !website?.includes(domain)) ||
-    NAME_FIELDS.some(field => isNearMiss(fields[field] ?? '', email))
+    NAME_FIELDS.some(field => differsByOneLetter(fields[field] ?? '', email))
   );
 }
 
@@ -105,7 +105,8 @@ function isImplausible(field, fields, region) {
     return !isPossibleNumber(splitPhoneExtension(fields[field]).phone, region);
   }
   return (
-    NAME_FIELDS.includes(field) && isNearMiss(fields[field], fields.email ?? fields.website ?? '')
+    NAME_FIELDS.includes(field) &&
+    differsByOneLetter(fields[field], fields.email ?? fields.website ?? '')
   );
 }
 

@@ -1,7 +1,7 @@
 import {getMedian, getSum} from '../statistics.js';
 import {countLetters, foldText, getSimilarity} from '../text.js';
 import {getConfidence, joinWords, mergeReadings} from './mergeReadings.js';
-import {measureType, splitAtStyleChanges} from './splitAtStyleChanges.js';
+import {measureTypeface, splitAtStyleChanges} from './splitAtStyleChanges.js';
 
 const MIN_LINE_CONFIDENCE = 35;
 const MAX_ICON_CONFIDENCE = 72;
@@ -31,7 +31,7 @@ const isIcon = ({text, confidence}) =>
 /** A logo mark is heavier than the text beside it, and each reading makes other letters of it. */
 function startsWithLogoMark([first, ...rest], readings) {
   const isUnstable = readings.some(([word]) => word?.text !== first.text);
-  const textStrokeWidth = measureType(rest).strokeWidth;
+  const textStrokeWidth = measureTypeface(rest).strokeWidth;
   const isHeavy =
     textStrokeWidth > 0 && first.strokeWidth > MIN_MARK_STROKE_RATIO * textStrokeWidth;
   return (
@@ -118,7 +118,7 @@ function mergeLine({line, readings}) {
     top: line.top,
     bottom: line.medianBottom,
     height,
-    weight: measureType(readings[0]).strokeWidth / height,
+    weight: measureTypeface(readings[0]).strokeWidth / height,
   };
 }
 

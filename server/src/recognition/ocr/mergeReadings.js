@@ -97,13 +97,15 @@ export function mergeReadings(readings) {
   }
   const pivot = findMaxBy(usable, getConfidence);
   const alignments = usable.map(words => alignBoundaries(pivot, words));
-  const cuts = [...pivot.keys(), pivot.length].filter(cut => alignments.every(map => map.has(cut)));
-  return cuts
+  const boundaries = [...pivot.keys(), pivot.length].filter(boundary =>
+    alignments.every(alignment => alignment.has(boundary)),
+  );
+  return boundaries
     .slice(1)
-    .flatMap((end, cutIndex) =>
+    .flatMap((end, boundaryIndex) =>
       selectBestWords(
         usable.map((words, index) =>
-          words.slice(alignments[index].get(cuts[cutIndex]), alignments[index].get(end)),
+          words.slice(alignments[index].get(boundaries[boundaryIndex]), alignments[index].get(end)),
         ),
       ),
     );

@@ -16,7 +16,7 @@ const isMeasurable = ({text, height}) =>
   countLetters(text) >= MIN_LETTER_COUNT && TALL_LETTER.test(text) && height > 0;
 
 /** Returns the height of the tallest letters of `words`, and their mean stroke width. */
-export function measureType(words) {
+export function measureTypeface(words) {
   const measurable = words.filter(isMeasurable);
   return {
     wordCount: measurable.length,
@@ -27,7 +27,7 @@ export function measureType(words) {
 
 /** Returns how much the type changes ahead of word `index`: above 1 for two separate values. */
 function scoreStyleChange(words, index) {
-  const [head, tail] = [words.slice(0, index), words.slice(index)].map(measureType);
+  const [head, tail] = [words.slice(0, index), words.slice(index)].map(measureTypeface);
   const minWordCount = Math.min(head.wordCount, tail.wordCount);
   const gap = (words[index].left - words[index - 1].right) / Math.min(head.height, tail.height);
   const hasNumber = words.some(word => countDigits(word.text) > 1 || word.text.includes('@'));
@@ -55,7 +55,7 @@ export function splitAtStyleChanges({line, readings}) {
   const boundary = (words[index - 1].right + words[index].left) / 2;
   const isInHead = word => (word.left + word.right) / 2 < boundary;
   const createPart = (extent, isInPart) => {
-    const scale = measureType(words.filter(isInPart)).height / measureType(words).height;
+    const scale = measureTypeface(words.filter(isInPart)).height / measureTypeface(words).height;
     const top = line.medianBottom - scale * (line.medianBottom - line.top);
     return splitAtStyleChanges({
       line: {...line, ...extent, top},

@@ -7,6 +7,8 @@ import {foldText, getSimilarity} from '../text.js';
 const URL_START = /^(https?:\/\/|www\.|[\w.-]{1,100}\.[a-z]{2,20}\/)/i;
 // `/v/4711`, `?id=4711`
 const NUMERIC_ID = /\d{4}/;
+// A network, a location, a message or an appointment, which all colleagues' cards share.
+const ACTION_CODE = /^(WIFI:|geo:|sms(to)?:|MATMSG:|BEGIN:V(EVENT|CALENDAR))/i;
 const MIN_ID_LENGTH = 4;
 const MIN_PRINTED_ID_SIMILARITY = 0.75;
 
@@ -54,21 +56,25 @@ export function isPrintedId(lineText, codeTexts) {
     );
 }
 
+function convertToBadgeCode(text) {
+  return Array.from(text).slice(0, LIMITS.badgeCodeLength).join('').trimEnd();
+}
+
 /** Returns `fields` with the `badgeCode`, `profileUrl` or `website` that the codes add. */
 export function addCodeFields(fields, codeTexts) {
   const texts = codeTexts
-    .map(text => normalizeContactField('badgeCode', text).slice(0, LIMITS.badgeCodeLength))
-    .filter(Boolean)
+    .map(text => normalizeContactField('badgeCode', text))
+    .filter(text => text !== '' && !ACTION_CODE.test(text))
     // An id precedes a URL, which can be the organizer's page.
     .sort((first, second) => Number(URL_START.test(first)) - Number(URL_START.test(second)));
   const result = {...fields};
   for (const text of texts) {
     const field = classifyCode(text, fields);
-    result[field] ||= normalizeContactField(field, text);
+    result[field] ||= field === 'badgeCode' ? convertToBadgeCode(text) : normalizeUrl(text);
   }
   // Without a name, only the code identifies the lead.
   if (texts.length > 0 && !hasName(fields)) {
-    result.badgeCode ||= texts[0];
+    result.badgeCode ||= convertToBadgeCode(texts[0]);
   }
   return result;
 }
