@@ -1,5 +1,6 @@
 // All people and companies are invented. Phone numbers come from ranges reserved for fiction.
 import {foldAccents} from '@fairjot/domain';
+
 const NAMES = `
   Katharina Brandl, Tomás Herrera, Annika Sjöberg, Felix Oberhauser, Priya Raman, Lukas Drechsler,
   Élodie Marchand, Marek Zieliński, Hannah Vogt, Emre Yıldırım, Sanne Verhoeven, Matteo Ferrante,

@@ -14,3 +14,6 @@ export const SAMPLE_SIGNATURE = readSampleFile('signature.png');
 export const CONTACT_CARDS = Array.from({length: 6}, (_, index) =>
   readSampleFile(`card-${index + 1}.jpg`),
 );
+
+/** The back of the first of `CONTACT_CARDS`. */
+export const CARD_BACK = readSampleFile('card-1-back.jpg');

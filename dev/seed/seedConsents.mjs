@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createConsentSnapshot, getFullName} from '@fairjot/domain';
 import {SAMPLE_SIGNATURE} from './files.mjs';
+import {findOwner} from './findOwner.mjs';
 
 const CONSENTS = [
   {contactIndex: 3, tickedChannels: ['email', 'phone']},
@@ -26,7 +27,7 @@ export async function signConsent(api, lead, tickedChannels) {
 
 export async function seedConsents({consentPurposes}, members, leads) {
   for (const {contactIndex, tickedChannels, withdrawnChannels} of CONSENTS) {
-    const {api} = members.find(({id}) => id === leads[contactIndex].ownerId);
+    const {api} = findOwner(members, leads[contactIndex]);
     const lead = await signConsent(api, leads[contactIndex], tickedChannels);
     if (withdrawnChannels) {
       await api.applyOperation(lead, 'consent.withdraw', {

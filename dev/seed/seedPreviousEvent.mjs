@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createOperation} from '../stack/apiClient.mjs';
 import {getRelativeDate} from '../stack/createTeam.mjs';
+import {runExport} from '../stack/runExport.mjs';
 import {CONTACTS} from './contacts.mjs';
 import {createConversation} from './conversations.mjs';
 
@@ -32,7 +33,14 @@ function getCaptureTime(index) {
   return new Date(dayStart + index * 10 * 60_000).toISOString();
 }
 
-/** Adds a finished event with a cost, which the Results view compares the current one with. */
+async function exportToCrm({api}, eventId) {
+  const {id, url} = await runExport(api, {eventId, format: 'crm', scope: 'new', filter: 'all'});
+  // Only a downloaded export can be confirmed.
+  await (await fetch(url)).arrayBuffer();
+  await api.put(`/crm-exports/${id}/delivery`);
+}
+
+/** Adds a finished event whose leads are in the CRM. The Results view compares its cost. */
 export async function seedPreviousEvent({admin, members, criteria, event: currentEvent}) {
   const event = await admin.api.createEvent({
     name: 'Robotics Forum',
@@ -61,4 +69,5 @@ export async function seedPreviousEvent({admin, members, criteria, event: curren
       changes.map(([op, payload]) => createOperation(op, leadId, payload, {createdAt})),
     );
   }
+  await exportToCrm(admin, event.id);
 }

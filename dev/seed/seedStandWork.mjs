@@ -1,27 +1,37 @@
 import {randomUUID} from 'node:crypto';
-import {createColleagueChanges, mergeTemplate} from '@fairjot/domain';
+import {createColleagueChanges} from '@fairjot/domain';
 import {createOperation} from '../stack/apiClient.mjs';
+import {getRelativeDate} from '../stack/createTeam.mjs';
+import {CARD_BACK} from './files.mjs';
+import {findOwner} from './findOwner.mjs';
 
-const MAILED_LEAD_INDEXES = [0, 2, 3, 4, 6, 9, 12, 15];
 const ACCOMPANIED_LEAD_INDEX = 3;
+const REASSIGNED_LEAD_INDEX = 1;
+const CONFLICTING_LEAD_INDEX = 7;
 
-const findOwner = (members, lead) => members.find(({id}) => id === lead.ownerId);
+async function seedCardBack({members, leads: [lead]}) {
+  const {api} = findOwner(members, lead);
+  const id = randomUUID();
+  await api.applyOperation(lead, 'cardImage.add', {cardImageId: id});
+  await api.uploadMedia({id, kind: 'card', leadId: lead.id, content: CARD_BACK.content});
+}
 
-async function seedMails({admin, members, leads, event}) {
-  const snapshot = await admin.api.get('/team');
-  for (const lead of MAILED_LEAD_INDEXES.map(index => leads[index])) {
-    const template = snapshot.templates.find(({language}) => language === lead.language);
-    const sender = findOwner(snapshot.members, lead);
-    await findOwner(members, lead).api.applyOperation(lead, 'mail.send', {
-      ...mergeTemplate(template, {contact: lead, sender, eventName: event.name}),
-      mailId: randomUUID(),
-      templateId: template.id,
-      templateName: template.name,
-      materialIds: template.materialIds,
-      toEmail: lead.email,
-      language: template.language,
-    });
-  }
+function seedAssignment({admin, members, leads}) {
+  const lead = leads[REASSIGNED_LEAD_INDEX];
+  const fields = {
+    nextStep: 'Approve the framework discount',
+    assigneeId: admin.id,
+    dueDate: getRelativeDate(2),
+  };
+  return findOwner(members, lead).api.applyOperation(lead, 'lead.update', {fields});
+}
+
+/** Two members change the job title of the same version. */
+async function seedConflict({admin, members, leads}) {
+  const lead = leads[CONFLICTING_LEAD_INDEX];
+  const saveTitle = ({api}, title) => api.applyOperation(lead, 'lead.update', {fields: {title}});
+  await saveTitle(findOwner(members, lead), 'Production Manager');
+  await saveTitle(admin, 'Head of Production and Logistics');
 }
 
 function seedColleague({members, leads, questions}) {
@@ -52,9 +62,11 @@ function seedCost({admin, event: {id, name, startDate, endDate, timeZone}}) {
   return admin.api.put(`/events/${id}`, values);
 }
 
-/** Adds sent mails, a visitor's colleague, an id-only badge and the cost to the current event. */
+/** Adds one example of each rarer case to the current event, and the event's cost. */
 export async function seedStandWork(demoTeam) {
-  await seedMails(demoTeam);
+  await seedCardBack(demoTeam);
+  await seedAssignment(demoTeam);
+  await seedConflict(demoTeam);
   await seedColleague(demoTeam);
   await seedBadge(demoTeam);
   await seedCost(demoTeam);

@@ -24,7 +24,7 @@ export const test = base.extend({
     await use(await createTeam(stack.apiUrl, {admin: {language}}));
   },
 
-  /** A new copy of the team that `npm run dev` seeds, with 5 members and 61 leads. */
+  /** A new result of `seedDemoTeam`, with 5 members and 61 leads. */
   async demoTeam({stack, deviceOptions: {language = 'en'}}, use) {
     await use(await seedDemoTeam(stack.apiUrl, {language, hasUniqueEmails: true}));
   },

@@ -1,0 +1,1 @@
+export const findOwner = (members, lead) => members.find(({id}) => id === lead.ownerId);
