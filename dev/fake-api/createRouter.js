@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   compactLead,
+  FORMAT_VERSION,
   getMediaIds,
   getOperationLeadIds,
   getPendingAssigneeId,
@@ -27,6 +28,9 @@ export function createRouter(fake) {
   }
 
   router.get('/health', (request, response) => response.json({status: 'ok'}));
+  router.get('/server', (request, response) =>
+    response.json({product: 'fairjot', formatVersion: FORMAT_VERSION}),
+  );
   router.post('/auth/register', ({body}, response) => {
     const {snapshot, addMember} = fake.state;
     if (findMember(member => member.email === body.email)) {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {createMailPayload} from '../../dev/stack/apiClient.mjs';
 import {test} from '../support/fixtures.mjs';
 import {overrideLeads} from '../support/overrideLeads.mjs';
 import {removeWithUnsentLead} from '../support/removeWithUnsentLead.mjs';
@@ -181,11 +182,10 @@ test('email confirmation from a waiting mail', async ({openDevice, team, saveScr
   }));
   const toEmail = `${randomUUID().slice(0, 8)}@nordwerk.example`;
   const lead = await api.createLead({eventId: team.event.id, lastName: 'Köhler', email: toEmail});
-  const [{id: templateId, name: templateName, subject}] = team.templates;
-  for (const mailId of [randomUUID(), randomUUID()]) {
-    const mail = {mailId, templateId, templateName, toEmail, subject, body: 'Hello'};
-    await api.applyOperation(lead, 'mail.send', {...mail, materialIds: []});
-  }
+  const sendMail = () =>
+    api.applyOperation(lead, 'mail.send', createMailPayload(team.templates[0], toEmail));
+  await sendMail();
+  await sendMail();
   await page.getByText(t('mail:trial.waiting')).waitFor();
   await saveScreenshot(page, 'leads-mail-waiting');
   await getRow(page, 'Köhler').first().click();

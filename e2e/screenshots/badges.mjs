@@ -1,10 +1,9 @@
-import {addDays, createDayFormatter} from '@fairjot/domain';
-import {EVENT_TIME_ZONE} from '../../dev/stack/apiClient.mjs';
+import {getRelativeDate} from '../../dev/stack/createTeam.mjs';
 import {SAMPLE_CARDS} from '../../dev/stack/sampleCards.mjs';
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens, RECOGNITION_TIMEOUT} from '../support/leads.mjs';
 
-const today = createDayFormatter(EVENT_TIME_ZONE)(Date.now());
+const [today, tomorrow] = [0, 1].map(getRelativeDate);
 const card = SAMPLE_CARDS.voltahorn.fields;
 const NOTE = 'Contract ends in May. Asked for a demo of the new line.';
 const LIST = [
@@ -12,7 +11,7 @@ const LIST = [
   `Noor,Haddad,Dovaris,,,K-1877,Lena Fischer,,${today},09:30`,
   `Kim,Olsen,Veltron Robotics,,kim@veltron.example,K-2041,Tom Berger,${NOTE},${today},11:00`,
   `Annegret,Hohenberg-Wittkamp,Elbtal Verpackungsmaschinen GmbH & Co. KG,,,,,,${today},14:15`,
-  `Piet,Verbeek,Maasland Koeling,,,,Lena Fischer,,${addDays(today, 1)},10:00`,
+  `Piet,Verbeek,Maasland Koeling,,,,Lena Fischer,,${tomorrow},10:00`,
   `${card.firstName},${card.lastName},,+49 171 5550199,${card.email},K-3310,Tom Berger,${NOTE},,`,
   'Sanna,Lindqvist,Norrvik,,,,,,,',
 ].join('\n');

@@ -1,5 +1,6 @@
 import {test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
+import {submitSignIn} from '../support/signIn.mjs';
 
 const CASES = [
   {name: 'app-outdated', status: 'appOutdated', code: 'APP_OUTDATED', formatVersion: 1},
@@ -35,11 +36,7 @@ for (const {name, status, code, formatVersion} of CASES) {
   test(`${name} at sign-in`, async ({openDevice, saveScreenshot, team}) => {
     const {page, t} = await openDevice();
     await overrideFormatVersion(page, formatVersion);
-    const signInButton = page.getByRole('button', {name: t('auth:signIn'), exact: true});
-    await signInButton.click();
-    await page.getByLabel(t('auth:email'), {exact: true}).fill(team.admin.email);
-    await page.getByLabel(t('auth:password'), {exact: true}).fill(team.admin.password);
-    await signInButton.click();
+    await submitSignIn({page, t}, team.admin);
 
     await page.getByText(t(`errors:${code}`)).waitFor();
     await saveScreenshot(page, `${name}-sign-in`);

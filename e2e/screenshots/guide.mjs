@@ -13,9 +13,8 @@ test('guide, criteria and consent text', async ({openDevice, team, saveScreensho
   });
   const device = await openDevice(team.admin);
   const {page, t} = device;
-  const {getButton, getRow, openTab} = createLeadScreens(device);
-  await openTab('settings');
-  await getRow(t('settings:admin.title')).click();
+  const {getButton, getRow, openTeamAdmin} = createLeadScreens(device);
+  await openTeamAdmin();
 
   await getRow(t('settings:admin.criteria')).click();
   await saveScreenshot(page, 'criteria');
@@ -63,16 +62,15 @@ test('guide, criteria and consent text', async ({openDevice, team, saveScreensho
   await saveScreenshot(page, 'guide-copy-replace');
 });
 
-async function openTeamAdmin(openDevice, team) {
+async function openDeviceOnTeamAdmin(openDevice, team) {
   const device = await openDevice(team.admin);
   const screens = createLeadScreens(device);
-  await screens.openTab('settings');
-  await screens.getRow(device.t('settings:admin.title')).click();
+  await screens.openTeamAdmin();
   return {...device, ...screens};
 }
 
 test('changed wording', async ({openDevice, team, saveScreenshot}) => {
-  const {page, t, getButton, getRow} = await openTeamAdmin(openDevice, team);
+  const {page, t, getButton, getRow} = await openDeviceOnTeamAdmin(openDevice, team);
   const getField = name => page.getByRole('textbox', {name, exact: true});
   await getRow(t('settings:admin.guide')).click();
   await getRow(team.questions[1].text).click();
@@ -92,7 +90,7 @@ test('changed wording', async ({openDevice, team, saveScreenshot}) => {
 });
 
 test("another admin's change", async ({openDevice, team, saveScreenshot}) => {
-  const {page, t, getButton, getRow} = await openTeamAdmin(openDevice, team);
+  const {page, t, getButton, getRow} = await openDeviceOnTeamAdmin(openDevice, team);
   const [first, second] = team.criteria;
   await getRow(t('settings:admin.criteria')).click();
   await getButton('guide:criteria.increase', {
@@ -121,7 +119,7 @@ test('withdrawn answers and a past guide', async ({openDevice, team, saveScreens
   ]) {
     await api.applyOperation(lead, 'answer.set', payload);
   }
-  const device = await openTeamAdmin(openDevice, team);
+  const device = await openDeviceOnTeamAdmin(openDevice, team);
   const {page, t, getButton, getRow, openTab} = device;
 
   await getRow(t('settings:admin.guide')).click();

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {SAMPLE_LOGO, SAMPLE_PDF} from '../../dev/seed/files.mjs';
+import {createMailPayload} from '../../dev/stack/apiClient.mjs';
 import {NEUTRAL_BRAND, renderPage} from '../../server/src/mail/renderPage.js';
 import {TEXTS} from '../../server/src/mail/texts.js';
 import {test} from '../support/fixtures.mjs';
@@ -87,10 +88,9 @@ test('history and notices', async ({team, openDevice, saveScreenshot}) => {
   const {api} = await team.addMember({displayName: 'Sofia Marin'});
   const lead = await api.createLead({eventId: team.event.id, ...CONTACT, email: toEmail});
   await api.createLead({eventId: team.event.id, firstName: 'Marc', lastName: 'Dubois'});
-  const [{id: templateId, name: templateName, subject}] = team.templates;
   for (const materialId of [catalogue.id, randomUUID()]) {
-    const mail = {mailId: randomUUID(), templateId, templateName, toEmail, subject, body: 'Hello'};
-    await api.applyOperation(lead, 'mail.send', {...mail, materialIds: [materialId]});
+    const payload = createMailPayload(team.templates[0], toEmail, [materialId]);
+    await api.applyOperation(lead, 'mail.send', payload);
   }
   const device = await openDevice(team.admin);
   const {page} = device;

@@ -3,7 +3,7 @@ import {openAdminScreen} from '../support/adminScreens.mjs';
 import {test} from '../support/fixtures.mjs';
 
 /** No request can date a receipt back, or confirm an address without its mail. */
-async function ageTeam({databaseUrl}, {admin, event}) {
+async function backdateLeadsAndConfirmAdmin({databaseUrl}, {admin, event}) {
   await runQuery(
     databaseUrl,
     `UPDATE leads SET received_at = now() - sequence_number * interval '7 days'
@@ -13,7 +13,7 @@ async function ageTeam({databaseUrl}, {admin, event}) {
 }
 
 test('retention', async ({stack, openDevice, saveScreenshot, demoTeam}) => {
-  await ageTeam(stack, demoTeam);
+  await backdateLeadsAndConfirmAdmin(stack, demoTeam);
   const device = await openDevice(demoTeam.admin);
   const {page, t} = device;
   await openAdminScreen(device, 'retention:title');

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {CONTACTS} from '../../dev/seed/contacts.mjs';
 import {createOperation} from '../../dev/stack/apiClient.mjs';
 import {createTeam, getRelativeDate} from '../../dev/stack/createTeam.mjs';
+import {openAdminScreen} from '../support/adminScreens.mjs';
 import {expect, test} from '../support/fixtures.mjs';
 import {createLeadScreens} from '../support/leads.mjs';
 
@@ -74,9 +75,7 @@ test('results', async ({openDevice, saveScreenshot, demoTeam}) => {
   await scrollToHeading(device, 'team:results.comparison');
   await saveScreenshot(page, 'team-results-comparison');
 
-  await openTab('settings');
-  await page.getByRole('button', {name: t('settings:admin.title')}).click();
-  await page.getByRole('button', {name: t('team:audience.title')}).click();
+  await openAdminScreen(device, 'team:audience.title');
   await page.getByRole('radio', {name: t('team:audience.nobody.name')}).click();
   await saveScreenshot(page, 'team-audience');
   await getButton('common:save').click();

@@ -1,3 +1,4 @@
+import {FORMAT_VERSION} from '@fairjot/domain';
 import {startFakeApi} from './startFakeApi.js';
 
 const ACCOUNT = {
@@ -22,6 +23,11 @@ async function registerAccount(attributes) {
   });
   return response.json();
 }
+
+test('identifies itself as a Fairjot server of the current format', async () => {
+  const response = await fetch(`${fake.apiUrl}/server`);
+  expect(await response.json()).toEqual({product: 'fairjot', formatVersion: FORMAT_VERSION});
+});
 
 test('makes the founder of a team its only admin', async () => {
   const {memberId} = await registerAccount({companyName: 'Probe AG'});
