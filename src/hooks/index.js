@@ -14,3 +14,4 @@ export {useRefresh} from './useRefresh';
 export {useSaveChange} from './useSaveChange';
 export {useServerData} from './useServerData';
 export {useTemporaryFileCleanup} from './useTemporaryFileCleanup';
+export {useUndoableChange} from './useUndoableChange';

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -19,11 +20,9 @@ const ICONS_BY_TYPE = {
   info: {Icon: Info, color: darkPalette.textSecondary},
 };
 
-function renderToast({type, text1, isVisible, hide, props: {actionLabel, onAction}}) {
-  if (!isVisible) {
-    return null;
-  }
+function ToastContent({type, text1, hide, props: {actionLabel, onAction, subscribeToExpiry}}) {
   const {Icon, color} = ICONS_BY_TYPE[type];
+  useEffect(() => subscribeToExpiry?.(hide), [subscribeToExpiry, hide]);
 
   function runAction() {
     hide();
@@ -47,6 +46,7 @@ function renderToast({type, text1, isVisible, hide, props: {actionLabel, onActio
   );
 }
 
+const renderToast = toast => (toast.isVisible ? <ToastContent {...toast} /> : null);
 const toastConfig = {success: renderToast, error: renderToast, info: renderToast};
 
 /** A new toast appears at the top while an overlay or the keyboard occupies the bottom. */

@@ -7,21 +7,24 @@ const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 6000;
 
 /**
- * Each function takes `(message, {actionLabel, onAction, position}?)` and plays the matching haptic.
+ * Each function takes `(message, options?)` and plays the matching haptic. The options are
+ * `actionLabel` with `onAction`, `position` and `subscribeToExpiry`.
  * `position` is 'top' or 'bottom'. Pass 'bottom' when an open sheet or keyboard is about to close.
+ * `subscribeToExpiry(hide)` can end the toast early, and returns a function that unsubscribes.
  */
 export function useToast() {
   const {haptics} = usePlatform();
   return useMemo(() => {
-    function showToast(type, haptic, message, {actionLabel, onAction, position} = {}) {
+    function showToast(type, haptic, message, {position, ...props} = {}) {
       haptics.playHaptic(haptic);
       AccessibilityInfo.announceForAccessibility(message);
       Toast.show({
         type,
         text1: message,
-        props: {actionLabel, onAction},
+        props,
         ...(position && {position}),
-        visibilityTime: onAction || type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+        visibilityTime:
+          props.onAction || type === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
       });
     }
     return {

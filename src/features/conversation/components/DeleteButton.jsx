@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {ConfirmSheet, IconButton, spacing, useToast} from '../../../design-system';
+import {Banner, ConfirmSheet, IconButton, spacing, useToast} from '../../../design-system';
 import {Trash2} from '../../../design-system/icons';
 
 /** `kind` is 'answer', 'note' or an attachment kind. `onDelete` resolves to true on success. */
-export default function DeleteButton({kind, variant = 'plain', onDelete}) {
+export default function DeleteButton({kind, variant = 'plain', notice, onDelete}) {
   const {t} = useTranslation('conversation');
   const {showSuccess} = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -33,8 +33,9 @@ export default function DeleteButton({kind, variant = 'plain', onDelete}) {
         message={t(kind === 'signature' ? 'deletion.signatureMessage' : 'deletion.message')}
         confirmLabel={t('delete')}
         onConfirm={confirmDeletion}
-        onClose={() => setIsOpen(false)}
-      />
+        onClose={() => setIsOpen(false)}>
+        {notice && <Banner tone="neutral" message={notice} />}
+      </ConfirmSheet>
     </>
   );
 }

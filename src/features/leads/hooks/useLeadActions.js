@@ -1,20 +1,18 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSaveChange} from '../../../hooks';
+import {useSaveChange, useUndoableChange} from '../../../hooks';
 
 /** One-tap changes to a lead. Each resolves to true when saved, and shows a toast when not. */
 export function useLeadActions() {
   const {t} = useTranslation('leads');
   const saveChange = useSaveChange();
+  const saveUndoableChange = useUndoableChange();
 
   return useMemo(() => {
     const createChange = (op, lead, payload = {}) => ({op, leadId: lead.id, payload});
     const restoreLead = lead => saveChange(createChange('lead.restore', lead), t('leadRestored'));
     const removeLead = (op, lead, message) =>
-      saveChange(createChange(op, lead), message, {
-        actionLabel: t('undo'),
-        onAction: () => restoreLead(lead),
-      });
+      saveUndoableChange(createChange(op, lead), message, () => restoreLead(lead));
 
     return {
       restoreLead,
@@ -24,5 +22,5 @@ export function useLeadActions() {
       toggleFavorite: lead =>
         saveChange(createChange('lead.update', lead, {fields: {favorite: !lead.favorite}})),
     };
-  }, [saveChange, t]);
+  }, [saveChange, saveUndoableChange, t]);
 }

@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../../design-system';
 import {CircleCheck, CloudOff} from '../../../design-system/icons';
-import {useFocusedSelector, useRefresh, useSaveChange} from '../../../hooks';
+import {useFocusedSelector, useRefresh, useSaveChange, useUndoableChange} from '../../../hooks';
 import {selectIsOnline, useSession} from '../../../sync';
 import {getToday, selectOwnFollowUpLeads} from '../../followUps';
 import FollowUpRow from '../components/FollowUpRow';
@@ -80,6 +80,7 @@ function NoFollowUps({status, onRetry}) {
 export default function MyFollowUpsScreen() {
   const {t} = useTranslation('followUps');
   const saveChange = useSaveChange();
+  const saveUndoableChange = useUndoableChange();
   const openLead = useOpenLead();
   const {refreshControl} = useRefresh();
   const {status, retryPull} = useFollowUpPull();
@@ -95,10 +96,9 @@ export default function MyFollowUpsScreen() {
       version: lead.version,
       payload: {fields: {...getFollowUp(lead), isFollowUpDone}},
     });
-    saveChange(createChange(true), t('mine.completed'), {
-      actionLabel: t('undo'),
-      onAction: () => saveChange(createChange(false)),
-    });
+    saveUndoableChange(createChange(true), t('mine.completed'), () =>
+      saveChange(createChange(false)),
+    );
   }
 
   function renderItem({item}) {

@@ -1,4 +1,4 @@
-import {addDays} from '@fairjot/domain';
+import {addDays, createTombstone} from '@fairjot/domain';
 import {screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {
@@ -8,6 +8,7 @@ import {
   CURRENT_EVENT,
   CURRENT_MEMBER,
 } from '../../../app/testing/factories';
+import {receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
@@ -73,6 +74,16 @@ test('reopens a follow-up with Undo', async () => {
   await pressControl('Undo');
 
   expect(screen.getByText('Send a quote')).toBeOnTheScreen();
+});
+
+test('offers no Undo once the lead is erased', async () => {
+  const lead = buildFollowUp();
+  const {session} = await renderList([lead]);
+  await pressControl('Mark as done: Alex Probe', 'checkbox');
+
+  await receiveLead(session, createTombstone(lead));
+
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
 test('does not claim offline that nothing is open', async () => {

@@ -46,6 +46,13 @@ test('shows a refusal whose signature is deleted', async () => {
   expect(listStatuses()).toEqual(['Not asked', 'Declined']);
 });
 
+test("says before a signature's deletion that its refusal stays", async () => {
+  const attachments = [buildSignature([EMAIL_PURPOSE])];
+  await renderConversation({lead: {attachments}, snapshot: {team: CONSENT_SETTINGS}});
+  await pressControl('Delete signature');
+  expect(screen.getByText(/empty boxes stay declined/)).toBeOnTheScreen();
+});
+
 describe('a withdrawal', () => {
   const attachments = [buildSignature([EMAIL_PURPOSE, PHONE_PURPOSE])];
 
