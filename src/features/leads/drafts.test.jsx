@@ -1,7 +1,7 @@
 import {createTombstone} from '@fairjot/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../dev/testing/createFakePlatform';
-import {buildLead} from '../../app/testing/factories';
+import {buildLead, buildSnapshot} from '../../app/testing/factories';
 import {listOperations, receiveLead} from '../../app/testing/leadChanges';
 import {renderScreen} from '../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../app/testing/userActions';
@@ -10,6 +10,8 @@ import {selectCurrentLeads} from '../../sync';
 import {NoteSheet} from '../conversation';
 import VoiceMemoScreen from '../conversation/screens/VoiceMemoScreen';
 import {FollowUpSheet} from '../followUps';
+import {ForwardSheet} from '../forwarding';
+import {buildRecipient} from '../forwarding/testing/factories';
 import DraftNotice from './components/DraftNotice';
 import LeadEditScreen from './screens/LeadEditScreen';
 
@@ -125,6 +127,57 @@ describe('the notice after a restart', () => {
     const {session} = await restartApp(app, DraftNotice);
     await receiveLead(session, createTombstone(LEAD));
     expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('a forward', () => {
+  const NOTICE = 'Finish forwarding Alex Probe';
+  const OTHER_LEAD = buildLead({lastName: 'Olsen'});
+  const recipients = [
+    buildRecipient(),
+    buildRecipient({name: 'Luca Romano', email: 'luca@acme.example'}),
+  ];
+  const options = {
+    leads: [LEAD, OTHER_LEAD],
+    snapshot: buildSnapshot({recipients}),
+    isOnline: false,
+  };
+  const forwardPayload = {message: 'Please call', recipientId: recipients[1].id};
+
+  async function typeMessage(leads) {
+    const OpenForwardSheet = () => <ForwardSheet isOpen leads={leads} onClose={() => {}} />;
+    const app = await typeInto(OpenForwardSheet, 'Message (optional)', 'Please call', options);
+    await pressControl(/Luca Romano/, 'radio');
+    return app;
+  }
+
+  test('is restored with its message and its recipient', async () => {
+    const {getState} = await restartApp(await typeMessage([LEAD]), DraftNotice, options);
+    await pressControl(NOTICE);
+    await pressControl('Forward');
+    expect(listOperations(getState())).toMatchObject([{leadId: LEAD.id, payload: forwardPayload}]);
+  });
+
+  test('is restored with all selected leads', async () => {
+    const {getState} = await restartApp(await typeMessage(options.leads), DraftNotice, options);
+    await pressControl(NOTICE);
+    await pressControl('Forward 2 leads');
+    expect(listOperations(getState())).toMatchObject([{leadId: LEAD.id}, {leadId: OTHER_LEAD.id}]);
+  });
+
+  test('is restored without a lead that was deleted meanwhile', async () => {
+    const {session} = await restartApp(await typeMessage(options.leads), DraftNotice, options);
+    await receiveLead(session, {...OTHER_LEAD, deleted: true});
+    await pressControl(NOTICE);
+    expect(screen.getByRole('button', {name: 'Forward'})).toBeOnTheScreen();
+  });
+
+  test.each([[['Forward']], [['Dismiss', 'Discard']]])('leaves no draft after %j', async names => {
+    const {session} = await restartApp(await typeMessage([LEAD]), DraftNotice, options);
+    for (const name of [NOTICE, ...names]) {
+      await pressControl(name);
+    }
+    expect(session.drafts.listDrafts()).toEqual([]);
   });
 });
 

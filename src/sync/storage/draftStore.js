@@ -6,7 +6,7 @@ const DRAFT_KEY_PREFIX = 'draft:';
 
 /**
  * @typedef {object} Draft The unsaved input of one form.
- * @property {'newLead' | 'colleague' | 'contact' | 'note' | 'followUp' | 'mail' | 'voiceMemo'} form
+ * @property {'newLead' | 'colleague' | 'contact' | 'note' | 'followUp' | 'mail' | 'forward' | 'voiceMemo'} form
  * @property {string} targetId a lead's id (the first person's for `colleague`), or the event's
  *   id for `newLead`
  * @property {number} [version] the lead's version that the input is based on

@@ -1,7 +1,7 @@
 import {findForwardTo, LIMITS, planForwards} from '@fairjot/domain';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {object} from 'yup';
@@ -17,7 +17,7 @@ import {
 } from '../../../design-system';
 import {CloudOff, Forward} from '../../../design-system/icons';
 import {createParagraphsSchema, SubmitButton, useRequestForm} from '../../../forms';
-import {useLeadName} from '../../../hooks';
+import {useDraft, useLeadName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import {selectIsOnline, useSession} from '../../../sync';
 import {selectConfirmedRecipients} from '../selectors';
@@ -34,7 +34,10 @@ function EarlierForwardNotice({lead, recipient}) {
   return forward && <Banner message={t('sheet.alreadyForwarded', values)} />;
 }
 
-/** Queues one mail per lead. `previousForward` presets the recipient and the message. */
+/**
+ * Queues one mail per lead. `previousForward` presets the recipient and the message. A typed
+ * message is a draft of the first lead, and names the others.
+ */
 function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
   const {t} = useTranslation('forwarding');
   const session = useSession();
@@ -42,13 +45,20 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
   const getLeadName = useLeadName();
   const isOnline = useSelector(selectIsOnline);
   const recipients = useSelector(selectConfirmedRecipients);
+  const {restoredDraft, saveDraft, deleteDraft} = useDraft('forward', leads[0].id);
+  const initialValues = restoredDraft?.values ?? previousForward;
   const [recipientId, setRecipientId] = useState(
-    previousForward?.recipientId ?? (recipients.length === 1 ? recipients[0].id : null),
+    initialValues?.recipientId ?? (recipients.length === 1 ? recipients[0].id : null),
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const recipient = recipients.find(({id}) => id === recipientId);
   const {includedLeads, skippedCounts} = planForwards(leads, recipient);
   const count = includedLeads.length;
+
+  function closeSheet() {
+    deleteDraft();
+    onClose();
+  }
 
   async function queueForwards({message}) {
     const payload = {recipientId, recipientName: recipient.name, toEmail: recipient.email, message};
@@ -61,15 +71,29 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
     );
     const values = {count, name: recipient.name};
     toast.showSuccess(t(isOnline ? 'sheet.handedOver' : 'mail:compose.queued', values));
-    onClose();
+    closeSheet();
     onSaved?.();
   }
 
   const form = useRequestForm({
     schema: forwardSchema,
-    defaultValues: {message: previousForward?.message ?? ''},
+    defaultValues: {message: initialValues?.message ?? ''},
     onSubmit: queueForwards,
   });
+  const hasUnsavedInput = form.isDirty || restoredDraft !== null;
+
+  function updateDraft(changes) {
+    const leadIds = leads.map(({id}) => id);
+    const values = {message: form.getValues('message'), recipientId, leadIds, ...changes};
+    return values.message.trim() ? saveDraft({values}) : deleteDraft();
+  }
+
+  function selectRecipient(id) {
+    setRecipientId(id);
+    if (hasUnsavedInput) {
+      updateDraft({recipientId: id});
+    }
+  }
 
   return (
     <>
@@ -77,7 +101,8 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
         isOpen={isOpen}
         title={t('sheet.title', {count: leads.length})}
         message={leads.length === 1 ? getLeadName(leads[0]) : t('sheet.oneMailEach')}
-        onClose={() => (form.isDirty ? setIsConfirmingDiscard(true) : onClose())}>
+        onClose={() => (hasUnsavedInput ? setIsConfirmingDiscard(true) : closeSheet())}>
+        {restoredDraft && <Banner tone="neutral" message={t('common:draftRestored')} />}
         <View role="radiogroup" aria-label={t('sheet.recipient')} style={styles.recipients}>
           {recipients.map(({id, name, email}) => (
             <OptionRow
@@ -85,7 +110,7 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
               label={name}
               description={email}
               isSelected={id === recipientId}
-              onPress={() => setRecipientId(id)}
+              onPress={() => selectRecipient(id)}
             />
           ))}
         </View>
@@ -97,6 +122,7 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
           label={t('sheet.message')}
           hint={t('sheet.contents', {days: LIMITS.forwardLinkDays})}
           inputStyle={styles.message}
+          onChangeText={message => updateDraft({message})}
         />
         {!form.isSubmitting && (
           <>
@@ -116,7 +142,7 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
       </Sheet>
       <DiscardChangesSheet
         isOpen={isOpen && isConfirmingDiscard}
-        onConfirm={onClose}
+        onConfirm={closeSheet}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     </>

@@ -9,6 +9,9 @@ import {ROUTES} from '../../../navigation/routes';
 import {selectLeadById, selectRestoredDraft} from '../../../sync';
 import {LostMemoNotice, NoteSheet} from '../../conversation';
 import {FollowUpSheet} from '../../followUps';
+import {ForwardDraftSheet} from '../../forwarding';
+
+const SHEET_FORMS = ['note', 'followUp', 'forward'];
 
 /** Leads back to input that a restart or an expired session interrupted, one draft at a time. */
 export default function DraftNotice({style}) {
@@ -23,7 +26,7 @@ export default function DraftNotice({style}) {
   const sheetProps = {isOpen: sheet?.isOpen, onClose: () => setSheet({...sheet, isOpen: false})};
 
   function openForm() {
-    if (draft.form === 'note' || draft.form === 'followUp') {
+    if (SHEET_FORMS.includes(draft.form)) {
       setSheet({...draft, isOpen: true});
     } else if (draft.form === 'colleague') {
       navigation.navigate(ROUTES.LEAD_EDIT, {colleagueId: lead.id});
@@ -51,6 +54,9 @@ export default function DraftNotice({style}) {
       )}
       {sheetLead && sheet.form === 'followUp' && (
         <FollowUpSheet key={sheet.key} lead={sheetLead} {...sheetProps} />
+      )}
+      {sheetLead && sheet.form === 'forward' && (
+        <ForwardDraftSheet key={sheet.key} leadId={sheetLead.id} {...sheetProps} />
       )}
     </>
   );
