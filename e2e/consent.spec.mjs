@@ -40,7 +40,7 @@ test('double opt-in: the email purpose counts once the visitor has confirmed it'
   await device.openTab('leads');
 
   await device.openLead();
-  await device.getButton('report:consent.menu').click();
+  await device.getStage('consent').click();
   await page.getByRole('tab', {name: 'Deutsch'}).click();
   await page.getByRole('checkbox', {name: purpose.texts.de}).click();
   await device.drawSignature();

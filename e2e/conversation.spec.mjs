@@ -75,9 +75,9 @@ test('check 10: a signature shows its time and consent text, and offers no edit'
   openDetail,
   fetchLead,
 }) => {
-  const {page, t, getButton, drawSignature} = await openDetail(team.admin);
+  const {page, t, getButton, getStage, drawSignature} = await openDetail(team.admin);
 
-  await getButton('report:consent.menu').click();
+  await getStage('consent').click();
   await expect(page.getByText(team.consentTexts.en)).toBeVisible();
   await drawSignature();
   await getButton('conversation:signature.save').click();
@@ -96,8 +96,8 @@ test('check 10: a signature shows its time and consent text, and offers no edit'
 });
 
 test('a signature that was erased completely is not saved', async ({team, openDetail}) => {
-  const {t, getButton, getChoice, getText, drawSignature} = await openDetail(team.admin);
-  await getButton('report:consent.menu').click();
+  const {t, getButton, getChoice, getStage, getText, drawSignature} = await openDetail(team.admin);
+  await getStage('consent').click();
   await drawSignature();
   await getChoice(t('conversation:drawing.eraser')).click();
   await drawSignature();

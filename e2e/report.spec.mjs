@@ -116,7 +116,7 @@ for (const [name, enterColleague] of Object.entries(COLLEAGUE_ENTRIES)) {
     await screens.openLead();
     await screens.getStars(team.criteria[0].name, 4).click();
 
-    await screens.chooseMenuAction('report:colleague.title');
+    await screens.getButton('report:colleague.title').click();
     await enterColleague(screens);
     await screens.getButton('save').click();
 
@@ -134,7 +134,7 @@ for (const [name, enterColleague] of Object.entries(COLLEAGUE_ENTRIES)) {
     const device = await openDevice(team.admin);
     const screens = createConversationScreens(device);
     await screens.openLead();
-    await screens.chooseMenuAction('report:colleague.title');
+    await screens.getButton('report:colleague.title').click();
     await enterColleague(screens);
     await screens.getButton('save').click();
 

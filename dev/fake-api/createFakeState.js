@@ -51,7 +51,7 @@ function createSnapshot() {
       consentPurposes: [],
       isDoubleOptIn: false,
       mailFooter: '',
-      checklistMode: 'automatic',
+      hasChecklist: true,
       disabledStages: [],
       privacyUrl: '',
       language: 'en',

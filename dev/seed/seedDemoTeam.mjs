@@ -54,7 +54,6 @@ async function seedConfiguration({admin: {api}, event}, members) {
     logoId: await api.uploadMedia({kind: 'logo', content: SAMPLE_LOGO.content}),
     mailFooter: 'Nordlicht Robotics GmbH · Werftallee 8 · 24143 Kiel',
     privacyUrl: 'https://nordlicht.example/privacy',
-    checklistMode: 'always',
     crmSettings: createCrmSettings(event),
   });
   await api.post('/api-tokens', {name: 'CRM sync'});

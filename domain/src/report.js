@@ -14,17 +14,6 @@ export const REPORT_STAGES = Object.freeze([
 /** The stages that depend on the visitor's wishes. An admin can disable them. */
 export const OPTIONAL_REPORT_STAGES = Object.freeze(['nextStep', 'consent', 'material']);
 
-export const CHECKLIST_MODES = Object.freeze(['automatic', 'always', 'never']);
-/** A longer guide turns the checklist on in the mode `automatic`. A new team's guide is not longer. */
-export const MAX_SHORT_GUIDE_LENGTH = 5;
-
-/** Tells whether the leads of the event with `questions` show the checklist and the guided flow. */
-export function hasChecklist(checklistMode, questions) {
-  return checklistMode === 'automatic'
-    ? questions.length > MAX_SHORT_GUIDE_LENGTH
-    : checklistMode === 'always';
-}
-
 function areQuestionsDone({answers}, questions) {
   const isCounted = ({questionId}) =>
     readAnswer(answers, questions, questionId).status !== 'withdrawn';
@@ -85,11 +74,11 @@ function isStageUsed(name, {questions, criteria, templates, materials, disabledS
 /**
  * Returns `{name, isDone, ...details}` for each stage that the team uses. Without a checklist, a
  * report is only the questionnaire.
- * @param setup `{checklistMode, questions, criteria, templates, materials, disabledStages,
+ * @param setup `{hasChecklist, questions, criteria, templates, materials, disabledStages,
  *   getOptOutTime}`, where `questions` is the ordered guide of the lead's event
  */
 export function readReportStages(lead, setup) {
-  const names = hasChecklist(setup.checklistMode, setup.questions) ? REPORT_STAGES : ['questions'];
+  const names = setup.hasChecklist ? REPORT_STAGES : ['questions'];
   return names
     .filter(name => isStageUsed(name, setup))
     .map(name => ({name, ...STAGE_READERS[name](lead, setup)}));

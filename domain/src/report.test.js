@@ -1,11 +1,11 @@
 import {createAnswerPayload} from './answers.js';
-import {hasChecklist, isReportComplete, readReportStages} from './report.js';
+import {isReportComplete, readReportStages} from './report.js';
 import {buildLead, TIMESTAMP} from './testing/factories.js';
 
 const REQUIRED = {id: 'need', text: 'Need?', type: 'text', options: [], required: true};
 const OPTIONAL = {id: 'remark', text: 'Remark?', type: 'text', options: [], required: false};
 const SETUP = {
-  checklistMode: 'always',
+  hasChecklist: true,
   questions: [REQUIRED, OPTIONAL],
   criteria: [{id: 'budget', weight: 1}],
   templates: [{id: 'thanks'}],
@@ -22,17 +22,8 @@ function readStage(name, leadValues, setupValues) {
   return stages.find(stage => stage.name === name);
 }
 
-test.each([
-  ['automatic', 5, false],
-  ['automatic', 6, true],
-  ['always', 0, true],
-  ['never', 12, false],
-])('hasChecklist in the mode %s with %i questions is %s', (mode, questionCount, expected) => {
-  expect(hasChecklist(mode, Array(questionCount).fill(OPTIONAL))).toBe(expected);
-});
-
 test('a report without a checklist has only the questions', () => {
-  const stages = readReportStages(buildLead(), {...SETUP, checklistMode: 'never'});
+  const stages = readReportStages(buildLead(), {...SETUP, hasChecklist: false});
   expect(stages).toMatchObject([{name: 'questions'}]);
 });
 

@@ -6,10 +6,10 @@ import {createUniqueAddress} from '../support/mail.mjs';
 test('declined signature', async ({team, openDevice, saveScreenshot}) => {
   await team.admin.api.createLead({eventId: team.event.id, ...VISITOR});
   const device = await openDevice(team.admin);
-  const {openLead, getButton, getText} = createConversationScreens(device);
+  const {openLead, getButton, getStage, getText} = createConversationScreens(device);
   await openLead();
 
-  await getButton('report:consent.menu').click();
+  await getStage('consent').click();
   await getButton('common:close').click();
   await getText('conversation:signature.declinedTitle').waitFor();
   await saveScreenshot(device.page, 'signature-declined');

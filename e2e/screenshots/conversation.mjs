@@ -128,14 +128,14 @@ test('sketch, signature and permissions', async ({openDevice, team, saveScreensh
   const logoId = await api.uploadMedia({kind: 'logo', content: SAMPLE_LOGO.content});
   await api.patch('/team', {logoId});
   const device = await openVisitor(openDevice, team);
-  const {page, getButton, getText} = device;
+  const {page, getButton, getStage, getText} = device;
 
   await getButton('conversation:actions.sketch').click();
   await saveScreenshot(page, 'sketch-empty');
   await device.drawSignature();
   await getButton('conversation:sketch.save').click();
 
-  await getButton('report:consent.menu').click();
+  await getStage('consent').click();
   await device.drawSignature();
   await saveScreenshot(page, 'signature');
   await page.getByRole('button', {name: VISITOR.lastName}).click();
@@ -179,13 +179,13 @@ test('an edited question, a running upload and a long consent text', async ({
       value: 'Distributor',
     }),
   );
-  const {page, getButton, getRow, getText} = device;
+  const {page, getButton, getRow, getStage, getText} = device;
 
   await getRow('Distributor').click();
   await saveScreenshot(page, 'questionnaire-retired-option');
   await getButton('close').click();
 
-  await getButton('report:consent.menu').click();
+  await getStage('consent').click();
   await saveScreenshot(page, 'signature-long-text');
   await getButton('close').click();
   await getButton('done').click();

@@ -19,13 +19,13 @@ test('consent form and privacy notice', async ({team, openDevice, saveScreenshot
   await setUpVisitor(team);
   const device = await openDevice(team.admin);
   const {page, t} = device;
-  const {openLead, getButton, drawSignature} = createConversationScreens(device);
+  const {openLead, getButton, getStage, drawSignature} = createConversationScreens(device);
   await page.route(PRIVACY_URL, route =>
     route.fulfill({contentType: 'text/html', body: PRIVACY_PAGE}),
   );
   await openLead();
 
-  await getButton('report:consent.menu').click();
+  await getStage('consent').click();
   await saveScreenshot(page, 'consent-form-empty');
   await page.getByRole('checkbox').first().click();
   await drawSignature();

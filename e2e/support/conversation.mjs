@@ -31,6 +31,11 @@ export function createConversationScreens(device) {
     getStars: (criterionName, count) =>
       getChoice(`${criterionName}: ${t('common:starCount', {count})}`),
     getPhoto,
+    /** A row of the checklist. */
+    getStage: name =>
+      page
+        .getByRole('group', {name: t('report:title')})
+        .getByRole('button', {name: new RegExp(`^${t(`report:stages.${name}`)},`)}),
     drawSignature: () => device.drawStroke(STROKE_POINTS),
 
     async openLead() {

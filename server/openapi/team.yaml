@@ -44,7 +44,7 @@ paths:
                 consentPurposes: {$ref: './consent.yaml#/components/schemas/Purposes'}
                 isDoubleOptIn: {type: boolean}
                 mailFooter: {type: string}
-                checklistMode: {$ref: '#/components/schemas/ChecklistMode'}
+                hasChecklist: {type: boolean}
                 disabledStages: {$ref: '#/components/schemas/DisabledStages'}
                 privacyUrl: {type: string, nullable: true}
                 memberFiguresAudience: {$ref: '#/components/schemas/MemberFiguresAudience'}
@@ -191,7 +191,7 @@ components:
           consentPurposes,
           isDoubleOptIn,
           mailFooter,
-          checklistMode,
+          hasChecklist,
           disabledStages,
           privacyUrl,
           language,
@@ -214,7 +214,7 @@ components:
         consentPurposes: {$ref: './consent.yaml#/components/schemas/Purposes'}
         isDoubleOptIn: {type: boolean}
         mailFooter: {type: string}
-        checklistMode: {$ref: '#/components/schemas/ChecklistMode'}
+        hasChecklist: {type: boolean, description: Whether leads show the report's checklist.}
         disabledStages: {$ref: '#/components/schemas/DisabledStages'}
         privacyUrl: {type: string, description: Empty when unset.}
         language: {$ref: './common.yaml#/components/schemas/Language'}
@@ -239,10 +239,6 @@ components:
         members' targets.
       type: string
       enum: [everyone, admins, nobody]
-    ChecklistMode:
-      description: When leads show the report's checklist. Automatic means with over 5 questions.
-      type: string
-      enum: [automatic, always, never]
     DisabledStages:
       description: The optional stages that the team's reports do not ask for.
       type: array

@@ -57,7 +57,7 @@ export function useCamera() {
     hasTorch: capabilities?.hasTorch ?? false,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    restart: () => setIsFailed(false),
+    restartCamera: () => setIsFailed(false),
     viewProps: {
       isTorchOn,
       onReady: setCapabilities,

@@ -55,7 +55,7 @@ export function upgradeTeamSnapshot(version1Snapshot) {
       memberFiguresAudience: 'everyone',
       retentionDays: null,
       crmSettings: null,
-      checklistMode: 'automatic',
+      hasChecklist: true,
       disabledStages: [],
       unconfirmedMailLimit: null,
       isStorageFull: false,

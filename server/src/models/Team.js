@@ -17,7 +17,7 @@ export const Team = sequelize.define(
     consentTexts: DataTypes.JSONB,
     consentPurposes: {type: DataTypes.JSONB, defaultValue: []},
     isDoubleOptIn: {type: DataTypes.BOOLEAN, defaultValue: false},
-    checklistMode: {type: DataTypes.TEXT, defaultValue: 'automatic'},
+    hasChecklist: {type: DataTypes.BOOLEAN, defaultValue: true},
     disabledStages: {type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: []},
     mailFooter: {type: DataTypes.TEXT, defaultValue: ''},
     privacyUrl: {type: DataTypes.TEXT, defaultValue: ''},

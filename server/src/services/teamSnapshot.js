@@ -29,7 +29,7 @@ const TEAM_ATTRIBUTES = [
   'consentTexts',
   'consentPurposes',
   'isDoubleOptIn',
-  'checklistMode',
+  'hasChecklist',
   'disabledStages',
   'mailFooter',
   'privacyUrl',

@@ -36,7 +36,7 @@ const TEAM_FIELD_PARSERS = {
   crmSettings: parseCrmSettings,
   logoId: keepValue,
   startImageId: keepValue,
-  checklistMode: keepValue,
+  hasChecklist: keepValue,
   disabledStages: keepValue,
   primaryColor: parseColor,
   consentTexts: (_field, texts) => cleanTexts(texts, cleanParagraphs),

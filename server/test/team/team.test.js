@@ -50,12 +50,12 @@ describe('snapshot', () => {
 });
 
 describe('team fields', () => {
-  test('stores the checklist mode', async () => {
+  test('turns the checklist off', async () => {
     const {admin} = await createTeam();
 
-    const {body} = await requestAs(admin).patch('/team').send({checklistMode: 'always'});
+    const {body} = await requestAs(admin).patch('/team').send({hasChecklist: false});
 
-    expect(body.team.checklistMode).toBe('always');
+    expect(body.team.hasChecklist).toBe(false);
   });
 
   test('stores the disabled report stages', async () => {

@@ -54,7 +54,7 @@ export function buildSnapshot({role = 'admin', team, ...parts} = {}) {
       consentPurposes: [],
       isDoubleOptIn: false,
       mailFooter: '',
-      checklistMode: 'always',
+      hasChecklist: true,
       disabledStages: [],
       privacyUrl: '',
       language: 'en',

@@ -1,6 +1,6 @@
-import {createLinkIndex, hasChecklist, listLinkedLeads} from '@fairjot/domain';
+import {createLinkIndex, listLinkedLeads} from '@fairjot/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectEventLeads, selectEventQuestions, selectTeam} from '../../sync';
+import {selectEventLeads, selectTeam} from '../../sync';
 
 const selectLinkIndex = createSelector([selectEventLeads], createLinkIndex);
 
@@ -10,6 +10,6 @@ export const selectLinkedLeads = createSelector(
   listLinkedLeads,
 );
 
-export function selectHasChecklist(state, eventId) {
-  return hasChecklist(selectTeam(state).checklistMode, selectEventQuestions(state, eventId));
+export function selectHasChecklist(state) {
+  return selectTeam(state).hasChecklist;
 }

@@ -42,7 +42,7 @@ function PhotoCaptureScreen({lead, navigation}) {
             title={t('scan:cameraErrorTitle')}
             message={t('scan:cameraErrorMessage')}
             secondaryAction={galleryAction}
-            onRetry={camera.restart}
+            onRetry={camera.restartCamera}
           />
         )}
         {photoImport.permissionSheet}

@@ -70,7 +70,9 @@ function ForwardSheet({leads, previousForward, isOpen, onClose, onSaved}) {
       })),
     );
     const values = {count, name: recipient.name};
-    toast.showSuccess(t(isOnline ? 'sheet.handedOver' : 'mail:compose.queued', values));
+    toast.showSuccess(t(isOnline ? 'sheet.handedOver' : 'mail:compose.queued', values), {
+      position: 'bottom',
+    });
     closeSheet();
     onSaved?.();
   }

@@ -46,13 +46,12 @@ test('explains why a question cannot move above its source', async () => {
   expect(screen.getByText('A question stays below the one it depends on.')).toBeOnTheScreen();
 });
 
-test("replaces the guide with another event's only after a confirmation", async () => {
-  const {getLastBody} = await renderGuide();
+test('asks before it replaces the guide', async () => {
+  const {savedBodies} = await renderGuide();
   await pressControl('Copy from another event');
   await pressControl('Packaging Days', 'radio');
-  expect(getLastBody()).toBeUndefined();
-  await pressControl('Replace');
-  expect(listTexts(getLastBody())).toEqual(['Packaging?']);
+  expect(screen.getByRole('button', {name: 'Replace'})).toBeOnTheScreen();
+  expect(savedBodies).toEqual([]);
 });
 
 async function copyOtherGuide() {
@@ -60,6 +59,12 @@ async function copyOtherGuide() {
   await pressControl('Packaging Days', 'radio');
   await pressControl('Replace');
 }
+
+test("replaces the guide with another event's", async () => {
+  const {getLastBody} = await renderGuide();
+  await copyOtherGuide();
+  expect(listTexts(getLastBody())).toEqual(['Packaging?']);
+});
 
 test('keeps the id of a question that the copied guide has too', async () => {
   const copy = {...questions[0], id: 'copy', eventId: OTHER_EVENT.id};

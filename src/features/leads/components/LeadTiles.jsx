@@ -48,7 +48,7 @@ function LeadTiles({event, selectedName, onFiltersChange}) {
     followUpsDue: useFocusedSelector(state => selectDueFollowUpCount(state, today)),
   };
   const attendeeList = useSelector(state => selectAttendeeList(state, event.id));
-  const hasChecklist = useSelector(state => selectHasChecklist(state, event.id));
+  const hasChecklist = useSelector(selectHasChecklist);
   const hasOpenWork = name => counts[name] > 0 && (name !== 'incomplete' || hasChecklist);
   const visibleNames = TILE_NAMES.filter(name => hasOpenWork(name) || name === selectedName);
 

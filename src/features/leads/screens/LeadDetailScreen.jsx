@@ -38,7 +38,7 @@ function LeadDetailScreen({lead, navigation, route}) {
   const [isNameHidden, setIsNameHidden] = useState(false);
   const name = useLeadName()(lead);
   const stages = useReportStages(lead);
-  const hasChecklist = useSelector(state => selectHasChecklist(state, lead.eventId));
+  const hasChecklist = useSelector(selectHasChecklist);
 
   if (lead.deleted) {
     return (

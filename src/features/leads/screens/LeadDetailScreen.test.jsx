@@ -98,7 +98,7 @@ test('says that a card was read after its lead was saved', async () => {
 });
 
 describe('in a team without a checklist', () => {
-  const snapshot = buildSnapshot({team: {checklistMode: 'never'}, questions: buildQuestions({})});
+  const snapshot = buildSnapshot({team: {hasChecklist: false}, questions: buildQuestions({})});
 
   test('nothing mentions a report', async () => {
     await renderDetail(lead, {snapshot});

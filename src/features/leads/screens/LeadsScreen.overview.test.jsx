@@ -95,7 +95,7 @@ describe('tiles', () => {
 });
 
 test('marks no lead as incomplete in a team without a checklist', async () => {
-  await renderList([buildLead()], {team: {checklistMode: 'never'}});
+  await renderList([buildLead()], {team: {hasChecklist: false}});
 
   expect(screen.queryByText('Incomplete')).not.toBeOnTheScreen();
 });

@@ -10,9 +10,9 @@ import {
 } from '../../../sync';
 
 export function useReportStages(lead) {
-  const {checklistMode, disabledStages} = useSelector(selectTeam);
+  const {hasChecklist, disabledStages} = useSelector(selectTeam);
   return readReportStages(lead, {
-    checklistMode,
+    hasChecklist,
     disabledStages,
     questions: useSelector(state => selectEventQuestions(state, lead.eventId)),
     criteria: useSelector(selectCriteria),

@@ -1,25 +1,17 @@
-import {CHECKLIST_MODES, MAX_SHORT_GUIDE_LENGTH, OPTIONAL_REPORT_STAGES} from '@fairjot/domain';
+import {OPTIONAL_REPORT_STAGES} from '@fairjot/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {
-  Banner,
-  Field,
-  Header,
-  ListGroup,
-  Screen,
-  SegmentedControl,
-  SwitchRow,
-} from '../../../design-system';
+import {Banner, Field, Header, ListGroup, Screen, SwitchRow} from '../../../design-system';
 import {useErrorMessage} from '../../../i18n';
 import {selectTeam, useSession} from '../../../sync';
 
-/** An admin chooses when leads show the checklist, and its optional stages. A change saves at once. */
+/** An admin turns the checklist and its optional stages on or off. Each switch saves at once. */
 export default function ReportStagesScreen() {
   const {t} = useTranslation('report');
   const session = useSession();
   const getErrorMessage = useErrorMessage();
-  const {checklistMode, disabledStages} = useSelector(selectTeam);
+  const {hasChecklist, disabledStages} = useSelector(selectTeam);
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState(null);
 
@@ -50,20 +42,16 @@ export default function ReportStagesScreen() {
   return (
     <Screen header={<Header title={t('setup.title')} />}>
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <Field
-        label={t('setup.checklist')}
-        hint={t(`setup.modes.${checklistMode}.hint`, {maxLength: MAX_SHORT_GUIDE_LENGTH})}>
-        <SegmentedControl
+      <ListGroup>
+        <SwitchRow
           label={t('setup.checklist')}
-          options={CHECKLIST_MODES.map(mode => ({
-            value: mode,
-            label: t(`setup.modes.${mode}.name`),
-          }))}
-          value={checklistMode}
-          onChange={mode => saveTeam(() => ({checklistMode: mode}))}
+          description={t('setup.checklistHint')}
+          value={hasChecklist}
+          isDisabled={isSaving}
+          onChange={isEnabled => saveTeam(() => ({hasChecklist: isEnabled}))}
         />
-      </Field>
-      {checklistMode !== 'never' && (
+      </ListGroup>
+      {hasChecklist && (
         <Field label={t('setup.stages')} hint={t('setup.stagesHint')}>
           <ListGroup>
             {OPTIONAL_REPORT_STAGES.map(name => (

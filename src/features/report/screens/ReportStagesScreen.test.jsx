@@ -23,16 +23,16 @@ test('a failed save is shown and leaves the switch as it was', async () => {
   expect(screen.getByRole('switch', {name: 'Consent'})).toBeChecked();
 });
 
-test('saves the chosen checklist mode', async () => {
+test('turns the checklist off', async () => {
   const {http} = await renderScreen(ReportStagesScreen, {snapshot});
-  http.respondTo('PATCH', '/team', {data: buildSnapshot({team: {checklistMode: 'never'}})});
-  await pressControl('Never', 'tab');
-  expect(http.requests.at(-1).body).toEqual({checklistMode: 'never'});
+  http.respondTo('PATCH', '/team', {data: buildSnapshot({team: {hasChecklist: false}})});
+  await pressControl('Checklist', 'switch');
+  expect(http.requests.at(-1).body).toEqual({hasChecklist: false});
 });
 
 test('offers no stages without a checklist', async () => {
   await renderScreen(ReportStagesScreen, {
-    snapshot: buildSnapshot({team: {checklistMode: 'never'}}),
+    snapshot: buildSnapshot({team: {hasChecklist: false}}),
   });
-  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('switch', {name: 'Consent'})).not.toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ export default function CameraUnavailable({
           icon={CameraOff}
           title={t('cameraErrorTitle')}
           message={t('cameraErrorMessage')}
-          onRetry={camera.restart}
+          onRetry={camera.restartCamera}
           style={styles.state}
         />
       )}

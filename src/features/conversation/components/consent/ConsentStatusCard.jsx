@@ -25,7 +25,7 @@ export default function ConsentStatusCard({lead}) {
   async function recordWithdrawal(purposeIds) {
     setIsSheetOpen(false);
     if (await withdrawConsent(purposeIds, signatures)) {
-      showSuccess(t('withdrawal.done'));
+      showSuccess(t('withdrawal.done'), {position: 'bottom'});
     }
   }
 
