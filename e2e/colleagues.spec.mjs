@@ -6,13 +6,12 @@ test('a colleague who is typed in offline gets the company once the first card i
   openDevice,
 }) => {
   const device = await openDevice(team.admin);
-  const {chooseMenuAction, getButton, getField, getText, openTab, takePhoto} =
-    createLeadScreens(device);
+  const {getButton, getField, getText, openTab, takePhoto} = createLeadScreens(device);
   await openTab('scan');
   await device.setOffline(true);
   await takePhoto('voltahorn');
   await getButton('common:save').click();
-  await chooseMenuAction('report:colleague.title');
+  await getButton('report:colleague.title').click();
   await getButton('leads:enterManually').click();
   await getField('lastName').fill('Olsen');
   await getButton('common:save').click();
