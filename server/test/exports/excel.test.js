@@ -25,6 +25,11 @@ test('shows company =2+3 literally', async () => {
   expect((await exportExcelRow({company: '=2+3'})).Company).toBe('=2+3');
 });
 
+test('keeps company #N/A as text', async () => {
+  const file = await runWriter(writeExcel, [buildLead({company: '#N/A'})]);
+  expect(readWorkbookPart(file, SHEET_PATH)).toMatch(/<t[^>]*>#N\/A<\/t>/);
+});
+
 test("writes the capture time as a date cell in the event's time zone", async () => {
   const row = await exportExcelRow({createdAt: '2027-04-05T22:00:00.000Z'});
   expect(row['Captured (Europe/Berlin)']).toEqual(new Date('2027-04-06T00:00:00.000Z'));
