@@ -28,11 +28,13 @@ async function saveFullPage() {
   }
 }
 
-async function listExportedLeads(onPage) {
+async function listExportedLeads(onFirstLead) {
   const leads = [];
-  for await (const page of readEventLeads(team.id, event.id)) {
-    leads.push(...page);
-    await onPage?.(page);
+  for await (const lead of readEventLeads(team.id, event.id)) {
+    leads.push(lead);
+    if (leads.length === 1) {
+      await onFirstLead?.();
+    }
   }
   return leads;
 }
@@ -187,6 +189,21 @@ test('readEventLeads leaves out deleted and erased leads', async () => {
   await requestAs(admin).post(`/leads/${erasedLead.id}/erasure`).expect(200);
 
   expect(await listExportedLeads()).toEqual([{...lead, fieldWrites: {}}]);
+});
+
+test('readEventLeads runs the event loop within a page', async () => {
+  await pushOperations(
+    admin,
+    Array.from({length: 20}, () => createLeadOperation(event)),
+  );
+  const steps = [];
+
+  for await (const {id} of readEventLeads(team.id, event.id)) {
+    steps.push(id);
+    setImmediate(() => steps.push('event loop'));
+  }
+
+  expect(steps).toContain('event loop');
 });
 
 test('readEventLeads yields a lead once although it changes between pages', async () => {

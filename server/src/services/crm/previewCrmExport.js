@@ -27,16 +27,6 @@ const HOLD_REASONS = ['unreviewed', 'incomplete'];
 const NOTICES = [...HOLD_REASONS, 'beforeRestore', 'duplicate', 'tooLong', 'optedOut'];
 const MAX_LISTED_EXPORT_COUNT = 20;
 
-/** Like `items.map`, but lets the API process answer other requests in between. */
-async function mapInBatches(items, mapItem) {
-  const results = [];
-  for (const indexes of splitIntoBatches(items.length)) {
-    results.push(...indexes.map(index => mapItem(items[index])));
-    await setImmediate();
-  }
-  return results;
-}
-
 /** Returns `inspectLead(lead)`, whose result is small enough to keep for each lead of an event. */
 function createInspector(report, {preset, exportedEntries, restoredAt}) {
   const columns = createCrmColumns(report, createFormatter(report));
@@ -73,14 +63,18 @@ function createInspector(report, {preset, exportedEntries, restoredAt}) {
   };
 }
 
-function addDuplicateWarnings(items) {
+/** Lets the API process answer other requests between two batches. */
+async function addDuplicateWarnings(items) {
   const contacts = items.map(item => item.contact);
   const duplicateIndex = createDuplicateIndex(contacts, contact => contact.duplicateKeys);
-  return mapInBatches(items, item =>
-    findDuplicate(duplicateIndex, item.contact)
-      ? {...item, warnings: [...item.warnings, 'duplicate']}
-      : item,
-  );
+  for (const indexes of splitIntoBatches(items.length)) {
+    await setImmediate();
+    for (const index of indexes) {
+      if (findDuplicate(duplicateIndex, contacts[index])) {
+        items[index].warnings.push('duplicate');
+      }
+    }
+  }
 }
 
 function summarizeItems(items) {
@@ -106,11 +100,11 @@ export async function previewCrmExport(teamId, {eventId, repeatedExportId, ...op
     exportedEntries: await readExportedEntries(eventId),
     restoredAt,
   });
-  const inspectedItems = [];
-  for await (const leads of readEventLeads(teamId, eventId)) {
-    inspectedItems.push(...(await mapInBatches(leads, inspectLead)));
+  const items = [];
+  for await (const lead of readEventLeads(teamId, eventId)) {
+    items.push(inspectLead(lead));
   }
-  const items = await addDuplicateWarnings(inspectedItems);
+  await addDuplicateWarnings(items);
   const summarize = isIncluded => summarizeItems(items.filter(isIncluded));
 
   const scopes = {};

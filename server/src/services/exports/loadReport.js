@@ -32,10 +32,11 @@ async function selectLeads(exportRow, criteria) {
   }
   const leads = [];
   const countLead = createSizeCounter(exportRow);
-  for await (const page of readEventLeads(teamId, eventId)) {
-    const matchingLeads = page.filter(lead => matchesExportFilter(lead, exportRow, criteria));
-    matchingLeads.forEach(countLead);
-    leads.push(...matchingLeads);
+  for await (const lead of readEventLeads(teamId, eventId)) {
+    if (matchesExportFilter(lead, exportRow, criteria)) {
+      countLead(lead);
+      leads.push(lead);
+    }
     if (format === 'pdf' && leads.length > LIMITS.pdfExportLeads) {
       const message = `A PDF report holds at most ${LIMITS.pdfExportLeads} leads`;
       throw new ExportRefusal('EXPORT_TOO_LARGE', message);

@@ -12,8 +12,8 @@ async function loadEarlierEvent(currentEvent) {
     return null;
   }
   const leads = [];
-  for await (const page of readEventLeads(teamId, event.id)) {
-    leads.push(...page.map(({createdAt, ratings}) => ({createdAt, ratings})));
+  for await (const {createdAt, ratings} of readEventLeads(teamId, event.id)) {
+    leads.push({createdAt, ratings});
   }
   return {event, leads};
 }

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {expandLead} from '@fairjot/domain';
 import {createNotFoundError} from '../../errors/HttpError.js';
 import {Lead} from '../../models/index.js';
@@ -10,6 +11,8 @@ export const MAX_PAGE_LEAD_COUNT = 1000;
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 // With the next page, a device then has three requests in flight.
 const MAX_PREFETCH_CURSOR_COUNT = 2;
+// Of the event loop. A request takes one turn per query, so each turn must be short.
+const LEAD_COUNT_PER_TURN = 10;
 
 // The limit is a subquery, which makes the planner read the index in order: with outdated
 // statistics and a constant limit it sorts all remaining leads for every page.
@@ -72,8 +75,7 @@ async function listPrefetchCursors(eventId, lastRow) {
   return cursors;
 }
 
-/** Returns the compact leads and tombstones that changed after `since`, oldest change first. */
-export async function readLeadPage(teamId, eventId, since) {
+async function readEncryptedPage(teamId, eventId, since) {
   const start = parseCursor(since);
   const rows = await queryPageRows(teamId, eventId, start.epoch, start.sequenceNumber);
   if (rows.length === 0) {
@@ -81,32 +83,50 @@ export async function readLeadPage(teamId, eventId, since) {
   }
   const {epoch, eventSequenceNumber, isValid, sequenceNumber} = rows.at(-1);
   const lastSequenceNumber = sequenceNumber ?? eventSequenceNumber;
-  const hasMore = lastSequenceNumber < eventSequenceNumber;
-  const teamKey = await getTeamKey(teamId);
   return {
-    leads: rows.filter(row => row.id).map(row => decryptCompactLead(teamKey, row)),
+    rows: rows.filter(row => row.id),
     cursor: formatCursor(epoch, lastSequenceNumber),
-    prefetchCursors: hasMore ? await listPrefetchCursors(eventId, rows.at(-1)) : [],
-    hasMore,
+    hasMore: lastSequenceNumber < eventSequenceNumber,
     isReset: Boolean(since) && !isValid,
   };
 }
 
+/** Returns the compact leads and tombstones that changed after `since`, oldest change first. */
+export async function readLeadPage(teamId, eventId, since) {
+  const {rows, cursor, hasMore, isReset} = await readEncryptedPage(teamId, eventId, since);
+  const teamKey = await getTeamKey(teamId);
+  return {
+    leads: rows.map(row => decryptCompactLead(teamKey, row)),
+    cursor,
+    prefetchCursors: hasMore ? await listPrefetchCursors(eventId, rows.at(-1)) : [],
+    hasMore,
+    isReset,
+  };
+}
+
 /**
- * Yields pages of the event's leads, without deleted leads and tombstones, in no fixed order. Their
+ * Yields the event's leads, without deleted leads and tombstones, in no fixed order. Their
  * `fieldWrites` are empty: only a write needs them, and they are the largest part of a typical lead.
+ * The event loop runs after every few leads, so that a large event delays no other request.
  */
 export async function* readEventLeads(teamId, eventId) {
+  const teamKey = await getTeamKey(teamId);
   // A lead that changes during the iteration appears again on a later page.
   const yieldedLeadIds = new Set();
   let page = {hasMore: true};
   while (page.hasMore) {
-    page = await readLeadPage(teamId, eventId, page.cursor);
-    const leads = page.leads
-      .map(({writers, ...compactLead}) => expandLead(compactLead))
-      .filter(lead => !lead.erased && !lead.deleted && !yieldedLeadIds.has(lead.id));
-    leads.forEach(lead => yieldedLeadIds.add(lead.id));
-    yield leads;
+    page = await readEncryptedPage(teamId, eventId, page.cursor);
+    for (const [index, row] of page.rows.entries()) {
+      if (index % LEAD_COUNT_PER_TURN === 0) {
+        await setImmediate();
+      }
+      const {writers, ...compactLead} = decryptCompactLead(teamKey, row);
+      const lead = expandLead(compactLead);
+      if (!lead.erased && !lead.deleted && !yieldedLeadIds.has(lead.id)) {
+        yieldedLeadIds.add(lead.id);
+        yield lead;
+      }
+    }
   }
 }
 
