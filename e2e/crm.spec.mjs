@@ -94,7 +94,7 @@ test('a CRM export arrives as a link that downloads once', async ({team, openDev
   const {page} = device;
   await openExportScreen(device);
   await page.getByRole('switch', {name: 'Email me a link'}).click();
-  await page.getByRole('button', {name: 'Email a link to 1 lead'}).click();
+  await page.getByRole('button', {name: 'Email me the link (1 lead)'}).click();
   await expect(page.getByText(`Link sent to ${team.admin.email}`)).toBeVisible();
   const findLink = async () =>
     (await inbox.listMails(team.admin.email))

@@ -9,6 +9,7 @@ import {COLUMN_GAP, LABEL_WIDTH} from './PageWriter.js';
 
 const VALUE_X = PAGE.left + LABEL_WIDTH + COLUMN_GAP;
 const SIGNATURE_BOX = {width: LABEL_WIDTH, height: 64};
+const SIGNATURE_GAP = 4;
 const STAR_SIZE = 10;
 
 export function* writeRows(writer, heading, rows) {
@@ -79,6 +80,7 @@ export async function* writeSignatures(writer, lead, formatter, readMedia) {
       '\n',
     );
     const image = await loadImage(readMedia, id, SIGNATURE_BOX);
+    writer.y += SIGNATURE_GAP;
     writer.reserveHeight(image.height + 2);
     writeBesideImage(writer, image, PAGE.left, () => {
       const caption = joinNonEmpty([signerName, formatter.formatTime(signedAt)], ', ');

@@ -33,7 +33,9 @@ import {writeSummary, writeTitle} from './writeSummary.js';
 const CARD_BOX = {width: 190, height: 124};
 const IMAGE_LAYOUT = {columnCount: 3, maxHeight: 130};
 const HEADER_PADDING = 12;
-const SCORE_BADGE = {width: 84, height: 20};
+const SCORE_BADGE = {height: 20, padding: 11};
+// Holds the widest score badge and the star.
+const MARKS_WIDTH = 124;
 // A lead starts on a page only when this much of its details fits below its header.
 const MIN_DETAILS_HEIGHT = 200;
 const FIRST_LEAD_HEIGHT = 400;
@@ -50,11 +52,13 @@ function drawScoreAndFavorite(writer, score, isFavorite, y) {
   const {document, colors, styles, labels} = writer;
   let x = PAGE.right - HEADER_PADDING;
   if (score !== null) {
-    const {width, height} = SCORE_BADGE;
+    const {height, padding} = SCORE_BADGE;
+    const text = `${labels.score} ${score}`;
+    const width = writer.measureText(text, styles.badge) + 2 * padding;
     x -= width;
     document.roundedRect(x, y, width, height, height / 2).fill(colors.primary);
     const position = {x: x + width / 2, y: y + 3.4, align: 'center'};
-    writer.drawLine(`${labels.score} ${score}`, styles.badge, position);
+    writer.drawLine(text, styles.badge, position);
   }
   if (isFavorite) {
     drawStar(writer, x - 22, y + 2, 16, colors.star);
@@ -63,7 +67,7 @@ function drawScoreAndFavorite(writer, score, isFavorite, y) {
 
 function writeLeadHeader(writer, lead, {criteria}, formatter) {
   const {document, colors, styles} = writer;
-  const textWidth = CONTENT_WIDTH - 2 * HEADER_PADDING - SCORE_BADGE.width - 32;
+  const textWidth = CONTENT_WIDTH - 2 * HEADER_PADDING - MARKS_WIDTH;
   const position = joinNonEmpty([lead.title, getFullName(lead) && lead.company], ' · ');
   const choiceTexts = formatter.listFieldRows(lead, CHOICE_FIELDS).map(row => row.join(': '));
   const lines = [

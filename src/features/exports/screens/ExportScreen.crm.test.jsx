@@ -205,7 +205,7 @@ describe('a mailed link', () => {
     const {http, getCurrentRoute} = await renderExportScreen();
     http.respondTo('POST', '/exports', {data: buildExport({url: null})});
     await pressControl('Email me a link', 'switch');
-    await pressControl('Email a link to 3 leads');
+    await pressControl('Email me the link (3 leads)');
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(findExportRequest(http).delivery).toBe('email');
     expect([...listRequests(http, 'DELETE'), ...listRequests(http, 'PUT')]).toEqual([]);
