@@ -3,6 +3,7 @@ import {createTeam, getRelativeDate} from '../../dev/stack/createTeam.mjs';
 import {createMemoryDisk, createMemoryPlatform} from '../../dev/testing/createMemoryPlatform';
 import {storeTokens} from '../../src/sync/tokenStore';
 import {ALL_ACTIONS, runRandomActions} from './actions';
+import {createAttendeeCsv} from './attendeeList.mjs';
 import {createJournal} from './oracle/createJournal';
 import {
   downloadImageNumbers,
@@ -31,7 +32,9 @@ export async function registerTeam() {
 async function createEvent(api) {
   const today = getRelativeDate(0);
   await api.put('/criteria', {criteria: [{id: randomUUID(), name: 'Fit', weight: 1}]});
-  return api.createEvent({name: 'Expo', startDate: today, endDate: today});
+  const event = await api.createEvent({name: 'Expo', startDate: today, endDate: today});
+  await api.importAttendees(event.id, createAttendeeCsv());
+  return event;
 }
 
 /** Only the device at `socketIndex` follows each change at once. The others act on older data. */

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {addDays, getFollowUp, listEarlierValues, MAX_STARS, NO_FOLLOW_UP} from '@fairjot/domain';
+import {getBadgeCode} from '../attendeeList.mjs';
 import {
   formatFollowUp,
   listCurrentValues,
@@ -33,7 +34,8 @@ const VALUE_CREATORS = {
   salutation: ({choose}) => choose(['ms', 'mr', '']),
   language: ({choose}) => choose(['en', 'de', '']),
   academicTitle: ({journal}) => `Dr. ${journal.createNumber()}`,
-  badgeCode: ({journal}) => `B${journal.createNumber()}`,
+  email: ({journal}) => `person${journal.createNumber()}@visitor.example`,
+  phone: ({journal}) => `202-555-0142 x${journal.createNumber()}`,
   profileUrl: ({journal}) => `https://profile.example/${journal.createNumber()}`,
 };
 
@@ -41,6 +43,11 @@ function editPersonField(context) {
   const field = context.choose(Object.keys(VALUE_CREATORS));
   const value = VALUE_CREATORS[field](context);
   return saveField(context, field, value, createUpdate({[field]: value}));
+}
+
+function editBadgeCode(context) {
+  const badgeCode = getBadgeCode(context.journal.createNumber());
+  return saveField(context, 'badgeCode', badgeCode, createUpdate({badgeCode}));
 }
 
 function saveAnswer(context, value) {
@@ -65,6 +72,7 @@ function resolveEarlierValue({lead, record, saveForm}, resolution) {
 export const FIELD_ACTIONS = {
   editText: {weight: 8, listTargets: listLeads(), run: editText},
   editPersonField: {weight: 5, listTargets: listLeads(), run: editPersonField},
+  editBadgeCode: {weight: 3, listTargets: listLeads(), run: editBadgeCode},
   clearTitle: {
     weight: 1,
     listTargets: listLeads(lead => lead.title),

@@ -3,11 +3,12 @@ import {
   canDeleteLead,
   canDiscardScan,
   chooseMergeRoles,
+  createColleagueChanges,
   createMergeChange,
   getDefaultSourceFields,
   getDifferingFields,
 } from '@fairjot/domain';
-import {includesItem, listLeadItems} from '../oracle/readItems';
+import {includesItem, listCurrentValues, listLeadItems} from '../oracle/readItems';
 import {editText, recordReview} from './fieldActions';
 import {saveImage} from './recordActions';
 import {listLeadPairs, listLeads} from './targets';
@@ -15,22 +16,41 @@ import {listLeadPairs, listLeads} from './targets';
 // Few leads make the devices work on the same ones.
 const MAX_LEAD_COUNT = 3;
 
-const listCaptureTargets = device => (device.getLeads().length < MAX_LEAD_COUNT ? [{}] : []);
+const canAddLead = device => device.getLeads().length < MAX_LEAD_COUNT;
+const listCaptureTargets = device => (canAddLead(device) ? [{}] : []);
 
-export async function createLead({device, journal, eventId}) {
+function recordCapture({device, journal}, leadId) {
+  journal.captureIds.push(leadId);
+  journal.capturerIdsByLeadId.set(leadId, device.actor.memberId);
+}
+
+/** `createChanges` turns the creation into the changes to save. Resolves to the lead's id. */
+export async function createLead(context, createChanges = creation => [creation]) {
+  const {device, journal, eventId} = context;
   const leadId = randomUUID();
   const lastName = `Typed ${journal.createNumber()}`;
   const payload = {eventId, fields: {lastName, isReviewed: true}};
-  await device.session.saveChanges([{op: 'lead.create', leadId, payload}]);
-  journal.captureIds.push(leadId);
+  await device.session.saveChanges(createChanges({op: 'lead.create', leadId, payload}));
+  recordCapture(context, leadId);
   journal.entries.push({leadId, field: 'lastName', value: lastName});
+  return leadId;
+}
+
+async function addColleague(context) {
+  const {lead, journal} = context;
+  const leadId = await createLead(context, creation => createColleagueChanges(lead, creation, []));
+  const copiedItems = listCurrentValues(lead).filter(({field}) =>
+    ['answers', 'ratings'].includes(field),
+  );
+  journal.entries.push(...copiedItems.map(item => ({...item, leadId})));
+  journal.links.push([lead.id, leadId]);
 }
 
 export async function scanCard(context) {
   const [leadId, id] = [randomUUID(), randomUUID()];
   const payload = {eventId: context.eventId, cardImageId: id, fields: {}};
   await saveImage(context, {op: 'lead.create', leadId, payload}, {id, isCard: true});
-  context.journal.captureIds.push(leadId);
+  recordCapture(context, leadId);
 }
 
 /** A device can show a merge's result before it has the source's tombstone. */
@@ -69,9 +89,10 @@ function mergeLeads({device, lead, otherLead, choose, saveForm}) {
 
 /** "Open existing" on the duplicate warning, as `useLeadSaving` saves it. */
 async function openExisting(context) {
-  const {lead, otherLead, choose, saveForm} = context;
-  const source = {...lead, recognizedFields: []};
-  const merge = createMergeChange(otherLead, source, getDefaultSourceFields(otherLead, source));
+  const {device, lead, otherLead, choose, saveForm} = context;
+  const enteredLead = {...lead, recognizedFields: []};
+  const {survivor, source} = chooseMergeRoles(otherLead, enteredLead, device.actor);
+  const merge = createMergeChange(survivor, source, getDefaultSourceFields(survivor, source));
   const changes = [recordReview(context), merge];
   const saveWithEdit = edits => saveForm([...edits, ...changes]);
   await (choose([true, false])
@@ -82,6 +103,11 @@ async function openExisting(context) {
 export const LEAD_ACTIONS = {
   createLead: {weight: 1, listTargets: listCaptureTargets, run: createLead},
   scanCard: {weight: 4, listTargets: listCaptureTargets, run: scanCard},
+  addColleague: {
+    weight: 3,
+    listTargets: device => (canAddLead(device) ? listLeads()(device) : []),
+    run: addColleague,
+  },
   discardScan: {
     weight: 4,
     listTargets: listLeads(
@@ -107,7 +133,7 @@ export const LEAD_ACTIONS = {
   openExisting: {
     weight: 2,
     listTargets: listLeadPairs(
-      (lead, otherLead, actor) => !lead.isReviewed && canDeleteLead(lead, actor),
+      (lead, otherLead, actor) => !lead.isReviewed && chooseMergeRoles(otherLead, lead, actor),
     ),
     run: openExisting,
   },

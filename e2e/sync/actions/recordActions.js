@@ -62,11 +62,12 @@ function addSignature(context) {
 async function withdrawConsent(context) {
   const {lead, journal, choose} = context;
   const withdrawalId = randomUUID();
-  await saveOperation(context, 'consent.withdraw', {
-    withdrawalId,
+  const content = {
     purposeIds: choose([null, [PURPOSE.id]]),
     signatureIds: listAttachments(lead, 'signature').map(({id}) => id),
-  });
+  };
+  await saveOperation(context, 'consent.withdraw', {withdrawalId, ...content});
+  journal.contentsById.set(withdrawalId, content);
   journal.entries.push({leadId: lead.id, field: 'withdrawal', value: withdrawalId});
 }
 

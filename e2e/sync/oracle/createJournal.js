@@ -7,8 +7,11 @@ export function createJournal() {
   return {
     /** Makes every text, date and image unique. */
     createNumber: () => ++lastNumber,
-    /** The ids of all leads that were created, whatever they were merged into. */
+    /** The ids of all leads that were created, oldest first, whatever they were merged into. */
     captureIds: [],
+    capturerIdsByLeadId: new Map(),
+    /** Pairs of lead ids, of which the second was added as a colleague of the first. */
+    links: [],
     /** The items that a user was told had been saved. */
     entries: [],
     /** The items that a user replaced or deleted while they were displayed. */
@@ -17,7 +20,7 @@ export function createJournal() {
     confirmations: [],
     /** `{id, leadId, number, isCard}` */
     files: [],
-    /** The content of each signature and mail as it was saved, by id. */
+    /** The content of each signature, withdrawal and mail as it was saved, by id. */
     contentsById: new Map(),
     /** `{op, memberId, captureIds, items}`: a deletion or discard, with what was displayed. */
     removals: [],

@@ -1,4 +1,5 @@
 // Each function takes the result of `runScenario`, and returns what breaks one rule.
+import {ATTENDEES} from '../attendeeList.mjs';
 import {getCardFields} from '../images.mjs';
 import {
   includesItem,
@@ -91,20 +92,55 @@ function findUnseenDiscardedEntries({journal, leads}) {
   });
 }
 
+/** Returns the visitor list's values for the badge codes among `items`. */
+function listAttendeeValues(items) {
+  return ATTENDEES.filter(({badgeCode}) =>
+    includesItem(items, {field: 'badgeCode', value: badgeCode}),
+  ).flatMap(attendee => Object.entries(attendee).map(([field, value]) => ({field, value})));
+}
+
 /** Finds, for example, a follow-up that combines one user's step with another's Done. */
 function findInventedValues({journal, leads}) {
-  const knownItems = [...journal.entries, ...listCardValues(journal.files)];
+  const capturedItems = [...journal.entries, ...listCardValues(journal.files)];
+  const knownItems = [...capturedItems, ...listAttendeeValues(capturedItems)];
   return listSurvivors(leads)
     .flatMap(listCurrentValues)
     .filter(item => !includesItem(knownItems, item));
 }
 
+/** No action clears a last name, so a listed person's lead has one. */
+function findUncompletedLeads({leads}) {
+  return listSurvivors(leads)
+    .filter(lead => !lead.deleted && lead.lastName === '')
+    .filter(lead => ATTENDEES.some(({badgeCode}) => badgeCode === lead.badgeCode));
+}
+
+/** A badge code is decoded, and so needs no review. */
 function findUnseenReviewedValues({journal, leads}) {
-  const cardValues = listCardValues(journal.files);
+  const cardValues = listCardValues(journal.files).filter(({field}) => field !== 'badgeCode');
   return listSurvivors(leads)
     .filter(lead => lead.isReviewed)
     .flatMap(listCurrentValues)
     .filter(item => includesItem(cardValues, item) && !includesItem(journal.confirmations, item));
+}
+
+function findMisattributedLeads({journal, leads}) {
+  return listSurvivors(leads).filter(lead => {
+    const capturerIds = journal.captureIds
+      .filter(id => findSurvivor(leads, id) === lead)
+      .map(id => journal.capturerIdsByLeadId.get(id));
+    const namedIds = [lead.ownerId, ...lead.coCapturerIds];
+    return lead.ownerId !== capturerIds[0] || capturerIds.some(id => !namedIds.includes(id));
+  });
+}
+
+function findLostLinks({journal, leads}) {
+  return journal.links.filter(leadIds => {
+    const [firstIds, secondIds] = leadIds
+      .map(id => findSurvivor(leads, id))
+      .map(lead => [lead.id, ...lead.conversationIds]);
+    return !firstIds.some(id => secondIds.includes(id));
+  });
 }
 
 function findRepeatedRecords({leads}) {
@@ -119,7 +155,9 @@ function findChangedRecords({journal, leads}) {
       ([property, value]) => JSON.stringify(record[property]) !== JSON.stringify(value),
     );
   return listSurvivors(leads)
-    .flatMap(lead => [...lead.attachments, ...lead.sentMails, ...lead.forwards])
+    .flatMap(lead =>
+      [lead.attachments, lead.consentWithdrawals, lead.sentMails, lead.forwards].flat(),
+    )
     .filter(isChanged);
 }
 
@@ -137,8 +175,11 @@ export const LEAD_CHECKS = [
   ['each card has been read, and its values kept likewise', findLostCardValues],
   ['a deleted lead holds only captures that somebody removed', findUnrequestedDeletions],
   ['a discarded scan holds only entries that its user saw', findUnseenDiscardedEntries],
-  ['each current value was entered or read as a whole', findInventedValues],
+  ['each current value was entered, read or listed as a whole', findInventedValues],
+  ['the visitor list has completed each lead with a listed badge', findUncompletedLeads],
+  ['a lead belongs to its first capturer, and names the others', findMisattributedLeads],
+  ['colleagues are still linked', findLostLinks],
   ['a reviewed lead shows no card value that nobody saw', findUnseenReviewedValues],
   ['no note, file, mail or withdrawal exists twice', findRepeatedRecords],
-  ['each signature and mail holds the content that was saved', findChangedRecords],
+  ['each signature, withdrawal and mail holds the content that was saved', findChangedRecords],
 ];

@@ -19,6 +19,8 @@ export function readFields(lead) {
     salutation: lead.salutation,
     academicTitle: lead.academicTitle,
     language: lead.language,
+    email: lead.email,
+    phone: lead.phone && `${lead.phone} x${lead.phoneExtension}`,
     badgeCode: lead.badgeCode,
     profileUrl: lead.profileUrl,
     favorite: lead.favorite,

@@ -2,6 +2,7 @@ import {
   applyOperationToLeads,
   applyRecognition,
   compactLead,
+  completeLead,
   expandLead,
   getAwaitedCardId,
   getOperationLeadIds,
@@ -9,6 +10,7 @@ import {
   markMediaUploaded,
   validateOperation,
 } from '@fairjot/domain';
+import {ATTENDEES} from '../attendeeList.mjs';
 import {getCardFields} from '../images.mjs';
 
 /** The server's use of the domain's rules, in memory. A refused operation throws. */
@@ -19,9 +21,16 @@ export function createServerModel() {
   const getLead = id => leadsById.get(id) ?? null;
   let time = Date.parse('2027-04-20T10:00:00.000Z');
 
+  function completeFromList(lead) {
+    const storedLead = getLead(lead.id);
+    const hasNewCode = storedLead?.deleted || storedLead?.badgeCode !== lead.badgeCode;
+    const attendee = ATTENDEES.find(({badgeCode}) => badgeCode === lead.badgeCode);
+    return attendee && hasNewCode && !lead.deleted ? completeLead(lead, attendee) : lead;
+  }
+
   function commitLead(lead) {
     const version = (getLead(lead.id)?.version ?? 0) + 1;
-    leadsById.set(lead.id, expandLead(compactLead({...lead, version})));
+    leadsById.set(lead.id, expandLead(compactLead({...completeFromList(lead), version})));
   }
 
   function listWithSurvivors(leadId) {
