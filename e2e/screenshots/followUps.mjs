@@ -81,3 +81,21 @@ test('duplicates', async ({openDevice, saveScreenshot, team}) => {
     .scrollIntoViewIfNeeded();
   await saveScreenshot(device.page, 'merge-earlier-values');
 });
+
+test('first capture of a duplicate', async ({openDevice, saveScreenshot, team}) => {
+  const member = await team.addMember();
+  const shared = {eventId: team.event.id, ...CONTACT};
+  await member.api.createLead({...shared, isReviewed: false});
+  await team.admin.api.createLead(shared);
+  const device = await openDevice(member);
+  const {getButton, getRow} = createLeadScreens(device);
+
+  await getRow('Jana Köhler').nth(1).click();
+  await getButton('common:save').click();
+  await getButton('leads:duplicate.saveAnyway').waitFor();
+  await saveScreenshot(device.page, 'duplicate-warning-first-capture');
+
+  await getButton('leads:duplicate.saveAnyway').click();
+  await getButton('duplicates:notDuplicate').scrollIntoViewIfNeeded();
+  await saveScreenshot(device.page, 'duplicate-detail-first-capture');
+});
