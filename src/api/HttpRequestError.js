@@ -45,6 +45,16 @@ export function reportUnknownOutcome(request, code) {
   });
 }
 
+/** Resolves to `fallback` if the server refuses the request's content. A session's end rejects. */
+export function catchRefusal(request, fallback) {
+  return request.catch(error => {
+    if (!error.isRefusal || error.status === 401) {
+      throw error;
+    }
+    return fallback;
+  });
+}
+
 export function convertAxiosError({code, message, config, response}) {
   if (!response) {
     const isTimeout = TIMEOUT_CODES.includes(code);

@@ -1,10 +1,11 @@
+import {catchRefusal} from '../../api/HttpRequestError';
 import {fetchTeam} from '../api';
 import {compareErasures} from '../attendeeErasures';
 import {INITIAL_RETRY_STATE} from '../retryPolicy';
 import {createSerialQueue} from '../scheduling';
 import {selectConfirmedLeadsById} from '../state/leadSelectors';
 import {selectIsAdmin, selectMemberId} from '../state/teamSelectors';
-import {catchRefusal, sendLeadCopies} from './sendLeadCopies';
+import {sendLeadCopies} from './sendLeadCopies';
 
 // The errors of an outbox item whose lead or event the server did not have yet.
 const NOT_FOUND_CODES = ['LEAD_NOT_FOUND', 'EVENT_NOT_FOUND', 'NOT_FOUND'];

@@ -1,21 +1,11 @@
 import {expandLead, getMediaIds} from '@fairjot/domain';
+import {catchRefusal} from '../../api/HttpRequestError';
 import {fetchNeededLeadIds, postLeadCopies} from '../api';
 import {selectIsLeadErased} from '../state/leadSelectors';
+import {takeBatch} from '../takeBatch';
 
 const VERSIONS_PER_REQUEST = 1000;
 const MAX_BATCH_LEAD_COUNT = 100;
-// A small request is more likely to complete on a slow connection.
-const MAX_BATCH_CHARACTERS = 128 * 1024;
-
-/** Resolves to `fallback` if the server refuses the request, which repeating would not change. */
-export function catchRefusal(request, fallback) {
-  return request.catch(error => {
-    if (!error.isRefusal || error.status === 401) {
-      throw error;
-    }
-    return fallback;
-  });
-}
 
 /** Returns the leads with each survivor before the tombstones that name it. */
 function sortSurvivorsFirst(leads) {
@@ -23,14 +13,6 @@ function sortSurvivorsFirst(leads) {
   const getDepth = lead =>
     lead?.mergedIntoId ? getDepth(leadsById.get(lead.mergedIntoId)) + 1 : 0;
   return [...leads].sort((first, second) => getDepth(first) - getDepth(second));
-}
-
-function takeBatch(leads) {
-  let characterCount = 0;
-  return leads.slice(0, MAX_BATCH_LEAD_COUNT).filter((lead, index) => {
-    characterCount += JSON.stringify(lead).length;
-    return index === 0 || characterCount <= MAX_BATCH_CHARACTERS;
-  });
 }
 
 /** After a refusal each lead is sent alone, so that one invalid copy holds back no other. */
@@ -65,7 +47,7 @@ async function sendLeads(context, restoreId, leads) {
   );
   let remainingLeads = leads.filter(lead => neededIds.includes(lead.id));
   while (remainingLeads.length > 0) {
-    const batch = takeBatch(remainingLeads);
+    const batch = takeBatch(remainingLeads, MAX_BATCH_LEAD_COUNT);
     const results = await sendBatch(api, restoreId, batch);
     await removeCopies(
       context,

@@ -2,11 +2,10 @@ import {getMediaIds} from '@fairjot/domain';
 import {postOperations} from '../api';
 import {getAttachedMediaId, isFailedCreation, removeSupersededValues} from '../operationRules';
 import {isDue, markFailed, recordFailedAttempt} from '../retryPolicy';
+import {takeBatch} from '../takeBatch';
 import {deleteUnsentItems, deleteLocalMedia, storeServerLeads} from './deleteLocalData';
 
 const MAX_BATCH_ITEM_COUNT = 50;
-// A small request is more likely to complete on a slow connection.
-const MAX_BATCH_CHARACTERS = 128 * 1024;
 // At this `failureCount` an item is sent alone, so that one which the server cannot process fails no other.
 const MAX_BATCHED_FAILURE_COUNT = 2;
 
@@ -26,11 +25,7 @@ function getNextBatch(items, maxItemCount = MAX_BATCH_ITEM_COUNT) {
   const otherDeviceIndex = queuedItems.findIndex(item => item.deviceId !== queuedItems[0].deviceId);
   const deviceItems =
     otherDeviceIndex === -1 ? queuedItems : queuedItems.slice(0, otherDeviceIndex);
-  let characterCount = 0;
-  return deviceItems.slice(0, maxItemCount).filter((item, index) => {
-    characterCount += JSON.stringify(item.operation).length;
-    return index === 0 || characterCount <= MAX_BATCH_CHARACTERS;
-  });
+  return takeBatch(deviceItems, maxItemCount);
 }
 
 /** The server keeps the ids of these operations, if applied. Null makes it keep all ids. */

@@ -1,3 +1,4 @@
+import {catchRefusal} from '../../api/HttpRequestError';
 import {fetchMissingMedia} from '../api';
 import {selectMediaMissingAt} from '../state/teamSelectors';
 import {uploadFile, uploadFiles} from './uploadFiles';
@@ -6,17 +7,9 @@ const RETRY_DELAY_MS = 10 * 60_000;
 
 async function uploadCachedCopy(context, media) {
   const uri = await context.mediaFiles.getCachedUri(media);
-  if (!uri) {
-    return;
-  }
-  try {
+  if (uri) {
     // The server detects a file's type from its content, so the exact type is not needed.
-    await uploadFile(context, {...media, uri, mimeType: 'application/octet-stream'});
-  } catch (error) {
-    // A refusal concerns this file only.
-    if (!error.isRefusal || error.status === 401) {
-      throw error;
-    }
+    await catchRefusal(uploadFile(context, {...media, uri, mimeType: 'application/octet-stream'}));
   }
 }
 

@@ -39,6 +39,11 @@ test('moves the unsent work of a previous member id to the session', async () =>
 
   expect(unsentCount).toBeGreaterThan(0);
   expect(await session.countUnsentChanges()).toBe(unsentCount);
+});
+
+test('leaves no unsent work under the previous member id', async () => {
+  await syncAsMember([recording.signedOutMemberId]);
+
   expect(await countUnsentChanges(recording.signedOutMemberId)).toBe(0);
 });
 

@@ -27,10 +27,18 @@ export class LeadWorkspace {
     return lead?.mergedIntoId ? this.getSurvivor(lead.mergedIntoId) : lead;
   }
 
-  /** False if the load limit omitted the lead or its survivor. `getLead` is then wrong about it. */
-  isLoaded(leadId) {
+  #isLoaded(leadId) {
     const mergedIntoId = this.getLead(leadId)?.mergedIntoId;
-    return mergedIntoId ? this.isLoaded(mergedIntoId) : !this.#omittedLeadIds.has(leadId);
+    return mergedIntoId ? this.#isLoaded(mergedIntoId) : !this.#omittedLeadIds.has(leadId);
+  }
+
+  /**
+   * Returns the `items` before the first one that names a lead, or a lead's survivor, which the
+   * load limit has omitted. `getLead` is wrong about such a lead.
+   */
+  takeLoadedItems(items, listLeadIds) {
+    const index = items.findIndex(item => !listLeadIds(item).every(id => this.#isLoaded(id)));
+    return index === -1 ? items : items.slice(0, index);
   }
 
   setLead(lead) {

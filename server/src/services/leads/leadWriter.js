@@ -65,7 +65,7 @@ function createRow(teamKey, lead) {
  * @param {{teamId: string, leadIds: string[], eventIds?: string[]}} scope `eventIds` names the
  *   events that receive new leads
  * @param {{maxBytes: number, requiredIds: string[]}} [scope.loadLimit] omits the leads after the
- *   one that crosses `maxBytes`, except `requiredIds` and their survivors; see `isLoaded`
+ *   one that crosses `maxBytes`, except `requiredIds` and their survivors; see `takeLoadedItems`
  * @param {(workspace: LeadWorkspace) => unknown} changeLeads
  * @param {(workspace: LeadWorkspace) => unknown} [afterWrite] writes rows that reference new leads
  * @returns {Promise<LeadWorkspace>} holding the committed leads

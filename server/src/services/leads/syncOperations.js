@@ -113,19 +113,11 @@ function isApplied(workspace, operation, leadIdsByAppliedId) {
   );
 }
 
-/** Returns the operations before the first one that names an omitted lead. */
-function takeLoadedOperations(workspace, operations) {
-  const index = operations.findIndex(
-    operation => !getOperationLeadIds(operation).every(id => workspace.isLoaded(id)),
-  );
-  return index === -1 ? operations : operations.slice(0, index);
-}
-
 /** Returns one result for each of the push's first operations, as far as their leads are loaded. */
 function applyPush(workspace, {member, deviceId, operations, references}, leadIdsByAppliedId) {
   const {timestamp} = workspace;
   const context = {memberId: member.id, isAdmin: member.role === 'admin', deviceId, timestamp};
-  return takeLoadedOperations(workspace, operations).map(operation => {
+  return workspace.takeLoadedItems(operations, getOperationLeadIds).map(operation => {
     const rejection = catchRejection(operation, () => {
       if (isApplied(workspace, operation, leadIdsByAppliedId)) {
         return;

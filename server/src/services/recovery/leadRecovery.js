@@ -99,11 +99,6 @@ function listLeadIds(copy) {
   return copy.erased && copy.mergedIntoId ? [copy.id, copy.mergedIntoId] : [copy.id];
 }
 
-function takeLoadedCopies(workspace, copies) {
-  const index = copies.findIndex(copy => !listLeadIds(copy).every(id => workspace.isLoaded(id)));
-  return index === -1 ? copies : copies.slice(0, index);
-}
-
 /**
  * Merges a device's copies of leads and tombstones into the restored data, in order. Returns
  * `{id, isComplete}` for each, or for the first ones if the stored leads are large.
@@ -123,7 +118,7 @@ export async function recoverLeads({id: memberId, teamId, role}, restoreId, rece
 
   async function applyCopies(workspace) {
     const {timestamp, transaction} = workspace;
-    const copies = takeLoadedCopies(workspace, allCopies);
+    const copies = workspace.takeLoadedItems(allCopies, listLeadIds);
     const leadIds = copies.map(copy => copy.id);
     lostMediaIds = await findLostMediaIds(teamId, copies, transaction);
     const context = {
