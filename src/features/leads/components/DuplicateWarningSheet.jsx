@@ -5,14 +5,6 @@ import {useMemberName} from '../../../hooks';
 import {useFormatters} from '../../../i18n';
 import LeadSummary from './LeadSummary';
 
-function getHintKey(lead, duplicate, isMergeable) {
-  if (isMergeable) {
-    return 'duplicate.mergeHint';
-  }
-  const isFirstCapture = !lead.isReviewed && lead.createdAt < duplicate.createdAt;
-  return isFirstCapture ? 'duplicate.firstHint' : 'duplicate.keepHint';
-}
-
 /** Open while `duplicate` is a lead. `isMergeable` says whether opening it merges it with `lead`. */
 export default function DuplicateWarningSheet({
   lead,
@@ -25,6 +17,8 @@ export default function DuplicateWarningSheet({
   const {t} = useTranslation('leads');
   const {formatRelativeTime} = useFormatters();
   const getMemberName = useMemberName();
+  const shouldSave = !isMergeable && !lead.isReviewed && lead.createdAt < duplicate?.createdAt;
+  const openingHint = t(isMergeable ? 'duplicate.mergeHint' : 'duplicate.keepHint');
 
   return (
     <Sheet
@@ -42,13 +36,21 @@ export default function DuplicateWarningSheet({
             </LeadSummary>
           </Card>
           <Text variant="bodySmall" color="textSecondary">
-            {t(getHintKey(lead, duplicate, isMergeable))}
+            {shouldSave ? t('duplicate.firstHint') : openingHint}
           </Text>
         </>
       )}
       <View style={styles.buttons}>
-        <Button label={t('duplicate.openExisting')} onPress={onOpenExisting} />
-        <Button variant="secondary" label={t('duplicate.saveAnyway')} onPress={onSaveAnyway} />
+        <Button
+          variant={shouldSave ? 'secondary' : 'primary'}
+          label={t('duplicate.openExisting')}
+          onPress={onOpenExisting}
+        />
+        <Button
+          variant={shouldSave ? 'primary' : 'secondary'}
+          label={t('duplicate.saveAnyway')}
+          onPress={onSaveAnyway}
+        />
       </View>
     </Sheet>
   );

@@ -303,6 +303,6 @@ describe('a scan that precedes a colleague’s lead of the same person', () => {
   test('tells a member to save it', async () => {
     await saveScanAs('member');
 
-    expect(screen.getByText(/was captured first, so save it/)).toBeOnTheScreen();
+    expect(screen.getByText(/was captured later, so save your entry/)).toBeOnTheScreen();
   });
 });
