@@ -76,7 +76,7 @@ test('a CRM file that was shared before the app was killed is not exported again
   const {page} = device;
   const {getButton} = createLeadScreens(device);
   await openExportScreen(device);
-  await page.evaluate(() => window.previewControls.setDeviceSetting('shareOutcome', 'unknown'));
+  await device.setShareOutcome('unknown');
   await device.receiveSharedFile(page.getByRole('button', {name: 'Export 1 lead'}));
 
   await device.restart();

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {applyCrmPreset} from '../../domain/src/index.js';
+import {applyCrmPreset} from '@fairjot/domain';
 import {createOperation} from '../stack/apiClient.mjs';
 import {createTeam, getRelativeDate} from '../stack/createTeam.mjs';
 import {createVisitorList} from './attendees.mjs';

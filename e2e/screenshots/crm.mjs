@@ -11,7 +11,7 @@ test('CRM export', async ({demoTeam, inbox, openDevice, saveScreenshot}) => {
   const {page, t} = device;
   const {getButton, getRow} = createLeadScreens(device);
   await openExportScreen(device);
-  await page.evaluate(() => window.previewControls.setDeviceSetting('shareOutcome', 'unknown'));
+  await device.setShareOutcome('unknown');
   await device.receiveSharedFile(page.getByRole('button', {name: /\d+ leads/i}).last());
   await getButton('exports:crm.notDelivered').waitFor();
   await saveScreenshot(page, 'crm-delivery-question');

@@ -50,6 +50,8 @@ export async function createDevice({browser, previewUrl, onError}, options) {
     setPermission: setSetting,
     /** `name` is 'camera', 'webViewer' or 'none'. */
     setFailingView: name => setSetting('failingView', name),
+    /** `outcome` is 'shared', or 'unknown', which Android reports after most shares. */
+    setShareOutcome: outcome => setSetting('shareOutcome', outcome),
 
     /** Kills and starts the app. Stored data, the network state and permissions remain. */
     async restart() {
