@@ -24,20 +24,24 @@ export default function SignInScreen({navigation, route}) {
       hasTopInset={false}
       isStatusBarLight={colors.onPrimary === mediaColors.foreground}>
       <BrandHero teamName={teamName} logoUri={logoUri} />
-      <ContentColumn>
-        <Card style={styles.card}>
-          <SignInForm
-            initialMode={mode}
-            invitation={invitation}
-            onForgotPassword={email => navigation.navigate(ROUTES.PASSWORD_RESET, {email})}
-          />
-        </Card>
-      </ContentColumn>
+      <View style={styles.margins}>
+        <ContentColumn>
+          <Card style={styles.card}>
+            <SignInForm
+              initialMode={mode}
+              invitation={invitation}
+              onForgotPassword={email => navigation.navigate(ROUTES.PASSWORD_RESET, {email})}
+            />
+          </Card>
+        </ContentColumn>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   statusBar: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
-  card: {gap: spacing.md, marginTop: -HERO_OVERLAP, marginHorizontal: spacing.lg},
+  // Outside the column, so that a wide window aligns the card with the hero's text.
+  margins: {paddingHorizontal: spacing.lg},
+  card: {gap: spacing.md, marginTop: -HERO_OVERLAP},
 });
