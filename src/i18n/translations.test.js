@@ -44,6 +44,10 @@ test.each([
   expect(flattenMessages(de).filter(([, text]) => synonymPattern.test(text))).toEqual([]);
 });
 
+test.each(Object.entries({en, de}))('every count in %s has thousands separators', (_, messages) => {
+  expect(flattenMessages(messages).filter(([, text]) => text.includes('{{count}}'))).toEqual([]);
+});
+
 describe('without Intl.PluralRules, as on Hermes', () => {
   const {PluralRules} = Intl;
   beforeAll(() => {

@@ -5,7 +5,7 @@ import {useFormatters} from '../../../i18n';
 import {useImportTexts} from '../hooks/useImportTexts';
 
 export default function ImportCounts({report, isOutdated}) {
-  const {t, formatCount} = useImportTexts();
+  const {t} = useImportTexts();
   const {formatNumber} = useFormatters();
   const {colors} = useTheme();
   const counts = {
@@ -37,7 +37,7 @@ export default function ImportCounts({report, isOutdated}) {
           <Row>
             <IdCard size={18} color={colors.primaryText} />
             <Text variant="label" style={styles.note}>
-              {formatCount('counts.leads', report.completedLeadCount)}
+              {t('counts.leads', {count: report.completedLeadCount})}
             </Text>
           </Row>
         </>

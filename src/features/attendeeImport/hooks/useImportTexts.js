@@ -17,7 +17,6 @@ export function useImportTexts() {
     t,
     limits,
     isFileError,
-    formatCount: (key, count) => t(key, {count, formattedCount: formatNumber(count)}),
     getFieldLabel: field => t([`fields.${field}`, `common:fields.${field}`]),
     getErrorMessage: error =>
       isFileError(error)

@@ -56,7 +56,7 @@ function ImportFooter({listImport, isImporting, importError, onImport}) {
 
 /** Shows what a picked file would change, and imports it. */
 export default function AttendeeImportScreen({navigation, route: {params}}) {
-  const {t, formatCount} = useImportTexts();
+  const {t} = useImportTexts();
   const {showSuccess} = useToast();
   const pickFile = usePickFile();
   const event = useSelector(state => selectEventById(state, params.eventId));
@@ -66,8 +66,8 @@ export default function AttendeeImportScreen({navigation, route: {params}}) {
 
   function finishImport({createdCount, updatedCount, completedLeadCount}) {
     const parts = [
-      formatCount('done.people', createdCount + updatedCount),
-      completedLeadCount > 0 && formatCount('done.leads', completedLeadCount),
+      t('done.people', {count: createdCount + updatedCount}),
+      completedLeadCount > 0 && t('done.leads', {count: completedLeadCount}),
     ];
     showSuccess(parts.filter(Boolean).join(', '));
     if (navigation.isFocused()) {

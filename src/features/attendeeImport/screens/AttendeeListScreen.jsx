@@ -33,7 +33,7 @@ const SOURCES = [
 ];
 
 function ListStatus({list, onRemove}) {
-  const {t, formatCount} = useImportTexts();
+  const {t} = useImportTexts();
   const {formatDateTime} = useFormatters();
   if (!list) {
     return <ListRow icon={Users} title={t('list.emptyTitle')} subtitle={t('list.emptyMessage')} />;
@@ -41,7 +41,7 @@ function ListStatus({list, onRemove}) {
   return (
     <ListRow
       icon={Users}
-      title={formatCount('list.people', list.attendeeCount)}
+      title={t('list.people', {count: list.attendeeCount})}
       subtitle={t('list.importedAt', {time: formatDateTime(list.importedAt)})}
       trailing={<IconButton icon={Trash2} label={t('removal.action')} onPress={onRemove} />}
     />

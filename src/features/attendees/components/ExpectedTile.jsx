@@ -23,14 +23,13 @@ export default function ExpectedTile({event, list: {attendeeCount}}) {
     [catalog, event, today],
   );
   const count = meetingCount || attendeeCount;
-  const figure = formatNumber(count);
   const summaryKey = meetingCount ? 'summary.meetings' : 'summary.people';
 
   return (
     <CountTile
-      figure={figure}
+      figure={formatNumber(count)}
       label={t('title')}
-      aria-label={`${t('title')}: ${t(summaryKey, {count, formattedCount: figure})}`}
+      aria-label={`${t('title')}: ${t(summaryKey, {count})}`}
       onPress={() => navigation.navigate(ROUTES.ATTENDEES)}
     />
   );

@@ -4,7 +4,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Banner, Header, Screen, SearchBar, spacing} from '../../../design-system';
 import {CloudDownload} from '../../../design-system/icons';
-import {useFormatters} from '../../../i18n';
 import {selectAttendeeCatalog, selectAttendeeList, selectCurrentEvent} from '../../../sync';
 import AttendeeList from '../components/AttendeeList';
 import AttendeesPlaceholder from '../components/AttendeesPlaceholder';
@@ -12,7 +11,6 @@ import AttendeesPlaceholder from '../components/AttendeesPlaceholder';
 /** The current event's visitor list. A member can type while it loads. */
 function EventAttendees({event, isSearching}) {
   const {t} = useTranslation('attendees');
-  const {formatNumber} = useFormatters();
   const list = useSelector(state => selectAttendeeList(state, event.id));
   const catalog = useSelector(state => selectAttendeeCatalog(state, event.id));
   const [query, setQuery] = useState('');
@@ -30,7 +28,7 @@ function EventAttendees({event, isSearching}) {
         <View style={styles.controls}>
           <SearchBar
             label={t('search.label')}
-            placeholder={t('search.placeholder', {count, formattedCount: formatNumber(count)})}
+            placeholder={t('search.placeholder', {count})}
             autoFocus={isSearching}
             value={query}
             onChangeText={changeQuery}

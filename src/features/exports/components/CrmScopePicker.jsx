@@ -30,13 +30,13 @@ function ScopeRow({isSelected, ...props}) {
 /** `crmPreview` is the result of `useCrmPreview`. `onChange` receives `{scope, repeatedExportId}`. */
 export default function CrmScopePicker({options, crmPreview, onChange}) {
   const {t} = useTranslation('exports');
-  const {formatDateTime, formatNumber} = useFormatters();
+  const {formatDateTime} = useFormatters();
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const {preview, earlierExports, error, reload} = crmPreview;
   const repeatedExport = earlierExports.find(({id}) => id === options.repeatedExportId);
-  const formatCount = count => t('crm.leadCount', {count, formattedCount: formatNumber(count)});
+  const formatCount = count => t('crm.leadCount', {count});
 
   function describeScope(scope, datedExport) {
     const leadCount = preview?.scopes[scope]?.leadCount;

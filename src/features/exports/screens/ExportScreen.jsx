@@ -93,7 +93,7 @@ export default function ExportScreen({navigation}) {
   const isCounting = isCrm ? crmPreview.isLoading : leadCount === null && !count.hasCountFailed;
   const heldCount = scopePreview ? scopePreview.leadCount - leadCount : 0;
   const isOverLimit = options.format === 'pdf' && leadCount > LIMITS.pdfExportLeads;
-  const labelValues = {count: leadCount, formattedCount: formatNumber(leadCount ?? 0)};
+  const labelValues = {count: leadCount};
   const downloadLabel = leadCount ? t('action', labelValues) : t('actionWithoutCount');
   const leadsLabel = isMailed && leadCount ? t('delivery.action', labelValues) : downloadLabel;
   const summaryLabel = t(isMailed ? 'delivery.summaryAction' : 'summaryAction');

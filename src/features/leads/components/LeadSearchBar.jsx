@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {SearchBar} from '../../../design-system';
-import {useFormatters} from '../../../i18n';
 import {selectAreLeadsLoading} from '../../../sync';
 
 // In points at the default text size. “10.000 Leads durchsuchen” needs this much.
@@ -11,18 +10,16 @@ const MIN_FULL_PLACEHOLDER_WIDTH = 205;
 
 function LeadSearchBar({leadCount, query, onChange}) {
   const {t} = useTranslation('leads');
-  const {formatNumber} = useFormatters();
   const isLoading = useSelector(selectAreLeadsLoading);
   const {fontScale} = useWindowDimensions();
   const [isNarrow, setIsNarrow] = useState(false);
   const keys = isNarrow
     ? {loading: 'common:search', loaded: 'list.shortSearchPlaceholder'}
     : {loading: 'list.search', loaded: 'list.searchPlaceholder'};
-  const countValues = {count: leadCount, formattedCount: formatNumber(leadCount)};
   return (
     <SearchBar
       label={t('list.search')}
-      placeholder={isLoading ? t(keys.loading) : t(keys.loaded, countValues)}
+      placeholder={isLoading ? t(keys.loading) : t(keys.loaded, {count: leadCount})}
       value={query}
       onChangeText={onChange}
       onLayout={({nativeEvent}) =>
