@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {signConsent} from '../../dev/seed/seedConsents.mjs';
 import {createMailPayload} from '../../dev/stack/apiClient.mjs';
 import {createConversationScreens, VISITOR} from '../support/conversation.mjs';
 import {test} from '../support/fixtures.mjs';
@@ -14,6 +15,21 @@ test('declined signature', async ({team, openDevice, saveScreenshot}) => {
   await getButton('common:close').click();
   await getText('conversation:signature.declinedTitle').waitFor();
   await saveScreenshot(device.page, 'signature-declined');
+});
+
+test('deleted signature with a refusal', async ({team, openDevice, saveScreenshot}) => {
+  const {api} = team.admin;
+  await signConsent(api, await api.createLead({eventId: team.event.id, ...VISITOR}), ['phone']);
+  const device = await openDevice(team.admin);
+  const {openLead, getButton, getText} = createConversationScreens(device);
+  await openLead();
+
+  await getButton('conversation:deletion.signature').click();
+  await getText('consent:status.refusalStays').waitFor();
+  await saveScreenshot(device.page, 'signature-deletion');
+  await getButton('common:delete').click();
+  await getText('consent:statuses.notAsked').scrollIntoViewIfNeeded();
+  await saveScreenshot(device.page, 'consent-refusal');
 });
 
 test('opt-out, failed and misaddressed mails', async ({
