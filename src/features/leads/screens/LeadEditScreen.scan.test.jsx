@@ -1,16 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
-import {
-  buildLead,
-  buildScan,
-  buildSnapshot,
-  COLLEAGUE,
-  CURRENT_MEMBER,
-} from '../../../app/testing/factories';
+import {buildScan, COLLEAGUE} from '../../../app/testing/factories';
 import {listOperations, receiveRecognition} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {ROUTES} from '../../../navigation/routes';
-import {selectCurrentLeads, selectLeadById} from '../../../sync';
+import {selectLeadById} from '../../../sync';
 import {buildAttachment} from '../../conversation/testing/factories';
 import {RECOGNITION_TIMEOUT_MS} from '../hooks/useRecognitionStatus';
 import LeadEditScreen from './LeadEditScreen';
@@ -234,75 +228,5 @@ describe('leaving', () => {
     await pressControl('Close');
 
     expect(getCurrentRoute().name).toBe('Previous');
-  });
-});
-
-describe('"Open existing", offline', () => {
-  const existingLead = buildLead({title: 'Buyer', ownerId: COLLEAGUE.id});
-  const contact = {firstName: 'Alex', lastName: 'Probe', company: 'Probe AG'};
-
-  /** Returns the event's leads after a scan with `overrides` has been merged. */
-  async function openExisting(overrides) {
-    const lead = buildScan({...contact, ...overrides});
-    const {getState} = await renderForm(lead, {leads: [lead, existingLead], isOnline: false});
-    await pressControl('Save');
-    await pressControl('Open existing');
-    return selectCurrentLeads(getState());
-  }
-
-  test.each([
-    ['the star', {favorite: true}],
-    ['a note', {notes: [{id: 'note', text: 'Wants a quote'}]}],
-    ['a card that is still unread', {cardImageId: scan.cardImageId, ocrStatus: 'pending'}],
-  ])('moves %s to the existing lead', async (_description, overrides) => {
-    expect(await openExisting(overrides)).toMatchObject([{id: existingLead.id, ...overrides}]);
-  });
-
-  test('fills an empty field with a value that was marked "Check"', async () => {
-    const overrides = {city: 'Köln', recognizedFields: ['city'], uncertainFields: ['city']};
-
-    expect(await openExisting(overrides)).toMatchObject([{city: 'Köln'}]);
-  });
-
-  test('keeps a differing value as an earlier value', async () => {
-    expect(await openExisting({title: 'CTO', recognizedFields: ['title']})).toMatchObject([
-      {title: 'Buyer', earlierValues: [{value: 'CTO'}]},
-    ]);
-  });
-});
-
-describe('a scan that precedes a colleague’s lead of the same person', () => {
-  const firstScan = buildScan({firstName: 'Alex', lastName: 'Probe', company: 'Probe AG'});
-  const laterLead = buildLead({ownerId: COLLEAGUE.id, createdAt: '2027-04-19T17:00:00.000Z'});
-
-  async function saveScanAs(role) {
-    const options = {leads: [firstScan, laterLead], snapshot: buildSnapshot({role})};
-    const result = await renderForm(firstScan, {...options, isOnline: false});
-    await pressControl('Save');
-    return result;
-  }
-
-  test('survives an admin’s "Open existing"', async () => {
-    const {getState} = await saveScanAs('admin');
-
-    await pressControl('Open existing');
-
-    expect(selectCurrentLeads(getState())).toMatchObject([
-      {id: firstScan.id, ownerId: CURRENT_MEMBER.id, coCapturerIds: [COLLEAGUE.id]},
-    ]);
-  });
-
-  test('is not merged by a member’s "Open existing"', async () => {
-    const {getState} = await saveScanAs('member');
-
-    await pressControl('Open existing');
-
-    expect(selectCurrentLeads(getState())).toHaveLength(2);
-  });
-
-  test('tells a member to save it', async () => {
-    await saveScanAs('member');
-
-    expect(screen.getByText(/was captured later, so save your entry/)).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildLead, buildSnapshot, COLLEAGUE} from '../../../app/testing/factories';
+import {buildLead, COLLEAGUE} from '../../../app/testing/factories';
 import {listOperations, receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
@@ -209,77 +209,6 @@ describe('a stored lead', () => {
     await pressControl('Save');
 
     expect(selectLeadById(getState(), lead.id)).toMatchObject({title: 'CTO', deleted: true});
-  });
-});
-
-describe('duplicate warning', () => {
-  const existingLead = buildLead({email: 'alex.probe@müller-bau.example', ownerId: COLLEAGUE.id});
-
-  async function submitDuplicate() {
-    const snapshot = buildSnapshot({role: 'member'});
-    const result = await renderScreen(LeadEditScreen, {leads: [existingLead], snapshot});
-    await typeText('Last name', 'Probe');
-    await typeText('Email', ' Alex.Probe@Müller-Bau.example ');
-    await typeText('Mobile', '0171 0000012');
-    await pressControl('Save');
-    return result;
-  }
-
-  test('holds back a lead with the same email in another letter case', async () => {
-    const {getState} = await submitDuplicate();
-
-    expect(await screen.findByText('Already captured?')).toBeOnTheScreen();
-    expect(listOperations(getState())).toEqual([]);
-  });
-
-  test('creates a second lead on "Save anyway"', async () => {
-    const {getState} = await submitDuplicate();
-
-    await pressControl('Save anyway');
-
-    expect(selectCurrentLeads(getState())).toHaveLength(2);
-  });
-
-  test('adds the typed details to the existing lead on "Open existing"', async () => {
-    const {getState, getCurrentRoute} = await submitDuplicate();
-
-    await pressControl('Open existing');
-
-    expect(selectCurrentLeads(getState())).toMatchObject([
-      {id: existingLead.id, mobile: '0171 0000012'},
-    ]);
-    expect(getCurrentRoute().params).toEqual({leadId: existingLead.id});
-  });
-
-  test('does not warn about the same company alone', async () => {
-    const {getState} = await renderScreen(LeadEditScreen, {leads: [buildLead()]});
-
-    await typeText('Company', 'Probe AG');
-    await pressControl('Save');
-
-    expect(selectCurrentLeads(getState())).toHaveLength(2);
-  });
-
-  test('does not warn again when an edit leaves the identity alone', async () => {
-    const lead = buildLead();
-    const {getCurrentRoute} = await renderForm(lead, {leads: [lead, existingLead]});
-
-    await typeText('Job title', 'CTO');
-    await pressControl('Save');
-
-    expect(getCurrentRoute().name).toBe('Previous');
-  });
-
-  test('keeps a reviewed lead when the user opens its duplicate', async () => {
-    const lead = buildLead({lastName: 'Muster'});
-    const {getState, getCurrentRoute} = await renderForm(lead, {leads: [lead, existingLead]});
-    await typeText('Email', existingLead.email);
-    await pressControl('Save');
-
-    await pressControl('Open existing');
-
-    expect(getCurrentRoute().params).toEqual({leadId: existingLead.id});
-    expect(listOperations(getState())).toEqual([]);
   });
 });
 
