@@ -5,6 +5,7 @@ import App from '../../../app/App';
 import {mockHttp} from '../../../app/testing/mockHttp';
 import {fillFields, pressControl} from '../../../app/testing/userActions';
 import {createTheme} from '../../../design-system';
+import {InvitationSheet} from '../../invitation';
 import {renderSignedOut, TOKENS} from '../testing/renderSignedOut';
 import SignInScreen from './SignInScreen';
 
@@ -50,6 +51,28 @@ test('signs in at the chosen server', async () => {
 
   expect(http.requests.at(-1).baseUrl).toBe(`${OTHER_ORIGIN}/api/v1`);
   expect(signIn).toHaveBeenCalledWith(TOKENS, OTHER_ORIGIN);
+});
+
+test('returns to the server of a sign-in that answers after an invitation is confirmed', async () => {
+  const Screen = props => (
+    <>
+      <SignInScreen {...props} />
+      <InvitationSheet />
+    </>
+  );
+  const platform = createFakePlatform({apiUrl: BUILT_IN_API_URL});
+  const {http} = await renderSignedOut(Screen, {platform});
+  let sendResponse;
+  http.respondTo('GET', `${OTHER_ORIGIN}/api/v1/server`, SERVER_RESPONSE);
+  http.respondTo('POST', '/auth/login', () => new Promise(resolve => (sendResponse = resolve)));
+  await fillFields(CREDENTIALS);
+  await pressControl('Sign in');
+  await act(async () => platform.controls.openLink(`fairjot://join?server=${OTHER_ORIGIN}#K7M4QX`));
+  await pressControl('Continue');
+
+  await act(async () => sendResponse({data: TOKENS}));
+
+  expect(screen.getByText('Server: fairjot.example')).toBeOnTheScreen();
 });
 
 test('resets the password at the chosen server', async () => {
