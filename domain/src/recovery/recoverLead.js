@@ -21,6 +21,7 @@ import {
   indexLeadParts,
   unflattenCardPhotos,
 } from './leadParts.js';
+import {recoverClearedFields} from './recoverClearedFields.js';
 
 /**
  * @typedef {object} Baseline
@@ -180,6 +181,9 @@ function mergeCopy({lead, copy, baseline, isAcceptable}, recoveryContext) {
       mergedLead = applyChange(mergedLead, change, context);
     }
     parts[part.key] = {digest: getDigest(part, context.hashText), version: copy.version};
+  }
+  if (copy.id === lead.id) {
+    mergedLead = recoverClearedFields(mergedLead, context);
   }
   const derivedLead = deriveProperties(mergedLead, context);
   const isUnchanged = JSON.stringify(derivedLead) === JSON.stringify(lead);

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {applyRecognition, createColleagueChanges} from '@fairjot/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
+import {Lead} from '../../src/models/index.js';
 import {updateLead} from '../../src/services/leads/leadWriter.js';
 import {requestAs} from '../support/api.js';
 import {saveAttendees} from '../support/attendees.js';
@@ -15,6 +16,7 @@ import {
   reloadLead,
   saveLead,
 } from '../support/leads.js';
+import {markRestored, postCopies} from '../support/restores.js';
 
 const COMPANY = 'Probe AG';
 
@@ -124,6 +126,16 @@ test('a colleague who syncs after the first card was read gets the company', asy
 
 test('a colleague whose preset company was cleared stays without one', async () => {
   const colleague = await addColleague(await readCard(), {company: ''});
+
+  expect((await reloadAfterJobs(colleague)).company).toBe('');
+});
+
+test('a colleague whose preset company was cleared stays without one after a restore', async () => {
+  const colleague = await addColleague(await readCard(), {company: ''});
+  await Lead.destroy({where: {id: colleague.id}});
+  await markRestored({id: admin.teamId}, [admin]);
+
+  await postCopies(admin, [colleague]).expect(200);
 
   expect((await reloadAfterJobs(colleague)).company).toBe('');
 });
