@@ -5,6 +5,7 @@ import {taskList} from '../../src/jobs/maintenance.js';
 import {eraseLead} from '../../src/services/leads/leadRemoval.js';
 import {requestPublicUrl} from '../support/api.js';
 import {advanceClock} from '../support/clock.js';
+import {chooseCrm, readCrmPreview} from '../support/crm.js';
 import {readPdfText} from '../exports/parsers.js';
 import {completeExport, downloadExport, requestExport} from '../support/exports.js';
 import {createEvent, createTeam} from '../support/factories.js';
@@ -153,6 +154,15 @@ describe('before the job has run', () => {
     const exportState = await completeExport(admin, requestExport(admin, otherEvent));
 
     expect(String((await downloadExport(exportState)).body)).toContain('"Withdrawn"');
+  });
+
+  test('the check before a CRM export of the other event lists the withdrawal', async () => {
+    await chooseCrm(admin, 'hubspot');
+    await withdrawEmailPurpose();
+
+    const {scopes} = await readCrmPreview(admin, otherEvent);
+
+    expect(scopes.all.leadIdsByNotice.optedOut).toEqual([otherLead.id]);
   });
 
   test('a forward of the other lead shows the withdrawal', async () => {

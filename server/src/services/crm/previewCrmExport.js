@@ -13,6 +13,7 @@ import {Team} from '../../models/index.js';
 import {createReport} from '../exports/loadReport.js';
 import {getTeamEvent} from '../getTeamEvent.js';
 import {readEventLeads} from '../leads/leadReader.js';
+import {propagateWithdrawals} from '../leads/propagateWithdrawals.js';
 import {readTeamSnapshot} from '../teamSnapshot.js';
 import {getCrmPreset} from './crmExports.js';
 import {
@@ -93,6 +94,7 @@ function summarizeItems(items) {
 /** Says for each scope what an export would hold now, and lists the event's earlier exports. */
 export async function previewCrmExport(teamId, {eventId, repeatedExportId, ...options}) {
   const event = await getTeamEvent(teamId, eventId);
+  await propagateWithdrawals(teamId);
   const {snapshot} = await readTeamSnapshot({teamId}, [eventId]);
   const {restoredAt} = await Team.findByPk(teamId, {attributes: ['restoredAt']});
   const inspectLead = createInspector(createReport(options, snapshot, event, []), {

@@ -18,9 +18,9 @@ async function copyWithdrawals({teamId, addressHash, withdrawals}) {
 }
 
 /**
- * Applies the team's pending withdrawals. A job does that for the devices. An export, the feed and
- * a mail call it before they read leads, so that their consent status does not depend on that job.
- * Concurrent calls are safe, since a repeated copy changes nothing.
+ * Applies the team's pending withdrawals. A job does that for the devices. Every other reader of a
+ * consent status calls it first, so that the status does not depend on that job. Concurrent calls
+ * are safe, since a repeated copy changes nothing. It writes leads, so no transaction may be open.
  */
 export async function propagateWithdrawals(teamId) {
   for (const pendingWithdrawal of await PendingWithdrawal.findAll({where: {teamId}})) {
