@@ -1,5 +1,6 @@
 import {sequelize} from '../config/database.js';
 import {HttpError} from '../errors/HttpError.js';
+import {Event} from '../models/index.js';
 import {changeTeam} from './changeTeam.js';
 import {
   confirmPassword,
@@ -7,6 +8,7 @@ import {
   listAccountMembers,
   replacePassword,
 } from './credentials.js';
+import {lockEvents} from './leads/leadRows.js';
 import {scheduleTeamFileDeletion} from './media/mediaDeletion.js';
 import {
   assertAnotherAdminRemains,
@@ -37,6 +39,14 @@ export async function changePassword({id, sessionId}, {currentPassword, newPassw
   );
 }
 
+async function deleteTeam(team, transaction) {
+  // A lead write locks its events before it references the team. The same order prevents a deadlock.
+  const events = await Event.findAll({attributes: ['id'], where: {teamId: team.id}, transaction});
+  await lockEvents({teamId: team.id, leadIds: [], eventIds: events.map(({id}) => id)}, transaction);
+  await scheduleTeamFileDeletion(team.id, {transaction});
+  await team.destroy({transaction});
+}
+
 function deleteAccountMember(member, confirmedScope) {
   return changeTeam(member.teamId, async ({team, transaction}) => {
     const isOnlyMember = (await countOtherActiveMembers(member, {transaction})) === 0;
@@ -47,8 +57,7 @@ function deleteAccountMember(member, confirmedScope) {
     }
     await revokeMemberSessions(member.id, 'ACCOUNT_DELETED', {transaction});
     if (isOnlyMember) {
-      await scheduleTeamFileDeletion(team.id, {transaction});
-      await team.destroy({transaction});
+      await deleteTeam(team, transaction);
     } else {
       await assertAnotherAdminRemains(member, transaction);
       await deleteMember(member, transaction);

@@ -1,12 +1,15 @@
+import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {describe, expect, test} from 'vitest';
 import {taskList} from '../../src/jobs/maintenance.js';
+import {updateLead} from '../../src/services/leads/leadWriter.js';
 import {getTeamDirectory} from '../../src/services/media/mediaFiles.js';
 import {createSession} from '../../src/services/sessions.js';
 import {requestAnonymously, requestAs} from '../support/api.js';
 import {createMember, createTeam, PASSWORD} from '../support/factories.js';
 import {runQueuedJobs} from '../support/jobs.js';
 import {pullLeads, saveLead} from '../support/leads.js';
+import {countBlockedStatements} from '../support/locks.js';
 import {addPhoto, countMedia} from '../support/media.js';
 import {findRowsContaining} from '../support/tables.js';
 
@@ -124,6 +127,21 @@ describe('account deletion', () => {
     const ids = [team.id, event.id, lead.id, admin.id, removedMember.id];
     expect(await findRowsContaining(ids)).toEqual([]);
     expect(existsSync(getTeamDirectory(team.id))).toBe(false);
+  });
+
+  test('deletes the team without a deadlock while a withdrawal is being stored', async () => {
+    const {team, admin, event} = await createTeam();
+    const lead = await saveLead(admin, event, {lastName: 'Probe', email: 'alex@probe.example'});
+    const withdrawal = {id: randomUUID(), purposeIds: null, signatureIds: [], createdBy: admin.id};
+    let deletion;
+
+    await updateLead(team.id, lead.id, async (storedLead, {timestamp}) => {
+      deletion = deleteAccount(admin, {scope: 'team'}).then(({status}) => status);
+      await expect.poll(countBlockedStatements, {timeout: 10_000}).toBe(1);
+      return {...storedLead, consentWithdrawals: [{...withdrawal, createdAt: timestamp}]};
+    });
+
+    expect(await deletion).toBe(204);
   });
 
   test("answers another device's refresh with ACCOUNT_DELETED", async () => {
