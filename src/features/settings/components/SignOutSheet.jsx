@@ -11,7 +11,9 @@ export default function SignOutSheet({isOpen, onClose}) {
   const {t} = useTranslation('settings');
   const {signOut} = useAuth();
   const unsentCount = useSelector(selectUnsentCount);
-  const draftCount = useSession().drafts.listDrafts().length;
+  const {drafts} = useSession();
+  // A voice memo's draft holds no input: it only records that the memo is already lost.
+  const draftCount = drafts.listDrafts().filter(({form}) => form !== 'voiceMemo').length;
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   function confirmSignOut() {

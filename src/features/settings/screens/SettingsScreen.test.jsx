@@ -52,6 +52,15 @@ test('says that signing out deletes a draft', async () => {
   );
 });
 
+test('does not ask to finish a lost voice memo before signing out', async () => {
+  const lead = buildLead();
+  const {session} = await renderScreen(SettingsScreen, {leads: [lead]});
+  const values = {attachmentId: createUuid()};
+  await session.drafts.saveDraft({form: 'voiceMemo', targetId: lead.id, values});
+  await pressControl('Sign out');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 test('counts a photo and its file as one unsent change', async () => {
   const lead = buildLead();
   const {session, platform} = await renderScreen(SettingsScreen, {leads: [lead]});
