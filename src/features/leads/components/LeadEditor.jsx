@@ -20,7 +20,7 @@ import {Camera} from '../../../design-system/icons';
 import {useDraft} from '../../../hooks';
 import {useErrorMessage} from '../../../i18n';
 import {ROUTES} from '../../../navigation/routes';
-import {selectActor} from '../../../sync';
+import {selectActor, selectLeadById} from '../../../sync';
 import {AttendeeCard} from '../../attendees';
 import {CardSuggestions} from '../../earlierValues';
 import {useMisaddressedMailPrompt} from '../../mail';
@@ -40,6 +40,12 @@ function getDraftIdentity(lead, isNew, colleagueId) {
   return colleagueId ? ['colleague', colleagueId] : ['newLead', lead.eventId];
 }
 
+/** Returns null once the lead is deleted, erased or merged away. */
+function selectLiveLead(state, leadId) {
+  const lead = selectLeadById(state, leadId);
+  return lead?.id === leadId && !lead.deleted ? lead : null;
+}
+
 /** The form for a stored `lead`, or for an empty one that Save creates when `isNew` is true. */
 export default function LeadEditor({lead, isNew = false, route}) {
   const {t} = useTranslation('leads');
@@ -57,12 +63,13 @@ export default function LeadEditor({lead, isNew = false, route}) {
   // Saving marks the lead as reviewed, which must not change the screen while it closes.
   const [isFirstReview] = useState(!lead.isReviewed);
   const [warning, setWarning] = useState(null);
+  const duplicate = useSelector(state => warning && selectLiveLead(state, warning.duplicateId));
   const nextLeadId = useNextUnreviewedLeadId(lead, route.params?.isReviewingBatch);
 
   const isOwnScan =
     !isNew && !lead.deleted && lead.ownerId === actor.memberId && canDiscardScan(lead, actor);
   const guard = useLeaveGuard(isOwnScan || form.hasUnsavedInput);
-  const mergeRoles = warning && saving.getMergeRoles(warning.duplicate);
+  const mergeRoles = duplicate && saving.getMergeRoles(duplicate);
 
   const openRetake = () => navigation.navigate(ROUTES.CARD_RETAKE, {leadId: lead.id});
   const openCardBack = () =>
@@ -93,16 +100,15 @@ export default function LeadEditor({lead, isNew = false, route}) {
 
   const createSubmitHandler = destination =>
     form.handleSubmit(async () => {
-      const duplicate = saving.findDuplicate();
-      if (duplicate) {
-        setWarning({duplicate, destination});
+      const duplicateId = saving.findDuplicate()?.id;
+      if (duplicateId) {
+        setWarning({duplicateId, destination});
       } else {
         await saveLead(destination);
       }
     });
 
   async function openDuplicate() {
-    const {duplicate} = warning;
     setWarning(null);
     if (!mergeRoles) {
       navigation.push(ROUTES.LEAD_DETAIL, {leadId: duplicate.id});
@@ -190,7 +196,7 @@ export default function LeadEditor({lead, isNew = false, route}) {
       <ContactFields lead={lead} form={form} focusField={focusField} />
       <DuplicateWarningSheet
         lead={lead}
-        duplicate={warning?.duplicate}
+        duplicate={duplicate}
         isMergeable={Boolean(mergeRoles)}
         onOpenExisting={openDuplicate}
         onSaveAnyway={() => saveLead(warning.destination)}

@@ -1,3 +1,4 @@
+import {createTombstone} from '@fairjot/domain';
 import {screen} from '@testing-library/react-native';
 import {
   buildLead,
@@ -6,7 +7,7 @@ import {
   COLLEAGUE,
   CURRENT_MEMBER,
 } from '../../../app/testing/factories';
-import {listOperations} from '../../../app/testing/leadChanges';
+import {listOperations, receiveLead} from '../../../app/testing/leadChanges';
 import {renderScreen} from '../../../app/testing/renderScreen';
 import {pressControl, typeText} from '../../../app/testing/userActions';
 import {selectCurrentLeads} from '../../../sync';
@@ -52,6 +53,17 @@ describe('duplicate warning', () => {
       {id: existingLead.id, mobile: '0171 0000012'},
     ]);
     expect(getCurrentRoute().params).toEqual({leadId: existingLead.id});
+  });
+
+  test.each([
+    ['deleted', {...existingLead, deleted: true}],
+    ['erased', createTombstone(existingLead)],
+  ])('closes when the existing lead is %s', async (_description, changedLead) => {
+    const {session} = await submitDuplicate();
+
+    await receiveLead(session, changedLead);
+
+    expect(screen.queryByText('Already captured?')).not.toBeOnTheScreen();
   });
 
   test('does not warn about the same company alone', async () => {
