@@ -23,5 +23,7 @@ export function getCardFields(number) {
     return {badgeCode: getBadgeCode(number)};
   }
   const lastName = `Card name ${number}`;
-  return number % 2 === 0 ? {lastName} : {lastName, title: `Card title ${number}`};
+  return number % 2 === 0
+    ? {lastName}
+    : {lastName, title: `Card title ${number}`, company: `Card company ${number}`};
 }

@@ -40,9 +40,11 @@ async function addColleague(context) {
   const {lead, journal} = context;
   const leadId = await createLead(context, creation => createColleagueChanges(lead, creation, []));
   const copiedItems = listCurrentValues(lead).filter(({field}) =>
-    ['answers', 'ratings'].includes(field),
+    ['company', 'answers', 'ratings'].includes(field),
   );
   journal.entries.push(...copiedItems.map(item => ({...item, leadId})));
+  // The form shows the company that it copies.
+  journal.confirmations.push({field: 'company', value: lead.company});
   journal.links.push([lead.id, leadId]);
 }
 

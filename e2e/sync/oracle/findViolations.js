@@ -161,6 +161,15 @@ function findChangedRecords({journal, leads}) {
     .filter(isChanged);
 }
 
+/** Without either, an earlier signature that granted the purpose would count again. */
+function findLostRefusals({journal, leads}) {
+  const isRefusal = ({id}) => journal.contentsById.get(id)?.purposes[0].isTicked === false;
+  return journal.files.filter(isRefusal).filter(({id, leadId}) => {
+    const {attachments, consentRefusals} = findSurvivor(leads, leadId);
+    return ![...attachments, ...consentRefusals].some(record => record.id === id);
+  });
+}
+
 /** The server may also refuse a mail because its lead is deleted at the time. */
 export function findUnsentMails({journal, leads}) {
   return listSurvivors(leads)
@@ -182,4 +191,5 @@ export const LEAD_CHECKS = [
   ['a reviewed lead shows no card value that nobody saw', findUnseenReviewedValues],
   ['no note, file, mail or withdrawal exists twice', findRepeatedRecords],
   ['each signature, withdrawal and mail holds the content that was saved', findChangedRecords],
+  ['a declined purpose has its signature, or the refusal that replaces it', findLostRefusals],
 ];

@@ -1,7 +1,7 @@
 // Reads stored data as `{field, value}` items, where `value` is a primitive. The oracle uses no
 // function of the domain, so that a fault in a rule cannot hide itself.
 
-export const TEXT_FIELDS = ['lastName', 'title'];
+export const TEXT_FIELDS = ['lastName', 'title', 'company'];
 
 export function includesItem(items, {field, value}) {
   return items.some(item => item.field === field && item.value === value);
@@ -16,6 +16,7 @@ export function readFields(lead) {
   return {
     lastName: lead.lastName,
     title: lead.title,
+    company: lead.company,
     salutation: lead.salutation,
     academicTitle: lead.academicTitle,
     language: lead.language,

@@ -7,6 +7,8 @@ import {
   getAwaitedCardId,
   getOperationLeadIds,
   getSurvivorId,
+  inheritCompany,
+  listCompanySourceIds,
   markMediaUploaded,
   validateOperation,
 } from '@fairjot/domain';
@@ -33,6 +35,16 @@ export function createServerModel() {
     leadsById.set(lead.id, expandLead(compactLead({...completeFromList(lead), version})));
   }
 
+  function copyAwaitedCompanies() {
+    for (const lead of leadsById.values()) {
+      const sources = listCompanySourceIds(lead).map(id => getLead(getSurvivorId(getLead, id)));
+      const changedLead = sources.filter(Boolean).reduce(inheritCompany, lead);
+      if (changedLead !== lead) {
+        commitLead(changedLead);
+      }
+    }
+  }
+
   function listWithSurvivors(leadId) {
     const lead = getLead(leadId);
     return lead.mergedIntoId ? [lead, ...listWithSurvivors(lead.mergedIntoId)] : [lead];
@@ -55,6 +67,7 @@ export function createServerModel() {
         appliedOperationIds.add(operation.id);
       }
       changedLeadsById.forEach(commitLead);
+      copyAwaitedCompanies();
       return operations.flatMap(getOperationLeadIds).flatMap(listWithSurvivors);
     },
 
@@ -70,6 +83,7 @@ export function createServerModel() {
         const cardImageId = getAwaitedCardId(lead);
         const fields = getCardFields(imageNumbersById.get(cardImageId));
         commitLead(applyRecognition(lead, {cardImageId, fields, uncertainFields: ['title']}));
+        copyAwaitedCompanies();
       }
       return Boolean(lead);
     },
