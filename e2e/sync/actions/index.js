@@ -37,13 +37,15 @@ function runStep(scenario, actions, choose) {
   return run({...scenario, ...choose(targets), device, choose, saveForm});
 }
 
-/** Every device starts with one typed lead and two scans, each from another member. */
+/**
+ * Every device starts with two scans and one typed lead, each from another member. The one who is
+ * no admin captures first, so that merges test whether that lead stays theirs.
+ */
 async function captureInitialLeads(scenario) {
-  const [firstDevice, ...otherDevices] = scenario.devices;
-  await createLead({...scenario, device: firstDevice});
-  for (const device of otherDevices) {
-    await scanCard({...scenario, device});
-  }
+  const [firstAdminDevice, secondAdminDevice, memberDevice] = scenario.devices;
+  await scanCard({...scenario, device: memberDevice});
+  await scanCard({...scenario, device: secondAdminDevice});
+  await createLead({...scenario, device: firstAdminDevice});
   await Promise.all(scenario.devices.map(device => device.synchronize()));
   await Promise.all(scenario.devices.map(device => device.session.pullEvent(scenario.eventId)));
 }
